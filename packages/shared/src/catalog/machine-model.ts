@@ -1,0 +1,68 @@
+export type Counter = {
+  key: string;
+  labelJa: string;
+  /** The play session field that holds the count. */
+  role: 'big' | 'reg' | 'koyaku';
+  /** x in the rate 1/x, aligned with the model's `settings`. */
+  denominators: number[];
+  /** The figures are a third-party measurement, not the maker's. */
+  isEstimate?: boolean;
+  /** Key of the counter whose events include this counter's. */
+  subsetOf?: string;
+  /** Key of a counter that largely measures the same events. */
+  correlatedWith?: string;
+  /** The event occurs only during a BIG, which has this many games. */
+  trialsPerBig?: number;
+};
+
+export type SettingHint = { id: string; labelJa: string; allowedSettings: number[] };
+
+type ModelIdentity = {
+  id: string;
+  name: string;
+  nameEn: string;
+  aliases: string[];
+  maker: string | null;
+  machineType: string;
+  releaseDate: string | null;
+};
+
+export type SlotModel = ModelIdentity & {
+  kind: 'slot';
+  /** The settings that exist, ascending. */
+  settings: number[];
+  settingLabels?: Record<string, string>;
+  /** Percentages, aligned with `settings`. */
+  payoutRates: number[];
+  gameBasis: 'totalGames' | 'normalGames';
+  counters: Counter[];
+  settingHints: SettingHint[];
+  medalPayouts?: Record<string, number>;
+};
+
+export type PachinkoModel = ModelIdentity & {
+  kind: 'pachinko';
+  pachinko: {
+    jackpotDenominator: number;
+    rushJackpotDenominator: number | null;
+    rushEntryPercent: number;
+    rushContinuationPercent: number;
+    stSpinCount: number | null;
+  };
+};
+
+export type MachineModel = SlotModel | PachinkoModel;
+
+export function getCounter(counters: Counter[], key: string): Counter {
+  const counter = counters.find((candidate) => candidate.key === key);
+  if (!counter) throw new RangeError(`counter key (${key}) is unknown`);
+  return counter;
+}
+
+export function getSubsetCounters(counters: Counter[], parentKey: string): Counter[] {
+  return counters.filter((counter) => counter.subsetOf === parentKey);
+}
+
+export function getSettingLabel(model: SlotModel, setting: number): string {
+  return model.settingLabels?.[setting] ?? String(setting);
+}

@@ -1,0 +1,19 @@
+import { normalizeSearchText, splitSearchTerms } from '../text/normalize-search-text.ts';
+import type { MachineModel } from './machine-model.ts';
+
+export function getModelSearchNames(model: MachineModel): string[] {
+  return [model.name, model.nameEn, ...model.aliases].map(normalizeSearchText);
+}
+
+/** Returns the models whose names contain every term of `query`: exact matches first, then in input order. */
+export function searchModels<Model extends MachineModel>(models: Model[], query: string): Model[] {
+  const terms = splitSearchTerms(query);
+  const exactMatches: Model[] = [];
+  const partialMatches: Model[] = [];
+  for (const model of models) {
+    const names = getModelSearchNames(model);
+    if (names.includes(terms.join(''))) exactMatches.push(model);
+    else if (terms.every((term) => names.some((name) => name.includes(term)))) partialMatches.push(model);
+  }
+  return [...exactMatches, ...partialMatches];
+}

@@ -1,0 +1,10 @@
+export * from './apply-setting-weights.ts';
+export * from './estimate-settings.ts';
+export type { Evidence } from './evidence.ts';
+export * from './hall-tendency.ts';
+export { getSeparation } from './observations.ts';
+export * from './probability.ts';
+export * from './setting-hints.ts';
+export * from './snapshot.ts';
+export * from './validate-snapshot.ts';
+export * from './verdict.ts';

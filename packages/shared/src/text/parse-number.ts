@@ -1,0 +1,16 @@
+const NUMBER_PATTERN = /^[+-]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$/;
+
+/**
+ * Parses a number as players type or paste it: full-width digits, thousands separators, any minus sign,
+ * a yen sign or a unit suffix. Returns null for anything else, including "3.000" and "5,6", whose meaning
+ * depends on the writer's locale.
+ */
+export function parseNumber(text: string): number | null {
+  const numberText = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/^[−ー‐–—]/, '-')
+    .replace(/¥|(枚|円|回転|回|番台|番|ゲーム|g)$/gi, '')
+    .trim();
+  return NUMBER_PATTERN.test(numberText) ? Number(numberText.replace(/[, ]/g, '')) : null;
+}
