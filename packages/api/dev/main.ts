@@ -1,0 +1,26 @@
+import { systemClock } from '../src/adapters/clock.ts';
+import { runCommand } from '../src/commands/run-command.ts';
+import { llmConfigSchema, parseConfig, serverConfigSchema } from '../src/config/config.ts';
+import { createApp } from '../src/create-app.ts';
+import { ChatCompletionsClient } from '../src/llm/chat-completions-client.ts';
+import { prepareDatabase } from './database.ts';
+import { FakeLlmClient } from './llm/llm-client.fake.ts';
+
+const DEFAULT_ENVIRONMENT = {
+  PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
+  MEDIA_DIRECTORY: '.media',
+};
+
+await runCommand(async () => {
+  const config = parseConfig(serverConfigSchema, { ...DEFAULT_ENVIRONMENT, ...process.env });
+  await prepareDatabase(config.DATABASE_URL);
+
+  const llmClient = process.env.LLM_BASE_URL
+    ? new ChatCompletionsClient(parseConfig(llmConfigSchema, process.env))
+    : new FakeLlmClient();
+
+  const app = await createApp({ config, clock: systemClock, llmClient });
+  // The browser preview runs on another origin.
+  app.enableCors({ origin: true, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.listen(config.PORT, '0.0.0.0');
+});

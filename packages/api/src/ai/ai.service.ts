@@ -1,0 +1,47 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { normalizeIp } from '@nestjs/throttler';
+import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
+import { LlmClient, type LlmRequest } from '../llm/llm-client.ts';
+import { RateLimitsService } from '../rate-limits/rate-limits.service.ts';
+
+/** The only path to the LLM, so that the same limits apply to every task and transport. */
+@Injectable()
+export class AiService {
+  constructor(
+    @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
+    private readonly llmClient: LlmClient,
+    private readonly rateLimitsService: RateLimitsService,
+  ) {}
+
+  async runTask<Output>(request: LlmRequest<Output>, clientAddress: string): Promise<Output> {
+    // normalizeIp maps an IPv6 address to its subnet, within which a client can change address freely.
+    await this.consumeLimits(normalizeIp(clientAddress));
+    return this.llmClient.generateOutput(request);
+  }
+
+  private async consumeLimits(address: string): Promise<void> {
+    const { AI_ADDRESS_MINUTE_LIMIT, AI_ADDRESS_DAILY_LIMIT, AI_DAILY_LIMIT } = this.config;
+    await this.rateLimitsService.consumeLimit(
+      {
+        scope: 'ai_address_minute',
+        limit: AI_ADDRESS_MINUTE_LIMIT,
+        period: 'minute',
+        errorCode: 'rate_limited',
+      },
+      address,
+    );
+    await this.rateLimitsService.consumeLimit(
+      {
+        scope: 'ai_address_day',
+        limit: AI_ADDRESS_DAILY_LIMIT,
+        period: 'day',
+        errorCode: 'ai_daily_limit_reached',
+      },
+      address,
+    );
+    await this.rateLimitsService.consumeLimit(
+      { scope: 'ai_total_day', limit: AI_DAILY_LIMIT, period: 'day', errorCode: 'ai_daily_limit_reached' },
+      'all',
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const limitSchema = z.coerce.number().int().positive();
+
+export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
+
+export const serverConfigSchema = databaseConfigSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: httpUrlSchema,
+  MEDIA_DIRECTORY: z.string().min(1),
+  TRUST_PROXY: z.string().min(1).optional(),
+  AI_ADDRESS_MINUTE_LIMIT: limitSchema.default(20),
+  AI_ADDRESS_DAILY_LIMIT: limitSchema.default(300),
+  AI_DAILY_LIMIT: limitSchema.default(20_000),
+});
+
+export const llmConfigSchema = z.object({
+  LLM_BASE_URL: httpUrlSchema,
+  LLM_MODEL: z.string().min(1),
+  LLM_API_KEY: z.string().min(1),
+});
+
+export type ServerConfig = z.infer<typeof serverConfigSchema>;
+export type LlmConfig = z.infer<typeof llmConfigSchema>;
+
+export const SERVER_CONFIG = Symbol('SERVER_CONFIG');
+
+/** Throws an error that names each missing or invalid variable. Values are omitted: they may be secrets. */
+export function parseConfig<Config>(schema: z.ZodType<Config>, environment: NodeJS.ProcessEnv): Config {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => {
+    const name = String(issue.path[0]);
+    return environment[name] === undefined ? `${name} is not set` : `${name} is invalid: ${issue.message}`;
+  });
+  throw new Error(`Invalid configuration (see packages/api/.env.example):\n${problems.join('\n')}`);
+}

@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import {
+  applySettingWeights,
+  estimateSettings,
+  getExpectedPayoutRate,
+  getVerdict,
+  SnapshotValidationError,
+  type PlaySessionSnapshot,
+  type SettingEstimate,
+  type SlotModel,
+} from '@rokuscope/shared';
+import { AiService } from '../ai/ai.service.ts';
+import { ApiError } from '../http/api-error.ts';
+import { ModelsService } from '../models/models.service.ts';
+import { createEstimatePrompt } from './estimate.prompt.ts';
+import type { EstimateRequest, EstimateResponse } from './estimates.schemas.ts';
+
+const MIN_ADJUSTMENT = 1e-9;
+
+function computeEstimate(model: SlotModel, snapshot: PlaySessionSnapshot): SettingEstimate {
+  try {
+    return estimateSettings(model, snapshot);
+  } catch (error) {
+    if (!(error instanceof SnapshotValidationError)) throw error;
+    throw new ApiError('validation_failed', error.message, { field: `snapshot.${error.field}` });
+  }
+}
+
+@Injectable()
+export class EstimatesService {
+  constructor(
+    private readonly aiService: AiService,
+    private readonly modelsService: ModelsService,
+  ) {}
+
+  async refineEstimate(request: EstimateRequest, clientAddress: string): Promise<EstimateResponse> {
+    const model = await this.modelsService.getModel(request.modelId);
+    if (model.kind !== 'slot') {
+      throw new ApiError('validation_failed', `modelId (${model.id}) is not a slot`, { field: 'modelId' });
+    }
+    const estimate = computeEstimate(model, request.snapshot);
+    const prompt = createEstimatePrompt(model, estimate, request);
+    const { reasons, weights } = await this.aiService.runTask(prompt, clientAddress);
+    const probs = request.notes ? applySettingWeights(estimate.probs, weights) : estimate.probs;
+
+    return {
+      probs,
+      verdict: getVerdict(probs, request.snapshot.games),
+      expectedPayoutRate: getExpectedPayoutRate(model, probs),
+      reasons,
+      isAdjusted: probs.some(
+        (probability, index) => Math.abs(probability - estimate.probs[index]) > MIN_ADJUSTMENT,
+      ),
+    };
+  }
+}

@@ -1,0 +1,36 @@
+import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
+import { ApiError } from './api-error.ts';
+import type { ErrorCode } from './error-codes.ts';
+
+const logger = new Logger('ApiExceptionFilter');
+
+const CODES_BY_CLIENT_STATUS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'payload_too_large',
+  429: 'rate_limited',
+};
+
+/** Nest's exceptions expose getStatus(); Fastify's expose statusCode. */
+function getFrameworkStatus(exception: Error): number {
+  if (exception instanceof HttpException) return exception.getStatus();
+  return 'statusCode' in exception ? Number(exception.statusCode) : 500;
+}
+
+/** Logs an unexpected exception and hides its message from the client. */
+export function convertToApiError(exception: Error): ApiError {
+  if (exception instanceof ApiError) return exception;
+  const status = getFrameworkStatus(exception);
+  if (status < 500)
+    return new ApiError(CODES_BY_CLIENT_STATUS[status] ?? 'validation_failed', exception.message);
+  logger.error(exception.stack);
+  return new ApiError('internal_error', 'Unexpected server error');
+}
+
+@Catch()
+export class ApiExceptionFilter implements ExceptionFilter {
+  catch(exception: Error, host: ArgumentsHost): void {
+    const error = convertToApiError(exception);
+    void host.switchToHttp().getResponse<FastifyReply>().status(error.status).send(error.toResponse());
+  }
+}

@@ -1,0 +1,23 @@
+import { countCharacters, LANGUAGES } from '@rokuscope/shared';
+import { z } from 'zod';
+
+export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
+
+/** The id of an imported record, such as a model or a hall. */
+export const catalogIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Trimmed user text, measured as the app measures it. PostgreSQL cannot store NUL or a lone surrogate. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => !text.includes('\0') && !/\p{Surrogate}/u.test(text),
+      'must not contain NUL or a lone surrogate',
+    )
+    .refine((text) => {
+      const length = countCharacters(text);
+      return length >= minLength && length <= maxLength;
+    }, `must have ${minLength}-${maxLength} characters`)
+    .meta({ minLength, maxLength });
+}

@@ -1,0 +1,17 @@
+import type { z } from 'zod';
+
+export type LlmRequest<Output> = {
+  /** A snake_case name, used in logs and as the name of the output schema. */
+  task: string;
+  /** The system message. It never contains user text. */
+  instructions: string;
+  /** Facts and user text, sent as one JSON document so that user text cannot pose as another message. */
+  input: object;
+  jpegImage?: Buffer;
+  outputSchema: z.ZodType<Output>;
+};
+
+export abstract class LlmClient {
+  /** Rejects with an ApiError whose code is ai_timeout, ai_refused or ai_unavailable. */
+  abstract generateOutput<Output>(request: LlmRequest<Output>): Promise<Output>;
+}

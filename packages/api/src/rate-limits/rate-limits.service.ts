@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import { getTokyoDayRange } from '@rokuscope/shared';
+import { Clock } from '../adapters/clock.ts';
+import { Database, type Queryable } from '../database/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { ErrorCode } from '../http/error-codes.ts';
+import { RateLimitsRepository } from './rate-limits.repository.ts';
+
+export type RateLimit = {
+  scope: string;
+  limit: number;
+  /** A fixed window; 'day' is a calendar day in Asia/Tokyo. */
+  period: 'minute' | 'hour' | 'day';
+  errorCode: ErrorCode;
+};
+
+const PERIOD_MS = { minute: 60_000, hour: 3_600_000 };
+
+function getWindowEnd(period: RateLimit['period'], time: Date): Date {
+  if (period === 'day') return getTokyoDayRange(time).end;
+  return new Date((Math.floor(time.getTime() / PERIOD_MS[period]) + 1) * PERIOD_MS[period]);
+}
+
+@Injectable()
+export class RateLimitsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly rateLimitsRepository: RateLimitsRepository,
+  ) {}
+
+  /** Counts one request by `subject` or throws `errorCode`. A rollback of `queryable` restores the count. */
+  async consumeLimit(
+    { scope, limit, period, errorCode }: RateLimit,
+    subject: string,
+    queryable: Queryable = this.database,
+  ): Promise<void> {
+    const now = this.clock.getTime();
+    const expiresAt = getWindowEnd(period, now);
+    if (await this.rateLimitsRepository.incrementCount(queryable, { scope, subject, limit, expiresAt }))
+      return;
+
+    const retryAfterSeconds = Math.ceil((expiresAt.getTime() - now.getTime()) / 1000);
+    throw new ApiError(errorCode, `${scope} limit (${limit} per ${period}) is reached`, {
+      limit,
+      retryAfterSeconds,
+    });
+  }
+}
