@@ -6,11 +6,13 @@ import { AppModule } from './app.module.ts';
 import { ApiExceptionFilter } from './http/api-exception.filter.ts';
 import { validationPipe } from './http/validation.pipe.ts';
 
+const MAX_BODY_BYTES = 4 * 1024 * 1024;
+
 /** Builds the application for every entry point: production, development and tests. */
 export async function createApp(dependencies: ServerDependencies): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.register(dependencies),
-    new FastifyAdapter({ trustProxy: dependencies.config.TRUST_PROXY ?? false }),
+    new FastifyAdapter({ bodyLimit: MAX_BODY_BYTES, trustProxy: dependencies.config.TRUST_PROXY ?? false }),
     { abortOnError: false },
   );
   // The API uses bearer tokens and no cookies, so embedding a response in another origin exposes nothing.

@@ -21,7 +21,7 @@ function assertCount(field: string, value: number, limitName = '', limit = Infin
   if (value > limit) throw new SnapshotValidationError(field, value, `exceeds ${limitName} (${limit})`);
 }
 
-function validateBonusCounts(snapshot: PlaySessionSnapshot): void {
+export function validateBonusCounts(snapshot: PlaySessionSnapshot): void {
   assertCount('games', snapshot.games);
   assertCount('big', snapshot.big, 'games', snapshot.games);
   assertCount('reg', snapshot.reg, 'games', snapshot.games);
