@@ -1,0 +1,33 @@
+import { File, Paths } from 'expo-file-system';
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+/** Stored files are addressed by name, because iOS moves the document directory when the app is updated. */
+export type FileAdapter = {
+  /** Renders `view` to a temporary PNG file and returns its URI. */
+  captureView(view: View): Promise<string>;
+  /** Copies `sourceUri` into the document directory. */
+  storeFile(sourceUri: string, fileName: string): Promise<void>;
+  getFileUri(fileName: string): string;
+  deleteFile(fileName: string): void;
+};
+
+/** Some native modules return a bare path where others need a file URI. */
+export function convertToFileUri(pathOrUri: string): string {
+  return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
+}
+
+export const deviceFiles: FileAdapter = {
+  async captureView(view) {
+    // useRenderInContext lets iOS draw a view that lies outside the screen.
+    return convertToFileUri(
+      await captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true }),
+    );
+  },
+  storeFile: (sourceUri, fileName) => new File(sourceUri).copy(new File(Paths.document, fileName)),
+  getFileUri: (fileName) => new File(Paths.document, fileName).uri,
+  deleteFile(fileName) {
+    const file = new File(Paths.document, fileName);
+    if (file.exists) file.delete();
+  },
+};

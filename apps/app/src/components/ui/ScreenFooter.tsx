@@ -1,0 +1,9 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+type ScreenFooterProps = { children: ReactNode };
+
+/** Holds a screen's main actions within thumb reach. */
+export function ScreenFooter({ children }: ScreenFooterProps): ReactElement {
+  return <View className="flex-row items-center gap-2.5 px-4 pb-2 pt-2.5">{children}</View>;
+}

@@ -1,0 +1,58 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { COLORS } from '@/constants/theme';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+export const TEXT_INPUT_DEFAULTS: TextInputProps = {
+  placeholderTextColor: COLORS.textTertiary,
+  selectionColor: COLORS.primary,
+  keyboardAppearance: 'dark',
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
+};
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  error?: string;
+  isFigure?: boolean;
+  /** Controls shown beside the input. */
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  error,
+  isFigure = false,
+  accessory,
+  className,
+  ...props
+}: TextFieldProps): ReactElement {
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      <Text variant="bodySmall" color="textSecondary">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <TextInput
+          {...TEXT_INPUT_DEFAULTS}
+          aria-label={label}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
+            isFigure ? 'font-mono text-[17px] font-semibold' : 'font-sans text-[15px]',
+            props.multiline ? 'min-h-24' : 'min-h-12',
+            error ? 'border-error' : 'border-border focus:border-primary',
+          )}
+          {...props}
+        />
+        {accessory}
+      </View>
+      {error !== undefined && (
+        <Text role="alert" variant="caption" color="error">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
