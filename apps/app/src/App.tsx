@@ -1,0 +1,49 @@
+import '../global.css';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Adapters } from '@/adapters/adapters';
+import { queryClient } from '@/api/query-client';
+import { persistOptions } from '@/api/query-persistence';
+import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { ToastHost } from '@/components/ui';
+import { AdaptersContext } from '@/hooks/use-adapters';
+import { useDevice } from '@/hooks/use-device';
+import { useStartup } from '@/hooks/use-startup';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+function AppContent(): ReactElement | null {
+  const { isReady } = useStartup();
+  const { onboarded } = useDevice();
+  if (!isReady) return null;
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {onboarded ? <RootNavigator /> : <OnboardingScreen />}
+    </PersistQueryClientProvider>
+  );
+}
+
+type AppProps = { adapters: Adapters };
+
+export function App({ adapters }: AppProps): ReactElement {
+  return (
+    <AdaptersContext value={adapters}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="light" />
+          <ErrorBoundary>
+            <AppContent />
+          </ErrorBoundary>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </AdaptersContext>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlaySessionMenu } from '@/components/play-session/PlaySessionMenu';
+import { IconButton, ScreenHeader } from '@/components/ui';
+import { useMachine } from '@/hooks/use-machine';
+import { joinDetails } from '@/utils/join-details';
+import type { PlaySession } from '@/utils/play-session/play-session';
+
+type CounterHeaderProps = { session: PlaySession };
+
+export function CounterHeader({ session }: CounterHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = useMachine(session);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        subtitle={joinDetails(
+          session.hallName,
+          session.unit !== null && t('playSessions.unitLabel', { unit: session.unit }),
+        )}
+        actions={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common.menu')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
+      {isMenuOpen && (
+        <PlaySessionMenu
+          session={session}
+          onClose={() => setIsMenuOpen(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </>
+  );
+}

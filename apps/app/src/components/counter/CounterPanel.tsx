@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Counter } from '@rokuscope/shared';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { MoneyCard } from '@/components/play-session/MoneyCard';
+import { MoneySheet } from '@/components/play-session/MoneySheet';
+import { ChipTabs, Notice, ScreenScrollView, Text } from '@/components/ui';
+import { useCountHistory } from '@/hooks/use-count-history';
+import { useMachine } from '@/hooks/use-machine';
+import { getOrCreateEstimate } from '@/stores/estimates';
+import { hasPendingTaps } from '@/utils/play-session/counting';
+import type { PlayCounts, PlaySession } from '@/utils/play-session/play-session';
+import { createSessionSnapshot, estimateIfValid } from '@/utils/play-session/session-snapshot';
+import { ConfirmGamesSheet } from './ConfirmGamesSheet';
+import { CountEntrySheet } from './CountEntrySheet';
+import { CounterFooter } from './CounterFooter';
+import { CounterGrid } from './CounterGrid';
+import { GamesCard } from './GamesCard';
+import { HintsPanel } from './HintsPanel';
+import { KoyakuSheet } from './KoyakuSheet';
+import { LiveEstimateCard } from './LiveEstimateCard';
+import { NotesPanel } from './NotesPanel';
+import { TrendPanel } from './TrendPanel';
+
+type PanelTab = 'counters' | 'hints' | 'notes' | 'trend';
+
+type OpenSheet = { type: 'counts' | 'confirmGames' | 'end' } | { type: 'koyaku'; counter: Counter };
+
+type CounterPanelProps = { session: PlaySession };
+
+export function CounterPanel({ session }: CounterPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const machine = useMachine(session);
+  const { changeCounts, undoChange, canUndo } = useCountHistory(session);
+  const [tab, setTab] = useState<PanelTab>('counters');
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const [isSubtracting, setIsSubtracting] = useState(false);
+
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  const model = machine.slotModel;
+  const snapshot = createSessionSnapshot(session);
+  const estimate = model && estimateIfValid(model, snapshot);
+  const tabs: PanelTab[] = model ? ['counters', 'hints', 'notes', 'trend'] : ['counters', 'notes'];
+
+  function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
+    if (!model) return;
+    const { id } = getOrCreateEstimate(session.id, model, createSessionSnapshot({ ...session, ...counts }));
+    navigation.navigate('EstimateResult', { estimateId: id, shouldAskAi });
+  }
+
+  function askAi(): void {
+    if (!estimate || hasPendingTaps(session)) setSheet({ type: 'confirmGames' });
+    else openResult(session, true);
+  }
+
+  function saveCounts(counts: PlayCounts): void {
+    changeCounts(() => counts);
+  }
+
+  function saveCountsAndAskAi(counts: PlayCounts): void {
+    saveCounts(counts);
+    openResult(counts, true);
+  }
+
+  function editCounts(counter?: Counter): void {
+    setSheet(counter?.role === 'koyaku' ? { type: 'koyaku', counter } : { type: 'counts' });
+  }
+
+  /** On a short screen, keeps the counters in reach and lets the estimate scroll away instead. */
+  function revealCounters(): void {
+    if (tab === 'counters' && session.status === 'active')
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
+  const closeSheet = (): void => setSheet(undefined);
+  const counterProps = { session, machine, isSubtracting, onChange: changeCounts, onEdit: editCounts };
+  const sheetProps = { counts: session, machine, onClose: closeSheet };
+
+  return (
+    <>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={revealCounters}
+        contentContainerClassName="grow gap-1"
+      >
+        <View className="gap-2 px-4">
+          {model ? (
+            <LiveEstimateCard
+              model={model}
+              snapshot={snapshot}
+              estimate={estimate}
+              onPress={estimate ? () => openResult(session, false) : editCounts}
+            />
+          ) : (
+            <Notice message={t('playSessions.noEstimate')} />
+          )}
+          <MoneyCard session={session} />
+        </View>
+        <ChipTabs
+          options={tabs.map((value) => ({ value, label: t(`counter.${value}Tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        <View className="grow gap-2 px-4">
+          {tab === 'counters' && (
+            <>
+              {model?.gameBasis === 'normalGames' && (
+                <Text variant="caption" color="info">
+                  {t('counter.normalGamesNotice')}
+                </Text>
+              )}
+              <GamesCard {...counterProps} />
+              <CounterGrid {...counterProps} estimate={estimate} />
+            </>
+          )}
+          {tab === 'hints' && model && <HintsPanel session={session} model={model} />}
+          {tab === 'notes' && <NotesPanel session={session} canAskAi={model !== undefined} />}
+          {tab === 'trend' && model && <TrendPanel session={session} model={model} />}
+        </View>
+      </ScreenScrollView>
+      <CounterFooter
+        session={session}
+        hasEstimate={model !== undefined}
+        canUndo={canUndo}
+        isSubtracting={isSubtracting}
+        onUndo={undoChange}
+        onToggleSubtract={() => setIsSubtracting(!isSubtracting)}
+        onAskAi={askAi}
+        onEnd={() => setSheet({ type: 'end' })}
+      />
+      {sheet?.type === 'counts' && <CountEntrySheet {...sheetProps} onSubmit={saveCounts} />}
+      {sheet?.type === 'koyaku' && (
+        <KoyakuSheet {...sheetProps} counter={sheet.counter} onSubmit={saveCounts} />
+      )}
+      {sheet?.type === 'confirmGames' && <ConfirmGamesSheet {...sheetProps} onSubmit={saveCountsAndAskAi} />}
+      {sheet?.type === 'end' && <MoneySheet session={session} endsSession onClose={closeSheet} />}
+    </>
+  );
+}

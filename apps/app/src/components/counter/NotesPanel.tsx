@@ -1,0 +1,51 @@
+import { countCharacters, MAX_NOTE_LENGTH } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Text, TextField } from '@/components/ui';
+import { updatePlaySession } from '@/stores/play-sessions';
+import type { PlaySession } from '@/utils/play-session/play-session';
+
+type NoteFieldProps = { session: PlaySession; name: 'machineNotes' | 'hallNotes' };
+
+/** Saves on every change. Text over the limit stays in the field, with an error, until it is shortened. */
+function NoteField({ session, name }: NoteFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [oversizedText, setOversizedText] = useState<string>();
+
+  function changeText(text: string): void {
+    const isOversized = countCharacters(text) > MAX_NOTE_LENGTH;
+    setOversizedText(isOversized ? text : undefined);
+    if (!isOversized) updatePlaySession(session.id, { [name]: text });
+  }
+
+  return (
+    <TextField
+      multiline
+      label={t(`counter.${name}`)}
+      placeholder={t(`counter.${name}Placeholder`)}
+      value={oversizedText ?? session[name]}
+      onChangeText={changeText}
+      error={
+        oversizedText &&
+        t('common.textTooLong', { max: MAX_NOTE_LENGTH, length: countCharacters(oversizedText) })
+      }
+    />
+  );
+}
+
+type NotesPanelProps = { session: PlaySession; canAskAi: boolean };
+
+export function NotesPanel({ session, canAskAi }: NotesPanelProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <NoteField session={session} name="machineNotes" />
+      <NoteField session={session} name="hallNotes" />
+      {canAskAi && (
+        <Text variant="caption" color="textTertiary">
+          {t('counter.notesDisclosure')}
+        </Text>
+      )}
+    </Card>
+  );
+}

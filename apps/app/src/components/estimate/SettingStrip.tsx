@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SETTING_COLORS } from '@/constants/theme';
+
+type SettingStripProps = { probs: number[] };
+
+/** One bar divided by the six probabilities. */
+export function SettingStrip({ probs }: SettingStripProps): ReactElement {
+  return (
+    <View aria-hidden className="h-2 flex-row gap-0.5 overflow-hidden rounded-full">
+      {SETTING_COLORS.map(
+        (color, index) =>
+          probs[index] > 0 && (
+            <View key={color} style={{ flex: probs[index] * 100, backgroundColor: color }} />
+          ),
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { searchModels, type MachineModel } from '@rokuscope/shared';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ModelRow } from '@/components/models/ModelRow';
+import { EmptyState, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
+import { useModels } from '@/hooks/use-models';
+import { useRecentMachines } from '@/hooks/use-recent-machines';
+import { selectModel, type MachineSelection } from '@/utils/play-session/play-session';
+
+type MachineOption = { selection: MachineSelection; model: MachineModel | undefined };
+
+/** Recent machines come first, also among search results. */
+function listOptions(
+  models: MachineModel[],
+  recentMachines: MachineSelection[],
+  query: string,
+): MachineOption[] {
+  const matches = searchModels(models, query);
+  const recentOptions = recentMachines
+    .map((selection) => ({ selection, model: matches.find(({ id }) => id === selection.modelId) }))
+    .filter(({ model }) => query === '' || model);
+  const otherModels = matches.filter((model) => !recentOptions.some((option) => option.model === model));
+  return [...recentOptions, ...otherModels.map((model) => ({ selection: selectModel(model), model }))];
+}
+
+type MachinePickerProps = { onSelect: (selection: MachineSelection) => void };
+
+export function MachinePicker({ onSelect }: MachinePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const models = useModels();
+  const recentMachines = useRecentMachines();
+  const query = text.trim();
+
+  function renderOption({
+    item: { model, selection },
+    index,
+  }: {
+    item: MachineOption;
+    index: number;
+  }): ReactElement {
+    const isSectionStart = query === '' && (index === 0 || index === recentMachines.length);
+    const onPress = (): void => onSelect(selection);
+    return (
+      <View className="mx-4 border-b border-border">
+        {isSectionStart && (
+          <SectionTitle
+            title={t(index < recentMachines.length ? 'playSessions.recentModels' : 'playSessions.allModels')}
+            className="pt-4"
+          />
+        )}
+        {model ? (
+          <ModelRow model={model} onPress={onPress} />
+        ) : (
+          <ListRow title={selection.modelName} onPress={onPress} />
+        )}
+      </View>
+    );
+  }
+
+  const unlistedOptions = (['slot', 'pachinko'] as const).map((machineKind) => (
+    <ListRow
+      key={machineKind}
+      icon="create-outline"
+      title={t('playSessions.useUnlistedModel', { name: query })}
+      description={t(`playSessions.${machineKind}`)}
+      onPress={() => onSelect({ modelId: null, modelName: query, machineKind })}
+    />
+  ));
+  const unlistedHint = (
+    <Text variant="caption" color="textTertiary" className="text-center">
+      {t('playSessions.unlistedModelHint')}
+    </Text>
+  );
+
+  return (
+    <>
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        placeholder={t('playSessions.searchModels')}
+        className="mx-4 mb-1"
+      />
+      <FlashList
+        data={listOptions(models, recentMachines, query)}
+        renderItem={renderOption}
+        keyExtractor={({ selection }) =>
+          selection.modelId ?? `${selection.machineKind}:${selection.modelName}`
+        }
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('playSessions.noModelTitle')}
+            message={t('playSessions.noModelBody')}
+          />
+        }
+        ListFooterComponent={<View className="p-4">{query === '' ? unlistedHint : unlistedOptions}</View>}
+      />
+    </>
+  );
+}

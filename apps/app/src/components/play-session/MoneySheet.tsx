@@ -1,0 +1,77 @@
+import { parseNumber } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, NumberField, type NumberFormValues } from '@/components/ui';
+import { saveHallTerms } from '@/stores/hall-terms';
+import { endPlaySession, updatePlaySession } from '@/stores/play-sessions';
+import { formatSignedNumber } from '@/utils/format-number';
+import { parseNumberFields } from '@/utils/parse-number-fields';
+import type { PlaySession } from '@/utils/play-session/play-session';
+import { RateFields } from './RateFields';
+
+const MAX_AMOUNT = 9_999_999;
+const CASH_STEP_YEN = 1000;
+const FIELD_NAMES = ['investment', 'investmentMedals', 'payout', 'lendingRate', 'exchangeRate'] as const;
+
+type MoneySheetProps = { session: PlaySession; endsSession?: boolean; onClose: () => void };
+
+export function MoneySheet({ session, endsSession = false, onClose }: MoneySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm<NumberFormValues>({
+    defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const amountProps = { control: form.control, max: MAX_AMOUNT, placeholder: '0', isOptional: true };
+
+  function saveAmounts(values: NumberFormValues): void {
+    const amounts = parseNumberFields(values);
+    updatePlaySession(session.id, amounts);
+    if (session.status === 'active') saveHallTerms({ ...session, ...amounts });
+    if (endsSession) endPlaySession(session.id);
+    onClose();
+  }
+
+  function renderAddButton(name: string, step: number): ReactElement {
+    const addStep = (): void =>
+      form.setValue(name, String((parseNumber(form.getValues(name)) ?? 0) + step), { shouldDirty: true });
+    return (
+      <Button
+        variant="secondary"
+        size="small"
+        label={formatSignedNumber(step)}
+        onPress={addStep}
+        className="min-w-20"
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={t('playSessions.money')}
+      onClose={onClose}
+      hasUnsavedInput={isDirty}
+      footer={
+        <Button
+          label={t(endsSession ? 'playSessions.end' : 'common.save')}
+          onPress={form.handleSubmit(saveAmounts)}
+        />
+      }
+    >
+      <NumberField
+        {...amountProps}
+        name="investment"
+        label={t('playSessions.cashInvestment')}
+        accessory={renderAddButton('investment', CASH_STEP_YEN)}
+      />
+      <NumberField
+        {...amountProps}
+        name="investmentMedals"
+        label={t(`playSessions.${session.machineKind}Banked`)}
+        accessory={renderAddButton('investmentMedals', Math.round(session.lendingRate))}
+      />
+      <NumberField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
+      <RateFields form={form} machineKind={session.machineKind} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { calculateBalance } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EstimateBasis } from '@/components/estimate/EstimateBasis';
+import { SettingStrip } from '@/components/estimate/SettingStrip';
+import { VerdictTag } from '@/components/estimate/VerdictTag';
+import { Card, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { useMachine } from '@/hooks/use-machine';
+import { getCatalogLabel } from '@/i18n/catalog-labels';
+import type { Estimate } from '@/stores/estimates';
+import { formatDateTime } from '@/utils/format-date';
+import { formatNumber } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
+import type { PlaySession } from '@/utils/play-session/play-session';
+import {
+  createSessionSnapshot,
+  estimateIfValid,
+  isSameSnapshot,
+} from '@/utils/play-session/session-snapshot';
+import { BalanceText } from './BalanceText';
+
+type PlaySessionCardProps = {
+  session: PlaySession;
+  latestEstimate?: Estimate;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
+
+export function PlaySessionCard({
+  session,
+  latestEstimate,
+  onPress,
+  onLongPress,
+}: PlaySessionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { name, slotModel, counters } = useMachine(session);
+  const snapshot = createSessionSnapshot(session);
+  const deviceEstimate = slotModel && estimateIfValid(slotModel, snapshot);
+  // The AI's adjustment holds only until the counts change.
+  const estimate =
+    latestEstimate && isSameSnapshot(latestEstimate.snapshot, snapshot) ? latestEstimate : deviceEstimate;
+  const bonusTexts = counters.flatMap((counter) =>
+    counter.role === 'koyaku' ? [] : `${getCatalogLabel(counter, language)} ${session[counter.role]}`,
+  );
+
+  return (
+    <Card
+      tone={session.status === 'active' ? 'primary' : undefined}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      className="gap-2.5 p-4"
+    >
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textTertiary">
+            {joinDetails(
+              session.hallName,
+              session.unit !== null && t('playSessions.unitLabel', { unit: session.unit }),
+              formatDateTime(session.startedAt, language),
+            )}
+          </Text>
+        </View>
+        {estimate && <VerdictTag verdict={estimate.verdict} />}
+      </View>
+      {estimate && deviceEstimate && (
+        <View className="gap-1.5">
+          <SettingStrip probs={estimate.probs} />
+          <EstimateBasis snapshot={snapshot} estimate={deviceEstimate} />
+        </View>
+      )}
+      <View className="flex-row items-center gap-2">
+        <Text variant="figureSmall" color="textSecondary" className="flex-1">
+          {[`${formatNumber(session.games)}G`, ...bonusTexts].join(' ')}
+        </Text>
+        <BalanceText yen={calculateBalance(session).balanceYen} />
+      </View>
+    </Card>
+  );
+}

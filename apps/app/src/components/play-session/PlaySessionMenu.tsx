@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
+import { deletePlaySession, resumePlaySession } from '@/stores/play-sessions';
+import type { PlaySession } from '@/utils/play-session/play-session';
+import { MoneySheet } from './MoneySheet';
+
+type PlaySessionMenuProps = { session: PlaySession; onClose: () => void; onDeleted?: () => void };
+
+export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [step, setStep] = useState<'menu' | 'end' | 'delete'>('menu');
+
+  function editSession(): void {
+    onClose();
+    navigation.navigate('PlaySessionEdit', { sessionId: session.id });
+  }
+
+  function resumeSession(): void {
+    onClose();
+    resumePlaySession(session.id);
+  }
+
+  function deleteSession(): void {
+    onClose();
+    onDeleted?.();
+    deletePlaySession(session.id);
+  }
+
+  if (step === 'end') {
+    return <MoneySheet session={session} endsSession onClose={onClose} />;
+  }
+  if (step === 'delete') {
+    return (
+      <ConfirmSheet
+        title={t('playSessions.deleteTitle')}
+        message={t('playSessions.deleteBody')}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteSession}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <BottomSheet title={t('common.menu')} onClose={onClose}>
+      <View>
+        {session.status === 'active' ? (
+          <ListRow icon="flag" tone="primary" title={t('playSessions.end')} onPress={() => setStep('end')} />
+        ) : (
+          <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
+        )}
+        <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
+        <ListRow
+          icon="trash"
+          tone="error"
+          title={t('playSessions.delete')}
+          onPress={() => setStep('delete')}
+        />
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Language } from '@rokuscope/shared';
+import { useDevice } from './use-device';
+
+export function useLanguage(): Language {
+  return useDevice().uiLanguage;
+}

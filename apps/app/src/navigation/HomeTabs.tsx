@@ -1,0 +1,104 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text } from '@/components/ui';
+import { useDevice } from '@/hooks/use-device';
+import { CardsScreen } from '@/screens/cards/CardsScreen';
+import { PlaySessionListScreen } from '@/screens/estimate/PlaySessionListScreen';
+import { FeedScreen } from '@/screens/feed/FeedScreen';
+import { HallsScreen } from '@/screens/halls/HallsScreen';
+import type { Device } from '@/stores/device';
+import { MoreStack, type MoreStackParams } from './MoreStack';
+
+export type HomeTabParams = {
+  Estimate: undefined;
+  Feed: undefined;
+  Halls: undefined;
+  Cards: undefined;
+  More: NavigatorScreenParams<MoreStackParams> | undefined;
+};
+
+type TabIcon = 'stats-chart' | 'chatbubbles' | 'location' | 'albums' | 'ellipsis-horizontal-circle';
+
+const TAB_BAR_HEIGHT = 58;
+
+const START_ROUTES: Record<Device['startTab'], keyof HomeTabParams> = {
+  estimate: 'Estimate',
+  feed: 'Feed',
+  halls: 'Halls',
+  guide: 'More',
+};
+
+/** `initial: false` keeps the More menu beneath the guide. */
+const GUIDE_START_PARAMS = { screen: 'Guide', initial: false } as const;
+
+const Tab = createBottomTabNavigator<HomeTabParams>();
+
+function createTabOptions(title: string, icon: TabIcon): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'primary' : 'textTertiary'}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text variant="labelTiny" color={focused ? 'primary' : 'textTertiary'} allowFontScaling={false}>
+        {title}
+      </Text>
+    ),
+  };
+}
+
+/** The unused props declare this route's params to the root stack's types. */
+export function HomeTabs(
+  _props: StaticScreenProps<NavigatorScreenParams<HomeTabParams> | undefined>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { startTab } = useDevice();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      initialRouteName={START_ROUTES[startTab]}
+      backBehavior="initialRoute"
+      screenListeners={{ tabPress: () => void selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Estimate"
+        component={PlaySessionListScreen}
+        options={createTabOptions(t('tabs.estimate'), 'stats-chart')}
+      />
+      <Tab.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={createTabOptions(t('tabs.feed'), 'chatbubbles')}
+      />
+      <Tab.Screen
+        name="Halls"
+        component={HallsScreen}
+        options={createTabOptions(t('tabs.halls'), 'location')}
+      />
+      <Tab.Screen
+        name="Cards"
+        component={CardsScreen}
+        options={createTabOptions(t('tabs.cards'), 'albums')}
+      />
+      <Tab.Screen
+        name="More"
+        component={MoreStack}
+        options={createTabOptions(t('tabs.more'), 'ellipsis-horizontal-circle')}
+        initialParams={startTab === 'guide' ? GUIDE_START_PARAMS : undefined}
+      />
+    </Tab.Navigator>
+  );
+}

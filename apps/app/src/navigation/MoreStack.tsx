@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { GuideScreen } from '@/screens/guide/GuideScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+
+export type MoreStackParams = { MoreMenu: undefined; Guide: undefined };
+
+const Stack = createNativeStackNavigator<MoreStackParams>();
+
+export function MoreStack(): ReactElement {
+  return (
+    <Stack.Navigator initialRouteName="MoreMenu" screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="MoreMenu" component={MoreScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  createStaticNavigation,
+  DarkTheme,
+  type ParamListBase,
+  type PathConfig,
+  type StaticParamList,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { DEEP_LINK_PREFIX } from '@/constants/brand';
+import { COLORS } from '@/constants/theme';
+import { HomeTabs, type HomeTabParams } from './HomeTabs';
+import { estimateRoutes } from './routes/estimate-routes';
+
+const HOME_LINKING: PathConfig<HomeTabParams> = {
+  screens: {
+    Estimate: 'sessions',
+    Feed: 'feed',
+    Halls: 'halls',
+    Cards: 'cards',
+    More: { initialRouteName: 'MoreMenu', screens: { MoreMenu: 'more', Guide: 'guide' } },
+  },
+};
+
+const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Home',
+  screenOptions: { headerShown: false },
+  screens: {
+    Home: { screen: HomeTabs, linking: HOME_LINKING as PathConfig<ParamListBase> },
+    ...estimateRoutes,
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+// initialRouteName puts the tabs beneath a deep-linked screen, so that Back leads into the app.
+const LINKING = {
+  enabled: true,
+  prefixes: [DEEP_LINK_PREFIX],
+  config: { initialRouteName: 'Home' as const },
+};
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: COLORS.primary,
+    background: COLORS.background,
+    card: COLORS.surface,
+    text: COLORS.textPrimary,
+    border: COLORS.border,
+    notification: COLORS.primary,
+  },
+};
+
+export function RootNavigator(): ReactElement {
+  return <Navigation theme={THEME} linking={LINKING} />;
+}

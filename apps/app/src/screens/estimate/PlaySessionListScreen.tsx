@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MonthSummaryCard } from '@/components/play-session/MonthSummaryCard';
+import { PlaySessionCard } from '@/components/play-session/PlaySessionCard';
+import { PlaySessionMenu } from '@/components/play-session/PlaySessionMenu';
+import { Button, EmptyState, Screen, SectionTitle, TabHeader } from '@/components/ui';
+import { usePlaySessionList, type PlaySessionListItem } from '@/hooks/use-play-session-list';
+import type { PlaySession } from '@/utils/play-session/play-session';
+
+export function PlaySessionListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = usePlaySessionList();
+  const [menuSession, setMenuSession] = useState<PlaySession>();
+
+  function renderItem({
+    item: { session, latestEstimate, isFirstOfStatus },
+  }: {
+    item: PlaySessionListItem;
+  }): ReactElement {
+    return (
+      <View className="gap-2 pt-3">
+        {isFirstOfStatus && <SectionTitle title={t(`playSessions.${session.status}`)} />}
+        <PlaySessionCard
+          session={session}
+          latestEstimate={latestEstimate}
+          onPress={() => navigation.navigate('PlaySession', { sessionId: session.id })}
+          onLongPress={() => setMenuSession(session)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Screen hasGlow>
+      <TabHeader title={t('playSessions.title')} />
+      {items.length === 0 ? (
+        <EmptyState
+          icon="stats-chart"
+          tone="primary"
+          title={t('playSessions.emptyTitle')}
+          message={t('playSessions.emptyBody')}
+        />
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={({ session }) => session.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={MonthSummaryCard}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 88 }}
+        />
+      )}
+      <Button
+        size="floating"
+        icon="add"
+        label={t('playSessions.newSession')}
+        onPress={() => navigation.navigate('PlaySessionSetup')}
+        className="absolute bottom-4 right-4"
+      />
+      {menuSession && <PlaySessionMenu session={menuSession} onClose={() => setMenuSession(undefined)} />}
+    </Screen>
+  );
+}

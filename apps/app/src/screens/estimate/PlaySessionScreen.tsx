@@ -1,0 +1,23 @@
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { CounterHeader } from '@/components/counter/CounterHeader';
+import { CounterPanel } from '@/components/counter/CounterPanel';
+import { KeepAwake } from '@/components/counter/KeepAwake';
+import { MissingRecord } from '@/components/play-session/MissingRecord';
+import { Screen } from '@/components/ui';
+import { useRecord } from '@/hooks/use-records';
+import { playSessionCollection } from '@/stores/play-sessions';
+
+export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  const isFocused = useIsFocused();
+  const session = useRecord(playSessionCollection, route.params.sessionId);
+  if (!session) return <MissingRecord />;
+
+  return (
+    <Screen>
+      {isFocused && session.status === 'active' && <KeepAwake />}
+      <CounterHeader session={session} />
+      <CounterPanel session={session} />
+    </Screen>
+  );
+}

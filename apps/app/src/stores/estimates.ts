@@ -1,0 +1,67 @@
+import { estimateSettings, VERDICTS, type PlaySessionSnapshot, type SlotModel } from '@rokuscope/shared';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { snapshotSchema } from '@/utils/play-session/play-session';
+import { isSameSnapshot } from '@/utils/play-session/session-snapshot';
+import { RecordCollection } from './storage/record-collection';
+
+const estimateSchema = z.object({
+  id: z.string(),
+  sessionId: z.string(),
+  createdAt: z.iso.datetime(),
+  snapshot: snapshotSchema,
+  probs: z.array(z.number()).length(6),
+  verdict: z.enum(VERDICTS),
+  /** The AI's reasons; empty until it has answered. */
+  reasons: z.array(z.string()),
+  isAdjusted: z.boolean(),
+  photoUrl: z.string().nullable(),
+  reachJudgement: z.enum(['yes', 'no', 'unsure']).nullable(),
+});
+
+export type Estimate = z.infer<typeof estimateSchema>;
+
+export const estimateCollection = new RecordCollection({
+  name: 'estimates',
+  scope: 'owner',
+  schema: estimateSchema,
+});
+
+/** Returns the stored estimate of a valid `snapshot`, or stores the on-device one. The AI's answer updates it. */
+export function getOrCreateEstimate(
+  sessionId: string,
+  model: SlotModel,
+  snapshot: PlaySessionSnapshot,
+): Estimate {
+  const stored = estimateCollection
+    .getAll()
+    .find((estimate) => estimate.sessionId === sessionId && isSameSnapshot(estimate.snapshot, snapshot));
+  if (stored) return stored;
+
+  const { probs, verdict } = estimateSettings(model, snapshot);
+  const estimate: Estimate = {
+    id: randomUUID(),
+    sessionId,
+    createdAt: new Date().toISOString(),
+    snapshot,
+    probs,
+    verdict,
+    reasons: [],
+    isAdjusted: false,
+    photoUrl: null,
+    reachJudgement: null,
+  };
+  void estimateCollection.save(estimate);
+  return estimate;
+}
+
+export function updateEstimate(estimateId: string, changes: Partial<Estimate>): void {
+  const estimate = estimateCollection.get(estimateId);
+  if (estimate) void estimateCollection.save({ ...estimate, ...changes });
+}
+
+export function removeSessionEstimates(sessionId: string): void {
+  for (const estimate of estimateCollection.getAll()) {
+    if (estimate.sessionId === sessionId) void estimateCollection.remove(estimate.id);
+  }
+}

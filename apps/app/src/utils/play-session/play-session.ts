@@ -1,0 +1,113 @@
+import { HALL_TENDENCIES, type MachineModel } from '@rokuscope/shared';
+import { z } from 'zod';
+
+const countSchema = z.int().min(0);
+const countsByKeySchema = z.record(z.string(), countSchema);
+const bonusCountsSchema = z.object({ games: countSchema, big: countSchema, reg: countSchema });
+const checkpointSchema = bonusCountsSchema.extend({ koyaku: countsByKeySchema });
+
+export const snapshotSchema = checkpointSchema.extend({
+  startCounts: bonusCountsSchema.optional(),
+  koyakuGames: countsByKeySchema.optional(),
+  settingHintIds: z.array(z.string()).optional(),
+  hallTendency: z.enum(HALL_TENDENCIES).optional(),
+  settingDistribution: z.array(z.number().positive()).length(6).optional(),
+});
+
+const playCountsSchema = checkpointSchema.extend({
+  startCounts: bonusCountsSchema,
+  /** The part of `koyaku` that was tapped after the last game-count entry. */
+  pendingKoyaku: countsByKeySchema,
+  /** The game count at which counting began. Default: startCounts.games. */
+  koyakuStartGames: countsByKeySchema,
+  /** Confirmed counts at earlier game-count entries, ascending, for the trend. */
+  checkpoints: z.array(checkpointSchema),
+});
+
+export const hallTermsSchema = z.object({
+  hallTendency: z.enum(HALL_TENDENCIES),
+  lendingRate: z.number().positive(),
+  exchangeRate: z.number().positive(),
+});
+
+const playSessionSetupSchema = hallTermsSchema.extend({
+  /** Null for a machine outside the catalogue. */
+  modelId: z.string().nullable(),
+  modelName: z.string(),
+  machineKind: z.enum(['slot', 'pachinko']),
+  hallId: z.string().nullable(),
+  hallName: z.string().nullable(),
+  unit: countSchema.nullable(),
+  /** A setting distribution fitted from the hall's data. It overrides hallTendency. */
+  fittedDistribution: z
+    .object({ shares: z.array(z.number().positive()).length(6), dayCount: countSchema })
+    .nullable(),
+  startCounts: bonusCountsSchema,
+});
+
+export const playSessionSchema = playSessionSetupSchema.extend({
+  ...playCountsSchema.shape,
+  id: z.string(),
+  ownerId: z.string().nullable(),
+  status: z.enum(['active', 'ended']),
+  startedAt: z.iso.datetime(),
+  endedAt: z.iso.datetime().nullable(),
+  updatedAt: z.iso.datetime(),
+  settingHintIds: z.array(z.string()),
+  investment: countSchema,
+  investmentMedals: countSchema,
+  payout: countSchema,
+  machineNotes: z.string(),
+  hallNotes: z.string(),
+});
+
+export type HallTerms = z.infer<typeof hallTermsSchema>;
+export type PlayCounts = z.infer<typeof playCountsSchema>;
+export type PlaySessionSetup = z.infer<typeof playSessionSetupSchema>;
+export type PlaySession = z.infer<typeof playSessionSchema>;
+export type MachineKind = PlaySession['machineKind'];
+export type MachineSelection = Pick<PlaySession, 'modelId' | 'modelName' | 'machineKind'>;
+
+export function createPlaySession(id: string, setup: PlaySessionSetup, startedAt: string): PlaySession {
+  return {
+    ...setup,
+    ...setup.startCounts,
+    id,
+    ownerId: null,
+    status: 'active',
+    startedAt,
+    endedAt: null,
+    updatedAt: startedAt,
+    koyaku: {},
+    pendingKoyaku: {},
+    koyakuStartGames: {},
+    checkpoints: [],
+    settingHintIds: [],
+    investment: 0,
+    investmentMedals: 0,
+    payout: 0,
+    machineNotes: '',
+    hallNotes: '',
+  };
+}
+
+export function getPlayCounts(session: PlayCounts): PlayCounts {
+  const { games, big, reg, koyaku, startCounts, pendingKoyaku, koyakuStartGames, checkpoints } = session;
+  return { games, big, reg, koyaku, startCounts, pendingKoyaku, koyakuStartGames, checkpoints };
+}
+
+export function selectModel({ id, name, kind }: MachineModel): MachineSelection {
+  return { modelId: id, modelName: name, machineKind: kind };
+}
+
+/** Totals include the start counts, so they are raised to at least those. */
+export function applySetup(session: PlaySession, setup: PlaySessionSetup): PlaySession {
+  const { games, big, reg } = setup.startCounts;
+  return {
+    ...session,
+    ...setup,
+    games: Math.max(session.games, games),
+    big: Math.max(session.big, big),
+    reg: Math.max(session.reg, reg),
+  };
+}

@@ -1,0 +1,75 @@
+import bundledModels from '@rokuscope/shared/data/models.json';
+import { screen } from '@testing-library/react-native';
+import { buildPlaySession } from '../play-sessions';
+import { pressButton, renderApp, typeText } from '../render-app';
+import { renderSession } from '../render-session';
+
+it('reaches the counter of a recent model in three taps', async () => {
+  await renderApp({
+    records: { 'guest/play-sessions': [buildPlaySession({ modelId: 'lycoris-recoil', status: 'ended' })] },
+  });
+  await pressButton('New session');
+  await pressButton(/Lycoris Recoil/);
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^Common bell/)).toBeOnTheScreen();
+});
+
+it('starts the totals at the readings on sitting down', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await typeText('Total games', '1,200');
+  await typeText('BIG', '５');
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^BIG 5 · 1\/240\.0/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['hall_a', '5.6'],
+  ['hall_b', '5'],
+])('after a rate is entered at hall_a, setup at %s offers %s', async (hallId, expected) => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v&hallId=hall_a&hallName=A' });
+  await typeText('Medals exchanged per ¥100', '5.6');
+  await pressButton('Start counting');
+  screen.unmount();
+
+  await renderApp({ path: `sessions/new?modelId=my-juggler-v&hallId=${hallId}&hallName=A` });
+  expect(screen.getByLabelText('Medals exchanged per ¥100')).toHaveDisplayValue(expected);
+});
+
+it('records an unlisted machine without an estimate', async () => {
+  await renderApp({ path: 'sessions/new' });
+  await typeText('Search by name or nickname', 'Prototype X');
+  await pressButton(/Slot$/);
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^BIG 0/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Ask AI' })).toBeNull();
+});
+
+it('offers a model that only the refreshed catalogue has', async () => {
+  const items = [{ ...bundledModels[0], id: 'new-model', nameEn: 'New Model' }];
+  await renderApp({ path: 'sessions/new', api: { 'GET /models': () => ({ items, nextCursor: null }) } });
+  expect(await screen.findByText('New Model')).toBeOnTheScreen();
+});
+
+it('ends a session with its payout', async () => {
+  await renderSession({ investment: 9000 });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await typeText('Medals paid out', '1,190枚');
+  await pressButton('End session');
+  expect(screen.getByText('+¥14,800')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^BIG/)).toBeDisabled();
+});
+
+it('resumes an ended session', async () => {
+  await renderSession({ status: 'ended' });
+  await pressButton('Resume');
+  expect(screen.getByLabelText(/^BIG/)).toBeEnabled();
+});
+
+it('deletes a session after confirmation', async () => {
+  await renderSession();
+  await pressButton('Menu');
+  await pressButton('Delete session');
+  await pressButton('Delete');
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
