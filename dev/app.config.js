@@ -1,0 +1,3 @@
+const appConfig = require('../apps/app/config/expo-config');
+
+module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'] };

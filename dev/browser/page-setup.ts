@@ -1,0 +1,33 @@
+import { onlineManager } from '@tanstack/react-query';
+import { Asset } from 'expo-asset';
+import { i18n } from '@/i18n/i18n';
+
+// A phone build embeds these fonts through the expo-font config plugin.
+const FONTS: [family: string, weight: string, asset: number][] = [
+  ['Inter', '400', require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')],
+  ['Inter', '700', require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf')],
+  [
+    'JetBrains Mono',
+    '600',
+    require('@expo-google-fonts/jetbrains-mono/600SemiBold/JetBrainsMono_600SemiBold.ttf'),
+  ],
+  ['Fraunces', '600', require('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf')],
+  ['Ionicons', '400', require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf')],
+];
+
+const styleRules = [
+  ...FONTS.map(
+    ([family, weight, asset]) =>
+      `@font-face { font-family: "${family}"; font-weight: ${weight}; src: url("${Asset.fromModule(asset).uri}"); }`,
+  ),
+  'input, textarea { outline: none; }',
+];
+document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules.join('\n') }));
+
+// The page language selects the regional forms of CJK glyphs.
+document.documentElement.lang = i18n.language;
+i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+
+// In Chromium, NetInfo listens only to navigator.connection, which can miss these transitions.
+addEventListener('online', () => onlineManager.setOnline(true));
+addEventListener('offline', () => onlineManager.setOnline(false));

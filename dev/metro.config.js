@@ -1,0 +1,1 @@
+module.exports = require('../apps/app/config/create-metro-config')(__dirname);

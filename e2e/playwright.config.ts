@@ -1,0 +1,71 @@
+import { defineConfig } from '@playwright/test';
+import {
+  API_PORT,
+  API_URL,
+  DATABASE_URL,
+  findChromium,
+  MEDIA_DIRECTORY,
+  PREVIEW_PORT,
+} from './support/environment.ts';
+
+const BUILD_TIMEOUT_MS = 15 * 60_000;
+const PHONE = { viewport: { width: 390, height: 844 }, safeArea: { top: 47, bottom: 24 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, safeArea: { top: 20, bottom: 0 } };
+
+function defineScreenshotProject(locale, device) {
+  return { name: `screenshots-${locale}`, testDir: 'screenshots', use: { locale, ...device } };
+}
+
+export default defineConfig({
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  use: {
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
+    actionTimeout: 20_000,
+    timezoneId: 'Asia/Tokyo',
+    hasTouch: true,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    },
+  },
+  projects: [
+    {
+      name: 'acceptance',
+      testDir: 'acceptance',
+      use: { locale: 'en', screenshot: 'only-on-failure', ...PHONE },
+    },
+    defineScreenshotProject('ja', PHONE),
+    defineScreenshotProject('en', PHONE),
+    defineScreenshotProject('es', SMALL_PHONE),
+  ],
+  webServer: [
+    {
+      command:
+        'tsx ../../e2e/support/remove-server-data.mts && npm run build:dev && node dist-dev/dev/main.js',
+      cwd: '../packages/api',
+      url: `${API_URL}/health/ready`,
+      timeout: BUILD_TIMEOUT_MS,
+      // Empty service addresses select the fakes even when .env configures real ones.
+      env: {
+        DATABASE_URL,
+        MEDIA_DIRECTORY,
+        PORT: String(API_PORT),
+        PUBLIC_URL: API_URL,
+        LLM_BASE_URL: '',
+        SMTP_URL: '',
+        AI_ADDRESS_MINUTE_LIMIT: '1000',
+        AI_ADDRESS_DAILY_LIMIT: '10000',
+      },
+    },
+    {
+      command: `npm run export:preview && sirv dist --single --dev --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      cwd: '../dev',
+      url: `http://127.0.0.1:${PREVIEW_PORT}`,
+      timeout: BUILD_TIMEOUT_MS,
+    },
+  ],
+});

@@ -1,0 +1,72 @@
+import { test as base, expect } from '@playwright/test';
+import * as catalogs from '../../apps/app/src/i18n/messages/index.ts';
+import { API_URL } from './environment.ts';
+
+const TRANSITION_DURATION_MS = 400;
+const DEVICE_ID = '00000000-0000-4000-8000-000000000001';
+
+export { expect };
+
+export const test = base.extend({
+  safeArea: [{ top: 0, bottom: 0 }, { option: true }],
+
+  /** Points the preview at the test API, and fails the test on an uncaught exception. */
+  page: async ({ page, context, safeArea }, use) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    await context.addInitScript((apiUrl) => (globalThis.previewApiUrl = apiUrl), API_URL);
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeArea });
+    await use(page);
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** Returns the app's text for a message key in the project's locale. */
+  t: async ({ locale }, use) => {
+    await use((messageKey, values = {}) => {
+      const [feature, key] = messageKey.split('.');
+      return catalogs[feature][key][locale].replace(/{{(\w+)}}/g, (_, name) => values[name]);
+    });
+  },
+
+  /** Taps the topmost button whose accessible name contains the text of a message key. */
+  tapButton: async ({ page, t }, use) => {
+    await use((messageKey, values) =>
+      page
+        .getByRole('button', { name: t(messageKey, values) })
+        .last()
+        .click(),
+    );
+  },
+
+  /** Writes device records, by storage prefix, before the app starts; then opens `path` as an onboarded guest. */
+  openApp: async ({ page, locale }, use) => {
+    await use(async (path = '/', recordsByPrefix = {}) => {
+      const device = {
+        id: DEVICE_ID,
+        onboarded: true,
+        startTab: 'estimate',
+        uiLanguage: locale,
+        trackingAllowed: false,
+      };
+      const entries = Object.entries({ 'device/preferences': [device], ...recordsByPrefix }).flatMap(
+        ([prefix, records]) =>
+          records.map((data) => [`${prefix}/${data.id}`, JSON.stringify({ version: 1, data })]),
+      );
+      await page.goto('/metadata.json');
+      await page.evaluate(
+        (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
+        entries,
+      );
+      await page.goto(path);
+    });
+  },
+
+  /** Saves output/<locale>/<name>.png. */
+  captureScreen: async ({ page, locale }, use) => {
+    await use(async (name) => {
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.screenshot({ path: `output/${locale}/${name}.png` });
+    });
+  },
+});

@@ -1,0 +1,25 @@
+import { buildPlaySession } from '../../apps/app/test/play-sessions.ts';
+
+export { buildPlaySession };
+
+export async function startSession({ page, t, tapButton }, query, modelName) {
+  await tapButton('playSessions.newSession');
+  await page.getByRole('searchbox', { name: t('playSessions.searchModels') }).fill(query);
+  await page.getByRole('button', { name: modelName }).first().click();
+  await tapButton('playSessions.start');
+}
+
+/** `textsByLabel` maps a field's label to the text to type. */
+export async function enterCounts({ page, tapButton }, textsByLabel) {
+  await tapButton('counter.enterCounts');
+  for (const [name, text] of Object.entries(textsByLabel))
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  await tapButton('counter.apply');
+}
+
+/** Opens the counter screen of a stored guest session. */
+export async function openSession(openApp, overrides) {
+  const session = buildPlaySession(overrides);
+  await openApp(`/sessions/${session.id}`, { 'guest/play-sessions': [session] });
+  return session;
+}
