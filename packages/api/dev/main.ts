@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { systemClock } from '../src/adapters/clock.ts';
 import { runCommand } from '../src/commands/run-command.ts';
 import { llmConfigSchema, parseConfig, serverConfigSchema } from '../src/config/config.ts';
@@ -11,6 +12,9 @@ const DEFAULT_ENVIRONMENT = {
   MEDIA_DIRECTORY: '.media',
 };
 
+// Start-up logs would scroll Expo's QR code out of the shared terminal.
+Logger.overrideLogger(['error', 'warn']);
+
 await runCommand(async () => {
   const config = parseConfig(serverConfigSchema, { ...DEFAULT_ENVIRONMENT, ...process.env });
   await prepareDatabase(config.DATABASE_URL);
@@ -23,4 +27,5 @@ await runCommand(async () => {
   // The browser preview runs on another origin.
   app.enableCors({ origin: true, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   await app.listen(config.PORT, '0.0.0.0');
+  console.log(`The API is listening on port ${config.PORT}.`);
 });
