@@ -12,6 +12,16 @@ import { DEEP_LINK_PREFIX } from '@/constants/brand';
 import { COLORS } from '@/constants/theme';
 import { HomeTabs, type HomeTabParams } from './HomeTabs';
 import { estimateRoutes } from './routes/estimate-routes';
+import { accountRoutes } from './routes/account-routes';
+import { balanceRoutes } from './routes/balance-routes';
+import { calmRoutes } from './routes/calm-routes';
+import { cardRoutes } from './routes/card-routes';
+import { feedRoutes } from './routes/feed-routes';
+import { guideRoutes } from './routes/guide-routes';
+import { hallRoutes } from './routes/hall-routes';
+import { hallAnalysisRoutes } from './routes/hall-analysis-routes';
+import { modelRoutes } from './routes/model-routes';
+import { photoRoutes } from './routes/photo-routes';
 
 const HOME_LINKING: PathConfig<HomeTabParams> = {
   screens: {
@@ -28,7 +38,17 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeTabs, linking: HOME_LINKING as PathConfig<ParamListBase> },
+    ...accountRoutes,
+    ...balanceRoutes,
+    ...calmRoutes,
+    ...cardRoutes,
     ...estimateRoutes,
+    ...feedRoutes,
+    ...guideRoutes,
+    ...hallRoutes,
+    ...hallAnalysisRoutes,
+    ...modelRoutes,
+    ...photoRoutes,
   },
 });
 

@@ -2,7 +2,7 @@ import type { EstimateInput, EstimateOutput } from '../../src/estimates/estimate
 import type { LlmRequest } from '../../src/llm/llm-client.ts';
 import { selectSampleText } from './sample-text.ts';
 
-export function createFakeEstimate(request: LlmRequest<unknown>): EstimateOutput {
+export function createFakeEstimateOutput(request: LlmRequest<unknown>): EstimateOutput {
   const { probs } = (request.input as EstimateInput).estimate;
   const setting = probs.indexOf(Math.max(...probs)) + 1;
   const reason = selectSampleText(request, {

@@ -1,8 +1,18 @@
 import type { LlmClient, LlmRequest } from '../../src/llm/llm-client.ts';
-import { createFakeEstimate } from './estimate.fake.ts';
+import { createFakeEstimateOutput } from './estimate.fake.ts';
+import { createFakeCalmOutput } from './calm.fake.ts';
+import { createFakeExplainOutput } from './explain.fake.ts';
+import { createFakeHallAnalysisOutput } from './hall-analysis.fake.ts';
+import { createFakePhotoOutput } from './photo.fake.ts';
+import { createFakeTranslateOutput } from './translate.fake.ts';
 
 const FAKES_BY_TASK: Record<string, (request: LlmRequest<unknown>) => unknown> = {
-  estimate: createFakeEstimate,
+  estimate: createFakeEstimateOutput,
+  calm: createFakeCalmOutput,
+  explain: createFakeExplainOutput,
+  hall_analysis: createFakeHallAnalysisOutput,
+  photo: createFakePhotoOutput,
+  translate: createFakeTranslateOutput,
 };
 
 export class FakeLlmClient implements LlmClient {

@@ -1,4 +1,7 @@
 import { AI_ERROR_STATUSES } from '../ai/ai.errors.ts';
+import { AUTH_ERROR_STATUSES } from '../auth/auth.errors.ts';
+import { CARDS_ERROR_STATUSES } from '../cards/cards.errors.ts';
+import { POSTS_ERROR_STATUSES } from '../posts/posts.errors.ts';
 
 /** The HTTP status of every error code. Each domain declares its codes in `<domain>.errors.ts`. */
 export const ERROR_STATUSES = {
@@ -11,6 +14,9 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   service_unavailable: 503,
   ...AI_ERROR_STATUSES,
+  ...AUTH_ERROR_STATUSES,
+  ...CARDS_ERROR_STATUSES,
+  ...POSTS_ERROR_STATUSES,
 };
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,0 +1,3 @@
+export type CameraAdapter = object;
+
+export const deviceCamera: CameraAdapter = {};

@@ -1,0 +1,3 @@
+export type MapAdapter = object;
+
+export const deviceMap: MapAdapter = {};

@@ -1,0 +1,3 @@
+export type SecureStorageAdapter = object;
+
+export const deviceSecureStorage: SecureStorageAdapter = {};

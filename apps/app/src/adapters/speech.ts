@@ -1,0 +1,3 @@
+export type SpeechAdapter = object;
+
+export const deviceSpeech: SpeechAdapter = {};

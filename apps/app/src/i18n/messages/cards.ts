@@ -1,0 +1,3 @@
+import type { MessageCatalog } from '../message';
+
+export const cards = {} satisfies MessageCatalog;

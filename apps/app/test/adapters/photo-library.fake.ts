@@ -1,0 +1,3 @@
+export function createFakePhotoLibrary() {
+  return { saveImage: jest.fn(async () => 'saved') };
+}

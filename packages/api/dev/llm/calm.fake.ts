@@ -1,0 +1,3 @@
+export function createFakeCalmOutput(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeExplainOutput(): object {
+  return {};
+}

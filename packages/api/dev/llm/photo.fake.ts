@@ -1,0 +1,3 @@
+export function createFakePhotoOutput(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { INestApplicationContext } from '@nestjs/common';
+
+export async function loadSamplePosts(_app: INestApplicationContext): Promise<void> {}
