@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { AiModule } from '../ai/ai.module.ts';
+import { CalmChatController } from './calm-chat.controller.ts';
+import { CalmChatService } from './calm-chat.service.ts';
 
-@Module({})
+@Module({ imports: [AiModule], controllers: [CalmChatController], providers: [CalmChatService] })
 export class CalmChatModule {}

@@ -1,0 +1,15 @@
+import { Injectable } from '@nestjs/common';
+import { AiService } from '../ai/ai.service.ts';
+import type { CalmReply, CalmRequest } from './calm-chat.schemas.ts';
+import { createCalmPrompt } from './calm.prompt.ts';
+
+/** Serves both transports. It is stateless: chat text is neither stored nor logged. */
+@Injectable()
+export class CalmChatService {
+  constructor(private readonly aiService: AiService) {}
+
+  async createReply(request: CalmRequest, clientAddress: string): Promise<CalmReply> {
+    const output = await this.aiService.runTask(createCalmPrompt(request), clientAddress);
+    return { messageId: request.id, ...output };
+  }
+}
