@@ -1,1 +1,2 @@
-export {};
+export const DISPLAY_NAME_MIN_LENGTH = 2;
+export const DISPLAY_NAME_MAX_LENGTH = 20;
