@@ -1,7 +1,12 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoLibraryAdapter } from '@/adapters/photo-library';
 
-/** Downloads the image in place of saving it to a photo library. */
+/** Picks with the browser's file dialog, and downloads an image in place of saving it to a photo library. */
 export const browserPhotoLibrary: PhotoLibraryAdapter = {
+  async pickImages(limit) {
+    const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: limit > 1 });
+    return (assets ?? []).slice(0, limit);
+  },
   async saveImage(uri) {
     Object.assign(document.createElement('a'), { href: uri, download: 'rokuscope.png' }).click();
     return 'saved';

@@ -1,4 +1,10 @@
-import { estimateSettings, VERDICTS, type PlaySessionSnapshot, type SlotModel } from '@rokuscope/shared';
+import {
+  estimateSettings,
+  REACH_JUDGEMENTS,
+  VERDICTS,
+  type PlaySessionSnapshot,
+  type SlotModel,
+} from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { snapshotSchema } from '@/utils/play-session/play-session';
@@ -15,8 +21,10 @@ const estimateSchema = z.object({
   /** The AI's reasons; empty until it has answered. */
   reasons: z.array(z.string()),
   isAdjusted: z.boolean(),
+  /** A file name of the files adapter. The file exists only on the device that attached it. */
   photoUrl: z.string().nullable(),
-  reachJudgement: z.enum(['yes', 'no', 'unsure']).nullable(),
+  reachJudgement: z.enum(REACH_JUDGEMENTS).nullable(),
+  reachReason: z.string().nullable(),
 });
 
 export type Estimate = z.infer<typeof estimateSchema>;
@@ -50,6 +58,7 @@ export function getOrCreateEstimate(
     isAdjusted: false,
     photoUrl: null,
     reachJudgement: null,
+    reachReason: null,
   };
   void estimateCollection.save(estimate);
   return estimate;

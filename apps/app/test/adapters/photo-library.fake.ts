@@ -1,3 +1,6 @@
 export function createFakePhotoLibrary() {
-  return { saveImage: jest.fn(async () => 'saved') };
+  return {
+    pickImages: jest.fn(async () => [{ uri: 'file:///library/photo.jpg', width: 4000, height: 3000 }]),
+    saveImage: jest.fn(async () => 'saved'),
+  };
 }

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AiModule } from '../ai/ai.module.ts';
+import { TranslationsController } from './translations.controller.ts';
 
-@Module({})
+@Module({ imports: [AiModule], controllers: [TranslationsController] })
 export class TranslationsModule {}

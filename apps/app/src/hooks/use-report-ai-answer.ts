@@ -1,0 +1,23 @@
+import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { reportAiAnswer, type AiReportRequest } from '@/api/generated/client';
+import { showToast } from '@/utils/toast';
+import { useErrorMessage } from './use-error-message';
+
+type AiAnswerReport = { sendReport: (report: AiReportRequest) => void; isPending: boolean };
+
+export function useReportAiAnswer(onSent: () => void): AiAnswerReport {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (report: AiReportRequest) =>
+      reportAiAnswer({ ...report, text: [...report.text].slice(0, MAX_REPORTED_ANSWER_LENGTH).join('') }),
+    onSuccess: () => {
+      onSent();
+      showToast('success', t('aiReports.sent'));
+    },
+    onError: (error) => showToast('error', getErrorMessage(error)),
+  });
+  return { sendReport: mutate, isPending };
+}

@@ -1,0 +1,31 @@
+import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
+import { z } from 'zod';
+import { createTextSchema } from '../http/common.schemas.ts';
+
+/** At most 18 digits, so that it fits a bigint. */
+export const aiReportIdSchema = z.string().regex(/^\d{1,18}$/);
+
+export const aiReportRequestSchema = z
+  .object({
+    task: z
+      .enum(['estimate', 'photo', 'hall_analysis', 'explain', 'calm', 'translate'])
+      .meta({ id: 'AiTask' }),
+    reason: z.enum(['incorrect', 'encouragesSpending', 'offensive', 'other']).meta({ id: 'AiReportReason' }),
+    text: createTextSchema(1, MAX_REPORTED_ANSWER_LENGTH),
+  })
+  .meta({ id: 'AiReportRequest' });
+
+const aiReportSchema = aiReportRequestSchema
+  .extend({ id: aiReportIdSchema, createdAt: z.iso.datetime() })
+  .meta({ id: 'AiReport' });
+
+export const aiReportQuerySchema = z.object({ cursor: aiReportIdSchema.optional() });
+
+export const aiReportListSchema = z
+  .object({ items: z.array(aiReportSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'AiReportList' });
+
+export type AiReportRequest = z.infer<typeof aiReportRequestSchema>;
+export type AiReport = z.infer<typeof aiReportSchema>;
+export type AiReportQuery = z.infer<typeof aiReportQuerySchema>;
+export type AiReportList = z.infer<typeof aiReportListSchema>;
