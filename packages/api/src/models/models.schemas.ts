@@ -22,6 +22,7 @@ const identitySchema = z.object({
   name: z.string().min(1),
   nameEn: z.string().min(1),
   aliases: z.array(z.string()),
+  searchAliases: z.array(z.string()).optional(),
   maker: z.string().nullable(),
   machineType: z.string(),
   releaseDate: z.string().nullable(),

@@ -1,3 +1,5 @@
+export * from './analyze-model.ts';
+
 export type Counter = {
   key: string;
   labelJa: string;
@@ -22,6 +24,8 @@ type ModelIdentity = {
   name: string;
   nameEn: string;
   aliases: string[];
+  /** Korean and Chinese search terms. Many name a whole series, so they never identify a model. */
+  searchAliases?: string[];
   maker: string | null;
   machineType: string;
   releaseDate: string | null;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { models } from '../../test/catalog.ts';
-import { searchModels } from './search-models.ts';
+import { getModel, models } from '../../test/catalog.ts';
+import { getModelSearchNames, searchModels } from './search-models.ts';
 
 it.each([
   'マイジャグラーV',
@@ -24,4 +24,25 @@ it('returns every model for a blank query', () => {
 
 it('returns nothing when one term is absent', () => {
   expect(searchModels(models, 'ジャグラー 北斗')).toEqual([]);
+});
+
+it.each([
+  ['저글러', 'juggler'],
+  ['小丑', 'juggler'],
+  ['하나하나', 'hanahana'],
+  ['북두의권', 'hokuto'],
+  ['北斗神拳', 'hokuto'],
+  ['福音战士', 'evangelion'],
+  ['福音戰士', 'evangelion'],
+  ['东京喰种', 'tokyo-ghoul'],
+])('finds the whole series for %j', (query, idPart) => {
+  expect(searchModels(models, query)).toEqual(models.filter(({ id }) => id.includes(idPart)));
+});
+
+it.each(['마이저글러5', '마이 저글러 5', '마이저글러5'.normalize('NFD')])('finds one model for %j', (query) => {
+  expect(searchModels(models, query).map(({ id }) => id)).toEqual(['my-juggler-v']);
+});
+
+it('excludes a series alias from the names that identify a model', () => {
+  expect(getModelSearchNames(getModel('my-juggler-v'))).not.toContain('저글러');
 });

@@ -1,6 +1,7 @@
 import { normalizeSearchText, splitSearchTerms } from '../text/normalize-search-text.ts';
 import type { MachineModel } from './machine-model.ts';
 
+/** Returns the normalised names that can identify `model`, which excludes its `searchAliases`. */
 export function getModelSearchNames(model: MachineModel): string[] {
   return [model.name, model.nameEn, ...model.aliases].map(normalizeSearchText);
 }
@@ -11,7 +12,7 @@ export function searchModels<Model extends MachineModel>(models: Model[], query:
   const exactMatches: Model[] = [];
   const partialMatches: Model[] = [];
   for (const model of models) {
-    const names = getModelSearchNames(model);
+    const names = [...getModelSearchNames(model), ...(model.searchAliases ?? []).map(normalizeSearchText)];
     if (names.includes(terms.join(''))) exactMatches.push(model);
     else if (terms.every((term) => names.some((name) => name.includes(term)))) partialMatches.push(model);
   }
