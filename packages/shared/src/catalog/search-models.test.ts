@@ -39,9 +39,12 @@ it.each([
   expect(searchModels(models, query)).toEqual(models.filter(({ id }) => id.includes(idPart)));
 });
 
-it.each(['마이저글러5', '마이 저글러 5', '마이저글러5'.normalize('NFD')])('finds one model for %j', (query) => {
-  expect(searchModels(models, query).map(({ id }) => id)).toEqual(['my-juggler-v']);
-});
+it.each(['마이저글러5', '마이 저글러 5', '마이저글러5'.normalize('NFD')])(
+  'finds one model for %j',
+  (query) => {
+    expect(searchModels(models, query).map(({ id }) => id)).toEqual(['my-juggler-v']);
+  },
+);
 
 it('excludes a series alias from the names that identify a model', () => {
   expect(getModelSearchNames(getModel('my-juggler-v'))).not.toContain('저글러');

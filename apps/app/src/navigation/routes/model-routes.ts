@@ -1,1 +1,7 @@
-export const modelRoutes = {};
+import { ModelScreen } from '@/screens/models/ModelScreen';
+import { ModelsScreen } from '@/screens/models/ModelsScreen';
+
+export const modelRoutes = {
+  Models: { screen: ModelsScreen, linking: 'models' },
+  Model: { screen: ModelScreen, linking: 'models/:modelId' },
+};

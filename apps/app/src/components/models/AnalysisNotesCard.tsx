@@ -1,0 +1,63 @@
+import { analyzeModel, getSettingLabel, type SlotModel } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Notice, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { getCatalogLabel } from '@/i18n/catalog-labels';
+import { formatNumber } from '@/utils/format-number';
+import { FigureRow } from './FigureRow';
+
+/** About the most games that fit between opening and closing. */
+const FULL_DAY_GAMES = 9000;
+
+type AnalysisNotesCardProps = { model: SlotModel };
+
+export function AnalysisNotesCard({ model }: AnalysisNotesCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { rankedCounters, breakEvenSetting } = analyzeModel(model);
+  if (rankedCounters.length === 0) return null;
+
+  const [best] = rankedCounters;
+  return (
+    <Card>
+      <Text role="heading" variant="label">
+        {t('models.analysis')}
+      </Text>
+      <View className="gap-1">
+        <Text variant="heading" color="onPrimaryContainer">
+          {t('models.bestCounter', { label: getCatalogLabel(best.counter, language) })}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('models.requiredGames', {
+            games: formatNumber(best.requiredGames),
+            low: getSettingLabel(model, Math.min(...model.settings)),
+            high: getSettingLabel(model, Math.max(...model.settings)),
+          })}
+        </Text>
+      </View>
+      {rankedCounters.length > 1 &&
+        rankedCounters.map(({ counter, requiredGames }) => (
+          <FigureRow
+            key={counter.key}
+            label={getCatalogLabel(counter, language)}
+            value={t('models.aboutGames', { games: formatNumber(requiredGames) })}
+            progress={best.requiredGames / requiredGames}
+            barColor={counter === best.counter ? 'primary' : 'secondary'}
+          />
+        ))}
+      {best.requiredGames > FULL_DAY_GAMES && (
+        <Notice tone="warning" icon="hourglass-outline" message={t('models.exceedsFullDay')} />
+      )}
+      {breakEvenSetting !== undefined && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('models.breakEven', { setting: getSettingLabel(model, breakEvenSetting) })}
+        </Text>
+      )}
+      <Text variant="caption" color="textTertiary">
+        {t('models.analysisNote')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { searchModels } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomSheet, EmptyState, ListRow, SearchField, Text } from '@/components/ui';
+import { useModels } from '@/hooks/use-models';
+import { useRecentMachines } from '@/hooks/use-recent-machines';
+import { ModelRow } from './ModelRow';
+
+/** A sheet's content is not virtualised. */
+const MAX_ROW_COUNT = 20;
+
+type ModelPickerSheetProps = {
+  hasSelection: boolean;
+  onSelect: (modelId: string | null) => void;
+  onClose: () => void;
+};
+
+export function ModelPickerSheet({ hasSelection, onSelect, onClose }: ModelPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = searchModels(useModels(), query);
+  const recentMatches = useRecentMachines().flatMap(({ modelId }) =>
+    matches.filter(({ id }) => id === modelId),
+  );
+  const rows = [...new Set([...recentMatches, ...matches])].slice(0, MAX_ROW_COUNT);
+  return (
+    <BottomSheet
+      title={t('models.field')}
+      onClose={onClose}
+      footer={
+        <SearchField value={query} onChangeText={setQuery} placeholder={t('playSessions.searchModels')} />
+      }
+    >
+      <View>
+        {hasSelection && (
+          <ListRow
+            icon="close"
+            tone="neutral"
+            title={t('models.clearSelection')}
+            accessory={false}
+            onPress={() => onSelect(null)}
+          />
+        )}
+        {rows.map((model) => (
+          <ModelRow key={model.id} model={model} onPress={() => onSelect(model.id)} />
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <EmptyState icon="search" title={t('playSessions.noModelTitle')} message={t('models.noMatchBody')} />
+      )}
+      {matches.length > rows.length && (
+        <Text variant="caption" color="textTertiary" className="text-center">
+          {t('models.searchForMore')}
+        </Text>
+      )}
+    </BottomSheet>
+  );
+}

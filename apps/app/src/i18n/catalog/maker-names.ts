@@ -1,0 +1,20 @@
+/** Latin-script names, keyed by the catalogue's `maker`. */
+export const makerNames: Partial<Record<string, string>> = {
+  北電子: 'Kita Denshi',
+  パイオニア: 'Pioneer',
+  アクロス: 'Across',
+  エレコ: 'Eleco',
+  サミー: 'Sammy',
+  山佐: 'Yamasa',
+  ミズホ: 'Mizuho',
+  ユニバーサルブロス: 'Universal Bros.',
+  大都技研: 'Daito Giken',
+  ビスティ: 'Bisty',
+  メーシー: 'Macy',
+  スパイキー: 'Spiky',
+  アデリオン: 'Adelion',
+  平和: 'Heiwa',
+  エンターライズ: 'Enterrise',
+  ネット: 'NET',
+  三洋: 'Sanyo',
+};
