@@ -1,1 +1,3 @@
-export {};
+export * from './distance.ts';
+export * from './limits.ts';
+export * from './prefectures.ts';

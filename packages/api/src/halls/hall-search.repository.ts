@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import type { Coordinates, Prefecture } from '@rokuscope/shared';
+import { Database } from '../database/database.ts';
+import { HALL_COLUMNS } from './halls.repository.ts';
+import type { Hall, HallList } from './halls.schemas.ts';
+
+export type HallFilter = {
+  /** Normalised terms, each of which must occur in the name or the address. */
+  terms: string[];
+  prefecture?: Prefecture;
+  /** Sorts by distance from `origin` instead of by address. */
+  origin?: Coordinates;
+  /** The id of the previous page's last hall. */
+  cursor?: string;
+};
+
+type SearchStrategy = 'orderedScan' | 'ngramIndex';
+
+const PAGE_SIZE = 20;
+/** The additional row shows whether a next page exists. */
+const ROW_LIMIT = PAGE_SIZE + 1;
+const ORDERED_SCAN_ROW_LIMIT = 500;
+
+/** Returns the bigrams of `term`, or `term` itself when it has one character. */
+function getNgrams(term: string): string[] {
+  const characters = Array.from(term);
+  if (characters.length === 1) return characters;
+  return characters.slice(1).map((character, index) => characters[index] + character);
+}
+
+@Injectable()
+export class HallSearchRepository {
+  constructor(private readonly database: Database) {}
+
+  /** A common term fills the page from the first rows in sort order; a rare term needs the n-gram index. */
+  async listHalls(filter: HallFilter): Promise<HallList> {
+    let rows = await this.queryHalls(filter, 'orderedScan');
+    if (rows.length < ROW_LIMIT && filter.terms.length > 0)
+      rows = await this.queryHalls(filter, 'ngramIndex');
+    return {
+      items: rows.slice(0, PAGE_SIZE),
+      nextCursor: rows.length === ROW_LIMIT ? rows[PAGE_SIZE - 1].id : null,
+    };
+  }
+
+  private async queryHalls(
+    { terms, prefecture, origin, cursor }: HallFilter,
+    strategy: SearchStrategy,
+  ): Promise<Hall[]> {
+    const values: unknown[] = [];
+    const bindValue = (value: unknown): string => `$${values.push(value)}`;
+
+    const sortKey = origin
+      ? `unit_vector <-> get_unit_vector(${bindValue(origin.lat)}, ${bindValue(origin.lng)})`
+      : 'address';
+    const conditions = ['true'];
+    if (prefecture) conditions.push(`prefecture = ${bindValue(prefecture)}`);
+    if (cursor)
+      conditions.push(
+        `(${sortKey}, id) > (SELECT ${sortKey}, id FROM halls WHERE id = ${bindValue(cursor)})`,
+      );
+    if (strategy === 'ngramIndex')
+      conditions.push(`split_into_ngrams(search_text) @> ${bindValue(terms.flatMap(getNgrams))}`);
+
+    // A GiST scan cannot sort by a second column, so it includes ties and the next step sorts them by id.
+    const scanLimit = `ORDER BY sort_key
+      FETCH FIRST ${terms.length > 0 ? ORDERED_SCAN_ROW_LIMIT : ROW_LIMIT} ROWS WITH TIES`;
+
+    const { rows } = await this.database.query<Hall>(
+      `WITH candidates AS MATERIALIZED (
+         SELECT id, search_text, ${sortKey} AS sort_key
+           FROM halls
+          WHERE ${conditions.join(' AND ')}
+          ${strategy === 'orderedScan' ? scanLimit : ''}
+       ), page AS (
+         SELECT id, sort_key
+           FROM candidates
+          WHERE search_text LIKE ALL (${bindValue(terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`))})
+          ORDER BY sort_key, id
+          LIMIT ${ROW_LIMIT}
+       )
+       SELECT ${HALL_COLUMNS} FROM page JOIN halls USING (id) ORDER BY sort_key, id`,
+      values,
+    );
+    return rows;
+  }
+}

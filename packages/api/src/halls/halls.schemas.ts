@@ -1,0 +1,69 @@
+import { MAX_HALL_QUERY_LENGTH, PREFECTURES } from '@rokuscope/shared';
+import { z } from 'zod';
+import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+
+export const prefectureSchema = z.enum(PREFECTURES).meta({ id: 'Prefecture' });
+
+export const searchQuerySchema = createTextSchema(0, MAX_HALL_QUERY_LENGTH);
+
+/** z.coerce alone would read an empty parameter as 0. */
+function createDegreesSchema(limit: number): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
+    z.number().min(-limit).max(limit),
+  );
+}
+
+const hallSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    prefecture: prefectureSchema,
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    openTime: z.string().nullable(),
+    closeTime: z.string().nullable(),
+    slotCount: z.int().nullable(),
+    pachinkoCount: z.int().nullable(),
+    isLocationApproximate: z.boolean(),
+  })
+  .meta({ id: 'Hall' });
+
+const installedModelSchema = z
+  .object({ modelId: z.string().nullable(), modelName: z.string(), units: z.int().nullable() })
+  .meta({ id: 'InstalledModel' });
+
+export const hallDetailSchema = hallSchema
+  .extend({ installedModels: z.array(installedModelSchema) })
+  .meta({ id: 'HallDetail' });
+
+export const hallListSchema = z
+  .object({ items: z.array(hallSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'HallList' });
+
+export const nearbyHallListSchema = hallListSchema
+  .extend({ items: z.array(hallSchema.extend({ distanceM: z.int() }).meta({ id: 'NearbyHall' })) })
+  .meta({ id: 'NearbyHallList' });
+
+export const hallMarkerListSchema = hallListSchema
+  .extend({ items: z.array(hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' })) })
+  .meta({ id: 'HallMarkerList' });
+
+const pageQuerySchema = z.object({ q: searchQuerySchema.optional(), cursor: catalogIdSchema.optional() });
+
+export const hallSearchQuerySchema = pageQuerySchema.extend({ prefecture: prefectureSchema.optional() });
+
+export const nearbyHallsQuerySchema = pageQuerySchema.extend({
+  lat: createDegreesSchema(90),
+  lng: createDegreesSchema(180),
+});
+
+export type Hall = z.infer<typeof hallSchema>;
+export type InstalledModel = z.infer<typeof installedModelSchema>;
+export type HallDetail = z.infer<typeof hallDetailSchema>;
+export type HallList = z.infer<typeof hallListSchema>;
+export type NearbyHallList = z.infer<typeof nearbyHallListSchema>;
+export type HallMarkerList = z.infer<typeof hallMarkerListSchema>;
+export type HallSearchQuery = z.infer<typeof hallSearchQuerySchema>;
+export type NearbyHallsQuery = z.infer<typeof nearbyHallsQuerySchema>;

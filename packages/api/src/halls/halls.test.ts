@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+import { createHall } from '../../test/support/halls.ts';
+import { useTestApp } from '../../test/support/test-app.ts';
+import { HallsRepository } from './halls.repository.ts';
+
+const app = useTestApp();
+
+it('returns a hall with its installed models, most units first', async () => {
+  const { id: hallId } = await createHall(app, { openTime: '10:00', slotCount: 412 });
+  const uncatalogued = { modelId: null, modelName: 'テスト機', units: 2 };
+  const catalogued = { modelId: 'my-juggler-v', modelName: 'マイジャグラーV', units: 74 };
+  const records = [uncatalogued, catalogued].map((model) => ({ ...model, hallId }));
+  await app.nest.get(HallsRepository).replaceInstalledModels(app.database, records);
+
+  const { body } = await app.http.get(`/halls/${hallId}`);
+
+  expect(body).toMatchObject({
+    openTime: '10:00',
+    slotCount: 412,
+    installedModels: [catalogued, uncatalogued],
+  });
+});
+
+it('returns 404 for an unknown hallId', async () => {
+  expect(await app.http.get('/halls/unknown')).toMatchObject({ status: 404, body: { code: 'not_found' } });
+});
+
+it('lists the position of a hall among the markers', async () => {
+  const { id, lat, lng } = await createHall(app);
+  const { body } = await app.http.get('/halls/markers');
+  expect(body.items).toContainEqual({ id, lat, lng });
+});
+
+it('restricts nearby halls to the matches of q', async () => {
+  const { id } = await createHall(app, { name: 'トオクノミセ', lat: 36, lng: 139 });
+  const { body } = await app.http.get('/halls/nearby').query({ lat: 35, lng: 139, q: 'とおくのみせ' });
+  expect(body.items).toMatchObject([{ id, distanceM: 111_195 }]);
+});
