@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fakeSocket } from './fake-socket';
 
 jest.mock('../global.css', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,6 +13,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => ({ io: require('./fake-socket').createFakeSocket }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // FlashList renders rows only after it has measured itself.
@@ -23,3 +25,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(() => fakeSocket.reset());

@@ -5,6 +5,7 @@ import type { ServerDependencies } from './adapters/adapters.module.ts';
 import { AppModule } from './app.module.ts';
 import { ApiExceptionFilter } from './http/api-exception.filter.ts';
 import { validationPipe } from './http/validation.pipe.ts';
+import { PostgresIoAdapter } from './realtime/postgres-io.adapter.ts';
 
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
@@ -20,5 +21,6 @@ export async function createApp(dependencies: ServerDependencies): Promise<NestF
   app.useGlobalPipes(validationPipe);
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ApiExceptionFilter());
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, dependencies.config.DATABASE_URL));
   return app;
 }

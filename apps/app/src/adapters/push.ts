@@ -1,3 +1,18 @@
-export type PushService = object;
+import type { PushMessage } from '@/api/generated/client';
+import { getSocket, setSocketToken } from '@/api/socket';
 
-export const devicePush: PushService = {};
+export type PushService = {
+  /** Selects whose messages this device receives: a member's bearer token, or null for nobody's. */
+  register(token: string | null): void;
+  /** Returns a function that removes `listener`. */
+  onMessage(listener: (message: PushMessage) => void): () => void;
+};
+
+/** Receives messages over the API's socket, and therefore only while the app is open. */
+export const devicePush: PushService = {
+  register: setSocketToken,
+  onMessage(listener) {
+    getSocket().on('push', listener);
+    return () => void getSocket().off('push', listener);
+  },
+};

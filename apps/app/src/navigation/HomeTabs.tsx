@@ -1,9 +1,10 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
 import { useDevice } from '@/hooks/use-device';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
@@ -62,6 +63,10 @@ export function HomeTabs(
   const { t } = useTranslation();
   const { startTab } = useDevice();
   const insets = useSafeAreaInsets();
+
+  // The tabs stay mounted beneath every other screen.
+  useEffect(maintainSocketConnection, []);
+
   return (
     <Tab.Navigator
       initialRouteName={START_ROUTES[startTab]}

@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AuthTokensModule } from '../auth/auth-tokens.module.ts';
+import { PushService } from './push.service.ts';
+import { RealtimeGateway } from './realtime.gateway.ts';
+import { RealtimeService } from './realtime.service.ts';
 
-@Module({})
+@Module({
+  imports: [AuthTokensModule],
+  providers: [PushService, RealtimeGateway, RealtimeService],
+  exports: [PushService, RealtimeService],
+})
 export class RealtimeModule {}
