@@ -59,6 +59,7 @@ export default defineConfig({
         SMTP_URL: '',
         AI_ADDRESS_MINUTE_LIMIT: '1000',
         AI_ADDRESS_DAILY_LIMIT: '10000',
+        SIGN_IN_ADDRESS_HOURLY_LIMIT: '10000',
       },
     },
     {

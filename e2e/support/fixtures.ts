@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import * as catalogs from '../../apps/app/src/i18n/messages/index.ts';
 import { API_URL } from './environment.ts';
+import { createMember } from './members.ts';
 
 const TRANSITION_DURATION_MS = 400;
 const DEVICE_ID = '00000000-0000-4000-8000-000000000001';
@@ -59,6 +60,22 @@ export const test = base.extend({
         entries,
       );
       await page.goto(path);
+    });
+  },
+
+  /** Creates a member (see createMember) and stores the credentials, so that the next openApp starts signed in. */
+  signIn: async ({ page, request }, use) => {
+    await use(async (options) => {
+      const member = await createMember(request, options);
+      await page.goto('/metadata.json');
+      await page.evaluate(({ user, token }) => {
+        for (const key of Object.keys(localStorage)) {
+          if (key.startsWith('device/account/') || key === 'query-cache') localStorage.removeItem(key);
+        }
+        localStorage.setItem(`device/account/${user.id}`, JSON.stringify({ version: 1, data: user }));
+        localStorage.setItem('preview-secure/auth-token', token);
+      }, member);
+      return member;
     });
   },
 

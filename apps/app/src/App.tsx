@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from '@/adapters/adapters';
 import { queryClient } from '@/api/query-client';
 import { persistOptions } from '@/api/query-persistence';
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
 import { AdaptersContext } from '@/hooks/use-adapters';
@@ -25,6 +26,7 @@ function AppContent(): ReactElement | null {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <BackgroundTasks />
       {onboarded ? <RootNavigator /> : <OnboardingScreen />}
     </PersistQueryClientProvider>
   );

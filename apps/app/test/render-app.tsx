@@ -6,8 +6,9 @@ import { queryClient } from '@/api/query-client';
 import { App } from '@/App';
 import { createFakeAdapters } from './fake-adapters';
 import { installFakeApi } from './fake-api';
+import { AUTH_TOKEN, buildUser } from './users';
 
-const ONBOARDED_DEVICE = {
+export const ONBOARDED_DEVICE = {
   id: 'device',
   onboarded: true,
   startTab: 'estimate',
@@ -25,10 +26,16 @@ export function advanceTime(durationMs = 50) {
 
 /**
  * Starts the whole app as an onboarded guest, at the deep link `path`. `records` maps a storage prefix such as
- * "guest/play-sessions" to stored records; `api` is passed to installFakeApi.
+ * "guest/play-sessions" to stored records; `api` is passed to installFakeApi. With `user`, which is
+ * passed to buildUser, the app starts signed in; that member's storage prefix is "<user id>/".
  */
-export async function renderApp({ path, records = {}, api, adapters = createFakeAdapters() } = {}) {
-  for (const [prefix, values] of Object.entries({ 'device/preferences': [ONBOARDED_DEVICE], ...records })) {
+export async function renderApp({ path, records = {}, api, user, adapters = createFakeAdapters() } = {}) {
+  const deviceRecords = {
+    'device/preferences': [ONBOARDED_DEVICE],
+    'device/account': user ? [buildUser(user)] : [],
+  };
+  if (user) await adapters.secureStorage.setItem('auth-token', AUTH_TOKEN);
+  for (const [prefix, values] of Object.entries({ ...deviceRecords, ...records })) {
     for (const data of values)
       await AsyncStorage.setItem(`${prefix}/${data.id}`, JSON.stringify({ version: 1, data }));
   }

@@ -1,2 +1,34 @@
 export const DISPLAY_NAME_MIN_LENGTH = 2;
 export const DISPLAY_NAME_MAX_LENGTH = 20;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+/** The maximum number of changes of one kind in a sync request. */
+export const SYNC_BATCH_SIZE = 100;
+
+export const USAGE_EVENT_BATCH_SIZE = 50;
+
+const EMAIL_MAX_LENGTH = 254;
+
+// As in HTML's email input, dots may repeat in the local part: Japanese carriers issued such addresses.
+const EMAIL_PATTERN = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
+
+/** NFKC converts the full-width characters of a Japanese keyboard. */
+export function normalizeEmail(text: string): string {
+  return text.normalize('NFKC').trim().toLowerCase();
+}
+
+export function isValidEmail(normalizedEmail: string): boolean {
+  return normalizedEmail.length <= EMAIL_MAX_LENGTH && EMAIL_PATTERN.test(normalizedEmail);
+}
+
+/** Line breaks, other control characters and bidirectional overrides. */
+const CONTROL_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/u;
+
+/** Anything but spaces, format characters, combining marks, Hangul fillers and the blank Braille cell. */
+const VISIBLE_PATTERN = /[^\s\p{Cf}\p{M}\u115f\u2800\u1160\u3164\uffa0]/u;
+
+export function isPrintableName(displayName: string): boolean {
+  return VISIBLE_PATTERN.test(displayName) && !CONTROL_PATTERN.test(displayName);
+}

@@ -1,4 +1,5 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { getAuthToken } from '@/stores/account';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -6,6 +7,27 @@ export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
+
+httpClient.interceptors.request.use(
+  (config) => {
+    const token = getAuthToken();
+    if (token !== null) config.headers.Authorization = `Bearer ${token}`;
+    return config;
+  },
+  null,
+  // Reads the token at the call, so a request never carries that of an account that signed in later.
+  { synchronous: true },
+);
+
+/** Calls `listener` when the server answers 401 to the current token. Returns the unsubscribe function. */
+export function subscribeToTokenRejection(listener: () => void): () => void {
+  const interceptorId = httpClient.interceptors.response.use(null, (error: unknown) => {
+    const isUnauthorized = isAxiosError(error) && error.response?.status === 401;
+    if (isUnauthorized && error.config?.headers.Authorization === `Bearer ${getAuthToken()}`) listener();
+    throw error;
+  });
+  return () => httpClient.interceptors.response.eject(interceptorId);
+}
 
 export function setApiUrl(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;

@@ -1,8 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { i18n } from '@/i18n/i18n';
+import { restoreAccount } from '@/stores/account-lifecycle';
 import { deviceCollection, getDevice } from '@/stores/device';
-import { loadCollections } from '@/stores/storage/record-collection';
+import { setFileAdapter } from '@/stores/storage/record-collection';
+import { useAdapters } from './use-adapters';
 
 function applyDeviceLanguage(): void {
   const { uiLanguage } = getDevice();
@@ -11,17 +13,19 @@ function applyDeviceLanguage(): void {
 
 /** Loads device storage behind the splash screen. Throws a load failure to the error boundary. */
 export function useStartup(): { isReady: boolean } {
+  const { files, secureStorage } = useAdapters();
   const [state, setState] = useState<{ isReady: boolean; error?: unknown }>({ isReady: false });
 
   useEffect(() => {
-    void loadCollections(null)
+    setFileAdapter(files);
+    void restoreAccount(secureStorage)
       .then(
         () => setState({ isReady: true }),
         (error: unknown) => setState({ isReady: false, error }),
       )
       .finally(SplashScreen.hide);
     return deviceCollection.subscribe(applyDeviceLanguage);
-  }, []);
+  }, [files, secureStorage]);
 
   if (state.error) throw state.error;
   return state;

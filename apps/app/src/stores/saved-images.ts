@@ -14,4 +14,5 @@ export const savedImageCollection = new RecordCollection({
   name: 'saved-images',
   scope: 'owner',
   schema: savedImageSchema,
+  getFileNames: (image) => [image.fileName],
 });

@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
+import { AuthTokensModule } from '../auth/auth-tokens.module.ts';
 import { AccountDeletionModule } from './account-deletion.module.ts';
 import { AccountsController } from './accounts.controller.ts';
 import { AccountsService } from './accounts.service.ts';
+import { ContactController } from './contact.controller.ts';
 import { UsersRepository } from './users.repository.ts';
 
 @Module({
-  imports: [AccountDeletionModule],
-  controllers: [AccountsController],
+  imports: [AccountDeletionModule, AuthTokensModule],
+  controllers: [AccountsController, ContactController],
   providers: [AccountsService, UsersRepository],
   exports: [AccountsService],
 })

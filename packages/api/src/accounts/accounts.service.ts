@@ -1,15 +1,34 @@
+import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../adapters/clock.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { User } from './accounts.schemas.ts';
 import { UsersRepository } from './users.repository.ts';
 
+/** The name is public, so it contains no part of the email address. */
+function generateDisplayName(): string {
+  return `Player${randomInt(10_000, 100_000)}`;
+}
+
 @Injectable()
 export class AccountsService {
-  constructor(private readonly usersRepository: UsersRepository) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly usersRepository: UsersRepository,
+  ) {}
 
   async getUser(id: string): Promise<User> {
     const user = await this.usersRepository.findUser(id);
     if (!user) throw new ApiError('unauthorized', `User (${id}) does not exist`);
     return user;
+  }
+
+  getOrCreateUser(email: string): Promise<{ user: User; isNewUser: boolean }> {
+    return this.usersRepository.upsertUser(email, generateDisplayName(), this.clock.getTime());
+  }
+
+  async renameUser(id: string, displayName: string): Promise<User> {
+    await this.usersRepository.updateDisplayName(id, displayName);
+    return this.getUser(id);
   }
 }

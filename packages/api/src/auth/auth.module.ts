@@ -1,4 +1,16 @@
 import { Module } from '@nestjs/common';
+import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
+import { AccountsModule } from '../accounts/accounts.module.ts';
+import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
+import { AuthTokensModule } from './auth-tokens.module.ts';
+import { AuthController } from './auth.controller.ts';
+import { AuthService } from './auth.service.ts';
+import { SignInCodesRepository } from './sign-in-codes.repository.ts';
+import { SignInCodesService } from './sign-in-codes.service.ts';
 
-@Module({})
+@Module({
+  imports: [AccountDeletionModule, AccountsModule, AuthTokensModule, RateLimitsModule],
+  controllers: [AuthController],
+  providers: [AuthService, SignInCodesRepository, SignInCodesService],
+})
 export class AuthModule {}

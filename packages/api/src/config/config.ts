@@ -13,6 +13,10 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   AI_ADDRESS_MINUTE_LIMIT: limitSchema.default(20),
   AI_ADDRESS_DAILY_LIMIT: limitSchema.default(300),
   AI_DAILY_LIMIT: limitSchema.default(20_000),
+  SIGN_IN_ADDRESS_HOURLY_LIMIT: limitSchema.default(30),
+  SIGN_IN_EMAIL_HOURLY_LIMIT: limitSchema.default(5),
+  SIGN_IN_EMAIL_DAILY_LIMIT: limitSchema.default(15),
+  CONTACT_EMAIL: z.email().optional(),
 });
 
 export const llmConfigSchema = z.object({
@@ -21,6 +25,12 @@ export const llmConfigSchema = z.object({
   LLM_API_KEY: z.string().min(1),
 });
 
+export const mailConfigSchema = z.object({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+});
+
+export type MailConfig = z.infer<typeof mailConfigSchema>;
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 export type LlmConfig = z.infer<typeof llmConfigSchema>;
 

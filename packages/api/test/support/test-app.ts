@@ -4,11 +4,13 @@ import { join } from 'node:path';
 import { Logger } from '@nestjs/common';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { SmtpMailer } from '../../src/adapters/smtp-mailer.ts';
 import { parseConfig, serverConfigSchema } from '../../src/config/config.ts';
 import { createApp } from '../../src/create-app.ts';
 import { Database } from '../../src/database/database.ts';
 import { ChatCompletionsClient } from '../../src/llm/chat-completions-client.ts';
 import { startLlmServer } from './llm-server.ts';
+import { startSmtpServer } from './smtp-server.ts';
 import { createTestDatabase } from './test-database.ts';
 
 export const INITIAL_TIME = '2027-01-08T12:00:00+09:00';
@@ -24,7 +26,7 @@ function createFixedClock() {
 
 /**
  * Starts the real application on loopback for the enclosing file or describe block, with its own database.
- * The clock, the LLM mock and the rate limits are reset before each test; other rows are kept.
+ * The clock, the LLM mock, the SMTP server and the rate limits are reset before each test; other rows are kept.
  */
 export function useTestApp(environment = {}) {
   const app = { clock: createFixedClock() };
@@ -34,6 +36,7 @@ export function useTestApp(environment = {}) {
     Logger.overrideLogger(['error']);
     testDatabase = await createTestDatabase();
     app.llm = await startLlmServer();
+    app.smtp = await startSmtpServer();
     app.config = parseConfig(serverConfigSchema, {
       DATABASE_URL: testDatabase.url,
       PUBLIC_URL: 'http://127.0.0.1',
@@ -44,6 +47,7 @@ export function useTestApp(environment = {}) {
       config: app.config,
       clock: app.clock,
       llmClient: new ChatCompletionsClient(app.llm.config),
+      mailer: new SmtpMailer(app.smtp.config),
     };
     app.nest = await createApp(app.dependencies);
     await app.nest.listen(0, '127.0.0.1');
@@ -55,11 +59,13 @@ export function useTestApp(environment = {}) {
   beforeEach(async () => {
     app.clock.setTime(INITIAL_TIME);
     app.llm.reset();
+    app.smtp.reset();
     await app.database.query('DELETE FROM rate_limits');
   });
 
   afterAll(async () => {
     app.llm.close();
+    app.smtp.close();
     await app.nest?.close();
     await testDatabase.drop();
     await rm(app.config.MEDIA_DIRECTORY, { recursive: true });

@@ -1,1 +1,5 @@
-export const accountRoutes = {};
+import { SignInScreen } from '@/screens/account/SignInScreen';
+
+export const accountRoutes = {
+  SignIn: { screen: SignInScreen },
+};

@@ -1,23 +1,43 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
+import type { FileAdapter } from '@/adapters/files';
+import { getOwnerPrefix } from './owner-partitions';
 import { decodeRecord, encodeRecord, type RecordFormat } from './record-format';
 import { storageStatusStore, writeValue } from './storage-writer';
 
+/** 'owner' records belong to the guest or to one account; 'device' records are shared by all. */
+type CollectionScope = 'device' | 'owner';
+
 export type CollectionOptions<Value> = RecordFormat<Value> & {
   name: string;
-  /** 'owner' records belong to the guest or to one account; 'device' records are shared by all. */
-  scope: 'device' | 'owner';
+  scope: CollectionScope;
+  /** The stored files that belong to `record`. They are deleted when it is removed, alone or with its account. */
+  getFileNames?: (record: Value) => string[];
 };
 
 type Identified = { id: string };
 
-const collections: Pick<RecordCollection<Identified>, 'load'>[] = [];
+const collections: Pick<RecordCollection<Identified>, 'scope' | 'load' | 'deleteAllFiles'>[] = [];
 
-/** Loads every collection for `ownerId`; null is the guest. */
-export async function loadCollections(ownerId: string | null): Promise<void> {
+let fileAdapter: FileAdapter | undefined;
+
+export function setFileAdapter(adapter: FileAdapter): void {
+  fileAdapter = adapter;
+}
+
+/** Loads the collections of `scope`, by default all, for `ownerId`; null is the guest. */
+export async function loadCollections(ownerId: string | null, scope?: CollectionScope): Promise<void> {
   const storageKeys = await AsyncStorage.getAllKeys();
   storageStatusStore.setState({ unreadableRecordCount: 0 });
-  await Promise.all(collections.map((collection) => collection.load(ownerId, storageKeys)));
+  const selected = collections.filter((collection) => scope === undefined || collection.scope === scope);
+  await Promise.all(selected.map((collection) => collection.load(ownerId, storageKeys)));
+}
+
+/** Deletes the files of every loaded 'owner' record. */
+export function deleteOwnerFiles(): void {
+  for (const collection of collections) {
+    if (collection.scope === 'owner') collection.deleteAllFiles();
+  }
 }
 
 /**
@@ -26,12 +46,26 @@ export async function loadCollections(ownerId: string | null): Promise<void> {
  */
 export class RecordCollection<Value extends Identified> {
   private readonly revisionStore = createStore(() => 0);
+  private readonly removalListeners: ((id: string) => void)[] = [];
   private records = new Map<string, Value>();
   private cachedList: Value[] | undefined;
   private keyPrefix = '';
 
   constructor(private readonly options: CollectionOptions<Value>) {
     collections.push(this);
+  }
+
+  get name(): string {
+    return this.options.name;
+  }
+
+  get scope(): CollectionScope {
+    return this.options.scope;
+  }
+
+  /** `listener` runs before the removal is written, so its own writes reach storage first. */
+  addRemovalListener(listener: (id: string) => void): void {
+    this.removalListeners.push(listener);
   }
 
   readonly subscribe = (listener: () => void): (() => void) => this.revisionStore.subscribe(listener);
@@ -51,15 +85,22 @@ export class RecordCollection<Value extends Identified> {
   }
 
   remove(id: string): Promise<boolean> {
+    const record = this.records.get(id);
+    if (record) this.deleteFiles(record);
+    for (const listener of this.removalListeners) listener(id);
     this.records.delete(id);
     this.notifyListeners();
     return writeValue(this.keyPrefix + id, null);
   }
 
+  deleteAllFiles(): void {
+    for (const record of this.records.values()) this.deleteFiles(record);
+  }
+
   /** An unreadable record is counted, skipped and left in storage. */
   async load(ownerId: string | null, storageKeys: readonly string[]): Promise<void> {
     const { scope, name } = this.options;
-    const keyPrefix = `${scope === 'device' ? 'device' : (ownerId ?? 'guest')}/${name}/`;
+    const keyPrefix = `${scope === 'device' ? 'device/' : getOwnerPrefix(ownerId)}${name}/`;
     const keys = storageKeys.filter((key) => key.startsWith(keyPrefix));
     const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
     const records = entries.flatMap(([, text]) => decodeRecord(this.options, text ?? '') ?? []);
@@ -70,6 +111,10 @@ export class RecordCollection<Value extends Identified> {
     this.keyPrefix = keyPrefix;
     this.records = new Map(records.map((record) => [record.id, record]));
     this.notifyListeners();
+  }
+
+  private deleteFiles(record: Value): void {
+    for (const fileName of this.options.getFileNames?.(record) ?? []) fileAdapter?.deleteFile(fileName);
   }
 
   private notifyListeners(): void {

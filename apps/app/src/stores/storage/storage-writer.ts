@@ -24,6 +24,20 @@ export function writeValue(key: string, value: string | null): Promise<boolean> 
   return flushValue(key, value);
 }
 
-export async function retryFailedWrites(): Promise<void> {
-  await Promise.all([...unconfirmedValues].map(([key, value]) => flushValue(key, value)));
+/** Resolves to false when a write failed again. */
+export async function retryFailedWrites(): Promise<boolean> {
+  const results = await Promise.all([...unconfirmedValues].map(([key, value]) => flushValue(key, value)));
+  return results.every(Boolean);
+}
+
+/** Resolves when storage holds every value written so far. */
+export async function flushWrites(): Promise<void> {
+  if (!(await retryFailedWrites())) throw new Error('Device storage rejected a write');
+}
+
+export function discardFailedWrites(keyPrefix: string): void {
+  for (const key of unconfirmedValues.keys()) {
+    if (key.startsWith(keyPrefix)) unconfirmedValues.delete(key);
+  }
+  if (unconfirmedValues.size === 0) storageStatusStore.setState({ hasFailedWrites: false });
 }

@@ -1,0 +1,74 @@
+import { isValidEmail, normalizeEmail } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BrandMark, Button, Card, ScreenFooter, ScreenScrollView, Text, TextField } from '@/components/ui';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useCodeRequest } from '@/hooks/use-sign-in';
+import { FactRow } from './FactRow';
+import { SignInHeading } from './SignInHeading';
+
+type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const codeRequest = useCodeRequest();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'email',
+    rules: { validate: (text) => isValidEmail(normalizeEmail(text)) || t('account.emailInvalid') },
+  });
+
+  const submitForm = handleSubmit((values) => {
+    if (codeRequest.isPending) return;
+    const email = normalizeEmail(values.email);
+    codeRequest.mutate(email, {
+      onSuccess: () => onCodeSent(email),
+      onError: (error) => setError('email', { message: getErrorMessage(error) }),
+    });
+  });
+
+  return (
+    <>
+      <ScreenScrollView>
+        <SignInHeading
+          illustration={<BrandMark size={64} />}
+          title={t('account.emailTitle')}
+          message={t('account.emailBody')}
+        />
+        <TextField
+          label={t('account.email')}
+          placeholder="name@example.com"
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={() => void submitForm()}
+        />
+        <Card className="mt-2 gap-3 p-4">
+          <FactRow icon="sync" tone="info" text={t('account.benefitSync')} />
+          <FactRow icon="chatbubbles" tone="secondary" text={t('account.benefitPosts')} />
+          <FactRow icon="albums" tone="warning" text={t('account.benefitCards')} />
+        </Card>
+        <Text variant="caption" color="textTertiary" className="text-center">
+          {t('account.emailFootnote')}
+        </Text>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('account.sendCode')}
+          icon="mail"
+          onPress={submitForm}
+          isLoading={codeRequest.isPending}
+          className="flex-1"
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconBadge, Text, type IconName } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+
+type FactRowProps = { icon: IconName; tone: Tone; text: string };
+
+export function FactRow({ icon, tone, text }: FactRowProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconBadge icon={icon} tone={tone} size={36} />
+      <Text variant="bodySmall" color="textSecondary" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getCurrentUser } from '@/api/generated/client';
+import { subscribeToTokenRejection } from '@/api/http-client';
+import { i18n } from '@/i18n/i18n';
+import { switchToGuest, updateAccountUser } from '@/stores/account-lifecycle';
+import { showToast } from '@/utils/toast';
+import { useAccount } from './use-account';
+import { useAdapters } from './use-adapters';
+
+/** Keeps the name, role and ban state current, and returns to guest mode when the server rejects the token. */
+export function useAccountRefresh(): void {
+  const { secureStorage } = useAdapters();
+  const { user } = useAccount();
+
+  useQuery({
+    queryKey: ['current-user', user?.id],
+    queryFn: async ({ signal }) => {
+      updateAccountUser(await getCurrentUser({ signal }));
+      return null;
+    },
+    enabled: user !== null,
+  });
+
+  useEffect(
+    () =>
+      subscribeToTokenRejection(() => {
+        showToast('info', i18n.t('account.tokenExpired'));
+        void switchToGuest(secureStorage);
+      }),
+    [secureStorage],
+  );
+}
