@@ -1,3 +1,52 @@
-export type LocationAdapter = object;
+import type { Coordinates } from '@rokuscope/shared';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
-export const deviceLocation: LocationAdapter = {};
+const FIX_TIMEOUT_MS = 12_000;
+
+/** Stands for an accuracy that the system did not report; too coarse for a check-in. */
+const UNKNOWN_ACCURACY_M = 5000;
+
+export type Position = Coordinates & { accuracyM: number };
+
+export type LocationFailure = 'denied' | 'servicesOff' | 'noFix';
+
+export type LocationAdapter = {
+  /** Never shows a prompt. */
+  hasPermission(): Promise<boolean>;
+  /** Asks for permission if necessary and takes a fresh fix. */
+  getPosition(): Promise<Position | LocationFailure>;
+};
+
+function getFix(): Promise<Position | 'noFix'> {
+  return new Promise((resolve) => {
+    // getCurrentPositionAsync has no timeout option and can stay pending indoors.
+    const timer = setTimeout(() => resolve('noFix'), FIX_TIMEOUT_MS);
+    void getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false })
+      .then(
+        ({ coords }) =>
+          resolve({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M,
+          }),
+        () => resolve('noFix'),
+      )
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const deviceLocation: LocationAdapter = {
+  hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
+  async getPosition() {
+    // iOS reports the permission as denied while location services are off, so services are checked first.
+    if (!(await hasServicesEnabledAsync())) return 'servicesOff';
+    if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
+    return getFix();
+  },
+};

@@ -1,3 +1,5 @@
+export const FAKE_POSITION = { lat: 35.691, lng: 139.7005, accuracyM: 10 };
+
 export function createFakeLocation() {
-  return {};
+  return { hasPermission: jest.fn(async () => true), getPosition: jest.fn(async () => FAKE_POSITION) };
 }

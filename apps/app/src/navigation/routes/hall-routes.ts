@@ -1,1 +1,3 @@
-export const hallRoutes = {};
+import { HallScreen } from '@/screens/halls/HallScreen';
+
+export const hallRoutes = { Hall: { screen: HallScreen, linking: 'halls/:hallId' } };

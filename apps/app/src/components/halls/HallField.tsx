@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SelectRow } from '@/components/ui';
+import { saveRecentHall } from '@/stores/halls';
+import type { HallReference } from '@/utils/halls/hall-reference';
+import { HallPickerSheet } from './HallPickerSheet';
+
+type HallFieldProps = {
+  value: HallReference | null;
+  onChange: (hall: HallReference | null) => void;
+  /** Lets the player name a hall that is not listed; see isPrivateHallId. */
+  allowsPrivateHall?: boolean;
+  isOptional?: boolean;
+};
+
+export function HallField({
+  value,
+  onChange,
+  allowsPrivateHall = false,
+  isOptional = false,
+}: HallFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectHall(hall: HallReference | null): void {
+    setIsOpen(false);
+    if (hall) saveRecentHall(hall);
+    onChange(hall && { id: hall.id, name: hall.name });
+  }
+
+  return (
+    <>
+      <SelectRow
+        label={t('halls.hall')}
+        value={value?.name ?? t(isOptional ? 'halls.notSelected' : 'halls.select')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <HallPickerSheet
+          allowsPrivateHall={allowsPrivateHall}
+          isClearable={isOptional && value !== null}
+          onSelect={selectHall}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

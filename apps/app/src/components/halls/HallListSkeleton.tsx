@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/ui';
+
+const TITLE_WIDTH_CLASSES = ['w-44', 'w-32', 'w-52', 'w-40'];
+
+export function HallListSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-6 py-3">
+      {TITLE_WIDTH_CLASSES.map((widthClass) => (
+        <View key={widthClass} className="gap-2">
+          <Skeleton className={`h-5 ${widthClass}`} />
+          <Skeleton className="h-3.5 w-60" />
+        </View>
+      ))}
+    </View>
+  );
+}
