@@ -1,12 +1,24 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader } from '@/components/ui';
+import { GuideLanguagePicker } from '@/components/guide/GuideLanguagePicker';
+import { GuideTools } from '@/components/guide/GuideTools';
+import { TopicGrid } from '@/components/guide/TopicGrid';
+import { Screen, ScreenHeader, ScreenScrollView, SectionTitle } from '@/components/ui';
+import { BASIC_TOPIC_IDS, MANNERS_TOPIC_IDS } from '@/constants/guide';
+import { useGuideLanguage } from '@/hooks/use-guide-language';
 
 export function GuideScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useGuideLanguage();
   return (
     <Screen hasGlow>
       <ScreenHeader title={t('more.guide')} />
+      <ScreenScrollView>
+        <GuideLanguagePicker />
+        <GuideTools />
+        <SectionTitle title={t('guide.basics')} className="mt-2" />
+        <TopicGrid topicIds={BASIC_TOPIC_IDS} tone="primary" />
+        <SectionTitle title={t('guide.manners')} className="mt-2" />
+        <TopicGrid topicIds={MANNERS_TOPIC_IDS} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,29 @@
+import type { Language } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui';
+import { useGuideLanguage } from '@/hooks/use-guide-language';
+import type { Speech, Utterance } from '@/hooks/use-speech';
+
+type SpeechButtonProps = { speech: Speech; utterances: Utterance[]; language: Language; isPrimary?: boolean };
+
+/** Plays `utterances`, or stops them while one of them is being spoken. */
+export function SpeechButton({
+  speech,
+  utterances,
+  language,
+  isPrimary = false,
+}: SpeechButtonProps): ReactElement {
+  const { t } = useGuideLanguage();
+  const props = utterances.some(({ id }) => id === speech.activeId)
+    ? { icon: 'stop' as const, label: t('guide.stop'), onPress: speech.stopSpeaking }
+    : {
+        icon: 'volume-high' as const,
+        label: t('guide.play'),
+        onPress: () => speech.startSpeaking(utterances, language),
+      };
+  return isPrimary ? (
+    <Button {...props} className="flex-1" />
+  ) : (
+    <IconButton {...props} color="onPrimaryContainer" />
+  );
+}

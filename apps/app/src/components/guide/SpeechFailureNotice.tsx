@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui';
+import { useGuideLanguage } from '@/hooks/use-guide-language';
+import type { SpeechFailure } from '@/hooks/use-speech';
+
+type SpeechFailureNoticeProps = { failure: SpeechFailure | undefined };
+
+export function SpeechFailureNotice({ failure }: SpeechFailureNoticeProps): ReactElement | null {
+  const { t } = useGuideLanguage();
+  if (!failure) return null;
+  return (
+    <View role="alert" aria-live="polite" className="px-4 py-2">
+      <Notice tone="warning" icon="volume-mute" message={t(`guide.${failure}`)} />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { countCharacters, MAX_TRANSLATION_LENGTH } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, Keyboard, TextInput, View } from 'react-native';
+import { getErrorMessageKey } from '@/api/api-error';
+import { IconButton, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
+import { useGuideLanguage } from '@/hooks/use-guide-language';
+import { useGuideTranslation } from '@/hooks/use-guide-translation';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { TranslationDirectionBar, type TranslationDirection } from './TranslationDirectionBar';
+
+export function TranslationComposer(): ReactElement {
+  const { t, language } = useGuideLanguage();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, error } = useGuideTranslation();
+  const [input, setInput] = useState('');
+  const [direction, setDirection] = useState<TranslationDirection>({
+    source: language,
+    target: language === 'ja' ? 'en' : 'ja',
+  });
+
+  const text = input.trim();
+  const length = countCharacters(text);
+  const isOversized = length > MAX_TRANSLATION_LENGTH;
+  const errorMessage = isOversized
+    ? t('common.textTooLong', { max: MAX_TRANSLATION_LENGTH, length })
+    : error && t(getErrorMessageKey(error));
+
+  function submitText(): void {
+    Keyboard.dismiss();
+    mutate({ text, lang: direction.target }, { onSuccess: () => setInput('') });
+  }
+
+  return (
+    <View className="gap-2 border-t border-border px-4 pb-2 pt-3">
+      <TranslationDirectionBar direction={direction} onChange={setDirection} />
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          {...TEXT_INPUT_DEFAULTS}
+          multiline
+          aria-label={t('guide.translationText')}
+          placeholder={t('guide.translationText', { lng: direction.source })}
+          value={input}
+          onChangeText={setInput}
+          readOnly={isPending}
+          textAlignVertical="top"
+          className="max-h-28 min-h-14 min-w-0 flex-1 rounded-control bg-surfaceRaised px-3 py-2.5 font-sans text-[15px] text-textPrimary"
+        />
+        {isPending ? (
+          <View className="h-14 w-14 justify-center">
+            <ActivityIndicator aria-label={t('common.loading')} color={COLORS.primary} />
+          </View>
+        ) : (
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label={t('guide.translate')}
+            onPress={submitText}
+            isDisabled={!isOnline || length === 0 || isOversized}
+          />
+        )}
+      </View>
+      {errorMessage !== null && (
+        <Text role="alert" variant="caption" color="error">
+          {errorMessage}
+        </Text>
+      )}
+      <Text variant="caption" color="textTertiary">
+        {t('guide.translationDisclosure')}
+      </Text>
+    </View>
+  );
+}

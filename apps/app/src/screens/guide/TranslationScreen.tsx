@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
+import { TranslationCard } from '@/components/guide/TranslationCard';
+import { TranslationComposer } from '@/components/guide/TranslationComposer';
+import {
+  ConfirmSheet,
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '@/components/ui';
+import { useGuideLanguage } from '@/hooks/use-guide-language';
+import { useRecords } from '@/hooks/use-records';
+import { useSpeech } from '@/hooks/use-speech';
+import { translationCollection, truncateTranslations } from '@/stores/translations';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
+
+export function TranslationScreen(): ReactElement {
+  const { t } = useGuideLanguage();
+  const speech = useSpeech();
+  const translations = sortNewestFirst(useRecords(translationCollection), ({ createdAt }) => createdAt);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const hasHistory = translations.length > 0;
+
+  function clearHistory(): void {
+    speech.stopSpeaking();
+    truncateTranslations(0);
+    setIsConfirmingClear(false);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('guide.translate')}
+        actions={
+          hasHistory && (
+            <IconButton
+              icon="trash-outline"
+              label={t('guide.clearHistory')}
+              onPress={() => setIsConfirmingClear(true)}
+            />
+          )
+        }
+      />
+      {hasHistory ? (
+        // The key returns the list to its top when a translation arrives.
+        <FlashList
+          key={translations[0].id}
+          data={translations}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <TranslationCard translation={item} speech={speech} />}
+          keyboardShouldPersistTaps="handled"
+        />
+      ) : (
+        <ScreenScrollView>
+          <EmptyState
+            icon="language"
+            tone="warning"
+            title={t('guide.emptyHistoryTitle')}
+            message={t('guide.emptyHistoryBody')}
+          />
+        </ScreenScrollView>
+      )}
+      <SpeechFailureNotice failure={speech.failure} />
+      <TranslationComposer />
+      {isConfirmingClear && (
+        <ConfirmSheet
+          title={t('guide.clearHistory')}
+          message={t('guide.clearHistoryBody')}
+          confirmLabel={t('common.delete')}
+          onConfirm={clearHistory}
+          onClose={() => setIsConfirmingClear(false)}
+        />
+      )}
+    </Screen>
+  );
+}
