@@ -2,37 +2,31 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingModel } from '@/components/models/MissingModel';
+import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
 import { ModelSummaryCard } from '@/components/models/ModelSummaryCard';
 import { PachinkoFigures } from '@/components/models/PachinkoFigures';
 import { SlotFigures } from '@/components/models/SlotFigures';
-import { Button, Screen, ScreenFooter, ScreenHeader, ScreenScrollView } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
+import { Card, ListRow } from '@/components/ui';
 import { useModel } from '@/hooks/use-models';
-import { getModelName } from '@/i18n/catalog-labels';
 
 export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): ReactElement {
-  const { modelId } = route.params;
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useNavigation();
-  const model = useModel(modelId);
+  const model = useModel(route.params.modelId);
   if (!model) return <MissingModel />;
 
   return (
-    <Screen>
-      <ScreenHeader title={t('models.detailTitle')} subtitle={getModelName(model, language)} />
-      <ScreenScrollView>
-        <ModelSummaryCard model={model} />
-        {model.kind === 'slot' ? <SlotFigures model={model} /> : <PachinkoFigures model={model} />}
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          icon="play"
-          label={t('models.startSession')}
-          onPress={() => navigation.navigate('PlaySessionSetup', { modelId })}
-          className="flex-1"
+    <ModelScreenLayout model={model} title={t('models.detailTitle')}>
+      <ModelSummaryCard model={model} />
+      <Card tone="secondary" className="px-4 py-1">
+        <ListRow
+          icon="sparkles"
+          title={t('models.explain')}
+          description={t('models.explainDisclosure')}
+          onPress={() => navigation.navigate('ModelExplainer', { modelId: model.id })}
         />
-      </ScreenFooter>
-    </Screen>
+      </Card>
+      {model.kind === 'slot' ? <SlotFigures model={model} /> : <PachinkoFigures model={model} />}
+    </ModelScreenLayout>
   );
 }
