@@ -1,7 +1,9 @@
 import { expect, test } from '../support/fixtures.ts';
 
 function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.parentElement.scrollIntoView());
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.parentElement.scrollIntoView());
 }
 
 test('model directory', async ({ page, t, openApp, tapButton, captureScreen }) => {
@@ -15,12 +17,20 @@ test('model directory', async ({ page, t, openApp, tapButton, captureScreen }) =
   await captureScreen('models-directory-empty');
 });
 
-for (const [name, modelId] of Object.entries({ 'a-type': 'my-juggler-v', at: 'tokyo-ghoul', 'long-name': 'sengoku-otome-5' })) {
+for (const [name, modelId] of Object.entries({
+  'a-type': 'my-juggler-v',
+  at: 'tokyo-ghoul',
+  'long-name': 'sengoku-otome-5',
+})) {
   test(`model detail: ${name}`, async ({ page, t, openApp, captureScreen }) => {
     await openApp(`/models/${modelId}`);
     await expect(page.getByText(t('models.bonusTable'))).toBeVisible();
     await captureScreen(`models-${name}`);
-    for (const [state, key] of Object.entries({ koyaku: 'koyakuTable', analysis: 'analysis', hints: 'hints' })) {
+    for (const [state, key] of Object.entries({
+      koyaku: 'koyakuTable',
+      analysis: 'analysis',
+      hints: 'hints',
+    })) {
       await scrollToHeading(page, t(`models.${key}`));
       await captureScreen(`models-${name}-${state}`);
     }

@@ -13,7 +13,9 @@ it('sends the model and the language only after Explain is pressed', async () =>
   await renderModel(handleRequest);
   expect(handleRequest).not.toHaveBeenCalled();
   await pressButton(/^Explain/);
-  expect(handleRequest.mock.calls.map(([{ body }]) => body)).toEqual([{ modelId: 'my-juggler-v', lang: 'en' }]);
+  expect(handleRequest.mock.calls.map(([{ body }]) => body)).toEqual([
+    { modelId: 'my-juggler-v', lang: 'en' },
+  ]);
 });
 
 it('shows the summary and the key points with a report button', async () => {

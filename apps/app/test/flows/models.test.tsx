@@ -36,7 +36,9 @@ describe('model directory', () => {
 describe('model detail', () => {
   it('lists the bonus rates, their total and the payout rate per setting', async () => {
     await renderApp({ path: 'models/my-juggler-v' });
-    expect(screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Total 1/163.9, Payout 97.0%')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Total 1/163.9, Payout 97.0%'),
+    ).toBeOnTheScreen();
   });
 
   it('gives a frequent koyaku two decimals', async () => {

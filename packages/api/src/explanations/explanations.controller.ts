@@ -1,7 +1,12 @@
 import { Body, Controller, Ip, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { explanationRequestSchema, explanationSchema, type Explanation, type ExplanationRequest } from './explanations.schemas.ts';
+import {
+  explanationRequestSchema,
+  explanationSchema,
+  type Explanation,
+  type ExplanationRequest,
+} from './explanations.schemas.ts';
 import { ExplanationsService } from './explanations.service.ts';
 
 @Controller('ai')

@@ -17,7 +17,10 @@ export class ExplanationsRepository {
     return rows.at(0)?.explanation;
   }
 
-  async upsertExplanation({ modelId, language, promptHash }: ExplanationKey, explanation: Explanation): Promise<void> {
+  async upsertExplanation(
+    { modelId, language, promptHash }: ExplanationKey,
+    explanation: Explanation,
+  ): Promise<void> {
     await this.database.query(
       `INSERT INTO model_explanations (model_id, language, prompt_hash, explanation)
        VALUES ($1, $2, $3, $4)

@@ -19,7 +19,12 @@ export function ExplanationCard({ modelId }: ExplanationCardProps): ReactElement
   }
   if (!explanation && error) {
     return (
-      <Notice tone="warning" icon="alert-circle" title={t('models.explanationFailed')} message={getErrorMessage(error)}>
+      <Notice
+        tone="warning"
+        icon="alert-circle"
+        title={t('models.explanationFailed')}
+        message={getErrorMessage(error)}
+      >
         <Button variant="secondary" size="small" label={t('common.retry')} onPress={refetch} />
       </Notice>
     );
@@ -46,7 +51,10 @@ export function ExplanationCard({ modelId }: ExplanationCardProps): ReactElement
           <Text variant="caption" color="textTertiary">
             {t('models.explanationCaveat')}
           </Text>
-          <ReportAiAnswerButton task="explain" text={[explanation.summary, ...explanation.keyPoints].join('\n')} />
+          <ReportAiAnswerButton
+            task="explain"
+            text={[explanation.summary, ...explanation.keyPoints].join('\n')}
+          />
         </>
       ) : (
         <>

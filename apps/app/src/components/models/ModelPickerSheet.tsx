@@ -1,7 +1,7 @@
 import { searchModels } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { BottomSheet, EmptyState, ListRow, SearchField, Text } from '@/components/ui';
 import { useModels } from '@/hooks/use-models';
 import { useRecentMachines } from '@/hooks/use-recent-machines';
@@ -18,6 +18,7 @@ type ModelPickerSheetProps = {
 
 export function ModelPickerSheet({ hasSelection, onSelect, onClose }: ModelPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const matches = searchModels(useModels(), query);
   const recentMatches = useRecentMachines().flatMap(({ modelId }) =>
@@ -25,35 +26,37 @@ export function ModelPickerSheet({ hasSelection, onSelect, onClose }: ModelPicke
   );
   const rows = [...new Set([...recentMatches, ...matches])].slice(0, MAX_ROW_COUNT);
   return (
-    <BottomSheet
-      title={t('models.field')}
-      onClose={onClose}
-      footer={
+    <BottomSheet title={t('models.field')} onClose={onClose}>
+      {/* A constant height keeps the search field still while the results change. */}
+      <View className="gap-3" style={{ minHeight: windowHeight * 0.9 }}>
         <SearchField value={query} onChangeText={setQuery} placeholder={t('playSessions.searchModels')} />
-      }
-    >
-      <View>
-        {hasSelection && (
-          <ListRow
-            icon="close"
-            tone="neutral"
-            title={t('models.clearSelection')}
-            accessory={false}
-            onPress={() => onSelect(null)}
-          />
+        <View>
+          {hasSelection && (
+            <ListRow
+              icon="close"
+              tone="neutral"
+              title={t('models.clearSelection')}
+              accessory={false}
+              onPress={() => onSelect(null)}
+            />
+          )}
+          {rows.map((model) => (
+            <ModelRow key={model.id} model={model} onPress={() => onSelect(model.id)} />
+          ))}
+          {matches.length === 0 && (
+            <EmptyState
+              icon="search"
+              title={t('playSessions.noModelTitle')}
+              message={t('models.noMatchBody')}
+            />
+          )}
+        </View>
+        {matches.length > rows.length && (
+          <Text variant="caption" color="textTertiary" className="text-center">
+            {t('models.searchForMore')}
+          </Text>
         )}
-        {rows.map((model) => (
-          <ModelRow key={model.id} model={model} onPress={() => onSelect(model.id)} />
-        ))}
       </View>
-      {matches.length === 0 && (
-        <EmptyState icon="search" title={t('playSessions.noModelTitle')} message={t('models.noMatchBody')} />
-      )}
-      {matches.length > rows.length && (
-        <Text variant="caption" color="textTertiary" className="text-center">
-          {t('models.searchForMore')}
-        </Text>
-      )}
     </BottomSheet>
   );
 }

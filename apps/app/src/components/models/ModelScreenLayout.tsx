@@ -18,7 +18,12 @@ export function ModelScreenLayout({ model, title, children }: ModelScreenLayoutP
       <ScreenHeader title={title} subtitle={getModelName(model, language)} />
       <ScreenScrollView>{children}</ScreenScrollView>
       <ScreenFooter>
-        <Button icon="play" label={t('models.startSession')} onPress={() => navigation.navigate('PlaySessionSetup', { modelId: model.id })} className="flex-1" />
+        <Button
+          icon="play"
+          label={t('models.startSession')}
+          onPress={() => navigation.navigate('PlaySessionSetup', { modelId: model.id })}
+          className="flex-1"
+        />
       </ScreenFooter>
     </Screen>
   );

@@ -12,6 +12,8 @@ it.each([
 });
 
 it('has a type-specific topic for every catalogued model', () => {
-  const genericModels = models.filter((model) => ['settings', 'spinRate'].includes(getBasicsTopics(model)[0]));
+  const genericModels = models.filter((model) =>
+    ['settings', 'spinRate'].includes(getBasicsTopics(model)[0]),
+  );
   expect(genericModels).toEqual([]);
 });

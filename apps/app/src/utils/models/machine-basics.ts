@@ -25,7 +25,12 @@ function isTypeTerm(term: string): term is TypeTerm {
 
 /** Each known term of `machineType`, as in "A+RT" or "smart AT", selects one topic. */
 export function getBasicsTopics(model: MachineModel): BasicsTopic[] {
-  const typeTopics = model.machineType.split(/[+ ]/).filter(isTypeTerm).map((term) => TOPICS_BY_TYPE_TERM[term]);
+  const typeTopics = model.machineType
+    .split(/[+ ]/)
+    .filter(isTypeTerm)
+    .map((term) => TOPICS_BY_TYPE_TERM[term]);
   if (model.kind === 'pachinko') return [...typeTopics, 'spinRate'];
-  return model.gameBasis === 'normalGames' ? [...typeTopics, 'settings', 'firstHits'] : [...typeTopics, 'settings'];
+  return model.gameBasis === 'normalGames'
+    ? [...typeTopics, 'settings', 'firstHits']
+    : [...typeTopics, 'settings'];
 }
