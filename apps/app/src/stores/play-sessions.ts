@@ -5,6 +5,7 @@ import {
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-session/play-session';
+import { getAccountUser } from './account';
 import { removeSessionEstimates } from './estimates';
 import { RecordCollection } from './storage/record-collection';
 
@@ -14,8 +15,13 @@ export const playSessionCollection = new RecordCollection({
   schema: playSessionSchema,
 });
 
+playSessionCollection.addRemovalListener(removeSessionEstimates);
+
 export function startPlaySession(setup: PlaySessionSetup): PlaySession {
-  const session = createPlaySession(randomUUID(), setup, new Date().toISOString());
+  const session = {
+    ...createPlaySession(randomUUID(), setup, new Date().toISOString()),
+    ownerId: getAccountUser()?.id ?? null,
+  };
   void playSessionCollection.save(session);
   return session;
 }
@@ -35,6 +41,5 @@ export function resumePlaySession(sessionId: string): void {
 }
 
 export function deletePlaySession(sessionId: string): void {
-  removeSessionEstimates(sessionId);
   void playSessionCollection.remove(sessionId);
 }

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { PlaySessionsController } from './play-sessions.controller.ts';
+import { SyncRepository } from './sync.repository.ts';
+import { SyncService } from './sync.service.ts';
 
-@Module({})
+@Module({
+  controllers: [PlaySessionsController],
+  providers: [SyncRepository, SyncService],
+  exports: [SyncService],
+})
 export class SyncModule {}

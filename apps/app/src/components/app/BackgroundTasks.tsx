@@ -1,7 +1,10 @@
+import { useEffect } from 'react';
 import { useAccountRefresh } from '@/hooks/use-account-refresh';
+import { startSyncScheduler } from '@/stores/sync/sync-scheduler';
 
 /** Hosts app-wide hooks in a leaf, so that their state changes re-render no screen. */
 export function BackgroundTasks(): null {
   useAccountRefresh();
+  useEffect(() => startSyncScheduler(), []);
   return null;
 }

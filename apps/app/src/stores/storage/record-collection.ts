@@ -59,6 +59,10 @@ export class RecordCollection<Value extends Identified> {
     return this.options.name;
   }
 
+  get format(): RecordFormat<Value> {
+    return this.options;
+  }
+
   get scope(): CollectionScope {
     return this.options.scope;
   }

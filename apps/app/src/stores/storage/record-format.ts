@@ -6,19 +6,31 @@ export type RecordFormat<Value> = {
   migrations?: ((data: unknown) => unknown)[];
 };
 
-export function encodeRecord<Value>({ migrations = [] }: RecordFormat<Value>, value: Value): string {
-  return JSON.stringify({ version: migrations.length + 1, data: value });
+export function getFormatVersion({ migrations = [] }: RecordFormat<unknown>): number {
+  return migrations.length + 1;
+}
+
+export function encodeRecord<Value>(format: RecordFormat<Value>, value: Value): string {
+  return JSON.stringify({ version: getFormatVersion(format), data: value });
+}
+
+/** Returns undefined when `data` is invalid or `version` is newer than `format`. */
+export function parseRecord<Value>(
+  format: RecordFormat<Value>,
+  version: number,
+  data: unknown,
+): Value | undefined {
+  if (!(version >= 1 && version <= getFormatVersion(format))) return undefined;
+  const { schema, migrations = [] } = format;
+  return schema.safeParse(migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data))
+    .data;
 }
 
 /** Returns undefined when `text` is corrupt or was written by a newer format version. */
-export function decodeRecord<Value>(
-  { schema, migrations = [] }: RecordFormat<Value>,
-  text: string,
-): Value | undefined {
+export function decodeRecord<Value>(format: RecordFormat<Value>, text: string): Value | undefined {
   try {
     const { version, data } = JSON.parse(text) as { version: number; data: unknown };
-    if (!(version >= 1 && version <= migrations.length + 1)) return undefined;
-    return schema.parse(migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data));
+    return parseRecord(format, version, data);
   } catch {
     return undefined;
   }

@@ -1,0 +1,204 @@
+import { SYNC_BATCH_SIZE } from '@rokuscope/shared';
+import { randomUUID } from 'expo-crypto';
+import type { SyncChange, SyncRecord, SyncRequest, SyncResponse, UploadResult } from '@/api/generated/client';
+import { hashValue } from '@/utils/hash-value';
+import type { RecordCollection } from '../storage/record-collection';
+import { getFormatVersion, parseRecord } from '../storage/record-format';
+import {
+  createSyncStateCollection,
+  syncCursorCollection,
+  type SyncCursor,
+  type SyncState,
+} from './sync-state';
+
+/** At up to 3 UTF-8 bytes per character, two batches fit in the server's 4 MB body limit. */
+const MAX_BATCH_LENGTH = 600_000;
+
+export type SyncOptions<Value extends { id: string }> = {
+  /** An 'owner' collection whose ids are random UUIDs. */
+  collection: RecordCollection<Value>;
+  sendRequest: (request: SyncRequest, options: { signal: AbortSignal }) => Promise<SyncResponse>;
+  /** Fields that stay on this device, with the values that other devices get. */
+  deviceOnlyFields?: Partial<Value>;
+  /** Called after a local edit has been kept as a new record because the server had another edit. */
+  onConflict?: () => void;
+};
+
+/** `signal` aborts when the account changes; the collections then belong to another owner. */
+function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The account changed during sync');
+}
+
+async function confirmWrites(writes: Promise<boolean>[], signal: AbortSignal): Promise<void> {
+  if ((await Promise.all(writes)).includes(false))
+    throw new Error('Device storage rejected a write during sync');
+  throwIfAborted(signal);
+}
+
+/** Syncs one collection. Each step can be repeated, so the app may be killed between any two writes. */
+export class CollectionSync<Value extends { id: string }> {
+  private readonly records: RecordCollection<Value>;
+  private readonly states: RecordCollection<SyncState>;
+  /** Records are immutable, so each version is hashed once. */
+  private readonly hashes = new WeakMap<Value, number>();
+
+  constructor(private readonly options: SyncOptions<Value>) {
+    this.records = options.collection;
+    this.states = createSyncStateCollection(this.records.name);
+    this.records.addRemovalListener((id) => {
+      const state = this.states.get(id);
+      if (state) void this.states.save({ ...state, isDeleted: true });
+    });
+  }
+
+  subscribe(listener: () => void): () => void {
+    return this.records.subscribe(listener);
+  }
+
+  /** Returns the ids whose edit or deletion the server has not confirmed. */
+  getPendingIds(): string[] {
+    const edits = this.records.getAll().filter((record) => this.isEdited(record));
+    const deletions = this.states.getAll().filter(({ id, isDeleted }) => isDeleted && !this.records.get(id));
+    return [...edits, ...deletions].map(({ id }) => id);
+  }
+
+  /** Restarts the download when a synced record is missing from storage, or a newer app version wrote it. */
+  restoreMissingRecords(): void {
+    const missing = this.states.getAll().filter(({ id, isDeleted }) => !isDeleted && !this.records.get(id));
+    if (missing.length > 0 || this.getCursor().hasUnreadableRecords)
+      void syncCursorCollection.remove(this.records.name);
+    for (const { id } of missing) void this.states.remove(id);
+  }
+
+  /** Uploads the changes of `ids` and downloads everything after the stored cursor. */
+  async exchangeChanges(ids: string[], signal: AbortSignal): Promise<void> {
+    let remainingIds = ids;
+    let hasMore = true;
+    while (hasMore || remainingIds.length > 0) {
+      const changes = await this.prepareBatch(remainingIds, signal);
+      const { cursor } = this.getCursor();
+      const response = await this.options.sendRequest({ cursor, changes }, { signal });
+      await this.applyUploadResult(changes, response.upload, signal);
+      // A record with a pending upload gets the server's version in the result of that upload.
+      await this.applyRemoteRecords(
+        response.items.filter(({ id, revision }) => {
+          const state = this.states.get(id);
+          return !state || (state.pendingUpload === null && state.revision < revision);
+        }),
+        signal,
+      );
+      if (response.nextCursor !== cursor)
+        await confirmWrites([this.saveCursor({ cursor: response.nextCursor })], signal);
+      remainingIds = remainingIds.slice(changes.length);
+      hasMore = response.hasMore;
+    }
+  }
+
+  /** Returns the changes of as many leading `ids` as fit in one request, after marking them as pending. */
+  async prepareBatch(ids: string[], signal: AbortSignal): Promise<SyncChange[]> {
+    throwIfAborted(signal);
+    const formatVersion = getFormatVersion(this.records.format);
+    const changes: SyncChange[] = [];
+    const writes: Promise<boolean>[] = [];
+    let batchLength = 0;
+    for (const id of ids.slice(0, SYNC_BATCH_SIZE)) {
+      const record = this.records.get(id);
+      const data = record ? this.getSyncedData(record) : null;
+      batchLength += JSON.stringify(data).length;
+      if (batchLength > MAX_BATCH_LENGTH && changes.length > 0) break;
+
+      const state = this.states.get(id) ?? { id, revision: 0, hash: null, pendingUpload: null };
+      const pendingUpload = {
+        changeId: state.pendingUpload?.changeId ?? randomUUID(),
+        attempt: (state.pendingUpload?.attempt ?? 0) + 1,
+      };
+      writes.push(this.states.save({ ...state, isDeleted: !record, pendingUpload }));
+      changes.push({ id, data, formatVersion, baseRevision: state.revision, ...pendingUpload });
+    }
+    await confirmWrites(writes, signal);
+    return changes;
+  }
+
+  /** A rejected change stays pending. */
+  async applyUploadResult(changes: SyncChange[], result: UploadResult, signal: AbortSignal): Promise<void> {
+    throwIfAborted(signal);
+    const sentData = new Map(changes.map(({ id, data }) => [id, data]));
+    const writes = result.accepted.map(({ id, revision }) => {
+      const data = sentData.get(id);
+      return data ? this.saveState(id, revision, hashValue(data)) : this.states.remove(id);
+    });
+    await confirmWrites(writes, signal);
+    await this.applyRemoteRecords(result.conflicts, signal);
+  }
+
+  /** Writes records before states: a state that is newer than its record would upload the old record. */
+  private async applyRemoteRecords(items: SyncRecord[], signal: AbortSignal): Promise<void> {
+    const recordWrites: Promise<boolean>[] = [];
+    const stateWriters: (() => Promise<boolean>)[] = [];
+    for (const { id, revision, formatVersion, data } of items) {
+      const remote = data && parseRecord(this.records.format, formatVersion, data);
+      if (remote) {
+        recordWrites.push(...this.replaceRecord(remote));
+        stateWriters.push(() => this.saveState(id, revision, this.getHash(remote)));
+      } else if (data === null) {
+        if (this.records.get(id)) recordWrites.push(this.records.remove(id));
+        stateWriters.push(() => this.states.remove(id));
+      } else {
+        recordWrites.push(this.saveCursor({ hasUnreadableRecords: true }));
+      }
+    }
+    await confirmWrites(recordWrites, signal);
+    await confirmWrites(
+      stateWriters.map((writeState) => writeState()),
+      signal,
+    );
+  }
+
+  /** Keeps an edited local version as a new record. */
+  private replaceRecord(remote: Value): Promise<boolean>[] {
+    const local = this.records.get(remote.id);
+    if (!local) return [this.records.save(remote)];
+
+    const localHash = this.getHash(local);
+    if (localHash === this.getHash(remote)) return [];
+    if (localHash === this.states.get(local.id)?.hash)
+      return [this.records.save({ ...remote, ...this.getDeviceOnlyData(local) })];
+
+    this.options.onConflict?.();
+    return [this.records.save({ ...local, id: randomUUID() }), this.records.save(remote)];
+  }
+
+  private getCursor(): SyncCursor {
+    const id = this.records.name;
+    return syncCursorCollection.get(id) ?? { id, cursor: 0, hasUnreadableRecords: false };
+  }
+
+  private saveCursor(changes: Partial<SyncCursor>): Promise<boolean> {
+    return syncCursorCollection.save({ ...this.getCursor(), ...changes });
+  }
+
+  /** The user may have deleted the record while the request was in flight. */
+  private saveState(id: string, revision: number, hash: number): Promise<boolean> {
+    return this.states.save({ id, revision, hash, isDeleted: !this.records.get(id), pendingUpload: null });
+  }
+
+  private isEdited(record: Value): boolean {
+    const state = this.states.get(record.id);
+    return !state || state.pendingUpload !== null || state.hash !== this.getHash(record);
+  }
+
+  private getHash(record: Value): number {
+    const hash = this.hashes.get(record) ?? hashValue(this.getSyncedData(record));
+    this.hashes.set(record, hash);
+    return hash;
+  }
+
+  private getSyncedData(record: Value): Value {
+    return { ...record, ...this.options.deviceOnlyFields };
+  }
+
+  private getDeviceOnlyData(record: Value): object {
+    const { deviceOnlyFields = {} } = this.options;
+    return Object.fromEntries(Object.entries(record).filter(([key]) => key in deviceOnlyFields));
+  }
+}

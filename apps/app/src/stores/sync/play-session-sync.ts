@@ -1,0 +1,39 @@
+import { importPlaySessions, syncEstimates, syncPlaySessions } from '@/api/generated/client';
+import { i18n } from '@/i18n/i18n';
+import { showToast } from '@/utils/toast';
+import { estimateCollection } from '../estimates';
+import { playSessionCollection } from '../play-sessions';
+import { registerSyncedCollection } from './sync-registry';
+
+const playSessionSync = registerSyncedCollection({
+  collection: playSessionCollection,
+  sendRequest: syncPlaySessions,
+  onConflict: () => showToast('info', i18n.t('account.syncConflict')),
+});
+
+const estimateSync = registerSyncedCollection({
+  collection: estimateCollection,
+  sendRequest: syncEstimates,
+  deviceOnlyFields: { photoUrl: null },
+});
+
+/** Assigns the guest's sessions to `ownerId` and uploads them. What a failure leaves over is pending as usual. */
+export async function importGuestSessions(ownerId: string, signal: AbortSignal): Promise<void> {
+  const guestSessions = playSessionCollection.getAll().filter((session) => session.ownerId === null);
+  for (const session of guestSessions) void playSessionCollection.save({ ...session, ownerId });
+
+  let remainingIds = guestSessions.map(({ id }) => id);
+  while (remainingIds.length > 0) {
+    const sessions = await playSessionSync.prepareBatch(remainingIds, signal);
+    const sessionIds = new Set(sessions.map(({ id }) => id));
+    const estimateIds = estimateCollection
+      .getAll()
+      .flatMap(({ id, sessionId }) => (sessionIds.has(sessionId) ? id : []));
+    const estimates = await estimateSync.prepareBatch(estimateIds, signal);
+
+    const result = await importPlaySessions({ sessions, estimates }, { signal });
+    await playSessionSync.applyUploadResult(sessions, result.sessions, signal);
+    await estimateSync.applyUploadResult(estimates, result.estimates, signal);
+    remainingIds = remainingIds.slice(sessions.length);
+  }
+}

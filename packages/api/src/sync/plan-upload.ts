@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { z } from 'zod';
+import type { RecordRow, SyncCounters } from './sync.repository.ts';
+import type { SyncChange, SyncRecord, UploadResult } from './sync.schemas.ts';
+
+export type RecordKind = {
+  name: string;
+  /** Validates a record. Fields outside it are stored too, so a newer app loses nothing. */
+  schema: z.ZodType;
+  maxBytes: number;
+};
+
+type UploadPlan = { result: UploadResult; rows: RecordRow[]; counters: SyncCounters };
+
+export const USER_QUOTA_BYTES = 200_000_000;
+
+/** Makes tombstones count towards the quota. */
+const ROW_OVERHEAD_BYTES = 100;
+
+export function convertToSyncRecord({ id, revision, formatVersion, document }: RecordRow): SyncRecord {
+  return { id, revision, formatVersion, data: document === null ? null : JSON.parse(document) };
+}
+
+function getRowBytes(document: string | null): number {
+  return ROW_OVERHEAD_BYTES + Buffer.byteLength(document ?? '');
+}
+
+/** The second case is a device that never received the response to its own earlier attempt. */
+function isBasedOn(change: SyncChange, stored: RecordRow): boolean {
+  return (
+    change.baseRevision === stored.revision ||
+    (change.changeId === stored.changeId && change.attempt > stored.attempt)
+  );
+}
+
+function isValidChange(kind: RecordKind, { id, data }: SyncChange, document: string | null): boolean {
+  if (data === null) return true;
+  return getRowBytes(document) <= kind.maxBytes && data.id === id && kind.schema.safeParse(data).success;
+}
+
+/** Decides each change by itself, so that one bad record never blocks the others. */
+export function planUpload(
+  kind: RecordKind,
+  changes: SyncChange[],
+  storedRows: RecordRow[],
+  { revision, byteCount }: SyncCounters,
+): UploadPlan {
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  const result: UploadResult = { accepted: [], conflicts: [], rejectedIds: [] };
+  const rows: RecordRow[] = [];
+
+  for (const change of changes) {
+    const { id, changeId, attempt, formatVersion, data } = change;
+    const stored = storedRowsById.get(id);
+
+    if (stored && !isBasedOn(change, stored)) {
+      const record = convertToSyncRecord(stored);
+      if (isDeepStrictEqual(record.data, data)) result.accepted.push({ id, revision: stored.revision });
+      else result.conflicts.push(record);
+      continue;
+    }
+
+    const document = data === null ? null : JSON.stringify(data);
+    const addedBytes = getRowBytes(document) - (stored ? getRowBytes(stored.document) : 0);
+    if (!isValidChange(kind, change, document) || byteCount + addedBytes > USER_QUOTA_BYTES) {
+      result.rejectedIds.push(id);
+      continue;
+    }
+
+    revision += 1;
+    byteCount += addedBytes;
+    rows.push({ id, revision, changeId, attempt, formatVersion, document });
+    result.accepted.push({ id, revision });
+  }
+  return { result, rows, counters: { revision, byteCount } };
+}
