@@ -1,0 +1,24 @@
+import { UseFilters } from '@nestjs/common';
+import { ConnectedSocket, MessageBody, SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
+import type { AppSocket } from '../realtime/app-socket.ts';
+import { GatewayExceptionFilter } from '../realtime/gateway-exception.filter.ts';
+import type { CalmAcknowledgement, CalmTyping } from './calm-chat.events.ts';
+import { calmRequestSchema, type CalmRequest } from './calm-chat.schemas.ts';
+import { CalmChatService } from './calm-chat.service.ts';
+
+@WebSocketGateway()
+@UseFilters(GatewayExceptionFilter)
+export class CalmChatGateway {
+  constructor(private readonly calmChatService: CalmChatService) {}
+
+  /** Emits on the sender's socket itself: an emit to a room would relay the text through PostgreSQL. */
+  @SubscribeMessage('message')
+  async handleMessage(
+    @MessageBody({ schema: calmRequestSchema }) request: CalmRequest,
+    @ConnectedSocket() socket: AppSocket,
+  ): Promise<CalmAcknowledgement> {
+    socket.emit('typing', { messageId: request.id } satisfies CalmTyping);
+    socket.emit('reply', await this.calmChatService.createReply(request, socket.data.clientAddress));
+    return {};
+  }
+}
