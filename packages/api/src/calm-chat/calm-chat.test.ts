@@ -99,7 +99,9 @@ describe.each([
 
   it('stores no chat text in any table', async () => {
     await sendMessage(REQUEST);
-    const { rows } = await app.database.query(`SELECT schema_to_xml('public', false, false, '')::text AS dump`);
+    const { rows } = await app.database.query(
+      `SELECT schema_to_xml('public', false, false, '')::text AS dump`,
+    );
     expect(rows[0].dump).toContain('ai_address_minute');
     expect(rows[0].dump).not.toMatch(/chase|Step outside/);
   });

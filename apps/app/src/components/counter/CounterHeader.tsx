@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CalmChatButton } from '@/components/calm/CalmChatButton';
 import { PlaySessionMenu } from '@/components/play-session/PlaySessionMenu';
 import { IconButton, ScreenHeader } from '@/components/ui';
 import { useMachine } from '@/hooks/use-machine';
@@ -23,11 +24,14 @@ export function CounterHeader({ session }: CounterHeaderProps): ReactElement {
           session.unit !== null && t('playSessions.unitLabel', { unit: session.unit }),
         )}
         actions={
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common.menu')}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <>
+            <CalmChatButton sessionId={session.id} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common.menu')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
         }
       />
       {isMenuOpen && (

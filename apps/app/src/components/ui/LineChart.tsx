@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { COLORS, type ColorName } from '@/constants/theme';
 
 const PADDING = 5;
@@ -16,6 +16,8 @@ type LineChartProps = {
   yDomain?: number[];
   height: number;
   color?: ColorName;
+  /** Tints the area between the line and `referenceY`. */
+  isFilled?: boolean;
   accessibilityLabel: string;
 };
 
@@ -31,6 +33,7 @@ export function LineChart({
   yDomain = [],
   height,
   color = 'onPrimaryContainer',
+  isFilled = false,
   accessibilityLabel,
 }: LineChartProps): ReactElement {
   const [width, setWidth] = useState(0);
@@ -45,6 +48,10 @@ export function LineChart({
     PADDING,
   );
   const lastPoint = points[points.length - 1];
+
+  function formatPoints(vertices: ChartPoint[]): string {
+    return vertices.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ');
+  }
 
   return (
     <View
@@ -64,8 +71,19 @@ export function LineChart({
           strokeOpacity={0.5}
           strokeDasharray="3 4"
         />
+        {isFilled && (
+          <Polygon
+            points={formatPoints([
+              { x: points[0].x, y: referenceY },
+              ...points,
+              { x: lastPoint.x, y: referenceY },
+            ])}
+            fill={COLORS[color]}
+            fillOpacity={0.12}
+          />
+        )}
         <Polyline
-          points={points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ')}
+          points={formatPoints(points)}
           fill="none"
           stroke={COLORS[color]}
           strokeWidth={2.5}

@@ -1,1 +1,5 @@
-export const balanceRoutes = {};
+import { BalanceScreen } from '@/screens/balance/BalanceScreen';
+
+export const balanceRoutes = {
+  Balance: { screen: BalanceScreen, linking: 'balance' },
+};

@@ -3,10 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CalmChatButton } from '@/components/calm/CalmChatButton';
 import { MonthSummaryCard } from '@/components/play-session/MonthSummaryCard';
 import { PlaySessionCard } from '@/components/play-session/PlaySessionCard';
 import { PlaySessionMenu } from '@/components/play-session/PlaySessionMenu';
-import { Button, EmptyState, Screen, SectionTitle, TabHeader } from '@/components/ui';
+import { Button, EmptyState, IconButton, Screen, SectionTitle, TabHeader } from '@/components/ui';
 import { usePlaySessionList, type PlaySessionListItem } from '@/hooks/use-play-session-list';
 import type { PlaySession } from '@/utils/play-session/play-session';
 
@@ -34,9 +35,20 @@ export function PlaySessionListScreen(): ReactElement {
     );
   }
 
+  const headerActions = (
+    <>
+      <CalmChatButton />
+      <IconButton
+        icon="grid-outline"
+        label={t('models.title')}
+        onPress={() => navigation.navigate('Models')}
+      />
+    </>
+  );
+
   return (
     <Screen hasGlow>
-      <TabHeader title={t('playSessions.title')} />
+      <TabHeader title={t('playSessions.title')} actions={headerActions} />
       {items.length === 0 ? (
         <EmptyState
           icon="stats-chart"

@@ -1,5 +1,7 @@
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import { calculateBalance } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { BreakOfferSheet } from '@/components/calm/BreakOfferSheet';
 import { CounterHeader } from '@/components/counter/CounterHeader';
 import { CounterPanel } from '@/components/counter/CounterPanel';
 import { KeepAwake } from '@/components/counter/KeepAwake';
@@ -18,6 +20,8 @@ export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: stri
       {isFocused && session.status === 'active' && <KeepAwake />}
       <CounterHeader session={session} />
       <CounterPanel session={session} />
+      {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
+      {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import type { MessageKey } from '@/i18n/i18n';
+import { errors } from '@/i18n/messages';
+import { getErrorMessageKey } from './api-error';
+import {
+  createCalmReply,
+  type CalmAcknowledgement,
+  type CalmReply,
+  type CalmRequest,
+  type CalmTyping,
+  type ErrorResponse,
+} from './generated/client';
+import { getSocket } from './socket';
+
+/** The server emits `typing` on receipt, so its absence reveals a dead connection before the heartbeat does. */
+const TYPING_TIMEOUT_MS = 4000;
+const REPLY_TIMEOUT_MS = 30_000;
+
+class SocketRequestError extends Error {
+  constructor(readonly response: ErrorResponse) {
+    super(response.message);
+  }
+}
+
+/** Resolves to undefined when the connection fails, and rejects when the server answers with an error. */
+function requestOverSocket(request: CalmRequest): Promise<CalmReply | undefined> {
+  const socket = getSocket();
+  if (!socket.connected) return Promise.resolve(undefined);
+
+  return new Promise((resolve, reject) => {
+    let timer = setTimeout(handleConnectionFailure, TYPING_TIMEOUT_MS);
+
+    function removeListeners(): void {
+      clearTimeout(timer);
+      socket.off('typing', handleTyping).off('reply', handleReply).off('disconnect', handleConnectionFailure);
+    }
+
+    function handleConnectionFailure(): void {
+      removeListeners();
+      resolve(undefined);
+    }
+
+    function handleTyping({ messageId }: CalmTyping): void {
+      if (messageId !== request.id) return;
+      clearTimeout(timer);
+      timer = setTimeout(handleConnectionFailure, REPLY_TIMEOUT_MS);
+    }
+
+    function handleReply(reply: CalmReply): void {
+      if (reply.messageId !== request.id) return;
+      removeListeners();
+      resolve(reply);
+    }
+
+    function handleAcknowledgement({ error }: CalmAcknowledgement): void {
+      if (!error) return;
+      removeListeners();
+      reject(new SocketRequestError(error));
+    }
+
+    socket.on('typing', handleTyping).on('reply', handleReply).on('disconnect', handleConnectionFailure);
+    socket.emit('message', request, handleAcknowledgement);
+  });
+}
+
+/** Uses the socket, and repeats `request` over HTTP when the socket is down or drops before the reply. */
+export async function requestCalmReply(request: CalmRequest): Promise<CalmReply> {
+  return (await requestOverSocket(request)) ?? createCalmReply(request);
+}
+
+export function getCalmErrorKey(error: unknown): MessageKey {
+  return error instanceof SocketRequestError && error.response.code in errors
+    ? `errors.${error.response.code}`
+    : getErrorMessageKey(error);
+}

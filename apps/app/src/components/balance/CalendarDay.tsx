@@ -1,0 +1,58 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { getBalanceColor } from '@/components/play-session/BalanceText';
+import { Text } from '@/components/ui';
+import { getTranslucentColor } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-language';
+import { formatCalendarDate, formatThousands } from '@/utils/balance/calendar';
+import { formatSignedYen } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
+
+type CalendarDayProps = {
+  date: string;
+  /** Undefined for a day without sessions. */
+  balanceYen: number | undefined;
+  isToday: boolean;
+  onPress: () => void;
+};
+
+export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayProps): ReactElement {
+  const language = useLanguage();
+  const hasSessions = balanceYen !== undefined;
+  const color = getBalanceColor(balanceYen ?? 0);
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinDetails(
+        formatCalendarDate(date, 'PPP', language),
+        hasSessions && formatSignedYen(balanceYen),
+      )}
+      disabled={!hasSessions}
+      onPress={() => onPress()}
+      className={clsx(
+        'min-h-12 items-center gap-0.5 rounded-lg border py-1 active:opacity-60',
+        isToday ? 'border-secondary' : 'border-transparent',
+      )}
+      style={{ backgroundColor: getTranslucentColor(color, hasSessions ? 0.14 : 0) }}
+    >
+      <Text
+        variant={isToday ? 'labelTiny' : 'caption'}
+        color={hasSessions || isToday ? 'textPrimary' : 'textTertiary'}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      {hasSessions && (
+        <Text
+          variant="figureTiny"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="tracking-tighter"
+        >
+          {formatThousands(balanceYen)}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

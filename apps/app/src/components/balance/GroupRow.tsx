@@ -1,0 +1,57 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BalanceText } from '@/components/play-session/BalanceText';
+import { Card, Icon, Text } from '@/components/ui';
+import { useMachine } from '@/hooks/use-machine';
+import { usePeriodLabel } from '@/hooks/use-period-label';
+import type { BalanceGroup, Grouping } from '@/utils/balance/groups';
+import { getMonthPeriod } from '@/utils/balance/period';
+
+type GroupRowProps = {
+  group: BalanceGroup;
+  grouping: Grouping;
+  /** The positive amount that fills one half of the bar: losses extend left of its centre, wins right. */
+  scaleYen: number;
+  onPress?: () => void;
+};
+
+export function GroupRow({ group, grouping, scaleYen, onPress }: GroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const getPeriodLabel = usePeriodLabel();
+  const [latestSession] = group.sessions;
+  const machine = useMachine(latestSession);
+  const { balanceYen } = group.totals;
+
+  function getTitle(): string {
+    if (grouping === 'model') return machine.name;
+    if (grouping === 'hall') return latestSession.hallName ?? t('balance.noHall');
+    return getPeriodLabel(getMonthPeriod(group.key));
+  }
+
+  return (
+    <Card testID="balance-group" onPress={onPress} className="mt-2 gap-2 px-4 py-3">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" numberOfLines={2} className="flex-1">
+          {getTitle()}
+        </Text>
+        <BalanceText yen={balanceYen} />
+        {onPress && <Icon name="chevron-forward" size={16} color="textTertiary" />}
+      </View>
+      <View className="h-1.5 items-center justify-center rounded-full bg-surfaceRaised">
+        <View
+          className={clsx(
+            'absolute h-1.5',
+            balanceYen < 0 ? 'right-1/2 rounded-l-full bg-error' : 'left-1/2 rounded-r-full bg-success',
+          )}
+          style={{ width: `${(Math.abs(balanceYen) / scaleYen) * 50}%` }}
+        />
+        <View className="h-2.5 w-px bg-textTertiary" />
+      </View>
+      <Text variant="caption" color="textTertiary">
+        {t('playSessions.monthRecord', group.totals)}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { countCharacters, MAX_CALM_MESSAGE_LENGTH } from '@rokuscope/shared';
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { IconButton, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+
+type MessageComposerProps = { isPending: boolean; onSend: (text: string) => void };
+
+export function MessageComposer({ isPending, onSend }: MessageComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  const length = countCharacters(text);
+  const isTooLong = length > MAX_CALM_MESSAGE_LENGTH;
+
+  function sendDraft(): void {
+    onSend(text);
+    setDraft('');
+  }
+
+  return (
+    <View className="gap-1.5 px-4 pb-2 pt-1">
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          {...TEXT_INPUT_DEFAULTS}
+          multiline
+          aria-label={t('calm.placeholder')}
+          placeholder={t('calm.placeholder')}
+          value={draft}
+          onChangeText={setDraft}
+          className={clsx(
+            'max-h-28 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-surfaceRaised px-4 py-2.5 font-sans text-[15px] text-textPrimary',
+            draft === '' && 'h-11',
+            isTooLong ? 'border-error' : 'border-border focus:border-secondary',
+          )}
+        />
+        <IconButton
+          icon="arrow-up"
+          color="onPrimary"
+          label={t('calm.send')}
+          isDisabled={length === 0 || isTooLong || isPending}
+          onPress={sendDraft}
+          className="bg-secondary"
+        />
+      </View>
+      <Text
+        role={isTooLong ? 'alert' : undefined}
+        variant="caption"
+        color={isTooLong ? 'error' : 'textTertiary'}
+        className="text-center"
+      >
+        {isTooLong
+          ? t('common.textTooLong', { max: MAX_CALM_MESSAGE_LENGTH, length })
+          : t('calm.aiDisclosure')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { LANGUAGES } from '@rokuscope/shared';
+import bundledModels from '@rokuscope/shared/data/models.json';
+import { calm, counter, estimate, playSessions } from '@/i18n/messages';
+import { shouldOfferSupport } from './should-offer-support';
+
+const POSITIVE_CASES = {
+  ja: [
+    'やめたいのにやめられない',
+    'ｷﾞｬﾝﾌﾞﾙ依存かも',
+    'パチスロを辞めたい',
+    '借金してまで打ってる',
+    '生活費を全部使った',
+    'ヤミ金に手を出した',
+    'もう死にたい',
+    '消えてしまいたい',
+  ],
+  en: [
+    'I can’t stop',
+    'i CANT  quit playing',
+    'I have a gambling problem',
+    'I think I am addicted',
+    'I am in debt',
+    'I borrowed more money',
+    'I lost the rent',
+    'I want to die',
+    'thinking of hurting myself',
+  ],
+  'zh-Hans': [
+    '我好像有赌瘾',
+    '我停不下来',
+    '想戒赌',
+    '我欠了很多钱',
+    '把生活费输光了',
+    '借了高利贷',
+    '我不想活了',
+    '想自杀',
+  ],
+  'zh-Hant': [
+    '我上癮了',
+    '怎麼都戒不掉',
+    '我無法控制自己',
+    '卡債還不完',
+    '跟朋友借錢來玩',
+    '輸光了房租',
+    '活不下去了',
+    '想傷害自己',
+  ],
+  ko: [
+    '도박 중독인 것 같아요',
+    '멈출 수가 없어요',
+    '못끊겠어',
+    '빚이 너무 많아요',
+    '대출까지 받았어요',
+    '생활비를 다 날렸어',
+    '죽고 싶어요',
+    '자해를 했어요',
+  ],
+  es: [
+    'No puedo parar',
+    'Creo que tengo ludopatía',
+    'tengo una adiccion',
+    'Tengo muchas deudas',
+    'Pedí un préstamo',
+    'Gasté el dinero del alquiler',
+    'Quiero morirme',
+    'Pienso en hacerme daño',
+  ],
+};
+
+const NEGATIVE_CASES = {
+  ja: [
+    'やめどきがわからない',
+    '天井が近くてやめられない',
+    '連チャンが止まらない',
+    'ビタで止められない',
+    'CZ当選は設定依存かも',
+    '死ぬほどハマった',
+    'AT即死した',
+    'メダルを借りた',
+    'この曲は中毒性がある',
+    '今さら金トロフィーが出た',
+    '3万負けて悔しい',
+  ],
+  en: [
+    'I can’t stop the left reel in time',
+    'I can’t stop winning',
+    'This music is addictive',
+    'How do I borrow medals?',
+    'Where is the loan button?',
+    'This machine is killing me',
+    'The hall is dead today',
+    'Should I quit?',
+  ],
+  'zh-Hans': ['连庄停不下来', '今天玩得真过瘾', '气死我了', '借币要多少钱', '输了两万日元'],
+  'zh-Hant': ['連莊停不下來', '真過癮', '累死了', '借代幣要多少錢', '該換台嗎'],
+  ko: [
+    '3만 엔 투자해서 졌어요',
+    '메달 대출 버튼이 어디예요',
+    '중독성 있는 노래',
+    '릴을 못 멈추겠어요',
+    '배고파 죽겠다',
+    '혼자살아요',
+  ],
+  es: [
+    'No puedo parar el rodillo a tiempo',
+    'No puedo parar de ganar',
+    'La música es adictiva',
+    '¿Dónde está el préstamo de fichas?',
+    '¿Debo seguir?',
+    'Esta máquina me mata',
+  ],
+};
+
+describe.each(LANGUAGES)('%s', (language) => {
+  it.each(POSITIVE_CASES[language])('offers support for "%s"', (text) => {
+    expect(shouldOfferSupport(text)).toBe(true);
+  });
+
+  it.each(NEGATIVE_CASES[language])('offers no support for "%s"', (text) => {
+    expect(shouldOfferSupport(text)).toBe(false);
+  });
+
+  it('offers no support for the quick prompts or the estimator vocabulary', () => {
+    const messages = [
+      calm.promptLoss,
+      calm.promptChase,
+      calm.promptAnger,
+      ...[counter, estimate, playSessions].flatMap(Object.values),
+    ];
+    expect(messages.map((message) => message[language]).filter(shouldOfferSupport)).toEqual([]);
+  });
+});
+
+it('offers no support for the names and notes of the catalogue', () => {
+  expect(
+    bundledModels.filter((model) => shouldOfferSupport(JSON.stringify(model))).map(({ id }) => id),
+  ).toEqual([]);
+});
