@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
+import { getAuthToken, subscribeToAccount } from '@/stores/account';
 import { httpClient } from './http-client';
 
 const MIN_RECONNECTION_DELAY_MS = 1000;
@@ -28,6 +29,10 @@ export function setSocketToken(token: string | null): void {
   if (getSocket().active) getSocket().disconnect().connect();
 }
 
+function updateToken(): void {
+  setSocketToken(getAuthToken());
+}
+
 /** iOS's 'inactive' state, as under a permission dialog, keeps the connection. */
 function updateConnection(): void {
   const shouldConnect = onlineManager.isOnline() && AppState.currentState !== 'background';
@@ -42,12 +47,15 @@ function handleDisconnect(reason: Socket.DisconnectReason): void {
 
 /** Keeps the socket connected as the current account while the app is online and in the foreground. */
 export function maintainSocketConnection(): () => void {
+  const unsubscribeFromAccount = subscribeToAccount(updateToken);
   const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
   const appStateSubscription = AppState.addEventListener('change', updateConnection);
   getSocket().on('disconnect', handleDisconnect);
+  updateToken();
   updateConnection();
 
   return () => {
+    unsubscribeFromAccount();
     unsubscribeFromNetwork();
     appStateSubscription.remove();
     getSocket().off('disconnect', handleDisconnect).disconnect();

@@ -40,7 +40,9 @@ const packSchema = z
   })
   .refine(
     ({ rarityPercents, cards }) =>
-      RARITIES.every((rarity) => cards.some((card) => card.rarity === rarity) === Boolean(rarityPercents[rarity])),
+      RARITIES.every(
+        (rarity) => cards.some((card) => card.rarity === rarity) === Boolean(rarityPercents[rarity]),
+      ),
     'rarityPercents must be above 0 for exactly the rarities that have cards',
   );
 
@@ -55,7 +57,10 @@ const missionSchema = z
     endsAt: timeSchema,
     rewardPackId: catalogIdSchema,
   })
-  .refine(({ startsAt, endsAt }) => Date.parse(startsAt) < Date.parse(endsAt), 'endsAt must be after startsAt')
+  .refine(
+    ({ startsAt, endsAt }) => Date.parse(startsAt) < Date.parse(endsAt),
+    'endsAt must be after startsAt',
+  )
   .refine(
     ({ kind, hallId, target }) => kind !== 'visit' || hallId === null || target === 1,
     'target must be 1 for a visit mission with a hallId, because visit counts distinct halls',

@@ -26,9 +26,15 @@ function renderImages(pack: PackDefinition, imageDirectory: string): Promise<Buf
   );
 }
 
-async function storePack(repository: CardImportRepository, pack: PackDefinition, images: Buffer[]): Promise<void> {
+async function storePack(
+  repository: CardImportRepository,
+  pack: PackDefinition,
+  images: Buffer[],
+): Promise<void> {
   if (!(await repository.upsertPack(pack)))
-    throw new Error(`stockTotal (${pack.stockTotal}) of pack (${pack.id}) is below the number already claimed`);
+    throw new Error(
+      `stockTotal (${pack.stockTotal}) of pack (${pack.id}) is below the number already claimed`,
+    );
 
   const omittedIds = await repository.listOmittedCardIds(pack);
   if (omittedIds.length > 0)
@@ -47,14 +53,20 @@ async function storeMission(repository: CardImportRepository, mission: MissionDe
   if (hallId !== null && isHallApproximate === null)
     throw new Error(`hallId (${hallId}) of mission (${id}) is not in the directory`);
   if (isHallApproximate)
-    throw new Error(`hallId (${hallId}) of mission (${id}) has an approximate position, where check-in may fail`);
+    throw new Error(
+      `hallId (${hallId}) of mission (${id}) has an approximate position, where check-in may fail`,
+    );
 
   if (!(await repository.upsertMission(mission)))
     throw new Error(`Mission (${id}) has progress, so its kind, target and hallId cannot change`);
 }
 
 /** Inserts or updates the packs and missions of `input`, all or none. Repeating an import changes nothing. */
-export async function importCards(database: Database, input: unknown, imageDirectory = '.'): Promise<CardImportResult> {
+export async function importCards(
+  database: Database,
+  input: unknown,
+  imageDirectory = '.',
+): Promise<CardImportResult> {
   const result = cardImportSchema.safeParse(input);
   if (!result.success) throw new Error(z.prettifyError(result.error));
   const { packs, missions } = result.data;

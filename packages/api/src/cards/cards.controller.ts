@@ -6,7 +6,12 @@ import { Access } from '../access/access.decorator.ts';
 import { CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
 import { catalogIdSchema } from '../http/common.schemas.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { cardCollectionSchema, packOpeningSchema, type CardCollection, type PackOpening } from './cards.schemas.ts';
+import {
+  cardCollectionSchema,
+  packOpeningSchema,
+  type CardCollection,
+  type PackOpening,
+} from './cards.schemas.ts';
 import { CardsService } from './cards.service.ts';
 
 @Controller()

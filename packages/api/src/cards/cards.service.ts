@@ -47,14 +47,21 @@ export class CardsService {
 
   /** The first call draws and stores the cards; every call returns them. */
   async openPack(userId: string, ownedPackId: string): Promise<PackOpening> {
-    await this.database.runTransaction((transaction) => this.drawIfUnopened(transaction, userId, ownedPackId));
+    await this.database.runTransaction((transaction) =>
+      this.drawIfUnopened(transaction, userId, ownedPackId),
+    );
     const cards = await this.cardsRepository.listDrawnCards(userId, ownedPackId);
     if (cards.length === 0) throw new ApiError('not_found', `The member has no pack (${ownedPackId})`);
     return { cards };
   }
 
   private async drawIfUnopened(transaction: Queryable, userId: string, ownedPackId: string): Promise<void> {
-    const pack = await this.packsRepository.markOpened(transaction, userId, ownedPackId, this.clock.getTime());
+    const pack = await this.packsRepository.markOpened(
+      transaction,
+      userId,
+      ownedPackId,
+      this.clock.getTime(),
+    );
     if (!pack) return;
 
     const cards = await this.cardsRepository.listCards(transaction, userId);

@@ -1,5 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
-import { claimReward, completeMission, createMission, createPack, getCollection } from '../../test/support/cards.ts';
+import {
+  claimReward,
+  completeMission,
+  createMission,
+  createPack,
+  getCollection,
+} from '../../test/support/cards.ts';
 import { createMember } from '../../test/support/members.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 
@@ -63,7 +69,12 @@ it('marks only the first copy of a card as new', async () => {
 
   const responses = [await openPack(await earnPack(pack)), await openPack(await earnPack(pack))];
 
-  expect(responses.flatMap(({ body }) => body.cards.map((card) => card.isNew))).toEqual([true, false, false, false]);
+  expect(responses.flatMap(({ body }) => body.cards.map((card) => card.isNew))).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });
 
 it("does not open another member's pack", async () => {

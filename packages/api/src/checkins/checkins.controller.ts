@@ -2,7 +2,14 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { checkinListSchema, checkinRequestSchema, checkinSchema, type Checkin, type CheckinList, type CheckinRequest } from './checkins.schemas.ts';
+import {
+  checkinListSchema,
+  checkinRequestSchema,
+  checkinSchema,
+  type Checkin,
+  type CheckinList,
+  type CheckinRequest,
+} from './checkins.schemas.ts';
 import { CheckinsService } from './checkins.service.ts';
 
 @Controller('checkins')
@@ -12,7 +19,10 @@ export class CheckinsController {
   @Post()
   @Access('member')
   @ResponseSchema(checkinSchema, 201)
-  createCheckin(@CurrentUser() user: AuthUser, @Body({ schema: checkinRequestSchema }) request: CheckinRequest): Promise<Checkin> {
+  createCheckin(
+    @CurrentUser() user: AuthUser,
+    @Body({ schema: checkinRequestSchema }) request: CheckinRequest,
+  ): Promise<Checkin> {
     return this.checkinsService.createCheckin(user.id, request);
   }
 

@@ -10,7 +10,9 @@ export const checkinRequestSchema = z
   })
   .meta({ id: 'CheckinRequest' });
 
-export const checkinSchema = z.object({ id: z.string(), hallId: z.string(), at: z.string() }).meta({ id: 'Checkin' });
+export const checkinSchema = z
+  .object({ id: z.string(), hallId: z.string(), at: z.string() })
+  .meta({ id: 'Checkin' });
 
 export const checkinListSchema = z
   .object({ items: z.array(checkinSchema), nextCursor: z.string().nullable() })

@@ -26,13 +26,19 @@ it('accepts a check-in just inside 150 m with an accuracy of 100 m', async () =>
 it('refuses a check-in just outside 150 m and reports the distance', async () => {
   const response = await checkIn(app, member, hall, movePositionNorth(hall, 150.1));
 
-  expect(response).toMatchObject({ status: 422, body: { code: 'too_far_from_hall', details: { distanceM: 151 } } });
+  expect(response).toMatchObject({
+    status: 422,
+    body: { code: 'too_far_from_hall', details: { distanceM: 151 } },
+  });
 });
 
 it('refuses an accuracy above 100 m', async () => {
   const response = await checkIn(app, member, hall, { accuracyM: 100.1 });
 
-  expect(response).toMatchObject({ status: 422, body: { code: 'location_inaccurate', details: { accuracyM: 101 } } });
+  expect(response).toMatchObject({
+    status: 422,
+    body: { code: 'location_inaccurate', details: { accuracyM: 101 } },
+  });
 });
 
 it.each([{ lat: 36 }, { accuracyM: 500 }])('records nothing after the refusal of %j', async (overrides) => {
@@ -45,7 +51,11 @@ it.each([{ lat: 36 }, { accuracyM: 500 }])('records nothing after the refusal of
 });
 
 it.each([
-  ['2027-01-08T08:30:00+09:00', '2027-01-08T09:30:00+09:00', { status: 409, body: { code: 'already_checked_in' } }],
+  [
+    '2027-01-08T08:30:00+09:00',
+    '2027-01-08T09:30:00+09:00',
+    { status: 409, body: { code: 'already_checked_in' } },
+  ],
   ['2027-01-08T00:00:00+09:00', '2027-01-08T23:59:59.999+09:00', { status: 409 }],
   ['2027-01-08T23:59:59.999+09:00', '2027-01-09T00:00:00+09:00', { status: 201 }],
 ])('after a check-in at %s, answers one at %s with %j', async (firstTime, secondTime, expected) => {
@@ -86,6 +96,9 @@ it('returns 404 for an unknown hall', async () => {
   expect((await checkIn(app, member, hall, { hallId: 'unknown' })).status).toBe(404);
 });
 
-it.each([{ lat: 91 }, { lng: '139' }, { accuracyM: -1 }, { accuracyM: null }, { hallId: '\0' }])('returns 400 for %j', async (overrides) => {
-  expect((await checkIn(app, member, hall, overrides)).status).toBe(400);
-});
+it.each([{ lat: 91 }, { lng: '139' }, { accuracyM: -1 }, { accuracyM: null }, { hallId: '\0' }])(
+  'returns 400 for %j',
+  async (overrides) => {
+    expect((await checkIn(app, member, hall, overrides)).status).toBe(400);
+  },
+);

@@ -1,5 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { claimReward, completeMission, createMission, createPack, getCollection, getMission } from '../../test/support/cards.ts';
+import {
+  claimReward,
+  completeMission,
+  createMission,
+  createPack,
+  getCollection,
+  getMission,
+} from '../../test/support/cards.ts';
 import { createMember } from '../../test/support/members.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 
@@ -41,7 +48,10 @@ it('refuses a mission that only another member has completed', async () => {
 
 it('refuses a mission in progress', async () => {
   const mission = await createMission(app, { target: 2 });
-  await app.database.query(`INSERT INTO mission_progress VALUES ($1, $2, 1, 'inProgress')`, [member.id, mission.id]);
+  await app.database.query(`INSERT INTO mission_progress VALUES ($1, $2, 1, 'inProgress')`, [
+    member.id,
+    mission.id,
+  ]);
 
   expect((await claimReward(app, member, mission)).body.code).toBe('mission_not_done');
 });
@@ -65,7 +75,9 @@ it('gives exactly 50 packs to 200 concurrent claims on a stock of 50', async () 
 
   const responses = await Promise.all(members.map((claimant) => claimReward(app, claimant, mission)));
 
-  const { rowCount } = await app.database.query('SELECT FROM owned_packs WHERE mission_id = $1', [mission.id]);
+  const { rowCount } = await app.database.query('SELECT FROM owned_packs WHERE mission_id = $1', [
+    mission.id,
+  ]);
   expect(rowCount).toBe(50);
   expect(responses.filter(({ status }) => status === 200)).toHaveLength(50);
   expect(responses.filter(({ body }) => body.code === 'sold_out')).toHaveLength(150);

@@ -15,7 +15,10 @@ type CompletedMission = Pick<Mission, 'id' | 'title'>;
 @Injectable()
 export class MissionProgressRepository {
   /** Returns the ids of the unfinished missions that `event` advances. */
-  async insertEvent(transaction: Queryable, { userId, hallId, time, keysByKind }: MissionEvent): Promise<string[]> {
+  async insertEvent(
+    transaction: Queryable,
+    { userId, hallId, time, keysByKind }: MissionEvent,
+  ): Promise<string[]> {
     const { rows } = await transaction.query<{ missionId: string }>(
       `INSERT INTO mission_events (user_id, mission_id, event_key)
        SELECT $1, id, event_key
@@ -30,7 +33,11 @@ export class MissionProgressRepository {
   }
 
   /** Adds 1 to each mission's count and returns the missions that this completes. */
-  async incrementCounts(transaction: Queryable, userId: string, missionIds: string[]): Promise<CompletedMission[]> {
+  async incrementCounts(
+    transaction: Queryable,
+    userId: string,
+    missionIds: string[],
+  ): Promise<CompletedMission[]> {
     // A fixed lock order prevents a deadlock between a member's concurrent events.
     await transaction.query(
       `INSERT INTO mission_progress (user_id, mission_id, count, state)
@@ -51,7 +58,12 @@ export class MissionProgressRepository {
     return rows;
   }
 
-  async hasCheckin(transaction: Queryable, userId: string, hallId: string, tokyoDate: string): Promise<boolean> {
+  async hasCheckin(
+    transaction: Queryable,
+    userId: string,
+    hallId: string,
+    tokyoDate: string,
+  ): Promise<boolean> {
     const { rowCount } = await transaction.query(
       'SELECT FROM checkins WHERE user_id = $1 AND hall_id = $2 AND tokyo_date = $3',
       [userId, hallId, tokyoDate],

@@ -20,19 +20,30 @@ export class MissionProgressService {
   ) {}
 
   recordCheckin(transaction: Queryable, { checkinId, ...event }: CheckinEvent): Promise<SendMissionMessages> {
-    return this.recordEvent(transaction, { ...event, keysByKind: { visit: event.hallId, checkinCount: checkinId } });
+    return this.recordEvent(transaction, {
+      ...event,
+      keysByKind: { visit: event.hallId, checkinCount: checkinId },
+    });
   }
 
   /** The post counts only if its author has already checked in at the hall on the same day in Asia/Tokyo. */
-  async recordPost(transaction: Queryable, { userId, hallId, postId }: PostEvent): Promise<SendMissionMessages> {
+  async recordPost(
+    transaction: Queryable,
+    { userId, hallId, postId }: PostEvent,
+  ): Promise<SendMissionMessages> {
     const time = this.clock.getTime();
-    if (!(await this.progressRepository.hasCheckin(transaction, userId, hallId, getTokyoDate(time)))) return () => {};
+    if (!(await this.progressRepository.hasCheckin(transaction, userId, hallId, getTokyoDate(time))))
+      return () => {};
     return this.recordEvent(transaction, { userId, hallId, time, keysByKind: { postAtHall: postId } });
   }
 
   private async recordEvent(transaction: Queryable, event: MissionEvent): Promise<SendMissionMessages> {
     const missionIds = await this.progressRepository.insertEvent(transaction, event);
-    const completedMissions = await this.progressRepository.incrementCounts(transaction, event.userId, missionIds);
+    const completedMissions = await this.progressRepository.incrementCounts(
+      transaction,
+      event.userId,
+      missionIds,
+    );
     return () => {
       for (const { id, title } of completedMissions)
         this.pushService.sendMessage(event.userId, { type: 'missionDone', missionId: id, title });

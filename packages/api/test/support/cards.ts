@@ -52,13 +52,20 @@ export async function createPack(app, overrides) {
 }
 
 export async function createMission(app, overrides = {}) {
-  const mission = buildMission({ ...overrides, rewardPackId: overrides.rewardPackId ?? (await createPack(app)).id });
+  const mission = buildMission({
+    ...overrides,
+    rewardPackId: overrides.rewardPackId ?? (await createPack(app)).id,
+  });
   await new CardImportRepository(app.database).upsertMission(mission);
   return mission;
 }
 
 export function completeMission(app, member, mission) {
-  return app.database.query(`INSERT INTO mission_progress VALUES ($1, $2, $3, 'done')`, [member.id, mission.id, mission.target]);
+  return app.database.query(`INSERT INTO mission_progress VALUES ($1, $2, $3, 'done')`, [
+    member.id,
+    mission.id,
+    mission.target,
+  ]);
 }
 
 export function movePositionNorth({ lat, lng }, distanceM) {
