@@ -17,7 +17,7 @@ it.each([
   expect(parseNumber(text)).toBe(3000);
 });
 
-it.each(['-300', '−300', '－300', 'ー300'])('parses %j as -300', (text) => {
+it.each(['-300', '−300', '－300', 'ー300', '▲300'])('parses %j as -300', (text) => {
   expect(parseNumber(text)).toBe(-300);
 });
 

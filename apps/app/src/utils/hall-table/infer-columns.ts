@@ -1,0 +1,96 @@
+import { parseNumber, sumPlayTotals } from '@rokuscope/shared';
+import { isBlank, isName, isNumeric } from './cells';
+import type { ColumnField, ColumnMapping } from './columns';
+
+/**
+ * How games and diff were told apart without a header:
+ * - standard: the figures confirm the order unit, model, games, diff.
+ * - assumed: the columns fit that order, but nothing in the figures confirms it.
+ * - inferred: the figures show another order.
+ * - ambiguous: they were not told apart, and are left unmapped.
+ */
+export type ColumnBasis = 'standard' | 'assumed' | 'inferred' | 'ambiguous';
+
+const PAYOUT_RATE_TOLERANCE = 0.5;
+const MIN_SEQUENCE_STEPS = 8;
+
+function isMajority<Item>(items: Item[], predicate: (item: Item) => boolean): boolean {
+  return items.filter(predicate).length > items.length / 2;
+}
+
+function isSigned(cell: string): boolean {
+  return cell.startsWith('+') || (parseNumber(cell) ?? 0) < 0;
+}
+
+function isSequence(cells: string[]): boolean {
+  const numbers = cells.map((cell) => parseNumber(cell) ?? NaN);
+  const steps = numbers.slice(1).map((number, index) => number - numbers[index]);
+  return steps.length >= MIN_SEQUENCE_STEPS && isMajority(steps, (step) => step === 1);
+}
+
+function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: number): boolean {
+  const rateErrors = samples.flatMap((cells) => {
+    const rateCell = cells.find((cell) => cell.endsWith('%'));
+    if (rateCell === undefined) return [];
+    const row = { games: parseNumber(cells[gamesIndex] ?? '') ?? 0, diff: parseNumber(cells[diffIndex] ?? '') };
+    return Math.abs((sumPlayTotals([row]).payoutRate ?? Infinity) - parseFloat(rateCell));
+  });
+  return isMajority(rateErrors, (error) => error <= PAYOUT_RATE_TOLERANCE);
+}
+
+/** Diff is the only column with signs, or else the one that reproduces a payout rate column. */
+function findDiffIndex(samples: string[][], figureIndexes: number[]): number | undefined {
+  const signedIndexes = figureIndexes.filter((index) => samples.some((cells) => isSigned(cells[index] ?? '')));
+  if (signedIndexes.length === 1) return signedIndexes[0];
+  const [first, second] = figureIndexes;
+  if (matchesPayoutRates(samples, first, second)) return second;
+  return matchesPayoutRates(samples, second, first) ? first : undefined;
+}
+
+/** Maps the columns of a table without a header. `samples` holds the cells of some of its rows. */
+export function inferColumns(samples: string[][]): { columns: ColumnMapping; basis: ColumnBasis } {
+  const columnCount = Math.max(0, ...samples.map((cells) => cells.length));
+  const values = Array.from({ length: columnCount }, (_, index) =>
+    samples.map((cells) => cells[index] ?? '').filter((cell) => !isBlank(cell)),
+  );
+  const findColumns = (predicate: (cell: string) => boolean): number[] =>
+    values.flatMap((cells, index) => (isMajority(cells, predicate) ? index : []));
+
+  const numericIndexes = findColumns(isNumeric);
+  const unitIndex = numericIndexes.find((index) => isSequence(values[index])) ?? numericIndexes[0];
+  const numberIndexes = numericIndexes.filter((index) => index !== unitIndex);
+  // Of several text columns, such as the hall and the model, the model is the most varied.
+  const modelIndex = findColumns(isName)
+    .sort((left, right) => new Set(values[left]).size - new Set(values[right]).size)
+    .pop();
+  // Figures come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
+  const isLastColumnStray =
+    numberIndexes.length % 2 === 1 && values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;
+  const figureIndexes = isLastColumnStray ? numberIndexes.slice(0, -1) : numberIndexes;
+
+  function createMapping(diffIndex?: number): ColumnMapping {
+    const [gamesIndex, bigIndex, regIndex] =
+      diffIndex === undefined ? [] : figureIndexes.filter((index) => index !== diffIndex);
+    const fields = new Map<number | undefined, ColumnField>([
+      [unitIndex, 'unit'],
+      [modelIndex, 'modelName'],
+      [gamesIndex, 'games'],
+      [diffIndex, 'diff'],
+      [bigIndex, 'big'],
+      [regIndex, 'reg'],
+    ]);
+    return values.map((_, index) => fields.get(index) ?? null);
+  }
+
+  if (![2, 4].includes(figureIndexes.length)) return { columns: createMapping(), basis: 'ambiguous' };
+
+  const diffIndex = findDiffIndex(samples, figureIndexes);
+  const fitsStandardOrder = modelIndex === undefined || modelIndex === unitIndex + 1;
+  if (diffIndex !== undefined) {
+    const isStandard = fitsStandardOrder && diffIndex === figureIndexes[1];
+    return { columns: createMapping(diffIndex), basis: isStandard ? 'standard' : 'inferred' };
+  }
+  return fitsStandardOrder
+    ? { columns: createMapping(figureIndexes[1]), basis: 'assumed' }
+    : { columns: createMapping(), basis: 'ambiguous' };
+}

@@ -1,0 +1,123 @@
+import { assessDiffs, MAX_HALL_MODELS, MAX_HALL_ROWS, type DiffQuality, type HallRow } from '@rokuscope/shared';
+import { classifyLine, type ClassifiedLine } from './classify-line';
+import { hasRequiredColumns, type ColumnMapping } from './columns';
+import { inferColumns, type ColumnBasis } from './infer-columns';
+import { alignCells, joinNameWords } from './join-name-cells';
+import { readLines, type SkippedLine } from './read-lines';
+import { sampleLines, splitLines } from './split-lines';
+
+export const MAX_TABLE_MEGABYTES = 2;
+
+const MAX_TABLE_BYTES = MAX_TABLE_MEGABYTES * 1024 * 1024;
+const SAMPLE_ROW_COUNT = 3;
+
+export type HallTableWarning = {
+  code:
+    | 'textTooLarge'
+    | 'tooManyRows'
+    | 'tooManyModels'
+    | 'noRows'
+    | 'missingColumns'
+    | `${Exclude<ColumnBasis, 'standard'>}Columns`
+    | 'duplicateUnits'
+    | 'unreadableRows'
+    | 'missingModel'
+    | `${Exclude<DiffQuality, 'complete'>}Diffs`;
+  /** The number of rows affected, where only some are. */
+  rowCount?: number;
+};
+
+export type HallTable = {
+  rows: HallRow[];
+  warnings: HallTableWarning[];
+  skippedLines: SkippedLine[];
+  /** The mapping of the first table in the text, and the cells of its first rows. */
+  columns: ColumnMapping;
+  sampleCells: string[][];
+};
+
+export type HallTableOptions = {
+  /** Replaces the detected `columns`. */
+  columns?: ColumnMapping;
+  /** For rows that name no model. */
+  modelName?: string;
+  /** Decides whether the line above a table's only header is its model. By default it is a title. */
+  isModelName?: (text: string) => boolean;
+};
+
+type Layout = { lines: ClassifiedLine[]; columns: ColumnMapping; basis: ColumnBasis; firstRowIndex: number };
+
+function createRefusal(code: HallTableWarning['code']): HallTable {
+  return { rows: [], warnings: [{ code }], skippedLines: [], columns: [], sampleCells: [] };
+}
+
+function inferLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): Layout {
+  const lines = sourceLines.map((entry) => ({ ...entry, line: joinNameWords(entry.line) }));
+  if (options.columns) return { lines, columns: options.columns, basis: 'standard', firstRowIndex: 0 };
+  const samples = sampleLines(lines.filter(({ kind }) => kind === 'figures')).map(({ line }) => line.cells);
+  return { lines, ...inferColumns(samples), firstRowIndex: 0 };
+}
+
+function findLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): Layout {
+  const headers = sourceLines.filter((entry) => entry.kind === 'header');
+  if (headers.length === 0) return inferLayout(sourceLines, options);
+
+  const header = headers.find(({ columns }) => hasRequiredColumns(columns)) ?? headers[0];
+  const headerIndex = sourceLines.indexOf(header);
+  const columns = options.columns ?? header.columns;
+  const hasHeadingPerHeader = sourceLines.some(
+    ({ kind }, index) => index > headerIndex && kind === 'header' && sourceLines[index - 1].kind === 'heading',
+  );
+  const lines = sourceLines.map((entry, index): ClassifiedLine => {
+    if (entry.kind === 'header' && entry.columns.join() === header.columns.join()) return { ...entry, columns };
+    const isTitle =
+      entry.kind === 'heading' && index < headerIndex && !hasHeadingPerHeader && !options.isModelName?.(entry.name);
+    return isTitle ? { line: entry.line, kind: 'text' } : entry;
+  });
+  return { lines, columns, basis: 'standard', firstRowIndex: headerIndex };
+}
+
+/** Returns the warnings that follow from `rows` alone, whether they were pasted or typed. */
+export function getRowWarnings(rows: HallRow[]): HallTableWarning[] {
+  const warnings: HallTableWarning[] = [];
+  const unnamedCount = rows.filter(({ modelName }) => modelName === '').length;
+  if (unnamedCount > 0) warnings.push({ code: 'missingModel', rowCount: unnamedCount });
+  const { quality, missingCount } = assessDiffs(rows);
+  if (quality !== 'complete') warnings.push({ code: `${quality}Diffs`, rowCount: missingCount });
+  return warnings;
+}
+
+function getLineWarnings(skippedLines: SkippedLine[]): HallTableWarning[] {
+  const rejectedLines = skippedLines.filter(({ reason }) => reason !== 'notARow' && reason !== 'summary');
+  const duplicateCount = rejectedLines.filter(({ reason }) => reason === 'duplicateUnit').length;
+  const warnings: Required<HallTableWarning>[] = [
+    { code: 'duplicateUnits', rowCount: duplicateCount },
+    { code: 'unreadableRows', rowCount: rejectedLines.length - duplicateCount },
+  ];
+  return warnings.filter(({ rowCount }) => rowCount > 0);
+}
+
+/** Reads one day's units from pasted or typed text; docs/hall-analysis.md lists the formats. Never throws. */
+export function parseHallTable(text: string, options: HallTableOptions = {}): HallTable {
+  if (text.length > MAX_TABLE_BYTES || new TextEncoder().encode(text).length > MAX_TABLE_BYTES) {
+    return createRefusal('textTooLarge');
+  }
+  const { lines, columns, basis, firstRowIndex } = findLayout(splitLines(text).map(classifyLine), options);
+  if (lines.filter(({ kind }) => kind === 'figures').length > MAX_HALL_ROWS) return createRefusal('tooManyRows');
+
+  const sampleCells = lines
+    .filter(({ kind }, index) => kind === 'figures' && index >= firstRowIndex)
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ line }) => alignCells(line, columns));
+  if (sampleCells.length > 0 && !hasRequiredColumns(columns)) {
+    return { ...createRefusal(basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns'), columns, sampleCells };
+  }
+
+  const { rows, skippedLines } = readLines(lines, { initialColumns: columns, defaultModelName: options.modelName ?? '' });
+  if (new Set(rows.map(({ modelName }) => modelName)).size > MAX_HALL_MODELS) return createRefusal('tooManyModels');
+
+  const warnings = [...getLineWarnings(skippedLines), ...getRowWarnings(rows)];
+  if (rows.length === 0) warnings.unshift({ code: 'noRows' });
+  else if (basis !== 'standard') warnings.unshift({ code: `${basis}Columns` });
+  return { rows, warnings, skippedLines, columns, sampleCells };
+}

@@ -1,0 +1,32 @@
+import type { SlotModel } from '../catalog/machine-model.ts';
+import { expandLogWeights, getBinomialLogLikelihood, normalizeLogWeights } from '../estimator/probability.ts';
+import type { HallRow } from './hall-rows.ts';
+
+/** A bonus total beyond this factor of setting 1's expectation, plus the margin, is a data error. */
+const MAX_BONUS_FACTOR = 3;
+const BONUS_MARGIN = 5;
+
+/** True for "A", "A+RT" and the like. On an AT machine, the hall counter's BB and RB are not the catalogue's. */
+export function isAType(model: SlotModel): boolean {
+  return model.gameBasis === 'totalGames' && (model.machineType === 'A' || model.machineType.startsWith('A+'));
+}
+
+/** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
+export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
+  if (!isAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games) return null;
+
+  const logLikelihoods = model.settings.map(() => 0);
+  let expectedCount = 0;
+  for (const { role, denominators } of model.counters) {
+    if (role === 'koyaku') continue;
+    const count = role === 'big' ? big : reg;
+    expectedCount += games / denominators[0];
+    denominators.forEach((denominator, settingIndex) => {
+      logLikelihoods[settingIndex] += getBinomialLogLikelihood(count, games, 1 / denominator);
+    });
+  }
+  const isPlausible =
+    big + reg >= expectedCount / MAX_BONUS_FACTOR - BONUS_MARGIN &&
+    big + reg <= expectedCount * MAX_BONUS_FACTOR + BONUS_MARGIN;
+  return isPlausible ? normalizeLogWeights(expandLogWeights(model.settings, logLikelihoods)) : null;
+}
