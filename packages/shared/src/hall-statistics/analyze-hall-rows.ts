@@ -1,6 +1,6 @@
 import type { MachineModel } from '../catalog/machine-model.ts';
 import { getHighProbability } from '../estimator/probability.ts';
-import { assessDiffs, type DiffAssessment } from './diff-quality.ts';
+import { assessDiffs, removeUnusableDiffs, type DiffAssessment } from './diff-quality.ts';
 import { groupRowsByModel } from './group-rows.ts';
 import type { HallRow } from './hall-rows.ts';
 import { createModelMatcher } from './match-model-name.ts';
@@ -47,7 +47,7 @@ function compareUnits(left: UnitStatistics, right: UnitStatistics): number {
 /** Implements docs/hall-analysis.md for one hall on one day. Unusable diffs are null throughout the result. */
 export function analyzeHallRows(rows: HallRow[], models: MachineModel[]): HallStatistics {
   const diffs = assessDiffs(rows);
-  const usableRows = diffs.isUsable ? rows : rows.map((row) => ({ ...row, diff: null }));
+  const usableRows = removeUnusableDiffs(rows, diffs);
   const modelStatistics = groupRowsByModel(usableRows, createModelMatcher(models)).map(analyzeModel);
   const units = modelStatistics.flatMap((model) => model.units).sort((left, right) => left.unit - right.unit);
   const rankedModels = modelStatistics.map((model) => rankUnits(model.units));

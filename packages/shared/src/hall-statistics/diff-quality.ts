@@ -38,3 +38,7 @@ export function assessDiffs(rows: HallRow[]): DiffAssessment {
     isUsable: quality === 'complete' || quality === 'partlyMissing',
   };
 }
+
+export function removeUnusableDiffs(rows: HallRow[], { isUsable }: DiffAssessment): HallRow[] {
+  return isUsable ? rows : rows.map((row) => ({ ...row, diff: null }));
+}
