@@ -1,31 +1,16 @@
-import { assessDiffs, MAX_HALL_MODELS, MAX_HALL_ROWS, type DiffQuality, type HallRow } from '@rokuscope/shared';
+import { MAX_HALL_ROWS, type HallRow } from '@rokuscope/shared';
 import { classifyLine, type ClassifiedLine } from './classify-line';
 import { hasRequiredColumns, type ColumnMapping } from './columns';
 import { inferColumns, type ColumnBasis } from './infer-columns';
 import { alignCells, joinNameWords } from './join-name-cells';
 import { readLines, type SkippedLine } from './read-lines';
 import { sampleLines, splitLines } from './split-lines';
+import { findExceededLimit, getLineWarnings, getRowWarnings, type HallTableWarning } from './warnings';
 
 export const MAX_TABLE_MEGABYTES = 2;
 
 const MAX_TABLE_BYTES = MAX_TABLE_MEGABYTES * 1024 * 1024;
 const SAMPLE_ROW_COUNT = 3;
-
-export type HallTableWarning = {
-  code:
-    | 'textTooLarge'
-    | 'tooManyRows'
-    | 'tooManyModels'
-    | 'noRows'
-    | 'missingColumns'
-    | `${Exclude<ColumnBasis, 'standard'>}Columns`
-    | 'duplicateUnits'
-    | 'unreadableRows'
-    | 'missingModel'
-    | `${Exclude<DiffQuality, 'complete'>}Diffs`;
-  /** The number of rows affected, where only some are. */
-  rowCount?: number;
-};
 
 export type HallTable = {
   rows: HallRow[];
@@ -39,8 +24,6 @@ export type HallTable = {
 export type HallTableOptions = {
   /** Replaces the detected `columns`. */
   columns?: ColumnMapping;
-  /** For rows that name no model. */
-  modelName?: string;
   /** Decides whether the line above a table's only header is its model. By default it is a title. */
   isModelName?: (text: string) => boolean;
 };
@@ -77,26 +60,6 @@ function findLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): L
   return { lines, columns, basis: 'standard', firstRowIndex: headerIndex };
 }
 
-/** Returns the warnings that follow from `rows` alone, whether they were pasted or typed. */
-export function getRowWarnings(rows: HallRow[]): HallTableWarning[] {
-  const warnings: HallTableWarning[] = [];
-  const unnamedCount = rows.filter(({ modelName }) => modelName === '').length;
-  if (unnamedCount > 0) warnings.push({ code: 'missingModel', rowCount: unnamedCount });
-  const { quality, missingCount } = assessDiffs(rows);
-  if (quality !== 'complete') warnings.push({ code: `${quality}Diffs`, rowCount: missingCount });
-  return warnings;
-}
-
-function getLineWarnings(skippedLines: SkippedLine[]): HallTableWarning[] {
-  const rejectedLines = skippedLines.filter(({ reason }) => reason !== 'notARow' && reason !== 'summary');
-  const duplicateCount = rejectedLines.filter(({ reason }) => reason === 'duplicateUnit').length;
-  const warnings: Required<HallTableWarning>[] = [
-    { code: 'duplicateUnits', rowCount: duplicateCount },
-    { code: 'unreadableRows', rowCount: rejectedLines.length - duplicateCount },
-  ];
-  return warnings.filter(({ rowCount }) => rowCount > 0);
-}
-
 /** Reads one day's units from pasted or typed text; docs/hall-analysis.md lists the formats. Never throws. */
 export function parseHallTable(text: string, options: HallTableOptions = {}): HallTable {
   if (text.length > MAX_TABLE_BYTES || new TextEncoder().encode(text).length > MAX_TABLE_BYTES) {
@@ -113,11 +76,12 @@ export function parseHallTable(text: string, options: HallTableOptions = {}): Ha
     return { ...createRefusal(basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns'), columns, sampleCells };
   }
 
-  const { rows, skippedLines } = readLines(lines, { initialColumns: columns, defaultModelName: options.modelName ?? '' });
-  if (new Set(rows.map(({ modelName }) => modelName)).size > MAX_HALL_MODELS) return createRefusal('tooManyModels');
+  const { rows, skippedLines } = readLines(lines, columns);
+  const exceededLimit = findExceededLimit(rows);
+  if (exceededLimit) return { ...createRefusal(exceededLimit), columns, sampleCells };
 
   const warnings = [...getLineWarnings(skippedLines), ...getRowWarnings(rows)];
-  if (rows.length === 0) warnings.unshift({ code: 'noRows' });
-  else if (basis !== 'standard') warnings.unshift({ code: `${basis}Columns` });
+  if (rows.length === 0 && lines.length > 0) warnings.unshift({ code: 'noRows' });
+  if (rows.length > 0 && basis !== 'standard') warnings.unshift({ code: `${basis}Columns` });
   return { rows, warnings, skippedLines, columns, sampleCells };
 }

@@ -7,23 +7,17 @@ import type { TableLine } from './split-lines';
 
 export type SkippedLine = RowError & { lineNumber: number; text: string };
 
-type ReadOptions = {
-  /** Applies until the first header. */
-  initialColumns: ColumnMapping;
-  defaultModelName: string;
-};
-
 const MAX_SKIPPED_TEXT_LENGTH = 120;
 
 /** Reads each line of figures under the header, and the model heading, that last preceded it. */
 export function readLines(
   lines: ClassifiedLine[],
-  { initialColumns, defaultModelName }: ReadOptions,
+  initialColumns: ColumnMapping,
 ): { rows: HallRow[]; skippedLines: SkippedLine[] } {
   const rowsByUnit = new Map<number, HallRow>();
   const skippedLines: SkippedLine[] = [];
   let columns = initialColumns;
-  let heading = defaultModelName;
+  let heading = '';
   let isSummaryTable = false;
 
   function skipLine({ lineNumber, cells }: TableLine, error: RowError): void {
@@ -31,8 +25,7 @@ export function readLines(
   }
 
   function readFigures(line: TableLine): void {
-    const modelName = columns.includes('modelName') ? defaultModelName : heading;
-    const result = readRow(alignCells(line, columns), columns, modelName);
+    const result = readRow(alignCells(line, columns), columns, heading);
     if ('reason' in result) skipLine(line, result);
     else if (rowsByUnit.has(result.unit)) skipLine(line, { reason: 'duplicateUnit' });
     else rowsByUnit.set(result.unit, result);

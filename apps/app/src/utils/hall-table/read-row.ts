@@ -46,8 +46,8 @@ function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
   return hasSurplus || endsAfterBig || lacksName;
 }
 
-/** `defaultModelName` applies when the row has no model name of its own. */
-export function readRow(cells: string[], columns: ColumnMapping, defaultModelName: string): HallRow | RowError {
+/** `heading` is the model name when `columns` has none. */
+export function readRow(cells: string[], columns: ColumnMapping, heading: string): HallRow | RowError {
   // Several words in place of a unit number belong to another table of the page.
   const unitCell = cells[columns.indexOf('unit')] ?? '';
   if (unitCell.includes(' ') && !isNumeric(unitCell)) return { reason: 'notARow' };
@@ -70,8 +70,8 @@ export function readRow(cells: string[], columns: ColumnMapping, defaultModelNam
   if (unit === undefined || (figures.games === undefined && diff)) return { reason: 'missingValue' };
   if (games > 0 && (big ?? 0) + (reg ?? 0) > games) return { reason: 'bonusesExceedGames' };
 
-  const nameCell = cells[columns.indexOf('modelName')] ?? '';
-  const modelName = isBlank(nameCell) ? defaultModelName : removeRatingMarks(nameCell);
+  const nameCell = columns.includes('modelName') ? (cells[columns.indexOf('modelName')] ?? '') : heading;
+  const modelName = isBlank(nameCell) ? '' : removeRatingMarks(nameCell);
   if (modelName.length > MAX_HALL_MODEL_NAME_LENGTH) return { reason: 'nameTooLong' };
 
   const row: HallRow = { unit, modelName, games, diff };

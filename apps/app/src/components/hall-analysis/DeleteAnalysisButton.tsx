@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, IconButton } from '@/components/ui';
+import { hallAnalysisCollection } from '@/stores/hall-analyses';
+
+type DeleteAnalysisButtonProps = { analysisId: string };
+
+export function DeleteAnalysisButton({ analysisId }: DeleteAnalysisButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteAnalysis(): void {
+    navigation.goBack();
+    void hallAnalysisCollection.remove(analysisId);
+  }
+
+  return (
+    <>
+      <IconButton icon="trash-outline" label={t('hallAnalysis.delete')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet title={t('hallAnalysis.deleteTitle')} message={t('hallAnalysis.deleteBody')} confirmLabel={t('common.delete')} onConfirm={deleteAnalysis} onClose={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}

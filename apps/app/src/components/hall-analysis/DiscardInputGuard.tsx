@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui';
+
+type DiscardInputGuardProps = { hasInput: boolean };
+
+/** Asks before the screen is left. Being replaced by the result needs no question, since the input is saved by then. */
+export function DiscardInputGuard({ hasInput }: DiscardInputGuardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasInput, ({ data: { action } }) => {
+    if (action.type === 'REPLACE') navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title={t('hallAnalysis.discardTitle')}
+      message={t('hallAnalysis.discardBody')}
+      confirmLabel={t('hallAnalysis.discard')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { analyzeHallRows, type ModelStatistics, type UnitStatistics } from '@rokuscope/shared';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipTabs, ImageExportFooter, Screen, ScreenHeader } from '@/components/ui';
+import { useHallSummary } from '@/hooks/use-hall-summary';
+import { useLanguage } from '@/hooks/use-language';
+import { useModels } from '@/hooks/use-models';
+import { formatNumber } from '@/utils/format-number';
+import { formatCalendarDate } from '@/utils/hall-analysis/format-statistics';
+import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
+import { joinDetails } from '@/utils/join-details';
+import { DeleteAnalysisButton } from './DeleteAnalysisButton';
+import type { FindingActions } from './FindingsCard';
+import { HallAnalysisImage } from './HallAnalysisImage';
+import { PatternsPanel } from './PatternsPanel';
+import { RankingPanel } from './RankingPanel';
+import { UnitGridPanel } from './UnitGridPanel';
+import { UnitSheet } from './UnitSheet';
+
+const TABS = ['overview', 'units', 'patterns'] as const;
+
+type Selection = { tab: (typeof TABS)[number]; model?: ModelStatistics };
+
+type HallAnalysisResultProps = { analysis: HallAnalysis; shouldAskAi: boolean };
+
+export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResultProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const models = useModels();
+  const summary = useHallSummary(analysis);
+  const [{ tab, model }, setSelection] = useState<Selection>({ tab: 'overview' });
+  const [openUnit, setOpenUnit] = useState<UnitStatistics>();
+  const { requestSummary } = summary;
+
+  useEffect(() => {
+    if (shouldAskAi) requestSummary();
+  }, [shouldAskAi, requestSummary]);
+
+  const statistics = analyzeHallRows(unpackRows(analysis.table), models);
+  const subtitle = joinDetails(
+    formatCalendarDate(analysis.date, language),
+    t('hallAnalysis.unitCount', { unitCount: formatNumber(analysis.table.unit.length) }),
+  );
+  const actions: FindingActions = {
+    onOpenModel: (selectedModel) => setSelection({ tab: 'units', model: selectedModel }),
+    onOpenUnit: setOpenUnit,
+    onOpenPatterns: () => setSelection({ tab: 'patterns' }),
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={analysis.hallName} subtitle={subtitle} actions={<DeleteAnalysisButton analysisId={analysis.id} />} />
+      <ChipTabs options={TABS.map((value) => ({ value, label: t(`hallAnalysis.${value}Tab`) }))} value={tab} onChange={(value) => setSelection({ tab: value })} />
+      {tab === 'overview' && <RankingPanel statistics={statistics} summary={summary} actions={actions} />}
+      {tab === 'units' && (
+        <UnitGridPanel units={statistics.units} hasDiffs={statistics.diffs.isUsable} model={model} onShowAll={() => setSelection({ tab })} onOpenUnit={setOpenUnit} />
+      )}
+      {tab === 'patterns' && <PatternsPanel statistics={statistics} onOpenUnit={setOpenUnit} />}
+      <ImageExportFooter title={analysis.hallName}>
+        <HallAnalysisImage title={analysis.hallName} subtitle={subtitle} statistics={statistics} />
+      </ImageExportFooter>
+      {openUnit && <UnitSheet unit={openUnit} onClose={() => setOpenUnit(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { HallStatistics } from '@rokuscope/shared';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { HallSummary } from '@/hooks/use-hall-summary';
+import type { FindingActions } from './FindingsCard';
+import { HallOverview } from './HallOverview';
+import { HallSummaryCard } from './HallSummaryCard';
+import { RankingHeading } from './RankingHeading';
+import { getScoreScale, RankingRow } from './RankingRow';
+
+type RankingPanelProps = { statistics: HallStatistics; summary: HallSummary; actions: FindingActions };
+
+export function RankingPanel({ statistics, summary, actions }: RankingPanelProps): ReactElement {
+  const fullScale = getScoreScale(statistics.ranking);
+  return (
+    <FlashList
+      data={statistics.ranking}
+      renderItem={({ item, index }) => <RankingRow model={item} rank={index + 1} fullScale={fullScale} onPress={() => actions.onOpenModel(item)} />}
+      keyExtractor={({ modelName }) => modelName}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3 pt-1">
+          <HallOverview statistics={statistics} actions={actions} />
+          <HallSummaryCard summary={summary} />
+          <RankingHeading hasScores={statistics.diffs.isUsable} />
+        </View>
+      }
+      contentContainerStyle={{ paddingHorizontal: 16 }}
+    />
+  );
+}

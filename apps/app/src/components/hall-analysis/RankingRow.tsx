@@ -1,0 +1,55 @@
+import type { ModelStatistics } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Tag, Text } from '@/components/ui';
+import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
+import { formatPercent } from '@/utils/format-number';
+import { formatDiff, getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import { DivergingBar } from './DivergingBar';
+
+/** In medals per 1,000 games. Keeps a flat day from filling the bars. */
+const MIN_FULL_SCALE = 200;
+
+/** Small samples have extreme scores, so they do not set the scale. */
+export function getScoreScale(ranking: ModelStatistics[]): number {
+  return Math.max(MIN_FULL_SCALE, ...ranking.map(({ score, isSmallSample }) => (isSmallSample ? 0 : Math.abs(score ?? 0))));
+}
+
+type RankingRowProps = { model: ModelStatistics; rank: number; fullScale: number; onPress?: () => void };
+
+export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { getModelLabel, describeTotals } = useHallAnalysisLabels();
+  const { score, highProbability, isSmallSample, isLikelyHigh } = model;
+  return (
+    <Card onPress={onPress} className="mb-2 gap-2 px-4 py-3">
+      <View className="flex-row items-start gap-2">
+        {score !== null && (
+          <Text variant="figure" color="textTertiary">
+            {rank}
+          </Text>
+        )}
+        <Text variant="label" numberOfLines={2} className="flex-1">
+          {getModelLabel(model)}
+        </Text>
+        {score !== null && (
+          <Text variant="figure" color={getDiffColor(score)}>
+            {formatDiff(score)}
+          </Text>
+        )}
+      </View>
+      {score !== null && <DivergingBar value={score} fullScale={fullScale} isMuted={isSmallSample} />}
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="caption" color="textSecondary" className="shrink grow">
+          {describeTotals(model)}
+        </Text>
+        {score === null && highProbability !== null && (
+          <Tag tone="secondary" label={`${t('estimate.highProbability')} ${formatPercent(highProbability)}`} />
+        )}
+        {isSmallSample && <Tag tone="warning" label={t('hallAnalysis.smallSample')} />}
+        {isLikelyHigh && <Tag tone="success" icon="star" label={t('hallAnalysis.likelyHighTag')} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { createModelMatcher, type HallRow } from '@rokuscope/shared';
+import { useState } from 'react';
+import { amendHallTable } from '@/utils/hall-table/amend-hall-table';
+import type { ColumnMapping } from '@/utils/hall-table/columns';
+import { parseHallTable, type HallTable } from '@/utils/hall-table/parse-hall-table';
+import { useModels } from './use-models';
+
+export type HallTableInput = {
+  text: string;
+  changeText: (text: string) => void;
+  /** The model of the rows that name none. */
+  modelName: string;
+  changeModelName: (modelName: string) => void;
+  changeColumns: (columns: ColumnMapping) => void;
+  formRows: HallRow[];
+  addFormRow: (row: HallRow) => void;
+  removeFormRow: (unit: number) => void;
+  /** The text and the form rows together. */
+  table: HallTable;
+  isEmpty: boolean;
+};
+
+export function useHallTableInput(): HallTableInput {
+  const matchModel = createModelMatcher(useModels());
+  const [text, setText] = useState('');
+  const [modelName, setModelName] = useState('');
+  const [columns, setColumns] = useState<ColumnMapping>();
+  const [formRows, setFormRows] = useState<HallRow[]>([]);
+  const parsedTable = parseHallTable(text, { columns, isModelName: (name) => matchModel(name) !== undefined });
+
+  function changeText(nextText: string): void {
+    // A corrected mapping outlives edits, but not a change of the first line, which means another table.
+    if (nextText.split('\n', 1)[0] !== text.split('\n', 1)[0]) setColumns(undefined);
+    if (nextText === '') setModelName('');
+    setText(nextText);
+  }
+
+  return {
+    text,
+    changeText,
+    modelName,
+    changeModelName: setModelName,
+    changeColumns: setColumns,
+    formRows,
+    addFormRow: (row) => setFormRows([...formRows.filter(({ unit }) => unit !== row.unit), row]),
+    removeFormRow: (unit) => setFormRows(formRows.filter((row) => row.unit !== unit)),
+    table: amendHallTable(parsedTable, formRows, modelName.trim()),
+    isEmpty: text.trim() === '' && formRows.length === 0,
+  };
+}

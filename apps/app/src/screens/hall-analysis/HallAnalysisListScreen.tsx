@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HallAnalysisCard } from '@/components/hall-analysis/HallAnalysisCard';
+import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
+import { useRecords } from '@/hooks/use-records';
+import { hallAnalysisCollection } from '@/stores/hall-analyses';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
+
+export function HallAnalysisListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const analyses = sortNewestFirst(useRecords(hallAnalysisCollection), ({ date }) => date);
+  return (
+    <Screen hasGlow>
+      <ScreenHeader title={t('hallAnalysis.title')} />
+      {analyses.length === 0 ? (
+        <EmptyState icon="grid" title={t('hallAnalysis.emptyTitle')} message={t('hallAnalysis.emptyBody')} />
+      ) : (
+        <FlashList
+          data={analyses}
+          renderItem={({ item }) => <HallAnalysisCard analysis={item} onPress={() => navigation.navigate('HallAnalysis', { analysisId: item.id })} />}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
+        />
+      )}
+      <ScreenFooter>
+        <Button icon="add" label={t('hallAnalysis.newAnalysis')} onPress={() => navigation.navigate('HallAnalysisInput')} className="flex-1" />
+      </ScreenFooter>
+    </Screen>
+  );
+}

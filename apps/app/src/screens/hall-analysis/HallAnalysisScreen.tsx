@@ -1,0 +1,15 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { HallAnalysisResult } from '@/components/hall-analysis/HallAnalysisResult';
+import { MissingRecord } from '@/components/play-session/MissingRecord';
+import { useRecord } from '@/hooks/use-records';
+import { hallAnalysisCollection } from '@/stores/hall-analyses';
+
+type HallAnalysisScreenProps = StaticScreenProps<{ analysisId: string; shouldAskAi?: boolean }>;
+
+export function HallAnalysisScreen({ route }: HallAnalysisScreenProps): ReactElement {
+  const { analysisId, shouldAskAi = false } = route.params;
+  const analysis = useRecord(hallAnalysisCollection, analysisId);
+  if (!analysis) return <MissingRecord />;
+  return <HallAnalysisResult analysis={analysis} shouldAskAi={shouldAskAi && analysis.summary === null} />;
+}

@@ -1,0 +1,61 @@
+import type { HallRow } from '@rokuscope/shared';
+import { z } from 'zod';
+
+const optionalIntegerSchema = z.int().nullable();
+
+/** One array per field, so that MAX_HALL_ROWS rows fit a single device record. */
+const rowColumnsSchema = z.object({
+  modelNames: z.array(z.string()),
+  unit: z.array(z.int()),
+  modelIndex: z.array(z.int()),
+  games: z.array(z.int()),
+  diff: z.array(optionalIntegerSchema),
+  big: z.array(optionalIntegerSchema),
+  reg: z.array(optionalIntegerSchema),
+});
+
+/** The statistics are not stored: analyzeHallRows recomputes them under the current catalogue. */
+export const hallAnalysisSchema = z.object({
+  id: z.string(),
+  hallId: z.string(),
+  hallName: z.string(),
+  date: z.iso.date(),
+  table: rowColumnsSchema,
+  /** The AI's summary; null until it has answered. */
+  summary: z.string().nullable(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type HallAnalysis = z.infer<typeof hallAnalysisSchema>;
+
+type RowColumns = HallAnalysis['table'];
+
+/** A hall has one analysis per date, on all of a member's devices. */
+export function getHallAnalysisId(hallId: string, date: string): string {
+  return `${hallId}_${date}`;
+}
+
+export function packRows(rows: HallRow[]): RowColumns {
+  const modelNames = [...new Set(rows.map(({ modelName }) => modelName))];
+  const indexesByName = new Map(modelNames.map((name, index) => [name, index]));
+  return {
+    modelNames,
+    unit: rows.map(({ unit }) => unit),
+    modelIndex: rows.map(({ modelName }) => indexesByName.get(modelName) ?? 0),
+    games: rows.map(({ games }) => games),
+    diff: rows.map(({ diff }) => diff),
+    big: rows.map(({ big }) => big ?? null),
+    reg: rows.map(({ reg }) => reg ?? null),
+  };
+}
+
+export function unpackRows(table: RowColumns): HallRow[] {
+  return table.unit.map((unit, index) => ({
+    unit,
+    modelName: table.modelNames[table.modelIndex[index]],
+    games: table.games[index],
+    diff: table.diff[index],
+    big: table.big[index] ?? undefined,
+    reg: table.reg[index] ?? undefined,
+  }));
+}

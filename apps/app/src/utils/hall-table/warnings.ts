@@ -1,0 +1,50 @@
+import { assessDiffs, MAX_HALL_MODELS, MAX_HALL_ROWS, type DiffAssessment, type DiffQuality, type HallRow } from '@rokuscope/shared';
+import type { ColumnBasis } from './infer-columns';
+import type { SkippedLine } from './read-lines';
+
+export type HallTableWarning = {
+  code:
+    | 'textTooLarge'
+    | 'tooManyRows'
+    | 'tooManyModels'
+    | 'noRows'
+    | 'missingColumns'
+    | `${Exclude<ColumnBasis, 'standard'>}Columns`
+    | 'duplicateUnits'
+    | 'unreadableRows'
+    | 'missingModel'
+    | `${Exclude<DiffQuality, 'complete'>}Diffs`;
+  /** The number of rows affected, where only some are. */
+  rowCount?: number;
+};
+
+export function findExceededLimit(rows: HallRow[]): 'tooManyRows' | 'tooManyModels' | undefined {
+  if (rows.length > MAX_HALL_ROWS) return 'tooManyRows';
+  return new Set(rows.map(({ modelName }) => modelName)).size > MAX_HALL_MODELS ? 'tooManyModels' : undefined;
+}
+
+export function getDiffWarnings({ quality, missingCount }: DiffAssessment): HallTableWarning[] {
+  return quality === 'complete' ? [] : [{ code: `${quality}Diffs`, rowCount: missingCount }];
+}
+
+/** Returns the warnings that follow from `rows` alone, whether they were pasted or typed. */
+export function getRowWarnings(rows: HallRow[]): HallTableWarning[] {
+  const diffWarnings = getDiffWarnings(assessDiffs(rows));
+  const unnamedCount = rows.filter(({ modelName }) => modelName === '').length;
+  return unnamedCount === 0 ? diffWarnings : [...diffWarnings, { code: 'missingModel', rowCount: unnamedCount }];
+}
+
+export function getLineWarnings(skippedLines: SkippedLine[]): HallTableWarning[] {
+  const rejectedLines = skippedLines.filter(isRejectedRow);
+  const duplicateCount = rejectedLines.filter(({ reason }) => reason === 'duplicateUnit').length;
+  const warnings: Required<HallTableWarning>[] = [
+    { code: 'duplicateUnits', rowCount: duplicateCount },
+    { code: 'unreadableRows', rowCount: rejectedLines.length - duplicateCount },
+  ];
+  return warnings.filter(({ rowCount }) => rowCount > 0);
+}
+
+/** False for a line that never was a unit's row. */
+export function isRejectedRow({ reason }: SkippedLine): boolean {
+  return reason !== 'notARow' && reason !== 'summary';
+}
