@@ -25,12 +25,19 @@ export function useHallAnalysisLabels(): HallAnalysisLabels {
       const model = models.find(({ id }) => id === modelId);
       return model ? getModelName(model, language) : modelName || t('hallAnalysis.unknownModel');
     },
-    getRunLabel: (run) => t('hallAnalysis.unitRange', { firstUnit: run[0].unit, lastUnit: run[run.length - 1].unit }),
+    getRunLabel: (run) =>
+      t('hallAnalysis.unitRange', { firstUnit: run[0].unit, lastUnit: run[run.length - 1].unit }),
     describeTotals: (totals) => {
       const { payoutRate, winCount, unitCount } = totals;
       return payoutRate === null
-        ? joinDetails(t('hallAnalysis.unitCount', { unitCount }), `${t('hallAnalysis.averageGames')} ${formatAverageGames(totals)}`)
-        : joinDetails(`${t('hallAnalysis.payoutRate')} ${formatPayoutRate(payoutRate)}`, t('hallAnalysis.winRecord', { winCount, unitCount }));
+        ? joinDetails(
+            t('hallAnalysis.unitCount', { unitCount }),
+            `${t('hallAnalysis.averageGames')} ${formatAverageGames(totals)}`,
+          )
+        : joinDetails(
+            `${t('hallAnalysis.payoutRate')} ${formatPayoutRate(payoutRate)}`,
+            t('hallAnalysis.winRecord', { winCount, unitCount }),
+          );
     },
     describeWarning: ({ code, rowCount = 0 }) =>
       t(`hallAnalysis.${code}`, {

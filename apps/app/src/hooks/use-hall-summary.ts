@@ -6,7 +6,12 @@ import type { HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { useLanguage } from './use-language';
 import { useModels } from './use-models';
 
-export type HallSummary = { text: string | null; requestSummary: () => void; isPending: boolean; error: Error | null };
+export type HallSummary = {
+  text: string | null;
+  requestSummary: () => void;
+  isPending: boolean;
+  error: Error | null;
+};
 
 export function useHallSummary(analysis: HallAnalysis): HallSummary {
   const language = useLanguage();

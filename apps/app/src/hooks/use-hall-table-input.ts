@@ -26,7 +26,10 @@ export function useHallTableInput(): HallTableInput {
   const [modelName, setModelName] = useState('');
   const [columns, setColumns] = useState<ColumnMapping>();
   const [formRows, setFormRows] = useState<HallRow[]>([]);
-  const parsedTable = parseHallTable(text, { columns, isModelName: (name) => matchModel(name) !== undefined });
+  const parsedTable = parseHallTable(text, {
+    columns,
+    isModelName: (name) => matchModel(name) !== undefined,
+  });
 
   function changeText(nextText: string): void {
     // A corrected mapping outlives edits, but not a change of the first line, which means another table.

@@ -1,5 +1,10 @@
 import type { HallRow } from '@rokuscope/shared';
-import { getHallAnalysisId, hallAnalysisSchema, packRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
+import {
+  getHallAnalysisId,
+  hallAnalysisSchema,
+  packRows,
+  type HallAnalysis,
+} from '@/utils/hall-analysis/hall-analysis';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { RecordCollection } from './storage/record-collection';
 

@@ -44,5 +44,10 @@ export function createHallSummaryPrompt(
     strongLastDigits,
     adjacentRuns: adjacentRuns.slice(0, MAX_LIST_LENGTH),
   };
-  return { task: 'hall_analysis', instructions: createInstructions(INSTRUCTIONS, language), input, outputSchema };
+  return {
+    task: 'hall_analysis',
+    instructions: createInstructions(INSTRUCTIONS, language),
+    input,
+    outputSchema,
+  };
 }

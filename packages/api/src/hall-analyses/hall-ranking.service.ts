@@ -12,13 +12,25 @@ import { createHallSummaryPrompt } from './hall-ranking.prompt.ts';
 import type { HallAnalysisRequest, HallAnalysisResponse, HallFindings } from './hall-ranking.schemas.ts';
 
 /** A modelId that is neither in the catalogue nor named by the request serves as its own name. */
-function createHallRows({ rows, unlistedModelNames = {} }: HallAnalysisRequest, models: MachineModel[]): HallRow[] {
+function createHallRows(
+  { rows, unlistedModelNames = {} }: HallAnalysisRequest,
+  models: MachineModel[],
+): HallRow[] {
   const namesById = new Map(Object.entries(unlistedModelNames));
   for (const { id, name } of models) namesById.set(id, name);
-  return rows.map(({ modelId, ...figures }) => ({ ...figures, modelName: namesById.get(modelId) ?? modelId }));
+  return rows.map(({ modelId, ...figures }) => ({
+    ...figures,
+    modelName: namesById.get(modelId) ?? modelId,
+  }));
 }
 
-function createFindings({ ranking, diffs, likelyHighUnits, lastDigits, adjacentRuns }: HallStatistics): HallFindings {
+function createFindings({
+  ranking,
+  diffs,
+  likelyHighUnits,
+  lastDigits,
+  adjacentRuns,
+}: HallStatistics): HallFindings {
   return {
     result: ranking.map((model) => ({
       modelId: model.modelId,

@@ -8,7 +8,13 @@ const STRONG_BONUSES = { games: 8000, big: 36, reg: 38 };
 
 function analyzeRows(rows) {
   return analyzeHallRows(
-    rows.map((row, index) => ({ unit: index + 1, modelName: 'マイジャグラーV', games: 8000, diff: 100, ...row })),
+    rows.map((row, index) => ({
+      unit: index + 1,
+      modelName: 'マイジャグラーV',
+      games: 8000,
+      diff: 100,
+      ...row,
+    })),
     models,
   );
 }
@@ -20,12 +26,22 @@ function analyzeDiffs(diffs, overrides) {
 describe('ranking', () => {
   it('shows a winning pooled payout beside a negative score', () => {
     const { ranking } = analyzeRows([{ diff: 2400 }, { games: 1000, diff: -600 }]);
-    expect(ranking).toMatchObject([{ score: -150, payoutRate: expect.closeTo(106.67), unitCount: 2, winCount: 1 }]);
+    expect(ranking).toMatchObject([
+      { score: -150, payoutRate: expect.closeTo(106.67), unitCount: 2, winCount: 1 },
+    ]);
   });
 
   it('orders listed and unlisted models together by score', () => {
-    const { ranking } = analyzeRows([{}, { modelName: 'サンプル機', diff: 500 }, { modelName: AT_MODEL_NAME, diff: -9 }]);
-    expect(ranking.map(({ modelId, modelName }) => modelId ?? modelName)).toEqual(['サンプル機', 'my-juggler-v', 'tokyo-ghoul']);
+    const { ranking } = analyzeRows([
+      {},
+      { modelName: 'サンプル機', diff: 500 },
+      { modelName: AT_MODEL_NAME, diff: -9 },
+    ]);
+    expect(ranking.map(({ modelId, modelName }) => modelId ?? modelName)).toEqual([
+      'サンプル機',
+      'my-juggler-v',
+      'tokyo-ghoul',
+    ]);
   });
 
   it('merges the spellings of one model', () => {
@@ -45,7 +61,9 @@ describe('likely high models', () => {
   });
 
   it('excludes an AT machine with the same figures', () => {
-    expect(analyzeDiffs([2000, 2500, 1800, 2200], { modelName: AT_MODEL_NAME }).ranking[0].isLikelyHigh).toBe(false);
+    expect(analyzeDiffs([2000, 2500, 1800, 2200], { modelName: AT_MODEL_NAME }).ranking[0].isLikelyHigh).toBe(
+      false,
+    );
   });
 
   it('excludes a small sample', () => {
@@ -63,7 +81,11 @@ describe('likely high models', () => {
 
 describe('units', () => {
   it("gives an A-type the estimator's probabilities for a typical hall", () => {
-    const { probs } = estimateSettings(getModel('my-juggler-v'), { ...STRONG_BONUSES, koyaku: {}, hallTendency: 'typical' });
+    const { probs } = estimateSettings(getModel('my-juggler-v'), {
+      ...STRONG_BONUSES,
+      koyaku: {},
+      hallTendency: 'typical',
+    });
     expect(analyzeRows([STRONG_BONUSES]).likelyHighUnits).toMatchObject([
       { probs: probs.map((probability) => expect.closeTo(probability, 9)) },
     ]);

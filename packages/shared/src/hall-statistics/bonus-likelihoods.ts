@@ -8,12 +8,15 @@ const BONUS_MARGIN = 5;
 
 /** True for "A", "A+RT" and the like. On an AT machine, the hall counter's BB and RB are not the catalogue's. */
 export function isAType(model: SlotModel): boolean {
-  return model.gameBasis === 'totalGames' && (model.machineType === 'A' || model.machineType.startsWith('A+'));
+  return (
+    model.gameBasis === 'totalGames' && (model.machineType === 'A' || model.machineType.startsWith('A+'))
+  );
 }
 
 /** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
 export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
-  if (!isAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games) return null;
+  if (!isAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games)
+    return null;
 
   const logLikelihoods = model.settings.map(() => 0);
   let expectedCount = 0;

@@ -7,17 +7,18 @@ import { fitSettingDistribution } from './fit-setting-distribution.ts';
 const JUGGLER_ROW = { unit: 1, modelName: 'マイジャグラーV', games: 8000, diff: null, big: 36, reg: 38 };
 const OTHER_ROW = { ...JUGGLER_ROW, modelName: 'キングハナハナ-30' };
 
-it.each([
-  [[0.6, 0.3, 0.08, 0.01, 0.005, 0.005]],
-  [[0.1, 0.15, 0.25, 0.2, 0.15, 0.15]],
-])('recovers the share of high settings in a hall with shares %j', (shares) => {
-  const random = createRandom(20_270_108);
-  const days = Array.from({ length: 14 }, () =>
-    simulateHallDay(random, [[getModel('my-juggler-v'), 100]], () => sampleSetting(random, shares)),
-  );
-  const error = getHighProbability(fitSettingDistribution(days, models).shares) - getHighProbability(shares);
-  expect(Math.abs(error)).toBeLessThan(0.1);
-});
+it.each([[[0.6, 0.3, 0.08, 0.01, 0.005, 0.005]], [[0.1, 0.15, 0.25, 0.2, 0.15, 0.15]]])(
+  'recovers the share of high settings in a hall with shares %j',
+  (shares) => {
+    const random = createRandom(20_270_108);
+    const days = Array.from({ length: 14 }, () =>
+      simulateHallDay(random, [[getModel('my-juggler-v'), 100]], () => sampleSetting(random, shares)),
+    );
+    const error =
+      getHighProbability(fitSettingDistribution(days, models).shares) - getHighProbability(shares);
+    expect(Math.abs(error)).toBeLessThan(0.1);
+  },
+);
 
 it('stays near the typical 13% after one strong unit', () => {
   expect(getHighProbability(fitSettingDistribution([[JUGGLER_ROW]], models).shares)).toBeCloseTo(0.17, 2);

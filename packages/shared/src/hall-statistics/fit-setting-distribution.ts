@@ -51,13 +51,18 @@ function fitShares(rowLikelihoods: number[][]): number[] {
  * Estimates one hall's Juggler setting distribution, shrunk toward `typical`. `days` yields each day's rows, newest
  * first, and is read until SUFFICIENT_ROW_COUNT rows are found. Returns null when no played Juggler has BB and RB.
  */
-export function fitSettingDistribution(days: Iterable<HallRow[]>, models: MachineModel[]): FittedDistribution | null {
+export function fitSettingDistribution(
+  days: Iterable<HallRow[]>,
+  models: MachineModel[],
+): FittedDistribution | null {
   const matchModel = createModelMatcher(models);
   const rowLikelihoods: number[][] = [];
   let dayCount = 0;
   for (const dayRows of days) {
     const dayLikelihoods = groupRowsByModel(dayRows, matchModel)
-      .flatMap(({ model, rows }) => (model && isJuggler(model) ? rows.map((row) => getBonusLikelihoods(model, row)) : []))
+      .flatMap(({ model, rows }) =>
+        model && isJuggler(model) ? rows.map((row) => getBonusLikelihoods(model, row)) : [],
+      )
       .filter((likelihoods) => likelihoods !== null);
     if (dayLikelihoods.length > 0) dayCount += 1;
     for (const likelihoods of dayLikelihoods) rowLikelihoods.push(likelihoods);

@@ -3,7 +3,15 @@ import { MIN_VERDICT_GAMES } from '../estimator/verdict.ts';
 import type { HallRow } from './hall-rows.ts';
 import { MEDALS_PER_GAME } from './play-totals.ts';
 
-const REQUIRED_CONSTANTS = ['big', 'reg', 'grape', 'cherry', 'replay', 'cherryDenominator', 'replayDenominator'];
+const REQUIRED_CONSTANTS = [
+  'big',
+  'reg',
+  'grape',
+  'cherry',
+  'replay',
+  'cherryDenominator',
+  'replayDenominator',
+];
 
 /**
  * Returns x in the grape rate 1/x, taking as grapes all medals paid that bonuses, replays and cherries do not

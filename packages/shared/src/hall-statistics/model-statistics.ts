@@ -41,7 +41,11 @@ function getAssumedVariance(model: SlotModel | undefined): number {
 }
 
 /** The units' own scatter replaces the assumed variance when it is larger, so one jackpot cannot carry a model. */
-function isPayoutAboveChance(model: SlotModel | undefined, playedRows: HallRow[], totals: PlayTotals): boolean {
+function isPayoutAboveChance(
+  model: SlotModel | undefined,
+  playedRows: HallRow[],
+  totals: PlayTotals,
+): boolean {
   const totalDiff = totals.diff ?? 0;
   let squaredResiduals = 0;
   for (const { games, diff } of playedRows) {

@@ -41,12 +41,16 @@ describe('on simulated halls', { timeout: 120_000 }, () => {
       'one model entirely on setting 6',
       { banks: MIXED_BANKS, getSetting: (_, { id }) => (id === 'king-hanahana' ? 6 : undefined) },
     ],
-  ])('calls out a pattern on at most 5%% of days without one: %s', (_, hall) => {
+  ])('calls out a pattern on at most 1 in 20 days without one: %s', (_, hall) => {
     expect(getDayShare({ ...hall, dayCount: 1000 }, hasPattern)).toBeLessThanOrEqual(0.05);
   });
 
   it('finds a last digit on setting 6 on most days', () => {
-    const hall = { banks: MIXED_BANKS, dayCount: 100, getSetting: (unit) => (unit % 10 === 7 ? 6 : undefined) };
+    const hall = {
+      banks: MIXED_BANKS,
+      dayCount: 100,
+      getSetting: (unit) => (unit % 10 === 7 ? 6 : undefined),
+    };
     expect(getDayShare(hall, ({ lastDigits }) => lastDigits[7].isAboveChance)).toBeGreaterThan(0.8);
   });
 });
@@ -55,6 +59,11 @@ it('continues a run across unit numbers that the hall skips', () => {
   const strongUnits = [112, 113, 115, 116, 117];
   const rows = Array.from({ length: 30 }, (_, index) => 100 + index)
     .filter((unit) => ![4, 9].includes(unit % 10))
-    .map((unit) => ({ unit, modelName: 'サンプル機', games: 6000, diff: strongUnits.includes(unit) ? 4000 : -500 }));
+    .map((unit) => ({
+      unit,
+      modelName: 'サンプル機',
+      games: 6000,
+      diff: strongUnits.includes(unit) ? 4000 : -500,
+    }));
   expect(analyzeHallRows(rows, []).adjacentRuns).toMatchObject([strongUnits.map((unit) => ({ unit }))]);
 });

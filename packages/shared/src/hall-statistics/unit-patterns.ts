@@ -75,7 +75,8 @@ export function findAdjacentRuns(units: UnitStatistics[], models: RankedModel[])
   const runs: RankedUnit[][] = [];
   for (const model of models) {
     model.units.filter(isStrong).forEach((unit, index, strongUnits) => {
-      if (index > 0 && areAdjacent(strongUnits[index - 1], unit, unitNumbers)) runs[runs.length - 1].push(unit);
+      if (index > 0 && areAdjacent(strongUnits[index - 1], unit, unitNumbers))
+        runs[runs.length - 1].push(unit);
       else runs.push([unit]);
     });
   }

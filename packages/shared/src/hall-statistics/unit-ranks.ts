@@ -23,7 +23,8 @@ function getPercentiles(values: number[]): number[] {
   let tieStart = 0;
   for (let tieEnd = 1; tieEnd <= order.length; tieEnd += 1) {
     if (tieEnd < order.length && values[order[tieEnd]] === values[order[tieStart]]) continue;
-    for (const index of order.slice(tieStart, tieEnd)) percentiles[index] = (tieStart + tieEnd) / 2 / order.length;
+    for (const index of order.slice(tieStart, tieEnd))
+      percentiles[index] = (tieStart + tieEnd) / 2 / order.length;
     tieStart = tieEnd;
   }
   return percentiles;

@@ -18,7 +18,9 @@ export function analyzeUnit(row: HallRow, model: SlotModel | undefined): UnitSta
   const likelihoods = model ? getBonusLikelihoods(model, row) : null;
   const probs =
     likelihoods &&
-    normalizeWeights(likelihoods.map((likelihood, index) => likelihood * SETTING_DISTRIBUTIONS.typical[index]));
+    normalizeWeights(
+      likelihoods.map((likelihood, index) => likelihood * SETTING_DISTRIBUTIONS.typical[index]),
+    );
   return {
     ...row,
     modelId: model?.id ?? null,

@@ -1,9 +1,4 @@
-import {
-  getHighProbability,
-  type PlaySessionSnapshot,
-  type SettingEstimate,
-  type SlotModel,
-} from '@rokuscope/shared';
+import { getHighProbability, type SettingEstimate, type SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +6,11 @@ import { EstimateBasis } from '@/components/estimate/EstimateBasis';
 import { SettingColumns } from '@/components/estimate/SettingColumns';
 import { VerdictTag } from '@/components/estimate/VerdictTag';
 import { Card, IconBadge, Text } from '@/components/ui';
+import type { LabelledSnapshot } from '@/utils/play-session/session-snapshot';
 
 type LiveEstimateCardProps = {
   model: SlotModel;
-  snapshot: PlaySessionSnapshot;
+  snapshot: LabelledSnapshot;
   estimate: SettingEstimate | undefined;
   onPress: () => void;
 };

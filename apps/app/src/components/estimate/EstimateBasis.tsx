@@ -1,25 +1,23 @@
-import {
-  getHighProbability,
-  isCountsOnly,
-  type PlaySessionSnapshot,
-  type SettingEstimate,
-} from '@rokuscope/shared';
+import { getHighProbability, isCountsOnly, type SettingEstimate } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
+import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
+import type { LabelledSnapshot } from '@/utils/play-session/session-snapshot';
 import { VERDICT_STYLES } from './VerdictTag';
 
-type EstimateBasisProps = { snapshot: PlaySessionSnapshot; estimate: SettingEstimate };
+type EstimateBasisProps = { snapshot: LabelledSnapshot; estimate: SettingEstimate };
 
 /** Names the distribution behind an estimate. A counts-only estimate is optimistic, so the typical one follows it. */
 export function EstimateBasis({ snapshot, estimate }: EstimateBasisProps): ReactElement {
   const { t } = useTranslation();
+  const tendencyLabel = useTendencyLabel(snapshot, snapshot.fittedDayCount);
   if (!isCountsOnly(snapshot)) {
     return (
       <Text variant="caption" color="textSecondary">
-        {joinDetails(t('estimate.hallTendency'), t(`estimate.${snapshot.hallTendency ?? 'uniform'}`))}
+        {joinDetails(t('estimate.hallTendency'), tendencyLabel)}
       </Text>
     );
   }

@@ -1,10 +1,13 @@
-import type { HallTendency, PlaySessionSnapshot, SlotModel } from '@rokuscope/shared';
+import type { PlaySessionSnapshot, SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { useFittedDistribution } from '@/hooks/use-fitted-distribution';
+import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import { getOrCreateEstimate } from '@/stores/estimates';
 import { saveHallTerms } from '@/stores/hall-terms';
 import { updatePlaySession } from '@/stores/play-sessions';
 import type { PlaySession } from '@/utils/play-session/play-session';
-import { HallTendencyField } from './HallTendencyField';
+import { findFittedDayCount } from '@/utils/play-session/session-snapshot';
+import { HallTendencyField, type TendencyChoice } from './HallTendencyField';
 
 type EstimateTendencyFieldProps = {
   session: PlaySession;
@@ -20,14 +23,24 @@ export function EstimateTendencyField({
   snapshot,
   onEstimate,
 }: EstimateTendencyFieldProps): ReactElement {
-  function changeHallTendency(hallTendency: HallTendency): void {
-    updatePlaySession(session.id, { hallTendency, fittedDistribution: null });
+  const offeredDistribution = useFittedDistribution(session.hallId, model) ?? session.fittedDistribution;
+  const label = useTendencyLabel(snapshot, findFittedDayCount(snapshot, session));
+
+  function changeTendency(choice: TendencyChoice): void {
+    const hallTendency = choice === 'fitted' ? session.hallTendency : choice;
+    const fittedDistribution = choice === 'fitted' ? offeredDistribution : null;
+    const settingDistribution = fittedDistribution?.shares;
+    updatePlaySession(session.id, { hallTendency, fittedDistribution });
     saveHallTerms({ ...session, hallTendency });
-    onEstimate(
-      getOrCreateEstimate(session.id, model, { ...snapshot, hallTendency, settingDistribution: undefined })
-        .id,
-    );
+    onEstimate(getOrCreateEstimate(session.id, model, { ...snapshot, hallTendency, settingDistribution }).id);
   }
 
-  return <HallTendencyField value={snapshot.hallTendency ?? 'uniform'} onChange={changeHallTendency} />;
+  return (
+    <HallTendencyField
+      value={snapshot.settingDistribution ? 'fitted' : (snapshot.hallTendency ?? 'uniform')}
+      valueLabel={label}
+      fittedDistribution={offeredDistribution}
+      onChange={changeTendency}
+    />
+  );
 }

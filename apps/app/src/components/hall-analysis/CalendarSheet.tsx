@@ -19,7 +19,12 @@ const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 const WEEK_OFFSETS = [0, 7, 14, 21, 28, 35];
 
 /** Dates are YYYY-MM-DD. */
-type CalendarSheetProps = { value: string; maxDate: string; onSelect: (date: string) => void; onClose: () => void };
+type CalendarSheetProps = {
+  value: string;
+  maxDate: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+};
 
 export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +60,11 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
   return (
     <BottomSheet title={t('hallAnalysis.date')} onClose={onClose}>
       <View className="flex-row items-center justify-between">
-        <IconButton icon="chevron-back" label={t('hallAnalysis.previousMonth')} onPress={() => setMonth(addMonths(month, -1))} />
+        <IconButton
+          icon="chevron-back"
+          label={t('hallAnalysis.previousMonth')}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
         <Text variant="label">{month.toLocaleDateString(language, { year: 'numeric', month: 'long' })}</Text>
         <IconButton
           icon="chevron-forward"

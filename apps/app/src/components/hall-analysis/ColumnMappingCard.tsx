@@ -3,10 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Card, OptionSheet, Tag, Text } from '@/components/ui';
 import { NO_VALUE } from '@/utils/format-number';
-import { assignColumn, COLUMN_FIELDS, type ColumnField, type ColumnMapping } from '@/utils/hall-table/columns';
+import {
+  assignColumn,
+  COLUMN_FIELDS,
+  type ColumnField,
+  type ColumnMapping,
+} from '@/utils/hall-table/columns';
 import { joinDetails } from '@/utils/join-details';
 
-type ColumnMappingCardProps = { columns: ColumnMapping; sampleCells: string[][]; onChange: (columns: ColumnMapping) => void };
+type ColumnMappingCardProps = {
+  columns: ColumnMapping;
+  sampleCells: string[][];
+  onChange: (columns: ColumnMapping) => void;
+};
 
 export function ColumnMappingCard({ columns, sampleCells, onChange }: ColumnMappingCardProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +40,12 @@ export function ColumnMappingCard({ columns, sampleCells, onChange }: ColumnMapp
             <Tag icon="chevron-down" tone={field ? 'primary' : 'neutral'} label={getFieldLabel(field)} />
             <View className="gap-0.5 px-2.5">
               {sampleCells.map((cells, rowIndex) => (
-                <Text key={rowIndex} variant="caption" color={field ? 'textPrimary' : 'textTertiary'} numberOfLines={1}>
+                <Text
+                  key={rowIndex}
+                  variant="caption"
+                  color={field ? 'textPrimary' : 'textTertiary'}
+                  numberOfLines={1}
+                >
                   {cells[index] || NO_VALUE}
                 </Text>
               ))}

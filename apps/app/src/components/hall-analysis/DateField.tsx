@@ -22,8 +22,14 @@ export function DateField({ value, onChange }: DateFieldProps): ReactElement {
 
   return (
     <>
-      <SelectRow label={t('hallAnalysis.date')} value={formatCalendarDate(value, language)} onPress={() => setIsOpen(true)} />
-      {isOpen && <CalendarSheet value={value} maxDate={today} onSelect={selectDate} onClose={() => setIsOpen(false)} />}
+      <SelectRow
+        label={t('hallAnalysis.date')}
+        value={formatCalendarDate(value, language)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CalendarSheet value={value} maxDate={today} onSelect={selectDate} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

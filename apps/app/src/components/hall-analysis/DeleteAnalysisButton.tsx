@@ -18,9 +18,19 @@ export function DeleteAnalysisButton({ analysisId }: DeleteAnalysisButtonProps):
 
   return (
     <>
-      <IconButton icon="trash-outline" label={t('hallAnalysis.delete')} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash-outline"
+        label={t('hallAnalysis.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
-        <ConfirmSheet title={t('hallAnalysis.deleteTitle')} message={t('hallAnalysis.deleteBody')} confirmLabel={t('common.delete')} onConfirm={deleteAnalysis} onClose={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          title={t('hallAnalysis.deleteTitle')}
+          message={t('hallAnalysis.deleteBody')}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteAnalysis}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -1,4 +1,9 @@
-import { getHighProbability, type HallStatistics, type ModelStatistics, type UnitStatistics } from '@rokuscope/shared';
+import {
+  getHighProbability,
+  type HallStatistics,
+  type ModelStatistics,
+  type UnitStatistics,
+} from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +36,14 @@ export function FindingsCard({ statistics, actions }: FindingsCardProps): ReactE
   const accessory = actions ? undefined : false;
 
   if (models.length + likelyHighUnits.length + lastDigits.length + adjacentRuns.length === 0) {
-    return <Notice tone="neutral" icon="remove-circle" title={t('hallAnalysis.nothingStandsOut')} message={t('hallAnalysis.nothingStandsOutBody')} />;
+    return (
+      <Notice
+        tone="neutral"
+        icon="remove-circle"
+        title={t('hallAnalysis.nothingStandsOut')}
+        message={t('hallAnalysis.nothingStandsOutBody')}
+      />
+    );
   }
   return (
     <Card tone="success" className="px-4 pb-2 pt-4">
@@ -42,13 +54,34 @@ export function FindingsCard({ statistics, actions }: FindingsCardProps): ReactE
         </Text>
       </View>
       {models.map((model) => (
-        <ListRow key={model.modelName} icon="albums" tone="success" title={getModelLabel(model)} description={describeTotals(model)} accessory={accessory} onPress={() => actions?.onOpenModel(model)} />
+        <ListRow
+          key={model.modelName}
+          icon="albums"
+          tone="success"
+          title={getModelLabel(model)}
+          description={describeTotals(model)}
+          accessory={accessory}
+          onPress={() => actions?.onOpenModel(model)}
+        />
       ))}
       {lastDigits.map((lastDigit) => (
-        <ListRow key={lastDigit.digit} icon="keypad" title={t('hallAnalysis.lastDigit', { digit: lastDigit.digit })} description={describeTotals(lastDigit)} accessory={accessory} onPress={() => actions?.onOpenPatterns()} />
+        <ListRow
+          key={lastDigit.digit}
+          icon="keypad"
+          title={t('hallAnalysis.lastDigit', { digit: lastDigit.digit })}
+          description={describeTotals(lastDigit)}
+          accessory={accessory}
+          onPress={() => actions?.onOpenPatterns()}
+        />
       ))}
       {adjacentRuns.length > 0 && (
-        <ListRow icon="link" title={t('hallAnalysis.adjacentRuns')} description={joinDetails(...adjacentRuns.slice(0, LISTED_RUN_COUNT).map(getRunLabel))} accessory={accessory} onPress={() => actions?.onOpenPatterns()} />
+        <ListRow
+          icon="link"
+          title={t('hallAnalysis.adjacentRuns')}
+          description={joinDetails(...adjacentRuns.slice(0, LISTED_RUN_COUNT).map(getRunLabel))}
+          accessory={accessory}
+          onPress={() => actions?.onOpenPatterns()}
+        />
       )}
       {likelyHighUnits.slice(0, unitLimit).map((unit) => (
         <ListRow
@@ -56,13 +89,21 @@ export function FindingsCard({ statistics, actions }: FindingsCardProps): ReactE
           icon="locate"
           tone="primary"
           title={t('playSessions.unitLabel', { unit: unit.unit })}
-          description={joinDetails(getModelLabel(unit), unit.probs && `${t('estimate.highProbability')} ${formatPercent(getHighProbability(unit.probs))}`)}
+          description={joinDetails(
+            getModelLabel(unit),
+            unit.probs && `${t('estimate.highProbability')} ${formatPercent(getHighProbability(unit.probs))}`,
+          )}
           accessory={accessory}
           onPress={() => actions?.onOpenUnit(unit)}
         />
       ))}
       {actions && hiddenUnitCount > 0 && (
-        <Button variant="plain" size="small" label={t('hallAnalysis.moreUnits', { unitCount: Math.min(hiddenUnitCount, UNIT_PAGE_SIZE) })} onPress={() => setUnitLimit(unitLimit + UNIT_PAGE_SIZE)} />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('hallAnalysis.moreUnits', { unitCount: Math.min(hiddenUnitCount, UNIT_PAGE_SIZE) })}
+          onPress={() => setUnitLimit(unitLimit + UNIT_PAGE_SIZE)}
+        />
       )}
     </Card>
   );

@@ -49,11 +49,25 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
 
   return (
     <Screen>
-      <ScreenHeader title={analysis.hallName} subtitle={subtitle} actions={<DeleteAnalysisButton analysisId={analysis.id} />} />
-      <ChipTabs options={TABS.map((value) => ({ value, label: t(`hallAnalysis.${value}Tab`) }))} value={tab} onChange={(value) => setSelection({ tab: value })} />
+      <ScreenHeader
+        title={analysis.hallName}
+        subtitle={subtitle}
+        actions={<DeleteAnalysisButton analysisId={analysis.id} />}
+      />
+      <ChipTabs
+        options={TABS.map((value) => ({ value, label: t(`hallAnalysis.${value}Tab`) }))}
+        value={tab}
+        onChange={(value) => setSelection({ tab: value })}
+      />
       {tab === 'overview' && <RankingPanel statistics={statistics} summary={summary} actions={actions} />}
       {tab === 'units' && (
-        <UnitGridPanel units={statistics.units} hasDiffs={statistics.diffs.isUsable} model={model} onShowAll={() => setSelection({ tab })} onOpenUnit={setOpenUnit} />
+        <UnitGridPanel
+          units={statistics.units}
+          hasDiffs={statistics.diffs.isUsable}
+          model={model}
+          onShowAll={() => setSelection({ tab })}
+          onOpenUnit={setOpenUnit}
+        />
       )}
       {tab === 'patterns' && <PatternsPanel statistics={statistics} onOpenUnit={setOpenUnit} />}
       <ImageExportFooter title={analysis.hallName}>

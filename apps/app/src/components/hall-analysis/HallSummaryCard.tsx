@@ -9,11 +9,17 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 type HallSummaryCardProps = { summary: HallSummary };
 
-export function HallSummaryCard({ summary: { text, isPending, error, requestSummary } }: HallSummaryCardProps): ReactElement {
+export function HallSummaryCard({
+  summary: { text, isPending, error, requestSummary },
+}: HallSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const heading = { tone: error ? 'warning' : 'secondary', icon: 'sparkles', title: t('hallAnalysis.aiSummary') } as const;
+  const heading = {
+    tone: error ? 'warning' : 'secondary',
+    icon: 'sparkles',
+    title: t('hallAnalysis.aiSummary'),
+  } as const;
 
   if (text !== null) {
     return (
@@ -33,7 +39,13 @@ export function HallSummaryCard({ summary: { text, isPending, error, requestSumm
   }
   return (
     <Notice {...heading} message={error ? getErrorMessage(error) : t('hallAnalysis.aiDisclosure')}>
-      <Button variant="secondary" size="small" label={t(error ? 'common.retry' : 'estimate.askAi')} onPress={requestSummary} isDisabled={!isOnline} />
+      <Button
+        variant="secondary"
+        size="small"
+        label={t(error ? 'common.retry' : 'estimate.askAi')}
+        onPress={requestSummary}
+        isDisabled={!isOnline}
+      />
     </Notice>
   );
 }

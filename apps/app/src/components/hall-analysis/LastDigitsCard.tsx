@@ -26,7 +26,12 @@ export function LastDigitsCard({ lastDigits, hasDiffs }: LastDigitsCardProps): R
     const { digit, payoutRate, winCount, unitCount, isAboveChance } = lastDigit;
     const color = isAboveChance ? 'success' : 'textSecondary';
     return (
-      <View key={digit} accessible aria-label={joinDetails(t('hallAnalysis.lastDigit', { digit }), describeTotals(lastDigit))} className="flex-row items-center gap-2">
+      <View
+        key={digit}
+        accessible
+        aria-label={joinDetails(t('hallAnalysis.lastDigit', { digit }), describeTotals(lastDigit))}
+        className="flex-row items-center gap-2"
+      >
         <Text variant="figure" color={color}>
           {digit}
         </Text>

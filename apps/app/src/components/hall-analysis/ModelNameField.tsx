@@ -14,11 +14,18 @@ type ModelNameFieldProps = { label: string; value: string; onChange: (modelName:
 export function ModelNameField({ label, value, onChange }: ModelNameFieldProps): ReactElement {
   const language = useLanguage();
   const slotModels = useModels().filter(({ kind }) => kind === 'slot');
-  const names = value.trim() === '' ? [] : searchModels(slotModels, value).map((model) => getModelName(model, language));
+  const names =
+    value.trim() === '' ? [] : searchModels(slotModels, value).map((model) => getModelName(model, language));
   const suggestions = names.includes(value) ? [] : names.slice(0, MAX_SUGGESTIONS);
   return (
     <View>
-      <TextField label={label} value={value} onChangeText={onChange} maxLength={MAX_HALL_MODEL_NAME_LENGTH} autoCorrect={false} />
+      <TextField
+        label={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_HALL_MODEL_NAME_LENGTH}
+        autoCorrect={false}
+      />
       <View className="flex-row flex-wrap gap-x-2">
         {suggestions.map((name) => (
           <Chip key={name} label={name} onPress={() => onChange(name)} />

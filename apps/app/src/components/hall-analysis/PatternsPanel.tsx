@@ -12,7 +12,10 @@ const MAX_RUN_COUNT = 10;
 
 type PatternsPanelProps = { statistics: HallStatistics; onOpenUnit: (unit: UnitStatistics) => void };
 
-export function PatternsPanel({ statistics: { lastDigits, adjacentRuns, diffs }, onOpenUnit }: PatternsPanelProps): ReactElement {
+export function PatternsPanel({
+  statistics: { lastDigits, adjacentRuns, diffs },
+  onOpenUnit,
+}: PatternsPanelProps): ReactElement {
   const { t } = useTranslation();
   const { getModelLabel, getRunLabel } = useHallAnalysisLabels();
   return (

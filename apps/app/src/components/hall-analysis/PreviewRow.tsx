@@ -22,14 +22,26 @@ export function PreviewRow({ row, onRemove }: PreviewRowProps): ReactElement {
         </Text>
         <Text variant="caption" color="textTertiary">
           {isPlayed(row)
-            ? joinDetails(formatGames(games), big !== undefined && `BB ${big}`, reg !== undefined && `RB ${reg}`)
+            ? joinDetails(
+                formatGames(games),
+                big !== undefined && `BB ${big}`,
+                reg !== undefined && `RB ${reg}`,
+              )
             : t('hallAnalysis.unplayed')}
         </Text>
       </View>
       <Text variant="figureSmall" color={getDiffColor(diff)}>
         {formatDiff(diff)}
       </Text>
-      {onRemove && <IconButton icon="close-circle" color="textTertiary" label={t('hallAnalysis.removeRow', { unit })} onPress={onRemove} className="-mx-2" />}
+      {onRemove && (
+        <IconButton
+          icon="close-circle"
+          color="textTertiary"
+          label={t('hallAnalysis.removeRow', { unit })}
+          onPress={onRemove}
+          className="-mx-2"
+        />
+      )}
     </View>
   );
 }

@@ -16,7 +16,14 @@ export function RankingPanel({ statistics, summary, actions }: RankingPanelProps
   return (
     <FlashList
       data={statistics.ranking}
-      renderItem={({ item, index }) => <RankingRow model={item} rank={index + 1} fullScale={fullScale} onPress={() => actions.onOpenModel(item)} />}
+      renderItem={({ item, index }) => (
+        <RankingRow
+          model={item}
+          rank={index + 1}
+          fullScale={fullScale}
+          onPress={() => actions.onOpenModel(item)}
+        />
+      )}
       keyExtractor={({ modelName }) => modelName}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

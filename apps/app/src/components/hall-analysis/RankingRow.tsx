@@ -13,7 +13,10 @@ const MIN_FULL_SCALE = 200;
 
 /** Small samples have extreme scores, so they do not set the scale. */
 export function getScoreScale(ranking: ModelStatistics[]): number {
-  return Math.max(MIN_FULL_SCALE, ...ranking.map(({ score, isSmallSample }) => (isSmallSample ? 0 : Math.abs(score ?? 0))));
+  return Math.max(
+    MIN_FULL_SCALE,
+    ...ranking.map(({ score, isSmallSample }) => (isSmallSample ? 0 : Math.abs(score ?? 0))),
+  );
 }
 
 type RankingRowProps = { model: ModelStatistics; rank: number; fullScale: number; onPress?: () => void };
@@ -45,7 +48,10 @@ export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps)
           {describeTotals(model)}
         </Text>
         {score === null && highProbability !== null && (
-          <Tag tone="secondary" label={`${t('estimate.highProbability')} ${formatPercent(highProbability)}`} />
+          <Tag
+            tone="secondary"
+            label={`${t('estimate.highProbability')} ${formatPercent(highProbability)}`}
+          />
         )}
         {isSmallSample && <Tag tone="warning" label={t('hallAnalysis.smallSample')} />}
         {isLikelyHigh && <Tag tone="success" icon="star" label={t('hallAnalysis.likelyHighTag')} />}

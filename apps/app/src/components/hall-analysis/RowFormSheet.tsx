@@ -1,4 +1,11 @@
-import { MAX_BONUS_COUNT, MAX_DIFF, MAX_GAMES, MAX_UNIT_NUMBER, parseNumber, type HallRow } from '@rokuscope/shared';
+import {
+  MAX_BONUS_COUNT,
+  MAX_DIFF,
+  MAX_GAMES,
+  MAX_UNIT_NUMBER,
+  parseNumber,
+  type HallRow,
+} from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +19,18 @@ function createFormValues(previousRow: HallRow | undefined): NumberFormValues {
   return { unit: previousRow ? String(previousRow.unit + 1) : '', games: '', diff: '', big: '', reg: '' };
 }
 
-type RowFormSheetProps = { previousRow: HallRow | undefined; onAdd: (row: HallRow) => void; onClose: () => void };
+type RowFormSheetProps = {
+  previousRow: HallRow | undefined;
+  onAdd: (row: HallRow) => void;
+  onClose: () => void;
+};
 
 /** Stays open after each row, prepared for the next unit of the same model. */
 export function RowFormSheet({ previousRow, onAdd, onClose }: RowFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, reset, setError } = useForm<NumberFormValues>({ defaultValues: createFormValues(previousRow) });
+  const { control, handleSubmit, reset, setError } = useForm<NumberFormValues>({
+    defaultValues: createFormValues(previousRow),
+  });
   const { isDirty } = useFormState({ control });
   const [modelName, setModelName] = useState(previousRow?.modelName ?? '');
   // The numeric keypad has no minus key on iOS.
@@ -53,8 +66,20 @@ export function RowFormSheet({ previousRow, onAdd, onClose }: RowFormSheetProps)
     >
       <ModelNameField label={t('hallAnalysis.modelName')} value={modelName} onChange={setModelName} />
       <View className="flex-row gap-2">
-        <NumberField control={control} name="unit" label={t('hallAnalysis.unit')} max={MAX_UNIT_NUMBER} className="flex-1" />
-        <NumberField control={control} name="games" label={t('hallAnalysis.games')} max={MAX_GAMES} className="flex-1" />
+        <NumberField
+          control={control}
+          name="unit"
+          label={t('hallAnalysis.unit')}
+          max={MAX_UNIT_NUMBER}
+          className="flex-1"
+        />
+        <NumberField
+          control={control}
+          name="games"
+          label={t('hallAnalysis.games')}
+          max={MAX_GAMES}
+          className="flex-1"
+        />
       </View>
       <NumberField
         control={control}

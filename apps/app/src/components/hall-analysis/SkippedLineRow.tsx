@@ -19,7 +19,10 @@ export function SkippedLineRow({ line }: SkippedLineRowProps): ReactElement {
         {text}
       </Text>
       <Text variant="caption" color={isRejectedRow(line) ? 'warning' : 'textTertiary'}>
-        {joinDetails(t('hallAnalysis.line', { lineNumber }), t(`hallAnalysis.${reason}`, { cell: cell.slice(0, MAX_QUOTED_LENGTH) }))}
+        {joinDetails(
+          t('hallAnalysis.line', { lineNumber }),
+          t(`hallAnalysis.${reason}`, { cell: cell.slice(0, MAX_QUOTED_LENGTH) }),
+        )}
       </Text>
     </View>
   );

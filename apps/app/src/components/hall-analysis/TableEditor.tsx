@@ -44,16 +44,28 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
     <>
       <View className="gap-3 px-4 pb-2 pt-1">
         {header}
-        <TableTextCard text={input.text} onChangeText={input.changeText} onAddRow={() => setIsFormOpen(true)} />
+        <TableTextCard
+          text={input.text}
+          onChangeText={input.changeText}
+          onAddRow={() => setIsFormOpen(true)}
+        />
         <TableWarnings warnings={warnings} />
         {needsModelName && (
           <Card>
-            <ModelNameField label={t('hallAnalysis.defaultModel')} value={input.modelName} onChange={input.changeModelName} />
+            <ModelNameField
+              label={t('hallAnalysis.defaultModel')}
+              value={input.modelName}
+              onChange={input.changeModelName}
+            />
           </Card>
         )}
-        {sampleCells.length > 0 && <ColumnMappingCard columns={columns} sampleCells={sampleCells} onChange={input.changeColumns} />}
+        {sampleCells.length > 0 && (
+          <ColumnMappingCard columns={columns} sampleCells={sampleCells} onChange={input.changeColumns} />
+        )}
       </View>
-      {rows.length + skippedLines.length > 0 && <ChipTabs options={tabs} value={showsSkipped} onChange={setShowsSkipped} />}
+      {rows.length + skippedLines.length > 0 && (
+        <ChipTabs options={tabs} value={showsSkipped} onChange={setShowsSkipped} />
+      )}
     </>
   );
 
@@ -68,7 +80,13 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
       />
-      {isFormOpen && <RowFormSheet previousRow={input.formRows.at(-1)} onAdd={input.addFormRow} onClose={() => setIsFormOpen(false)} />}
+      {isFormOpen && (
+        <RowFormSheet
+          previousRow={input.formRows.at(-1)}
+          onAdd={input.addFormRow}
+          onClose={() => setIsFormOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -33,7 +33,12 @@ export function TableTextCard({ text, onChangeText, onAddRow }: TableTextCardPro
               {t('hallAnalysis.lineCount', { lineCount: formatNumber(text.split('\n').length) })}
             </Text>
           </View>
-          <Button variant="plain" size="small" label={t('hallAnalysis.clear')} onPress={() => onChangeText('')} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('hallAnalysis.clear')}
+            onPress={() => onChangeText('')}
+          />
         </View>
       ) : (
         <TextField
@@ -48,8 +53,22 @@ export function TableTextCard({ text, onChangeText, onAddRow }: TableTextCardPro
         />
       )}
       <View className="flex-row gap-2">
-        <Button variant="secondary" size="small" icon="clipboard-outline" label={t('hallAnalysis.paste')} onPress={pasteText} className="grow" />
-        <Button variant="secondary" size="small" icon="add" label={t('hallAnalysis.addRow')} onPress={onAddRow} className="grow" />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="clipboard-outline"
+          label={t('hallAnalysis.paste')}
+          onPress={pasteText}
+          className="grow"
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="add"
+          label={t('hallAnalysis.addRow')}
+          onPress={onAddRow}
+          className="grow"
+        />
       </View>
       {text === '' && (
         <Text variant="caption" color="textTertiary">

@@ -18,6 +18,13 @@ export function TableWarnings({ warnings }: TableWarningsProps): ReactElement[] 
   const { describeWarning } = useHallAnalysisLabels();
   return warnings.map((warning) => {
     const tone = TONES_BY_CODE[warning.code] ?? 'warning';
-    return <Notice key={warning.code} tone={tone} icon={tone === 'info' ? undefined : 'warning'} message={describeWarning(warning)} />;
+    return (
+      <Notice
+        key={warning.code}
+        tone={tone}
+        icon={tone === 'info' ? undefined : 'warning'}
+        message={describeWarning(warning)}
+      />
+    );
   });
 }

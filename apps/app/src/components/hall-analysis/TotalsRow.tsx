@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Stat } from '@/components/ui';
 import { formatNumber } from '@/utils/format-number';
-import { formatAverageGames, formatDiff, formatPayoutRate, getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import {
+  formatAverageGames,
+  formatDiff,
+  formatPayoutRate,
+  getDiffColor,
+} from '@/utils/hall-analysis/format-statistics';
 
 type TotalsRowProps = { totals: PlayTotals };
 

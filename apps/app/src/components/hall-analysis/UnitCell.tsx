@@ -18,7 +18,10 @@ const MAX_TINT_OPACITY = 0.42;
 function getBackgroundColor(diff: number | null): string {
   if (!diff) return COLORS.surface;
   const intensity = Math.min(1, Math.abs(diff) / FULL_TINT_DIFF);
-  return getTranslucentColor(getDiffColor(diff), MIN_TINT_OPACITY + intensity * (MAX_TINT_OPACITY - MIN_TINT_OPACITY));
+  return getTranslucentColor(
+    getDiffColor(diff),
+    MIN_TINT_OPACITY + intensity * (MAX_TINT_OPACITY - MIN_TINT_OPACITY),
+  );
 }
 
 type UnitCellProps = { unit: UnitStatistics; onPress: () => void };
@@ -40,11 +43,18 @@ export function UnitCell({ unit, onPress }: UnitCellProps): ReactElement {
     >
       <View
         className="h-12 items-center justify-center rounded-[10px] border"
-        style={{ backgroundColor: getBackgroundColor(unit.diff), borderColor: unit.isLikelyHigh ? COLORS.warning : COLORS.border }}
+        style={{
+          backgroundColor: getBackgroundColor(unit.diff),
+          borderColor: unit.isLikelyHigh ? COLORS.warning : COLORS.border,
+        }}
       >
         <View className="flex-row items-center gap-0.5">
           {unit.isLikelyHigh && <Icon name="star" size={10} color="warning" />}
-          <Text variant="figureSmall" color={isPlayed(unit) ? 'textPrimary' : 'textTertiary'} allowFontScaling={false}>
+          <Text
+            variant="figureSmall"
+            color={isPlayed(unit) ? 'textPrimary' : 'textTertiary'}
+            allowFontScaling={false}
+          >
             {unit.unit}
           </Text>
         </View>

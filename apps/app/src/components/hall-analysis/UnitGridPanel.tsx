@@ -17,7 +17,13 @@ type UnitGridPanelProps = {
   onOpenUnit: (unit: UnitStatistics) => void;
 };
 
-export function UnitGridPanel({ units, hasDiffs, model, onShowAll, onOpenUnit }: UnitGridPanelProps): ReactElement {
+export function UnitGridPanel({
+  units,
+  hasDiffs,
+  model,
+  onShowAll,
+  onOpenUnit,
+}: UnitGridPanelProps): ReactElement {
   const { t } = useTranslation();
   const { getModelLabel } = useHallAnalysisLabels();
 
@@ -49,7 +55,17 @@ export function UnitGridPanel({ units, hasDiffs, model, onShowAll, onOpenUnit }:
           {t(hasDiffs ? 'hallAnalysis.gridHint' : 'hallAnalysis.gridGamesHint')}
         </Text>
       }
-      ListFooterComponent={model && <Button variant="secondary" size="small" label={t('hallAnalysis.allModels')} onPress={onShowAll} className="mx-0.5 mt-3" />}
+      ListFooterComponent={
+        model && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('hallAnalysis.allModels')}
+            onPress={onShowAll}
+            className="mx-0.5 mt-3"
+          />
+        )
+      }
       contentContainerStyle={{ paddingHorizontal: 14, paddingBottom: 8 }}
     />
   );

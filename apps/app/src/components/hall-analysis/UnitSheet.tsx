@@ -19,18 +19,45 @@ export function UnitSheet({ unit, onClose }: UnitSheetProps): ReactElement {
   const model = useModel(unit.modelId);
   const { games, diff, probs, grapeDenominator } = unit;
   return (
-    <BottomSheet title={joinDetails(t('playSessions.unitLabel', { unit: unit.unit }), getModelLabel(unit))} onClose={onClose}>
+    <BottomSheet
+      title={joinDetails(t('playSessions.unitLabel', { unit: unit.unit }), getModelLabel(unit))}
+      onClose={onClose}
+    >
       <View className="flex-row flex-wrap gap-y-2">
-        <Stat variant="figureMedium" label={t('hallAnalysis.games')} value={formatGames(games)} className="w-1/2" />
-        <Stat variant="figureMedium" label={t('hallAnalysis.diff')} value={formatDiff(diff)} color={getDiffColor(diff)} className="w-1/2" />
+        <Stat
+          variant="figureMedium"
+          label={t('hallAnalysis.games')}
+          value={formatGames(games)}
+          className="w-1/2"
+        />
+        <Stat
+          variant="figureMedium"
+          label={t('hallAnalysis.diff')}
+          value={formatDiff(diff)}
+          color={getDiffColor(diff)}
+          className="w-1/2"
+        />
         {(['big', 'reg'] as const).map((role) => {
           const count = unit[role];
-          return count !== undefined && <Stat key={role} label={t(`hallAnalysis.${role}`)} value={`${count} (${formatRate(games, count)})`} className="w-1/2" />;
+          return (
+            count !== undefined && (
+              <Stat
+                key={role}
+                label={t(`hallAnalysis.${role}`)}
+                value={`${count} (${formatRate(games, count)})`}
+                className="w-1/2"
+              />
+            )
+          );
         })}
       </View>
       {grapeDenominator !== null && (
         <View>
-          <Stat label={t('hallAnalysis.derivedGrapeRate')} value={formatPreciseRate(grapeDenominator)} color="onSecondaryContainer" />
+          <Stat
+            label={t('hallAnalysis.derivedGrapeRate')}
+            value={formatPreciseRate(grapeDenominator)}
+            color="onSecondaryContainer"
+          />
           <Text variant="caption" color="textTertiary">
             {t('hallAnalysis.derivedGrapeHint')}
           </Text>

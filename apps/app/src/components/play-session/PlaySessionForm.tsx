@@ -1,9 +1,10 @@
-import { MAX_GAMES, parseNumber } from '@rokuscope/shared';
-import { useState, type ReactElement } from 'react';
+import { MAX_GAMES, MAX_UNIT_NUMBER, parseNumber } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HallTendencyField } from '@/components/estimate/HallTendencyField';
+import { HallField } from '@/components/halls/HallField';
 import {
   Button,
   Card,
@@ -14,17 +15,19 @@ import {
   Text,
   type NumberFormValues,
 } from '@/components/ui';
+import { useHallSetup } from '@/hooks/use-hall-setup';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/use-machine';
+import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { saveHallTerms } from '@/stores/hall-terms';
 import { formatNumber } from '@/utils/format-number';
+import type { HallReference } from '@/utils/halls/hall-reference';
 import { parseNumberFields } from '@/utils/parse-number-fields';
+import { getHallReference } from '@/utils/play-session/get-hall-reference';
 import type { PlaySessionSetup } from '@/utils/play-session/play-session';
 import { findSnapshotError } from '@/utils/play-session/session-snapshot';
 import { RateFields } from './RateFields';
-
-const MAX_UNIT = 99_999;
 
 function createFormValues({
   unit,
@@ -42,19 +45,29 @@ type PlaySessionFormProps = {
   initialSetup: PlaySessionSetup;
   submitLabel: string;
   onSubmit: (setup: PlaySessionSetup) => void;
-  onChangeMachine?: () => void;
+  /** A new session defaults to the hall's fitted distribution. */
+  isNew?: boolean;
+  /** Receives the hall chosen so far. */
+  onChangeMachine?: (hall: HallReference | null) => void;
 };
 
 export function PlaySessionForm({
   initialSetup,
   submitLabel,
   onSubmit,
+  isNew = false,
   onChangeMachine,
 }: PlaySessionFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, slotModel, counters, gamesLabel } = useMachine(initialSetup);
-  const [hallTendency, setHallTendency] = useState(initialSetup.hallTendency);
+  const hallSetup = useHallSetup(initialSetup, slotModel, isNew);
+  const hall = getHallReference(hallSetup.values);
+  const { hallTendency, fittedDistribution } = hallSetup.values;
+  const tendencyLabel = useTendencyLabel(
+    { hallTendency, settingDistribution: fittedDistribution?.shares },
+    fittedDistribution?.dayCount,
+  );
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
   const startCountFields = [
     { name: 'games', label: gamesLabel },
@@ -62,6 +75,14 @@ export function PlaySessionForm({
       .filter(({ role }) => role !== 'koyaku')
       .map((counter) => ({ name: counter.role, label: getCatalogLabel(counter, language) })),
   ];
+
+  function changeHall(nextHall: HallReference | null): void {
+    if (nextHall?.id === hall?.id) return;
+    const terms = hallSetup.changeHall(nextHall);
+    for (const fieldName of ['lendingRate', 'exchangeRate'] as const) {
+      form.setValue(fieldName, String(terms[fieldName]), { shouldValidate: true });
+    }
+  }
 
   function submitSetup(values: NumberFormValues): void {
     const { games, big, reg, lendingRate, exchangeRate } = parseNumberFields(values);
@@ -75,8 +96,8 @@ export function PlaySessionForm({
     }
     const setup = {
       ...initialSetup,
+      ...hallSetup.values,
       unit: parseNumber(values.unit),
-      hallTendency,
       lendingRate,
       exchangeRate,
       startCounts,
@@ -93,18 +114,31 @@ export function PlaySessionForm({
             {name}
           </Text>
           {onChangeMachine && (
-            <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('common.change')}
+              onPress={() => onChangeMachine(hall)}
+            />
           )}
         </Card>
         {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
         {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
         <Card className="gap-1 p-4">
-          {slotModel && <HallTendencyField value={hallTendency} onChange={setHallTendency} />}
+          <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
+          {slotModel && (
+            <HallTendencyField
+              value={fittedDistribution ? 'fitted' : hallTendency}
+              valueLabel={tendencyLabel}
+              fittedDistribution={hallSetup.offeredDistribution}
+              onChange={hallSetup.changeTendency}
+            />
+          )}
           <NumberField
             control={form.control}
             name="unit"
             label={t('playSessions.unit')}
-            max={MAX_UNIT}
+            max={MAX_UNIT_NUMBER}
             isOptional
           />
         </Card>

@@ -300,6 +300,20 @@ export const estimate = {
     ko: '이전 판별',
     es: 'Estimaciones anteriores',
   },
-  "fitted": { ja: "このホールの実績", en: "This hall’s data", 'zh-Hans': "本店实绩", 'zh-Hant': "本店實績", ko: "이 매장의 실적", es: "Datos de la sala" },
-  "fittedDays": { ja: "このホールの実績（{{dayCount}}日分）", en: "This hall’s {{dayCount}}-day data", 'zh-Hans': "本店实绩（{{dayCount}}天）", 'zh-Hant': "本店實績（{{dayCount}}天）", ko: "이 매장의 실적({{dayCount}}일치)", es: "Datos de la sala ({{dayCount}} d)" },
+  fitted: {
+    ja: 'このホールの実績',
+    en: 'This hall’s data',
+    'zh-Hans': '本店实绩',
+    'zh-Hant': '本店實績',
+    ko: '이 매장의 실적',
+    es: 'Datos de la sala',
+  },
+  fittedDays: {
+    ja: 'このホールの実績（{{dayCount}}日分）',
+    en: 'This hall’s {{dayCount}}-day data',
+    'zh-Hans': '本店实绩（{{dayCount}}天）',
+    'zh-Hant': '本店實績（{{dayCount}}天）',
+    ko: '이 매장의 실적({{dayCount}}일치)',
+    es: 'Datos de la sala ({{dayCount}} d)',
+  },
 } satisfies MessageCatalog;

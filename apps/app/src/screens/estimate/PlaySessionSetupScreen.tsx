@@ -7,12 +7,14 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/use-models';
 import { getHallTerms } from '@/stores/hall-terms';
 import { startPlaySession } from '@/stores/play-sessions';
+import type { HallReference } from '@/utils/halls/hall-reference';
+import { getHallReference } from '@/utils/play-session/get-hall-reference';
 import { selectModel, type MachineSelection, type PlaySessionSetup } from '@/utils/play-session/play-session';
 
 type SetupParams = { modelId?: string; hallId?: string; hallName?: string };
 
-function createInitialSetup(machine: MachineSelection, params: SetupParams = {}): PlaySessionSetup {
-  const hall = { hallId: params.hallId ?? null, hallName: params.hallName ?? null };
+function createInitialSetup(machine: MachineSelection, selectedHall: HallReference | null): PlaySessionSetup {
+  const hall = { hallId: selectedHall?.id ?? null, hallName: selectedHall?.name ?? null };
   return {
     ...machine,
     ...hall,
@@ -30,6 +32,12 @@ export function PlaySessionSetupScreen({
   const navigation = useNavigation();
   const initialModel = useModel(params?.modelId);
   const [machine, setMachine] = useState(initialModel && selectModel(initialModel));
+  const [hall, setHall] = useState(getHallReference(params ?? {}));
+
+  function reopenMachinePicker(selectedHall: HallReference | null): void {
+    setHall(selectedHall);
+    setMachine(undefined);
+  }
 
   function startSession(setup: PlaySessionSetup): void {
     navigation.dispatch(StackActions.replace('PlaySession', { sessionId: startPlaySession(setup).id }));
@@ -40,10 +48,11 @@ export function PlaySessionSetupScreen({
       <ScreenHeader title={t('playSessions.newSession')} />
       {machine ? (
         <PlaySessionForm
-          initialSetup={createInitialSetup(machine, params)}
+          initialSetup={createInitialSetup(machine, hall)}
+          isNew
           submitLabel={t('playSessions.start')}
           onSubmit={startSession}
-          onChangeMachine={() => setMachine(undefined)}
+          onChangeMachine={reopenMachinePicker}
         />
       ) : (
         <MachinePicker onSelect={setMachine} />

@@ -28,13 +28,17 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
   const [hall, setHall] = useState(getHallReference(route.params ?? {}));
   const [date, setDate] = useState(useTokyoDate());
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const savedAnalysis = useRecord(hallAnalysisCollection, hall ? getHallAnalysisId(hall.id, date) : undefined);
+  const savedAnalysis = useRecord(
+    hallAnalysisCollection,
+    hall ? getHallAnalysisId(hall.id, date) : undefined,
+  );
   const { rows } = input.table;
 
   function findInputError(): string | undefined {
     const exceededLimit = findExceededLimit(rows);
     if (exceededLimit) return describeWarning({ code: exceededLimit });
-    if (rows.filter(isPlayed).length < MIN_PLAYED_ROWS) return t('hallAnalysis.tooFewRows', { minRows: MIN_PLAYED_ROWS });
+    if (rows.filter(isPlayed).length < MIN_PLAYED_ROWS)
+      return t('hallAnalysis.tooFewRows', { minRows: MIN_PLAYED_ROWS });
     return hall ? undefined : t('hallAnalysis.hallRequired');
   }
 
@@ -60,7 +64,12 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
     <Screen>
       <ScreenHeader title={t('hallAnalysis.newAnalysis')} />
       <TableEditor input={input} header={header} />
-      <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'error' : 'textTertiary'} className="px-4 pt-2 text-center">
+      <Text
+        role={error ? 'alert' : undefined}
+        variant="caption"
+        color={error ? 'error' : 'textTertiary'}
+        className="px-4 pt-2 text-center"
+      >
         {error ?? t('hallAnalysis.aiDisclosure')}
       </Text>
       <ScreenFooter>

@@ -20,14 +20,24 @@ export function HallAnalysisListScreen(): ReactElement {
       ) : (
         <FlashList
           data={analyses}
-          renderItem={({ item }) => <HallAnalysisCard analysis={item} onPress={() => navigation.navigate('HallAnalysis', { analysisId: item.id })} />}
+          renderItem={({ item }) => (
+            <HallAnalysisCard
+              analysis={item}
+              onPress={() => navigation.navigate('HallAnalysis', { analysisId: item.id })}
+            />
+          )}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
         />
       )}
       <ScreenFooter>
-        <Button icon="add" label={t('hallAnalysis.newAnalysis')} onPress={() => navigation.navigate('HallAnalysisInput')} className="flex-1" />
+        <Button
+          icon="add"
+          label={t('hallAnalysis.newAnalysis')}
+          onPress={() => navigation.navigate('HallAnalysisInput')}
+          className="flex-1"
+        />
       </ScreenFooter>
     </Screen>
   );

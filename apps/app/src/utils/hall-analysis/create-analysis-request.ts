@@ -2,7 +2,11 @@ import { createModelMatcher, type Language, type MachineModel } from '@rokuscope
 import type { HallAnalysisRequest } from '@/api/generated/client';
 import { unpackRows, type HallAnalysis } from './hall-analysis';
 
-export function createAnalysisRequest({ table }: HallAnalysis, models: MachineModel[], lang: Language): HallAnalysisRequest {
+export function createAnalysisRequest(
+  { table }: HallAnalysis,
+  models: MachineModel[],
+  lang: Language,
+): HallAnalysisRequest {
   const matchModel = createModelMatcher(models);
   const unlistedModelNames: Record<string, string> = {};
   const modelIds = table.modelNames.map((name, index) => {

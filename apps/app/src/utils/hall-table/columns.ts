@@ -9,7 +9,19 @@ export type ColumnMapping = (ColumnField | null)[];
 const HEADER_LABELS: Record<ColumnField, string[]> = {
   unit: ['台番', '台番号', '台no', '番台', 'unit', 'unitnumber', 'machinenumber', 'machineno', 'daban'],
   modelName: ['機種', '機種名', 'model', 'modelname', 'machinename'],
-  games: ['g数', 'g', '総g数', 'ゲーム数', '総ゲーム数', '回転数', '総回転', '総回転数', '累計スタート', '累計ゲーム', 'games'],
+  games: [
+    'g数',
+    'g',
+    '総g数',
+    'ゲーム数',
+    '総ゲーム数',
+    '回転数',
+    '総回転',
+    '総回転数',
+    '累計スタート',
+    '累計ゲーム',
+    'games',
+  ],
   diff: ['差枚', '差枚数', 'diff', 'difference', 'samai'],
   big: ['bb', 'bb回数', 'big', 'big回数'],
   reg: ['rb', 'rb回数', 'reg', 'reg回数'],
@@ -36,7 +48,11 @@ export function hasRequiredColumns(columns: ColumnMapping): boolean {
 }
 
 /** Assigns `field` to the column at `columnIndex`. A column that had `field` takes that column's former field. */
-export function assignColumn(columns: ColumnMapping, columnIndex: number, field: ColumnField | null): ColumnMapping {
+export function assignColumn(
+  columns: ColumnMapping,
+  columnIndex: number,
+  field: ColumnField | null,
+): ColumnMapping {
   return columns.map((currentField, index) => {
     if (index === columnIndex) return field;
     return field !== null && currentField === field ? columns[columnIndex] : currentField;

@@ -32,7 +32,10 @@ function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: 
   const rateErrors = samples.flatMap((cells) => {
     const rateCell = cells.find((cell) => cell.endsWith('%'));
     if (rateCell === undefined) return [];
-    const row = { games: parseNumber(cells[gamesIndex] ?? '') ?? 0, diff: parseNumber(cells[diffIndex] ?? '') };
+    const row = {
+      games: parseNumber(cells[gamesIndex] ?? '') ?? 0,
+      diff: parseNumber(cells[diffIndex] ?? ''),
+    };
     return Math.abs((sumPlayTotals([row]).payoutRate ?? Infinity) - parseFloat(rateCell));
   });
   return isMajority(rateErrors, (error) => error <= PAYOUT_RATE_TOLERANCE);
@@ -40,7 +43,9 @@ function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: 
 
 /** Diff is the only column with signs, or else the one that reproduces a payout rate column. */
 function findDiffIndex(samples: string[][], figureIndexes: number[]): number | undefined {
-  const signedIndexes = figureIndexes.filter((index) => samples.some((cells) => isSigned(cells[index] ?? '')));
+  const signedIndexes = figureIndexes.filter((index) =>
+    samples.some((cells) => isSigned(cells[index] ?? '')),
+  );
   if (signedIndexes.length === 1) return signedIndexes[0];
   const [first, second] = figureIndexes;
   if (matchesPayoutRates(samples, first, second)) return second;
@@ -65,7 +70,8 @@ export function inferColumns(samples: string[][]): { columns: ColumnMapping; bas
     .pop();
   // Figures come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
   const isLastColumnStray =
-    numberIndexes.length % 2 === 1 && values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;
+    numberIndexes.length % 2 === 1 &&
+    values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;
   const figureIndexes = isLastColumnStray ? numberIndexes.slice(0, -1) : numberIndexes;
 
   function createMapping(diffIndex?: number): ColumnMapping {

@@ -21,7 +21,10 @@ export function joinNameWords(line: TableLine): TableLine {
   const figures = cells.slice(end);
   // A typed row has two or four figures after the name, so a third or fifth belongs to the name.
   const hasSequelNumber =
-    start === 1 && [3, 5].includes(figures.length) && figures.every(isNumeric) && SEQUEL_NUMBER_PATTERN.test(figures[0]);
+    start === 1 &&
+    [3, 5].includes(figures.length) &&
+    figures.every(isNumeric) &&
+    SEQUEL_NUMBER_PATTERN.test(figures[0]);
   return { ...line, cells: joinCells(cells, start, hasSequelNumber ? end + 1 : end) };
 }
 
@@ -30,6 +33,8 @@ export function alignCells({ cells, isSpaceSeparated }: TableLine, columns: Colu
   const start = columns.indexOf('modelName');
   if (!isSpaceSeparated || start < 0 || cells.length <= columns.length) return cells;
   const end = start + 1 + cells.length - columns.length;
-  const areWords = cells.slice(start, end).every((cell) => !isNumeric(cell) || SEQUEL_NUMBER_PATTERN.test(cell));
+  const areWords = cells
+    .slice(start, end)
+    .every((cell) => !isNumeric(cell) || SEQUEL_NUMBER_PATTERN.test(cell));
   return areWords ? joinCells(cells, start, end) : cells;
 }

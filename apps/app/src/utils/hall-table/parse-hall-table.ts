@@ -49,12 +49,17 @@ function findLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): L
   const headerIndex = sourceLines.indexOf(header);
   const columns = options.columns ?? header.columns;
   const hasHeadingPerHeader = sourceLines.some(
-    ({ kind }, index) => index > headerIndex && kind === 'header' && sourceLines[index - 1].kind === 'heading',
+    ({ kind }, index) =>
+      index > headerIndex && kind === 'header' && sourceLines[index - 1].kind === 'heading',
   );
   const lines = sourceLines.map((entry, index): ClassifiedLine => {
-    if (entry.kind === 'header' && entry.columns.join() === header.columns.join()) return { ...entry, columns };
+    if (entry.kind === 'header' && entry.columns.join() === header.columns.join())
+      return { ...entry, columns };
     const isTitle =
-      entry.kind === 'heading' && index < headerIndex && !hasHeadingPerHeader && !options.isModelName?.(entry.name);
+      entry.kind === 'heading' &&
+      index < headerIndex &&
+      !hasHeadingPerHeader &&
+      !options.isModelName?.(entry.name);
     return isTitle ? { line: entry.line, kind: 'text' } : entry;
   });
   return { lines, columns, basis: 'standard', firstRowIndex: headerIndex };
@@ -66,14 +71,19 @@ export function parseHallTable(text: string, options: HallTableOptions = {}): Ha
     return createRefusal('textTooLarge');
   }
   const { lines, columns, basis, firstRowIndex } = findLayout(splitLines(text).map(classifyLine), options);
-  if (lines.filter(({ kind }) => kind === 'figures').length > MAX_HALL_ROWS) return createRefusal('tooManyRows');
+  if (lines.filter(({ kind }) => kind === 'figures').length > MAX_HALL_ROWS)
+    return createRefusal('tooManyRows');
 
   const sampleCells = lines
     .filter(({ kind }, index) => kind === 'figures' && index >= firstRowIndex)
     .slice(0, SAMPLE_ROW_COUNT)
     .map(({ line }) => alignCells(line, columns));
   if (sampleCells.length > 0 && !hasRequiredColumns(columns)) {
-    return { ...createRefusal(basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns'), columns, sampleCells };
+    return {
+      ...createRefusal(basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns'),
+      columns,
+      sampleCells,
+    };
   }
 
   const { rows, skippedLines } = readLines(lines, columns);

@@ -21,7 +21,11 @@ export function readLines(
   let isSummaryTable = false;
 
   function skipLine({ lineNumber, cells }: TableLine, error: RowError): void {
-    skippedLines.push({ ...error, lineNumber, text: cells.join(' ').trim().slice(0, MAX_SKIPPED_TEXT_LENGTH) });
+    skippedLines.push({
+      ...error,
+      lineNumber,
+      text: cells.join(' ').trim().slice(0, MAX_SKIPPED_TEXT_LENGTH),
+    });
   }
 
   function readFigures(line: TableLine): void {

@@ -41,7 +41,9 @@ const WIN_RATIO_PATTERN = /^\d+\/\d+$/;
 function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
   const hasSurplus = cells.length > columns.length && !cells.slice(columns.length).every(isBlank);
   const endsAfterBig =
-    columns[cells.length] === 'reg' && columns[cells.length - 1] === 'big' && !isBlank(cells[cells.length - 1]);
+    columns[cells.length] === 'reg' &&
+    columns[cells.length - 1] === 'big' &&
+    !isBlank(cells[cells.length - 1]);
   const lacksName = cells.length < columns.length && isNumeric(cells[columns.indexOf('modelName')] ?? '');
   return hasSurplus || endsAfterBig || lacksName;
 }

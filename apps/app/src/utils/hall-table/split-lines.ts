@@ -46,13 +46,19 @@ function splitRecords(text: string, delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors.length === 0) return data;
   // An unbalanced quote in the page's prose would swallow the lines after it, so confine it to its line.
-  return text.split('\n').map((line) => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? []);
+  return text
+    .split('\n')
+    .map((line) => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? []);
 }
 
 function createLine(lineNumber: number, record: string[], delimiter: string): TableLine {
   const isSpaceSeparated = delimiter === SPACE;
   const cells = record.map(normalizeCell);
-  return { lineNumber, isSpaceSeparated, cells: isSpaceSeparated ? cells.filter((cell) => cell !== '') : cells };
+  return {
+    lineNumber,
+    isSpaceSeparated,
+    cells: isSpaceSeparated ? cells.filter((cell) => cell !== '') : cells,
+  };
 }
 
 /** Typed rows may each use another delimiter than the table's. */

@@ -1,4 +1,11 @@
-import { assessDiffs, MAX_HALL_MODELS, MAX_HALL_ROWS, type DiffAssessment, type DiffQuality, type HallRow } from '@rokuscope/shared';
+import {
+  assessDiffs,
+  MAX_HALL_MODELS,
+  MAX_HALL_ROWS,
+  type DiffAssessment,
+  type DiffQuality,
+  type HallRow,
+} from '@rokuscope/shared';
 import type { ColumnBasis } from './infer-columns';
 import type { SkippedLine } from './read-lines';
 
@@ -31,7 +38,9 @@ export function getDiffWarnings({ quality, missingCount }: DiffAssessment): Hall
 export function getRowWarnings(rows: HallRow[]): HallTableWarning[] {
   const diffWarnings = getDiffWarnings(assessDiffs(rows));
   const unnamedCount = rows.filter(({ modelName }) => modelName === '').length;
-  return unnamedCount === 0 ? diffWarnings : [...diffWarnings, { code: 'missingModel', rowCount: unnamedCount }];
+  return unnamedCount === 0
+    ? diffWarnings
+    : [...diffWarnings, { code: 'missingModel', rowCount: unnamedCount }];
 }
 
 export function getLineWarnings(skippedLines: SkippedLine[]): HallTableWarning[] {

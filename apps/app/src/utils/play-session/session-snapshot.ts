@@ -10,6 +10,9 @@ import {
 import { hashKey } from '@tanstack/react-query';
 import type { PlayCounts, PlaySession } from './play-session';
 
+/** `fittedDayCount` labels `settingDistribution`; it is no input of the estimate. */
+export type LabelledSnapshot = PlaySessionSnapshot & { fittedDayCount?: number };
+
 export function getKoyakuStartGames(counts: PlayCounts, key: string): number {
   return Math.max(counts.koyakuStartGames[key] ?? 0, counts.startCounts.games);
 }
@@ -26,17 +29,33 @@ export function createCountsSnapshot(counts: PlayCounts): PlaySessionSnapshot {
   return { games, big, reg, startCounts, koyaku, koyakuGames };
 }
 
-export function createSessionSnapshot(session: PlaySession): PlaySessionSnapshot {
+export function createSessionSnapshot(session: PlaySession): LabelledSnapshot {
   return {
     ...createCountsSnapshot(session),
     settingHintIds: session.settingHintIds,
     hallTendency: session.hallTendency,
     settingDistribution: session.fittedDistribution?.shares,
+    fittedDayCount: session.fittedDistribution?.dayCount,
   };
 }
 
+function hashSnapshot(snapshot: LabelledSnapshot): string {
+  return hashKey([{ ...snapshot, fittedDayCount: undefined }]);
+}
+
 export function isSameSnapshot(left: PlaySessionSnapshot, right: PlaySessionSnapshot): boolean {
-  return hashKey([left]) === hashKey([right]);
+  return hashSnapshot(left) === hashSnapshot(right);
+}
+
+/** A stored snapshot has no day count, so it is known only while `session` still uses the same distribution. */
+export function findFittedDayCount(
+  snapshot: PlaySessionSnapshot,
+  session: PlaySession | undefined,
+): number | undefined {
+  const fit = session?.fittedDistribution;
+  return fit?.shares.every((share, index) => share === snapshot.settingDistribution?.[index])
+    ? fit.dayCount
+    : undefined;
 }
 
 /** `model` is undefined for a machine without an estimate. */
