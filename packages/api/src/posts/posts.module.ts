@@ -1,4 +1,27 @@
 import { Module } from '@nestjs/common';
+import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
+import { HallsModule } from '../halls/halls.module.ts';
+import { MediaModule } from '../media/media.module.ts';
+import { MissionsModule } from '../missions/missions.module.ts';
+import { ModelsModule } from '../models/models.module.ts';
+import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
+import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { BlocksController } from './blocks/blocks.controller.ts';
+import { BlocksRepository } from './blocks/blocks.repository.ts';
+import { BlocksService } from './blocks/blocks.service.ts';
+import { FeedRepository } from './feed.repository.ts';
+import { FeedService } from './feed.service.ts';
+import { PostsController } from './posts.controller.ts';
+import { PostsRepository } from './posts.repository.ts';
+import { PostsService } from './posts.service.ts';
+import { RepliesController } from './replies/replies.controller.ts';
+import { RepliesRepository } from './replies/replies.repository.ts';
+import { RepliesService } from './replies/replies.service.ts';
 
-@Module({})
+@Module({
+  imports: [AccountDeletionModule, HallsModule, MediaModule, MissionsModule, ModelsModule, RateLimitsModule, RealtimeModule],
+  controllers: [BlocksController, PostsController, RepliesController],
+  providers: [BlocksRepository, BlocksService, FeedRepository, FeedService, PostsRepository, PostsService, RepliesRepository, RepliesService],
+  exports: [PostsService, RepliesService],
+})
 export class PostsModule {}

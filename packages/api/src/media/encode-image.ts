@@ -1,0 +1,35 @@
+import sharp from 'sharp';
+import { ApiError } from '../http/api-error.ts';
+import type { MediaVariant } from './media.schemas.ts';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_PIXEL_COUNT = 25_000_000;
+const FULL_EDGE_PIXELS = 1600;
+const THUMBNAIL_EDGE_PIXELS = 720;
+
+function rejectUnreadableImage(error: Error): never {
+  throw new ApiError('unsupported_image', `file cannot be decoded: ${error.message}`);
+}
+
+/** sharp writes no metadata unless asked to, so EXIF and GPS data end here. */
+function resizeToJpeg(input: Buffer, edgePixels: number): Promise<Buffer> {
+  return sharp(input)
+    .autoOrient()
+    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Detects the format from the bytes of `input`; the declared type and the file name are not consulted. */
+export async function encodeImage(input: Buffer): Promise<Record<MediaVariant, Buffer>> {
+  if (input.length === 0) throw new ApiError('unsupported_image', 'file is empty');
+  const { format, width, height } = await sharp(input, { limitInputPixels: false }).metadata().catch(rejectUnreadableImage);
+  if (!ACCEPTED_FORMATS.includes(format))
+    throw new ApiError('unsupported_image', `format (${format}) is not one of ${ACCEPTED_FORMATS.join(', ')}`);
+  if (width * height > MAX_PIXEL_COUNT)
+    throw new ApiError('payload_too_large', `pixel count (${width * height}) exceeds ${MAX_PIXEL_COUNT}`);
+
+  const full = await resizeToJpeg(input, FULL_EDGE_PIXELS).catch(rejectUnreadableImage);
+  return { full, thumbnail: await resizeToJpeg(full, THUMBNAIL_EDGE_PIXELS) };
+}

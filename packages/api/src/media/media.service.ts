@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Inject, Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
+import { DAILY_POST_LIMIT, DAY_MS, MAX_POST_PHOTOS } from '@rokuscope/shared';
+import type { AuthUser } from '../access/auth-user.ts';
+import { AccountDeletionService } from '../accounts/account-deletion.service.ts';
+import { Clock } from '../adapters/clock.ts';
+import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
+import { Database, type Queryable } from '../database/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
+import { encodeImage } from './encode-image.ts';
+import { MediaRepository } from './media.repository.ts';
+import { getMediaUrl, MEDIA_VARIANTS, type MediaVariant, type UploadedMedia } from './media.schemas.ts';
+
+/** Twice what a day's posts can hold, which leaves room for retries. */
+const UPLOAD_LIMIT: RateLimit = {
+  scope: 'media',
+  limit: 2 * DAILY_POST_LIMIT * MAX_POST_PHOTOS,
+  period: 'day',
+  errorCode: 'rate_limited',
+};
+
+@Injectable()
+export class MediaService {
+  constructor(
+    @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly mediaRepository: MediaRepository,
+    private readonly rateLimitsService: RateLimitsService,
+    accountDeletionService: AccountDeletionService,
+  ) {
+    accountDeletionService.registerHandler(async (transaction, userId) => {
+      const mediaIds = await mediaRepository.listOwnedMediaIds(transaction, userId);
+      return () => this.removeUnattachedMedia(mediaIds);
+    });
+  }
+
+  async storeImage(ownerId: string, input: Buffer): Promise<UploadedMedia> {
+    await this.rateLimitsService.consumeLimit(UPLOAD_LIMIT, ownerId);
+    const images = await encodeImage(input);
+    const mediaId = randomUUID();
+    // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
+    await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getTime());
+    await mkdir(this.getDirectory(mediaId), { recursive: true });
+    await Promise.all(MEDIA_VARIANTS.map((variant) => writeFile(this.getFilePath(mediaId, variant), images[variant])));
+    return { url: getMediaUrl(mediaId) };
+  }
+
+  async readImage(mediaId: string, variant: MediaVariant, viewer: AuthUser | undefined): Promise<Buffer> {
+    if (!(await this.mediaRepository.isMediaReadable(mediaId, viewer)))
+      throw new ApiError('not_found', `mediaId (${mediaId}) does not exist`);
+    return readFile(this.getFilePath(mediaId.toLowerCase(), variant));
+  }
+
+  async attachMedia(transaction: Queryable, mediaIds: string[], ownerId: string, postId: string): Promise<void> {
+    const attachedCount = await this.mediaRepository.attachMedia(transaction, mediaIds, ownerId, postId);
+    if (attachedCount < mediaIds.length)
+      throw new ApiError('photo_unavailable', `photos (${mediaIds.join(', ')}) must be distinct unused uploads of the author`);
+  }
+
+  /** A failure to remove a file restores its row, so removeExpiredMedia tries again. */
+  async removeUnattachedMedia(mediaIds: string[]): Promise<void> {
+    for (const mediaId of mediaIds) {
+      await this.database.runTransaction(async (transaction) => {
+        if (await this.mediaRepository.deleteUnattachedMedia(transaction, mediaId))
+          await Promise.all(MEDIA_VARIANTS.map((variant) => rm(this.getFilePath(mediaId, variant), { force: true })));
+      });
+    }
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  async removeExpiredMedia(): Promise<void> {
+    const createdBefore = new Date(this.clock.getTime().getTime() - DAY_MS);
+    await this.removeUnattachedMedia(await this.mediaRepository.listUnattachedMediaIds(createdBefore));
+  }
+
+  private getDirectory(mediaId: string): string {
+    return join(this.config.MEDIA_DIRECTORY, 'posts', mediaId.slice(0, 2));
+  }
+
+  private getFilePath(mediaId: string, variant: MediaVariant): string {
+    return join(this.getDirectory(mediaId), `${mediaId}-${variant}.jpg`);
+  }
+}

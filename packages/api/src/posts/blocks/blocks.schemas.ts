@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+const blockedUserSchema = z.object({ id: z.string(), displayName: z.string() }).meta({ id: 'BlockedUser' });
+
+export const blockedUserListSchema = z
+  .object({ items: z.array(blockedUserSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'BlockedUserList' });
+
+export const blockParamsSchema = z.object({ userId: z.uuid() });
+
+export type BlockedUser = z.infer<typeof blockedUserSchema>;
+export type BlockedUserList = z.infer<typeof blockedUserListSchema>;
+export type BlockParams = z.infer<typeof blockParamsSchema>;

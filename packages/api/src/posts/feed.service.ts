@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import type { MachineModel } from '@rokuscope/shared';
+import { Clock } from '../adapters/clock.ts';
+import { ApiError } from '../http/api-error.ts';
+import { ModelsService } from '../models/models.service.ts';
+import { FeedRepository } from './feed.repository.ts';
+import type { FeedPost, PostPage, PostQuery } from './posts.schemas.ts';
+import { createSearchTerms } from './search-terms.ts';
+
+/** Reading the catalogue takes longer than a search, and only an import changes it. */
+const MODEL_CACHE_DURATION_MS = 60_000;
+
+export function createMissingPostError(postId: string): ApiError {
+  return new ApiError('not_found', `postId (${postId}) does not exist`);
+}
+
+@Injectable()
+export class FeedService {
+  private modelCache = { models: [] as MachineModel[], expiresAtMs: 0 };
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly feedRepository: FeedRepository,
+    private readonly modelsService: ModelsService,
+  ) {}
+
+  async listPosts({ q, ...filter }: PostQuery, viewerId: string | undefined): Promise<PostPage> {
+    if (!q) return this.feedRepository.listPosts(filter, viewerId);
+    const terms = createSearchTerms(q, await this.getModels());
+    return this.feedRepository.listPosts({ ...filter, terms }, viewerId);
+  }
+
+  listOwnPosts(authorId: string, cursor: string | undefined): Promise<PostPage> {
+    return this.feedRepository.listPosts({ authorId, cursor }, authorId);
+  }
+
+  async getPost(postId: string, viewerId: string | undefined): Promise<FeedPost> {
+    const { items } = await this.feedRepository.listPosts({ postId }, viewerId);
+    if (items.length === 0) throw createMissingPostError(postId);
+    return items[0];
+  }
+
+  private async getModels(): Promise<MachineModel[]> {
+    const nowMs = this.clock.getTime().getTime();
+    if (nowMs >= this.modelCache.expiresAtMs)
+      this.modelCache = { models: await this.modelsService.listModels(), expiresAtMs: nowMs + MODEL_CACHE_DURATION_MS };
+    return this.modelCache.models;
+  }
+}

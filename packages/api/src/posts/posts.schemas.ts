@@ -1,0 +1,84 @@
+import { MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_TAGS, sumValues } from '@rokuscope/shared';
+import { z } from 'zod';
+import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
+import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { mediaUrlSchema } from '../media/media.schemas.ts';
+import { pageQuerySchema } from './sequence-page.ts';
+
+const MAX_QUERY_LENGTH = 60;
+const PROBS_SUM_TOLERANCE = 0.01;
+
+const postTagSchema = z.enum(POST_TAGS).meta({ id: 'PostTag' });
+
+const contentStateSchema = z.enum(['visible', 'reported', 'hidden']).meta({ id: 'ContentState' });
+
+const playReportSchema = snapshotSchema
+  .pick({ games: true, big: true, reg: true })
+  .extend({
+    probs: probsSchema,
+    isCountsOnly: z.boolean().describe('True when probs assumes that every setting is equally common.'),
+    typicalHighProbability: z.number().min(0).max(1).describe('P(setting ≥ 4) in a typical hall.'),
+  })
+  .refine(({ games, big, reg }) => big + reg <= games, 'big + reg must not exceed games')
+  .refine(({ probs }) => Math.abs(sumValues(probs) - 1) <= PROBS_SUM_TOLERANCE, 'probs must sum to 1')
+  .meta({ id: 'PlayReport' });
+
+/** The fields that a post and a reply have in common. */
+export const contentSchema = z.object({
+  id: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  text: z.string(),
+  state: contentStateSchema,
+  createdAt: z.string(),
+});
+
+export const postSchema = contentSchema
+  .extend({
+    photos: z.array(z.string()),
+    hallId: z.string().nullable(),
+    hallName: z.string().nullable(),
+    modelId: z.string().nullable(),
+    tag: postTagSchema,
+    playReport: playReportSchema.nullable(),
+    likeCount: z.int(),
+    replyCount: z.int(),
+    isLiked: z.boolean(),
+  })
+  .meta({ id: 'Post' });
+
+export const postPageSchema = z
+  .object({ items: z.array(postSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'PostPage' });
+
+export const postRequestSchema = z
+  .object({
+    id: z.uuid(),
+    text: createTextSchema(1, MAX_POST_LENGTH),
+    photos: z.array(mediaUrlSchema).max(MAX_POST_PHOTOS).default([]),
+    hallId: catalogIdSchema.nullable().default(null),
+    modelId: catalogIdSchema.nullable().default(null),
+    tag: postTagSchema,
+    playReport: playReportSchema.nullable().default(null),
+  })
+  .refine(({ playReport, modelId }) => !playReport || modelId, { path: ['modelId'], error: 'is required with playReport' })
+  .meta({ id: 'PostRequest' });
+
+export const postQuerySchema = pageQuerySchema.extend({
+  hall: catalogIdSchema.optional(),
+  model: catalogIdSchema.optional(),
+  tag: z.enum(POST_TAGS).optional(),
+  q: createTextSchema(0, MAX_QUERY_LENGTH).optional(),
+});
+
+export const postParamsSchema = z.object({ postId: z.uuid() });
+
+export const likeStateSchema = postSchema.pick({ isLiked: true, likeCount: true }).meta({ id: 'LikeState' });
+
+export type ContentState = z.infer<typeof contentStateSchema>;
+export type FeedPost = z.infer<typeof postSchema>;
+export type PostPage = z.infer<typeof postPageSchema>;
+export type PostRequest = z.infer<typeof postRequestSchema>;
+export type PostQuery = z.infer<typeof postQuerySchema>;
+export type PostParams = z.infer<typeof postParamsSchema>;
+export type LikeState = z.infer<typeof likeStateSchema>;

@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+import { DAILY_POST_LIMIT } from '@rokuscope/shared';
+import { AccountDeletionService } from '../accounts/account-deletion.service.ts';
+import { Clock } from '../adapters/clock.ts';
+import { Database, type Queryable } from '../database/database.ts';
+import { HallsService } from '../halls/halls.service.ts';
+import { ApiError } from '../http/api-error.ts';
+import { getMediaId } from '../media/media.schemas.ts';
+import { MediaService } from '../media/media.service.ts';
+import { MissionProgressService } from '../missions/mission-progress.service.ts';
+import { ModelsService } from '../models/models.service.ts';
+import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { createMissingPostError, FeedService } from './feed.service.ts';
+import type { NewPostEvent } from './posts.events.ts';
+import { PostsRepository, type NewPost } from './posts.repository.ts';
+import type { ContentState, FeedPost, LikeState, PostRequest } from './posts.schemas.ts';
+
+/** Counted apart from the posts, so a deletion does not restore the allowance. */
+const POST_LIMIT: RateLimit = { scope: 'post', limit: DAILY_POST_LIMIT, period: 'day', errorCode: 'post_limit_reached' };
+
+@Injectable()
+export class PostsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly feedService: FeedService,
+    private readonly hallsService: HallsService,
+    private readonly mediaService: MediaService,
+    private readonly missionProgressService: MissionProgressService,
+    private readonly modelsService: ModelsService,
+    private readonly postsRepository: PostsRepository,
+    private readonly rateLimitsService: RateLimitsService,
+    private readonly realtimeService: RealtimeService,
+    accountDeletionService: AccountDeletionService,
+  ) {
+    accountDeletionService.registerHandler((transaction, userId) => postsRepository.deleteUserReactions(transaction, userId));
+  }
+
+  /** Repeating a request returns the stored post and has no other effect. */
+  async createPost(request: PostRequest, authorId: string): Promise<FeedPost> {
+    if (request.hallId) await this.hallsService.getHall(request.hallId);
+    if (request.modelId) await this.modelsService.getModel(request.modelId);
+
+    const post = { ...request, authorId, mediaIds: request.photos.map(getMediaId) };
+    if (await this.database.runTransaction((transaction) => this.insertPost(transaction, post))) {
+      this.realtimeService.emitToAll('post:new', { id: post.id, tag: post.tag } satisfies NewPostEvent);
+    } else if (!(await this.postsRepository.hasIdenticalPost(post))) {
+      throw new ApiError('already_published', `id (${post.id}) belongs to a different post`);
+    }
+    return this.feedService.getPost(post.id, authorId);
+  }
+
+  async deletePost(postId: string, authorId: string): Promise<void> {
+    const mediaIds = await this.postsRepository.deletePost(postId, authorId);
+    if (!mediaIds) throw createMissingPostError(postId);
+    await this.mediaService.removeUnattachedMedia(mediaIds);
+  }
+
+  setLike(postId: string, userId: string, isLiked: boolean): Promise<LikeState> {
+    return this.database.runTransaction(async (transaction) => {
+      await this.lockVisiblePost(transaction, postId, userId);
+      return { isLiked, likeCount: await this.postsRepository.updateLike(transaction, postId, userId, isLiked) };
+    });
+  }
+
+  /** The post's row lock serialises every change to its likes, replies and reports. */
+  lockPost(transaction: Queryable, postId: string): Promise<void> {
+    return this.postsRepository.lockPost(transaction, postId);
+  }
+
+  /** Like lockPost, but throws not_found unless the viewer can see the post. Returns the author's id. */
+  async lockVisiblePost(transaction: Queryable, postId: string, viewerId: string): Promise<string> {
+    const authorId = await this.postsRepository.lockVisiblePost(transaction, postId, viewerId);
+    if (!authorId) throw createMissingPostError(postId);
+    return authorId;
+  }
+
+  setPostState(transaction: Queryable, postId: string, state: ContentState): Promise<void> {
+    return this.postsRepository.updatePostState(transaction, postId, state);
+  }
+
+  /** Returns false when the id exists. */
+  private async insertPost(transaction: Queryable, post: NewPost): Promise<boolean> {
+    const { id: postId, authorId, hallId } = post;
+    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getTime()))) return false;
+    await this.rateLimitsService.consumeLimit(POST_LIMIT, authorId, transaction);
+    await this.mediaService.attachMedia(transaction, post.mediaIds, authorId, postId);
+    if (hallId) await this.missionProgressService.recordPost(transaction, { userId: authorId, hallId, postId });
+    return true;
+  }
+}

@@ -1,0 +1,21 @@
+import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
+import { z } from 'zod';
+import { createTextSchema } from '../../http/common.schemas.ts';
+import { contentSchema, postParamsSchema } from '../posts.schemas.ts';
+
+export const replySchema = contentSchema.extend({ postId: z.string() }).meta({ id: 'Reply' });
+
+export const replyPageSchema = z
+  .object({ items: z.array(replySchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'ReplyPage' });
+
+export const replyRequestSchema = z
+  .object({ id: z.uuid(), text: createTextSchema(1, MAX_REPLY_LENGTH) })
+  .meta({ id: 'ReplyRequest' });
+
+export const replyParamsSchema = postParamsSchema.extend({ replyId: z.uuid() });
+
+export type Reply = z.infer<typeof replySchema>;
+export type ReplyPage = z.infer<typeof replyPageSchema>;
+export type ReplyRequest = z.infer<typeof replyRequestSchema>;
+export type ReplyParams = z.infer<typeof replyParamsSchema>;
