@@ -23,18 +23,14 @@ CREATE INDEX posts_hall_index ON posts (hall_id, sequence) WHERE hall_id IS NOT 
 CREATE INDEX posts_model_index ON posts (model_id, sequence) WHERE model_id IS NOT NULL;
 CREATE INDEX posts_tag_index ON posts (tag, sequence);
 
--- The lexemes are the unigrams and bigrams of search_text, 'hall:<id>' and 'model:<id>'. pg_trgm cannot serve
--- one- and two-character terms, which are common in Japanese.
+-- The lexemes are the unigrams and bigrams of search_text, 'hall:<id>' and 'model:<id>'. The subquery prevents
+-- inlining, so the planner uses this COST: enough to prefer the index, too little to trigger JIT compilation.
 CREATE FUNCTION create_post_lexemes(search_text text, hall_id text, model_id text) RETURNS tsvector
-  LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 500
-  AS $$
-    SELECT array_to_tsvector(array_remove(
-             unigrams
-             || ARRAY(SELECT unnest(unigrams) || unnest(unigrams[2:]))
-             || ARRAY['hall:' || hall_id, 'model:' || model_id],
-             NULL))
-      FROM string_to_array(search_text, NULL) AS unigrams
-  $$;
+LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 200
+RETURN (
+  SELECT array_to_tsvector(
+    split_into_ngrams(search_text) || array_remove(ARRAY['hall:' || hall_id, 'model:' || model_id], NULL))
+);
 -- Every search would have to scan the pending list that fastupdate keeps.
 CREATE INDEX posts_search_index ON posts USING gin (create_post_lexemes(search_text, hall_id, model_id))
   WITH (fastupdate = off);
@@ -62,7 +58,7 @@ CREATE INDEX replies_author_index ON replies (author_id);
 CREATE TABLE media (
   id uuid PRIMARY KEY,
   owner_id uuid REFERENCES users ON DELETE SET NULL,
-  post_id uuid REFERENCES posts ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+  post_id uuid REFERENCES posts ON DELETE SET NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX media_owner_index ON media (owner_id);

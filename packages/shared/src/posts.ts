@@ -1,3 +1,6 @@
+import type { SlotModel } from './catalog/machine-model.ts';
+import { estimateSettings, isCountsOnly, type BonusCounts, type PlaySessionSnapshot } from './estimator/index.ts';
+
 export const POST_TAGS = ['lottery', 'setting', 'newMachine', 'status', 'other'] as const;
 export const REPORT_REASONS = ['spam', 'harassment', 'privacy', 'misinformation', 'inappropriate', 'other'] as const;
 
@@ -5,3 +8,12 @@ export const MAX_POST_LENGTH = 1000;
 export const MAX_REPLY_LENGTH = 500;
 export const MAX_POST_PHOTOS = 4;
 export const DAILY_POST_LIMIT = 20;
+
+type PlayReport = BonusCounts & { probs: number[]; isCountsOnly: boolean; typicalHallProbs: number[] };
+
+/** Summarises a valid `snapshot` for a post. Money, notes and the unit number are not part of it. */
+export function createPlayReport(model: SlotModel, snapshot: PlaySessionSnapshot): PlayReport {
+  const { games, big, reg } = snapshot;
+  const { probs, typicalHallEstimate } = estimateSettings(model, snapshot);
+  return { games, big, reg, probs, isCountsOnly: isCountsOnly(snapshot), typicalHallProbs: typicalHallEstimate.probs };
+}

@@ -12,15 +12,16 @@ const postTagSchema = z.enum(POST_TAGS).meta({ id: 'PostTag' });
 
 const contentStateSchema = z.enum(['visible', 'reported', 'hidden']).meta({ id: 'ContentState' });
 
+const distributionSchema = probsSchema.refine((probs) => Math.abs(sumValues(probs) - 1) <= PROBS_SUM_TOLERANCE, 'must sum to 1');
+
 const playReportSchema = snapshotSchema
   .pick({ games: true, big: true, reg: true })
   .extend({
-    probs: probsSchema,
+    probs: distributionSchema,
     isCountsOnly: z.boolean().describe('True when probs assumes that every setting is equally common.'),
-    typicalHighProbability: z.number().min(0).max(1).describe('P(setting ≥ 4) in a typical hall.'),
+    typicalHallProbs: distributionSchema,
   })
   .refine(({ games, big, reg }) => big + reg <= games, 'big + reg must not exceed games')
-  .refine(({ probs }) => Math.abs(sumValues(probs) - 1) <= PROBS_SUM_TOLERANCE, 'probs must sum to 1')
   .meta({ id: 'PlayReport' });
 
 /** The fields that a post and a reply have in common. */
