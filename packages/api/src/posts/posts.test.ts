@@ -44,7 +44,7 @@ describe('POST /posts', () => {
     ['photos', { photos: Array.from({ length: 5 }, () => `/media/${randomUUID()}`) }],
     ['photos.0', { photos: ['photo.jpg'] }],
     ['modelId', { playReport: PLAY_REPORT }],
-    ['playReport', { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, probs: [1, 1, 1, 1, 1, 1] } }],
+    ['playReport.probs', { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, probs: [1, 1, 1, 1, 1, 1] } }],
   ])('names the invalid field %s (case %#)', async (field, overrides) => {
     expect(await app.sendPost(overrides)).toMatchObject({ status: 400, body: { details: { field } } });
   });
