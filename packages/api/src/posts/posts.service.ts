@@ -7,7 +7,6 @@ import { HallsService } from '../halls/halls.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getMediaId } from '../media/media.schemas.ts';
 import { MediaService } from '../media/media.service.ts';
-import { MissionProgressService } from '../missions/mission-progress.service.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -27,7 +26,6 @@ export class PostsService {
     private readonly feedService: FeedService,
     private readonly hallsService: HallsService,
     private readonly mediaService: MediaService,
-    private readonly missionProgressService: MissionProgressService,
     private readonly modelsService: ModelsService,
     private readonly postsRepository: PostsRepository,
     private readonly rateLimitsService: RateLimitsService,
@@ -82,11 +80,10 @@ export class PostsService {
 
   /** Returns false when the id exists. */
   private async insertPost(transaction: Queryable, post: NewPost): Promise<boolean> {
-    const { id: postId, authorId, hallId } = post;
+    const { id: postId, authorId } = post;
     if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getTime()))) return false;
     await this.rateLimitsService.consumeLimit(POST_LIMIT, authorId, transaction);
     await this.mediaService.attachMedia(transaction, post.mediaIds, authorId, postId);
-    if (hallId) await this.missionProgressService.recordPost(transaction, { userId: authorId, hallId, postId });
     return true;
   }
 }
