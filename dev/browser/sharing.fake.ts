@@ -15,4 +15,6 @@ export const browserSharing: SharingAdapter = {
   async shareImage(uri, title) {
     showShareDialog(Object.assign(new Image(), { src: uri, alt: title }));
   },
+  shareLink: async (url, text) => showShareDialog(`${text}\n${url}`),
+  createUploadPart: async (uri) => (await fetch(uri)).blob(),
 };

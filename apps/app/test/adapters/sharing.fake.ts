@@ -1,3 +1,7 @@
 export function createFakeSharing() {
-  return { shareImage: jest.fn(async () => {}) };
+  return {
+    shareImage: jest.fn(async () => {}),
+    shareLink: jest.fn(async () => {}),
+    createUploadPart: jest.fn(async (uri) => uri),
+  };
 }

@@ -3,8 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
+import { useModels } from '@/hooks/use-models';
+import { useOpenCompose } from '@/hooks/use-open-compose';
 import { deletePlaySession, resumePlaySession } from '@/stores/play-sessions';
 import type { PlaySession } from '@/utils/play-session/play-session';
+import { createSessionReport } from '@/utils/posts/session-report';
 import { MoneySheet } from './MoneySheet';
 
 type PlaySessionMenuProps = { session: PlaySession; onClose: () => void; onDeleted?: () => void };
@@ -13,6 +16,13 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [step, setStep] = useState<'menu' | 'end' | 'delete'>('menu');
+  const models = useModels();
+  const openCompose = useOpenCompose({ sessionId: session.id });
+
+  function postReport(): void {
+    onClose();
+    openCompose();
+  }
 
   function editSession(): void {
     onClose();
@@ -53,6 +63,7 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
           <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
         )}
         <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
+        {createSessionReport(session, models) && <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />}
         <ListRow
           icon="trash"
           tone="error"

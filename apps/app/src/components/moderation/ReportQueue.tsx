@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Skeleton } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
+import { useReportQueue } from '@/hooks/use-moderation';
+import { ReportedContentCard } from './ReportedContentCard';
+
+export function ReportQueue(): ReactElement {
+  const { t } = useTranslation();
+  const queue = useReportQueue();
+  return (
+    <PagedList
+      list={queue}
+      // The key keeps an open confirmation from passing to other content when the row is recycled.
+      renderItem={(content) => <ReportedContentCard key={content.id} content={content} />}
+      skeleton={<Skeleton className="mt-3 h-48" />}
+      emptyState={<EmptyState icon="shield-checkmark" tone="success" title={t('moderation.emptyTitle')} message={t('moderation.emptyBody')} />}
+    />
+  );
+}

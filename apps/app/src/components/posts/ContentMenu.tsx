@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Post, Reply } from '@/api/generated/client';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
+import { useAccount } from '@/hooks/use-account';
+import { useContentActions } from '@/hooks/use-content-actions';
+import { useRequireMember } from '@/hooks/use-require-member';
+
+export type ContentMenuState = { content: Post | Reply; step: 'menu' | 'report' | 'block' | 'delete' };
+
+type ContentMenuProps = {
+  /** Held by the screen, so that a step can open after sign-in has closed the menu. */
+  state: ContentMenuState;
+  onChange: (state: ContentMenuState | undefined) => void;
+  onTranslate: (contentId: string) => void;
+  /** Called after a block or a deletion. */
+  onRemoved: (contentId: string) => void;
+};
+
+export function ContentMenu({ state: { content, step }, onChange, onTranslate, onRemoved }: ContentMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const requireMember = useRequireMember();
+  const closeMenu = (): void => onChange(undefined);
+  const { reportContent, blockAuthor, deleteContent, isPending } = useContentActions(content, () => {
+    closeMenu();
+    if (step !== 'report') onRemoved(content.id);
+  });
+
+  function openStep(nextStep: ContentMenuState['step']): void {
+    closeMenu();
+    requireMember(() => onChange({ content, step: nextStep }));
+  }
+
+  function translateContent(): void {
+    closeMenu();
+    onTranslate(content.id);
+  }
+
+  if (step === 'report') return <ReportSheet onSubmit={reportContent} isSending={isPending} onClose={closeMenu} />;
+  if (step === 'block') {
+    return (
+      <ConfirmSheet title={t('moderation.blockTitle', { name: content.authorName })} message={t('moderation.blockBody')} confirmLabel={t('moderation.block')} onConfirm={blockAuthor} isLoading={isPending} onClose={closeMenu} />
+    );
+  }
+  if (step === 'delete') {
+    return (
+      <ConfirmSheet title={t('postId' in content ? 'feed.deleteReplyTitle' : 'feed.deletePostTitle')} message={t('feed.deleteBody')} confirmLabel={t('common.delete')} onConfirm={deleteContent} isLoading={isPending} onClose={closeMenu} />
+    );
+  }
+  return (
+    <BottomSheet title={content.authorName} onClose={closeMenu}>
+      <View>
+        <ListRow icon="language" title={t('feed.translate')} description={t('feed.translateNotice')} onPress={translateContent} />
+        {content.authorId === user?.id ? (
+          <ListRow icon="trash" tone="error" title={t('common.delete')} onPress={() => openStep('delete')} />
+        ) : (
+          <>
+            <ListRow icon="flag" tone="warning" title={t('moderation.report')} onPress={() => openStep('report')} />
+            <ListRow icon="ban" tone="error" title={t('moderation.block')} onPress={() => openStep('block')} />
+          </>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}

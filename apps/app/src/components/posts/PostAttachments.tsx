@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Post } from '@/api/generated/client';
+import { useLanguage } from '@/hooks/use-language';
+import { useModel } from '@/hooks/use-models';
+import { getModelName } from '@/i18n/catalog-labels';
+import { InlineAction } from './InlineAction';
+import { PhotoGrid } from './PhotoGrid';
+import { PlayReportCard } from './PlayReportCard';
+
+type PostAttachmentsProps = { post: Post };
+
+export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
+  const { hallId, hallName, modelId, playReport } = post;
+  const navigation = useNavigation();
+  const language = useLanguage();
+  // A play report already names the model.
+  const model = useModel(playReport ? null : modelId);
+  return (
+    <>
+      <PhotoGrid content={post} />
+      {playReport && <PlayReportCard modelId={modelId} report={playReport} />}
+      {(hallId !== null || model) && (
+        <View className="-my-2.5 flex-row gap-3">
+          {hallId !== null && (
+            <InlineAction icon="location" color="onSecondaryContainer" text={hallName ?? ''} onPress={() => navigation.navigate('Hall', { hallId })} />
+          )}
+          {model && (
+            <InlineAction icon="pricetag" color="onSecondaryContainer" text={getModelName(model, language)} onPress={() => navigation.navigate('Model', { modelId: model.id })} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, ErrorState, SectionTitle, Text } from '@/components/ui';
+import { useOpenCompose } from '@/hooks/use-open-compose';
+import { usePosts } from '@/hooks/use-posts';
+import { PostRow } from './PostRow';
+import { PostSkeleton } from './PostSkeleton';
+
+const SHOWN_POST_COUNT = 3;
+
+type RecentPostsProps = { hall?: { id: string; name: string }; modelId?: string };
+
+/** A section of a hall's or a model's page. */
+export function RecentPosts({ hall, modelId }: RecentPostsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const subject = { hallId: hall?.id, hallName: hall?.name, modelId };
+  const openCompose = useOpenCompose(subject);
+  const { items, error, isPaused, refreshList } = usePosts({ hall: hall?.id, model: modelId });
+
+  function renderPosts(): ReactNode {
+    if (!items) return error || isPaused ? <ErrorState error={error} onRetry={refreshList} /> : <PostSkeleton rowCount={2} />;
+    if (items.length > 0) return items.slice(0, SHOWN_POST_COUNT).map((post) => <PostRow key={post.id} post={post} />);
+    return (
+      <Card className="mt-2 items-center p-5">
+        <Text variant="bodySmall" color="textTertiary">
+          {t('feed.emptyTitle')}
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <View className="pt-2">
+      <SectionTitle title={t('feed.recentPosts')} />
+      {renderPosts()}
+      <View className="flex-row gap-2 pt-3">
+        <Button variant="secondary" size="small" icon="create-outline" label={t('feed.compose')} onPress={openCompose} className="flex-1" />
+        {items && items.length > SHOWN_POST_COUNT && (
+          <Button variant="secondary" size="small" label={t('feed.seeAll')} onPress={() => navigation.navigate('RelatedPosts', subject)} className="flex-1" />
+        )}
+      </View>
+    </View>
+  );
+}

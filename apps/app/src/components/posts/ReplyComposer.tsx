@@ -1,0 +1,56 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Button, ConfirmSheet, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useReplyForm } from '@/hooks/use-reply-form';
+import { LengthCounter } from './LengthCounter';
+
+type ReplyComposerProps = { postId: string; onSent: () => void; inputRef: Ref<TextInput> };
+
+export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  const { text, setText, sendReply, isValid, isSending, error } = useReplyForm(postId, onSent);
+  const [exitAction, setExitAction] = useState<NavigationAction>();
+  usePreventRemove(text.trim() !== '', ({ data }) => setExitAction(data.action));
+
+  return (
+    <View className="gap-1 border-t border-border px-4 py-2">
+      {error && (
+        <Text role="alert" variant="caption" color="error">
+          {getErrorMessage(error)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          {...TEXT_INPUT_DEFAULTS}
+          ref={inputRef}
+          multiline
+          aria-label={t('feed.replyPlaceholder')}
+          placeholder={t('feed.replyPlaceholder')}
+          value={text}
+          onChangeText={setText}
+          readOnly={isSending}
+          className="max-h-28 min-h-11 min-w-0 flex-1 rounded-control bg-surfaceRaised px-3 py-2.5 font-sans text-[15px] text-textPrimary"
+        />
+        <Button size="small" label={t('feed.sendReply')} onPress={sendReply} isDisabled={!isValid || !isOnline} isLoading={isSending} />
+      </View>
+      {text !== '' && <LengthCounter text={text} maxLength={MAX_REPLY_LENGTH} />}
+      {exitAction && (
+        <ConfirmSheet
+          title={t('feed.discardReplyTitle')}
+          message={t('feed.discardReplyBody')}
+          confirmLabel={t('feed.discardReply')}
+          onConfirm={() => navigation.dispatch(exitAction)}
+          onClose={() => setExitAction(undefined)}
+        />
+      )}
+    </View>
+  );
+}

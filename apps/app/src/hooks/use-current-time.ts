@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+const PRECISION_MS = 15_000;
+
+function subscribeToClock(listener: () => void): () => void {
+  const timer = setInterval(listener, PRECISION_MS);
+  return () => clearInterval(timer);
+}
+
+/** Returns the time in milliseconds, rounded down to PRECISION_MS, and re-renders as it advances. */
+export function useCurrentTime(): number {
+  return useSyncExternalStore(subscribeToClock, () => Math.floor(Date.now() / PRECISION_MS) * PRECISION_MS);
+}

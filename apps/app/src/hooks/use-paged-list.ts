@@ -1,0 +1,71 @@
+import { hashKey, infiniteQueryOptions, noop, onlineManager, useInfiniteQuery, useIsRestoring, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useErrorToast } from './use-error-toast';
+
+type PagedListOptions<Item> = {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<{ items: Item[]; nextCursor: string | null }>;
+  /** A cached list older than this is refreshed when it is shown. */
+  maxAgeMs?: number;
+  gcTime?: number;
+};
+
+export type PagedListState<Item> = {
+  items: Item[] | undefined;
+  error: Error | null;
+  isPaused: boolean;
+  isRefreshing: boolean;
+  isLoadingMore: boolean;
+  hasLoadMoreFailed: boolean;
+  refreshList: () => Promise<void>;
+  loadMore: () => void;
+};
+
+/** A keyset-paged list. A refresh replaces it with the first page, and none happens unasked while it is being read. */
+export function usePagedList<Item>({ queryKey, fetchPage, maxAgeMs = 0, gcTime = Infinity }: PagedListOptions<Item>): PagedListState<Item> {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  const showError = useErrorToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const queryHash = hashKey(queryKey);
+  const options = infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    staleTime: Infinity,
+    gcTime,
+  });
+  const query = useInfiniteQuery(options);
+
+  function fetchFirstPage(staleTime: number): Promise<unknown> {
+    return queryClient.infiniteQuery({ ...options, pages: 1, staleTime });
+  }
+
+  // A failure reaches the screen as the query's error.
+  const refreshIfStale = useEffectEvent(() => void fetchFirstPage(maxAgeMs).catch(noop));
+  useEffect(() => {
+    if (!isRestoring) refreshIfStale();
+  }, [queryHash, isRestoring]);
+
+  async function refreshList(): Promise<void> {
+    if (!onlineManager.isOnline()) return;
+    setIsRefreshing(true);
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    await fetchFirstPage(0).catch(showError);
+    setIsRefreshing(false);
+  }
+
+  return {
+    items: query.data?.pages.flatMap(({ items }) => items),
+    error: query.error,
+    isPaused: query.isPaused,
+    isRefreshing,
+    isLoadingMore: query.isFetchingNextPage,
+    hasLoadMoreFailed: query.isFetchNextPageError,
+    refreshList,
+    loadMore: () => {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContentMenu, type ContentMenuState } from '@/components/posts/ContentMenu';
+import { PostSkeleton } from '@/components/posts/PostSkeleton';
+import { PostThread } from '@/components/posts/PostThread';
+import { EmptyState, ErrorState, IconButton, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import { usePost } from '@/hooks/use-posts';
+
+export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
+  const { postId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: post, error, isPaused, refetch } = usePost(postId);
+  const [menu, setMenu] = useState<ContentMenuState>();
+  const [translatedIds, setTranslatedIds] = useState<string[]>([]);
+  const openMenu = (content: ContentMenuState['content']): void => setMenu({ content, step: 'menu' });
+  const showTranslation = (contentId: string): void => setTranslatedIds([...translatedIds, contentId]);
+
+  function handleRemoval(contentId: string): void {
+    if (contentId === postId) navigation.goBack();
+  }
+
+  function renderBody(): ReactElement {
+    if (post) return <PostThread post={post} translatedIds={translatedIds} onTranslate={showTranslation} onOpenMenu={openMenu} />;
+    if (post === null) {
+      return <EmptyState icon="eye-off" title={t('feed.missingTitle')} message={t('feed.missingBody')} action={{ label: t('common.back'), onPress: navigation.goBack }} />;
+    }
+    if (error || isPaused) return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <ScreenScrollView>
+        <PostSkeleton rowCount={2} />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('feed.post')} actions={post && <IconButton icon="ellipsis-horizontal" label={t('common.menu')} onPress={() => openMenu(post)} />} />
+      {renderBody()}
+      {menu && <ContentMenu state={menu} onChange={setMenu} onTranslate={showTranslation} onRemoved={handleRemoval} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { queryDatabase } from '../support/database.ts';
+import { API_URL } from '../support/environment.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { addSamplePhotos, createPost, reportPost } from '../support/posts.ts';
+
+test.afterEach(() => queryDatabase("DELETE FROM posts WHERE text LIKE 'Feed test:%'"));
+
+test('check 5: a search for a hall lists only matching posts, newest first', async ({ page, request, t, openApp }) => {
+  const [hall] = await queryDatabase("SELECT id, name FROM halls WHERE id NOT LIKE 'sample%' AND length(name) = 12 ORDER BY id LIMIT 1");
+  await createPost(request, { text: 'Feed test: attached', hallId: hall.id });
+  await createPost(request, { text: 'Feed test: another hall', hallId: 'sample_ikebukuro' });
+  await createPost(request, { text: `Feed test: ${hall.name}は満席` });
+
+  await openApp('/feed');
+  await expect(page.getByText('Feed test: another hall')).toBeVisible();
+  await page.getByRole('searchbox', { name: t('feed.search') }).fill(hall.name);
+
+  await expect(page.getByTestId('post-row')).toHaveCount(2);
+  // The list recycles its rows, so their order is in their positions and not in the DOM.
+  const [newer, older] = await Promise.all(['は満席', 'Feed test: attached'].map((text) => page.getByText(text).boundingBox()));
+  expect(newer.y).toBeLessThan(older.y);
+});
+
+test('check 6: Compose asks a guest to sign in', async ({ page, t, openApp, tapButton }) => {
+  await openApp('/feed');
+  await tapButton('feed.compose');
+  await expect(page.getByRole('textbox', { name: t('account.email') })).toBeVisible();
+});
+
+test('check 7: a post sent offline is a draft that can be published after reconnecting', async ({ page, context, t, signIn, openApp, tapButton }) => {
+  const text = 'Feed test: written offline';
+  await signIn();
+  await openApp('/feed');
+  await tapButton('feed.compose');
+  await context.setOffline(true);
+  await expect(page.getByText(t('compose.offlineNotice'))).toBeVisible();
+  await page.getByRole('textbox', { name: t('compose.text') }).fill(text);
+  await tapButton('compose.publish');
+  await expect(page.getByText(t('compose.savedAsDraft'))).toBeVisible();
+
+  await context.setOffline(false);
+  await page.reload();
+  await tapButton('compose.drafts');
+  await page.getByRole('button', { name: text }).click();
+  await tapButton('compose.publish');
+  await expect(page.getByText(t('compose.noDraftsTitle'))).toBeVisible();
+  await tapButton('common.back');
+  await expect(page.getByTestId('post-row').filter({ hasText: text })).toBeVisible();
+});
+
+test('a retry after a lost response posts once, with its photos', async ({ page, request, t, signIn, openApp, tapButton }) => {
+  const member = await signIn();
+  await openApp('/feed');
+  await tapButton('feed.compose');
+  await page.getByRole('textbox', { name: t('compose.text') }).fill('Feed test: photos');
+  await addSamplePhotos({ page, request, tapButton }, 2);
+  await page.route(`${API_URL}/posts`, (route) => route.fetch().then(() => route.abort()));
+  await tapButton('compose.publish');
+  await expect(page.getByText(t('compose.failedTitle'))).toBeVisible();
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await tapButton('compose.publish');
+  await expect(page.getByTestId('post-row').filter({ hasText: 'Feed test: photos' }).locator('img')).toHaveCount(2);
+  expect(await queryDatabase('SELECT id FROM posts WHERE author_id = $1', [member.id])).toHaveLength(1);
+});
+
+test("another member's post reaches a guest as a pill", async ({ page, request, t, openApp, tapButton }) => {
+  await openApp('/feed');
+  await expect(page.getByTestId('post-row').first()).toBeVisible();
+  const { text } = await createPost(request, { text: 'Feed test: live' });
+  await expect(page.getByText(t('feed.newPosts'))).toBeVisible();
+  await expect(page.getByText(text)).toBeHidden();
+  await tapButton('feed.newPosts');
+  await expect(page.getByText(text)).toBeInViewport();
+});
+
+test('a post that a moderator hides is unavailable', async ({ page, request, t, signIn, openApp, tapButton }) => {
+  const post = await createPost(request, { text: 'Feed test: spam' });
+  await reportPost(request, post);
+  await signIn({ role: 'moderator' });
+  await openApp('/moderation');
+  await page.getByTestId('reported-content').filter({ hasText: post.text }).getByRole('button', { name: t('moderation.hide') }).click();
+  await tapButton('moderation.hide');
+  await expect(page.getByText(post.text)).toBeHidden();
+  await openApp(`/posts/${post.id}`);
+  await expect(page.getByText(t('feed.missingTitle'))).toBeVisible();
+});
