@@ -5,8 +5,15 @@ import { addSamplePhotos, createPost, reportPost } from '../support/posts.ts';
 
 test.afterEach(() => queryDatabase("DELETE FROM posts WHERE text LIKE 'Feed test:%'"));
 
-test('check 5: a search for a hall lists only matching posts, newest first', async ({ page, request, t, openApp }) => {
-  const [hall] = await queryDatabase("SELECT id, name FROM halls WHERE id NOT LIKE 'sample%' AND length(name) = 12 ORDER BY id LIMIT 1");
+test('check 5: a search for a hall lists only matching posts, newest first', async ({
+  page,
+  request,
+  t,
+  openApp,
+}) => {
+  const [hall] = await queryDatabase(
+    "SELECT id, name FROM halls WHERE id NOT LIKE 'sample%' AND length(name) = 12 ORDER BY id LIMIT 1",
+  );
   await createPost(request, { text: 'Feed test: attached', hallId: hall.id });
   await createPost(request, { text: 'Feed test: another hall', hallId: 'sample_ikebukuro' });
   await createPost(request, { text: `Feed test: ${hall.name}は満席` });
@@ -17,7 +24,9 @@ test('check 5: a search for a hall lists only matching posts, newest first', asy
 
   await expect(page.getByTestId('post-row')).toHaveCount(2);
   // The list recycles its rows, so their order is in their positions and not in the DOM.
-  const [newer, older] = await Promise.all(['は満席', 'Feed test: attached'].map((text) => page.getByText(text).boundingBox()));
+  const [newer, older] = await Promise.all(
+    ['は満席', 'Feed test: attached'].map((text) => page.getByText(text).boundingBox()),
+  );
   expect(newer.y).toBeLessThan(older.y);
 });
 
@@ -27,7 +36,14 @@ test('check 6: Compose asks a guest to sign in', async ({ page, t, openApp, tapB
   await expect(page.getByRole('textbox', { name: t('account.email') })).toBeVisible();
 });
 
-test('check 7: a post sent offline is a draft that can be published after reconnecting', async ({ page, context, t, signIn, openApp, tapButton }) => {
+test('check 7: a post sent offline is a draft that can be published after reconnecting', async ({
+  page,
+  context,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+}) => {
   const text = 'Feed test: written offline';
   await signIn();
   await openApp('/feed');
@@ -48,7 +64,14 @@ test('check 7: a post sent offline is a draft that can be published after reconn
   await expect(page.getByTestId('post-row').filter({ hasText: text })).toBeVisible();
 });
 
-test('a retry after a lost response posts once, with its photos', async ({ page, request, t, signIn, openApp, tapButton }) => {
+test('a retry after a lost response posts once, with its photos', async ({
+  page,
+  request,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+}) => {
   const member = await signIn();
   await openApp('/feed');
   await tapButton('feed.compose');
@@ -60,7 +83,9 @@ test('a retry after a lost response posts once, with its photos', async ({ page,
 
   await page.unrouteAll({ behavior: 'wait' });
   await tapButton('compose.publish');
-  await expect(page.getByTestId('post-row').filter({ hasText: 'Feed test: photos' }).locator('img')).toHaveCount(2);
+  await expect(
+    page.getByTestId('post-row').filter({ hasText: 'Feed test: photos' }).locator('img'),
+  ).toHaveCount(2);
   expect(await queryDatabase('SELECT id FROM posts WHERE author_id = $1', [member.id])).toHaveLength(1);
 });
 
@@ -74,12 +99,23 @@ test("another member's post reaches a guest as a pill", async ({ page, request, 
   await expect(page.getByText(text)).toBeInViewport();
 });
 
-test('a post that a moderator hides is unavailable', async ({ page, request, t, signIn, openApp, tapButton }) => {
+test('a post that a moderator hides is unavailable', async ({
+  page,
+  request,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+}) => {
   const post = await createPost(request, { text: 'Feed test: spam' });
   await reportPost(request, post);
   await signIn({ role: 'moderator' });
   await openApp('/moderation');
-  await page.getByTestId('reported-content').filter({ hasText: post.text }).getByRole('button', { name: t('moderation.hide') }).click();
+  await page
+    .getByTestId('reported-content')
+    .filter({ hasText: post.text })
+    .getByRole('button', { name: t('moderation.hide') })
+    .click();
   await tapButton('moderation.hide');
   await expect(page.getByText(post.text)).toBeHidden();
   await openApp(`/posts/${post.id}`);

@@ -65,9 +65,24 @@ test('post', async ({ page, t, signIn, openApp, tapButton, captureScreen }) => {
   await captureScreen('feed-post-missing');
 });
 
-test('compose and drafts', async ({ page, context, request, t, signIn, openApp, tapButton, captureScreen }) => {
+test('compose and drafts', async ({
+  page,
+  context,
+  request,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+  captureScreen,
+}) => {
   const member = await signIn();
-  const session = buildPlaySession({ games: 3000, big: 12, reg: 10, hallId: 'sample_shinjuku', hallName: 'サンプルホール新宿' });
+  const session = buildPlaySession({
+    games: 3000,
+    big: 12,
+    reg: 10,
+    hallId: 'sample_shinjuku',
+    hallName: 'サンプルホール新宿',
+  });
   await openApp('/feed', { [`${member.id}/play-sessions`]: [session] });
   await tapButton('feed.compose');
   await captureScreen('feed-compose-empty');
@@ -102,7 +117,11 @@ test('my posts and moderation', async ({ page, request, t, signIn, openApp, capt
   const moderator = await signIn({ role: 'moderator' });
   const { id } = await createPost(request, { text: POST_TEXT, tag: 'status' }, moderator);
   await queryDatabase("UPDATE posts SET state = 'hidden' WHERE id = $1", [id]);
-  await createPost(request, { text: POST_TEXT, hallId: 'sample_shinjuku', modelId: 'my-juggler-v' }, moderator);
+  await createPost(
+    request,
+    { text: POST_TEXT, hallId: 'sample_shinjuku', modelId: 'my-juggler-v' },
+    moderator,
+  );
   await openApp('/my-posts');
   await expect(page.getByText(t('moderation.hiddenNotice'))).toBeVisible();
   await captureScreen('feed-my-posts');

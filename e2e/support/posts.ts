@@ -4,7 +4,11 @@ import { createMember } from './members.ts';
 
 async function sendRequest(request, member, path, data) {
   const { token } = member ?? (await createMember(request));
-  return request.post(API_URL + path, { headers: { Authorization: `Bearer ${token}` }, data, failOnStatusCode: true });
+  return request.post(API_URL + path, {
+    headers: { Authorization: `Bearer ${token}` },
+    data,
+    failOnStatusCode: true,
+  });
 }
 
 /** Posts as `member`, or as a new one. */
@@ -20,7 +24,14 @@ export function reportPost(request, { id }) {
 export async function addSamplePhotos({ page, request, tapButton }, photoCount) {
   const { items } = await (await request.get(`${API_URL}/posts?model=im-juggler-ex`)).json();
   const files = await Promise.all(
-    items.at(-1).photos.slice(0, photoCount).map(async (url) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await (await request.get(API_URL + url)).body() })),
+    items
+      .at(-1)
+      .photos.slice(0, photoCount)
+      .map(async (url) => ({
+        name: 'photo.jpg',
+        mimeType: 'image/jpeg',
+        buffer: await (await request.get(API_URL + url)).body(),
+      })),
   );
   const fileChooser = page.waitForEvent('filechooser');
   await tapButton('compose.addPhotos');

@@ -4,15 +4,37 @@ export const MEMBER = { id: 'member', displayName: 'Member' };
 
 export function buildPost(overrides = {}) {
   return {
-    id: 'post', authorId: 'author', authorName: 'Author', text: 'First post', photos: [], hallId: null, hallName: null, modelId: null,
-    tag: 'other', playReport: null, likeCount: 3, replyCount: 0, isLiked: false, state: 'visible', createdAt: '2026-01-08T03:00:00.000Z',
+    id: 'post',
+    authorId: 'author',
+    authorName: 'Author',
+    text: 'First post',
+    photos: [],
+    hallId: null,
+    hallName: null,
+    modelId: null,
+    tag: 'other',
+    playReport: null,
+    likeCount: 3,
+    replyCount: 0,
+    isLiked: false,
+    state: 'visible',
+    createdAt: '2026-01-08T03:00:00.000Z',
     ...overrides,
   };
 }
 
 export function buildReply(overrides = {}) {
   const { state, createdAt } = buildPost();
-  return { id: 'reply', postId: 'post', authorId: 'reader', authorName: 'Reader', text: 'First reply', state, createdAt, ...overrides };
+  return {
+    id: 'reply',
+    postId: 'post',
+    authorId: 'reader',
+    authorName: 'Reader',
+    text: 'First reply',
+    state,
+    createdAt,
+    ...overrides,
+  };
 }
 
 export function buildPage(items, nextCursor = null) {
@@ -24,7 +46,11 @@ export function renderPost(overrides, { api, ...options } = {}) {
   return renderApp({
     path: 'posts/post',
     user: MEMBER,
-    api: { 'GET /posts/post': () => buildPost(overrides), 'GET /posts/post/replies': () => buildPage([]), ...api },
+    api: {
+      'GET /posts/post': () => buildPost(overrides),
+      'GET /posts/post/replies': () => buildPage([]),
+      ...api,
+    },
     ...options,
   });
 }

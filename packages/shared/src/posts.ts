@@ -1,8 +1,20 @@
 import type { SlotModel } from './catalog/machine-model.ts';
-import { estimateSettings, isCountsOnly, type BonusCounts, type PlaySessionSnapshot } from './estimator/index.ts';
+import {
+  estimateSettings,
+  isCountsOnly,
+  type BonusCounts,
+  type PlaySessionSnapshot,
+} from './estimator/index.ts';
 
 export const POST_TAGS = ['lottery', 'setting', 'newMachine', 'status', 'other'] as const;
-export const REPORT_REASONS = ['spam', 'harassment', 'privacy', 'misinformation', 'inappropriate', 'other'] as const;
+export const REPORT_REASONS = [
+  'spam',
+  'harassment',
+  'privacy',
+  'misinformation',
+  'inappropriate',
+  'other',
+] as const;
 
 export const MAX_POST_LENGTH = 1000;
 export const MAX_REPLY_LENGTH = 500;
@@ -15,5 +27,12 @@ type PlayReport = BonusCounts & { probs: number[]; isCountsOnly: boolean; typica
 export function createPlayReport(model: SlotModel, snapshot: PlaySessionSnapshot): PlayReport {
   const { games, big, reg } = snapshot;
   const { probs, typicalHallEstimate } = estimateSettings(model, snapshot);
-  return { games, big, reg, probs, isCountsOnly: isCountsOnly(snapshot), typicalHallProbs: typicalHallEstimate.probs };
+  return {
+    games,
+    big,
+    reg,
+    probs,
+    isCountsOnly: isCountsOnly(snapshot),
+    typicalHallProbs: typicalHallEstimate.probs,
+  };
 }

@@ -12,6 +12,12 @@ it("creates a part that React Native's FormData sends as a JPEG file", async () 
   const formData = new NativeFormData();
   formData.append('file', await deviceSharing.createUploadPart('file:///a.jpg'));
   expect(formData.getParts()).toMatchObject([
-    { uri: 'file:///a.jpg', headers: { 'content-type': 'image/jpeg', 'content-disposition': 'form-data; name="file"; filename="photo.jpg"' } },
+    {
+      uri: 'file:///a.jpg',
+      headers: {
+        'content-type': 'image/jpeg',
+        'content-disposition': 'form-data; name="file"; filename="photo.jpg"',
+      },
+    },
   ]);
 });

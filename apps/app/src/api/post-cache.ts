@@ -21,8 +21,12 @@ export function findListedPost(postId: string): Post | undefined {
 }
 
 /** Replaces each matching post in every cached list and detail; null removes it. */
-function replaceCachedPosts(isMatch: (post: Post) => boolean, getReplacement: (post: Post) => Post | null): void {
-  const replaceItems = (items: Post[]): Post[] => items.flatMap((post) => (isMatch(post) ? (getReplacement(post) ?? []) : post));
+function replaceCachedPosts(
+  isMatch: (post: Post) => boolean,
+  getReplacement: (post: Post) => Post | null,
+): void {
+  const replaceItems = (items: Post[]): Post[] =>
+    items.flatMap((post) => (isMatch(post) ? (getReplacement(post) ?? []) : post));
 
   // An updater that returns undefined leaves the query and its age unchanged.
   queryClient.setQueriesData<PostListData>({ queryKey: POST_LISTS_KEY }, (data) =>
@@ -36,7 +40,10 @@ function replaceCachedPosts(isMatch: (post: Post) => boolean, getReplacement: (p
 }
 
 export function updateCachedPost(postId: string, getChanges: (post: Post) => Partial<Post>): void {
-  replaceCachedPosts(({ id }) => id === postId, (post) => ({ ...post, ...getChanges(post) }));
+  replaceCachedPosts(
+    ({ id }) => id === postId,
+    (post) => ({ ...post, ...getChanges(post) }),
+  );
 }
 
 export function removeCachedPosts(isMatch: (post: Post) => boolean): void {
@@ -45,6 +52,8 @@ export function removeCachedPosts(isMatch: (post: Post) => boolean): void {
 
 export async function invalidatePostThread(postId: string): Promise<void> {
   await Promise.all(
-    [POST_DETAILS_KEY, REPLY_LISTS_KEY].map((key) => queryClient.invalidateQueries({ queryKey: [...key, postId] })),
+    [POST_DETAILS_KEY, REPLY_LISTS_KEY].map((key) =>
+      queryClient.invalidateQueries({ queryKey: [...key, postId] }),
+    ),
   );
 }

@@ -8,7 +8,9 @@ const pendingLikes = new Map<string, boolean>();
 /** A read that began before the like was stored would overwrite it, so `state` is applied again after it. */
 async function applyConfirmedState(postId: string, state: LikeState): Promise<void> {
   updateCachedPost(postId, () => state);
-  const runningQueries = queryClient.getQueryCache().findAll({ queryKey: POSTS_KEY, fetchStatus: 'fetching' });
+  const runningQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: POSTS_KEY, fetchStatus: 'fetching' });
   await Promise.allSettled(runningQueries.map(async ({ promise }) => promise));
   if (!pendingLikes.has(postId)) updateCachedPost(postId, () => state);
 }

@@ -1,6 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { blockUser, createReport, deletePost, deleteReply, type Post, type Reply, type ReportReason } from '@/api/generated/client';
+import {
+  blockUser,
+  createReport,
+  deletePost,
+  deleteReply,
+  type Post,
+  type Reply,
+  type ReportReason,
+} from '@/api/generated/client';
 import { invalidatePostThread, removeCachedPosts, REPLY_LISTS_KEY } from '@/api/post-cache';
 import type { MessageKey } from '@/i18n/i18n';
 import { showToast } from '@/utils/toast';
@@ -22,7 +30,10 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const showError = useErrorToast();
-  const { postId, replyId } = 'postId' in content ? { postId: content.postId, replyId: content.id } : { postId: content.id, replyId: undefined };
+  const { postId, replyId } =
+    'postId' in content
+      ? { postId: content.postId, replyId: content.id }
+      : { postId: content.id, replyId: undefined };
   const { mutate, isPending } = useMutation({
     mutationFn: ({ runAction }: ContentAction) => runAction(),
     onError: showError,
@@ -50,7 +61,11 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
   }
 
   return {
-    reportContent: (reason) => mutate({ runAction: () => createReport({ postId, replyId, reason }), successKey: 'moderation.reported' }),
+    reportContent: (reason) =>
+      mutate({
+        runAction: () => createReport({ postId, replyId, reason }),
+        successKey: 'moderation.reported',
+      }),
     blockAuthor: () => mutate({ runAction: blockAuthor, successKey: 'moderation.blocked' }),
     deleteContent: () => mutate({ runAction: deleteContent, successKey: 'feed.deleted' }),
     isPending,

@@ -9,7 +9,13 @@ import { useModels } from './use-models';
 import { useRecord, useRecords } from './use-records';
 
 /** Either a stored draft, or the initial attachments of a new one. */
-export type DraftSource = { draftId?: string; hallId?: string; hallName?: string; modelId?: string; sessionId?: string };
+export type DraftSource = {
+  draftId?: string;
+  hallId?: string;
+  hallName?: string;
+  modelId?: string;
+  sessionId?: string;
+};
 
 export function useDrafts(): Draft[] {
   return sortNewestFirst(useRecords(draftCollection).filter(hasDraftContent), ({ updatedAt }) => updatedAt);
@@ -21,7 +27,10 @@ export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSour
   const models = useModels();
   const session = useRecord(playSessionCollection, sessionId);
   const storedDraft = useRecord(draftCollection, draftId);
-  const [initialDraft] = useState(() => storedDraft ?? createDraft({ ...attachments, ...(session && createSessionReport(session, models)) }));
+  const [initialDraft] = useState(
+    () =>
+      storedDraft ?? createDraft({ ...attachments, ...(session && createSessionReport(session, models)) }),
+  );
 
   const closeDraft = useEffectEvent(async () => {
     const draft = draftCollection.get(initialDraft.id);

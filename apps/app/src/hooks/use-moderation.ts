@@ -1,5 +1,11 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { dismissReports, hideReportedContent, listReportedContent, type ReportedContent, type ReportTarget } from '@/api/generated/client';
+import {
+  dismissReports,
+  hideReportedContent,
+  listReportedContent,
+  type ReportedContent,
+  type ReportTarget,
+} from '@/api/generated/client';
 import { POSTS_KEY } from '@/api/post-cache';
 import { useErrorToast } from './use-error-toast';
 import { usePagedList, type PagedListState } from './use-paged-list';
@@ -13,7 +19,10 @@ export function useReportQueue(): PagedListState<ReportedContent> {
   return usePagedList({ queryKey: REPORT_QUEUE_KEY, fetchPage: (cursor) => listReportedContent({ cursor }) });
 }
 
-export function useReportDecision({ postId, replyId }: ReportTarget): UseMutationResult<void, Error, ReportDecision> {
+export function useReportDecision({
+  postId,
+  replyId,
+}: ReportTarget): UseMutationResult<void, Error, ReportDecision> {
   const queryClient = useQueryClient();
   const showError = useErrorToast();
   return useMutation({

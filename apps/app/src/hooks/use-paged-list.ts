@@ -1,4 +1,13 @@
-import { hashKey, infiniteQueryOptions, noop, onlineManager, useInfiniteQuery, useIsRestoring, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  infiniteQueryOptions,
+  noop,
+  onlineManager,
+  useInfiniteQuery,
+  useIsRestoring,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorToast } from './use-error-toast';
 
@@ -22,7 +31,12 @@ export type PagedListState<Item> = {
 };
 
 /** A keyset-paged list. A refresh replaces it with the first page, and none happens unasked while it is being read. */
-export function usePagedList<Item>({ queryKey, fetchPage, maxAgeMs = 0, gcTime = Infinity }: PagedListOptions<Item>): PagedListState<Item> {
+export function usePagedList<Item>({
+  queryKey,
+  fetchPage,
+  maxAgeMs = 0,
+  gcTime = Infinity,
+}: PagedListOptions<Item>): PagedListState<Item> {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
   const showError = useErrorToast();

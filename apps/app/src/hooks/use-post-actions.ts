@@ -18,6 +18,7 @@ export function usePostActions(post: Post): PostActions {
         void selectionAsync();
         togglePostLike(post).catch(showError);
       }),
-    sharePost: () => void sharing.shareLink(`${DEEP_LINK_PREFIX}posts/${post.id}`, post.text).catch(showError),
+    sharePost: () =>
+      void sharing.shareLink(`${DEEP_LINK_PREFIX}posts/${post.id}`, post.text).catch(showError),
   };
 }

@@ -1,7 +1,22 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getErrorResponse } from '@/api/api-error';
-import { getPost, listOwnPosts, listPosts, listReplies, type ListPostsParams, type Post, type Reply } from '@/api/generated/client';
-import { findListedPost, POST_DETAILS_KEY, POST_LISTS_KEY, removeCachedPosts, REPLY_LISTS_KEY, updateCachedPost } from '@/api/post-cache';
+import {
+  getPost,
+  listOwnPosts,
+  listPosts,
+  listReplies,
+  type ListPostsParams,
+  type Post,
+  type Reply,
+} from '@/api/generated/client';
+import {
+  findListedPost,
+  POST_DETAILS_KEY,
+  POST_LISTS_KEY,
+  removeCachedPosts,
+  REPLY_LISTS_KEY,
+  updateCachedPost,
+} from '@/api/post-cache';
 import { usePagedList, type PagedListState } from './use-paged-list';
 
 const LIST_MAX_AGE_MS = 30_000;
@@ -21,11 +36,17 @@ export function usePosts(filter: PostFilter): PagedListState<Post> {
 }
 
 export function useOwnPosts(): PagedListState<Post> {
-  return usePagedList({ queryKey: [...POST_LISTS_KEY, 'own'], fetchPage: (cursor) => listOwnPosts({ cursor }) });
+  return usePagedList({
+    queryKey: [...POST_LISTS_KEY, 'own'],
+    fetchPage: (cursor) => listOwnPosts({ cursor }),
+  });
 }
 
 export function useReplies(postId: string): PagedListState<Reply> {
-  return usePagedList({ queryKey: [...REPLY_LISTS_KEY, postId], fetchPage: (cursor) => listReplies(postId, { cursor }) });
+  return usePagedList({
+    queryKey: [...REPLY_LISTS_KEY, postId],
+    fetchPage: (cursor) => listReplies(postId, { cursor }),
+  });
 }
 
 /** Also brings the cached lists up to date with the result. */

@@ -32,11 +32,15 @@ export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublicat
 
   async function uploadPhoto(photoIndex: number, signal: AbortSignal): Promise<string> {
     const file = await sharing.createUploadPart(files.getFileUri(draft.photosLocal[photoIndex]));
-    const { url } = await uploadMedia({ file }, {
-      signal,
-      timeout: UPLOAD_TIMEOUT_MS,
-      onUploadProgress: ({ progress = 0 }) => setUploadProgress((photoIndex + progress) / draft.photosLocal.length),
-    });
+    const { url } = await uploadMedia(
+      { file },
+      {
+        signal,
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) =>
+          setUploadProgress((photoIndex + progress) / draft.photosLocal.length),
+      },
+    );
     return url;
   }
 

@@ -35,8 +35,25 @@ export const draftCollection = new RecordCollection({
 });
 
 /** The result is stored by its first saveDraft. */
-export function createDraft({ hallId = null, hallName = null, modelId = null, tag = 'other', playReport = null }: Partial<Draft>): Draft {
-  return { id: randomUUID(), text: '', photosLocal: [], photoUrls: {}, hallId, hallName, modelId, tag, playReport, updatedAt: new Date().toISOString() };
+export function createDraft({
+  hallId = null,
+  hallName = null,
+  modelId = null,
+  tag = 'other',
+  playReport = null,
+}: Partial<Draft>): Draft {
+  return {
+    id: randomUUID(),
+    text: '',
+    photosLocal: [],
+    photoUrls: {},
+    hallId,
+    hallName,
+    modelId,
+    tag,
+    playReport,
+    updatedAt: new Date().toISOString(),
+  };
 }
 
 export function getCurrentDraft(draft: Draft): Draft {

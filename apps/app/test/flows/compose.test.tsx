@@ -13,7 +13,12 @@ const SERVER_ERROR = createApiError(500, 'internal_error');
 async function renderCompose(options) {
   const createPost = jest.fn(({ body }) => buildPost(body));
   const uploadMedia = jest.fn(() => ({ url: `/media/${uploadMedia.mock.calls.length}` }));
-  const { adapters } = await renderApp({ path: 'compose', user: MEMBER, api: { 'POST /posts': createPost, 'POST /media': uploadMedia }, ...options });
+  const { adapters } = await renderApp({
+    path: 'compose',
+    user: MEMBER,
+    api: { 'POST /posts': createPost, 'POST /media': uploadMedia },
+    ...options,
+  });
   return { ...adapters, createPost, uploadMedia };
 }
 
@@ -27,13 +32,20 @@ it('publishes the text, the tag and the uploaded photos', async () => {
   await writePost(2);
   await pressButton('Hall status');
   await pressButton('Publish');
-  expect(createPost.mock.lastCall[0].body).toMatchObject({ text: 'Full house', tag: 'status', photos: ['/media/1', '/media/2'] });
+  expect(createPost.mock.lastCall[0].body).toMatchObject({
+    text: 'Full house',
+    tag: 'status',
+    photos: ['/media/1', '/media/2'],
+  });
 });
 
 it('stores a shrunk JPEG copy of a picked photo', async () => {
   const { files } = await renderCompose();
   await writePost(1);
-  expect(files.storeFile).toHaveBeenCalledWith('file:///cache/shrunk.jpeg', draftCollection.getAll()[0].photosLocal[0]);
+  expect(files.storeFile).toHaveBeenCalledWith(
+    'file:///cache/shrunk.jpeg',
+    draftCollection.getAll()[0].photosLocal[0],
+  );
 });
 
 it('removes the draft and its files after publishing', async () => {
@@ -139,10 +151,16 @@ it('explains the daily limit', async () => {
 it("posts a session's result from its menu", async () => {
   const counts = { games: 3000, big: 12, reg: 10 };
   const session = buildPlaySession(counts);
-  const { createPost } = await renderCompose({ path: `sessions/${session.id}`, records: { [`${MEMBER.id}/play-sessions`]: [session] } });
+  const { createPost } = await renderCompose({
+    path: `sessions/${session.id}`,
+    records: { [`${MEMBER.id}/play-sessions`]: [session] },
+  });
   await pressButton('Menu');
   await pressButton('Post to the feed');
   await writePost();
   await pressButton('Publish');
-  expect(createPost.mock.lastCall[0].body).toMatchObject({ modelId: 'my-juggler-v', playReport: { ...counts, isCountsOnly: true } });
+  expect(createPost.mock.lastCall[0].body).toMatchObject({
+    modelId: 'my-juggler-v',
+    playReport: { ...counts, isCountsOnly: true },
+  });
 });

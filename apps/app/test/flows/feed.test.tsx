@@ -34,10 +34,15 @@ it('returns to every post from a filter without matches', async () => {
 });
 
 it('appends the next page at the end of the list', async () => {
-  await renderFeed(({ params }) => (params.cursor === '7' ? buildPage([buildPost()]) : buildPage([NEWER_POST], '7')));
+  await renderFeed(({ params }) =>
+    params.cursor === '7' ? buildPage([buildPost()]) : buildPage([NEWER_POST], '7'),
+  );
   act(() => screen.UNSAFE_getByType(FlashList).props.onEndReached());
   await advanceTime();
-  expect(screen.getAllByText(/(Newer|First) post/).map(({ props }) => props.children)).toEqual(['Newer post', 'First post']);
+  expect(screen.getAllByText(/(Newer|First) post/).map(({ props }) => props.children)).toEqual([
+    'Newer post',
+    'First post',
+  ]);
 });
 
 it('loads newer posts on pull to refresh', async () => {
@@ -93,6 +98,10 @@ it.each(['Compose', 'Like (3)'])('asks a guest to sign in on %s', async (buttonN
 });
 
 it('marks a hidden post in My posts', async () => {
-  await renderApp({ path: 'my-posts', user: MEMBER, api: { 'GET /me/posts': () => buildPage([buildPost({ state: 'hidden' })]) } });
+  await renderApp({
+    path: 'my-posts',
+    user: MEMBER,
+    api: { 'GET /me/posts': () => buildPage([buildPost({ state: 'hidden' })]) },
+  });
   expect(await screen.findByText(/Only you can see this/)).toBeOnTheScreen();
 });

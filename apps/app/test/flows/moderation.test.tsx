@@ -37,7 +37,11 @@ it('shows a member no queue', async () => {
 
 it('unblocks a user', async () => {
   const users = [{ id: 'author', displayName: 'Author' }];
-  await renderApp({ path: 'blocked-users', user: MEMBER, api: { 'GET /me/blocks': () => buildPage(users), 'DELETE /me/blocks/author': () => users.pop() } });
+  await renderApp({
+    path: 'blocked-users',
+    user: MEMBER,
+    api: { 'GET /me/blocks': () => buildPage(users), 'DELETE /me/blocks/author': () => users.pop() },
+  });
   await pressButton('Unblock');
   expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
 });

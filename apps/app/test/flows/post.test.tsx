@@ -15,9 +15,19 @@ describe('likes', () => {
     const requests = [];
     const createHandler = (isLiked) => () => {
       requests.push(isLiked);
-      return new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, { isLiked, likeCount: 10 + Number(isLiked) }));
+      return new Promise((resolve) =>
+        setTimeout(resolve, RESPONSE_DELAY_MS, { isLiked, likeCount: 10 + Number(isLiked) }),
+      );
     };
-    await renderPost({}, { api: { 'POST /posts/post/like': createHandler(true), 'DELETE /posts/post/like': createHandler(false) } });
+    await renderPost(
+      {},
+      {
+        api: {
+          'POST /posts/post/like': createHandler(true),
+          'DELETE /posts/post/like': createHandler(false),
+        },
+      },
+    );
     for (let index = 0; index < tapCount; index += 1) await pressButton(/^Like/);
     return requests;
   }
@@ -48,7 +58,15 @@ describe('likes', () => {
 describe('replies', () => {
   it('lists a sent reply', async () => {
     const replies = [];
-    await renderPost({}, { api: { 'POST /posts/post/replies': ({ body }) => replies.push(buildReply(body)), 'GET /posts/post/replies': () => buildPage(replies) } });
+    await renderPost(
+      {},
+      {
+        api: {
+          'POST /posts/post/replies': ({ body }) => replies.push(buildReply(body)),
+          'GET /posts/post/replies': () => buildPage(replies),
+        },
+      },
+    );
     await typeText('Write a reply', 'Good luck');
     await pressButton('Send');
     expect(await screen.findByText('Good luck')).toBeOnTheScreen();
@@ -74,7 +92,15 @@ describe('replies', () => {
 
   it("deletes the member's own reply", async () => {
     const replies = [buildReply({ authorId: MEMBER.id })];
-    await renderPost({}, { api: { 'DELETE /posts/post/replies/reply': () => replies.pop(), 'GET /posts/post/replies': () => buildPage(replies) } });
+    await renderPost(
+      {},
+      {
+        api: {
+          'DELETE /posts/post/replies/reply': () => replies.pop(),
+          'GET /posts/post/replies': () => buildPage(replies),
+        },
+      },
+    );
     for (const name of ['Reply options', 'Delete', 'Delete']) await pressButton(name);
     expect(await screen.findByText(/No replies yet/)).toBeOnTheScreen();
   });
@@ -87,7 +113,10 @@ it('shares a deep link', async () => {
 });
 
 it("translates into the app's language", async () => {
-  await renderPost({ text: '満席' }, { api: { 'POST /ai/translate': ({ body }) => ({ text: `${body.lang}: ${body.text}` }) } });
+  await renderPost(
+    { text: '満席' },
+    { api: { 'POST /ai/translate': ({ body }) => ({ text: `${body.lang}: ${body.text}` }) } },
+  );
   await pressButton('Translate with AI');
   expect(await screen.findByText('en: 満席')).toBeOnTheScreen();
 });
@@ -100,11 +129,20 @@ it('opens the viewer at the pressed photo', async () => {
 
 it("requests a hidden post's photo with the token", async () => {
   await renderPost({ photos: ['/media/a'], state: 'hidden' });
-  expect(screen.UNSAFE_getByType(Image).props.source.headers).toEqual({ Authorization: `Bearer ${AUTH_TOKEN}` });
+  expect(screen.UNSAFE_getByType(Image).props.source.headers).toEqual({
+    Authorization: `Bearer ${AUTH_TOKEN}`,
+  });
 });
 
 it('says when a play report is counts only', async () => {
-  const playReport = { games: 3000, big: 12, reg: 10, probs: [0, 0, 0.3, 0.7, 0, 0], isCountsOnly: true, typicalHallProbs: [0, 0, 0.8, 0.2, 0, 0] };
+  const playReport = {
+    games: 3000,
+    big: 12,
+    reg: 10,
+    probs: [0, 0, 0.3, 0.7, 0, 0],
+    isCountsOnly: true,
+    typicalHallProbs: [0, 0, 0.8, 0.2, 0, 0],
+  };
   await renderPost({ modelId: 'my-juggler-v', playReport });
   expect(screen.getByText(/Counts only.*20%/)).toBeOnTheScreen();
 });
@@ -133,13 +171,22 @@ it("removes a blocked author's posts from the feed", async () => {
 });
 
 it('removes a deleted post from the feed', async () => {
-  await renderPost({ authorId: MEMBER.id }, { path: 'feed', api: { ...FEED_API, 'DELETE /posts/post': jest.fn() } });
+  await renderPost(
+    { authorId: MEMBER.id },
+    { path: 'feed', api: { ...FEED_API, 'DELETE /posts/post': jest.fn() } },
+  );
   for (const name of [/^Replies/, 'Menu', 'Delete', 'Delete']) await pressButton(name);
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
 it('replaces a cached post that has since been hidden', async () => {
-  await renderPost({}, { path: 'feed', api: { ...FEED_API, 'GET /posts/post': createFailingHandler(createApiError(404, 'not_found')) } });
+  await renderPost(
+    {},
+    {
+      path: 'feed',
+      api: { ...FEED_API, 'GET /posts/post': createFailingHandler(createApiError(404, 'not_found')) },
+    },
+  );
   await pressButton(/^Replies/);
   expect(await screen.findByText('This post is unavailable')).toBeOnTheScreen();
 });

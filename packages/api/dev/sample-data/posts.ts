@@ -28,20 +28,39 @@ async function insertAuthors(database: Database): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-async function buildPost(app: INestApplicationContext, sample: SamplePost, authorId: string): Promise<NewPost> {
+async function buildPost(
+  app: INestApplicationContext,
+  sample: SamplePost,
+  authorId: string,
+): Promise<NewPost> {
   const { text, tag, hallId = null, modelId = null, snapshot, pictures = [] } = sample;
   const model = modelId ? await app.get(ModelsService).getModel(modelId) : undefined;
   const playReport = snapshot && model?.kind === 'slot' ? createPlayReport(model, snapshot) : null;
   const photos = await Promise.all(
     pictures.map(async (picture, index) => {
-      const { url } = await app.get(MediaService).storeImage(authorId, await renderPicture(picture, PICTURE_HUES[index]));
+      const { url } = await app
+        .get(MediaService)
+        .storeImage(authorId, await renderPicture(picture, PICTURE_HUES[index]));
       return url;
     }),
   );
-  return { id: randomUUID(), authorId, text, tag, hallId, modelId, playReport, photos, mediaIds: photos.map(getMediaId) };
+  return {
+    id: randomUUID(),
+    authorId,
+    text,
+    tag,
+    hallId,
+    modelId,
+    playReport,
+    mediaIds: photos.map(getMediaId),
+  };
 }
 
-async function insertSamplePost(app: INestApplicationContext, sample: SamplePost, [authorId, ...readerIds]: string[]): Promise<void> {
+async function insertSamplePost(
+  app: INestApplicationContext,
+  sample: SamplePost,
+  [authorId, ...readerIds]: string[],
+): Promise<void> {
   const { ageMinutes, likeCount, replies = [], reportReasons = [] } = sample;
   const postsRepository = app.get(PostsRepository);
   const repliesRepository = app.get(RepliesRepository);
@@ -50,7 +69,8 @@ async function insertSamplePost(app: INestApplicationContext, sample: SamplePost
   await app.get(Database).runTransaction(async (transaction) => {
     await postsRepository.insertPost(transaction, post, getPastTime(ageMinutes));
     await app.get(MediaService).attachMedia(transaction, post.mediaIds, authorId, post.id);
-    for (const readerId of readerIds.slice(0, likeCount)) await postsRepository.updateLike(transaction, post.id, readerId, true);
+    for (const readerId of readerIds.slice(0, likeCount))
+      await postsRepository.updateLike(transaction, post.id, readerId, true);
     for (const [index, text] of replies.entries()) {
       const reply = { id: randomUUID(), postId: post.id, authorId: readerIds[index], text };
       await repliesRepository.insertReply(transaction, reply, getPastTime(ageMinutes / (index + 2)));

@@ -24,9 +24,14 @@ function resizeToJpeg(input: Buffer, edgePixels: number): Promise<Buffer> {
 /** Detects the format from the bytes of `input`; the declared type and the file name are not consulted. */
 export async function encodeImage(input: Buffer): Promise<Record<MediaVariant, Buffer>> {
   if (input.length === 0) throw new ApiError('unsupported_image', 'file is empty');
-  const { format, width, height } = await sharp(input, { limitInputPixels: false }).metadata().catch(rejectUnreadableImage);
+  const { format, width, height } = await sharp(input, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectUnreadableImage);
   if (!ACCEPTED_FORMATS.includes(format))
-    throw new ApiError('unsupported_image', `format (${format}) is not one of ${ACCEPTED_FORMATS.join(', ')}`);
+    throw new ApiError(
+      'unsupported_image',
+      `format (${format}) is not one of ${ACCEPTED_FORMATS.join(', ')}`,
+    );
   if (width * height > MAX_PIXEL_COUNT)
     throw new ApiError('payload_too_large', `pixel count (${width * height}) exceeds ${MAX_PIXEL_COUNT}`);
 

@@ -6,7 +6,13 @@ import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { mediaParamsSchema, uploadedMediaSchema, type MediaParams, type MediaVariant, type UploadedMedia } from './media.schemas.ts';
+import {
+  mediaParamsSchema,
+  uploadedMediaSchema,
+  type MediaParams,
+  type MediaVariant,
+  type UploadedMedia,
+} from './media.schemas.ts';
 import { MediaService } from './media.service.ts';
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
@@ -44,7 +50,10 @@ export class MediaController {
   @Access('guest')
   @Header('Cache-Control', CACHE_CONTROL)
   @ApiOkResponse(JPEG_RESPONSE)
-  getMedia(@Param({ schema: mediaParamsSchema }) { mediaId }: MediaParams, @CurrentUser() viewer?: AuthUser): Promise<StreamableFile> {
+  getMedia(
+    @Param({ schema: mediaParamsSchema }) { mediaId }: MediaParams,
+    @CurrentUser() viewer?: AuthUser,
+  ): Promise<StreamableFile> {
     return this.createImageResponse(mediaId, 'full', viewer);
   }
 
@@ -52,11 +61,20 @@ export class MediaController {
   @Access('guest')
   @Header('Cache-Control', CACHE_CONTROL)
   @ApiOkResponse(JPEG_RESPONSE)
-  getMediaThumbnail(@Param({ schema: mediaParamsSchema }) { mediaId }: MediaParams, @CurrentUser() viewer?: AuthUser): Promise<StreamableFile> {
+  getMediaThumbnail(
+    @Param({ schema: mediaParamsSchema }) { mediaId }: MediaParams,
+    @CurrentUser() viewer?: AuthUser,
+  ): Promise<StreamableFile> {
     return this.createImageResponse(mediaId, 'thumbnail', viewer);
   }
 
-  private async createImageResponse(mediaId: string, variant: MediaVariant, viewer?: AuthUser): Promise<StreamableFile> {
-    return new StreamableFile(await this.mediaService.readImage(mediaId, variant, viewer), { type: 'image/jpeg' });
+  private async createImageResponse(
+    mediaId: string,
+    variant: MediaVariant,
+    viewer?: AuthUser,
+  ): Promise<StreamableFile> {
+    return new StreamableFile(await this.mediaService.readImage(mediaId, variant, viewer), {
+      type: 'image/jpeg',
+    });
   }
 }

@@ -9,11 +9,20 @@ export class MediaRepository {
   constructor(private readonly database: Database) {}
 
   async insertMedia(mediaId: string, ownerId: string, createdAt: Date): Promise<void> {
-    await this.database.query('INSERT INTO media (id, owner_id, created_at) VALUES ($1, $2, $3)', [mediaId, ownerId, createdAt]);
+    await this.database.query('INSERT INTO media (id, owner_id, created_at) VALUES ($1, $2, $3)', [
+      mediaId,
+      ownerId,
+      createdAt,
+    ]);
   }
 
   /** Returns the number of `mediaIds` that belonged to `ownerId` and to no post. */
-  async attachMedia(transaction: Queryable, mediaIds: string[], ownerId: string, postId: string): Promise<number> {
+  async attachMedia(
+    transaction: Queryable,
+    mediaIds: string[],
+    ownerId: string,
+    postId: string,
+  ): Promise<number> {
     const { rowCount } = await transaction.query(
       'UPDATE media SET post_id = $3 WHERE id = ANY($1) AND owner_id = $2 AND post_id IS NULL',
       [mediaIds, ownerId, postId],
@@ -50,7 +59,9 @@ export class MediaRepository {
 
   /** Returns false when the row is absent or belongs to a post. */
   async deleteUnattachedMedia(transaction: Queryable, mediaId: string): Promise<boolean> {
-    const { rowCount } = await transaction.query('DELETE FROM media WHERE id = $1 AND post_id IS NULL', [mediaId]);
+    const { rowCount } = await transaction.query('DELETE FROM media WHERE id = $1 AND post_id IS NULL', [
+      mediaId,
+    ]);
     return rowCount === 1;
   }
 }

@@ -46,7 +46,9 @@ export class MediaService {
     // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
     await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getTime());
     await mkdir(this.getDirectory(mediaId), { recursive: true });
-    await Promise.all(MEDIA_VARIANTS.map((variant) => writeFile(this.getFilePath(mediaId, variant), images[variant])));
+    await Promise.all(
+      MEDIA_VARIANTS.map((variant) => writeFile(this.getFilePath(mediaId, variant), images[variant])),
+    );
     return { url: getMediaUrl(mediaId) };
   }
 
@@ -56,10 +58,18 @@ export class MediaService {
     return readFile(this.getFilePath(mediaId.toLowerCase(), variant));
   }
 
-  async attachMedia(transaction: Queryable, mediaIds: string[], ownerId: string, postId: string): Promise<void> {
+  async attachMedia(
+    transaction: Queryable,
+    mediaIds: string[],
+    ownerId: string,
+    postId: string,
+  ): Promise<void> {
     const attachedCount = await this.mediaRepository.attachMedia(transaction, mediaIds, ownerId, postId);
     if (attachedCount < mediaIds.length)
-      throw new ApiError('photo_unavailable', `photos (${mediaIds.join(', ')}) must be distinct unused uploads of the author`);
+      throw new ApiError(
+        'photo_unavailable',
+        `photos (${mediaIds.join(', ')}) must be distinct unused uploads of the author`,
+      );
   }
 
   /** A failure to remove a file restores its row, so removeExpiredMedia tries again. */
@@ -67,7 +77,9 @@ export class MediaService {
     for (const mediaId of mediaIds) {
       await this.database.runTransaction(async (transaction) => {
         if (await this.mediaRepository.deleteUnattachedMedia(transaction, mediaId))
-          await Promise.all(MEDIA_VARIANTS.map((variant) => rm(this.getFilePath(mediaId, variant), { force: true })));
+          await Promise.all(
+            MEDIA_VARIANTS.map((variant) => rm(this.getFilePath(mediaId, variant), { force: true })),
+          );
       });
     }
   }

@@ -7,7 +7,9 @@ import { MediaService } from './media.service.ts';
 const app = useFeedApp();
 
 async function readMetadata(url) {
-  return sharp((await app.http.get(url).set(app.author.headers).expect('Content-Type', 'image/jpeg')).body).metadata();
+  return sharp(
+    (await app.http.get(url).set(app.author.headers).expect('Content-Type', 'image/jpeg')).body,
+  ).metadata();
 }
 
 describe('POST /media', () => {
@@ -20,14 +22,19 @@ describe('POST /media', () => {
   });
 
   it('removes EXIF and GPS data', async () => {
-    const input = await createImage().withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } }).jpeg().toBuffer();
+    const input = await createImage()
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } })
+      .jpeg()
+      .toBuffer();
     const { body } = await app.sendFile(input);
     expect((await sharp(input).metadata()).exif).toBeDefined();
     expect((await readMetadata(body.url)).exif).toBeUndefined();
   });
 
   it('applies the EXIF orientation', async () => {
-    const { body } = await app.sendFile(await createImage(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer());
+    const { body } = await app.sendFile(
+      await createImage(40, 20).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    );
     expect(await readMetadata(body.url)).toMatchObject({ width: 20, height: 40 });
   });
 
@@ -45,16 +52,23 @@ describe('POST /media', () => {
   });
 
   it('refuses more than 25 million pixels', async () => {
-    expect((await app.sendFile(await createImage(5001, 5000).jpeg().toBuffer())).body.code).toBe('payload_too_large');
+    expect((await app.sendFile(await createImage(5001, 5000).jpeg().toBuffer())).body.code).toBe(
+      'payload_too_large',
+    );
   });
 
   it.each([
     ['application/json', '{}'],
     ['multipart/form-data', 'no boundary'],
     ['multipart/form-data; boundary=a', '--a--'],
-    ['multipart/form-data; boundary=a', '--a\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\ntruncated'],
+    [
+      'multipart/form-data; boundary=a',
+      '--a\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\ntruncated',
+    ],
   ])('returns 400 for a body without a complete file (case %#)', async (contentType, body) => {
-    expect((await app.http.post('/media').set(app.author.headers).type(contentType).send(body)).status).toBe(400);
+    expect((await app.http.post('/media').set(app.author.headers).type(contentType).send(body)).status).toBe(
+      400,
+    );
   });
 
   it('refuses a guest', async () => {
@@ -71,7 +85,9 @@ describe('an upload', () => {
   });
 
   it('cannot be posted by another member', async () => {
-    expect((await app.sendPost({ photos: [await app.uploadPhoto(app.reader)] })).body.code).toBe('photo_unavailable');
+    expect((await app.sendPost({ photos: [await app.uploadPhoto(app.reader)] })).body.code).toBe(
+      'photo_unavailable',
+    );
   });
 
   it('cannot be used in a second post', async () => {

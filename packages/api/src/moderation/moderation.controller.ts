@@ -4,7 +4,14 @@ import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../posts/sequence-page.ts';
-import { reportQueueSchema, reportRequestSchema, reportTargetSchema, type ReportQueue, type ReportRequest, type ReportTarget } from './moderation.schemas.ts';
+import {
+  reportQueueSchema,
+  reportRequestSchema,
+  reportTargetSchema,
+  type ReportQueue,
+  type ReportRequest,
+  type ReportTarget,
+} from './moderation.schemas.ts';
 import { ModerationService } from './moderation.service.ts';
 
 @Controller()
@@ -14,7 +21,10 @@ export class ModerationController {
   @Post('reports')
   @Access('member')
   @HttpCode(204)
-  createReport(@Body({ schema: reportRequestSchema }) report: ReportRequest, @CurrentUser() user: AuthUser): Promise<void> {
+  createReport(
+    @Body({ schema: reportRequestSchema }) report: ReportRequest,
+    @CurrentUser() user: AuthUser,
+  ): Promise<void> {
     return this.moderationService.createReport(report, user.id);
   }
 

@@ -2,7 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
 import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../posts/sequence-page.ts';
-import type { ClosedReportStatus, ReportedContent, ReportQueue, ReportRequest, ReportTarget } from './moderation.schemas.ts';
+import type {
+  ClosedReportStatus,
+  ReportedContent,
+  ReportQueue,
+  ReportRequest,
+  ReportTarget,
+} from './moderation.schemas.ts';
 
 const IS_OPEN_REPORT_OF_TARGET = `post_id = $1 AND reply_id IS NOT DISTINCT FROM $2 AND status = 'open'`;
 
@@ -11,7 +17,12 @@ export class ModerationRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns false when the reporter has already reported the target. */
-  async insertReport(transaction: Queryable, { postId, replyId, reason }: ReportRequest, reporterId: string, createdAt: Date): Promise<boolean> {
+  async insertReport(
+    transaction: Queryable,
+    { postId, replyId, reason }: ReportRequest,
+    reporterId: string,
+    createdAt: Date,
+  ): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `INSERT INTO reports (post_id, reply_id, reporter_id, reason, created_at) VALUES ($1, $2, $3, $4, $5)
            ON CONFLICT DO NOTHING`,
@@ -29,7 +40,11 @@ export class ModerationRepository {
   }
 
   /** Returns false when the target has no open report. */
-  async closeReports(transaction: Queryable, { postId, replyId }: ReportTarget, status: ClosedReportStatus): Promise<boolean> {
+  async closeReports(
+    transaction: Queryable,
+    { postId, replyId }: ReportTarget,
+    status: ClosedReportStatus,
+  ): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `UPDATE reports SET status = $3 WHERE ${IS_OPEN_REPORT_OF_TARGET}`,
       [postId, replyId, status],

@@ -8,7 +8,9 @@ export const reportTargetSchema = z
   .object({ postId: z.uuid(), replyId: z.uuid().nullish().describe('Absent for the post itself.') })
   .meta({ id: 'ReportTarget' });
 
-export const reportRequestSchema = reportTargetSchema.extend({ reason: reportReasonSchema }).meta({ id: 'ReportRequest' });
+export const reportRequestSchema = reportTargetSchema
+  .extend({ reason: reportReasonSchema })
+  .meta({ id: 'ReportRequest' });
 
 const reportedContentSchema = contentSchema
   .extend({

@@ -28,12 +28,18 @@ export class ModerationService {
     return this.database.runTransaction(async (transaction) => {
       if ((await this.lockVisibleTarget(transaction, report, reporterId)) === reporterId)
         throw new ApiError('forbidden', `target (${targetId}) belongs to the reporter`);
-      if (!(await this.moderationRepository.insertReport(transaction, report, reporterId, this.clock.getTime())))
+      if (
+        !(await this.moderationRepository.insertReport(transaction, report, reporterId, this.clock.getTime()))
+      )
         throw new ApiError('already_reported', `target (${targetId}) already has a report by this member`);
       await this.rateLimitsService.consumeLimit(REPORT_LIMIT, reporterId, transaction);
 
       const reportCount = await this.moderationRepository.countOpenReports(transaction, report);
-      await this.setTargetState(transaction, report, reportCount >= AUTO_HIDE_REPORT_COUNT ? 'hidden' : 'reported');
+      await this.setTargetState(
+        transaction,
+        report,
+        reportCount >= AUTO_HIDE_REPORT_COUNT ? 'hidden' : 'reported',
+      );
     });
   }
 
@@ -52,13 +58,21 @@ export class ModerationService {
   }
 
   /** Returns the id of the target's author. */
-  private async lockVisibleTarget(transaction: Queryable, { postId, replyId }: ReportTarget, viewerId: string): Promise<string> {
+  private async lockVisibleTarget(
+    transaction: Queryable,
+    { postId, replyId }: ReportTarget,
+    viewerId: string,
+  ): Promise<string> {
     const postAuthorId = await this.postsService.lockVisiblePost(transaction, postId, viewerId);
     if (!replyId) return postAuthorId;
     return (await this.repliesService.getReply(transaction, { postId, replyId }, viewerId)).authorId;
   }
 
-  private setTargetState(transaction: Queryable, { postId, replyId }: ReportTarget, state: ContentState): Promise<void> {
+  private setTargetState(
+    transaction: Queryable,
+    { postId, replyId }: ReportTarget,
+    state: ContentState,
+  ): Promise<void> {
     return replyId
       ? this.repliesService.setReplyState(transaction, { postId, replyId }, state)
       : this.postsService.setPostState(transaction, postId, state);

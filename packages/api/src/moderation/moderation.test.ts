@@ -30,7 +30,10 @@ async function listReportStatuses() {
 }
 
 describe('POST /reports', () => {
-  it.each([[4, 'reported'], [5, 'hidden']])('sets the state after %i reports to %s', async (reportCount, state) => {
+  it.each([
+    [4, 'reported'],
+    [5, 'hidden'],
+  ])('sets the state after %i reports to %s', async (reportCount, state) => {
     await app.createReports(target, reportCount);
     expect(await getState()).toBe(state);
   });
@@ -59,7 +62,9 @@ describe('a hidden post', () => {
     ['the hall page', () => ({ hall: post.hallId })],
     ['the model page', () => ({ model: post.modelId })],
   ])('is listed in %s for its author only', async (_, getQuery) => {
-    const lists = await Promise.all([GUEST, app.reader, moderator, app.author].map((viewer) => app.listTexts(getQuery(), viewer)));
+    const lists = await Promise.all(
+      [GUEST, app.reader, moderator, app.author].map((viewer) => app.listTexts(getQuery(), viewer)),
+    );
     expect(lists).toEqual([[], [], [], ['Text']]);
   });
 
@@ -69,12 +74,18 @@ describe('a hidden post', () => {
     ['photo', () => post.photos[0]],
     ['thumbnail', () => `${post.photos[0]}/thumbnail`],
   ])('serves its %s to its author only', async (_, getPath) => {
-    const responses = await Promise.all([GUEST, app.reader, app.author].map(({ headers }) => app.http.get(getPath()).set(headers)));
+    const responses = await Promise.all(
+      [GUEST, app.reader, app.author].map(({ headers }) => app.http.get(getPath()).set(headers)),
+    );
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 200]);
   });
 
   it('takes no like, reply or report', async () => {
-    const responses = await Promise.all([app.http.post(`/posts/${post.id}/like`).set(app.reader.headers), app.sendReply(post), app.sendReport(target)]);
+    const responses = await Promise.all([
+      app.http.post(`/posts/${post.id}/like`).set(app.reader.headers),
+      app.sendReply(post),
+      app.sendReport(target),
+    ]);
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
   });
 
@@ -101,7 +112,17 @@ describe('the queue', () => {
     await app.createReports(target, 2);
     await app.sendReport({ ...target, reason: 'privacy' });
     expect(await listQueue()).toMatchObject([
-      { postId: post.id, replyId: null, text: 'Text', authorName: 'Author', photos: post.photos, reasons: [{ reason: 'spam', reportCount: 2 }, { reason: 'privacy', reportCount: 1 }] },
+      {
+        postId: post.id,
+        replyId: null,
+        text: 'Text',
+        authorName: 'Author',
+        photos: post.photos,
+        reasons: [
+          { reason: 'spam', reportCount: 2 },
+          { reason: 'privacy', reportCount: 1 },
+        ],
+      },
     ]);
   });
 
@@ -114,7 +135,11 @@ describe('the queue', () => {
   it('is emptied by Hide, which hides the post and actions the reports', async () => {
     await app.sendReport(target);
     await sendDecision('hide');
-    expect([await listQueue(), await getState(), await listReportStatuses()]).toEqual([[], 'hidden', ['actioned']]);
+    expect([await listQueue(), await getState(), await listReportStatuses()]).toEqual([
+      [],
+      'hidden',
+      ['actioned'],
+    ]);
   });
 
   it('keeps the first of two decisions', async () => {
@@ -125,7 +150,11 @@ describe('the queue', () => {
   });
 
   it('refuses a member', async () => {
-    const responses = await Promise.all([app.http.get('/moderation/reports').set(app.reader.headers), sendDecision('hide', target, app.reader), sendDecision('dismiss', target, app.reader)]);
+    const responses = await Promise.all([
+      app.http.get('/moderation/reports').set(app.reader.headers),
+      sendDecision('hide', target, app.reader),
+      sendDecision('dismiss', target, app.reader),
+    ]);
     expect(responses.map(({ status }) => status)).toEqual([403, 403, 403]);
   });
 });
@@ -139,11 +168,16 @@ describe('a reported reply', () => {
   });
 
   it('is listed in the queue', async () => {
-    expect(await listQueue()).toMatchObject([{ ...replyTarget, text: 'Reply', authorName: 'Reader', photos: [] }]);
+    expect(await listQueue()).toMatchObject([
+      { ...replyTarget, text: 'Reply', authorName: 'Reader', photos: [] },
+    ]);
   });
 
   it('is visible to its author only after five reports', async () => {
-    expect([await app.listReplies(post), await app.listReplies(post, app.reader)]).toMatchObject([[], [{ state: 'hidden' }]]);
+    expect([await app.listReplies(post), await app.listReplies(post, app.reader)]).toMatchObject([
+      [],
+      [{ state: 'hidden' }],
+    ]);
   });
 
   it('leaves the post visible, with a lower replyCount', async () => {

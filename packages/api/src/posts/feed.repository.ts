@@ -77,7 +77,9 @@ export class FeedRepository {
     for (const [name, column] of FILTER_COLUMNS) {
       if (filter[name] !== undefined) condition += ` AND posts.${column} = ${addParameter(filter[name])}`;
     }
-    const pageSql = filter.terms ? createSearchSql(condition, addParameter(filter.terms)) : createListSql(condition);
+    const pageSql = filter.terms
+      ? createSearchSql(condition, addParameter(filter.terms))
+      : createListSql(condition);
 
     const { rows } = await this.database.query<SequencedRow<FeedPost>>(
       `SELECT id, sequence, author_id AS "authorId", text, to_json(media_ids) AS photos, hall_id AS "hallId",

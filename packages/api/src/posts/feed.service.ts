@@ -43,7 +43,10 @@ export class FeedService {
   private async getModels(): Promise<MachineModel[]> {
     const nowMs = this.clock.getTime().getTime();
     if (nowMs >= this.modelCache.expiresAtMs)
-      this.modelCache = { models: await this.modelsService.listModels(), expiresAtMs: nowMs + MODEL_CACHE_DURATION_MS };
+      this.modelCache = {
+        models: await this.modelsService.listModels(),
+        expiresAtMs: nowMs + MODEL_CACHE_DURATION_MS,
+      };
     return this.modelCache.models;
   }
 }

@@ -44,7 +44,13 @@ describe('GET /posts', () => {
     expect(await app.listTexts({ hall: hallId, model: 'my-juggler-v', tag: 'lottery' })).toEqual(['Match']);
   });
 
-  it.each([{ cursor: 'x' }, { cursor: '9'.repeat(19) }, { q: '\0' }, { q: 'あ'.repeat(61) }, { tag: 'unknown' }])('returns 400 for %j', async (query) => {
+  it.each([
+    { cursor: 'x' },
+    { cursor: '9'.repeat(19) },
+    { q: '\0' },
+    { q: 'あ'.repeat(61) },
+    { tag: 'unknown' },
+  ])('returns 400 for %j', async (query) => {
     expect((await app.http.get('/posts').query(query)).status).toBe(400);
   });
 });
@@ -129,5 +135,8 @@ it('pages through matches on both sides of the recent rows', async () => {
   await insertPosts('満席a', 30);
   await insertPosts('#', 1000);
   await insertPosts('満席b', 30);
-  expect(await listAllTexts({ q: '満席' })).toEqual([...createDescendingTexts('満席b', 30), ...createDescendingTexts('満席a', 30)]);
+  expect(await listAllTexts({ q: '満席' })).toEqual([
+    ...createDescendingTexts('満席b', 30),
+    ...createDescendingTexts('満席a', 30),
+  ]);
 });

@@ -5,8 +5,18 @@ import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { FeedService } from './feed.service.ts';
 import {
-  likeStateSchema, postPageSchema, postParamsSchema, postQuerySchema, postRequestSchema, postSchema,
-  type FeedPost, type LikeState, type PostPage, type PostParams, type PostQuery, type PostRequest,
+  likeStateSchema,
+  postPageSchema,
+  postParamsSchema,
+  postQuerySchema,
+  postRequestSchema,
+  postSchema,
+  type FeedPost,
+  type LikeState,
+  type PostPage,
+  type PostParams,
+  type PostQuery,
+  type PostRequest,
 } from './posts.schemas.ts';
 import { PostsService } from './posts.service.ts';
 import { pageQuerySchema, type PageQuery } from './sequence-page.ts';
@@ -21,49 +31,70 @@ export class PostsController {
   @Get('posts')
   @Access('guest')
   @ResponseSchema(postPageSchema)
-  listPosts(@Query({ schema: postQuerySchema }) query: PostQuery, @CurrentUser() viewer?: AuthUser): Promise<PostPage> {
+  listPosts(
+    @Query({ schema: postQuerySchema }) query: PostQuery,
+    @CurrentUser() viewer?: AuthUser,
+  ): Promise<PostPage> {
     return this.feedService.listPosts(query, viewer?.id);
   }
 
   @Get('me/posts')
   @Access('member')
   @ResponseSchema(postPageSchema)
-  listOwnPosts(@Query({ schema: pageQuerySchema }) { cursor }: PageQuery, @CurrentUser() user: AuthUser): Promise<PostPage> {
+  listOwnPosts(
+    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
+    @CurrentUser() user: AuthUser,
+  ): Promise<PostPage> {
     return this.feedService.listOwnPosts(user.id, cursor);
   }
 
   @Get('posts/:postId')
   @Access('guest')
   @ResponseSchema(postSchema)
-  getPost(@Param({ schema: postParamsSchema }) { postId }: PostParams, @CurrentUser() viewer?: AuthUser): Promise<FeedPost> {
+  getPost(
+    @Param({ schema: postParamsSchema }) { postId }: PostParams,
+    @CurrentUser() viewer?: AuthUser,
+  ): Promise<FeedPost> {
     return this.feedService.getPost(postId, viewer?.id);
   }
 
   @Post('posts')
   @Access('member')
   @ResponseSchema(postSchema, 201)
-  createPost(@Body({ schema: postRequestSchema }) request: PostRequest, @CurrentUser() user: AuthUser): Promise<FeedPost> {
+  createPost(
+    @Body({ schema: postRequestSchema }) request: PostRequest,
+    @CurrentUser() user: AuthUser,
+  ): Promise<FeedPost> {
     return this.postsService.createPost(request, user.id);
   }
 
   @Delete('posts/:postId')
   @Access('member')
   @HttpCode(204)
-  deletePost(@Param({ schema: postParamsSchema }) { postId }: PostParams, @CurrentUser() user: AuthUser): Promise<void> {
+  deletePost(
+    @Param({ schema: postParamsSchema }) { postId }: PostParams,
+    @CurrentUser() user: AuthUser,
+  ): Promise<void> {
     return this.postsService.deletePost(postId, user.id);
   }
 
   @Post('posts/:postId/like')
   @Access('member')
   @ResponseSchema(likeStateSchema)
-  likePost(@Param({ schema: postParamsSchema }) { postId }: PostParams, @CurrentUser() user: AuthUser): Promise<LikeState> {
+  likePost(
+    @Param({ schema: postParamsSchema }) { postId }: PostParams,
+    @CurrentUser() user: AuthUser,
+  ): Promise<LikeState> {
     return this.postsService.setLike(postId, user.id, true);
   }
 
   @Delete('posts/:postId/like')
   @Access('member')
   @ResponseSchema(likeStateSchema)
-  unlikePost(@Param({ schema: postParamsSchema }) { postId }: PostParams, @CurrentUser() user: AuthUser): Promise<LikeState> {
+  unlikePost(
+    @Param({ schema: postParamsSchema }) { postId }: PostParams,
+    @CurrentUser() user: AuthUser,
+  ): Promise<LikeState> {
     return this.postsService.setLike(postId, user.id, false);
   }
 }

@@ -20,7 +20,16 @@ import { RepliesService } from './replies/replies.service.ts';
 @Module({
   imports: [AccountDeletionModule, HallsModule, MediaModule, ModelsModule, RateLimitsModule, RealtimeModule],
   controllers: [BlocksController, PostsController, RepliesController],
-  providers: [BlocksRepository, BlocksService, FeedRepository, FeedService, PostsRepository, PostsService, RepliesRepository, RepliesService],
+  providers: [
+    BlocksRepository,
+    BlocksService,
+    FeedRepository,
+    FeedService,
+    PostsRepository,
+    PostsService,
+    RepliesRepository,
+    RepliesService,
+  ],
   exports: [PostsService, RepliesService],
 })
 export class PostsModule {}

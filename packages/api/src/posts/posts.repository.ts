@@ -4,12 +4,21 @@ import { Database, type Queryable } from '../database/database.ts';
 import type { ContentState, PostRequest } from './posts.schemas.ts';
 import { createVisibilityCondition } from './visibility.sql.ts';
 
-export type NewPost = PostRequest & { authorId: string; mediaIds: string[] };
+export type NewPost = Omit<PostRequest, 'photos'> & { authorId: string; mediaIds: string[] };
 
 const SUBMITTED_COLUMNS = 'id, author_id, text, media_ids, hall_id, model_id, tag, play_report';
 
 function getSubmittedValues(post: NewPost): unknown[] {
-  return [post.id, post.authorId, post.text, post.mediaIds, post.hallId, post.modelId, post.tag, post.playReport];
+  return [
+    post.id,
+    post.authorId,
+    post.text,
+    post.mediaIds,
+    post.hallId,
+    post.modelId,
+    post.tag,
+    post.playReport,
+  ];
 }
 
 @Injectable()
@@ -49,7 +58,11 @@ export class PostsRepository {
   }
 
   /** Returns the author's id, or undefined when the viewer cannot see the post. */
-  async lockVisiblePost(transaction: Queryable, postId: string, viewerId: string): Promise<string | undefined> {
+  async lockVisiblePost(
+    transaction: Queryable,
+    postId: string,
+    viewerId: string,
+  ): Promise<string | undefined> {
     const { rows } = await transaction.query<{ authorId: string }>(
       `SELECT author_id AS "authorId" FROM posts
         WHERE id = $2 AND ${createVisibilityCondition('posts')}
@@ -64,7 +77,12 @@ export class PostsRepository {
   }
 
   /** Returns the new like_count. Repeating a call changes nothing. */
-  async updateLike(transaction: Queryable, postId: string, userId: string, isLiked: boolean): Promise<number> {
+  async updateLike(
+    transaction: Queryable,
+    postId: string,
+    userId: string,
+    isLiked: boolean,
+  ): Promise<number> {
     const changeSql = isLiked
       ? 'INSERT INTO post_likes (post_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING 1'
       : 'DELETE FROM post_likes WHERE post_id = $1 AND user_id = $2 RETURNING -1';

@@ -12,7 +12,10 @@ const postTagSchema = z.enum(POST_TAGS).meta({ id: 'PostTag' });
 
 const contentStateSchema = z.enum(['visible', 'reported', 'hidden']).meta({ id: 'ContentState' });
 
-const distributionSchema = probsSchema.refine((probs) => Math.abs(sumValues(probs) - 1) <= PROBS_SUM_TOLERANCE, 'must sum to 1');
+const distributionSchema = probsSchema.refine(
+  (probs) => Math.abs(sumValues(probs) - 1) <= PROBS_SUM_TOLERANCE,
+  'must sum to 1',
+);
 
 const playReportSchema = snapshotSchema
   .pick({ games: true, big: true, reg: true })
@@ -62,7 +65,10 @@ export const postRequestSchema = z
     tag: postTagSchema,
     playReport: playReportSchema.nullable().default(null),
   })
-  .refine(({ playReport, modelId }) => !playReport || modelId, { path: ['modelId'], error: 'is required with playReport' })
+  .refine(({ playReport, modelId }) => !playReport || modelId, {
+    path: ['modelId'],
+    error: 'is required with playReport',
+  })
   .meta({ id: 'PostRequest' });
 
 export const postQuerySchema = pageQuerySchema.extend({

@@ -16,7 +16,12 @@ import { PostsRepository, type NewPost } from './posts.repository.ts';
 import type { ContentState, FeedPost, LikeState, PostRequest } from './posts.schemas.ts';
 
 /** Counted apart from the posts, so a deletion does not restore the allowance. */
-const POST_LIMIT: RateLimit = { scope: 'post', limit: DAILY_POST_LIMIT, period: 'day', errorCode: 'post_limit_reached' };
+const POST_LIMIT: RateLimit = {
+  scope: 'post',
+  limit: DAILY_POST_LIMIT,
+  period: 'day',
+  errorCode: 'post_limit_reached',
+};
 
 @Injectable()
 export class PostsService {
@@ -32,7 +37,9 @@ export class PostsService {
     private readonly realtimeService: RealtimeService,
     accountDeletionService: AccountDeletionService,
   ) {
-    accountDeletionService.registerHandler((transaction, userId) => postsRepository.deleteUserReactions(transaction, userId));
+    accountDeletionService.registerHandler((transaction, userId) =>
+      postsRepository.deleteUserReactions(transaction, userId),
+    );
   }
 
   /** Repeating a request returns the stored post and has no other effect. */
@@ -58,7 +65,10 @@ export class PostsService {
   setLike(postId: string, userId: string, isLiked: boolean): Promise<LikeState> {
     return this.database.runTransaction(async (transaction) => {
       await this.lockVisiblePost(transaction, postId, userId);
-      return { isLiked, likeCount: await this.postsRepository.updateLike(transaction, postId, userId, isLiked) };
+      return {
+        isLiked,
+        likeCount: await this.postsRepository.updateLike(transaction, postId, userId, isLiked),
+      };
     });
   }
 

@@ -7,7 +7,14 @@ import { connectSocket, waitForEvent } from '../../test/support/sockets.ts';
 
 const app = useFeedApp();
 
-const PLAY_REPORT = { games: 3000, big: 12, reg: 10, probs: [0.1, 0.1, 0.2, 0.2, 0.2, 0.2], isCountsOnly: true, typicalHallProbs: [0.3, 0.3, 0.2, 0.1, 0.05, 0.05] };
+const PLAY_REPORT = {
+  games: 3000,
+  big: 12,
+  reg: 10,
+  probs: [0.1, 0.1, 0.2, 0.2, 0.2, 0.2],
+  isCountsOnly: true,
+  typicalHallProbs: [0.3, 0.3, 0.2, 0.1, 0.05, 0.05],
+};
 
 function sendPosts(postCount) {
   return Promise.all(Array.from({ length: postCount }, () => app.sendPost()));
@@ -17,11 +24,26 @@ describe('POST /posts', () => {
   it('stores the post with its hall, model, photos and play report', async () => {
     const hall = await createHall(app);
     const photos = [await app.uploadPhoto(), await app.uploadPhoto()];
-    const fields = { text: '朝一', tag: 'lottery', hallId: hall.id, modelId: 'my-juggler-v', photos, playReport: PLAY_REPORT };
+    const fields = {
+      text: '朝一',
+      tag: 'lottery',
+      hallId: hall.id,
+      modelId: 'my-juggler-v',
+      photos,
+      playReport: PLAY_REPORT,
+    };
     const post = await app.createPost(fields);
     expect(await app.getPost(post)).toEqual({
-      ...fields, id: post.id, authorId: app.author.id, authorName: 'Author', hallName: hall.name,
-      createdAt: app.clock.getTime().toISOString(), likeCount: 0, replyCount: 0, isLiked: false, state: 'visible',
+      ...fields,
+      id: post.id,
+      authorId: app.author.id,
+      authorName: 'Author',
+      hallName: hall.name,
+      createdAt: app.clock.getTime().toISOString(),
+      likeCount: 0,
+      replyCount: 0,
+      isLiked: false,
+      state: 'visible',
     });
   });
 
@@ -44,7 +66,10 @@ describe('POST /posts', () => {
     ['photos', { photos: Array.from({ length: 5 }, () => `/media/${randomUUID()}`) }],
     ['photos.0', { photos: ['photo.jpg'] }],
     ['modelId', { playReport: PLAY_REPORT }],
-    ['playReport.probs', { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, probs: [1, 1, 1, 1, 1, 1] } }],
+    [
+      'playReport.probs',
+      { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, probs: [1, 1, 1, 1, 1, 1] } },
+    ],
   ])('names the invalid field %s (case %#)', async (field, overrides) => {
     expect(await app.sendPost(overrides)).toMatchObject({ status: 400, body: { details: { field } } });
   });
@@ -54,7 +79,12 @@ describe('POST /posts', () => {
   });
 
   it('stores one post for concurrent repeats of a request', async () => {
-    const request = { id: randomUUID(), photos: [await app.uploadPhoto()], modelId: 'my-juggler-v', playReport: PLAY_REPORT };
+    const request = {
+      id: randomUUID(),
+      photos: [await app.uploadPhoto()],
+      modelId: 'my-juggler-v',
+      playReport: PLAY_REPORT,
+    };
     await Promise.all([app.createPost(request), app.createPost(request), app.createPost(request)]);
     expect(await app.listTexts()).toHaveLength(1);
   });
@@ -118,7 +148,8 @@ describe('DELETE /posts/:postId', () => {
 });
 
 describe('likes', () => {
-  const sendLike = (method, post, member) => app.http[method](`/posts/${post.id}/like`).set(member.headers).expect(200);
+  const sendLike = (method, post, member) =>
+    app.http[method](`/posts/${post.id}/like`).set(member.headers).expect(200);
 
   it('counts each member once under concurrent repeats', async () => {
     const post = await app.createPost();
@@ -130,7 +161,10 @@ describe('likes', () => {
   it('sets isLiked for the member who liked only', async () => {
     const post = await app.createPost();
     await sendLike('post', post, app.reader);
-    expect([(await app.getPost(post, app.reader)).isLiked, (await app.getPost(post, app.author)).isLiked]).toEqual([true, false]);
+    expect([
+      (await app.getPost(post, app.reader)).isLiked,
+      (await app.getPost(post, app.author)).isLiked,
+    ]).toEqual([true, false]);
   });
 
   it('subtracts a like once when it is removed twice', async () => {

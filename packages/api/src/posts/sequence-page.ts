@@ -6,7 +6,12 @@ const PAGE_SIZE = 20;
 export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
 
 /** A cursor is a `sequence` value; 18 digits always fit in a bigint. */
-export const pageQuerySchema = z.object({ cursor: z.string().regex(/^\d{1,18}$/).optional() });
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional(),
+});
 
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 export type SequencedRow<Item> = Item & { sequence: string };

@@ -23,23 +23,47 @@ export function useFeedApp() {
 
   return Object.assign(app, {
     sendPost: (overrides, member = app.author) =>
-      app.http.post('/posts').set(member.headers).send({ id: randomUUID(), text: 'Text', tag: 'other', ...overrides }),
+      app.http
+        .post('/posts')
+        .set(member.headers)
+        .send({ id: randomUUID(), text: 'Text', tag: 'other', ...overrides }),
     createPost: async (overrides, member) => (await app.sendPost(overrides, member).expect(201)).body,
-    getPost: async (post, viewer = GUEST) => (await app.http.get(`/posts/${post.id}`).set(viewer.headers)).body,
+    getPost: async (post, viewer = GUEST) =>
+      (await app.http.get(`/posts/${post.id}`).set(viewer.headers)).body,
     listTexts: async (query, viewer = GUEST) =>
-      (await app.http.get('/posts').query(query ?? {}).set(viewer.headers).expect(200)).body.items.map(({ text }) => text),
+      (
+        await app.http
+          .get('/posts')
+          .query(query ?? {})
+          .set(viewer.headers)
+          .expect(200)
+      ).body.items.map(({ text }) => text),
     sendReply: (post, overrides, member = app.reader) =>
-      app.http.post(`/posts/${post.id}/replies`).set(member.headers).send({ id: randomUUID(), text: 'Reply', ...overrides }),
-    listReplies: async (post, viewer = GUEST) => (await app.http.get(`/posts/${post.id}/replies`).set(viewer.headers)).body.items,
+      app.http
+        .post(`/posts/${post.id}/replies`)
+        .set(member.headers)
+        .send({ id: randomUUID(), text: 'Reply', ...overrides }),
+    listReplies: async (post, viewer = GUEST) =>
+      (await app.http.get(`/posts/${post.id}/replies`).set(viewer.headers)).body.items,
     sendFile: (buffer, member = app.author) =>
       app.http.post('/media').set(member.headers).attach('file', buffer, 'photo.jpg'),
-    uploadPhoto: async (member) => (await app.sendFile(await createImage().jpeg().toBuffer(), member).expect(201)).body.url,
+    uploadPhoto: async (member) =>
+      (await app.sendFile(await createImage().jpeg().toBuffer(), member).expect(201)).body.url,
     listMediaFiles: async (url) =>
-      (await readdir(app.config.MEDIA_DIRECTORY, { recursive: true })).filter((path) => path.includes(url.split('/').at(-1))),
+      (await readdir(app.config.MEDIA_DIRECTORY, { recursive: true })).filter((path) =>
+        path.includes(url.split('/').at(-1)),
+      ),
     sendReport: (target, member = app.reader) =>
-      app.http.post('/reports').set(member.headers).send({ reason: 'spam', ...target }),
+      app.http
+        .post('/reports')
+        .set(member.headers)
+        .send({ reason: 'spam', ...target }),
     /** Reports `target` concurrently, as `reportCount` new members. */
     createReports: (target, reportCount) =>
-      Promise.all(Array.from({ length: reportCount }, async () => app.sendReport(target, await createMember(app)).expect(204))),
+      Promise.all(
+        Array.from({ length: reportCount }, async () =>
+          app.sendReport(target, await createMember(app)).expect(204),
+        ),
+      ),
   });
 }

@@ -28,7 +28,10 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
   return (
     <>
       <ScreenScrollView>
-        <View className="gap-3" style={{ pointerEvents: isPublishing ? 'none' : 'auto', opacity: isPublishing ? 0.6 : 1 }}>
+        <View
+          className="gap-3"
+          style={{ pointerEvents: isPublishing ? 'none' : 'auto', opacity: isPublishing ? 0.6 : 1 }}
+        >
           <View className="-mb-2 gap-1">
             <TextField
               multiline
@@ -47,7 +50,12 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
             <SectionTitle title={t('compose.tag')} />
             <View className="flex-row flex-wrap gap-x-2">
               {POST_TAGS.map((tag) => (
-                <Chip key={tag} label={t(`feed.${tag}`)} isSelected={tag === draft.tag} onPress={() => updateDraft({ tag })} />
+                <Chip
+                  key={tag}
+                  label={t(`feed.${tag}`)}
+                  isSelected={tag === draft.tag}
+                  onPress={() => updateDraft({ tag })}
+                />
               ))}
             </View>
           </View>
@@ -56,15 +64,30 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
             <Text variant="caption" color="textTertiary" className="text-center">
               {t('compose.publicNotice')}
             </Text>
-            <Button variant="plain" size="small" label={t('compose.rules')} onPress={() => navigation.navigate('CommunityRules')} />
+            <Button
+              variant="plain"
+              size="small"
+              label={t('compose.rules')}
+              onPress={() => navigation.navigate('CommunityRules')}
+            />
           </View>
         </View>
       </ScreenScrollView>
       <View aria-live="polite" className="px-4">
-        <PublishStatus uploadProgress={isPublishing && draft.photosLocal.length > 0 ? uploadProgress : undefined} error={error} />
+        <PublishStatus
+          uploadProgress={isPublishing && draft.photosLocal.length > 0 ? uploadProgress : undefined}
+          error={error}
+        />
       </View>
       <ScreenFooter>
-        <Button icon="send" label={t('compose.publish')} onPress={publishDraft} isDisabled={length === 0 || length > MAX_POST_LENGTH || draftPhotos.isAdding} isLoading={isPublishing} className="flex-1" />
+        <Button
+          icon="send"
+          label={t('compose.publish')}
+          onPress={publishDraft}
+          isDisabled={length === 0 || length > MAX_POST_LENGTH || draftPhotos.isAdding}
+          isLoading={isPublishing}
+          className="flex-1"
+        />
       </ScreenFooter>
     </>
   );

@@ -25,17 +25,38 @@ export function DraftAttachmentFields({ draft, onChange }: DraftAttachmentFields
   return (
     <>
       <Card className="gap-1 px-4 py-1">
-        <HallField isOptional value={hallId === null ? null : { id: hallId, name: hallName ?? '' }} onChange={(hall) => onChange({ hallId: hall?.id ?? null, hallName: hall?.name ?? null })} />
+        <HallField
+          isOptional
+          value={hallId === null ? null : { id: hallId, name: hallName ?? '' }}
+          onChange={(hall) => onChange({ hallId: hall?.id ?? null, hallName: hall?.name ?? null })}
+        />
         <View className="h-px bg-border" />
-        <ModelField value={modelId} onChange={(newModelId) => onChange({ modelId: newModelId, playReport: newModelId === modelId ? playReport : null })} />
+        <ModelField
+          value={modelId}
+          onChange={(newModelId) =>
+            onChange({ modelId: newModelId, playReport: newModelId === modelId ? playReport : null })
+          }
+        />
       </Card>
       {playReport ? (
         <View>
           <PlayReportCard modelId={modelId} report={playReport} />
-          <Button variant="plain" size="small" label={t('compose.removeReport')} onPress={() => onChange({ playReport: null })} className="self-end" />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('compose.removeReport')}
+            onPress={() => onChange({ playReport: null })}
+            className="self-end"
+          />
         </View>
       ) : (
-        <Button variant="secondary" size="small" icon="stats-chart" label={t('compose.attachReport')} onPress={() => setIsSheetOpen(true)} />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="stats-chart"
+          label={t('compose.attachReport')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && <SessionReportSheet onSelect={attachReport} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -36,7 +36,13 @@ export function DraftCard({ draft, onEdit, onDelete }: DraftCardProps): ReactEle
           </Text>
         </View>
       </Card>
-      <IconButton icon="trash-outline" color="textTertiary" label={t('common.delete')} onPress={onDelete} className="absolute right-1.5 top-1.5" />
+      <IconButton
+        icon="trash-outline"
+        color="textTertiary"
+        label={t('common.delete')}
+        onPress={onDelete}
+        className="absolute right-1.5 top-1.5"
+      />
     </View>
   );
 }

@@ -13,7 +13,11 @@ export function DraftsChip(): ReactElement | null {
   if (draftCount === 0) return null;
   return (
     <View className="pr-2">
-      <Chip icon="document-text-outline" label={`${t('compose.drafts')} ${draftCount}`} onPress={() => navigation.navigate('Drafts')} />
+      <Chip
+        icon="document-text-outline"
+        label={`${t('compose.drafts')} ${draftCount}`}
+        onPress={() => navigation.navigate('Drafts')}
+      />
     </View>
   );
 }

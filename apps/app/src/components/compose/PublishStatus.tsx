@@ -25,5 +25,14 @@ export function PublishStatus({ uploadProgress, error }: PublishStatusProps): Re
     );
   }
   if (!isOnline) return <Notice tone="warning" icon="cloud-offline" message={t('compose.offlineNotice')} />;
-  return error && <Notice tone="error" icon="alert-circle" title={t('compose.failedTitle')} message={getErrorMessage(error)} />;
+  return (
+    error && (
+      <Notice
+        tone="error"
+        icon="alert-circle"
+        title={t('compose.failedTitle')}
+        message={getErrorMessage(error)}
+      />
+    )
+  );
 }

@@ -20,8 +20,14 @@ type SessionRowProps = { session: PlaySession; onPress: () => void };
 function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
   const language = useLanguage();
   const { name } = useMachine(session);
-  const description = joinDetails(formatDateTime(session.startedAt, language), `${formatNumber(session.games)}G`, session.hallName);
-  return <ListRow icon="stats-chart" tone="primary" title={name} description={description} onPress={onPress} />;
+  const description = joinDetails(
+    formatDateTime(session.startedAt, language),
+    `${formatNumber(session.games)}G`,
+    session.hallName,
+  );
+  return (
+    <ListRow icon="stats-chart" tone="primary" title={name} description={description} onPress={onPress} />
+  );
 }
 
 type SessionReportSheetProps = { onSelect: (report: SessionReport) => void; onClose: () => void };
@@ -33,7 +39,9 @@ export function SessionReportSheet({ onSelect, onClose }: SessionReportSheetProp
     .slice(0, RECENT_SESSION_COUNT)
     .flatMap(({ session }) => {
       const report = createSessionReport(session, models);
-      return report ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />] : [];
+      return report
+        ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />]
+        : [];
     });
 
   return (
@@ -41,7 +49,15 @@ export function SessionReportSheet({ onSelect, onClose }: SessionReportSheetProp
       <Text variant="bodySmall" color="textTertiary">
         {t('compose.playReportBody')}
       </Text>
-      {rows.length > 0 ? <View>{rows}</View> : <EmptyState icon="stats-chart" title={t('compose.noSessionsTitle')} message={t('compose.noSessionsBody')} />}
+      {rows.length > 0 ? (
+        <View>{rows}</View>
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          title={t('compose.noSessionsTitle')}
+          message={t('compose.noSessionsBody')}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -19,11 +19,23 @@ export function BlockedUserList(): ReactElement {
           <Text variant="label" className="flex-1">
             {displayName}
           </Text>
-          <Button variant="secondary" size="small" label={t('moderation.unblock')} onPress={() => unblockUser(id)} isLoading={isPending && pendingUserId === id} />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('moderation.unblock')}
+            onPress={() => unblockUser(id)}
+            isLoading={isPending && pendingUserId === id}
+          />
         </View>
       )}
       skeleton={<Skeleton className="mt-3 h-14" />}
-      emptyState={<EmptyState icon="people" title={t('moderation.noBlocksTitle')} message={t('moderation.noBlocksBody')} />}
+      emptyState={
+        <EmptyState
+          icon="people"
+          title={t('moderation.noBlocksTitle')}
+          message={t('moderation.noBlocksBody')}
+        />
+      }
     />
   );
 }

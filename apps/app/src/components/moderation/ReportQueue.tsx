@@ -14,7 +14,14 @@ export function ReportQueue(): ReactElement {
       // The key keeps an open confirmation from passing to other content when the row is recycled.
       renderItem={(content) => <ReportedContentCard key={content.id} content={content} />}
       skeleton={<Skeleton className="mt-3 h-48" />}
-      emptyState={<EmptyState icon="shield-checkmark" tone="success" title={t('moderation.emptyTitle')} message={t('moderation.emptyBody')} />}
+      emptyState={
+        <EmptyState
+          icon="shield-checkmark"
+          tone="success"
+          title={t('moderation.emptyTitle')}
+          message={t('moderation.emptyBody')}
+        />
+      }
     />
   );
 }

@@ -10,7 +10,14 @@ type ReportSheetProps = { onSubmit: (reason: ReportReason) => void; isSending: b
 export function ReportSheet({ onSubmit, isSending, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
-  const footer = <Button label={t('moderation.sendReport')} onPress={() => selectedReason && onSubmit(selectedReason)} isDisabled={!selectedReason} isLoading={isSending} />;
+  const footer = (
+    <Button
+      label={t('moderation.sendReport')}
+      onPress={() => selectedReason && onSubmit(selectedReason)}
+      isDisabled={!selectedReason}
+      isLoading={isSending}
+    />
+  );
   return (
     <BottomSheet title={t('moderation.reportTitle')} onClose={onClose} footer={footer}>
       <Text variant="bodySmall" color="textTertiary">
@@ -18,7 +25,12 @@ export function ReportSheet({ onSubmit, isSending, onClose }: ReportSheetProps):
       </Text>
       <View role="radiogroup">
         {REPORT_REASONS.map((reason) => (
-          <OptionRow key={reason} title={t(`moderation.${reason}`)} isSelected={reason === selectedReason} onPress={() => setSelectedReason(reason)} />
+          <OptionRow
+            key={reason}
+            title={t(`moderation.${reason}`)}
+            isSelected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
         ))}
       </View>
     </BottomSheet>

@@ -63,7 +63,9 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
           <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
         )}
         <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
-        {createSessionReport(session, models) && <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />}
+        {createSessionReport(session, models) && (
+          <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />
+        )}
         <ListRow
           icon="trash"
           tone="error"

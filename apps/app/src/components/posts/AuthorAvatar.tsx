@@ -11,7 +11,11 @@ type AuthorAvatarProps = { userId: string; name: string };
 export function AuthorAvatar({ userId, name }: AuthorAvatarProps): ReactElement {
   const { container, content } = TONES[AVATAR_TONES[userId.charCodeAt(0) % AVATAR_TONES.length]];
   return (
-    <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full" style={{ backgroundColor: COLORS[container] }}>
+    <View
+      aria-hidden
+      className="h-10 w-10 items-center justify-center rounded-full"
+      style={{ backgroundColor: COLORS[container] }}
+    >
       <Text variant="label" color={content} allowFontScaling={false}>
         {Array.from(name)[0]}
       </Text>

@@ -19,7 +19,12 @@ type ContentMenuProps = {
   onRemoved: (contentId: string) => void;
 };
 
-export function ContentMenu({ state: { content, step }, onChange, onTranslate, onRemoved }: ContentMenuProps): ReactElement {
+export function ContentMenu({
+  state: { content, step },
+  onChange,
+  onTranslate,
+  onRemoved,
+}: ContentMenuProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const requireMember = useRequireMember();
@@ -39,27 +44,57 @@ export function ContentMenu({ state: { content, step }, onChange, onTranslate, o
     onTranslate(content.id);
   }
 
-  if (step === 'report') return <ReportSheet onSubmit={reportContent} isSending={isPending} onClose={closeMenu} />;
+  if (step === 'report')
+    return <ReportSheet onSubmit={reportContent} isSending={isPending} onClose={closeMenu} />;
   if (step === 'block') {
     return (
-      <ConfirmSheet title={t('moderation.blockTitle', { name: content.authorName })} message={t('moderation.blockBody')} confirmLabel={t('moderation.block')} onConfirm={blockAuthor} isLoading={isPending} onClose={closeMenu} />
+      <ConfirmSheet
+        title={t('moderation.blockTitle', { name: content.authorName })}
+        message={t('moderation.blockBody')}
+        confirmLabel={t('moderation.block')}
+        onConfirm={blockAuthor}
+        isLoading={isPending}
+        onClose={closeMenu}
+      />
     );
   }
   if (step === 'delete') {
     return (
-      <ConfirmSheet title={t('postId' in content ? 'feed.deleteReplyTitle' : 'feed.deletePostTitle')} message={t('feed.deleteBody')} confirmLabel={t('common.delete')} onConfirm={deleteContent} isLoading={isPending} onClose={closeMenu} />
+      <ConfirmSheet
+        title={t('postId' in content ? 'feed.deleteReplyTitle' : 'feed.deletePostTitle')}
+        message={t('feed.deleteBody')}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteContent}
+        isLoading={isPending}
+        onClose={closeMenu}
+      />
     );
   }
   return (
     <BottomSheet title={content.authorName} onClose={closeMenu}>
       <View>
-        <ListRow icon="language" title={t('feed.translate')} description={t('feed.translateNotice')} onPress={translateContent} />
+        <ListRow
+          icon="language"
+          title={t('feed.translate')}
+          description={t('feed.translateNotice')}
+          onPress={translateContent}
+        />
         {content.authorId === user?.id ? (
           <ListRow icon="trash" tone="error" title={t('common.delete')} onPress={() => openStep('delete')} />
         ) : (
           <>
-            <ListRow icon="flag" tone="warning" title={t('moderation.report')} onPress={() => openStep('report')} />
-            <ListRow icon="ban" tone="error" title={t('moderation.block')} onPress={() => openStep('block')} />
+            <ListRow
+              icon="flag"
+              tone="warning"
+              title={t('moderation.report')}
+              onPress={() => openStep('report')}
+            />
+            <ListRow
+              icon="ban"
+              tone="error"
+              title={t('moderation.block')}
+              onPress={() => openStep('block')}
+            />
           </>
         )}
       </View>

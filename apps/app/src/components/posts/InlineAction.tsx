@@ -12,7 +12,14 @@ type InlineActionProps = Pick<PressableProps, 'aria-label' | 'aria-selected'> & 
 };
 
 /** A small icon and label inside a full-size touch target. */
-export function InlineAction({ icon, iconSize = 15, text, color, onPress, ...props }: InlineActionProps): ReactElement {
+export function InlineAction({
+  icon,
+  iconSize = 15,
+  text,
+  color,
+  onPress,
+  ...props
+}: InlineActionProps): ReactElement {
   return (
     <Pressable
       role="button"

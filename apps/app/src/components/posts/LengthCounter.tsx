@@ -16,5 +16,7 @@ export function LengthCounter({ text, maxLength }: LengthCounterProps): ReactEle
       </Text>
     );
   }
-  return <Text variant="figureTiny" color="textTertiary" className="text-right">{`${length} / ${maxLength}`}</Text>;
+  return (
+    <Text variant="figureTiny" color="textTertiary" className="text-right">{`${length} / ${maxLength}`}</Text>
+  );
 }

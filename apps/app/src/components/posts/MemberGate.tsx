@@ -12,5 +12,12 @@ export function MemberGate({ children }: MemberGateProps): ReactElement {
   const navigation = useNavigation();
   const { user } = useAccount();
   if (user) return children;
-  return <EmptyState icon="person-circle" title={t('feed.signInTitle')} message={t('feed.signInBody')} action={{ label: t('feed.signIn'), onPress: () => navigation.navigate('SignIn') }} />;
+  return (
+    <EmptyState
+      icon="person-circle"
+      title={t('feed.signInTitle')}
+      message={t('feed.signInBody')}
+      action={{ label: t('feed.signIn'), onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
 }

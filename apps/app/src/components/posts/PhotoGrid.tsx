@@ -8,7 +8,15 @@ import { usePhotoSource } from '@/hooks/use-photo-source';
 import { PhotoViewer } from './PhotoViewer';
 
 /** The photo indexes in each column, by photo count. */
-const COLUMN_LAYOUTS: Record<number, number[][]> = { 1: [[0]], 2: [[0], [1]], 3: [[0], [1, 2]], 4: [[0, 2], [1, 3]] };
+const COLUMN_LAYOUTS: Record<number, number[][]> = {
+  1: [[0]],
+  2: [[0], [1]],
+  3: [[0], [1, 2]],
+  4: [
+    [0, 2],
+    [1, 3],
+  ],
+};
 
 type PhotoGridProps = { content: Pick<Post, 'photos' | 'state'> };
 
@@ -19,7 +27,10 @@ export function PhotoGrid({ content: { photos, state } }: PhotoGridProps): React
   if (photos.length === 0) return null;
 
   return (
-    <View className="w-full flex-row gap-0.5 overflow-hidden rounded-card border border-border" style={{ aspectRatio: 16 / 10 }}>
+    <View
+      className="w-full flex-row gap-0.5 overflow-hidden rounded-card border border-border"
+      style={{ aspectRatio: 16 / 10 }}
+    >
       {COLUMN_LAYOUTS[photos.length].map((photoIndexes) => (
         <View key={photoIndexes[0]} className="flex-1 gap-0.5">
           {photoIndexes.map((index) => (
@@ -31,12 +42,22 @@ export function PhotoGrid({ content: { photos, state } }: PhotoGridProps): React
               className="flex-1 items-center justify-center bg-surfaceRaised active:opacity-70"
             >
               <Icon name="image-outline" color="textTertiary" />
-              <Image source={getPhotoSource(`${photos[index]}/thumbnail`)} recyclingKey={photos[index]} style={StyleSheet.absoluteFill} />
+              <Image
+                source={getPhotoSource(`${photos[index]}/thumbnail`)}
+                recyclingKey={photos[index]}
+                style={StyleSheet.absoluteFill}
+              />
             </Pressable>
           ))}
         </View>
       ))}
-      {openIndex !== undefined && <PhotoViewer sources={photos.map(getPhotoSource)} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />}
+      {openIndex !== undefined && (
+        <PhotoViewer
+          sources={photos.map(getPhotoSource)}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
     </View>
   );
 }

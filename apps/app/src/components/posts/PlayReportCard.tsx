@@ -18,7 +18,9 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, counters } = useMachine({ modelId, modelName: t('compose.playReport'), machineKind: 'slot' });
-  const bonusTexts = counters.map((counter) => counter.role !== 'koyaku' && `${getCatalogLabel(counter, language)} ${report[counter.role]}`);
+  const bonusTexts = counters.map(
+    (counter) => counter.role !== 'koyaku' && `${getCatalogLabel(counter, language)} ${report[counter.role]}`,
+  );
   const typicalHallText = `${t('estimate.inTypicalHall')} ${formatPercent(getHighProbability(report.typicalHallProbs))}`;
 
   return (

@@ -28,10 +28,23 @@ export function PostActionBar({ post, onReply }: PostActionBarProps): ReactEleme
         />
       </View>
       <View className="flex-1 items-start">
-        <InlineAction icon="chatbubble-outline" iconSize={ICON_SIZE} color="textTertiary" text={formatNumber(replyCount)} aria-label={t('feed.replies', { replyCount })} onPress={onReply} />
+        <InlineAction
+          icon="chatbubble-outline"
+          iconSize={ICON_SIZE}
+          color="textTertiary"
+          text={formatNumber(replyCount)}
+          aria-label={t('feed.replies', { replyCount })}
+          onPress={onReply}
+        />
       </View>
       {post.state !== 'hidden' && (
-        <InlineAction icon="share-outline" iconSize={ICON_SIZE} color="textTertiary" aria-label={t('common.share')} onPress={sharePost} />
+        <InlineAction
+          icon="share-outline"
+          iconSize={ICON_SIZE}
+          color="textTertiary"
+          aria-label={t('common.share')}
+          onPress={sharePost}
+        />
       )}
     </View>
   );

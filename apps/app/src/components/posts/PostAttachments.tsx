@@ -24,10 +24,20 @@ export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
       {(hallId !== null || model) && (
         <View className="-my-2.5 flex-row gap-3">
           {hallId !== null && (
-            <InlineAction icon="location" color="onSecondaryContainer" text={hallName ?? ''} onPress={() => navigation.navigate('Hall', { hallId })} />
+            <InlineAction
+              icon="location"
+              color="onSecondaryContainer"
+              text={hallName ?? ''}
+              onPress={() => navigation.navigate('Hall', { hallId })}
+            />
           )}
           {model && (
-            <InlineAction icon="pricetag" color="onSecondaryContainer" text={getModelName(model, language)} onPress={() => navigation.navigate('Model', { modelId: model.id })} />
+            <InlineAction
+              icon="pricetag"
+              color="onSecondaryContainer"
+              text={getModelName(model, language)}
+              onPress={() => navigation.navigate('Model', { modelId: model.id })}
+            />
           )}
         </View>
       )}

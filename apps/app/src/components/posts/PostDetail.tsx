@@ -38,7 +38,12 @@ export function PostDetail({ post, isTranslated, onTranslate, onReply }: PostDet
         <TranslationCard text={post.text} />
       ) : (
         <View className="-my-3 items-start">
-          <InlineAction icon="language" color="onPrimaryContainer" text={t('feed.translate')} onPress={onTranslate} />
+          <InlineAction
+            icon="language"
+            color="onPrimaryContainer"
+            text={t('feed.translate')}
+            onPress={onTranslate}
+          />
         </View>
       )}
       <PostAttachments post={post} />

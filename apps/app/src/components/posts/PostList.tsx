@@ -33,7 +33,11 @@ export function PostList({ list, emptyState, draftSource, ref }: PostListProps):
         list={list}
         renderItem={(post) => <PostRow post={post} />}
         skeleton={<PostSkeleton rowCount={5} />}
-        emptyState={emptyState ?? <EmptyState icon="chatbubbles" title={t('feed.emptyTitle')} message={t('feed.emptyBody')} />}
+        emptyState={
+          emptyState ?? (
+            <EmptyState icon="chatbubbles" title={t('feed.emptyTitle')} message={t('feed.emptyBody')} />
+          )
+        }
         bottomPadding={COMPOSE_BUTTON_CLEARANCE}
       />
       <View className="absolute bottom-4 right-4 rounded-full" style={PRIMARY_GLOW_STYLE}>

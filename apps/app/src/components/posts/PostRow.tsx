@@ -19,7 +19,12 @@ export function PostRow({ post }: PostRowProps): ReactElement {
   const navigation = useNavigation();
   const openPost = (): void => navigation.navigate('Post', { postId: post.id });
   return (
-    <Pressable accessible={false} testID="post-row" onPress={openPost} className="flex-row gap-3 border-b border-border pt-3 active:opacity-70">
+    <Pressable
+      accessible={false}
+      testID="post-row"
+      onPress={openPost}
+      className="flex-row gap-3 border-b border-border pt-3 active:opacity-70"
+    >
       <AuthorAvatar userId={post.authorId} name={post.authorName} />
       <View className="flex-1 gap-2">
         <View className="gap-1">

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { PostTag } from '@/api/generated/client';
 import { Tag } from '@/components/ui';
 
-const TAG_TONES = { lottery: 'warning', setting: 'primary', newMachine: 'secondary', status: 'info' } as const;
+const TAG_TONES = {
+  lottery: 'warning',
+  setting: 'primary',
+  newMachine: 'secondary',
+  status: 'info',
+} as const;
 
 type PostTagLabelProps = { tag: PostTag };
 

@@ -50,8 +50,21 @@ export function PostThread({ post, translatedIds, onTranslate, onOpenMenu }: Pos
       <PagedList
         ref={listRef}
         list={replies}
-        header={<PostDetail post={post} isTranslated={translatedIds.includes(post.id)} onTranslate={() => onTranslate(post.id)} onReply={startReply} />}
-        renderItem={(reply) => <ReplyRow reply={reply} isTranslated={translatedIds.includes(reply.id)} onOpenMenu={() => onOpenMenu(reply)} />}
+        header={
+          <PostDetail
+            post={post}
+            isTranslated={translatedIds.includes(post.id)}
+            onTranslate={() => onTranslate(post.id)}
+            onReply={startReply}
+          />
+        }
+        renderItem={(reply) => (
+          <ReplyRow
+            reply={reply}
+            isTranslated={translatedIds.includes(reply.id)}
+            onOpenMenu={() => onOpenMenu(reply)}
+          />
+        )}
         skeleton={<PostSkeleton rowCount={1} />}
         emptyState={
           <Text variant="bodySmall" color="textTertiary" className="py-8 text-center">
@@ -63,7 +76,13 @@ export function PostThread({ post, translatedIds, onTranslate, onOpenMenu }: Pos
         <ReplyComposer postId={post.id} onSent={confirmReply} inputRef={inputRef} />
       ) : (
         <ScreenFooter>
-          <Button variant="secondary" icon="chatbubble-outline" label={t('feed.signInToReply')} onPress={startReply} className="flex-1" />
+          <Button
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t('feed.signInToReply')}
+            onPress={startReply}
+            className="flex-1"
+          />
         </ScreenFooter>
       )}
     </>

@@ -21,8 +21,14 @@ export function RecentPosts({ hall, modelId }: RecentPostsProps): ReactElement {
   const { items, error, isPaused, refreshList } = usePosts({ hall: hall?.id, model: modelId });
 
   function renderPosts(): ReactNode {
-    if (!items) return error || isPaused ? <ErrorState error={error} onRetry={refreshList} /> : <PostSkeleton rowCount={2} />;
-    if (items.length > 0) return items.slice(0, SHOWN_POST_COUNT).map((post) => <PostRow key={post.id} post={post} />);
+    if (!items)
+      return error || isPaused ? (
+        <ErrorState error={error} onRetry={refreshList} />
+      ) : (
+        <PostSkeleton rowCount={2} />
+      );
+    if (items.length > 0)
+      return items.slice(0, SHOWN_POST_COUNT).map((post) => <PostRow key={post.id} post={post} />);
     return (
       <Card className="mt-2 items-center p-5">
         <Text variant="bodySmall" color="textTertiary">
@@ -37,9 +43,22 @@ export function RecentPosts({ hall, modelId }: RecentPostsProps): ReactElement {
       <SectionTitle title={t('feed.recentPosts')} />
       {renderPosts()}
       <View className="flex-row gap-2 pt-3">
-        <Button variant="secondary" size="small" icon="create-outline" label={t('feed.compose')} onPress={openCompose} className="flex-1" />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="create-outline"
+          label={t('feed.compose')}
+          onPress={openCompose}
+          className="flex-1"
+        />
         {items && items.length > SHOWN_POST_COUNT && (
-          <Button variant="secondary" size="small" label={t('feed.seeAll')} onPress={() => navigation.navigate('RelatedPosts', subject)} className="flex-1" />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('feed.seeAll')}
+            onPress={() => navigation.navigate('RelatedPosts', subject)}
+            className="flex-1"
+          />
         )}
       </View>
     </View>

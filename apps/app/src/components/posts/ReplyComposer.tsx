@@ -39,7 +39,13 @@ export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps):
           readOnly={isSending}
           className="max-h-28 min-h-11 min-w-0 flex-1 rounded-control bg-surfaceRaised px-3 py-2.5 font-sans text-[15px] text-textPrimary"
         />
-        <Button size="small" label={t('feed.sendReply')} onPress={sendReply} isDisabled={!isValid || !isOnline} isLoading={isSending} />
+        <Button
+          size="small"
+          label={t('feed.sendReply')}
+          onPress={sendReply}
+          isDisabled={!isValid || !isOnline}
+          isLoading={isSending}
+        />
       </View>
       {text !== '' && <LengthCounter text={text} maxLength={MAX_REPLY_LENGTH} />}
       {exitAction && (

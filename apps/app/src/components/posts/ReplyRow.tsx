@@ -23,7 +23,13 @@ export function ReplyRow({ reply, isTranslated, onOpenMenu }: ReplyRowProps): Re
         {reply.state === 'hidden' && <HiddenNotice />}
         {isTranslated && <TranslationCard text={reply.text} />}
       </View>
-      <IconButton icon="ellipsis-horizontal" color="textTertiary" label={t('feed.replyMenu')} onPress={onOpenMenu} className="absolute right-0 top-0" />
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="textTertiary"
+        label={t('feed.replyMenu')}
+        onPress={onOpenMenu}
+        className="absolute right-0 top-0"
+      />
     </View>
   );
 }

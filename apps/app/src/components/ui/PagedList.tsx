@@ -18,7 +18,15 @@ type PagedListProps<Item> = {
 };
 
 /** A virtualised server list with its loading, error and empty states, pull to refresh and paging. */
-export function PagedList<Item extends { id: string }>({ list, renderItem, skeleton, emptyState, header, bottomPadding = 16, ref }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderItem,
+  skeleton,
+  emptyState,
+  header,
+  bottomPadding = 16,
+  ref,
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
 
   function renderPlaceholder(): ReactElement {
@@ -31,7 +39,10 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, skele
   }
 
   function renderFooter(): ReactElement | null {
-    if (list.isLoadingMore) return <ActivityIndicator aria-label={t('common.loading')} color={COLORS.primary} style={{ margin: 16 }} />;
+    if (list.isLoadingMore)
+      return (
+        <ActivityIndicator aria-label={t('common.loading')} color={COLORS.primary} style={{ margin: 16 }} />
+      );
     if (!list.hasLoadMoreFailed) return null;
     return <Button variant="plain" icon="refresh" label={t('common.retry')} onPress={list.loadMore} />;
   }
@@ -48,7 +59,13 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, skele
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshControl={
-        <RefreshControl refreshing={list.isRefreshing} onRefresh={list.refreshList} tintColor={COLORS.primary} colors={[COLORS.primary]} progressBackgroundColor={COLORS.surfaceRaised} />
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={list.refreshList}
+          tintColor={COLORS.primary}
+          colors={[COLORS.primary]}
+          progressBackgroundColor={COLORS.surfaceRaised}
+        />
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -22,18 +22,35 @@ export function DraftsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('compose.drafts')} />
       {drafts.length === 0 ? (
-        <EmptyState icon="document-text" title={t('compose.noDraftsTitle')} message={t('compose.noDraftsBody')} action={{ label: t('common.back'), onPress: navigation.goBack }} />
+        <EmptyState
+          icon="document-text"
+          title={t('compose.noDraftsTitle')}
+          message={t('compose.noDraftsBody')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
       ) : (
         <FlashList
           data={drafts}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <DraftCard draft={item} onEdit={() => navigation.navigate('Compose', { draftId: item.id })} onDelete={() => setDeletedDraftId(item.id)} />}
+          renderItem={({ item }) => (
+            <DraftCard
+              draft={item}
+              onEdit={() => navigation.navigate('Compose', { draftId: item.id })}
+              onDelete={() => setDeletedDraftId(item.id)}
+            />
+          )}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
         />
       )}
       {deletedDraftId !== undefined && (
-        <ConfirmSheet title={t('compose.deleteTitle')} message={t('feed.deleteBody')} confirmLabel={t('common.delete')} onConfirm={() => deleteDraft(deletedDraftId)} onClose={() => setDeletedDraftId(undefined)} />
+        <ConfirmSheet
+          title={t('compose.deleteTitle')}
+          message={t('feed.deleteBody')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => deleteDraft(deletedDraftId)}
+          onClose={() => setDeletedDraftId(undefined)}
+        />
       )}
     </Screen>
   );

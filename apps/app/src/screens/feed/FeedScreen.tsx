@@ -37,13 +37,29 @@ export function FeedScreen(): ReactElement {
     setTag(undefined);
   }
 
-  const noMatches = <EmptyState icon="search" title={t('feed.noMatchesTitle')} message={t('feed.noMatchesBody')} action={{ label: t('feed.clearFilter'), onPress: clearFilter }} />;
+  const noMatches = (
+    <EmptyState
+      icon="search"
+      title={t('feed.noMatchesTitle')}
+      message={t('feed.noMatchesBody')}
+      action={{ label: t('feed.clearFilter'), onPress: clearFilter }}
+    />
+  );
 
   return (
     <Screen hasGlow>
       <TabHeader title={t('tabs.feed')} actions={<DraftsChip />} />
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('feed.search')} className="mx-4 mb-2" />
-      <ChipTabs options={[undefined, ...POST_TAGS].map((value) => ({ value, label: t(`feed.${value ?? 'all'}`) }))} value={tag} onChange={setTag} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('feed.search')}
+        className="mx-4 mb-2"
+      />
+      <ChipTabs
+        options={[undefined, ...POST_TAGS].map((value) => ({ value, label: t(`feed.${value ?? 'all'}`) }))}
+        value={tag}
+        onChange={setTag}
+      />
       <View className="flex-1">
         <PostList ref={listRef} list={posts} emptyState={tag || query ? noMatches : undefined} />
         {hasNewPosts && <NewPostsPill onPress={showNewPosts} />}

@@ -16,7 +16,11 @@ export function ModerationScreen(): ReactElement {
       <ScreenHeader title={t('moderation.title')} />
       {user?.role === 'moderator' ? (
         <>
-          <ChipTabs options={QUEUES.map((value) => ({ value, label: t(`moderation.${value}`) }))} value={queue} onChange={setQueue} />
+          <ChipTabs
+            options={QUEUES.map((value) => ({ value, label: t(`moderation.${value}`) }))}
+            value={queue}
+            onChange={setQueue}
+          />
           {queue === 'contentQueue' ? <ReportQueue /> : <AiReportQueue />}
         </>
       ) : (

@@ -22,9 +22,24 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
   }
 
   function renderBody(): ReactElement {
-    if (post) return <PostThread post={post} translatedIds={translatedIds} onTranslate={showTranslation} onOpenMenu={openMenu} />;
+    if (post)
+      return (
+        <PostThread
+          post={post}
+          translatedIds={translatedIds}
+          onTranslate={showTranslation}
+          onOpenMenu={openMenu}
+        />
+      );
     if (post === null) {
-      return <EmptyState icon="eye-off" title={t('feed.missingTitle')} message={t('feed.missingBody')} action={{ label: t('common.back'), onPress: navigation.goBack }} />;
+      return (
+        <EmptyState
+          icon="eye-off"
+          title={t('feed.missingTitle')}
+          message={t('feed.missingBody')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
+      );
     }
     if (error || isPaused) return <ErrorState error={error} onRetry={refetch} />;
     return (
@@ -36,9 +51,23 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
 
   return (
     <Screen>
-      <ScreenHeader title={t('feed.post')} actions={post && <IconButton icon="ellipsis-horizontal" label={t('common.menu')} onPress={() => openMenu(post)} />} />
+      <ScreenHeader
+        title={t('feed.post')}
+        actions={
+          post && (
+            <IconButton icon="ellipsis-horizontal" label={t('common.menu')} onPress={() => openMenu(post)} />
+          )
+        }
+      />
       {renderBody()}
-      {menu && <ContentMenu state={menu} onChange={setMenu} onTranslate={showTranslation} onRemoved={handleRemoval} />}
+      {menu && (
+        <ContentMenu
+          state={menu}
+          onChange={setMenu}
+          onTranslate={showTranslation}
+          onRemoved={handleRemoval}
+        />
+      )}
     </Screen>
   );
 }

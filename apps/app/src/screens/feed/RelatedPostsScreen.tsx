@@ -19,7 +19,10 @@ export function RelatedPostsScreen({ route }: StaticScreenProps<RelatedPostsPara
   const posts = usePosts({ hall: hallId, model: modelId });
   return (
     <Screen>
-      <ScreenHeader title={t('feed.recentPosts')} subtitle={model ? getModelName(model, language) : hallName} />
+      <ScreenHeader
+        title={t('feed.recentPosts')}
+        subtitle={model ? getModelName(model, language) : hallName}
+      />
       <PostList list={posts} draftSource={route.params} />
     </Screen>
   );

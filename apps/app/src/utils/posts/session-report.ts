@@ -4,7 +4,9 @@ import { isPrivateHallId } from '../halls/hall-reference';
 import type { PlaySession } from '../play-session/play-session';
 import { createSessionSnapshot, findSnapshotError } from '../play-session/session-snapshot';
 
-export type SessionReport = { modelId: string; playReport: PlayReport } & Partial<Pick<PlaySession, 'hallId' | 'hallName'>>;
+export type SessionReport = { modelId: string; playReport: PlayReport } & Partial<
+  Pick<PlaySession, 'hallId' | 'hallName'>
+>;
 
 /** Returns undefined for a session without an estimate. A hall that is not in the directory is left out. */
 export function createSessionReport(session: PlaySession, models: MachineModel[]): SessionReport | undefined {

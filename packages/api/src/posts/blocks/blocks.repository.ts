@@ -33,6 +33,9 @@ export class BlocksRepository {
   }
 
   async deleteBlock(blockerId: string, blockedId: string): Promise<void> {
-    await this.database.query('DELETE FROM user_blocks WHERE blocker_id = $1 AND blocked_id = $2', [blockerId, blockedId]);
+    await this.database.query('DELETE FROM user_blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+      blockerId,
+      blockedId,
+    ]);
   }
 }

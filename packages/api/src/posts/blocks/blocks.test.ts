@@ -36,5 +36,7 @@ it('restores the posts after an unblock', async () => {
 });
 
 it('returns 404 unless userId is another user', async () => {
-  expect([(await blockUser(randomUUID())).status, (await blockUser(app.reader.id)).status]).toEqual([404, 404]);
+  expect([(await blockUser(randomUUID())).status, (await blockUser(app.reader.id)).status]).toEqual([
+    404, 404,
+  ]);
 });

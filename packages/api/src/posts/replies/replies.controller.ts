@@ -6,8 +6,14 @@ import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import { postParamsSchema, type PostParams } from '../posts.schemas.ts';
 import { pageQuerySchema, type PageQuery } from '../sequence-page.ts';
 import {
-  replyPageSchema, replyParamsSchema, replyRequestSchema, replySchema,
-  type Reply, type ReplyPage, type ReplyParams, type ReplyRequest,
+  replyPageSchema,
+  replyParamsSchema,
+  replyRequestSchema,
+  replySchema,
+  type Reply,
+  type ReplyPage,
+  type ReplyParams,
+  type ReplyRequest,
 } from './replies.schemas.ts';
 import { RepliesService } from './replies.service.ts';
 
@@ -40,7 +46,10 @@ export class RepliesController {
   @Delete(':replyId')
   @Access('member')
   @HttpCode(204)
-  deleteReply(@Param({ schema: replyParamsSchema }) params: ReplyParams, @CurrentUser() user: AuthUser): Promise<void> {
+  deleteReply(
+    @Param({ schema: replyParamsSchema }) params: ReplyParams,
+    @CurrentUser() user: AuthUser,
+  ): Promise<void> {
     return this.repliesService.deleteReply(params, user.id);
   }
 }

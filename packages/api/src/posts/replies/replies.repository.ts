@@ -25,8 +25,16 @@ export class RepliesRepository {
     return createPage(rows);
   }
 
-  async findReply(transaction: Queryable, { postId, replyId }: ReplyParams, viewerId: string): Promise<Reply | undefined> {
-    const { rows } = await transaction.query<Reply>(`${SELECT_VISIBLE_REPLIES} AND replies.id = $3`, [viewerId, postId, replyId]);
+  async findReply(
+    transaction: Queryable,
+    { postId, replyId }: ReplyParams,
+    viewerId: string,
+  ): Promise<Reply | undefined> {
+    const { rows } = await transaction.query<Reply>(`${SELECT_VISIBLE_REPLIES} AND replies.id = $3`, [
+      viewerId,
+      postId,
+      replyId,
+    ]);
     return rows.at(0);
   }
 
@@ -41,7 +49,11 @@ export class RepliesRepository {
   }
 
   /** Returns false when `authorId` has no such reply. */
-  async deleteReply(transaction: Queryable, { postId, replyId }: ReplyParams, authorId: string): Promise<boolean> {
+  async deleteReply(
+    transaction: Queryable,
+    { postId, replyId }: ReplyParams,
+    authorId: string,
+  ): Promise<boolean> {
     const { rowCount } = await transaction.query(
       'DELETE FROM replies WHERE id = $1 AND post_id = $2 AND author_id = $3',
       [replyId, postId, authorId],

@@ -30,7 +30,11 @@ export class RepliesService {
     private readonly repliesRepository: RepliesRepository,
   ) {}
 
-  async listReplies(postId: string, viewerId: string | undefined, cursor: string | undefined): Promise<ReplyPage> {
+  async listReplies(
+    postId: string,
+    viewerId: string | undefined,
+    cursor: string | undefined,
+  ): Promise<ReplyPage> {
     await this.feedService.getPost(postId, viewerId);
     return this.repliesRepository.listReplies(postId, viewerId, cursor);
   }
@@ -46,7 +50,11 @@ export class RepliesService {
     const { id: replyId, postId, authorId, text } = newReply;
     const { reply, isInserted, postAuthorId } = await this.database.runTransaction(async (transaction) => {
       const postAuthorId = await this.postsService.lockVisiblePost(transaction, postId, authorId);
-      const isInserted = await this.repliesRepository.insertReply(transaction, newReply, this.clock.getTime());
+      const isInserted = await this.repliesRepository.insertReply(
+        transaction,
+        newReply,
+        this.clock.getTime(),
+      );
       if (isInserted) {
         await this.rateLimitsService.consumeLimit(REPLY_LIMIT, authorId, transaction);
         await this.repliesRepository.updateReplyCount(transaction, postId);
@@ -70,7 +78,11 @@ export class RepliesService {
   }
 
   /** The caller holds the post's row lock. */
-  async setReplyState(transaction: Queryable, { postId, replyId }: ReplyParams, state: ContentState): Promise<void> {
+  async setReplyState(
+    transaction: Queryable,
+    { postId, replyId }: ReplyParams,
+    state: ContentState,
+  ): Promise<void> {
     await this.repliesRepository.updateReplyState(transaction, replyId, state);
     await this.repliesRepository.updateReplyCount(transaction, postId);
   }

@@ -11,7 +11,9 @@ it('pages through replies, oldest first', async () => {
   const texts = Array.from({ length: 22 }, (_, index) => `#${index}`);
   for (const text of texts) await app.sendReply(post, { text });
   const { body: firstPage } = await app.http.get(`/posts/${post.id}/replies`);
-  const { body: secondPage } = await app.http.get(`/posts/${post.id}/replies`).query({ cursor: firstPage.nextCursor });
+  const { body: secondPage } = await app.http
+    .get(`/posts/${post.id}/replies`)
+    .query({ cursor: firstPage.nextCursor });
   expect([...firstPage.items, ...secondPage.items].map(({ text }) => text)).toEqual(texts);
 });
 
