@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
 import { HallsModule } from '../halls/halls.module.ts';
 import { MediaModule } from '../media/media.module.ts';
+import { MissionsModule } from '../missions/missions.module.ts';
 import { ModelsModule } from '../models/models.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
@@ -18,7 +19,15 @@ import { RepliesRepository } from './replies/replies.repository.ts';
 import { RepliesService } from './replies/replies.service.ts';
 
 @Module({
-  imports: [AccountDeletionModule, HallsModule, MediaModule, ModelsModule, RateLimitsModule, RealtimeModule],
+  imports: [
+    AccountDeletionModule,
+    HallsModule,
+    MediaModule,
+    MissionsModule,
+    ModelsModule,
+    RateLimitsModule,
+    RealtimeModule,
+  ],
   controllers: [BlocksController, PostsController, RepliesController],
   providers: [
     BlocksRepository,

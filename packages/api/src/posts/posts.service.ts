@@ -7,6 +7,7 @@ import { HallsService } from '../halls/halls.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getMediaId } from '../media/media.schemas.ts';
 import { MediaService } from '../media/media.service.ts';
+import { MissionProgressService } from '../missions/mission-progress.service.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -31,6 +32,7 @@ export class PostsService {
     private readonly feedService: FeedService,
     private readonly hallsService: HallsService,
     private readonly mediaService: MediaService,
+    private readonly missionProgressService: MissionProgressService,
     private readonly modelsService: ModelsService,
     private readonly postsRepository: PostsRepository,
     private readonly rateLimitsService: RateLimitsService,
@@ -48,11 +50,12 @@ export class PostsService {
     if (request.modelId) await this.modelsService.getModel(request.modelId);
 
     const post = { ...request, authorId, mediaIds: request.photos.map(getMediaId) };
-    if (await this.database.runTransaction((transaction) => this.insertPost(transaction, post))) {
-      this.realtimeService.emitToAll('post:new', { id: post.id, tag: post.tag } satisfies NewPostEvent);
-    } else if (!(await this.postsRepository.hasIdenticalPost(post))) {
+    const sendEvents = await this.database.runTransaction((transaction) =>
+      this.insertPost(transaction, post),
+    );
+    if (sendEvents) sendEvents();
+    else if (!(await this.postsRepository.hasIdenticalPost(post)))
       throw new ApiError('already_published', `id (${post.id}) belongs to a different post`);
-    }
     return this.feedService.getPost(post.id, authorId);
   }
 
@@ -88,12 +91,18 @@ export class PostsService {
     return this.postsRepository.updatePostState(transaction, postId, state);
   }
 
-  /** Returns false when the id exists. */
-  private async insertPost(transaction: Queryable, post: NewPost): Promise<boolean> {
-    const { id: postId, authorId } = post;
-    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getTime()))) return false;
-    await this.rateLimitsService.consumeLimit(POST_LIMIT, authorId, transaction);
-    await this.mediaService.attachMedia(transaction, post.mediaIds, authorId, postId);
-    return true;
+  /** Returns a function that sends the resulting events after the commit, or undefined when the id exists. */
+  private async insertPost(transaction: Queryable, post: NewPost): Promise<(() => void) | undefined> {
+    const { id: postId, authorId: userId, hallId, tag } = post;
+    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getTime()))) return undefined;
+    await this.rateLimitsService.consumeLimit(POST_LIMIT, userId, transaction);
+    await this.mediaService.attachMedia(transaction, post.mediaIds, userId, postId);
+    const sendMissionMessages = hallId
+      ? await this.missionProgressService.recordPost(transaction, { userId, hallId, postId })
+      : undefined;
+    return () => {
+      this.realtimeService.emitToAll('post:new', { id: postId, tag } satisfies NewPostEvent);
+      sendMissionMessages?.();
+    };
   }
 }

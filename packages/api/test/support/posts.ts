@@ -17,8 +17,10 @@ export function useFeedApp() {
 
   beforeEach(async () => {
     await app.database.query('DELETE FROM posts');
-    app.author = await createMember(app, { displayName: 'Author' });
-    app.reader = await createMember(app, { displayName: 'Reader' });
+    Object.assign(app, {
+      author: await createMember(app, { displayName: 'Author' }),
+      reader: await createMember(app, { displayName: 'Reader' }),
+    });
   });
 
   return Object.assign(app, {
