@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
 import { useDevice } from '@/hooks/use-device';
+import { usePushMessages } from '@/hooks/use-push-messages';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
 import { PlaySessionListScreen } from '@/screens/estimate/PlaySessionListScreen';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
@@ -66,6 +67,7 @@ export function HomeTabs(
 
   // The tabs stay mounted beneath every other screen.
   useEffect(maintainSocketConnection, []);
+  usePushMessages();
 
   return (
     <Tab.Navigator

@@ -12,17 +12,15 @@ export const rarityPercentsSchema = z
   .object({ N: percentSchema, R: percentSchema, SR: percentSchema })
   .meta({ id: 'RarityPercents' });
 
-const cardSchema = z
-  .object({
-    id: z.string(),
-    packId: z.string(),
-    number: z.int(),
-    name: localizedTextSchema,
-    description: localizedTextSchema,
-    rarity: raritySchema,
-    imageUrl: z.string().describe("Relative to the API's address."),
-  })
-  .meta({ id: 'CollectibleCard' });
+const cardSchema = z.object({
+  id: z.string(),
+  packId: z.string(),
+  number: z.int(),
+  name: localizedTextSchema,
+  description: localizedTextSchema,
+  rarity: raritySchema,
+  imageUrl: z.string().describe("Relative to the API's address."),
+});
 
 const collectionCardSchema = cardSchema
   .extend({ ownedCount: z.int(), obtainedAt: z.string().nullable() })

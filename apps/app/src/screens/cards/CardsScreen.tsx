@@ -1,12 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '@/components/ui';
+import { RefreshControl } from 'react-native';
+import { PackInventory } from '@/components/cards/PackInventory';
+import { SeriesPreview } from '@/components/cards/SeriesPreview';
+import { MissionList } from '@/components/missions/MissionList';
+import { Screen, ScreenScrollView, Skeleton, TabHeader } from '@/components/ui';
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import { COLORS } from '@/constants/theme';
+import { refreshCardCollection, useCardCollection } from '@/hooks/use-card-collection';
+import { refreshMissions, useMissions } from '@/hooks/use-missions';
 
 export function CardsScreen(): ReactElement {
   const { t } = useTranslation();
+  const collection = useCardCollection();
+  const missions = useMissions();
+  const refresh = useMutation({
+    mutationFn: () => Promise.all([refreshCardCollection(), refreshMissions()]),
+  });
+
   return (
     <Screen hasGlow>
       <TabHeader title={t('tabs.cards')} />
+      <ScreenScrollView
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={refresh.mutate}
+            tintColor={COLORS.primary}
+          />
+        }
+      >
+        {collection.data && missions.data ? (
+          <>
+            <PackInventory unopenedPacks={collection.data.unopenedPacks} />
+            {collection.data.packs.slice(0, 1).map((pack) => (
+              <SeriesPreview key={pack.id} pack={pack} />
+            ))}
+            <MissionList missions={missions.data} />
+            {/* Older series follow the missions, which therefore stay near the top. */}
+            {collection.data.packs.slice(1).map((pack) => (
+              <SeriesPreview key={pack.id} pack={pack} />
+            ))}
+          </>
+        ) : (
+          <QueryPlaceholder queries={[collection, missions]}>
+            <Skeleton className="h-36" />
+            <Skeleton className="h-52" />
+            <Skeleton className="h-24" />
+            <Skeleton className="h-24" />
+          </QueryPlaceholder>
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+
+type CollectionPlaceholderProps = { query: UseQueryResult };
+
+/** The screen of a series or card while the collection is loading, has failed or does not contain it. */
+export function CollectionPlaceholder({ query }: CollectionPlaceholderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('cards.collection')} />
+      <ScreenScrollView>
+        {query.data ? (
+          <EmptyState icon="albums-outline" title={t('cards.notFound')} />
+        ) : (
+          <QueryPlaceholder queries={[query]}>
+            <Skeleton className="h-96" />
+          </QueryPlaceholder>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
