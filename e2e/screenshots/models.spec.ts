@@ -66,6 +66,8 @@ test('explainer', async ({ page, t, openApp, tapButton, captureScreen }) => {
 test('explainer offline', async ({ page, context, t, openApp, tapButton, captureScreen }) => {
   await openApp('/models/p-oumi-monogatari-5');
   await expect(page.getByText(t('models.specifications'))).toBeVisible();
+  // The preview loads the icon font over the network.
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await tapButton('models.explain');
   await expect(page.getByText(t('models.explanationOffline'))).toBeVisible();

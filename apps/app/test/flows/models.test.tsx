@@ -37,7 +37,7 @@ describe('model detail', () => {
   it('lists the bonus rates, their total and the payout rate per setting', async () => {
     await renderApp({ path: 'models/my-juggler-v' });
     expect(
-      screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Total 1/163.9, Payout 97.0%'),
+      screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Any bonus 1/163.9, Payout 97.0%'),
     ).toBeOnTheScreen();
   });
 

@@ -2,7 +2,7 @@ import { analyzeModel, getSettingLabel, type SlotModel } from '@rokuscope/shared
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Notice, Text } from '@/components/ui';
+import { Card, Notice, SectionTitle, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { formatNumber } from '@/utils/format-number';
@@ -37,6 +37,7 @@ export function AnalysisNotesCard({ model }: AnalysisNotesCardProps): ReactEleme
           })}
         </Text>
       </View>
+      {rankedCounters.length > 1 && <SectionTitle title={t('models.counterStrength')} />}
       {rankedCounters.length > 1 &&
         rankedCounters.map(({ counter, requiredGames }) => (
           <FigureRow

@@ -48,13 +48,15 @@ export function ExplanationCard({ modelId }: ExplanationCardProps): ReactElement
               </Text>
             </View>
           ))}
-          <Text variant="caption" color="textTertiary">
-            {t('models.explanationCaveat')}
-          </Text>
-          <ReportAiAnswerButton
-            task="explain"
-            text={[explanation.summary, ...explanation.keyPoints].join('\n')}
-          />
+          <View className="-mb-2 flex-row items-center gap-3">
+            <Text variant="caption" color="textTertiary" className="flex-1">
+              {t('models.explanationCaveat')}
+            </Text>
+            <ReportAiAnswerButton
+              task="explain"
+              text={[explanation.summary, ...explanation.keyPoints].join('\n')}
+            />
+          </View>
         </>
       ) : (
         <>

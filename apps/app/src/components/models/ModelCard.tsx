@@ -14,14 +14,16 @@ export function ModelCard({ model, onPress }: ModelCardProps): ReactElement {
   const language = useLanguage();
   return (
     <Card onPress={onPress} className="mx-4 mb-2 gap-2 px-4 py-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="label">{getModelName(model, language)}</Text>
-          <Text variant="caption" color="textTertiary">
-            {describeModel(model, language)}
+      <View className="gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <Text variant="label" className="flex-1">
+            {getModelName(model, language)}
           </Text>
+          <ModelTypeTag model={model} />
         </View>
-        <ModelTypeTag model={model} />
+        <Text variant="caption" color="textTertiary">
+          {describeModel(model, language)}
+        </Text>
       </View>
       <ModelHeadlineStats model={model} />
     </Card>

@@ -16,7 +16,7 @@ export function SettingTable({ model, columns, figureVariant }: SettingTableProp
       <View className="flex-row items-end px-2 pb-1.5">
         <View style={{ width: SETTING_BADGE_SIZE }} />
         {columns.map(({ label, isEstimate }) => (
-          <Text key={label} variant="caption" color="textTertiary" className="flex-1 text-right">
+          <Text key={label} variant="caption" color="textTertiary" className="flex-1 pl-2 text-right">
             {isEstimate ? `${label}*` : label}
           </Text>
         ))}

@@ -49,7 +49,14 @@ export const modelDetails = {
     ko: '설정별 소역·기타',
     es: 'Premios menores y otros',
   },
-  combinedRate: { ja: '合算', en: 'Total', 'zh-Hans': '合计', 'zh-Hant': '合計', ko: '합산', es: 'Total' },
+  combinedRate: {
+    ja: '合算',
+    en: 'Any bonus',
+    'zh-Hans': '合计',
+    'zh-Hant': '合計',
+    ko: '합산',
+    es: 'Total de bonos',
+  },
   payoutRate: {
     ja: '機械割',
     en: 'Payout',
@@ -217,5 +224,13 @@ export const modelDetails = {
     'zh-Hant': '以通常時的機率算出。每次抽選各自獨立，久未中獎不會讓下一轉更容易中。',
     ko: '통상 확률로 계산했습니다. 추첨은 매번 독립적이어서 오래 안 맞았다고 더 잘 맞지는 않습니다.',
     es: 'Calculado para el juego normal. Cada giro es un sorteo nuevo: una mala racha no mejora el siguiente.',
+  },
+  counterStrength: {
+    ja: '判別力と必要ゲーム数',
+    en: 'Strength and games needed',
+    'zh-Hans': '判别力与所需局数',
+    'zh-Hant': '判別力與所需局數',
+    ko: '판별력과 필요 게임 수',
+    es: 'Fuerza y juegos necesarios',
   },
 } satisfies MessageCatalog;
