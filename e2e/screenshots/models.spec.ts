@@ -37,6 +37,16 @@ for (const [name, modelId] of Object.entries({
   });
 }
 
+test('recent posts and the model picker', async ({ page, t, signIn, openApp, tapButton, captureScreen }) => {
+  await signIn();
+  await openApp('/models/my-juggler-v');
+  await scrollToHeading(page, t('feed.recentPosts'));
+  await captureScreen('models-posts');
+  await tapButton('feed.compose');
+  await tapButton('models.field');
+  await captureScreen('models-picker');
+});
+
 test('pachinko and unknown models', async ({ page, t, openApp, captureScreen }) => {
   await openApp('/models/p-evangelion-15');
   await expect(page.getByText(t('models.specifications'))).toBeVisible();

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { buildPlaySession } from '../play-sessions';
+import { buildPage, buildPost, MEMBER } from '../posts';
 import { pressButton, renderApp, typeText } from '../render-app';
 
 const SEARCH_LABEL = 'Search by name or nickname';
@@ -86,6 +88,12 @@ describe('model detail', () => {
     expect(screen.getByLabelText('Within 1,000 spins, 95.6%')).toBeOnTheScreen();
   });
 
+  it("shows the model's recent posts", async () => {
+    const api = { 'GET /posts': ({ params }) => buildPage([buildPost({ text: `About ${params.model}` })]) };
+    await renderApp({ path: 'models/king-hanahana', api });
+    expect(await screen.findByText('About king-hanahana')).toBeOnTheScreen();
+  });
+
   it('starts a play session on the model', async () => {
     await renderApp({ path: 'models/king-hanahana' });
     await pressButton('Start a session');
@@ -97,5 +105,35 @@ describe('model detail', () => {
     await renderApp({ path: 'models/unknown' });
     await pressButton('Show all machines');
     expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
+  });
+});
+
+describe('ModelField', () => {
+  async function openPicker(records) {
+    await renderApp({ path: 'compose', user: MEMBER, records });
+    await pressButton(/^Machine/);
+  }
+
+  async function selectKingHanahana() {
+    await openPicker();
+    await typeText(SEARCH_LABEL, 'キンハナ');
+    await pressButton(/^King Hanahana/);
+  }
+
+  it('selects a search result', async () => {
+    await selectKingHanahana();
+    expect(screen.getByRole('button', { name: /^Machine/ })).toHaveTextContent(/King Hanahana/);
+  });
+
+  it('clears the selection', async () => {
+    await selectKingHanahana();
+    await pressButton(/^Machine/);
+    await pressButton('No machine');
+    expect(screen.getByRole('button', { name: /^Machine/ })).toHaveTextContent(/Not selected/);
+  });
+
+  it('lists a recently played model without a search', async () => {
+    await openPicker({ [`${MEMBER.id}/play-sessions`]: [buildPlaySession({ modelId: 'lycoris-recoil' })] });
+    expect(screen.getByText(/リコリス・リコイル · 2026/)).toBeOnTheScreen();
   });
 });

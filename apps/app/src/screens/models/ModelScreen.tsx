@@ -6,6 +6,7 @@ import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
 import { ModelSummaryCard } from '@/components/models/ModelSummaryCard';
 import { PachinkoFigures } from '@/components/models/PachinkoFigures';
 import { SlotFigures } from '@/components/models/SlotFigures';
+import { RecentPosts } from '@/components/posts/RecentPosts';
 import { Card, ListRow } from '@/components/ui';
 import { useModel } from '@/hooks/use-models';
 
@@ -27,6 +28,7 @@ export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): 
         />
       </Card>
       {model.kind === 'slot' ? <SlotFigures model={model} /> : <PachinkoFigures model={model} />}
+      <RecentPosts modelId={model.id} />
     </ModelScreenLayout>
   );
 }
