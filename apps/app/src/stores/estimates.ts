@@ -33,6 +33,7 @@ export const estimateCollection = new RecordCollection({
   name: 'estimates',
   scope: 'owner',
   schema: estimateSchema,
+  getFileNames: ({ photoUrl }) => (photoUrl ? [photoUrl] : []),
 });
 
 /** Returns the stored estimate of a valid `snapshot`, or stores the on-device one. The AI's answer updates it. */
@@ -67,6 +68,18 @@ export function getOrCreateEstimate(
 export function updateEstimate(estimateId: string, changes: Partial<Estimate>): void {
   const estimate = estimateCollection.get(estimateId);
   if (estimate) void estimateCollection.save({ ...estimate, ...changes });
+}
+
+/** Returns the id of the estimate that holds `photo`: a copy of `estimate` when that already has one. */
+export function attachReelPhoto(
+  estimate: Estimate,
+  photo: Pick<Estimate, 'photoUrl' | 'reachJudgement' | 'reachReason'>,
+): string {
+  const { id, createdAt } = estimate.reachJudgement
+    ? { id: randomUUID(), createdAt: new Date().toISOString() }
+    : estimate;
+  void estimateCollection.save({ ...estimate, ...photo, id, createdAt });
+  return id;
 }
 
 export function removeSessionEstimates(sessionId: string): void {

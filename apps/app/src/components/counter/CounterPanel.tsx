@@ -3,6 +3,7 @@ import type { Counter } from '@rokuscope/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { ReelPhotoCard } from '@/components/photo/ReelPhotoCard';
 import { MoneyCard } from '@/components/play-session/MoneyCard';
 import { MoneySheet } from '@/components/play-session/MoneySheet';
 import { ChipTabs, Notice, ScreenScrollView, Text } from '@/components/ui';
@@ -12,6 +13,7 @@ import { getOrCreateEstimate } from '@/stores/estimates';
 import { hasPendingTaps } from '@/utils/play-session/counting';
 import type { PlayCounts, PlaySession } from '@/utils/play-session/play-session';
 import { createSessionSnapshot, estimateIfValid } from '@/utils/play-session/session-snapshot';
+import { AskAiDisclosure } from './AskAiDisclosure';
 import { ConfirmGamesSheet } from './ConfirmGamesSheet';
 import { CountEntrySheet } from './CountEntrySheet';
 import { CounterFooter } from './CounterFooter';
@@ -23,7 +25,7 @@ import { LiveEstimateCard } from './LiveEstimateCard';
 import { NotesPanel } from './NotesPanel';
 import { TrendPanel } from './TrendPanel';
 
-type PanelTab = 'counters' | 'hints' | 'notes' | 'trend';
+type PanelTab = 'counters' | 'hints' | 'notes' | 'notesAndPhoto' | 'trend';
 
 type OpenSheet = { type: 'counts' | 'confirmGames' | 'end' } | { type: 'koyaku'; counter: Counter };
 
@@ -43,7 +45,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const model = machine.slotModel;
   const snapshot = createSessionSnapshot(session);
   const estimate = model && estimateIfValid(model, snapshot);
-  const tabs: PanelTab[] = model ? ['counters', 'hints', 'notes', 'trend'] : ['counters', 'notes'];
+  const tabs: PanelTab[] = model ? ['counters', 'hints', 'notesAndPhoto', 'trend'] : ['counters', 'notes'];
 
   function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
     if (!model) return;
@@ -117,10 +119,14 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
             </>
           )}
           {tab === 'hints' && model && <HintsPanel session={session} model={model} />}
-          {tab === 'notes' && <NotesPanel session={session} canAskAi={model !== undefined} />}
+          {tab === 'notesAndPhoto' && (
+            <ReelPhotoCard sessionId={session.id} hasValidCounts={estimate !== undefined} onEditCounts={editCounts} />
+          )}
+          {(tab === 'notes' || tab === 'notesAndPhoto') && <NotesPanel session={session} />}
           {tab === 'trend' && model && <TrendPanel session={session} model={model} />}
         </View>
       </ScreenScrollView>
+      {model && <AskAiDisclosure isAlwaysShown={tab === 'notesAndPhoto'} />}
       <CounterFooter
         session={session}
         hasEstimate={model !== undefined}

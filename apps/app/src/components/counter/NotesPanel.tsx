@@ -1,7 +1,7 @@
 import { countCharacters, MAX_NOTE_LENGTH } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Text, TextField } from '@/components/ui';
+import { Card, TextField } from '@/components/ui';
 import { updatePlaySession } from '@/stores/play-sessions';
 import type { PlaySession } from '@/utils/play-session/play-session';
 
@@ -33,19 +33,13 @@ function NoteField({ session, name }: NoteFieldProps): ReactElement {
   );
 }
 
-type NotesPanelProps = { session: PlaySession; canAskAi: boolean };
+type NotesPanelProps = { session: PlaySession };
 
-export function NotesPanel({ session, canAskAi }: NotesPanelProps): ReactElement {
-  const { t } = useTranslation();
+export function NotesPanel({ session }: NotesPanelProps): ReactElement {
   return (
     <Card>
       <NoteField session={session} name="machineNotes" />
       <NoteField session={session} name="hallNotes" />
-      {canAskAi && (
-        <Text variant="caption" color="textTertiary">
-          {t('counter.notesDisclosure')}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Button, Card, Icon, Notice, Skeleton, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -31,12 +32,13 @@ export function AiCommentCard({ reasons, isPending, error, onAsk }: AiCommentCar
     );
   }
   return (
-    <Card tone="secondary" className="gap-1.5 p-4">
-      <View className="flex-row items-center gap-2">
+    <Card tone="secondary" className="gap-1.5 px-4 pb-4 pt-1">
+      <View className="-mb-1.5 min-h-11 flex-row items-center gap-2">
         <Icon name="sparkles" size={16} color="onSecondaryContainer" />
-        <Text role="heading" variant="label" color="onSecondaryContainer">
+        <Text role="heading" variant="label" color="onSecondaryContainer" className="flex-1">
           {t('estimate.aiComment')}
         </Text>
+        {!isPending && <ReportAiAnswerButton task="estimate" text={reasons.join('\n')} />}
       </View>
       {(isPending ? [t('estimate.aiPending')] : reasons).map((text) => (
         <Text key={text} variant="bodySmall" color="textSecondary">

@@ -34,7 +34,7 @@ export function EstimateHistory({
       <SectionTitle title={t('estimate.history')} />
       <Card className="px-4 py-1">
         {sortNewestFirst(estimates, ({ createdAt }) => createdAt).map(
-          ({ id, createdAt, snapshot, probs, verdict }) => (
+          ({ id, createdAt, snapshot, probs, verdict, reachJudgement }) => (
             <ListRow
               key={id}
               title={joinDetails(
@@ -44,6 +44,7 @@ export function EstimateHistory({
               description={joinDetails(
                 formatDateTime(createdAt, language),
                 isCountsOnly(snapshot) && t('estimate.countsOnly'),
+                reachJudgement && t(`photo.${reachJudgement}`),
               )}
               accessory={<VerdictTag verdict={verdict} />}
               onPress={() => onOpen(id)}

@@ -3,6 +3,7 @@ import type { SettingEstimate, SlotModel } from '@rokuscope/shared';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ReachJudgementCard } from '@/components/photo/ReachJudgementCard';
 import {
   Card,
   ImageExportFooter,
@@ -69,6 +70,7 @@ export function EstimateResult({
     <Screen>
       <ScreenHeader title={t('estimate.title')} subtitle={joinDetails(modelName, gamesText)} />
       <ScreenScrollView>
+        <ReachJudgementCard estimate={estimate} />
         {verdictCard}
         <Card className="gap-3 px-4 pt-4">
           <SettingBars model={model} probs={probs} />

@@ -77,8 +77,8 @@ export const aiReports = {
   'task.photo': {
     ja: 'リーチ目判定',
     en: 'Reel photo',
-    'zh-Hans': '听牌图案判定',
-    'zh-Hant': '聽牌圖案判定',
+    'zh-Hans': '中奖图案判定',
+    'zh-Hant': '中獎圖案判定',
     ko: '리치목 판정',
     es: 'Foto de rodillos',
   },
@@ -87,7 +87,7 @@ export const aiReports = {
     en: 'Hall analysis',
     'zh-Hans': '店铺分析',
     'zh-Hant': '店家分析',
-    ko: '홀 분석',
+    ko: '매장 분석',
     es: 'Análisis de sala',
   },
   'task.explain': {
@@ -99,7 +99,7 @@ export const aiReports = {
     es: 'Guía de máquina',
   },
   'task.calm': {
-    ja: 'クールダウン',
+    ja: 'ひと休みチャット',
     en: 'Calm chat',
     'zh-Hans': '冷静聊天',
     'zh-Hant': '冷靜聊天',

@@ -1,3 +1,27 @@
 import type { MessageCatalog } from '../message';
 
-export const photo = {} satisfies MessageCatalog;
+export const photo = {  "title": { ja: "リーチ目判定", en: "Reach pattern check", 'zh-Hans': "中奖图案判定", 'zh-Hant': "中獎圖案判定", ko: "리치목 판정", es: "Patrón de bono" },
+  "intro": { ja: "止まったリールの写真から、ボーナス成立を示すリーチ目かどうかをAIが判定します。", en: "From a photo of the stopped reels, the AI judges whether they show that a bonus is won.", 'zh-Hans': "AI根据停止的转轮照片，判断是否为表示已中奖的图案。", 'zh-Hant': "AI根據停止的轉輪照片，判斷是否為表示已中獎的圖案。", ko: "멈춘 릴 사진으로 보너스 당첨을 뜻하는 리치목인지 AI가 판정합니다.", es: "Con una foto de los rodillos parados, la IA valora si indican un bono ganado." },
+  "camera": { ja: "撮影", en: "Camera", 'zh-Hans': "拍照", 'zh-Hant': "拍照", ko: "촬영", es: "Cámara" },
+  "library": { ja: "写真を選ぶ", en: "Library", 'zh-Hans': "相册", 'zh-Hant': "相簿", ko: "앨범", es: "Galería" },
+  "disclosure": { ja: "写真は判定のためAIに送信されます。当アプリのサーバーには保存しません。", en: "The photo is sent to the AI to be judged. Our server does not keep it.", 'zh-Hans': "照片会发送给AI判定，本应用的服务器不会保存。", 'zh-Hant': "照片會傳送給AI判定，本App的伺服器不會保存。", ko: "사진은 판정을 위해 AI로 전송되며, 앱 서버에는 저장되지 않습니다.", es: "La foto se envía a la IA para valorarla. Nuestro servidor no la guarda." },
+  "hallRules": { ja: "撮影禁止のホールもあります。人は写さないでください。", en: "Some halls forbid photography. Keep people out of the picture.", 'zh-Hans': "有些店铺禁止拍照。请勿拍到他人。", 'zh-Hant': "有些店家禁止拍照。請勿拍到其他人。", ko: "촬영을 금지하는 매장도 있습니다. 사람은 찍지 마세요.", es: "Algunas salas prohíben las fotos. No fotografíes a personas." },
+  "countsRequired": { ja: "写真は判別結果に添付されます。先にゲーム数を入力してください。", en: "The photo is attached to an estimate, so enter the game count first.", 'zh-Hans': "照片会附在推测结果上，请先输入游戏数。", 'zh-Hant': "照片會附在推測結果上，請先輸入遊戲數。", ko: "사진은 판별 결과에 첨부됩니다. 먼저 게임 수를 입력하세요.", es: "La foto se adjunta a una estimación: escribe antes el número de juegos." },
+  "framingHint": { ja: "止まった3つのリールを枠に合わせてください", en: "Fit the three stopped reels in the frame", 'zh-Hans': "把停止的三个转轮对准框内", 'zh-Hant': "把停止的三個轉輪對準框內", ko: "멈춘 릴 3개를 틀에 맞춰 주세요", es: "Encuadra los tres rodillos parados" },
+  "takePhoto": { ja: "シャッター", en: "Take photo", 'zh-Hans': "拍摄", 'zh-Hant': "拍攝", ko: "사진 찍기", es: "Hacer foto" },
+  "retake": { ja: "撮り直す", en: "Retake", 'zh-Hans': "重拍", 'zh-Hant': "重拍", ko: "다시 찍기", es: "Repetir foto" },
+  "attach": { ja: "添付して判定", en: "Attach and judge", 'zh-Hans': "附上并判定", 'zh-Hant': "附上並判定", ko: "첨부하고 판정", es: "Adjuntar y valorar" },
+  "judging": { ja: "判定中…", en: "Judging…", 'zh-Hans': "判定中…", 'zh-Hant': "判定中…", ko: "판정 중…", es: "Valorando…" },
+  "reelPhoto": { ja: "リールの写真", en: "Reel photo", 'zh-Hans': "转轮照片", 'zh-Hant': "轉輪照片", ko: "릴 사진", es: "Foto de los rodillos" },
+  "unreadable": { ja: "この写真を処理できませんでした。別の写真をお試しください。", en: "This photo could not be processed. Try another one.", 'zh-Hans': "无法处理这张照片，请换一张。", 'zh-Hant': "無法處理這張照片，請換一張。", ko: "이 사진을 처리하지 못했습니다. 다른 사진으로 시도하세요.", es: "No se pudo procesar esta foto. Prueba con otra." },
+  "cameraFailedTitle": { ja: "カメラを使えません", en: "The camera is not available", 'zh-Hans': "无法使用相机", 'zh-Hant': "無法使用相機", ko: "카메라를 사용할 수 없습니다", es: "La cámara no está disponible" },
+  "cameraFailedBody": { ja: "もう一度試すか、戻って写真を選んでください。", en: "Try again, or go back and choose a photo from your library.", 'zh-Hans': "请重试，或返回从相册选择照片。", 'zh-Hant': "請重試，或返回從相簿選擇照片。", ko: "다시 시도하거나, 돌아가서 앨범에서 사진을 고르세요.", es: "Reinténtalo o vuelve y elige una foto de la galería." },
+  "cameraDeniedTitle": { ja: "カメラが許可されていません", en: "Camera access is off", 'zh-Hans': "未允许使用相机", 'zh-Hant': "未允許使用相機", ko: "카메라가 허용되지 않았습니다", es: "Sin permiso para la cámara" },
+  "cameraDeniedBody": { ja: "リールを撮影するには、設定でカメラを許可してください。", en: "To photograph the reels, allow the camera in Settings.", 'zh-Hans': "要拍摄转轮，请在设置中允许使用相机。", 'zh-Hant': "若要拍攝轉輪，請在設定中允許使用相機。", ko: "릴을 찍으려면 설정에서 카메라를 허용해 주세요.", es: "Para fotografiar los rodillos, permite la cámara en Ajustes." },
+  "libraryDeniedTitle": { ja: "写真へのアクセスが許可されていません", en: "Photo access is off", 'zh-Hans': "未允许访问照片", 'zh-Hant': "未允許取用照片", ko: "사진 접근이 허용되지 않았습니다", es: "Sin permiso para tus fotos" },
+  "libraryDeniedBody": { ja: "リールの写真を選ぶには、設定で写真へのアクセスを許可してください。", en: "To choose a reel photo, allow photo access in Settings.", 'zh-Hans': "要选择转轮照片，请在设置中允许访问照片。", 'zh-Hant': "若要選擇轉輪照片，請在設定中允許取用照片。", ko: "릴 사진을 고르려면 설정에서 사진 접근을 허용해 주세요.", es: "Para elegir una foto, permite el acceso a tus fotos en Ajustes." },
+  "yes": { ja: "リーチ目です", en: "Reach pattern: yes", 'zh-Hans': "是中奖图案", 'zh-Hant': "是中獎圖案", ko: "리치목입니다", es: "Patrón de bono: sí" },
+  "no": { ja: "リーチ目ではありません", en: "Reach pattern: no", 'zh-Hans': "不是中奖图案", 'zh-Hant': "不是中獎圖案", ko: "리치목이 아닙니다", es: "Patrón de bono: no" },
+  "unsure": { ja: "リーチ目か不明です", en: "Reach pattern: unsure", 'zh-Hans': "无法确定是否为中奖图案", 'zh-Hant': "無法確定是否為中獎圖案", ko: "리치목인지 불확실합니다", es: "Patrón de bono: dudoso" },
+  "noEffect": { ja: "AIの判定です。設定の確率には影響しません。", en: "Judged by the AI. It does not change the setting probabilities.", 'zh-Hans': "由AI判定，不影响设定概率。", 'zh-Hant': "由AI判定，不影響設定機率。", ko: "AI의 판정이며 설정 확률에는 영향이 없습니다.", es: "Valorado por la IA. No cambia las probabilidades." },
+} satisfies MessageCatalog;

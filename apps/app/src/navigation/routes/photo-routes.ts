@@ -1,1 +1,3 @@
-export const photoRoutes = {};
+import { ReelPhotoScreen } from '@/screens/photo/ReelPhotoScreen';
+
+export const photoRoutes = { ReelPhoto: { screen: ReelPhotoScreen } };

@@ -1,3 +1,0 @@
-export type CameraAdapter = object;
-
-export const deviceCamera: CameraAdapter = {};
