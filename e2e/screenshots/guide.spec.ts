@@ -1,0 +1,54 @@
+import { GUIDE_TOPIC_IDS } from '../../apps/app/src/constants/guide.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { installSpeechEngine } from '../support/speech.ts';
+
+/** Fits all steps of the longest topic. */
+const TOPIC_VIEWPORT_HEIGHT = 1500;
+
+test('guide topics', async ({ page, viewport, t, tapButton, openApp, captureScreen }) => {
+  await installSpeechEngine(page, ['ja-JP', 'en-US', 'es-ES']);
+  await openApp('/guide');
+  await expect(page.getByText(t('guide.basics'))).toBeVisible();
+  await captureScreen('guide-home');
+  await page.getByText(t('guide.photography')).scrollIntoViewIfNeeded();
+  await captureScreen('guide-manners');
+  await tapButton('guide.lottery');
+  await tapButton('guide.play');
+  await captureScreen('guide-speaking');
+
+  await page.setViewportSize({ ...viewport, height: TOPIC_VIEWPORT_HEIGHT });
+  for (const topicId of GUIDE_TOPIC_IDS) {
+    await tapButton('common.back');
+    await tapButton(`guide.${topicId}`);
+    await captureScreen(`guide-topic-${topicId}`);
+  }
+});
+
+test('buttons and phrases', async ({ page, t, tapButton, openApp, captureScreen }) => {
+  await installSpeechEngine(page, []);
+  await openApp('/guide');
+  await tapButton('guide.buttons');
+  await captureScreen('guide-buttons');
+  await tapButton('common.back');
+  await tapButton('guide.phrases');
+  await captureScreen('guide-phrases');
+  await page.getByText(t('guide.phrase.finish')).click();
+  await captureScreen('guide-phrase');
+  await tapButton('guide.play');
+  await captureScreen('guide-no-voice');
+});
+
+test('translation', async ({ page, context, t, tapButton, openApp, captureScreen }) => {
+  await openApp('/guide/translate');
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen('guide-translate-empty');
+  await page.getByRole('textbox').fill(t('guide.phrase.isFree'));
+  await page.route('**/ai/translate', (route) => route.abort(), { times: 1 });
+  await tapButton('guide.translate');
+  await captureScreen('guide-translate-error');
+  await tapButton('guide.translate');
+  await expect(page.getByRole('button', { name: t('guide.play') })).toBeVisible();
+  await captureScreen('guide-translate');
+  await context.setOffline(true);
+  await captureScreen('guide-translate-offline');
+});
