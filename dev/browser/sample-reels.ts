@@ -1,5 +1,6 @@
 const SEVEN = '<text y="34" font-size="96" fill="crimson">7</text>';
-const BAR = '<rect x="-52" y="-24" width="104" height="48" rx="8"/><text y="13" font-size="36" fill="white">BAR</text>';
+const BAR =
+  '<rect x="-52" y="-24" width="104" height="48" rx="8"/><text y="13" font-size="36" fill="white">BAR</text>';
 const BELL = '<path d="M-38 26q8-62 38-62t38 62z" fill="goldenrod"/><circle cy="30" r="9" fill="goldenrod"/>';
 
 const reels = [

@@ -2,7 +2,11 @@ import { SAMPLE_REELS_SVG } from '../../dev/browser/sample-reels.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { openSession } from '../support/play-sessions.ts';
 
-test('check 4: an attached reel photo gives the estimate a reach judgement', async ({ page, tapButton, openApp }) => {
+test('check 4: an attached reel photo gives the estimate a reach judgement', async ({
+  page,
+  tapButton,
+  openApp,
+}) => {
   await page.setContent(SAMPLE_REELS_SVG.replace('width="600" height="600"', 'width="1500" height="1500"'));
   const buffer = await page.locator('svg').screenshot();
 
@@ -13,5 +17,8 @@ test('check 4: an attached reel photo gives the estimate a reach judgement', asy
   await tapButton('photo.attach');
 
   await expect(page.getByRole('heading', { name: /^Reach pattern: (yes|no|unsure)$/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Reel photo' }).locator('img')).toHaveJSProperty('naturalWidth', 1024);
+  await expect(page.getByRole('button', { name: 'Reel photo' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1024,
+  );
 });

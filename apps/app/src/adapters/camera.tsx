@@ -1,4 +1,10 @@
-import { useImperativeHandle, useSyncExternalStore, type ComponentType, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
 import { convertToFileUri } from './files';
@@ -24,7 +30,10 @@ function subscribeToAppState(listener: () => void): () => void {
 function DeviceCameraPreview({ ref, onReady, onError }: CameraPreviewProps): ReactElement | null {
   const device = useCameraDevice('back');
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
-  const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const isInForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => convertToFileUri((await photoOutput.capturePhotoToFile({}, {})).filePath),
@@ -32,13 +41,22 @@ function DeviceCameraPreview({ ref, onReady, onError }: CameraPreviewProps): Rea
 
   if (!device) return null;
   return (
-    <Camera device={device} outputs={[photoOutput]} isActive={isInForeground} onStarted={onReady} onError={onError} enableNativeTapToFocusGesture style={StyleSheet.absoluteFill} />
+    <Camera
+      device={device}
+      outputs={[photoOutput]}
+      isActive={isInForeground}
+      onStarted={onReady}
+      onError={onError}
+      enableNativeTapToFocusGesture
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
 export const deviceCamera: CameraAdapter = {
   async requestPermission() {
-    const isGranted = VisionCamera.cameraPermissionStatus === 'authorized' || (await VisionCamera.requestCameraPermission());
+    const isGranted =
+      VisionCamera.cameraPermissionStatus === 'authorized' || (await VisionCamera.requestCameraPermission());
     return isGranted ? 'granted' : 'denied';
   },
   Preview: DeviceCameraPreview,

@@ -11,7 +11,9 @@ jest.mock('expo-speech', () => ({
 
 /** A voice's locale is the part of its identifier before "-x-". */
 function speakWithVoices(language, identifiers, controller = new AbortController()) {
-  getAvailableVoicesAsync.mockResolvedValue(identifiers.map((identifier) => ({ identifier, language: identifier.split('-x-')[0] })));
+  getAvailableVoicesAsync.mockResolvedValue(
+    identifiers.map((identifier) => ({ identifier, language: identifier.split('-x-')[0] })),
+  );
   return deviceSpeech.speakText('Text', language, controller.signal);
 }
 

@@ -31,7 +31,12 @@ export function useReelPhotoSources(sessionId: string): ReelPhotoSources {
 
   const { mutate, data, variables, reset } = useMutation({
     mutationFn: (source: PhotoSource) => (source === 'camera' ? openCamera() : openLibrary()),
-    onError: (_, source) => showToast('error', t(source === 'camera' ? 'photo.cameraFailedTitle' : 'photo.unreadable')),
+    onError: (_, source) =>
+      showToast('error', t(source === 'camera' ? 'photo.cameraFailedTitle' : 'photo.unreadable')),
   });
-  return { openSource: mutate, deniedSource: data === 'denied' ? variables : undefined, dismissDenial: reset };
+  return {
+    openSource: mutate,
+    deniedSource: data === 'denied' ? variables : undefined,
+    dismissDenial: reset,
+  };
 }

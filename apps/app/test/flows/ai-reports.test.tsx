@@ -3,7 +3,12 @@ import { pressButton } from '../render-app';
 import { renderSession } from '../render-session';
 
 const COUNTS = { games: 3000, big: 12, reg: 10 };
-const ANSWER = { probs: [0.1, 0.1, 0.1, 0.2, 0.2, 0.3], verdict: 'keep', reasons: ['A win is due.', 'Bet more.'], isAdjusted: false };
+const ANSWER = {
+  probs: [0.1, 0.1, 0.1, 0.2, 0.2, 0.3],
+  verdict: 'keep',
+  reasons: ['A win is due.', 'Bet more.'],
+  isAdjusted: false,
+};
 const DISCLOSURE = /your counts and notes are sent to the AI/;
 
 async function askAi(api) {
@@ -28,7 +33,11 @@ it("lets a guest report an estimate's AI answer", async () => {
   await pressButton('Report this AI answer');
   await pressButton('It encourages spending', 'radio');
   await pressButton('Send report');
-  expect(handleReport.mock.lastCall[0].body).toEqual({ task: 'estimate', reason: 'encouragesSpending', text: 'A win is due.\nBet more.' });
+  expect(handleReport.mock.lastCall[0].body).toEqual({
+    task: 'estimate',
+    reason: 'encouragesSpending',
+    text: 'A win is due.\nBet more.',
+  });
 });
 
 it('keeps the report open after a failed request', async () => {

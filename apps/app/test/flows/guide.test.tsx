@@ -28,7 +28,9 @@ it('reads every step of a topic in the picked language', async () => {
   await pressButton(/入場抽籤/);
   await pressButton('朗讀');
   await advanceTime(TOPIC_DURATION_MS);
-  expect(getUtterances(adapters)).toEqual(GUIDE_TOPICS.lottery.map((stepId) => [guide[stepId]['zh-Hant'], 'zh-Hant']));
+  expect(getUtterances(adapters)).toEqual(
+    GUIDE_TOPICS.lottery.map((stepId) => [guide[stepId]['zh-Hant'], 'zh-Hant']),
+  );
 });
 
 it("leaves the app's language unchanged", async () => {

@@ -39,7 +39,11 @@ it('sends a shrunk camera photo', async () => {
   await pressButton('Camera');
   await pressButton('Take photo');
   await pressButton('Attach and judge');
-  expect(handleRequest.mock.lastCall[0].body).toEqual({ modelId: 'my-juggler-v', photo: btoa('768x1024'), lang: 'en' });
+  expect(handleRequest.mock.lastCall[0].body).toEqual({
+    modelId: 'my-juggler-v',
+    photo: btoa('768x1024'),
+    lang: 'en',
+  });
 });
 
 it('says that the photo goes to the AI before sending it', async () => {

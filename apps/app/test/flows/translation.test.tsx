@@ -17,7 +17,11 @@ function renderTranslation(historyLength = 0) {
     lang: 'ko',
     createdAt: new Date(index).toISOString(),
   }));
-  return renderApp({ path: 'guide/translate', records: { 'guest/translations': history }, api: { 'POST /ai/translate': handleRequest } });
+  return renderApp({
+    path: 'guide/translate',
+    records: { 'guest/translations': history },
+    api: { 'POST /ai/translate': handleRequest },
+  });
 }
 
 async function submitText(text) {

@@ -14,7 +14,10 @@ export class AiService {
   ) {}
 
   /** Pass a function when `request` is costly to build: it is called only once the limits allow the task. */
-  async runTask<Output>(request: LlmRequest<Output> | (() => Promise<LlmRequest<Output>>), clientAddress: string): Promise<Output> {
+  async runTask<Output>(
+    request: LlmRequest<Output> | (() => Promise<LlmRequest<Output>>),
+    clientAddress: string,
+  ): Promise<Output> {
     // normalizeIp maps an IPv6 address to its subnet, within which a client can change address freely.
     await this.consumeLimits(normalizeIp(clientAddress));
     return this.llmClient.generateOutput(typeof request === 'function' ? await request() : request);

@@ -5,7 +5,7 @@ import { catalogIdSchema, languageSchema } from '../http/common.schemas.ts';
 export const photoJudgementRequestSchema = z
   .object({
     modelId: catalogIdSchema,
-    photo: z.string().min(1).meta({ contentEncoding: 'base64', description: 'A JPEG, PNG or WebP file.' }),
+    photo: z.string().min(1).meta({ format: 'byte', description: 'A JPEG, PNG or WebP file in base64.' }),
     lang: languageSchema,
   })
   .meta({ id: 'PhotoJudgementRequest' });

@@ -14,7 +14,10 @@ export class PhotoJudgementsService {
   ) {}
 
   /** The photo stays in memory, and reaches the LLM without its metadata. */
-  async judgePhoto({ modelId, photo, lang }: PhotoJudgementRequest, clientAddress: string): Promise<PhotoJudgement> {
+  async judgePhoto(
+    { modelId, photo, lang }: PhotoJudgementRequest,
+    clientAddress: string,
+  ): Promise<PhotoJudgement> {
     const model = await this.modelsService.getModel(modelId);
     if (model.kind !== 'slot') {
       throw new ApiError('validation_failed', `modelId (${modelId}) has no reels`, { field: 'modelId' });

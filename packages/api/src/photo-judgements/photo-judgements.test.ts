@@ -11,7 +11,9 @@ const JPEG = await sharp({ create: { width: 400, height: 300, channels: 3, backg
   .toBuffer();
 
 function postPhoto(overrides) {
-  return app.http.post('/ai/photo').send({ modelId: 'my-juggler-v', photo: JPEG.toString('base64'), lang: 'en', ...overrides });
+  return app.http
+    .post('/ai/photo')
+    .send({ modelId: 'my-juggler-v', photo: JPEG.toString('base64'), lang: 'en', ...overrides });
 }
 
 function readSentImageMetadata() {

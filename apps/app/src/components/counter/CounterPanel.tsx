@@ -120,7 +120,11 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
           )}
           {tab === 'hints' && model && <HintsPanel session={session} model={model} />}
           {tab === 'notesAndPhoto' && (
-            <ReelPhotoCard sessionId={session.id} hasValidCounts={estimate !== undefined} onEditCounts={editCounts} />
+            <ReelPhotoCard
+              sessionId={session.id}
+              hasValidCounts={estimate !== undefined}
+              onEditCounts={editCounts}
+            />
           )}
           {(tab === 'notes' || tab === 'notesAndPhoto') && <NotesPanel session={session} />}
           {tab === 'trend' && model && <TrendPanel session={session} model={model} />}

@@ -47,7 +47,10 @@ export function ReelCamera({ onCapture }: ReelCameraProps): ReactElement {
           aria-label={t('photo.takePhoto')}
           disabled={isShutterDisabled}
           onPress={() => capture.mutate()}
-          className={clsx('rounded-full border-4 border-textPrimary p-1 active:opacity-60', isShutterDisabled && 'opacity-40')}
+          className={clsx(
+            'rounded-full border-4 border-textPrimary p-1 active:opacity-60',
+            isShutterDisabled && 'opacity-40',
+          )}
         >
           <View className="h-14 w-14 rounded-full bg-primary" />
         </Pressable>

@@ -15,7 +15,10 @@ export function ReelFrame(): ReactElement {
       </View>
       <View className="flex-row">
         <View className="flex-1 bg-scrim/60" />
-        <View className="w-[86%] flex-row justify-evenly border-2 border-primary" style={{ aspectRatio: 1.5 }}>
+        <View
+          className="w-[86%] flex-row justify-evenly border-2 border-primary"
+          style={{ aspectRatio: 1.5 }}
+        >
           <View className="w-px bg-primary" />
           <View className="w-px bg-primary" />
         </View>

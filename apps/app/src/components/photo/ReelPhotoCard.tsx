@@ -24,8 +24,22 @@ export function ReelPhotoCard({ sessionId, hasValidCounts, onEditCounts }: ReelP
       </View>
       {hasValidCounts ? (
         <View className="flex-row gap-2">
-          <Button variant="secondary" size="small" icon="camera" label={t('photo.camera')} onPress={() => openSource('camera')} className="flex-1" />
-          <Button variant="secondary" size="small" icon="images" label={t('photo.library')} onPress={() => openSource('library')} className="flex-1" />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="camera"
+            label={t('photo.camera')}
+            onPress={() => openSource('camera')}
+            className="flex-1"
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            icon="images"
+            label={t('photo.library')}
+            onPress={() => openSource('library')}
+            className="flex-1"
+          />
         </View>
       ) : (
         <Notice tone="warning" message={t('photo.countsRequired')}>
@@ -36,7 +50,11 @@ export function ReelPhotoCard({ sessionId, hasValidCounts, onEditCounts }: ReelP
         {t('photo.hallRules')}
       </Text>
       {deniedSource && (
-        <PermissionSheet title={t(`photo.${deniedSource}DeniedTitle`)} message={t(`photo.${deniedSource}DeniedBody`)} onClose={dismissDenial} />
+        <PermissionSheet
+          title={t(`photo.${deniedSource}DeniedTitle`)}
+          message={t(`photo.${deniedSource}DeniedBody`)}
+          onClose={dismissDenial}
+        />
       )}
     </Card>
   );

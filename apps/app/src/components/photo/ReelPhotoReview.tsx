@@ -31,17 +31,43 @@ export function ReelPhotoReview({ session, model, uri, onRetake }: ReelPhotoRevi
   return (
     <>
       <View className="flex-1 bg-scrim">
-        <Image source={uri} accessibilityLabel={t('photo.reelPhoto')} contentFit="contain" cachePolicy="none" style={StyleSheet.absoluteFill} />
+        <Image
+          source={uri}
+          accessibilityLabel={t('photo.reelPhoto')}
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <View aria-live="polite" className="gap-3 px-4 pt-3">
-        {error && <Notice tone="warning" message={isAxiosError(error) ? getErrorMessage(error) : t('photo.unreadable')} />}
+        {error && (
+          <Notice
+            tone="warning"
+            message={isAxiosError(error) ? getErrorMessage(error) : t('photo.unreadable')}
+          />
+        )}
         <Text variant="caption" color="textSecondary" className="text-center">
           {t('photo.disclosure')}
         </Text>
       </View>
       <ScreenFooter>
-        {onRetake && <IconButton variant="filled" icon="arrow-undo" label={t('photo.retake')} onPress={onRetake} isDisabled={isPending} />}
-        <Button icon="sparkles" label={isPending ? t('photo.judging') : idleLabel} onPress={submitPhoto} isLoading={isPending} isDisabled={!isOnline} className="flex-1" />
+        {onRetake && (
+          <IconButton
+            variant="filled"
+            icon="arrow-undo"
+            label={t('photo.retake')}
+            onPress={onRetake}
+            isDisabled={isPending}
+          />
+        )}
+        <Button
+          icon="sparkles"
+          label={isPending ? t('photo.judging') : idleLabel}
+          onPress={submitPhoto}
+          isLoading={isPending}
+          isDisabled={!isOnline}
+          className="flex-1"
+        />
       </ScreenFooter>
     </>
   );

@@ -17,8 +17,18 @@ export function ReelPhotoThumbnail({ fileName }: ReelPhotoThumbnailProps): React
 
   return (
     <>
-      <Pressable role="button" aria-label={t('photo.reelPhoto')} onPress={() => setIsExpanded(true)} className="self-start overflow-hidden rounded-xl active:opacity-70">
-        <Image source={uri} cachePolicy="none" onError={() => setIsAbsent(true)} style={{ width: 72, height: 72 }} />
+      <Pressable
+        role="button"
+        aria-label={t('photo.reelPhoto')}
+        onPress={() => setIsExpanded(true)}
+        className="self-start overflow-hidden rounded-xl active:opacity-70"
+      >
+        <Image
+          source={uri}
+          cachePolicy="none"
+          onError={() => setIsAbsent(true)}
+          style={{ width: 72, height: 72 }}
+        />
       </Pressable>
       {isExpanded && (
         <BottomSheet title={t('photo.reelPhoto')} onClose={() => setIsExpanded(false)}>

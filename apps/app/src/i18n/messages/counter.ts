@@ -312,5 +312,12 @@ export const counter = {
     ko: '게임 수를 입력할 때마다 그래프가 이어집니다.',
     es: 'La línea crece cada vez que anotas los juegos.',
   },
-  "notesAndPhotoTab": { ja: "メモ・写真", en: "Notes & photo", 'zh-Hans': "备注·照片", 'zh-Hant': "筆記·照片", ko: "메모·사진", es: "Notas y foto" },
+  notesAndPhotoTab: {
+    ja: 'メモ・写真',
+    en: 'Notes & photo',
+    'zh-Hans': '备注·照片',
+    'zh-Hant': '筆記·照片',
+    ko: '메모·사진',
+    es: 'Notas y foto',
+  },
 } satisfies MessageCatalog;

@@ -27,7 +27,12 @@ export function ReelPhotoScreen({ route }: ReelPhotoScreenProps): ReactElement {
     <Screen>
       <ScreenHeader title={t('photo.title')} subtitle={getModelName(model, language)} />
       {uri ? (
-        <ReelPhotoReview session={session} model={model} uri={uri} onRetake={pickedUri ? undefined : () => setUri(undefined)} />
+        <ReelPhotoReview
+          session={session}
+          model={model}
+          uri={uri}
+          onRetake={pickedUri ? undefined : () => setUri(undefined)}
+        />
       ) : (
         <ReelCamera onCapture={setUri} />
       )}
