@@ -27,7 +27,12 @@ test('the calm chat replies over the socket', async ({ page, openApp, tapButton 
   expect(traffic.httpRequestCount).toBe(0);
 });
 
-test('the calm chat replies once over HTTP when the socket drops mid-reply', async ({ page, openApp, t, tapButton }) => {
+test('the calm chat replies once over HTTP when the socket drops mid-reply', async ({
+  page,
+  openApp,
+  t,
+  tapButton,
+}) => {
   const traffic = await openConnectedChat({ page, openApp }, 'reply');
   await sendCalmMessage({ page, t, tapButton }, '悔しい');
   await expect(getCalmReplies(page)).toHaveCount(1);
@@ -35,7 +40,13 @@ test('the calm chat replies once over HTTP when the socket drops mid-reply', asy
   expect(traffic.httpRequestCount).toBe(1);
 });
 
-test('the support notice leads to the help lines offline', async ({ page, context, openApp, t, tapButton }) => {
+test('the support notice leads to the help lines offline', async ({
+  page,
+  context,
+  openApp,
+  t,
+  tapButton,
+}) => {
   await openApp('/calm');
   await expect(page.getByText(t('calm.emptyTitle'))).toBeVisible();
   await page.waitForLoadState('networkidle');

@@ -25,6 +25,19 @@ export const calmMessageCollection = new RecordCollection({
   schema: calmMessageSchema,
 });
 
+export const CALM_DRAFT_ID = 'draft';
+
+/** Holds at most one record: the text that is typed but not yet sent. */
+export const calmDraftCollection = new RecordCollection({
+  name: 'calm-draft',
+  scope: 'owner',
+  schema: z.object({ id: z.string(), text: z.string() }),
+});
+
+export function saveCalmDraft(text: string): void {
+  void calmDraftCollection.save({ id: CALM_DRAFT_ID, text });
+}
+
 export function addCalmMessage(text: string, lang: Language): CalmMessage {
   const message = {
     id: randomUUID(),

@@ -5,8 +5,21 @@ import { pressButton, renderApp } from '../render-app';
 const records = {
   'guest/play-sessions': [
     { startedAt: '2027-01-31T14:00:00.000Z', investment: 5000 },
-    { startedAt: '2027-01-31T15:30:00.000Z', investment: 10_000, payout: 460, lendingRate: 46, exchangeRate: 5.6 },
-    { startedAt: '2027-02-03T03:00:00.000Z', modelId: 'lycoris-recoil', hallId: 'a', hallName: 'Hall A', investment: 9000, payout: 1190 },
+    {
+      startedAt: '2027-01-31T15:30:00.000Z',
+      investment: 10_000,
+      payout: 460,
+      lendingRate: 46,
+      exchangeRate: 5.6,
+    },
+    {
+      startedAt: '2027-02-03T03:00:00.000Z',
+      modelId: 'lycoris-recoil',
+      hallId: 'a',
+      hallName: 'Hall A',
+      investment: 9000,
+      payout: 1190,
+    },
   ].map((overrides) => buildPlaySession({ status: 'ended', ...overrides })),
 };
 

@@ -7,7 +7,11 @@ import { renderSession } from '../render-session';
 const NOTICE_TITLE = 'You don’t have to face this alone';
 
 async function renderChat(options) {
-  const handleRequest = jest.fn(({ body }) => ({ messageId: body.id, text: 'HTTP reply', needsSupport: false }));
+  const handleRequest = jest.fn(({ body }) => ({
+    messageId: body.id,
+    text: 'HTTP reply',
+    needsSupport: false,
+  }));
   await renderApp({ path: 'calm', api: { 'POST /ai/calm': handleRequest }, ...options });
   return handleRequest;
 }
@@ -65,7 +69,10 @@ describe('transports', () => {
     await receiveEvent('typing');
     await dropSocket();
     await receiveReply();
-    expect(screen.getAllByText(/^Hello$| reply$/).map(({ props }) => props.children)).toEqual(['Hello', 'HTTP reply']);
+    expect(screen.getAllByText(/^Hello$| reply$/).map(({ props }) => props.children)).toEqual([
+      'Hello',
+      'HTTP reply',
+    ]);
   });
 
   it('falls back to HTTP when no typing event arrives', async () => {
@@ -131,7 +138,9 @@ describe('messages', () => {
     }));
     await renderChat({ records: { 'guest/calm-messages': messages } });
     await sendMessage('Hello');
-    expect(getSocketRequest().history.map(({ text }) => text)).toEqual(messages.slice(2).flatMap(({ text, replyText }) => [text, replyText]));
+    expect(getSocketRequest().history.map(({ text }) => text)).toEqual(
+      messages.slice(2).flatMap(({ text, replyText }) => [text, replyText]),
+    );
   });
 
   it('blocks a message over 500 characters and names the limit', async () => {
@@ -139,6 +148,14 @@ describe('messages', () => {
     await typeText('Write how you feel', 'a'.repeat(501));
     expect(screen.getByText('The limit is 500 characters (now 501)')).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();
+  });
+
+  it('keeps unsent text when the screen closes', async () => {
+    await renderChat();
+    await typeText('Write how you feel', 'Unsent');
+    await pressButton('Back');
+    await pressButton('Calm chat');
+    expect(screen.getByLabelText('Write how you feel')).toHaveDisplayValue('Unsent');
   });
 
   it('offers a retry after a restart interrupted the reply', async () => {

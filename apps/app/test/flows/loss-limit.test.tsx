@@ -11,7 +11,10 @@ async function renderWithLimit(overrides, earlierSessions = []) {
     path: `sessions/${session.id}`,
     records: {
       'device/loss-limit': [{ id: 'daily', limitYen: 10_000 }],
-      'guest/play-sessions': [session, ...earlierSessions.map((values) => buildPlaySession({ status: 'ended', ...values }))],
+      'guest/play-sessions': [
+        session,
+        ...earlierSessions.map((values) => buildPlaySession({ status: 'ended', ...values })),
+      ],
     },
   });
   return session;
@@ -26,7 +29,10 @@ async function enterInvestment(text) {
 beforeEach(() => jest.setSystemTime(new Date('2027-01-08T18:00:00+09:00')));
 
 it('saves a limit typed in full-width digits', async () => {
-  await renderApp({ path: 'balance', records: { 'guest/play-sessions': [buildPlaySession({ investment: 3000 })] } });
+  await renderApp({
+    path: 'balance',
+    records: { 'guest/play-sessions': [buildPlaySession({ investment: 3000 })] },
+  });
   await pressButton(/Daily loss limit/);
   await typeText('Limit (¥)', '２０，０００円');
   await pressButton('Save');
@@ -56,7 +62,9 @@ it('offers a break when two machines together reach the limit', async () => {
 });
 
 it('ignores a loss of the previous day in Asia/Tokyo', async () => {
-  await renderWithLimit({ investment: 3000 }, [{ startedAt: '2027-01-07T14:59:00.000Z', investment: 50_000 }]);
+  await renderWithLimit({ investment: 3000 }, [
+    { startedAt: '2027-01-07T14:59:00.000Z', investment: 50_000 },
+  ]);
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
 });
 

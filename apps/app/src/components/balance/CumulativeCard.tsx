@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getBalanceColor } from '@/components/play-session/BalanceText';
 import { Card, LineChart, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCalendarDate } from '@/utils/balance/calendar';
@@ -35,7 +34,7 @@ export function CumulativeCard({ days }: CumulativeCardProps): ReactElement {
         points={cumulativeYen.map((y, x) => ({ x, y }))}
         referenceY={0}
         height={128}
-        color={getBalanceColor(cumulativeYen[days.length])}
+        color="secondary"
         isFilled
         accessibilityLabel={t('balance.cumulative')}
       />

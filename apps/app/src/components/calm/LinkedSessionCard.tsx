@@ -13,7 +13,7 @@ export function LinkedSessionCard({ session }: LinkedSessionCardProps): ReactEle
   const { t } = useTranslation();
   const { name } = useMachine(session);
   return (
-    <Card className="mx-4 flex-row items-center gap-3 px-4 py-2.5">
+    <Card className="mx-4 mb-2 flex-row items-center gap-3 px-4 py-2.5">
       <View className="flex-1">
         <Text variant="caption" color="textTertiary">
           {t('calm.linkedSession')}

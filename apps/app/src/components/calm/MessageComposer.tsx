@@ -1,22 +1,24 @@
 import { countCharacters, MAX_CALM_MESSAGE_LENGTH } from '@rokuscope/shared';
 import { clsx } from 'clsx';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { IconButton, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { useRecord } from '@/hooks/use-records';
+import { CALM_DRAFT_ID, calmDraftCollection, saveCalmDraft } from '@/stores/calm-messages';
 
 type MessageComposerProps = { isPending: boolean; onSend: (text: string) => void };
 
 export function MessageComposer({ isPending, onSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState('');
+  const draft = useRecord(calmDraftCollection, CALM_DRAFT_ID)?.text ?? '';
   const text = draft.trim();
   const length = countCharacters(text);
   const isTooLong = length > MAX_CALM_MESSAGE_LENGTH;
 
   function sendDraft(): void {
     onSend(text);
-    setDraft('');
+    saveCalmDraft('');
   }
 
   return (
@@ -28,7 +30,7 @@ export function MessageComposer({ isPending, onSend }: MessageComposerProps): Re
           aria-label={t('calm.placeholder')}
           placeholder={t('calm.placeholder')}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={saveCalmDraft}
           className={clsx(
             'max-h-28 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-surfaceRaised px-4 py-2.5 font-sans text-[15px] text-textPrimary',
             draft === '' && 'h-11',

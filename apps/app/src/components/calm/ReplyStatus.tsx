@@ -27,7 +27,7 @@ export function ReplyStatus({ isPending, error, onRetry }: ReplyStatusProps): Re
 
   const errorKey = error ? getCalmErrorKey(error) : 'calm.noReply';
   return (
-    <View className="items-end gap-2 pl-10">
+    <View className="items-end gap-2">
       <Text role="alert" variant="caption" color="warning" className="text-right">
         {t(isOnline ? errorKey : 'calm.offline')}
       </Text>

@@ -67,7 +67,7 @@ export const helpLines = {
     es: 'No se hizo la llamada. Puedes marcar {{phoneNumber}} en un teléfono.',
   },
   supportCallName: {
-    ja: 'ギャンブル依存症予防回復支援センター サポートコール',
+    ja: 'ギャンブル依存症予防回復支援センター\nサポートコール',
     en: 'Gambling Addiction Prevention and Recovery Support Center',
     'zh-Hans': '赌博成瘾预防康复支援中心',
     'zh-Hant': '賭博成癮預防康復支援中心',

@@ -39,6 +39,11 @@ export function PlaySessionListScreen(): ReactElement {
     <>
       <CalmChatButton />
       <IconButton
+        icon="analytics-outline"
+        label={t('hallAnalysis.title')}
+        onPress={() => navigation.navigate('HallAnalyses')}
+      />
+      <IconButton
         icon="grid-outline"
         label={t('models.title')}
         onPress={() => navigation.navigate('Models')}

@@ -30,7 +30,11 @@ describe('calculateTotals', () => {
   });
 
   it('counts a balance of 0 as neither a win nor a loss', () => {
-    expect(calculateTotals(buildSessions({ investment: 1000, payout: 50 }))).toMatchObject({ sessionCount: 1, winCount: 0, lossCount: 0 });
+    expect(calculateTotals(buildSessions({ investment: 1000, payout: 50 }))).toMatchObject({
+      sessionCount: 1,
+      winCount: 0,
+      lossCount: 0,
+    });
   });
 });
 
@@ -73,13 +77,19 @@ describe('calculateDailyLoss', () => {
   });
 
   it('returns 0 for a winning day', () => {
-    expect(calculateDailyLoss(buildSessions({ startedAt: '2027-01-08T05:00:00.000Z', payout: 150 }), '2027-01-08')).toBe(0);
+    expect(
+      calculateDailyLoss(buildSessions({ startedAt: '2027-01-08T05:00:00.000Z', payout: 150 }), '2027-01-08'),
+    ).toBe(0);
   });
 });
 
 describe('groupSessions', () => {
   it('sorts models by absolute balance', () => {
-    const sessions = buildSessions({ modelId: 'a', payout: 100 }, { modelId: 'b', investment: 1000 }, { modelId: 'c', investment: 3000 });
+    const sessions = buildSessions(
+      { modelId: 'a', payout: 100 },
+      { modelId: 'b', investment: 1000 },
+      { modelId: 'c', investment: 3000 },
+    );
     expect(getBalances(groupSessions(sessions, 'model'))).toEqual([-3000, 2000, -1000]);
   });
 
