@@ -8,6 +8,7 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const SYNC_BATCH_SIZE = 100;
 
 export const USAGE_EVENT_BATCH_SIZE = 50;
+export const USAGE_EVENT_STACK_MAX_LENGTH = 2000;
 
 const EMAIL_MAX_LENGTH = 254;
 

@@ -1,5 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { UsersRepository } from './users.repository.ts';
 
 type AfterCommit = () => Promise<void> | void;
@@ -14,6 +15,7 @@ export class AccountDeletionService {
 
   constructor(
     private readonly database: Database,
+    private readonly realtimeService: RealtimeService,
     private readonly usersRepository: UsersRepository,
   ) {}
 
@@ -29,6 +31,7 @@ export class AccountDeletionService {
       for (const handler of this.handlers) callbacks.push(await handler(transaction, userId));
       await this.usersRepository.deleteUser(transaction, userId);
     });
+    this.realtimeService.disconnectUser(userId);
 
     // The deletion is committed, so a failed callback fails neither the request nor the other callbacks.
     for (const callback of callbacks) {

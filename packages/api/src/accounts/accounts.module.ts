@@ -4,12 +4,14 @@ import { AccountDeletionModule } from './account-deletion.module.ts';
 import { AccountsController } from './accounts.controller.ts';
 import { AccountsService } from './accounts.service.ts';
 import { ContactController } from './contact.controller.ts';
+import { RetentionRepository } from './retention.repository.ts';
+import { RetentionService } from './retention.service.ts';
 import { UsersRepository } from './users.repository.ts';
 
 @Module({
   imports: [AccountDeletionModule, AuthTokensModule],
   controllers: [AccountsController, ContactController],
-  providers: [AccountsService, UsersRepository],
+  providers: [AccountsService, RetentionRepository, RetentionService, UsersRepository],
   exports: [AccountsService],
 })
 export class AccountsModule {}
