@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
+import { trackRequestError } from '@/stores/tracking';
 
 const STALE_TIME_MS = 60_000;
 
@@ -23,6 +24,8 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: trackRequestError }),
+  mutationCache: new MutationCache({ onError: trackRequestError }),
   defaultOptions: {
     // Queries are kept for offline use; query-persistence.ts bounds what is stored.
     queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery },

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+import { APP_VERSION } from '@/constants/brand';
 
 /** At up to 3 UTF-8 bytes per character, this stays below Android's 2 MB per AsyncStorage entry. */
 const MAX_CACHE_LENGTH = 600_000;
@@ -28,7 +28,7 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   }),
   maxAge: Infinity,
   // Response shapes may change between versions.
-  buster: Constants.expoConfig?.version,
+  buster: APP_VERSION,
   // A query whose refetch failed still holds the data that offline screens show.
   dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
 };

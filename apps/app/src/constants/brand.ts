@@ -1,3 +1,7 @@
+import Constants from 'expo-constants';
+
 export const APP_NAME = 'Rokuscope';
+
+export const APP_VERSION = Constants.expoConfig?.version ?? '';
 
 export const DEEP_LINK_PREFIX = 'rokuscope://';

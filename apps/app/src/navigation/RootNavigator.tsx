@@ -1,15 +1,17 @@
 import {
   createStaticNavigation,
   DarkTheme,
+  useNavigationContainerRef,
   type ParamListBase,
   type PathConfig,
   type StaticParamList,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { DEEP_LINK_PREFIX } from '@/constants/brand';
 import { COLORS } from '@/constants/theme';
+import { trackScreenView } from '@/stores/tracking';
 import { HomeTabs, type HomeTabParams } from './HomeTabs';
 import { estimateRoutes } from './routes/estimate-routes';
 import { accountRoutes } from './routes/account-routes';
@@ -80,5 +82,14 @@ const THEME: Theme = {
 };
 
 export function RootNavigator(): ReactElement {
-  return <Navigation theme={THEME} linking={LINKING} />;
+  const navigationRef = useNavigationContainerRef();
+  const trackedRouteKey = useRef<string>(undefined);
+
+  function trackCurrentRoute(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route && route.key !== trackedRouteKey.current) trackScreenView(route.name);
+    trackedRouteKey.current = route?.key;
+  }
+
+  return <Navigation ref={navigationRef} theme={THEME} linking={LINKING} onReady={trackCurrentRoute} onStateChange={trackCurrentRoute} />;
 }

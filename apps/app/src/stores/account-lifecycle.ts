@@ -66,12 +66,14 @@ export async function switchToGuest(secureStorage: SecureStorageAdapter): Promis
   await secureStorage.removeItem(TOKEN_KEY);
 }
 
-/** Switches to the guest and deletes the records and files of the signed-in `userId` from the device. */
-export async function removeAccount(secureStorage: SecureStorageAdapter, userId: string): Promise<void> {
+/** Switches to the guest and deletes the records and files of the signed-in account, if any, from the device. */
+export async function removeAccount(secureStorage: SecureStorageAdapter): Promise<void> {
+  const user = getAccountUser();
+  if (!user) return;
   // Clearing the token first stops a running sync from writing to the partition.
   accountStore.setState({ user: null, token: null });
   deleteOwnerFiles();
-  await removeOwnerRecords(userId);
+  await removeOwnerRecords(user.id);
   await switchToGuest(secureStorage);
 }
 

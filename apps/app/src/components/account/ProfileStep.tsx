@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Button, IconBadge, Notice, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
+import { ListSection } from '@/components/ui/ListSection';
 import { useDisplayNameForm } from '@/hooks/use-display-name-form';
 import { SignInHeading } from './SignInHeading';
 
@@ -26,6 +28,9 @@ export function ProfileStep({ generatedName }: ProfileStepProps): ReactElement {
           title={t('account.ageTitle')}
           message={t('account.ageBody')}
         />
+        <ListSection>
+<LegalLinks />
+</ListSection>
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('account.agree')} onPress={submitForm} isLoading={isSaving} className="flex-1" />

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
 import { i18n } from '@/i18n/i18n';
+import { trackRenderError } from '@/stores/tracking';
 
 type ErrorBoundaryProps = { children: ReactNode };
 
@@ -11,6 +12,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: Error): void {
+    trackRenderError(error);
   }
 
   render(): ReactNode {

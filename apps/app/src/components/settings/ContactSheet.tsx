@@ -1,0 +1,47 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, ErrorState, Skeleton, Text } from '@/components/ui';
+import { APP_NAME, APP_VERSION } from '@/constants/brand';
+import { useContact } from '@/hooks/use-contact';
+import { showToast } from '@/utils/toast';
+
+type ContactDetailsProps = { email: string };
+
+function ContactDetails({ email }: ContactDetailsProps): ReactElement {
+  const { t } = useTranslation();
+
+  function openMailApp(): void {
+    const subject = encodeURIComponent(`${APP_NAME} ${APP_VERSION}`);
+    openURL(`mailto:${email}?subject=${subject}`).catch(() => showToast('error', t('more.noMailApp')));
+  }
+
+  async function copyAddress(): Promise<void> {
+    if (await setStringAsync(email)) showToast('success', t('more.addressCopied'));
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{t('more.contactBody')}</Text>
+      <Text selectable variant="figure" className="py-2 text-center">
+        {email}
+      </Text>
+      <Button icon="mail" label={t('more.writeEmail')} onPress={openMailApp} />
+      <Button variant="secondary" icon="copy-outline" label={t('more.copyAddress')} onPress={copyAddress} />
+    </>
+  );
+}
+
+type ContactSheetProps = { onClose: () => void };
+
+export function ContactSheet({ onClose }: ContactSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, isPaused, refetch } = useContact();
+  const placeholder = error || isPaused ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-56" />;
+  return (
+    <BottomSheet title={t('more.contact')} onClose={onClose}>
+      {data ? <ContactDetails email={data.email} /> : placeholder}
+    </BottomSheet>
+  );
+}
