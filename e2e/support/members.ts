@@ -30,3 +30,15 @@ export async function createMember(request, { role = 'member', banned = false, d
   ]);
   return { id: user.id, email, token, user, headers: { Authorization: `Bearer ${token}` } };
 }
+
+export async function submitEmail({ page, t }, email) {
+  await page.getByRole('textbox', { name: t('account.email') }).fill(email);
+  await page.getByRole('button', { name: t('account.sendCode') }).click();
+}
+
+/** Types `code`, by default the one that was mailed to `email`. */
+export async function submitCode({ page, t }, email, code) {
+  const input = page.getByRole('textbox', { name: t('account.codeLabel') });
+  await input.waitFor();
+  await input.fill(code ?? (await readSignInCode(page.request, email)));
+}

@@ -15,7 +15,11 @@ function readLibrary(name) {
   const readText = (fileName) => readFileSync(join(directory, fileName), 'utf8');
   const text = readdirSync(directory)
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
-    .flatMap((fileName) => readText(fileName).trim().split(/\n\s*\n/))
+    .flatMap((fileName) =>
+      readText(fileName)
+        .trim()
+        .split(/\n\s*\n/),
+    )
     // Hard line breaks would wrap badly on a phone.
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n');

@@ -18,7 +18,10 @@ const HALL_SOURCES: LicenseEntry[] = [
     ].join('\n'),
   },
   { name: '国土地理院「指定緊急避難場所データ」を加工して作成', license: '国土地理院コンテンツ利用規約' },
-  { name: '「国土数値情報（行政区域データ）」（国土交通省）を加工して作成', license: '国土数値情報 利用規約' },
+  {
+    name: '「国土数値情報（行政区域データ）」（国土交通省）を加工して作成',
+    license: '国土数値情報 利用規約',
+  },
   { name: 'Geolonia 住所データ', license: 'CC BY 4.0' },
 ];
 
@@ -28,9 +31,10 @@ const MAP_SOURCES: LicenseEntry[] = [
   { name: 'Noto Sans', license: 'SIL Open Font License 1.1 · smp-noto-glyphs' },
 ];
 
-export const LICENSE_SECTIONS: { key: 'models' | 'halls' | 'map' | 'libraries'; entries: LicenseEntry[] }[] = [
-  { key: 'halls', entries: HALL_SOURCES },
-  { key: 'map', entries: MAP_SOURCES },
-  { key: 'models', entries: [] },
-  { key: 'libraries', entries: licenses.libraries },
-];
+export const LICENSE_SECTIONS: { key: 'models' | 'halls' | 'map' | 'libraries'; entries: LicenseEntry[] }[] =
+  [
+    { key: 'halls', entries: HALL_SOURCES },
+    { key: 'map', entries: MAP_SOURCES },
+    { key: 'models', entries: [] },
+    { key: 'libraries', entries: licenses.libraries },
+  ];

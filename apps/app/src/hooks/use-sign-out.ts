@@ -47,5 +47,10 @@ export function useSignOut(): SignOut {
     });
   }
 
-  return { uploadAndSignOut, discardAndSignOut: signOut.mutate, unsyncedCount, isPending: upload.isPending || signOut.isPending };
+  return {
+    uploadAndSignOut,
+    discardAndSignOut: signOut.mutate,
+    unsyncedCount,
+    isPending: upload.isPending || signOut.isPending,
+  };
 }

@@ -82,7 +82,7 @@ const THEME: Theme = {
 };
 
 export function RootNavigator(): ReactElement {
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
   const trackedRouteKey = useRef<string>(undefined);
 
   function trackCurrentRoute(): void {
@@ -91,5 +91,13 @@ export function RootNavigator(): ReactElement {
     trackedRouteKey.current = route?.key;
   }
 
-  return <Navigation ref={navigationRef} theme={THEME} linking={LINKING} onReady={trackCurrentRoute} onStateChange={trackCurrentRoute} />;
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={THEME}
+      linking={LINKING}
+      onReady={trackCurrentRoute}
+      onStateChange={trackCurrentRoute}
+    />
+  );
 }

@@ -18,7 +18,12 @@ function clearQueue(): void {
 }
 
 function flushEvents(): void {
-  const batch = { deviceId: getDevice().id, platform: Platform.OS, appVersion: APP_VERSION, events: queuedEvents };
+  const batch = {
+    deviceId: getDevice().id,
+    platform: Platform.OS,
+    appVersion: APP_VERSION,
+    events: queuedEvents,
+  };
   clearQueue();
   recordUsageEvents(batch).catch(() => {});
 }
@@ -45,5 +50,9 @@ export function trackRequestError(error: unknown): void {
 
 /** Sends the stack frames without the message, which may quote the user's input. */
 export function trackRenderError({ name, message, stack = '' }: Error): void {
-  trackEvent({ type: 'render_error', name, stack: stack.replace(message, '').slice(0, USAGE_EVENT_STACK_MAX_LENGTH) });
+  trackEvent({
+    type: 'render_error',
+    name,
+    stack: stack.replace(message, '').slice(0, USAGE_EVENT_STACK_MAX_LENGTH),
+  });
 }

@@ -6,14 +6,20 @@ import { useTestApp } from '../../test/support/test-app.ts';
 
 const app = useTestApp();
 
-const routes = Object.entries(JSON.parse(readFileSync('openapi.json', 'utf8')).paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, operation]) => ({ method, path, level: operation['x-access-level'] })),
+const routes = Object.entries(JSON.parse(readFileSync('openapi.json', 'utf8')).paths).flatMap(
+  ([path, operations]) =>
+    Object.entries(operations).map(([method, operation]) => ({
+      method,
+      path,
+      level: operation['x-access-level'],
+    })),
 );
 const memberRoutes = routes.filter(({ level }) => level === 'member');
 const moderatorRoutes = routes.filter(({ level }) => level === 'moderator');
 
 /** Sync routes refuse a banned user's changes themselves. */
-const allowsBanned = ({ method, path }) => path.endsWith('/sync') || ['post /auth/sign-out', 'delete /me'].includes(`${method} ${path}`);
+const allowsBanned = ({ method, path }) =>
+  path.endsWith('/sync') || ['post /auth/sign-out', 'delete /me'].includes(`${method} ${path}`);
 
 async function getErrorCode({ method, path }, headers = {}) {
   return (await app.http[method](path.replace(/{\w+}/g, randomUUID())).set(headers)).body.code;
@@ -32,7 +38,9 @@ it.each(moderatorRoutes)('refuses a member on $method $path', async (route) => {
 });
 
 it.each(moderatorRoutes)('refuses a banned moderator on $method $path', async (route) => {
-  expect(await getErrorCode(route, (await createMember(app, { role: 'moderator', banned: true })).headers)).toBe('forbidden');
+  expect(
+    await getErrorCode(route, (await createMember(app, { role: 'moderator', banned: true })).headers),
+  ).toBe('forbidden');
 });
 
 it.each(memberRoutes.filter((route) => route.method !== 'get' && !allowsBanned(route)))(
@@ -56,6 +64,8 @@ it('has no /dev/mail outside the dev entry', async () => {
 });
 
 it('has no sample account outside the dev entry', async () => {
-  const { rowCount } = await app.database.query("SELECT 1 FROM users WHERE email IN ('member@example.com', 'moderator@example.com')");
+  const { rowCount } = await app.database.query(
+    "SELECT 1 FROM users WHERE email IN ('member@example.com', 'moderator@example.com')",
+  );
   expect(rowCount).toBe(0);
 });

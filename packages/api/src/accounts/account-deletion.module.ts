@@ -3,5 +3,9 @@ import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { UsersRepository } from './users.repository.ts';
 
-@Module({ imports: [RealtimeModule], providers: [AccountDeletionService, UsersRepository], exports: [AccountDeletionService] })
+@Module({
+  imports: [RealtimeModule],
+  providers: [AccountDeletionService, UsersRepository],
+  exports: [AccountDeletionService],
+})
 export class AccountDeletionModule {}

@@ -27,7 +27,10 @@ async function findReferencingTables({ id, email }) {
   const { rows } = await app.database.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
   const tableNames = [];
   for (const { tablename } of rows) {
-    const { rowCount } = await app.database.query(`SELECT 1 FROM ${tablename} AS entry WHERE entry::text LIKE ANY($1)`, [[`%${id}%`, `%${email}%`]]);
+    const { rowCount } = await app.database.query(
+      `SELECT 1 FROM ${tablename} AS entry WHERE entry::text LIKE ANY($1)`,
+      [[`%${id}%`, `%${email}%`]],
+    );
     if (rowCount > 0) tableNames.push(tablename);
   }
   return tableNames.sort();
@@ -42,7 +45,13 @@ it('leaves no row that mentions the member', async () => {
 it("keeps other members' rows", async () => {
   const other = await createMemberWithRecords();
   await deleteAccount(await createMemberWithRecords());
-  expect(await findReferencingTables(other)).toEqual(['auth_tokens', 'sign_in_codes', 'sync_counters', 'synced_records', 'users']);
+  expect(await findReferencingTables(other)).toEqual([
+    'auth_tokens',
+    'sign_in_codes',
+    'sync_counters',
+    'synced_records',
+    'users',
+  ]);
 });
 
 it('has a deletion rule on every foreign key to users', async () => {

@@ -18,10 +18,13 @@ describe('PATCH /me', () => {
     expect((await getProfile(member)).displayName).toBe(expected);
   });
 
-  it.each(['a', 'a'.repeat(21), '   ', 'a\nb', 'a\0b', '\u200b\u3164', 'ab\u202e'])('refuses displayName (%j)', async (displayName) => {
-    const member = await createMember(app);
-    expect((await app.http.patch('/me').set(member.headers).send({ displayName })).status).toBe(400);
-  });
+  it.each(['a', 'a'.repeat(21), '   ', 'a\nb', 'a\0b', '\u200b\u3164', 'ab\u202e'])(
+    'refuses displayName (%j)',
+    async (displayName) => {
+      const member = await createMember(app);
+      expect((await app.http.patch('/me').set(member.headers).send({ displayName })).status).toBe(400);
+    },
+  );
 
   it('ignores a role in the body', async () => {
     const member = await createMember(app);

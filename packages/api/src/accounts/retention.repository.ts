@@ -8,6 +8,7 @@ export class RetentionRepository {
   constructor(private readonly database: Database) {}
 
   async deleteExpiredRows(now: Date): Promise<void> {
-    for (const table of EXPIRING_TABLES) await this.database.query(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
+    for (const table of EXPIRING_TABLES)
+      await this.database.query(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
   }
 }

@@ -13,7 +13,9 @@ const app = useTestApp();
 async function listNonEmptyTablesAfter(durationMs) {
   app.clock.advanceTime(durationMs);
   await app.nest.get(RetentionService).deleteExpiredRows();
-  const results = await Promise.all(EXPIRING_TABLES.map((table) => app.database.query(`SELECT 1 FROM ${table}`)));
+  const results = await Promise.all(
+    EXPIRING_TABLES.map((table) => app.database.query(`SELECT 1 FROM ${table}`)),
+  );
   return EXPIRING_TABLES.filter((_, index) => results[index].rowCount > 0);
 }
 

@@ -36,12 +36,19 @@ describe('POST /auth/request-code', () => {
       expect(await postCodeRequest({ email })).toMatchObject({ status: 204, text: '' });
   });
 
-  it.each(['', 'mika', 'mika@example', 'a@example.com,b@example.com', 'a@example.com\r\nBcc: b@example.com', 'a\0@example.com'])(
-    'refuses email (%j)',
-    async (email) => {
-      expect((await postCodeRequest({ email })).body).toMatchObject({ code: 'validation_failed', details: { field: 'email' } });
-    },
-  );
+  it.each([
+    '',
+    'mika',
+    'mika@example',
+    'a@example.com,b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    'a\0@example.com',
+  ])('refuses email (%j)', async (email) => {
+    expect((await postCodeRequest({ email })).body).toMatchObject({
+      code: 'validation_failed',
+      details: { field: 'email' },
+    });
+  });
 
   it('limits the requests for one email address per hour', async () => {
     const email = generateEmail();
@@ -59,12 +66,18 @@ describe('POST /auth/request-code', () => {
 
   it('limits the requests from one client address', async () => {
     await runConcurrently(8, () => postCodeRequest({ email: generateEmail() }));
-    expect(await postCodeRequest({ email: generateEmail() })).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+    expect(await postCodeRequest({ email: generateEmail() })).toMatchObject({
+      status: 429,
+      body: { code: 'rate_limited' },
+    });
   });
 
   it('returns mail_unavailable when the mail server refuses the message', async () => {
     app.smtp.isRejecting = true;
-    expect(await postCodeRequest({ email: generateEmail() })).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
+    expect(await postCodeRequest({ email: generateEmail() })).toMatchObject({
+      status: 503,
+      body: { code: 'mail_unavailable' },
+    });
   });
 
   it('does not store the code', async () => {
@@ -82,17 +95,26 @@ describe('POST /auth/verify', () => {
   });
 
   it('gives a new member a generated display name', async () => {
-    expect(await signIn(app)).toMatchObject({ isNewUser: true, user: { displayName: expect.stringMatching(/^Player\d+$/) } });
+    expect(await signIn(app)).toMatchObject({
+      isNewUser: true,
+      user: { displayName: expect.stringMatching(/^Player\d+$/) },
+    });
   });
 
-  it.each(['  Mika@Example.COM ', 'ｍｉｋａ＠ｅｘａｍｐｌｅ．ｃｏｍ　'])('signs (%j) in to the existing account', async (email) => {
-    const { user } = await signIn(app, 'mika@example.com');
-    expect(await signIn(app, email)).toMatchObject({ isNewUser: false, user });
-  });
+  it.each(['  Mika@Example.COM ', 'ｍｉｋａ＠ｅｘａｍｐｌｅ．ｃｏｍ　'])(
+    'signs (%j) in to the existing account',
+    async (email) => {
+      const { user } = await signIn(app, 'mika@example.com');
+      expect(await signIn(app, email)).toMatchObject({ isNewUser: false, user });
+    },
+  );
 
   it('refuses and counts a wrong code', async () => {
     const { email, code } = await createCode();
-    expect((await verifyCode(app, email, getWrongCode(code))).body).toMatchObject({ code: 'code_invalid', details: { remainingAttempts: 4 } });
+    expect((await verifyCode(app, email, getWrongCode(code))).body).toMatchObject({
+      code: 'code_invalid',
+      details: { remainingAttempts: 4 },
+    });
   });
 
   it("refuses another address's code", async () => {
@@ -151,7 +173,10 @@ describe('POST /auth/verify', () => {
 describe('tokens', () => {
   it('stores the hash of a token', async () => {
     const { token, user } = await signIn(app);
-    const { rows } = await app.database.query("SELECT user_id FROM auth_tokens WHERE token_hash = sha256(convert_to($1, 'UTF8'))", [token]);
+    const { rows } = await app.database.query(
+      "SELECT user_id FROM auth_tokens WHERE token_hash = sha256(convert_to($1, 'UTF8'))",
+      [token],
+    );
     expect(rows).toEqual([{ user_id: user.id }]);
   });
 
@@ -173,6 +198,8 @@ describe('tokens', () => {
     const first = await signIn(app);
     const second = await signIn(app, first.user.email);
     await app.http.post('/auth/sign-out').set('Authorization', `Bearer ${first.token}`).expect(204);
-    expect([(await getProfile(first.token)).status, (await getProfile(second.token)).status]).toEqual([401, 200]);
+    expect([(await getProfile(first.token)).status, (await getProfile(second.token)).status]).toEqual([
+      401, 200,
+    ]);
   });
 });

@@ -4,5 +4,9 @@ import { EventsController } from './events.controller.ts';
 import { EventsRepository } from './events.repository.ts';
 import { EventsService } from './events.service.ts';
 
-@Module({ imports: [RateLimitsModule], controllers: [EventsController], providers: [EventsRepository, EventsService] })
+@Module({
+  imports: [RateLimitsModule],
+  controllers: [EventsController],
+  providers: [EventsRepository, EventsService],
+})
 export class EventsModule {}

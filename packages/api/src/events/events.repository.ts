@@ -6,7 +6,10 @@ import type { UsageEventBatch } from './events.schemas.ts';
 export class EventsRepository {
   constructor(private readonly database: Database) {}
 
-  async insertEvents({ deviceId, platform, appVersion, events }: UsageEventBatch, expiresAt: Date): Promise<void> {
+  async insertEvents(
+    { deviceId, platform, appVersion, events }: UsageEventBatch,
+    expiresAt: Date,
+  ): Promise<void> {
     await this.database.query(
       `INSERT INTO usage_events (device_id, platform, app_version, expires_at, type, name, stack, occurred_at)
        SELECT $1, $2, $3, $4, type, name, stack, "occurredAt"

@@ -8,7 +8,9 @@ const usageEventSchema = z
     name: createTextSchema(1, 100),
     stack: createTextSchema(0, USAGE_EVENT_STACK_MAX_LENGTH).optional(),
     // PostgreSQL has no year 0.
-    occurredAt: z.iso.datetime({ precision: 3 }).refine((time) => Date.parse(time) >= 0, 'must not precede 1970'),
+    occurredAt: z.iso
+      .datetime({ precision: 3 })
+      .refine((time) => Date.parse(time) >= 0, 'must not precede 1970'),
   })
   .meta({ id: 'UsageEvent' });
 

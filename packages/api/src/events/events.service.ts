@@ -8,7 +8,12 @@ import type { UsageEventBatch } from './events.schemas.ts';
 /** The app's privacy text states this period. */
 const RETENTION_MS = 90 * DAY_MS;
 
-const BATCH_LIMIT: RateLimit = { scope: 'usage_events', limit: 30, period: 'minute', errorCode: 'rate_limited' };
+const BATCH_LIMIT: RateLimit = {
+  scope: 'usage_events',
+  limit: 30,
+  period: 'minute',
+  errorCode: 'rate_limited',
+};
 
 @Injectable()
 export class EventsService {

@@ -14,7 +14,9 @@ async function listRows({ deviceId }) {
 it("stores a guest's events", async () => {
   const batch = buildEventBatch({ type: 'render_error', name: 'TypeError', stack: 'at render' });
   await postEvents(batch).expect(204);
-  expect(await listRows(batch)).toMatchObject([{ type: 'render_error', name: 'TypeError', stack: 'at render' }]);
+  expect(await listRows(batch)).toMatchObject([
+    { type: 'render_error', name: 'TypeError', stack: 'at render' },
+  ]);
 });
 
 it("does not link a member's events to the account", async () => {

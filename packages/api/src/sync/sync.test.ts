@@ -29,7 +29,10 @@ describe('POST /sessions/import', () => {
     return app.http
       .post('/sessions/import')
       .set(member.headers)
-      .send({ sessions: [buildChange(session)], estimates: estimates.map((estimate) => buildChange(estimate)) });
+      .send({
+        sessions: [buildChange(session)],
+        estimates: estimates.map((estimate) => buildChange(estimate)),
+      });
   }
 
   it('sets ownerId', async () => {
@@ -68,7 +71,10 @@ describe('POST /sessions/sync with a session at revision 1', () => {
   });
 
   it('does not send an upload back to its device', async () => {
-    expect(await syncChanges([buildEdit({ big: 13 }, 1)], { cursor: 1 })).toMatchObject({ items: [], nextCursor: 2 });
+    expect(await syncChanges([buildEdit({ big: 13 }, 1)], { cursor: 1 })).toMatchObject({
+      items: [],
+      nextCursor: 2,
+    });
   });
 
   it('reports a deletion as a tombstone', async () => {
@@ -99,13 +105,17 @@ describe('POST /sessions/sync with a session at revision 1', () => {
     expect(responses.flatMap(({ upload }) => upload.accepted)).toHaveLength(1);
   });
 
-  it.each([[[1, 2]], [[2, 1]]])('keeps the later attempt of a change whose attempts arrive as %j', async (attempts) => {
-    const change = buildEdit({}, 1);
-    for (const attempt of attempts) await syncChanges([{ ...change, attempt, data: { ...session, big: attempt } }]);
-    expect(await downloadRecords()).toMatchObject([{ big: 2 }]);
-  });
+  it.each([[[1, 2]], [[2, 1]]])(
+    'keeps the later attempt of a change whose attempts arrive as %j',
+    async (attempts) => {
+      const change = buildEdit({}, 1);
+      for (const attempt of attempts)
+        await syncChanges([{ ...change, attempt, data: { ...session, big: attempt } }]);
+      expect(await downloadRecords()).toMatchObject([{ big: 2 }]);
+    },
+  );
 
-  it("does not reveal the session to another member who sends its id", async () => {
+  it('does not reveal the session to another member who sends its id', async () => {
     const response = await syncChanges([buildEdit({ big: 99 }, 0)], { caller: await createMember(app) });
     expect(response).toMatchObject({ items: [], upload: { conflicts: [] } });
   });
@@ -122,7 +132,10 @@ describe('POST /sessions/sync with a session at revision 1', () => {
   });
 
   it('accepts a deletion but no new record when the quota is full', async () => {
-    await app.database.query('UPDATE sync_counters SET byte_count = $2 WHERE user_id = $1', [member.id, USER_QUOTA_BYTES]);
+    await app.database.query('UPDATE sync_counters SET byte_count = $2 WHERE user_id = $1', [
+      member.id,
+      USER_QUOTA_BYTES,
+    ]);
     const newSession = buildSession();
     const { upload } = await syncChanges([buildChange(newSession), buildDeletion(1)]);
     expect(upload).toMatchObject({ accepted: [{ id: session.id }], rejectedIds: [newSession.id] });
@@ -159,7 +172,8 @@ describe('POST /sessions/sync input', () => {
 });
 
 describe('POST /sessions/sync pagination', () => {
-  const uploadSessions = (count, overrides) => syncChanges(Array.from({ length: count }, () => buildChange(buildSession(overrides))));
+  const uploadSessions = (count, overrides) =>
+    syncChanges(Array.from({ length: count }, () => buildChange(buildSession(overrides))));
 
   async function listPageSizes(cursor = 0) {
     const { items, hasMore, nextCursor } = await syncChanges([], { cursor });

@@ -37,5 +37,13 @@ export function buildEstimate(overrides = {}) {
 }
 
 export function buildChange(data, overrides = {}) {
-  return { id: data.id, data, formatVersion: 1, baseRevision: 0, changeId: randomUUID(), attempt: 1, ...overrides };
+  return {
+    id: data.id,
+    data,
+    formatVersion: 1,
+    baseRevision: 0,
+    changeId: randomUUID(),
+    attempt: 1,
+    ...overrides,
+  };
 }

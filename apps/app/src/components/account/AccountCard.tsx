@@ -14,7 +14,12 @@ export function AccountCard(): ReactElement {
 
   if (user) {
     return (
-      <Card tone="primary" accessibilityHint={t('account.title')} onPress={() => navigation.navigate('Account')} className="flex-row items-center gap-2 p-4">
+      <Card
+        tone="primary"
+        accessibilityHint={t('account.title')}
+        onPress={() => navigation.navigate('Account')}
+        className="flex-row items-center gap-2 p-4"
+      >
         <AccountSummary user={user} />
         <Icon name="chevron-forward" size={16} color="textTertiary" />
       </Card>

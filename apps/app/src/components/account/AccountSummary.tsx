@@ -17,7 +17,9 @@ export function AccountSummary({ user }: AccountSummaryProps): ReactElement {
           <Text variant="heading" className="shrink">
             {user.displayName}
           </Text>
-          {user.role === 'moderator' && <Tag tone="info" icon="shield-checkmark" label={t('account.moderator')} />}
+          {user.role === 'moderator' && (
+            <Tag tone="info" icon="shield-checkmark" label={t('account.moderator')} />
+          )}
           {user.banned && <Tag tone="error" icon="ban" label={t('account.suspended')} />}
         </View>
         <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>

@@ -29,8 +29,8 @@ export function ProfileStep({ generatedName }: ProfileStepProps): ReactElement {
           message={t('account.ageBody')}
         />
         <ListSection>
-<LegalLinks />
-</ListSection>
+          <LegalLinks />
+        </ListSection>
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('account.agree')} onPress={submitForm} isLoading={isSaving} className="flex-1" />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui';
+import { BottomSheet, Button, Text } from '@/components/ui';
 import { useSignOut } from '@/hooks/use-sign-out';
 
 type SignOutSheetProps = { onClose: () => void };
@@ -8,19 +8,39 @@ type SignOutSheetProps = { onClose: () => void };
 export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation();
   const { uploadAndSignOut, discardAndSignOut, unsyncedCount, isPending } = useSignOut();
-  const question =
-    unsyncedCount === 0
-      ? {
-          title: t('account.signOutTitle'),
-          message: t('account.signOutBody'),
-          confirmLabel: t('account.signOut'),
-          onConfirm: uploadAndSignOut,
-        }
-      : {
-          title: t('account.unsyncedTitle'),
-          message: t('account.unsyncedBody', { changeCount: unsyncedCount }),
-          confirmLabel: t('account.discardAndSignOut'),
-          onConfirm: discardAndSignOut,
-        };
-  return <ConfirmSheet {...question} onClose={onClose} isLoading={isPending} />;
+  const hasUnsyncedChanges = unsyncedCount > 0;
+
+  // The discard button appears above the other two, so that a double tap cannot reach it.
+  const footer = (
+    <>
+      {hasUnsyncedChanges && (
+        <Button
+          variant="danger"
+          label={t('account.discardAndSignOut')}
+          onPress={discardAndSignOut}
+          isDisabled={isPending}
+        />
+      )}
+      <Button
+        variant={hasUnsyncedChanges ? 'secondary' : 'danger'}
+        label={t(hasUnsyncedChanges ? 'common.retry' : 'account.signOut')}
+        onPress={uploadAndSignOut}
+        isLoading={isPending}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+    </>
+  );
+  return (
+    <BottomSheet
+      title={t(hasUnsyncedChanges ? 'account.unsyncedTitle' : 'account.signOutTitle')}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Text aria-live="polite" color="textSecondary">
+        {hasUnsyncedChanges
+          ? t('account.unsyncedBody', { changeCount: unsyncedCount })
+          : t('account.signOutBody')}
+      </Text>
+    </BottomSheet>
+  );
 }

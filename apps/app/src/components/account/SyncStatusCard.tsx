@@ -22,10 +22,21 @@ export function SyncStatusCard(): ReactElement {
   function summarizeStatus(): StatusSummary {
     const detail = pendingCount > 0 ? t('account.pendingChanges', { changeCount: pendingCount }) : undefined;
     if (!isOnline) return { icon: 'cloud-offline', tone: 'warning', title: t('account.syncOffline'), detail };
-    if (error) return { icon: 'alert-circle', tone: 'error', title: t('account.syncFailed'), detail: getErrorMessage(error) };
+    if (error)
+      return {
+        icon: 'alert-circle',
+        tone: 'error',
+        title: t('account.syncFailed'),
+        detail: getErrorMessage(error),
+      };
     if (syncedAt === null) return { icon: 'sync', tone: 'info', title: t('account.syncing') };
     if (detail) return { icon: 'cloud-upload', tone: 'warning', title: t('account.unsyncedTitle'), detail };
-    return { icon: 'cloud-done', tone: 'success', title: t('account.synced'), detail: formatDateTime(syncedAt, language) };
+    return {
+      icon: 'cloud-done',
+      tone: 'success',
+      title: t('account.synced'),
+      detail: formatDateTime(syncedAt, language),
+    };
   }
 
   const { icon, tone, title, detail } = summarizeStatus();
@@ -45,7 +56,15 @@ export function SyncStatusCard(): ReactElement {
       <Text variant="bodySmall" color="textSecondary">
         {t('account.syncBody')}
       </Text>
-      <Button variant="secondary" size="small" icon="sync" label={t('account.syncNow')} onPress={requestSync} isDisabled={!isOnline} isLoading={isSyncing} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="sync"
+        label={t('account.syncNow')}
+        onPress={requestSync}
+        isDisabled={!isOnline}
+        isLoading={isSyncing}
+      />
     </Card>
   );
 }

@@ -8,7 +8,12 @@ export function LegalLinks(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      <ListRow icon="lock-closed" tone="success" title={t('legal.privacy')} onPress={() => navigation.navigate('Privacy')} />
+      <ListRow
+        icon="lock-closed"
+        tone="success"
+        title={t('legal.privacy')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <ListRow icon="people" title={t('legal.rules')} onPress={() => navigation.navigate('CommunityRules')} />
     </>
   );

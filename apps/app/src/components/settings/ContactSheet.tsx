@@ -38,7 +38,8 @@ type ContactSheetProps = { onClose: () => void };
 export function ContactSheet({ onClose }: ContactSheetProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, isPaused, refetch } = useContact();
-  const placeholder = error || isPaused ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-56" />;
+  const placeholder =
+    error || isPaused ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-56" />;
   return (
     <BottomSheet title={t('more.contact')} onClose={onClose}>
       {data ? <ContactDetails email={data.email} /> : placeholder}

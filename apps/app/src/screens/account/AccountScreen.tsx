@@ -31,13 +31,28 @@ export function AccountScreen(): ReactElement | null {
       <ScreenScrollView>
         <Card tone="primary" className="flex-row items-center py-4 pl-4 pr-2">
           <AccountSummary user={user} />
-          <IconButton icon="create-outline" label={t('account.changeName')} onPress={() => setOpenSheet('name')} isDisabled={user.banned} />
+          <IconButton
+            icon="create-outline"
+            label={t('account.changeName')}
+            onPress={() => setOpenSheet('name')}
+            isDisabled={user.banned}
+          />
         </Card>
         {user.banned && <Notice tone="error" icon="ban" message={t('account.suspendedBody')} />}
         <SyncStatusCard />
         <ListSection>
-          <ListRow icon="log-out" tone="neutral" title={t('account.signOut')} onPress={() => setOpenSheet('signOut')} />
-          <ListRow icon="trash" tone="error" title={t('account.delete')} onPress={() => setOpenSheet('delete')} />
+          <ListRow
+            icon="log-out"
+            tone="neutral"
+            title={t('account.signOut')}
+            onPress={() => setOpenSheet('signOut')}
+          />
+          <ListRow
+            icon="trash"
+            tone="error"
+            title={t('account.delete')}
+            onPress={() => setOpenSheet('delete')}
+          />
         </ListSection>
       </ScreenScrollView>
       {openSheet === 'name' && <DisplayNameSheet currentName={user.displayName} onClose={closeSheet} />}

@@ -17,9 +17,20 @@ export function CommunityRulesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('legal.rules')} />
       <ScreenScrollView>
-        <Notice tone="warning" icon="alert-circle" title={t('account.ageTitle')} message={t('legal.ageRule')} />
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title={t('account.ageTitle')}
+          message={t('legal.ageRule')}
+        />
         {SECTIONS.map(({ key, icon, tone }) => (
-          <LegalSection key={key} icon={icon} tone={tone} title={t(`legal.${key}Title`)} body={t(`legal.${key}Body`)} />
+          <LegalSection
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`legal.${key}Title`)}
+            body={t(`legal.${key}Body`)}
+          />
         ))}
       </ScreenScrollView>
     </Screen>

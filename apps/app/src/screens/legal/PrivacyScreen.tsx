@@ -23,7 +23,13 @@ export function PrivacyScreen(): ReactElement {
         <TrackingSwitch />
         <SectionTitle title={t('legal.dataHandling')} className="mt-2" />
         {SECTIONS.map(({ key, icon, tone }) => (
-          <LegalSection key={key} icon={icon} tone={tone} title={t(`legal.${key}Title`)} body={t(`legal.${key}Body`)} />
+          <LegalSection
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`legal.${key}Title`)}
+            body={t(`legal.${key}Body`)}
+          />
         ))}
       </ScreenScrollView>
     </Screen>

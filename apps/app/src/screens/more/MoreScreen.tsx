@@ -28,11 +28,32 @@ export function MoreScreen(): ReactElement {
       <ScreenScrollView>
         <AccountCard />
         <ListSection>
-          <ListRow icon="images" tone="primary" title={t('more.savedImages')} onPress={() => navigation.navigate('SavedImages')} />
-          <ListRow icon="chatbubble-ellipses" title={t('feed.myPosts')} onPress={() => requireMember(() => navigation.navigate('MyPosts'))} />
-          {user && <ListRow icon="person-remove" tone="neutral" title={t('moderation.blockedUsers')} onPress={() => navigation.navigate('BlockedUsers')} />}
+          <ListRow
+            icon="images"
+            tone="primary"
+            title={t('more.savedImages')}
+            onPress={() => navigation.navigate('SavedImages')}
+          />
+          <ListRow
+            icon="chatbubble-ellipses"
+            title={t('feed.myPosts')}
+            onPress={() => requireMember(() => navigation.navigate('MyPosts'))}
+          />
+          {user && (
+            <ListRow
+              icon="person-remove"
+              tone="neutral"
+              title={t('moderation.blockedUsers')}
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
+          )}
           {user?.role === 'moderator' && (
-            <ListRow icon="shield-checkmark" tone="info" title={t('moderation.title')} onPress={() => navigation.navigate('Moderation')} />
+            <ListRow
+              icon="shield-checkmark"
+              tone="info"
+              title={t('moderation.title')}
+              onPress={() => navigation.navigate('Moderation')}
+            />
           )}
         </ListSection>
         <ListSection title={t('more.supportSection')}>
@@ -42,14 +63,40 @@ export function MoreScreen(): ReactElement {
             title={t('more.guide')}
             onPress={() => navigation.navigate('Home', { screen: 'More', params: { screen: 'Guide' } })}
           />
-          <ListRow icon="leaf" tone="success" title={t('calm.title')} onPress={() => navigation.navigate('CalmChat')} />
-          <ListRow icon="call" tone="info" title={t('helpLines.title')} onPress={() => navigation.navigate('HelpLines')} />
+          <ListRow
+            icon="leaf"
+            tone="success"
+            title={t('calm.title')}
+            onPress={() => navigation.navigate('CalmChat')}
+          />
+          <ListRow
+            icon="call"
+            tone="info"
+            title={t('helpLines.title')}
+            onPress={() => navigation.navigate('HelpLines')}
+          />
         </ListSection>
         <ListSection title={t('more.appSection')}>
-          <ListRow icon="globe" tone="info" title={t('common.language')} description={NATIVE_LANGUAGE_NAMES[language]} onPress={() => setOpenSheet('language')} />
+          <ListRow
+            icon="globe"
+            tone="info"
+            title={t('common.language')}
+            description={NATIVE_LANGUAGE_NAMES[language]}
+            onPress={() => setOpenSheet('language')}
+          />
           <LegalLinks />
-          <ListRow icon="mail" tone="warning" title={t('more.contact')} onPress={() => setOpenSheet('contact')} />
-          <ListRow icon="document-text" tone="neutral" title={t('legal.licenses')} onPress={() => navigation.navigate('Licenses')} />
+          <ListRow
+            icon="mail"
+            tone="warning"
+            title={t('more.contact')}
+            onPress={() => setOpenSheet('contact')}
+          />
+          <ListRow
+            icon="document-text"
+            tone="neutral"
+            title={t('legal.licenses')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
         </ListSection>
         <View className="items-center py-3">
           <Text variant="wordmarkSmall" color="textSecondary">

@@ -3,7 +3,16 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/play-session/MissingRecord';
-import { Button, Card, ConfirmSheet, IconButton, Screen, ScreenFooter, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  IconButton,
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  ScreenScrollView,
+} from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
 import { useRecord } from '@/hooks/use-records';
@@ -23,7 +32,8 @@ export function SavedImageScreen({ route }: StaticScreenProps<{ imageId: string 
   if (!image) return <MissingRecord />;
 
   const uri = files.getFileUri(image.fileName);
-  const shareImage = (): void => void sharing.shareImage(uri, image.title).catch(() => showToast('error', t('more.shareFailed')));
+  const shareImage = (): void =>
+    void sharing.shareImage(uri, image.title).catch(() => showToast('error', t('more.shareFailed')));
 
   function deleteImage(): void {
     navigation.goBack();
@@ -44,7 +54,13 @@ export function SavedImageScreen({ route }: StaticScreenProps<{ imageId: string 
         </Card>
       </ScreenScrollView>
       <ScreenFooter>
-        <IconButton variant="filled" color="error" icon="trash-outline" label={t('common.delete')} onPress={() => setIsConfirmingDeletion(true)} />
+        <IconButton
+          variant="filled"
+          color="error"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
         <Button icon="share-outline" label={t('common.share')} onPress={shareImage} className="flex-1" />
       </ScreenFooter>
       {isConfirmingDeletion && (

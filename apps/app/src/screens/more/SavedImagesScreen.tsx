@@ -14,7 +14,11 @@ export function SavedImagesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('more.savedImages')} />
       {images.length === 0 ? (
-        <EmptyState icon="images-outline" title={t('more.noImagesTitle')} message={t('more.noImagesBody', { button: t('common.saveImage') })} />
+        <EmptyState
+          icon="images-outline"
+          title={t('more.noImagesTitle')}
+          message={t('more.noImagesBody', { button: t('common.saveImage') })}
+        />
       ) : (
         <FlashList
           data={images}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { convertToSyncRecord, planUpload } from '../../../packages/api/src/sync/plan-upload';
+
+const PAGE_SIZE = 100;
+
+/** One member's records of one kind, in memory. Uploads go through the server's own rules. */
+export function createFakeSyncServer() {
+  const kind = { name: 'record', schema: z.unknown(), maxBytes: 500_000 };
+  const rows = new Map();
+  let counters = { revision: 0, byteCount: 0 };
+
+  function uploadChanges(changes) {
+    const plan = planUpload(kind, JSON.parse(JSON.stringify(changes)), [...rows.values()], counters);
+    for (const row of plan.rows) rows.set(row.id, row);
+    counters = plan.counters;
+    return plan.result;
+  }
+
+  return {
+    uploadChanges,
+    syncRecords({ cursor, changes }) {
+      const upload = uploadChanges(changes);
+      const newRows = [...rows.values()]
+        .filter(({ revision }) => revision > cursor)
+        .sort((left, right) => left.revision - right.revision);
+      const items = newRows.slice(0, PAGE_SIZE).map(convertToSyncRecord);
+      return {
+        upload,
+        items,
+        nextCursor: items.at(-1)?.revision ?? cursor,
+        hasMore: newRows.length > PAGE_SIZE,
+      };
+    },
+    /** Writes as another, up-to-date device; null `data` deletes. */
+    writeRecord(id, data, formatVersion = 1) {
+      uploadChanges([
+        { id, data, formatVersion, baseRevision: rows.get(id)?.revision ?? 0, changeId: 'other', attempt: 1 },
+      ]);
+    },
+    getRecords: () => [...rows.values()].flatMap((row) => convertToSyncRecord(row).data ?? []),
+  };
+}
