@@ -3,7 +3,10 @@ import { API_URL } from '../support/environment.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { addSamplePhotos, createPost, reportPost } from '../support/posts.ts';
 
-test.afterEach(() => queryDatabase("DELETE FROM posts WHERE text LIKE 'Feed test:%'"));
+test.afterEach(async () => {
+  await queryDatabase("DELETE FROM posts WHERE text LIKE 'Feed test:%'");
+  await queryDatabase("DELETE FROM halls WHERE id = 'feed_test'");
+});
 
 test('check 5: a search for a hall lists only matching posts, newest first', async ({
   page,
@@ -12,7 +15,8 @@ test('check 5: a search for a hall lists only matching posts, newest first', asy
   openApp,
 }) => {
   const [hall] = await queryDatabase(
-    "SELECT id, name FROM halls WHERE id NOT LIKE 'sample%' AND length(name) = 12 ORDER BY id LIMIT 1",
+    `INSERT INTO halls (id, name, search_name, prefecture, address, lat, lng)
+     VALUES ('feed_test', 'テストホール月光', 'てすとほーる月光', '北海道', '北海道', 44, 143) RETURNING id, name`,
   );
   await createPost(request, { text: 'Feed test: attached', hallId: hall.id });
   await createPost(request, { text: 'Feed test: another hall', hallId: 'sample_ikebukuro' });

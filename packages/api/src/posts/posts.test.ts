@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { checkIn, createMission } from '../../test/support/cards.ts';
 import { createHall } from '../../test/support/halls.ts';
 import { createMember } from '../../test/support/members.ts';
 import { GUEST, useFeedApp } from '../../test/support/posts.ts';
@@ -97,6 +98,15 @@ describe('POST /posts', () => {
   it("returns already_published for the id of another member's post", async () => {
     const { id } = await app.createPost();
     expect((await app.sendPost({ id }, app.reader)).body.code).toBe('already_published');
+  });
+
+  it("completes a postAtHall mission at the author's hall", async () => {
+    const hall = await createHall(app);
+    await createMission(app, { kind: 'postAtHall', hallId: hall.id, target: 1 });
+    await checkIn(app, app.author, hall);
+    const message = waitForEvent(await connectSocket(app, app.author), 'push');
+    await app.createPost({ hallId: hall.id });
+    expect((await message).type).toBe('missionDone');
   });
 
   it('emits post:new to a guest, without the content', async () => {
