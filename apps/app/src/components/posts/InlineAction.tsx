@@ -24,7 +24,7 @@ export function InlineAction({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 shrink flex-row items-center gap-1.5 active:opacity-60"
+      className="min-h-11 min-w-11 max-w-full flex-row items-center gap-1.5 active:opacity-60"
       style={{ justifyContent: text === undefined ? 'flex-end' : 'flex-start' }}
       {...props}
     >

@@ -22,7 +22,7 @@ export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
       <PhotoGrid content={post} />
       {playReport && <PlayReportCard modelId={modelId} report={playReport} />}
       {(hallId !== null || model) && (
-        <View className="-my-2.5 flex-row gap-3">
+        <View className="-my-2.5 flex-row flex-wrap gap-x-3">
           {hallId !== null && (
             <InlineAction
               icon="location"
