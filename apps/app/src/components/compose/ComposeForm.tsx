@@ -64,6 +64,12 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
             <Text variant="caption" color="textTertiary" className="text-center">
               {t('compose.publicNotice')}
             </Text>
+            <Button
+              variant="plain"
+              size="small"
+              label={t('compose.rules')}
+              onPress={() => navigation.navigate('CommunityRules')}
+            />
           </View>
         </View>
       </ScreenScrollView>

@@ -68,12 +68,12 @@ export const compose = {
     es: 'Informe de juego',
   },
   playReportBody: {
-    ja: '回転数、ボーナス回数、推測結果が公開されます。収支、台番号、メモは含まれません。',
+    ja: 'ゲーム数、ボーナス回数、推測結果が公開されます。収支、台番号、メモは含まれません。',
     en: 'Games, bonus counts and the estimate are shared. Money, the machine number and notes are not.',
-    'zh-Hans': '将公开转数、奖励次数和推测结果，不含收支、台号和备注。',
-    'zh-Hant': '將公開轉數、獎勵次數和推測結果，不含收支、台號和備註。',
+    'zh-Hans': '将公开游戏数、奖励次数和推测结果，不含收支、台号和备注。',
+    'zh-Hant': '將公開遊戲數、獎勵次數和推測結果，不含收支、台號和備註。',
     ko: '게임 수, 보너스 횟수, 추정 결과가 공개됩니다. 수지, 기기 번호, 메모는 포함되지 않습니다.',
-    es: 'Se comparten las partidas, los bonos y la estimación, pero no el dinero, el número de máquina ni las notas.',
+    es: 'Se comparten los juegos, los bonos y la estimación, pero no el dinero, el número de máquina ni las notas.',
   },
   attachReport: {
     ja: '実戦レポートを付ける',
@@ -108,12 +108,12 @@ export const compose = {
     es: 'No hay sesiones que adjuntar',
   },
   noSessionsBody: {
-    ja: 'スロットの実戦で回転数を入力すると、ここから選べます。',
+    ja: 'スロットの実戦でゲーム数を入力すると、ここから選べます。',
     en: 'Enter the games of a slot session, and it appears here.',
-    'zh-Hans': '在柏青嫂实战中输入转数后，即可在此选择。',
-    'zh-Hant': '在柏青嫂實戰中輸入轉數後，即可在此選擇。',
+    'zh-Hans': '在柏青嫂实战中输入游戏数后，即可在此选择。',
+    'zh-Hant': '在柏青嫂實戰中輸入遊戲數後，即可在此選擇。',
     ko: '슬롯 실전에 게임 수를 입력하면 여기에서 고를 수 있습니다.',
-    es: 'Introduce las partidas de una sesión y aparecerá aquí.',
+    es: 'Introduce los juegos de una sesión y aparecerá aquí.',
   },
   publicNotice: {
     ja: '投稿は誰でも読めます。\n他の人の顔や個人情報は載せないでください。',
