@@ -17,7 +17,7 @@ function renderImages(pack: PackDefinition, imageDirectory: string): Promise<Buf
       sharp(resolve(imageDirectory, card.image))
         .autoOrient()
         .resize(IMAGE_SIZE)
-        .webp({ quality: IMAGE_QUALITY, smartSubsample: true })
+        .webp({ quality: IMAGE_QUALITY })
         .toBuffer()
         .catch((cause: Error) => {
           throw new Error(`image (${card.image}) of card (${card.id}) is unreadable: ${cause.message}`);
