@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -15,7 +15,6 @@ export function usePushMessages(): void {
   const { push } = useAdapters();
   const language = useLanguage();
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
   const token = useStore(accountStore, (account) => account.token);
 
   const handleMessage = useEffectEvent((message: PushMessage) => {
@@ -25,7 +24,9 @@ export function usePushMessages(): void {
         navigation.navigate('Home', { screen: 'Cards' }, { pop: true }),
       );
     } else if (message.type === 'newReply') {
-      showToast('info', t('missions.pushNewReply'), () => linkTo(`/posts/${message.postId}`));
+      showToast('info', t('missions.pushNewReply'), () =>
+        navigation.navigate('Post', { postId: message.postId }),
+      );
     }
   });
 
