@@ -5,7 +5,7 @@ import { claimMissionReward, type OwnedPack } from '@/api/generated/client';
 import { showToast } from '@/utils/toast';
 import { refreshCardCollection } from './use-card-collection';
 import { useErrorMessage } from './use-error-message';
-import { refreshMissions } from './use-missions';
+import { markMissionSoldOut, refreshMissions } from './use-missions';
 
 type RewardClaim = { claimReward: () => void; isClaiming: boolean; isSoldOut: boolean };
 
@@ -22,7 +22,8 @@ export function useClaimReward(missionId: string, onClaimed: (pack: OwnedPack) =
       onClaimed(pack);
     },
     onError: (claimError) => {
-      if (!isSoldOutError(claimError)) showToast('error', getErrorMessage(claimError));
+      if (isSoldOutError(claimError)) markMissionSoldOut(missionId);
+      else showToast('error', getErrorMessage(claimError));
     },
     // A claim whose response was lost may still have succeeded.
     onSettled: () => void Promise.all([refreshMissions(), refreshCardCollection()]),

@@ -5,6 +5,15 @@ import { ONBOARDED_DEVICE, pressButton, setOnline } from '../render-app';
 
 const DONE_MISSIONS = [buildMission({ count: 3, state: 'done' })];
 
+async function claimAfterLastPack() {
+  const mission = buildMission({ count: 3, state: 'done' });
+  const claimReward = () => Promise.reject(createApiError(409, 'sold_out'));
+  await renderCards({ missions: [mission], api: { 'POST /missions/visit/claim': claimReward } });
+  mission.stockLeft = 0;
+  await pressButton('Claim');
+  return mission;
+}
+
 describe('missions', () => {
   it('shows a guest the missions and a sign-in prompt', async () => {
     await renderCards({ user: undefined });
@@ -43,10 +52,17 @@ describe('missions', () => {
   });
 
   it('shows "Sold out" when a claim finds no stock', async () => {
-    const claimReward = () => Promise.reject(createApiError(409, 'sold_out'));
-    await renderCards({ missions: DONE_MISSIONS, api: { 'POST /missions/visit/claim': claimReward } });
-    await pressButton('Claim');
+    await claimAfterLastPack();
     expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  });
+
+  it('removes "Sold out" after a restock', async () => {
+    const mission = await claimAfterLastPack();
+    mission.stockLeft = 10;
+    await pressButton('Estimate');
+    await pressButton('Cards');
+    await screen.findByText('Packs left: 10');
+    expect(screen.queryByText('Sold out')).toBeNull();
   });
 
   it('disables claiming and opening offline', async () => {

@@ -30,8 +30,8 @@ export function CardFace({ card, width, isMissing = false, hasShine = false }: C
     <CardFrame width={width} colors={isMissing ? MISSING_FRAME_COLORS : frameColors}>
       <Image
         source={httpClient.getUri({ url: card.imageUrl })}
-        blurRadius={isMissing ? width / 16 : 0}
-        style={[StyleSheet.absoluteFill, { opacity: isMissing ? 0.25 : 1 }]}
+        blurRadius={isMissing ? width / 28 : 0}
+        style={[StyleSheet.absoluteFill, { opacity: isMissing ? 0.38 : 1 }]}
       />
       {isMissing && <Icon name="lock-closed" size={width * 0.2} />}
       <Text

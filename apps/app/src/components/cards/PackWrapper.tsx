@@ -12,7 +12,6 @@ import { LightRays } from './LightRays';
 const FOIL_COLORS = [
   COLORS.secondary,
   COLORS.secondaryContainer,
-  COLORS.background,
   COLORS.primaryContainer,
   COLORS.primary,
 ] as const;
@@ -54,10 +53,13 @@ export function PackBody({ width, hasShine = false }: PackPartProps & { hasShine
           alignItems: 'center',
           justifyContent: 'center',
           overflow: 'hidden',
+          borderLeftWidth: width / 100,
+          borderRightWidth: width / 100,
+          borderColor: COLORS.onSecondaryContainer,
         }}
       >
         <View className="absolute">
-          <LightRays size={width * 2} color={COLORS.secondary} />
+          <LightRays size={width * 2} color={COLORS.info} />
         </View>
         <View className="rounded-full bg-background" style={{ padding: width * 0.04 }}>
           <BrandMark size={width * 0.54} />

@@ -63,7 +63,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
           <Chip icon="location" label={hallName} onPress={() => navigation.navigate('Hall', { hallId })} />
         </View>
       )}
-      {isSoldOut && (
+      {isSoldOut && stockLeft === 0 && (
         <View role="alert">
           <Notice
             tone="warning"

@@ -26,7 +26,7 @@ export const cards = {
     es: 'Edición limitada',
   },
   guestTitle: {
-    ja: 'ホールを訪れてカードを集めよう',
+    ja: 'ホールを訪れて\nカードを集めよう',
     en: 'Visit halls and collect cards',
     'zh-Hans': '到店打卡，收集卡片',
     'zh-Hant': '到店打卡，收集卡片',
@@ -34,7 +34,7 @@ export const cards = {
     es: 'Visita salas y colecciona cartas',
   },
   noPacks: {
-    ja: 'ミッションを達成してパックを受け取ろう',
+    ja: 'ミッションを達成して\nパックを受け取ろう',
     en: 'Complete a mission to earn a pack',
     'zh-Hans': '完成任务即可领取卡包',
     'zh-Hant': '完成任務即可領取卡包',
@@ -124,7 +124,7 @@ export const cards = {
     es: 'Sin conseguir',
   },
   missingBody: {
-    ja: 'ミッションでもらえるパックから出ることがあります。',
+    ja: 'ミッション報酬のパックに収録されています。',
     en: 'This card can turn up in the packs that missions give.',
     'zh-Hans': '这张卡可能出现在任务奖励的卡包中。',
     'zh-Hant': '這張卡可能出現在任務獎勵的卡包中。',
