@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { HallRecord } from '../halls/halls.repository.ts';
+import { HallMatcher, hasSameName, hasSimilarName, isDuplicateEntry } from './hall-matcher.ts';
+
+export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
+
+/** Whose value is kept when both the file and the directory have one. */
+export type Precedence = 'imported' | 'listed';
+
+/** Stricter rules run first over the whole file, and a listed hall matches at most one entry. */
+function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): Map<ImportedHall, HallRecord> {
+  const listedHallsById = new Map(listedHalls.map((hall) => [hall.id, hall]));
+  const matcher = new HallMatcher<HallRecord>();
+  for (const hall of listedHalls) matcher.add(hall);
+
+  const lookups = [
+    (hall: ImportedHall) => listedHallsById.get(getHallId(hall)),
+    ...[isDuplicateEntry, hasSameName, hasSimilarName].map((rule) => (hall: ImportedHall) => matcher.findNearestMatch(hall, rule)),
+  ];
+  const matches = new Map<ImportedHall, HallRecord>();
+  for (const findListedHall of lookups) {
+    for (const hall of importedHalls) {
+      const listedHall = !matches.has(hall) && findListedHall(hall);
+      if (!listedHall) continue;
+      matches.set(hall, listedHall);
+      matcher.delete(listedHall);
+    }
+  }
+  return matches;
+}
+
+/** An unknown value never replaces a known one, nor an approximate position an exact one. */
+function mergeHall(listed: HallRecord, imported: ImportedHall, precedence: Precedence): HallRecord {
+  const [primary, secondary] = precedence === 'imported' ? [imported, listed] : [listed, imported];
+  const { lat, lng, isLocationApproximate } = primary.isLocationApproximate && !secondary.isLocationApproximate ? secondary : primary;
+  const hall = {
+    ...listed,
+    name: primary.name,
+    prefecture: primary.prefecture,
+    address: !/\d/.test(primary.address) && secondary.address.startsWith(primary.address) ? secondary.address : primary.address,
+    lat,
+    lng,
+    isLocationApproximate,
+    openTime: primary.openTime ?? secondary.openTime,
+    closeTime: primary.closeTime ?? secondary.closeTime,
+    slotCount: primary.slotCount ?? secondary.slotCount,
+    pachinkoCount: primary.pachinkoCount ?? secondary.pachinkoCount,
+  };
+  if (isDeepStrictEqual(hall, listed)) return listed;
+  const sources = [listed, imported].flatMap(({ source }) => source?.split(';') ?? []);
+  return { ...hall, source: [...new Set(sources)].join(';') };
+}
+
+/** Deterministic, so that an entry finds its hall again after that hall was renamed or moved. */
+function getHallId({ id, name, lat, lng }: ImportedHall): string {
+  return id ?? `hall_${createHash('sha256').update(`${name} ${lat} ${lng}`).digest('hex').slice(0, 12)}`;
+}
+
+/** Returns the records to write; halls that the import does not change are left out. */
+export function mergeHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[], precedence: Precedence): { addedHalls: HallRecord[]; updatedHalls: HallRecord[] } {
+  const matches = matchHalls(importedHalls, listedHalls);
+  return {
+    addedHalls: importedHalls.filter((hall) => !matches.has(hall)).map((hall) => ({ ...hall, id: getHallId(hall) })),
+    updatedHalls: [...matches].flatMap(([imported, listed]) => {
+      const hall = mergeHall(listed, imported, precedence);
+      return hall === listed ? [] : hall;
+    }),
+  };
+}

@@ -1,0 +1,81 @@
+import { MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
+import { z } from 'zod';
+import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { booleanCellSchema, countCellSchema, latitudeCellSchema, longitudeCellSchema, prefectureCellSchema, timeCellSchema } from './cell.schemas.ts';
+import { HallMatcher, isDuplicateEntry } from './hall-matcher.ts';
+import type { ImportFile } from './import-file.ts';
+import type { ImportedHall } from './merge-halls.ts';
+import { createCellError, parseTable } from './parse-table.ts';
+
+const MAX_TEXT_LENGTH = 300;
+
+const rowSchema = z.object({
+  id: catalogIdSchema.optional(),
+  name: createTextSchema(1, MAX_HALL_NAME_LENGTH),
+  prefecture: prefectureCellSchema.optional(),
+  address: createTextSchema(1, MAX_TEXT_LENGTH),
+  lat: latitudeCellSchema,
+  lng: longitudeCellSchema,
+  open_time: timeCellSchema.optional(),
+  close_time: timeCellSchema.optional(),
+  slot_count: countCellSchema.optional(),
+  pachinko_count: countCellSchema.optional(),
+  is_location_approximate: booleanCellSchema.default(false),
+  source: createTextSchema(1, MAX_TEXT_LENGTH).default('operator'),
+});
+
+const headerAliases = {
+  id: ['hall_id', '店舗ID'],
+  name: ['hall', 'hall_name', '店名', '店舗名', 'ホール名'],
+  prefecture: ['都道府県'],
+  address: ['住所', '所在地'],
+  lat: ['latitude', '緯度'],
+  lng: ['lon', 'longitude', '経度'],
+  open_time: ['開店', '開店時間', '開店時刻'],
+  close_time: ['閉店', '閉店時間', '閉店時刻'],
+  slot_count: ['スロット', 'スロット台数', 'パチスロ台数'],
+  pachinko_count: ['パチンコ', 'パチンコ台数'],
+  source: ['出典'],
+};
+
+function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNumber: number }): ImportedHall {
+  const addressPrefecture = PREFECTURES.find((name) => row.address.startsWith(name));
+  const prefecture = row.prefecture ?? addressPrefecture;
+  if (!prefecture) throw createCellError(file, row.rowNumber, 'prefecture', `a value is required, since address (${row.address}) names none`);
+  if (addressPrefecture && addressPrefecture !== prefecture)
+    throw createCellError(file, row.rowNumber, 'prefecture', `"${prefecture}" contradicts address (${row.address})`);
+  if (!row.open_time !== !row.close_time)
+    throw createCellError(file, row.rowNumber, row.open_time ? 'close_time' : 'open_time', 'open_time and close_time must be given together');
+
+  return {
+    id: row.id,
+    name: row.name,
+    prefecture,
+    address: addressPrefecture ? row.address : prefecture + row.address,
+    lat: row.lat,
+    lng: row.lng,
+    openTime: row.open_time ?? null,
+    closeTime: row.close_time ?? null,
+    slotCount: row.slot_count ?? null,
+    pachinkoCount: row.pachinko_count ?? null,
+    isLocationApproximate: row.is_location_approximate,
+    source: row.source,
+  };
+}
+
+export function parseHallsCsv(file: ImportFile): { halls: ImportedHall[]; warnings: string[] } {
+  const { rows, warnings } = parseTable(file, { rowSchema, headerAliases });
+  const rowNumbersById = new Map<string | undefined, number>();
+  const previousRows = new HallMatcher<ImportedHall & { rowNumber: number }>();
+
+  const halls = rows.map((row) => {
+    const hall = convertRow(file, row);
+    const firstRowNumber = hall.id ? rowNumbersById.get(hall.id) : previousRows.findNearestMatch(hall, isDuplicateEntry)?.rowNumber;
+    if (firstRowNumber)
+      throw createCellError(file, row.rowNumber, hall.id ? 'id' : 'name', `"${hall.id ?? hall.name}" repeats row ${firstRowNumber}`);
+    rowNumbersById.set(hall.id, row.rowNumber);
+    previousRows.add({ ...hall, rowNumber: row.rowNumber });
+    return hall;
+  });
+  return { halls, warnings };
+}
