@@ -1,21 +1,12 @@
-import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import { listNearbyHalls, searchHalls, type Hall, type HallList } from '@/api/generated/client';
 import { queryClient } from '@/api/query-client';
 import { filterHalls, type HallFilter } from '@/utils/halls/filter-halls';
 import { removeDuplicateHalls } from '@/utils/halls/hall-reference';
+import { usePagedList, type PagedListState } from './use-paged-list';
 
 const HALL_LIST_KEY = ['halls', 'list'];
-
-export type HallListState = {
-  /** Undefined while loading, and after a failure with nothing to show. */
-  halls: Hall[] | undefined;
-  /** The server is unreachable, so `halls` may be incomplete. */
-  hasFailed: boolean;
-  error: Error | null;
-  hasNextPage: boolean;
-  fetchNextPage: () => void;
-  refetch: () => Promise<unknown>;
-};
+const MAX_LIST_AGE_MS = 60_000;
 
 /** Returns the halls of every list in the query cache. */
 export function getVisitedHalls(): Hall[] {
@@ -30,36 +21,19 @@ function fetchPage({ query, prefecture, origin }: HallFilter, cursor: string | u
     : searchHalls({ ...params, prefecture });
 }
 
-/** A new position or query has no cache entry, so offline it is answered from the halls of earlier lists. */
-export function useHallList(filter: HallFilter, isEnabled = true): HallListState {
-  const { data, error, isPaused, isFetching, isPlaceholderData, hasNextPage, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey: [...HALL_LIST_KEY, filter],
-      queryFn: ({ pageParam }) => fetchPage(filter, pageParam),
-      initialPageParam: undefined as string | undefined,
-      getNextPageParam: (page) => page.nextCursor,
-      placeholderData: keepPreviousData,
-      enabled: isEnabled,
-    });
-  const hasFailed = isPaused || error !== null;
+/**
+ * Without a `filter`, the list stays in its loading state. A new position or query has no cache entry, so when
+ * the server is unreachable it is answered from the halls of earlier lists.
+ */
+export function useHallList(filter: HallFilter | undefined): PagedListState<Hall> {
+  const list = usePagedList<Hall>({
+    queryKey: [...HALL_LIST_KEY, filter],
+    fetchPage: async (cursor) => (filter ? fetchPage(filter, cursor) : { items: [], nextCursor: null }),
+    maxAgeMs: MAX_LIST_AGE_MS,
+  });
+  if (!filter) return { ...list, items: undefined, isPaused: false };
+  if (list.items || (!list.isPaused && !list.error)) return list;
 
-  function getHalls(): Hall[] | undefined {
-    if (!isEnabled) return undefined;
-    if (hasFailed && (!data || isPlaceholderData)) {
-      const visitedHalls = filterHalls(getVisitedHalls(), filter);
-      return visitedHalls.length > 0 ? visitedHalls : undefined;
-    }
-    return data && removeDuplicateHalls(data.pages.flatMap((page) => page.items));
-  }
-
-  return {
-    halls: getHalls(),
-    hasFailed,
-    error,
-    hasNextPage,
-    fetchNextPage() {
-      if (hasNextPage && !isFetching) void fetchNextPage();
-    },
-    refetch,
-  };
+  const visitedHalls = filterHalls(getVisitedHalls(), filter);
+  return visitedHalls.length > 0 ? { ...list, items: visitedHalls } : list;
 }

@@ -1,20 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
+import { getDistanceMeters } from '@rokuscope/shared';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import type { LocationFailure, Position } from '@/adapters/location';
 import { useAdapters } from './use-adapters';
 
-export type UserPosition = {
-  /** The latest fix. Both it and `failure` are undefined until the first attempt ends. */
-  position?: Position;
-  failure?: LocationFailure;
-  requestPosition: () => Promise<Position | LocationFailure>;
-};
+/** A smaller change is treated as GPS noise, which would reload the list on every return to the screen. */
+const MIN_MOVEMENT_M = 30;
+
+/** Both fields are undefined until the first attempt ends. */
+type PositionState = { position?: Position; failure?: LocationFailure };
+
+export type UserPosition = PositionState & { requestPosition: () => Promise<Position | LocationFailure> };
+
+function applyResult(state: PositionState, result: Position | LocationFailure): PositionState {
+  if (typeof result === 'string') return result === 'noFix' && state.position ? state : { failure: result };
+  return state.position && getDistanceMeters(state.position, result) < MIN_MOVEMENT_M ? state : { position: result };
+}
 
 /** Takes a fix whenever the screen becomes visible. With `shouldPrompt`, it asks for permission the first time. */
 export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): UserPosition {
   const { location } = useAdapters();
-  const [state, setState] = useState<Omit<UserPosition, 'requestPosition'>>({});
+  const [state, setState] = useState<PositionState>({});
   const isPromptDue = useRef(shouldPrompt);
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isVisible = useIsFocused() && isAppActive;
@@ -22,8 +29,7 @@ export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): Us
   async function requestPosition(): Promise<Position | LocationFailure> {
     isPromptDue.current = false;
     const result = await location.getPosition();
-    if (typeof result !== 'string') setState({ position: result });
-    else setState((previous) => (result === 'noFix' && previous.position ? previous : { failure: result }));
+    setState((previous) => applyResult(previous, result));
     return result;
   }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
   BottomSheet,
-  Button,
   EmptyState,
   ErrorState,
   ListRow,
@@ -43,10 +42,7 @@ export function HallPickerSheet({
   const query = useDebouncedValue(text.trim());
   const { position } = useUserPosition({ shouldPrompt: false });
   const hasFilter = query !== '' || position !== undefined;
-  const { halls, hasFailed, error, hasNextPage, fetchNextPage, refetch } = useHallList(
-    { query, origin: position },
-    hasFilter,
-  );
+  const { items: halls, error, isPaused, refreshList } = useHallList(hasFilter ? { query, origin: position } : undefined);
   const recentHalls = useRecentHalls()
     .filter(({ id, name }) => (allowsPrivateHall || !isPrivateHallId(id)) && matchesQuery(text, name))
     .slice(0, MAX_RECENT_HALL_COUNT);
@@ -57,7 +53,7 @@ export function HallPickerSheet({
     !recentHalls.some(({ id }) => id === privateHall.id);
 
   function renderListedHalls(): ReactElement {
-    if (!halls) return hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <HallListSkeleton />;
+    if (!halls) return error || isPaused ? <ErrorState error={error} onRetry={refreshList} /> : <HallListSkeleton />;
     if (halls.length === 0)
       return <EmptyState icon="search" title={t('halls.noMatchTitle')} message={t('halls.noMatchBody')} />;
     return (
@@ -74,9 +70,7 @@ export function HallPickerSheet({
             onPress={() => onSelect(hall)}
           />
         ))}
-        {hasNextPage && (
-          <Button variant="plain" size="small" label={t('halls.showMore')} onPress={fetchNextPage} />
-        )}
+        <Text variant="caption" color="textTertiary" className="py-3 text-center">{t('halls.refineHint')}</Text>
       </>
     );
   }

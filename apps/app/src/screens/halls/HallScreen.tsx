@@ -1,16 +1,63 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, ScreenHeader } from '@/components/ui';
+import { RefreshControl } from 'react-native';
+import { FavoriteButton } from '@/components/halls/FavoriteButton';
+import { HallActions } from '@/components/halls/HallActions';
+import { HallFactsCard } from '@/components/halls/HallFactsCard';
+import { HallLocationCard } from '@/components/halls/HallLocationCard';
+import { InstalledModels } from '@/components/halls/InstalledModels';
+import { CheckinButton } from '@/components/missions/CheckinButton';
+import { HallMissions } from '@/components/missions/HallMissions';
+import { RecentPosts } from '@/components/posts/RecentPosts';
+import { EmptyState, ErrorState, Screen, ScreenFooter, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
 import { useHall } from '@/hooks/use-hall';
 
 export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): ReactElement {
   const { t } = useTranslation();
-  const { hall, hasFailed, error, refetch } = useHall(route.params.hallId);
+  const navigation = useNavigation();
+  const { hall, isMissing, hasFailed, error, refetch } = useHall(route.params.hallId);
+  const queryClient = useQueryClient();
+  const refresh = useMutation({ mutationFn: () => queryClient.refetchQueries({ predicate: ({ queryHash }) => queryHash.includes(route.params.hallId), type: 'active' }) });
+
+  function renderContent(): ReactElement {
+    if (isMissing) {
+      const openHalls = (): void => navigation.navigate('Home', { screen: 'Halls' }, { pop: true });
+      return <EmptyState icon="location-outline" title={t('halls.notFoundTitle')} action={{ label: t('halls.browseHalls'), onPress: openHalls }} />;
+    }
+    if (!hall && hasFailed) return <ErrorState error={error} onRetry={refetch} />;
+    if (!hall) {
+      return (
+        <ScreenScrollView>
+          <Skeleton className="h-64" />
+          <Skeleton className="h-20" />
+          <Skeleton className="h-20" />
+        </ScreenScrollView>
+      );
+    }
+    return (
+      <>
+        <ScreenScrollView refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} tintColor={COLORS.primary} />}>
+          <HallLocationCard hall={hall} />
+          <HallActions hall={hall} />
+          <HallFactsCard hall={hall} />
+          <InstalledModels hallId={hall.id} />
+          <HallMissions hallId={hall.id} />
+          <RecentPosts hall={hall} />
+        </ScreenScrollView>
+        <ScreenFooter>
+          <CheckinButton hall={hall} />
+        </ScreenFooter>
+      </>
+    );
+  }
+
   return (
-    <Screen>
-      <ScreenHeader title={hall?.name ?? t('halls.hall')} subtitle={hall?.address} />
-      {!hall && hasFailed && <ErrorState error={error} onRetry={refetch} />}
+    <Screen hasGlow>
+      <ScreenHeader title={hall?.name ?? t('halls.hall')} actions={hall && <FavoriteButton hall={hall} />} />
+      {renderContent()}
     </Screen>
   );
 }

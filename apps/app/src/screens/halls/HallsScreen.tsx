@@ -1,12 +1,81 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { HallList } from '@/components/halls/HallList';
+import { HallListHeader } from '@/components/halls/HallListHeader';
+import { HallMap } from '@/components/halls/HallMap';
+import { HallSearchBar } from '@/components/halls/HallSearchBar';
+import { LocateButton } from '@/components/halls/LocateButton';
+import { LocationNotice } from '@/components/halls/LocationNotice';
+import { MapListLayout } from '@/components/halls/MapListLayout';
+import { NoHalls } from '@/components/halls/NoHalls';
+import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
+import { StationSuggestions } from '@/components/halls/StationSuggestions';
+import { Screen } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useHallDirectory, type HallScope } from '@/hooks/use-hall-directory';
+import { useUserPosition } from '@/hooks/use-user-position';
 
 export function HallsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [scope, setScope] = useState<HallScope>({ kind: 'user' });
+  const [selectedHallId, setSelectedHallId] = useState<string>();
+  const [isChoosingPrefecture, setIsChoosingPrefecture] = useState(false);
+  const debouncedText = useDebouncedValue(text);
+  const query = text === '' ? '' : debouncedText.trim();
+  const { position, failure, requestPosition } = useUserPosition({ shouldPrompt: true });
+  const { list, stations, origin, isFiltered, markers, camera } = useHallDirectory({ scope, query, position, isLocating: !position && !failure });
+  const selection = markers.find(({ id }) => id === selectedHallId);
+  const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
+  const choosePrefecture = (): void => setIsChoosingPrefecture(true);
+
+  function resetSearch(newScope: HallScope): void {
+    Keyboard.dismiss();
+    setText('');
+    setSelectedHallId(undefined);
+    setScope(newScope);
+  }
+
+  const map = (
+    <>
+      <HallMap
+        camera={camera}
+        halls={markers}
+        selection={selection}
+        userPosition={position}
+        onSelect={setSelectedHallId}
+        onPan={isFiltered ? undefined : (center) => setScope({ kind: 'mapArea', origin: center })}
+      />
+      <HallSearchBar text={text} prefecture={prefecture} onChangeText={setText} onChoosePrefecture={choosePrefecture} />
+      <LocateButton requestPosition={requestPosition} onLocate={() => resetSearch({ kind: 'user' })} />
+    </>
+  );
+  const listHeader = (
+    <>
+      {failure && !origin && !isFiltered && <LocationNotice failure={failure} onChoosePrefecture={choosePrefecture} onRetry={requestPosition} />}
+      {stations.length > 0 && <StationSuggestions stations={stations} onSelect={(station) => resetSearch({ kind: 'station', origin: station })} />}
+    </>
+  );
+
   return (
-    <Screen hasGlow>
-      <TabHeader title={t('tabs.halls')} />
+    <Screen>
+      <MapListLayout map={map} header={<HallListHeader scope={scope} hasQuery={query !== ''} hasPosition={!failure} onChangeScope={resetSearch} />}>
+        <HallList
+          // A new search starts at the top of the list.
+          key={JSON.stringify([scope, query])}
+          list={list}
+          origin={origin}
+          selectedHallId={selection?.id}
+          header={listHeader}
+          emptyState={<NoHalls isFavorites={scope.kind === 'favorites' && query === ''} hasStations={stations.length > 0} />}
+        />
+      </MapListLayout>
+      {isChoosingPrefecture && (
+        <PrefectureSheet
+          value={prefecture}
+          onSelect={(value) => setScope(value ? { kind: 'prefecture', prefecture: value } : { kind: 'user' })}
+          onClose={() => setIsChoosingPrefecture(false)}
+        />
+      )}
     </Screen>
   );
 }

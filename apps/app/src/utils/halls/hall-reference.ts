@@ -21,6 +21,6 @@ export function createPrivateHall(name: string): HallReference {
   return { id: PRIVATE_ID_PREFIX + hash.toString(36), name: name.trim() };
 }
 
-export function removeDuplicateHalls<Hall extends HallReference>(halls: Hall[]): Hall[] {
+export function removeDuplicateHalls<Hall extends { id: string }>(halls: Hall[]): Hall[] {
   return [...new Map(halls.map((hall) => [hall.id, hall])).values()];
 }

@@ -1,3 +1,0 @@
-export type MapAdapter = object;
-
-export const deviceMap: MapAdapter = {};

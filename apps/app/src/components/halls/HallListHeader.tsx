@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, IconButton, Text } from '@/components/ui';
+import type { HallScope } from '@/hooks/use-hall-directory';
+import { useLanguage } from '@/hooks/use-language';
+import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
+
+type HallListHeaderProps = { scope: HallScope; hasQuery: boolean; hasPosition: boolean; onChangeScope: (scope: HallScope) => void };
+
+export function HallListHeader({ scope, hasQuery, hasPosition, onChangeScope }: HallListHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const isFavorites = scope.kind === 'favorites';
+
+  function describeScope(): { title: string; order?: string } {
+    switch (scope.kind) {
+      case 'favorites':
+        return { title: t('halls.favorites') };
+      case 'prefecture':
+        return { title: t('halls.inPrefecture', { name: getPrefectureName(scope.prefecture, language) }) };
+      case 'station':
+        return { title: t('halls.nearStation', { name: getStationName(scope.origin, language) }), order: t('halls.fromStation') };
+      case 'mapArea':
+        return { title: t('halls.inMapArea'), order: t('halls.fromMapCenter') };
+      case 'user':
+        return hasPosition ? { title: t('halls.nearby'), order: t('halls.fromUser') } : { title: t('halls.allHalls') };
+    }
+  }
+
+  const { title, order } = describeScope();
+  return (
+    <View className="min-h-12 flex-row items-center gap-1 px-4 pb-1">
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2}>{hasQuery && !isFavorites ? t('halls.results') : title}</Text>
+        {order && <Text variant="caption" color="textTertiary">{order}</Text>}
+      </View>
+      <IconButton
+        icon={isFavorites ? 'star' : 'star-outline'}
+        color={isFavorites ? 'warning' : 'textSecondary'}
+        label={t('halls.favorites')}
+        isSelected={isFavorites}
+        onPress={() => onChangeScope({ kind: isFavorites ? 'user' : 'favorites' })}
+      />
+      <Chip label={t('halls.models')} onPress={() => navigation.navigate('Models')} />
+    </View>
+  );
+}

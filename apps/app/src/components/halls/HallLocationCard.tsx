@@ -1,0 +1,41 @@
+import { getDistanceMeters } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Hall } from '@/api/generated/client';
+import { Card, Notice, Tag, Text } from '@/components/ui';
+import { useUserPosition } from '@/hooks/use-user-position';
+import { formatDistance } from '@/utils/format-distance';
+import { HallMap } from './HallMap';
+import { OpenStatusTag } from './OpenStatusTag';
+
+/** Wide enough to include the nearest station in most towns. */
+const MAP_ZOOM = 12.8;
+
+type HallLocationCardProps = { hall: Hall };
+
+export function HallLocationCard({ hall }: HallLocationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { position } = useUserPosition({ shouldPrompt: false });
+  const { lat, lng, openTime, closeTime } = hall;
+  return (
+    <Card className="">
+      <View pointerEvents="none" className="h-40 border-b border-border">
+        <HallMap camera={{ lat, lng, zoom: MAP_ZOOM }} halls={[]} selection={hall} userPosition={position} />
+      </View>
+      <View className="gap-2 p-4">
+        <View className="gap-0.5">
+          <Text role="heading" variant="headline" selectable>{hall.name}</Text>
+          <Text variant="bodySmall" color="textSecondary" selectable>{hall.address}</Text>
+        </View>
+        {(openTime !== null || position) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}
+            {position && <Tag tone="info" icon="navigate" label={t('halls.distanceFromUser', { distance: formatDistance(getDistanceMeters(position, hall)) })} />}
+          </View>
+        )}
+        {hall.isLocationApproximate && <Notice tone="warning" icon="locate" title={t('halls.approximate')} message={t('halls.approximateBody')} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Hall } from '@/api/generated/client';
+import { Icon, Tag, Text } from '@/components/ui';
+import { useRecord } from '@/hooks/use-records';
+import { favoriteHallCollection } from '@/stores/halls';
+import { formatDistance } from '@/utils/format-distance';
+import { joinDetails } from '@/utils/join-details';
+import { OpenStatusTag } from './OpenStatusTag';
+
+export type HallRowProps = { hall: Hall; origin: Coordinates | undefined; hasMission: boolean; isSelected?: boolean };
+
+export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFavorite = useRecord(favoriteHallCollection, hall.id) !== undefined;
+  const { openTime, closeTime, slotCount, pachinkoCount } = hall;
+  const machineCounts = joinDetails(
+    Boolean(slotCount) && t('halls.slotCount', { units: slotCount }),
+    Boolean(pachinkoCount) && t('halls.pachinkoCount', { units: pachinkoCount }),
+  );
+
+  return (
+    <Pressable
+      role="button"
+      testID={isSelected ? 'selected-hall-row' : 'hall-row'}
+      onPress={() => navigation.navigate('Hall', { hallId: hall.id })}
+      className={clsx(
+        'flex-row items-center gap-2 py-3 active:opacity-60',
+        isSelected ? 'mx-2 rounded-card border border-primary/50 bg-primaryContainer/50 px-2' : 'border-b border-border',
+      )}
+    >
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="label" numberOfLines={2} className="shrink">{hall.name}</Text>
+          {isFavorite && <Icon name="star" size={14} color="warning" />}
+        </View>
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>{machineCounts || hall.address}</Text>
+        {(openTime !== null || hasMission) && (
+          <View className="flex-row flex-wrap gap-1.5 pt-1">
+            {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}
+            {hasMission && <Tag tone="primary" icon="gift" label={t('halls.mission')} />}
+          </View>
+        )}
+      </View>
+      {origin && (
+        <Text variant="figure" testID="hall-distance">
+          {(hall.isLocationApproximate ? '~' : '') + formatDistance(getDistanceMeters(origin, hall))}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} color="textTertiary" />
+    </Pressable>
+  );
+}

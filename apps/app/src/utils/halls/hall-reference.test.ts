@@ -1,0 +1,13 @@
+import { createPrivateHall, isPrivateHallId } from './hall-reference';
+
+it('gives spellings of one name the same id', () => {
+  expect(createPrivateHall('ｴｷﾏｴ ホール').id).toBe(createPrivateHall('えきまえホール').id);
+});
+
+it('gives different names different ids', () => {
+  expect(createPrivateHall('駅前1号店').id).not.toBe(createPrivateHall('駅前2号店').id);
+});
+
+it('tells private ids from listed ones', () => {
+  expect([createPrivateHall('駅前').id, 'hall_286349d353'].map(isPrivateHallId)).toEqual([true, false]);
+});

@@ -1,0 +1,16 @@
+import { PREFECTURE_LATIN_NAMES, type Language, type Prefecture } from '@rokuscope/shared';
+import type { Station } from '@/api/generated/client';
+
+/** Readers of Japanese and Chinese know place names by their kanji. */
+export function usesLatinPlaceNames(language: Language): boolean {
+  return language !== 'ja' && !language.startsWith('zh');
+}
+
+export function getPrefectureName(prefecture: Prefecture, language: Language): string {
+  return usesLatinPlaceNames(language) ? PREFECTURE_LATIN_NAMES[prefecture] : prefecture;
+}
+
+/** Omits the 駅 that ends some tram stops' names, because the messages add it. */
+export function getStationName({ name, nameLatin }: Station, language: Language): string {
+  return (usesLatinPlaceNames(language) && nameLatin) || name.replace(/駅$/, '');
+}

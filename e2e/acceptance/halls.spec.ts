@@ -1,0 +1,80 @@
+import { getDistanceMeters } from '../../packages/shared/src/halls/distance.ts';
+import { queryDatabase } from '../support/database.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { denyLocation, waitForMap } from '../support/halls.ts';
+
+const NAMBA = { lat: 34.666, lng: 135.501 };
+
+test.describe('with location granted', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: NAMBA.lat, longitude: NAMBA.lng } });
+
+  test('check 8: nearby halls are sorted by ascending distance', async ({ page, openApp }) => {
+    const halls = await queryDatabase('SELECT name, lat, lng FROM halls');
+    const expectedNames = halls
+      .sort((left, right) => getDistanceMeters(NAMBA, left) - getDistanceMeters(NAMBA, right))
+      .slice(0, 5)
+      .map(({ name }) => name);
+
+    await openApp('/halls');
+
+    await expect(page.getByTestId('hall-row').first()).toContainText(expectedNames[0]);
+    await expect(page.getByTestId('hall-row')).toContainText(expectedNames);
+  });
+
+  test('the list follows the map', async ({ page, openApp, t }) => {
+    await openApp('/halls');
+    const map = await waitForMap(page);
+
+    await map.hover();
+    await page.mouse.down();
+    await page.mouse.move(40, 330, { steps: 5 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('heading', { name: t('halls.inMapArea') })).toBeVisible();
+  });
+
+  test('a pressed marker selects its hall', async ({ page, openApp }) => {
+    await openApp('/halls');
+    await page.getByRole('searchbox').fill('マルハン新宿店');
+    await expect(page.getByTestId('hall-row')).toHaveCount(1);
+
+    await (await waitForMap(page)).click();
+
+    await expect(page.getByTestId('selected-hall-row')).toContainText('マルハン新宿店');
+  });
+
+  test('dragging the header up expands the list', async ({ page, openApp, t }) => {
+    await openApp('/halls');
+
+    await page.getByRole('heading', { name: t('halls.nearby') }).hover({ position: { x: 20, y: 10 } });
+    await page.mouse.down();
+    await page.mouse.move(40, 200, { steps: 5 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('button', { name: t('halls.collapseList') })).toBeVisible();
+  });
+});
+
+test.describe('with location denied', () => {
+  test.beforeEach(({ page }) => denyLocation(page));
+
+  test('check 8: the list falls back to prefecture and name search', async ({ page, openApp, tapButton, t }) => {
+    await openApp('/halls');
+    await expect(page.getByText(t('halls.denied'))).toBeVisible();
+
+    await tapButton('halls.choosePrefecture');
+    await page.getByRole('button', { name: 'Tokyo' }).click();
+    await page.getByRole('searchbox').fill('まるはん 新宿');
+
+    await expect(page.getByTestId('hall-row')).toHaveText([/マルハン新宿店/, /マルハン新宿東宝ビル/]);
+  });
+
+  test('a station typed in Latin letters lists the halls near it', async ({ page, openApp }) => {
+    await openApp('/halls');
+
+    await page.getByRole('searchbox').fill('shinjuku');
+    await page.getByText('Shinjuku Station', { exact: true }).first().click();
+
+    await expect(page.getByTestId('hall-row').filter({ hasText: 'マルハン新宿店' })).toContainText(/1\d\dm/);
+  });
+});
