@@ -1,13 +1,25 @@
 import type { Coordinates } from '@rokuscope/shared';
 import { Asset } from 'expo-asset';
-import { addProtocol, Map as MapLibreMap, setWorkerUrl, type GeoJSONSource, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibreMap,
+  setWorkerUrl,
+  type GeoJSONSource,
+  type MapMouseEvent,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { MapAdapter, MapViewProps } from '@/adapters/map';
 import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/map/base-style';
 import { JAPAN_CAMERA } from '@/utils/map/camera';
-import { CLUSTER_OPTIONS, createMarkerCollection, findPressedMarker, MARKER_LAYERS } from '@/utils/map/marker-layers';
+import {
+  CLUSTER_OPTIONS,
+  createMarkerCollection,
+  findPressedMarker,
+  MARKER_LAYERS,
+} from '@/utils/map/marker-layers';
 import archiveAssetId from '../../apps/app/assets/map/basemap.pmtiles';
 import latinGlyphsAssetId from '../../apps/app/assets/map/latin-glyphs.pbf';
 
@@ -30,7 +42,12 @@ function loadArchiveOnce(): Promise<void> {
   return (archiveLoad ??= loadArchive());
 }
 
-function createStyle({ halls, selection, userPosition, hasLatinLabels }: Pick<MapViewProps, 'halls' | 'selection' | 'userPosition' | 'hasLatinLabels'>): StyleSpecification {
+function createStyle({
+  halls,
+  selection,
+  userPosition,
+  hasLatinLabels,
+}: Pick<MapViewProps, 'halls' | 'selection' | 'userPosition' | 'hasLatinLabels'>): StyleSpecification {
   const baseStyle = createBaseStyle(ARCHIVE_NAME, hasLatinLabels);
   return {
     ...baseStyle,
@@ -46,7 +63,16 @@ function createStyle({ halls, selection, userPosition, hasLatinLabels }: Pick<Ma
   } as StyleSpecification;
 }
 
-function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSelect, onPan, onError }: MapViewProps): ReactElement {
+function MapView({
+  camera,
+  halls,
+  selection,
+  userPosition,
+  hasLatinLabels,
+  onSelect,
+  onPan,
+  onError,
+}: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
   const [isIdle, setIsIdle] = useState(false);
@@ -58,16 +84,34 @@ function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSel
   const reportPan = useEffectEvent((center: Coordinates) => onPan?.({ lat: center.lat, lng: center.lng }));
 
   const openMarker = useEffectEvent(async ({ target, point: { x, y }, lngLat }: MapMouseEvent) => {
-    const features = target.queryRenderedFeatures([[x - HIT_RADIUS, y - HIT_RADIUS], [x + HIT_RADIUS, y + HIT_RADIUS]], { layers: MARKER_LAYERS.halls.map(({ id }) => id) });
+    const features = target.queryRenderedFeatures(
+      [
+        [x - HIT_RADIUS, y - HIT_RADIUS],
+        [x + HIT_RADIUS, y + HIT_RADIUS],
+      ],
+      { layers: MARKER_LAYERS.halls.map(({ id }) => id) },
+    );
     const marker = findPressedMarker(features, lngLat);
     onSelect?.(marker?.hallId);
     if (marker?.clusterId === undefined) return;
-    target.easeTo({ center: marker, zoom: await target.getSource<GeoJSONSource>('halls')?.getClusterExpansionZoom(marker.clusterId) });
+    target.easeTo({
+      center: marker,
+      zoom: await target.getSource<GeoJSONSource>('halls')?.getClusterExpansionZoom(marker.clusterId),
+    });
     reportPan(marker);
   });
 
   const createMap = useEffectEvent((container: HTMLDivElement) => {
-    const newMap = new MapLibreMap({ container, style, center: [lng, lat], zoom, minZoom: MIN_ZOOM, maxZoom: MAX_ZOOM, attributionControl: false, dragRotate: false });
+    const newMap = new MapLibreMap({
+      container,
+      style,
+      center: [lng, lat],
+      zoom,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      dragRotate: false,
+    });
     newMap.on('load', () => setMap(newMap));
     newMap.on('click', (event) => void openMarker(event));
     newMap.on('moveend', (event) => event.originalEvent && reportPan(newMap.getCenter()));
@@ -78,7 +122,9 @@ function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSel
 
   useEffect(() => {
     const container = containerRef.current as HTMLDivElement;
-    const creation = loadArchiveOnce().then(() => createMap(container)).catch(() => reportError());
+    const creation = loadArchiveOnce()
+      .then(() => createMap(container))
+      .catch(() => reportError());
     return () => void creation.then((createdMap) => createdMap?.remove());
   }, []);
 
@@ -88,7 +134,14 @@ function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSel
     if (hasCamera) map?.easeTo({ center: [lng, lat], zoom });
   }, [map, hasCamera, lat, lng, zoom]);
 
-  return <div ref={containerRef} data-testid="map" aria-busy={!isIdle} style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <div
+      ref={containerRef}
+      data-testid="map"
+      aria-busy={!isIdle}
+      style={{ position: 'absolute', inset: 0 }}
+    />
+  );
 }
 
 export const browserMap: MapAdapter = { MapView };

@@ -48,7 +48,7 @@ test.describe('with location granted', () => {
 
     await page.getByRole('heading', { name: t('halls.nearby') }).hover({ position: { x: 20, y: 10 } });
     await page.mouse.down();
-    await page.mouse.move(40, 200, { steps: 5 });
+    await page.mouse.move(40, 340, { steps: 20 });
     await page.mouse.up();
 
     await expect(page.getByRole('button', { name: t('halls.collapseList') })).toBeVisible();
@@ -58,7 +58,12 @@ test.describe('with location granted', () => {
 test.describe('with location denied', () => {
   test.beforeEach(({ page }) => denyLocation(page));
 
-  test('check 8: the list falls back to prefecture and name search', async ({ page, openApp, tapButton, t }) => {
+  test('check 8: the list falls back to prefecture and name search', async ({
+    page,
+    openApp,
+    tapButton,
+    t,
+  }) => {
     await openApp('/halls');
     await expect(page.getByText(t('halls.denied'))).toBeVisible();
 

@@ -4,11 +4,9 @@ const MAP_ANIMATION_MS = 800;
 
 export const SHINJUKU = { latitude: 35.6905, longitude: 139.7007, accuracy: 10 };
 
-/** Without an answer, Chromium would leave its permission prompt open. */
-export async function denyLocation(page) {
-  const devTools = await page.context().newCDPSession(page);
-  const { targetInfo } = await devTools.send('Target.getTargetInfo');
-  await devTools.send('Browser.setPermission', { permission: { name: 'geolocation' }, setting: 'denied', browserContextId: targetInfo.browserContextId });
+/** Chromium rejects every permission that is missing from a grant. */
+export function denyLocation(page) {
+  return page.context().grantPermissions([]);
 }
 
 export async function waitForMap(page) {

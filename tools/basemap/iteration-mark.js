@@ -14,7 +14,9 @@ const CUTOFF = 0.25;
 
 function getBezierPoint(points, t) {
   if (points.length === 1) return points[0];
-  const interpolated = points.slice(1).map((point, index) => point.map((value, axis) => points[index][axis] * (1 - t) + value * t));
+  const interpolated = points
+    .slice(1)
+    .map((point, index) => point.map((value, axis) => points[index][axis] * (1 - t) + value * t));
   return getBezierPoint(interpolated, t);
 }
 
@@ -25,7 +27,8 @@ function flattenPath({ commands }) {
     if (type === 'M' || type === 'Z') continue;
     const contour = contours.at(-1);
     const points = [contour.at(-1), [x1, y1], [x2, y2], [x, y]].filter(([value]) => value !== undefined);
-    for (let step = 1; step <= CURVE_STEP_COUNT; step += 1) contour.push(getBezierPoint(points, step / CURVE_STEP_COUNT));
+    for (let step = 1; step <= CURVE_STEP_COUNT; step += 1)
+      contour.push(getBezierPoint(points, step / CURVE_STEP_COUNT));
   }
   return contours.flatMap((contour) => contour.map((point, index) => [contour.at(index - 1), point]));
 }
@@ -39,7 +42,8 @@ function getSignedDistance(edges, x, y) {
     const projection = ((x - startX) * deltaX + (y - startY) * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
     const t = Math.min(1, Math.max(0, projection));
     distance = Math.min(distance, Math.hypot(startX + t * deltaX - x, startY + t * deltaY - y));
-    if (startY > y !== endY > y && x < startX + (deltaX * (y - startY)) / deltaY) windingNumber += Math.sign(deltaY);
+    if (startY > y !== endY > y && x < startX + (deltaX * (y - startY)) / deltaY)
+      windingNumber += Math.sign(deltaY);
   }
   return windingNumber === 0 ? distance : -distance;
 }

@@ -19,10 +19,17 @@ function isBranchChange(from, to, stations) {
 
 function listSegments({ name, stations }) {
   const stops = LOOP_LINE_PATTERN.test(name.ja) ? [...stations, stations[0]] : stations;
-  const segments = stops.slice(1).map((to, index) => (isBranchChange(stops[index], to, stations) ? null : { from: stops[index], to }));
+  const segments = stops
+    .slice(1)
+    .map((to, index) => (isBranchChange(stops[index], to, stations) ? null : { from: stops[index], to }));
   return segments.flatMap((segment, index) =>
     segment
-      ? { ...segment, previous: segments[index - 1]?.from ?? segment.from, next: segments[index + 1]?.to ?? segment.to, length: getDistance(segment.from, segment.to) }
+      ? {
+          ...segment,
+          previous: segments[index - 1]?.from ?? segment.from,
+          next: segments[index + 1]?.to ?? segment.to,
+          length: getDistance(segment.from, segment.to),
+        }
       : [],
   );
 }
@@ -44,7 +51,8 @@ function hasPath(edgesByStationId, fromId, toId, maxLength) {
 /** Drops a segment that shorter ones already cover, such as a rapid service's step between distant stops. */
 function removeRedundantSegments(segments) {
   const edgesByStationId = new Map();
-  const addEdge = (fromId, toId, length) => edgesByStationId.set(fromId, [...(edgesByStationId.get(fromId) ?? []), { toId, length }]);
+  const addEdge = (fromId, toId, length) =>
+    edgesByStationId.set(fromId, [...(edgesByStationId.get(fromId) ?? []), { toId, length }]);
   return segments
     .toSorted((left, right) => left.length - right.length)
     .filter(({ from, to, length }) => {
@@ -59,10 +67,17 @@ function removeRedundantSegments(segments) {
 function interpolateCurve({ previous, from, to, next, length }) {
   return Array.from({ length: CURVE_STEP_COUNT + 1 }, (_, stepIndex) =>
     ['lng', 'lat'].map((axis) => {
-      const getOffset = (before, after) => ((after.location[axis] - before.location[axis]) * length) / (3 * Math.max(getDistance(before, after), length));
+      const getOffset = (before, after) =>
+        ((after.location[axis] - before.location[axis]) * length) /
+        (3 * Math.max(getDistance(before, after), length));
       const [start, end] = [from.location[axis], to.location[axis]];
       const t = stepIndex / CURVE_STEP_COUNT;
-      return (1 - t) ** 3 * start + 3 * (1 - t) ** 2 * t * (start + getOffset(previous, to)) + 3 * (1 - t) * t ** 2 * (end - getOffset(from, next)) + t ** 3 * end;
+      return (
+        (1 - t) ** 3 * start +
+        3 * (1 - t) ** 2 * t * (start + getOffset(previous, to)) +
+        3 * (1 - t) * t ** 2 * (end - getOffset(from, next)) +
+        t ** 3 * end
+      );
     }),
   );
 }

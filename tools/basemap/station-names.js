@@ -20,7 +20,11 @@ function romanizeReading(reading) {
 }
 
 function getComparisonKey(latinName) {
-  return removeDiacritics(latinName).toLowerCase().replace(/[^a-z]/g, '').replace(/m(?=[bmp])/g, 'n').replace(/o[ou]/g, 'o');
+  return removeDiacritics(latinName)
+    .toLowerCase()
+    .replace(/[^a-z]/g, '')
+    .replace(/m(?=[bmp])/g, 'n')
+    .replace(/o[ou]/g, 'o');
 }
 
 /** Returns the readings of the proper nouns, other than personal names, that are spelled exactly as `name`. */
@@ -38,20 +42,34 @@ function listDictionaryReadings(name) {
  * `nameLatin` is empty unless a reading is confirmed or is the dictionary's only one. `aliases` are for search.
  */
 export function getStationNames({ name, location }) {
-  const baseName = name.ja.normalize('NFKC').replace(/[(〈].*[)〉]/, '').trim();
+  const baseName = name.ja
+    .normalize('NFKC')
+    .replace(/[(〈].*[)〉]/, '')
+    .trim();
   const dictionaryReadings = isKana(baseName) ? [baseName] : [...new Set(listDictionaryReadings(baseName))];
-  const tokenReading = tokenizer.tokenize(baseName).map((token) => token.reading ?? token.surface_form).join('');
+  const tokenReading = tokenizer
+    .tokenize(baseName)
+    .map((token) => token.reading ?? token.surface_form)
+    .join('');
   const readings = [...dictionaryReadings, tokenReading].filter((reading) => isKana(reading));
 
-  const addressNames = Object.values(location).filter((part) => part.ja === baseName && part.en).map((part) => part.en);
+  const addressNames = Object.values(location)
+    .filter((part) => part.ja === baseName && part.en)
+    .map((part) => part.en);
   const confirmedReading = [...addressNames, name.en]
-    .map((latinName) => readings.find((reading) => getComparisonKey(romanizeReading(reading)) === getComparisonKey(latinName)))
+    .map((latinName) =>
+      readings.find((reading) => getComparisonKey(romanizeReading(reading)) === getComparisonKey(latinName)),
+    )
     .find(Boolean);
   const reading = confirmedReading ?? (dictionaryReadings.length === 1 ? dictionaryReadings[0] : '');
   const romanizedName = romanizeReading(reading);
-  const isTranslationCorrect = getComparisonKey(name.en) === getComparisonKey(romanizedName) && reading !== '';
+  const isTranslationCorrect =
+    getComparisonKey(name.en) === getComparisonKey(romanizedName) && reading !== '';
   const nameLatin = isTranslationCorrect ? removeDiacritics(name.en) : romanizedName;
-  const aliases = readings.flatMap((kana) => [toHiragana(kana, { convertLongVowelMark: false }), romanizeReading(kana)]);
+  const aliases = readings.flatMap((kana) => [
+    toHiragana(kana, { convertLongVowelMark: false }),
+    romanizeReading(kana),
+  ]);
 
   return {
     name: baseName,

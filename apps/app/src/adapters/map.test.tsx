@@ -14,7 +14,12 @@ jest.mock('@maplibre/maplibre-react-native', () => {
       return createElement('View', { testID: this.props.mapStyle ? 'map' : this.props.id, ...this.props });
     }
   }
-  return { Map: NativeComponent, Camera: NativeComponent, GeoJSONSource: NativeComponent, Layer: NativeComponent };
+  return {
+    Map: NativeComponent,
+    Camera: NativeComponent,
+    GeoJSONSource: NativeComponent,
+    Layer: NativeComponent,
+  };
 });
 
 const CAMERA = { lat: 35, lng: 139, zoom: 14 };
@@ -28,19 +33,28 @@ async function renderMap() {
 }
 
 function pressFeatures(...markers) {
-  const features = markers.map(({ lng, ...properties }) => ({ geometry: { coordinates: [lng, 35] }, properties }));
+  const features = markers.map(({ lng, ...properties }) => ({
+    geometry: { coordinates: [lng, 35] },
+    properties,
+  }));
   const event = { stopPropagation() {}, nativeEvent: { features, lngLat: [139, 35] } };
   return act(async () => screen.getByTestId('halls').props.onPress(event));
 }
 
 beforeEach(() => {
   mockEaseTo.mockClear();
-  loadMapAssets.mockResolvedValue({ archiveUrl: 'file:///map.pmtiles', glyphsUrl: 'file:///{fontstack}/{range}.pbf' });
+  loadMapAssets.mockResolvedValue({
+    archiveUrl: 'file:///map.pmtiles',
+    glyphsUrl: 'file:///{fontstack}/{range}.pbf',
+  });
 });
 
 it('reads tiles and glyphs from local files', async () => {
   await renderMap();
-  expect(screen.getByTestId('map').props.mapStyle).toMatchObject({ glyphs: 'file:///{fontstack}/{range}.pbf', sources: { basemap: { url: 'pmtiles://file:///map.pmtiles' } } });
+  expect(screen.getByTestId('map').props.mapStyle).toMatchObject({
+    glyphs: 'file:///{fontstack}/{range}.pbf',
+    sources: { basemap: { url: 'pmtiles://file:///map.pmtiles' } },
+  });
 });
 
 it('moves to the camera once the map has loaded', async () => {
@@ -62,7 +76,13 @@ it('zooms into a pressed cluster', async () => {
 
 it('reports a pan, but not the end of its own animation', async () => {
   const { onPan } = await renderMap();
-  for (const center of [[139, 35], [140, 36]]) fireEvent(screen.getByTestId('map'), 'regionDidChange', { nativeEvent: { center, userInteraction: true } });
+  for (const center of [
+    [139, 35],
+    [140, 36],
+  ])
+    fireEvent(screen.getByTestId('map'), 'regionDidChange', {
+      nativeEvent: { center, userInteraction: true },
+    });
   expect(onPan.mock.calls).toEqual([[{ lat: 36, lng: 140 }]]);
 });
 

@@ -1,9 +1,25 @@
-import { Camera, GeoJSONSource, Layer, Map as MapLibreMap, type CameraRef, type GeoJSONSourceRef, type PressEventWithFeatures, type ViewStateChangeEvent } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map as MapLibreMap,
+  type CameraRef,
+  type GeoJSONSourceRef,
+  type PressEventWithFeatures,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
 import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/map/base-style';
 import { JAPAN_CAMERA, type MapCamera } from '@/utils/map/camera';
-import { CLUSTER_OPTIONS, createMarkerCollection, findPressedMarker, MARKER_LAYERS, type Marker, type MarkerSourceId } from '@/utils/map/marker-layers';
+import {
+  CLUSTER_OPTIONS,
+  createMarkerCollection,
+  findPressedMarker,
+  MARKER_LAYERS,
+  type Marker,
+  type MarkerSourceId,
+} from '@/utils/map/marker-layers';
 import { loadMapAssets, type MapAssets } from './map-assets';
 
 const MIN_PAN_DISTANCE_M = 10;
@@ -28,7 +44,16 @@ function renderLayers(sourceId: MarkerSourceId): ReactElement[] {
   return MARKER_LAYERS[sourceId].map((layer) => <Layer key={layer.id} {...layer} />);
 }
 
-function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSelect, onPan, onError }: MapViewProps): ReactElement | null {
+function MapView({
+  camera,
+  halls,
+  selection,
+  userPosition,
+  hasLatinLabels,
+  onSelect,
+  onPan,
+  onError,
+}: MapViewProps): ReactElement | null {
   const cameraRef = useRef<CameraRef>(null);
   const hallSourceRef = useRef<GeoJSONSourceRef>(null);
   const [assets, setAssets] = useState<MapAssets>();
@@ -78,7 +103,12 @@ function MapView({ camera, halls, selection, userPosition, hasLatinLabels, onSel
       onDidFinishLoadingMap={() => setIsLoaded(true)}
       onDidFailLoadingMap={onError}
     >
-      <Camera ref={cameraRef} initialViewState={{ center: [initialCamera.lng, initialCamera.lat], zoom: initialCamera.zoom }} minZoom={MIN_ZOOM} maxZoom={MAX_ZOOM} />
+      <Camera
+        ref={cameraRef}
+        initialViewState={{ center: [initialCamera.lng, initialCamera.lat], zoom: initialCamera.zoom }}
+        minZoom={MIN_ZOOM}
+        maxZoom={MAX_ZOOM}
+      />
       <GeoJSONSource
         ref={hallSourceRef}
         id="halls"

@@ -18,7 +18,12 @@ export type HallScope =
   | { kind: 'station'; origin: Station }
   | { kind: 'mapArea'; origin: Coordinates };
 
-type HallDirectoryOptions = { scope: HallScope; query: string; position: Coordinates | undefined; isLocating: boolean };
+type HallDirectoryOptions = {
+  scope: HallScope;
+  query: string;
+  position: Coordinates | undefined;
+  isLocating: boolean;
+};
 
 type HallDirectory = {
   list: PagedListState<Hall>;
@@ -32,7 +37,12 @@ type HallDirectory = {
 };
 
 /** Derives the list and the map of the Halls screen from one scope and query. */
-export function useHallDirectory({ scope, query, position, isLocating }: HallDirectoryOptions): HallDirectory {
+export function useHallDirectory({
+  scope,
+  query,
+  position,
+  isLocating,
+}: HallDirectoryOptions): HallDirectory {
   const origin = 'origin' in scope ? scope.origin : position;
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const filter = prefecture ? { query, prefecture } : { query, origin };
@@ -54,5 +64,12 @@ export function useHallDirectory({ scope, query, position, isLocating }: HallDir
     return origin ? frameHalls(halls, origin) : JAPAN_CAMERA;
   }
 
-  return { list, stations, origin, isFiltered, markers: isFiltered ? halls : removeDuplicateHalls([...allMarkers, ...halls]), camera: getCamera() };
+  return {
+    list,
+    stations,
+    origin,
+    isFiltered,
+    markers: isFiltered ? halls : removeDuplicateHalls([...allMarkers, ...halls]),
+    camera: getCamera(),
+  };
 }

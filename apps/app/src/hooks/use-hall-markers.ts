@@ -4,6 +4,10 @@ import { listHallMarkers, type HallMarker } from '@/api/generated/client';
 
 /** Returns the position of every hall, or none until they have loaded. */
 export function useHallMarkers(): HallMarker[] {
-  const { data } = useQuery({ queryKey: ['halls', 'markers'], queryFn: () => listHallMarkers(), staleTime: DAY_MS });
+  const { data } = useQuery({
+    queryKey: ['halls', 'markers'],
+    queryFn: () => listHallMarkers(),
+    staleTime: DAY_MS,
+  });
   return data?.items ?? [];
 }

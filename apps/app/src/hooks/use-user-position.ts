@@ -15,7 +15,9 @@ export type UserPosition = PositionState & { requestPosition: () => Promise<Posi
 
 function applyResult(state: PositionState, result: Position | LocationFailure): PositionState {
   if (typeof result === 'string') return result === 'noFix' && state.position ? state : { failure: result };
-  return state.position && getDistanceMeters(state.position, result) < MIN_MOVEMENT_M ? state : { position: result };
+  return state.position && getDistanceMeters(state.position, result) < MIN_MOVEMENT_M
+    ? state
+    : { position: result };
 }
 
 /** Takes a fix whenever the screen becomes visible. With `shouldPrompt`, it asks for permission the first time. */

@@ -18,7 +18,8 @@ async function renderHall(overrides) {
 it('shows the hours, whether the hall is open, and the machine counts', async () => {
   jest.setSystemTime(new Date('2027-01-08T12:00:00+09:00'));
   await renderHall({ openTime: '10:00', closeTime: '22:45', slotCount: 412 });
-  for (const text of ['10:00–22:45', 'Open until 22:45', '×412']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['10:00–22:45', 'Open until 22:45', '×412'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 it('explains that a hall has no hours or counts', async () => {
@@ -59,6 +60,9 @@ it("opens the hall's data analysis", async () => {
 });
 
 it('says that an unknown hall is not listed', async () => {
-  await renderApp({ path: 'halls/a', api: { 'GET /halls/a': () => Promise.reject(createApiError(404, 'not_found')) } });
+  await renderApp({
+    path: 'halls/a',
+    api: { 'GET /halls/a': () => Promise.reject(createApiError(404, 'not_found')) },
+  });
   expect(await screen.findByText("This hall isn't listed")).toBeOnTheScreen();
 });

@@ -4,7 +4,10 @@ import { buildHall, mockListHandler } from '../hall-directory';
 import { pressButton, renderApp, typeText } from '../render-app';
 
 async function openPicker(adapters) {
-  const api = { 'GET /halls/nearby': mockListHandler(buildHall('near', 120)), 'GET /halls': mockListHandler(buildHall('found', 9000)) };
+  const api = {
+    'GET /halls/nearby': mockListHandler(buildHall('near', 120)),
+    'GET /halls': mockListHandler(buildHall('found', 9000)),
+  };
   await renderApp({ path: 'sessions/new?modelId=my-juggler-v', api, adapters });
   await pressButton(/None/);
 }

@@ -7,7 +7,14 @@ import { advanceTime, pressButton, renderApp, setOnline, typeText } from '../ren
 const NEAR_HALL = buildHall('near', 120);
 const FAR_HALL = buildHall('far', 1500);
 const OSAKA_HALL = buildHall('osaka', 400_000);
-const STATION = { id: 1, name: '池袋', nameLatin: 'Ikebukuro', prefecture: '東京都', lat: 35.73, lng: 139.71 };
+const STATION = {
+  id: 1,
+  name: '池袋',
+  nameLatin: 'Ikebukuro',
+  prefecture: '東京都',
+  lat: 35.73,
+  lng: 139.71,
+};
 
 async function renderHalls({ locationResult = FAKE_POSITION, handlers } = {}) {
   const adapters = createFakeAdapters();
@@ -42,15 +49,26 @@ async function callMapHandler(name, value) {
 
 it('lists nearby halls with their distances', async () => {
   await renderHalls();
-  expect(screen.getAllByTestId('hall-distance').map(({ props }) => props.children)).toEqual(['120m', '1.5km']);
+  expect(screen.getAllByTestId('hall-distance').map(({ props }) => props.children)).toEqual([
+    '120m',
+    '1.5km',
+  ]);
 });
 
-it("centres the map on the player and marks every hall", async () => {
+it('centres the map on the player and marks every hall', async () => {
   await renderHalls();
-  expect(getMapProps()).toMatchObject({ camera: { lat: FAKE_POSITION.lat }, userPosition: FAKE_POSITION, halls: [NEAR_HALL, FAR_HALL, OSAKA_HALL] });
+  expect(getMapProps()).toMatchObject({
+    camera: { lat: FAKE_POSITION.lat },
+    userPosition: FAKE_POSITION,
+    halls: [NEAR_HALL, FAR_HALL, OSAKA_HALL],
+  });
 });
 
-it.each([['denied', 'Location access is off'], ['servicesOff', 'Location services are off'], ['noFix', "Can't find your location"]])('falls back to prefecture search after %s', async (locationResult, expectedTitle) => {
+it.each([
+  ['denied', 'Location access is off'],
+  ['servicesOff', 'Location services are off'],
+  ['noFix', "Can't find your location"],
+])('falls back to prefecture search after %s', async (locationResult, expectedTitle) => {
   const { api } = await renderHalls({ locationResult });
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 

@@ -31,7 +31,9 @@ async function getHall(hallId) {
 
 describe('the bundled catalogue', () => {
   it('has 1,748 halls in 47 prefectures', async () => {
-    const { rows } = await app.database.query('SELECT count(*)::int AS halls, count(DISTINCT prefecture)::int AS prefectures FROM halls');
+    const { rows } = await app.database.query(
+      'SELECT count(*)::int AS halls, count(DISTINCT prefecture)::int AS prefectures FROM halls',
+    );
     expect(rows).toEqual([{ halls: 1748, prefectures: 47 }]);
   });
 
@@ -40,9 +42,15 @@ describe('the bundled catalogue', () => {
   });
 
   it("keeps an operator's values", async () => {
-    await importFiles({ halls: createHallsFile('マルハン 新宿店,東京都新宿区新宿3-37-14,35.6903,139.7016,300') });
+    await importFiles({
+      halls: createHallsFile('マルハン 新宿店,東京都新宿区新宿3-37-14,35.6903,139.7016,300'),
+    });
     await importCatalog(app.database);
-    expect(await getHall(MARUHAN_SHINJUKU_ID)).toMatchObject({ name: 'マルハン 新宿店', lat: 35.6903, slotCount: 300 });
+    expect(await getHall(MARUHAN_SHINJUKU_ID)).toMatchObject({
+      name: 'マルハン 新宿店',
+      lat: 35.6903,
+      slotCount: 300,
+    });
   });
 });
 
@@ -87,7 +95,10 @@ describe('halls', () => {
   });
 
   it('stores nothing when another file of the same import is invalid', async () => {
-    const result = importFiles({ halls: createHallsFile('取消ホール,東京都港区,31.4,140,'), installedModels: createModelsFile('取消ホール,新ハナビ,many') });
+    const result = importFiles({
+      halls: createHallsFile('取消ホール,東京都港区,31.4,140,'),
+      installedModels: createModelsFile('取消ホール,新ハナビ,many'),
+    });
     await expect(result).rejects.toThrow('models.csv, row 2, column 台数');
     expect((await app.http.get('/halls').query({ q: '取消ホール' })).body.items).toEqual([]);
   });
@@ -96,7 +107,9 @@ describe('halls', () => {
 describe('installed models', () => {
   it('links catalogued models and lists others by name', async () => {
     const { id } = await createHall(app, { name: '設置テスト店' });
-    await importFiles({ installedModels: createModelsFile('設置てすと店,ﾏｲｼﾞｬｸﾞﾗｰ Ｖ,24台', '設置テスト店,架空の機種,') });
+    await importFiles({
+      installedModels: createModelsFile('設置てすと店,ﾏｲｼﾞｬｸﾞﾗｰ Ｖ,24台', '設置テスト店,架空の機種,'),
+    });
     expect((await getHall(id)).installedModels).toEqual([
       { modelId: 'my-juggler-v', modelName: 'マイジャグラーV', units: 24 },
       { modelId: null, modelName: '架空の機種', units: null },
@@ -105,7 +118,9 @@ describe('installed models', () => {
 
   it('replaces the lists of the halls in the file only', async () => {
     const [changedHall, otherHall] = [await createHall(app), await createHall(app)];
-    await importFiles({ installedModels: createModelsFile(`${changedHall.id},新ハナビ,3`, `${otherHall.id},新ハナビ,3`) });
+    await importFiles({
+      installedModels: createModelsFile(`${changedHall.id},新ハナビ,3`, `${otherHall.id},新ハナビ,3`),
+    });
     await importFiles({ installedModels: createModelsFile(`${changedHall.id},吉宗,5`) });
     expect((await getHall(changedHall.id)).installedModels).toMatchObject([{ modelId: 'yoshimune' }]);
     expect((await getHall(otherHall.id)).installedModels).toMatchObject([{ modelId: 'shin-hanabi' }]);
@@ -115,7 +130,10 @@ describe('installed models', () => {
     ['存在しない店,新ハナビ,1', 'row 2, column hall: "存在しない店" is not a listed hall'],
     ['マルハン,新ハナビ,1', 'row 2, column hall: "マルハン" is ambiguous'],
     ['マルハン新宿店,沖ドキ,1', 'row 2, column model: "沖ドキ" is ambiguous'],
-    ['マルハン新宿店,新ハナビ,1\nマルハン新宿店,shin-hanabi,2', 'row 3, column model: "shin-hanabi" repeats row 2'],
+    [
+      'マルハン新宿店,新ハナビ,1\nマルハン新宿店,shin-hanabi,2',
+      'row 3, column model: "shin-hanabi" repeats row 2',
+    ],
   ])('rejects %j', async (rows, expectedMessage) => {
     await expect(importFiles({ installedModels: createModelsFile(rows) })).rejects.toThrow(expectedMessage);
   });

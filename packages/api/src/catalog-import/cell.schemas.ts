@@ -4,10 +4,14 @@ import { z } from 'zod';
 const MAX_MACHINE_COUNT = 9999;
 /** Halls write a closing time after midnight as, for example, 25:00. */
 const MAX_HOUR = 29;
-const TIME_PATTERN = /^(?<prefix>午前|午後)?(?<hour>\d{1,2})(?:[:時](?<minute>[0-5]\d)(?::00|分)?|時)(?<suffix>am|pm)?$/i;
+const TIME_PATTERN =
+  /^(?<prefix>午前|午後)?(?<hour>\d{1,2})(?:[:時](?<minute>[0-5]\d)(?::00|分)?|時)(?<suffix>am|pm)?$/i;
 
 /** `parseCell` returns undefined for an invalid value. */
-function createCellSchema<Value>(expectation: string, parseCell: (text: string) => Value | undefined): z.ZodType<Value, string> {
+function createCellSchema<Value>(
+  expectation: string,
+  parseCell: (text: string) => Value | undefined,
+): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
     const value = parseCell(text);
     if (value !== undefined) return value;
@@ -38,7 +42,11 @@ export function parseTime(text: string): string | undefined {
 /** Accepts 東京都, 東京 and Tokyo. */
 export function parsePrefecture(text: string | undefined): Prefecture | undefined {
   return PREFECTURES.find((prefecture) =>
-    [prefecture, prefecture.replace(/[都府県]$/, ''), PREFECTURE_LATIN_NAMES[prefecture].toLowerCase()].includes(text?.toLowerCase() ?? ''),
+    [
+      prefecture,
+      prefecture.replace(/[都府県]$/, ''),
+      PREFECTURE_LATIN_NAMES[prefecture].toLowerCase(),
+    ].includes(text?.toLowerCase() ?? ''),
   );
 }
 
@@ -52,7 +60,9 @@ export const prefectureCellSchema = createCellSchema('a prefecture such as 東�
 
 export const countCellSchema = createCellSchema(`an integer from 0 to ${MAX_MACHINE_COUNT}`, (text) => {
   const count = parseNumber(text.replace(/台$/, ''));
-  return count !== null && Number.isInteger(count) && count >= 0 && count <= MAX_MACHINE_COUNT ? count : undefined;
+  return count !== null && Number.isInteger(count) && count >= 0 && count <= MAX_MACHINE_COUNT
+    ? count
+    : undefined;
 });
 
 export const booleanCellSchema = z.stringbool({

@@ -25,7 +25,8 @@ function getCoreName({ name }: HallIdentity): string {
 
 /** Two entries of one file that describe the same hall. */
 export const isDuplicateEntry: MatchRule = (left, right) =>
-  getDistanceMeters(left, right) <= DUPLICATE_RADIUS_M && normalizeSearchText(left.name) === normalizeSearchText(right.name);
+  getDistanceMeters(left, right) <= DUPLICATE_RADIUS_M &&
+  normalizeSearchText(left.name) === normalizeSearchText(right.name);
 
 export const hasSameName: MatchRule = (left, right) => {
   const isApproximate = left.isLocationApproximate || right.isLocationApproximate;
@@ -36,7 +37,9 @@ export const hasSameName: MatchRule = (left, right) => {
 /** Matches a name without its branch (マルハン) to the full one (マルハン新宿店). */
 export const hasSimilarName: MatchRule = (left, right) => {
   if (getDistanceMeters(left, right) > SIMILAR_NAME_RADIUS_M) return false;
-  const [shorterName, longerName] = [left, right].map(getCoreName).sort((first, second) => first.length - second.length);
+  const [shorterName, longerName] = [left, right]
+    .map(getCoreName)
+    .sort((first, second) => first.length - second.length);
   return longerName.includes(shorterName) && !ANNEX_PATTERN.test(longerName.replace(shorterName, ''));
 };
 
@@ -54,7 +57,9 @@ export class HallMatcher<Entry extends HallIdentity> {
   }
 
   findNearestMatch(hall: HallIdentity, isMatch: MatchRule): Entry | undefined {
-    return NEIGHBOR_OFFSETS.flatMap((rowOffset) => NEIGHBOR_OFFSETS.map((columnOffset) => getCellKey(hall, rowOffset, columnOffset)))
+    return NEIGHBOR_OFFSETS.flatMap((rowOffset) =>
+      NEIGHBOR_OFFSETS.map((columnOffset) => getCellKey(hall, rowOffset, columnOffset)),
+    )
       .flatMap((key) => [...(this.entriesByCell.get(key) ?? [])].filter((entry) => isMatch(hall, entry)))
       .sort((left, right) => getDistanceMeters(hall, left) - getDistanceMeters(hall, right))
       .at(0);

@@ -15,6 +15,8 @@ export async function readImportFile(path: string, encoding = 'utf-8'): Promise<
   try {
     return { name, text: decoder.decode(bytes) };
   } catch {
-    throw new Error(`${name}: the encoding is not ${encoding}. Save it as CSV UTF-8, or pass --encoding (shift_jis, utf-16le).`);
+    throw new Error(
+      `${name}: the encoding is not ${encoding}. Save it as CSV UTF-8, or pass --encoding (shift_jis, utf-16le).`,
+    );
   }
 }

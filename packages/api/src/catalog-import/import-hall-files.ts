@@ -10,7 +10,12 @@ import { parseOverpassJson } from './parse-overpass-json.ts';
 export type HallFiles = { halls?: ImportFile; overpass?: ImportFile; installedModels?: ImportFile };
 
 /** Returns a one-line summary. */
-export async function importHalls(hallsRepository: HallsRepository, transaction: Queryable, halls: ImportedHall[], precedence: Precedence): Promise<string> {
+export async function importHalls(
+  hallsRepository: HallsRepository,
+  transaction: Queryable,
+  halls: ImportedHall[],
+  precedence: Precedence,
+): Promise<string> {
   const listedHalls = await hallsRepository.listHallsForUpdate(transaction);
   const { addedHalls, updatedHalls } = mergeHalls(halls, listedHalls, precedence);
   await hallsRepository.upsertHalls(transaction, [...addedHalls, ...updatedHalls]);
@@ -31,7 +36,10 @@ export async function importHallFiles(database: Database, files: HallFiles): Pro
     for (const { file, parseFile, precedence } of hallSources) {
       if (!file) continue;
       const { halls, warnings } = parseFile(file);
-      report.push(...warnings, `${file.name}: ${await importHalls(hallsRepository, transaction, halls, precedence)}`);
+      report.push(
+        ...warnings,
+        `${file.name}: ${await importHalls(hallsRepository, transaction, halls, precedence)}`,
+      );
     }
     if (files.installedModels) {
       const listedHalls = await hallsRepository.listHallsForUpdate(transaction);

@@ -16,7 +16,9 @@ function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): M
 
   const lookups = [
     (hall: ImportedHall) => listedHallsById.get(getHallId(hall)),
-    ...[isDuplicateEntry, hasSameName, hasSimilarName].map((rule) => (hall: ImportedHall) => matcher.findNearestMatch(hall, rule)),
+    ...[isDuplicateEntry, hasSameName, hasSimilarName].map(
+      (rule) => (hall: ImportedHall) => matcher.findNearestMatch(hall, rule),
+    ),
   ];
   const matches = new Map<ImportedHall, HallRecord>();
   for (const findListedHall of lookups) {
@@ -33,12 +35,16 @@ function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): M
 /** An unknown value never replaces a known one, nor an approximate position an exact one. */
 function mergeHall(listed: HallRecord, imported: ImportedHall, precedence: Precedence): HallRecord {
   const [primary, secondary] = precedence === 'imported' ? [imported, listed] : [listed, imported];
-  const { lat, lng, isLocationApproximate } = primary.isLocationApproximate && !secondary.isLocationApproximate ? secondary : primary;
+  const { lat, lng, isLocationApproximate } =
+    primary.isLocationApproximate && !secondary.isLocationApproximate ? secondary : primary;
   const hall = {
     ...listed,
     name: primary.name,
     prefecture: primary.prefecture,
-    address: !/\d/.test(primary.address) && secondary.address.startsWith(primary.address) ? secondary.address : primary.address,
+    address:
+      !/\d/.test(primary.address) && secondary.address.startsWith(primary.address)
+        ? secondary.address
+        : primary.address,
     lat,
     lng,
     isLocationApproximate,
@@ -58,10 +64,16 @@ function getHallId({ id, name, lat, lng }: ImportedHall): string {
 }
 
 /** Returns the records to write; halls that the import does not change are left out. */
-export function mergeHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[], precedence: Precedence): { addedHalls: HallRecord[]; updatedHalls: HallRecord[] } {
+export function mergeHalls(
+  importedHalls: ImportedHall[],
+  listedHalls: HallRecord[],
+  precedence: Precedence,
+): { addedHalls: HallRecord[]; updatedHalls: HallRecord[] } {
   const matches = matchHalls(importedHalls, listedHalls);
   return {
-    addedHalls: importedHalls.filter((hall) => !matches.has(hall)).map((hall) => ({ ...hall, id: getHallId(hall) })),
+    addedHalls: importedHalls
+      .filter((hall) => !matches.has(hall))
+      .map((hall) => ({ ...hall, id: getHallId(hall) })),
     updatedHalls: [...matches].flatMap(([imported, listed]) => {
       const hall = mergeHall(listed, imported, precedence);
       return hall === listed ? [] : hall;

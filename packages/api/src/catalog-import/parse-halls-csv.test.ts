@@ -11,13 +11,32 @@ function parseText(text) {
 it.each([
   ['a clean file', `${HEADER}\n${ROW}`],
   ['CRLF, a title and empty rows', `ホール一覧,,\r\n\r\n${HEADER}\r\n,,,,,,\r\n${ROW}\r\n\r\n`],
-  ['semicolons and decimal commas', `${HEADER.replaceAll(',', ';')}\nテストホール;東京都港区1-2;35,5;139,5;09:00;22:45;1200`],
+  [
+    'semicolons and decimal commas',
+    `${HEADER.replaceAll(',', ';')}\nテストホール;東京都港区1-2;35,5;139,5;09:00;22:45;1200`,
+  ],
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
-  ['spreadsheet times and numbers', `${HEADER}\nテストホール,東京都港区1-2,35.5,139.5,9:00:00,10:45 PM,"1,200"`],
-  ['Japanese headers and values', '店舗名,都道府県,住所,緯度,経度,開店時間,閉店時間,スロット台数\nﾃｽﾄﾎｰﾙ,東京,港区１－２,３５．５,139.5,9時,22時45分,１２００台'],
+  [
+    'spreadsheet times and numbers',
+    `${HEADER}\nテストホール,東京都港区1-2,35.5,139.5,9:00:00,10:45 PM,"1,200"`,
+  ],
+  [
+    'Japanese headers and values',
+    '店舗名,都道府県,住所,緯度,経度,開店時間,閉店時間,スロット台数\nﾃｽﾄﾎｰﾙ,東京,港区１－２,３５．５,139.5,9時,22時45分,１２００台',
+  ],
 ])('reads %s', (_description, text) => {
   expect(parseText(text).halls).toMatchObject([
-    { name: 'テストホール', prefecture: '東京都', address: '東京都港区1-2', lat: 35.5, lng: 139.5, openTime: '09:00', closeTime: '22:45', slotCount: 1200, pachinkoCount: null },
+    {
+      name: 'テストホール',
+      prefecture: '東京都',
+      address: '東京都港区1-2',
+      lat: 35.5,
+      lng: 139.5,
+      openTime: '09:00',
+      closeTime: '22:45',
+      slotCount: 1200,
+      pachinkoCount: null,
+    },
   ]);
 });
 
@@ -26,11 +45,16 @@ it('reads 25:00 as 01:00', () => {
 });
 
 it('warns about an unknown column', () => {
-  expect(parseText(`${HEADER},pachinco\n${ROW},80`).warnings).toEqual(['halls.csv: ignored the unknown column "pachinco"']);
+  expect(parseText(`${HEADER},pachinco\n${ROW},80`).warnings).toEqual([
+    'halls.csv: ignored the unknown column "pachinco"',
+  ]);
 });
 
 it.each([
-  [ROW.replace('35.5,139.5', '139.5,35.5'), 'row 3, column lat: "139.5" must be decimal degrees within Japan'],
+  [
+    ROW.replace('35.5,139.5', '139.5,35.5'),
+    'row 3, column lat: "139.5" must be decimal degrees within Japan',
+  ],
   [ROW.replace('1200', '1.200'), 'row 3, column slot_count: "1.200" must be an integer'],
   [ROW.replace('1200', '1,200'), 'row 3, column 8: has no header'],
   [ROW.replace('22:45', 'late'), 'row 3, column close_time: "late" must be a time'],

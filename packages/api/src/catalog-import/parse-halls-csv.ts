@@ -1,7 +1,14 @@
 import { MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
-import { booleanCellSchema, countCellSchema, latitudeCellSchema, longitudeCellSchema, prefectureCellSchema, timeCellSchema } from './cell.schemas.ts';
+import {
+  booleanCellSchema,
+  countCellSchema,
+  latitudeCellSchema,
+  longitudeCellSchema,
+  prefectureCellSchema,
+  timeCellSchema,
+} from './cell.schemas.ts';
 import { HallMatcher, isDuplicateEntry } from './hall-matcher.ts';
 import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';
@@ -41,11 +48,27 @@ const headerAliases = {
 function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNumber: number }): ImportedHall {
   const addressPrefecture = PREFECTURES.find((name) => row.address.startsWith(name));
   const prefecture = row.prefecture ?? addressPrefecture;
-  if (!prefecture) throw createCellError(file, row.rowNumber, 'prefecture', `a value is required, since address (${row.address}) names none`);
+  if (!prefecture)
+    throw createCellError(
+      file,
+      row.rowNumber,
+      'prefecture',
+      `a value is required, since address (${row.address}) names none`,
+    );
   if (addressPrefecture && addressPrefecture !== prefecture)
-    throw createCellError(file, row.rowNumber, 'prefecture', `"${prefecture}" contradicts address (${row.address})`);
+    throw createCellError(
+      file,
+      row.rowNumber,
+      'prefecture',
+      `"${prefecture}" contradicts address (${row.address})`,
+    );
   if (!row.open_time !== !row.close_time)
-    throw createCellError(file, row.rowNumber, row.open_time ? 'close_time' : 'open_time', 'open_time and close_time must be given together');
+    throw createCellError(
+      file,
+      row.rowNumber,
+      row.open_time ? 'close_time' : 'open_time',
+      'open_time and close_time must be given together',
+    );
 
   return {
     id: row.id,
@@ -70,9 +93,16 @@ export function parseHallsCsv(file: ImportFile): { halls: ImportedHall[]; warnin
 
   const halls = rows.map((row) => {
     const hall = convertRow(file, row);
-    const firstRowNumber = hall.id ? rowNumbersById.get(hall.id) : previousRows.findNearestMatch(hall, isDuplicateEntry)?.rowNumber;
+    const firstRowNumber = hall.id
+      ? rowNumbersById.get(hall.id)
+      : previousRows.findNearestMatch(hall, isDuplicateEntry)?.rowNumber;
     if (firstRowNumber)
-      throw createCellError(file, row.rowNumber, hall.id ? 'id' : 'name', `"${hall.id ?? hall.name}" repeats row ${firstRowNumber}`);
+      throw createCellError(
+        file,
+        row.rowNumber,
+        hall.id ? 'id' : 'name',
+        `"${hall.id ?? hall.name}" repeats row ${firstRowNumber}`,
+      );
     rowNumbersById.set(hall.id, row.rowNumber);
     previousRows.add({ ...hall, rowNumber: row.rowNumber });
     return hall;

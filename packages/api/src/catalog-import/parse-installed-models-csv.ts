@@ -13,7 +13,9 @@ const rowSchema = z.object({
   hall_id: z.string().optional(),
   hall: z.string().optional(),
   model: createTextSchema(1, MAX_MODEL_NAME_LENGTH),
-  units: countCellSchema.refine((units) => units > 0, 'must be at least 1; delete the row of a removed model').optional(),
+  units: countCellSchema
+    .refine((units) => units > 0, 'must be at least 1; delete the row of a removed model')
+    .optional(),
 });
 
 const headerAliases = {
@@ -26,7 +28,10 @@ const headerAliases = {
 type Row = z.output<typeof rowSchema> & { rowNumber: number };
 
 /** Returns a lookup from a name, in any kana, width or case, to the entries that have it. */
-function indexByName<Entry>(entries: Entry[], getNames: (entry: Entry) => string[]): (name: string) => Entry[] {
+function indexByName<Entry>(
+  entries: Entry[],
+  getNames: (entry: Entry) => string[],
+): (name: string) => Entry[] {
   const entriesByName = new Map<string, Entry[]>();
   for (const entry of entries) {
     for (const name of new Set(getNames(entry).map(normalizeSearchText)))
@@ -35,13 +40,27 @@ function indexByName<Entry>(entries: Entry[], getNames: (entry: Entry) => string
   return (name) => entriesByName.get(normalizeSearchText(name)) ?? [];
 }
 
-function getOnlyMatch<Entry extends { id: string }>(file: ImportFile, row: Row, column: 'hall' | 'model', matches: Entry[]): Entry | undefined {
+function getOnlyMatch<Entry extends { id: string }>(
+  file: ImportFile,
+  row: Row,
+  column: 'hall' | 'model',
+  matches: Entry[],
+): Entry | undefined {
   if (matches.length <= 1) return matches.at(0);
   const ids = matches.map(({ id }) => id).join(', ');
-  throw createCellError(file, row.rowNumber, column, `"${row[column]}" is ambiguous; use one of the ids (${ids})`);
+  throw createCellError(
+    file,
+    row.rowNumber,
+    column,
+    `"${row[column]}" is ambiguous; use one of the ids (${ids})`,
+  );
 }
 
-export function parseInstalledModelsCsv(file: ImportFile, halls: Hall[], models: MachineModel[]): { records: InstalledModelRecord[]; warnings: string[] } {
+export function parseInstalledModelsCsv(
+  file: ImportFile,
+  halls: Hall[],
+  models: MachineModel[],
+): { records: InstalledModelRecord[]; warnings: string[] } {
   const { rows, warnings } = parseTable(file, { rowSchema, headerAliases });
   const hallIds = new Set(halls.map((hall) => hall.id));
   const findHalls = indexByName(halls, (hall) => [hall.id, hall.name]);
@@ -52,14 +71,27 @@ export function parseInstalledModelsCsv(file: ImportFile, halls: Hall[], models:
   const records = rows.map((row) => {
     const hallId = row.hall_id ?? getOnlyMatch(file, row, 'hall', findHalls(row.hall ?? ''))?.id;
     if (!hallId || !hallIds.has(hallId))
-      throw createCellError(file, row.rowNumber, row.hall_id ? 'hall_id' : 'hall', `"${row.hall_id ?? row.hall ?? ''}" is not a listed hall`);
+      throw createCellError(
+        file,
+        row.rowNumber,
+        row.hall_id ? 'hall_id' : 'hall',
+        `"${row.hall_id ?? row.hall ?? ''}" is not a listed hall`,
+      );
 
-    const model = findModelsByName(row.model).at(0) ?? getOnlyMatch(file, row, 'model', findModelsByAlias(row.model));
+    const model =
+      findModelsByName(row.model).at(0) ?? getOnlyMatch(file, row, 'model', findModelsByAlias(row.model));
     const modelName = model?.name ?? row.model;
     const key = `${hallId} ${normalizeSearchText(modelName)}`;
-    if (rowNumbersByKey.has(key)) throw createCellError(file, row.rowNumber, 'model', `"${row.model}" repeats row ${rowNumbersByKey.get(key)}`);
+    if (rowNumbersByKey.has(key))
+      throw createCellError(
+        file,
+        row.rowNumber,
+        'model',
+        `"${row.model}" repeats row ${rowNumbersByKey.get(key)}`,
+      );
     rowNumbersByKey.set(key, row.rowNumber);
-    if (!model) warnings.push(`${file.name}: "${modelName}" is not in the catalogue and is listed by name only`);
+    if (!model)
+      warnings.push(`${file.name}: "${modelName}" is not in the catalogue and is listed by name only`);
     return { hallId, modelId: model?.id ?? null, modelName, units: row.units ?? null };
   });
   return { records, warnings: [...new Set(warnings)] };

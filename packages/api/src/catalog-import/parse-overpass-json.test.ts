@@ -11,9 +11,23 @@ function parseExport(elements, remark) {
 }
 
 it('reads the branch, address and daily hours of a building', () => {
-  const tags = { ...TAGS, branch: '港店', 'addr:city': '港区', 'addr:quarter': '芝', 'addr:block_number': '1', 'addr:housenumber': '2', opening_hours: 'Mo-Su 9:00-23:00' };
+  const tags = {
+    ...TAGS,
+    branch: '港店',
+    'addr:city': '港区',
+    'addr:quarter': '芝',
+    'addr:block_number': '1',
+    'addr:housenumber': '2',
+    opening_hours: 'Mo-Su 9:00-23:00',
+  };
   expect(parseExport([AREA, { ...BUILDING, tags }]).halls).toMatchObject([
-    { name: 'テストホール 港店', address: '東京都港区芝1-2', lat: 35.5002, openTime: '09:00', closeTime: '23:00' },
+    {
+      name: 'テストホール 港店',
+      address: '東京都港区芝1-2',
+      lat: 35.5002,
+      openTime: '09:00',
+      closeTime: '23:00',
+    },
   ]);
 });
 

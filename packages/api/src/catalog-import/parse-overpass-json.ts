@@ -9,9 +9,17 @@ import type { ImportedHall } from './merge-halls.ts';
 const DAILY_HOURS_PATTERN = /^(?:Mo-Su(?:,PH)? )?([0-2]?\d:[0-5]\d)-([0-2]?\d:[0-5]\d)$/;
 const LOCALITY_TAGS = ['addr:county', 'addr:city', 'addr:suburb', 'addr:quarter', 'addr:neighbourhood'];
 
-const elementSchema = z.looseObject({ type: z.string(), id: z.number(), center: z.unknown().optional(), tags: z.record(z.string(), z.string().normalize('NFKC').trim()).default({}) });
+const elementSchema = z.looseObject({
+  type: z.string(),
+  id: z.number(),
+  center: z.unknown().optional(),
+  tags: z.record(z.string(), z.string().normalize('NFKC').trim()).default({}),
+});
 const exportSchema = z.object({ remark: z.string().optional(), elements: z.array(elementSchema) });
-const positionSchema = z.object({ lat: z.coerce.string().pipe(latitudeCellSchema), lon: z.coerce.string().pipe(longitudeCellSchema) });
+const positionSchema = z.object({
+  lat: z.coerce.string().pipe(latitudeCellSchema),
+  lon: z.coerce.string().pipe(longitudeCellSchema),
+});
 const nameSchema = z.object({ name: createTextSchema(1, MAX_HALL_NAME_LENGTH) });
 
 type Element = z.output<typeof elementSchema>;
@@ -40,12 +48,17 @@ function getName({ tags }: Element): string | undefined {
   return tags['name:ja'] || tags.name;
 }
 
-function convertElement(file: ImportFile, element: Element, areaPrefecture: Prefecture | undefined): ImportedHall {
+function convertElement(
+  file: ImportFile,
+  element: Element,
+  areaPrefecture: Prefecture | undefined,
+): ImportedHall {
   const { tags } = element;
   const location = `${file.name}, ${element.type} ${element.id}`;
   const { lat, lon } = validateValue(positionSchema, element.center ?? element, location);
   const prefecture = areaPrefecture ?? parsePrefecture(tags['addr:province']);
-  if (!prefecture) throw new Error(`${location}, field addr:province: no prefecture; export with the query in docs/data.md`);
+  if (!prefecture)
+    throw new Error(`${location}, field addr:province: no prefecture; export with the query in docs/data.md`);
 
   const branch = tags.branch && !getName(element)?.includes(tags.branch) ? tags.branch : '';
   const streetNumber = [tags['addr:block_number'], tags['addr:housenumber']].filter(Boolean).join('-');

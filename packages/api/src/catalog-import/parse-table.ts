@@ -7,7 +7,12 @@ const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 20;
 const MIN_HEADER_COLUMN_COUNT = 2;
 const EMPTY_CELL_PATTERN = /^([-–—―ー]|#?n\/?a|null|不明)?$/i;
-const PARSE_OPTIONS: Options = { record_delimiter: ['\r\n', '\n', '\r'], relax_column_count: true, relax_quotes: true, trim: true };
+const PARSE_OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  trim: true,
+};
 
 export type TableFormat<Schema extends z.ZodObject> = {
   /** Its keys are the column names. An empty cell is passed as undefined. */
@@ -26,7 +31,10 @@ function normalizeHeader(header: string): string {
   return normalizeSearchText(header).replace(/[_\u200b]/g, '');
 }
 
-function identifyColumns(cells: string[], { rowSchema, headerAliases }: TableFormat<z.ZodObject>): (string | undefined)[] {
+function identifyColumns(
+  cells: string[],
+  { rowSchema, headerAliases }: TableFormat<z.ZodObject>,
+): (string | undefined)[] {
   return cells.map((cell) =>
     Object.keys(rowSchema.shape).find((column) =>
       [column, ...(headerAliases?.[column] ?? [])].map(normalizeHeader).includes(normalizeHeader(cell)),
@@ -35,13 +43,25 @@ function identifyColumns(cells: string[], { rowSchema, headerAliases }: TableFor
 }
 
 /** The header may follow title rows, and it determines the delimiter. */
-function findHeader(file: ImportFile, format: TableFormat<z.ZodObject>): { delimiter: string; headerIndex: number } {
+function findHeader(
+  file: ImportFile,
+  format: TableFormat<z.ZodObject>,
+): { delimiter: string; headerIndex: number } {
   for (const delimiter of DELIMITERS) {
-    const records = parse(file.text, { ...PARSE_OPTIONS, delimiter, to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true });
-    const headerIndex = records.findIndex((cells) => identifyColumns(cells, format).filter(Boolean).length >= MIN_HEADER_COLUMN_COUNT);
+    const records = parse(file.text, {
+      ...PARSE_OPTIONS,
+      delimiter,
+      to: MAX_HEADER_ROW_NUMBER,
+      skip_records_with_error: true,
+    });
+    const headerIndex = records.findIndex(
+      (cells) => identifyColumns(cells, format).filter(Boolean).length >= MIN_HEADER_COLUMN_COUNT,
+    );
     if (headerIndex >= 0) return { delimiter, headerIndex };
   }
-  throw new Error(`${file.name}: no header row names the columns (${Object.keys(format.rowSchema.shape).join(', ')})`);
+  throw new Error(
+    `${file.name}: no header row names the columns (${Object.keys(format.rowSchema.shape).join(', ')})`,
+  );
 }
 
 function parseRecords(file: ImportFile, delimiter: string): string[][] {
@@ -59,19 +79,28 @@ function normalizeCell(cell = ''): string | undefined {
 }
 
 /** Parses a table saved from a spreadsheet. Throws at the first invalid cell. */
-export function parseTable<Schema extends z.ZodObject>(file: ImportFile, format: TableFormat<Schema>): Table<z.output<Schema>> {
+export function parseTable<Schema extends z.ZodObject>(
+  file: ImportFile,
+  format: TableFormat<Schema>,
+): Table<z.output<Schema>> {
   const { delimiter, headerIndex } = findHeader(file, format);
   const [headers, ...records] = parseRecords(file, delimiter).slice(headerIndex);
   const columns = identifyColumns(headers, format);
   const repeatedColumn = columns.find((column, index) => column && columns.indexOf(column) !== index);
-  if (repeatedColumn) throw createCellError(file, headerIndex + 1, repeatedColumn, 'occurs twice in the header');
+  if (repeatedColumn)
+    throw createCellError(file, headerIndex + 1, repeatedColumn, 'occurs twice in the header');
 
   const rows = records.flatMap((record, index) => {
     const rowNumber = headerIndex + index + 2;
     const cells = record.map((cell) => normalizeCell(cell));
     if (!cells.some(Boolean) || record.join() === headers.join()) return [];
     if (cells.slice(headers.length).some(Boolean))
-      throw createCellError(file, rowNumber, String(cells.length), `has no header; quote values that contain "${delimiter}"`);
+      throw createCellError(
+        file,
+        rowNumber,
+        String(cells.length),
+        `has no header; quote values that contain "${delimiter}"`,
+      );
 
     const values = Object.fromEntries(columns.map((column, columnIndex) => [column, cells[columnIndex]]));
     const result = format.rowSchema.safeParse(values);
@@ -82,5 +111,8 @@ export function parseTable<Schema extends z.ZodObject>(file: ImportFile, format:
     throw createCellError(file, rowNumber, headers[columns.indexOf(column)] ?? column, reason);
   });
   const unknownHeaders = headers.filter((header, index) => header !== '' && !columns[index]);
-  return { rows, warnings: unknownHeaders.map((header) => `${file.name}: ignored the unknown column "${header}"`) };
+  return {
+    rows,
+    warnings: unknownHeaders.map((header) => `${file.name}: ignored the unknown column "${header}"`),
+  };
 }

@@ -9,12 +9,19 @@ import { runCommand } from './run-command.ts';
 
 /** npm runs scripts in the package directory and keeps the caller's directory in INIT_CWD. */
 async function readFileOption(path: string | undefined, encoding?: string): Promise<ImportFile | undefined> {
-  return path === undefined ? undefined : readImportFile(resolve(process.env.INIT_CWD ?? '.', path), encoding);
+  return path === undefined
+    ? undefined
+    : readImportFile(resolve(process.env.INIT_CWD ?? '.', path), encoding);
 }
 
 await runCommand(async () => {
   const { values: options } = parseArgs({
-    options: { halls: { type: 'string' }, overpass: { type: 'string' }, 'installed-models': { type: 'string' }, encoding: { type: 'string' } },
+    options: {
+      halls: { type: 'string' },
+      overpass: { type: 'string' },
+      'installed-models': { type: 'string' },
+      encoding: { type: 'string' },
+    },
   });
   const { DATABASE_URL } = parseConfig(databaseConfigSchema, process.env);
   const files = {

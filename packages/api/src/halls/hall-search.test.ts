@@ -9,7 +9,10 @@ const app = useTestApp();
 /** Returns a reproducible position in Japan's bounding box. */
 function createRandomPosition(seed) {
   const bytes = createHash('sha256').update(String(seed)).digest();
-  return { lat: 26 + (19 * bytes.readUInt32BE(0)) / 2 ** 32, lng: 127 + (19 * bytes.readUInt32BE(4)) / 2 ** 32 };
+  return {
+    lat: 26 + (19 * bytes.readUInt32BE(0)) / 2 ** 32,
+    lng: 127 + (19 * bytes.readUInt32BE(4)) / 2 ** 32,
+  };
 }
 
 function getIds(halls) {
@@ -17,7 +20,8 @@ function getIds(halls) {
 }
 
 async function listStoredHalls() {
-  return (await app.database.query('SELECT id, name, prefecture, address, lat, lng FROM halls ORDER BY id')).rows;
+  return (await app.database.query('SELECT id, name, prefecture, address, lat, lng FROM halls ORDER BY id'))
+    .rows;
 }
 
 function sortByDistance(halls, origin) {
@@ -36,15 +40,21 @@ describe('GET /halls/nearby', () => {
     for (let seed = 0; seed < 100; seed += 1) {
       const origin = createRandomPosition(seed);
       const { body } = await app.http.get('/halls/nearby').query(origin);
-      const expected = sortByDistance(halls, origin).slice(0, 20).map((hall) => ({ id: hall.id, distanceM: Math.round(getDistanceMeters(origin, hall)) }));
+      const expected = sortByDistance(halls, origin)
+        .slice(0, 20)
+        .map((hall) => ({ id: hall.id, distanceM: Math.round(getDistanceMeters(origin, hall)) }));
       expect(body.items).toMatchObject(expected);
     }
   });
 
   it('pages through the matches of q by distance', async () => {
     const origin = { lat: 35.69, lng: 139.7 };
-    const matches = (await listStoredHalls()).filter((hall) => (hall.name + hall.address).includes('マルハン'));
-    expect(getIds(await listAllPages('/halls/nearby', { ...origin, q: 'マルハン' }))).toEqual(getIds(sortByDistance(matches, origin)));
+    const matches = (await listStoredHalls()).filter((hall) =>
+      (hall.name + hall.address).includes('マルハン'),
+    );
+    expect(getIds(await listAllPages('/halls/nearby', { ...origin, q: 'マルハン' }))).toEqual(
+      getIds(sortByDistance(matches, origin)),
+    );
   });
 
   it('pages through halls at one position without gaps or repeats', async () => {
@@ -52,12 +62,24 @@ describe('GET /halls/nearby', () => {
     const halls = await Promise.all(Array.from({ length: 30 }, () => createHall(app, origin)));
 
     const { body: firstPage } = await app.http.get('/halls/nearby').query(origin);
-    const { body: secondPage } = await app.http.get('/halls/nearby').query({ ...origin, cursor: firstPage.nextCursor });
+    const { body: secondPage } = await app.http
+      .get('/halls/nearby')
+      .query({ ...origin, cursor: firstPage.nextCursor });
 
-    expect(getIds([...firstPage.items, ...secondPage.items.slice(0, 10)]).sort()).toEqual(getIds(halls).sort());
+    expect(getIds([...firstPage.items, ...secondPage.items.slice(0, 10)]).sort()).toEqual(
+      getIds(halls).sort(),
+    );
   });
 
-  it.each(['lng=139', 'lat=&lng=139', 'lat=91&lng=139', 'lat=north&lng=139', 'lat=35&lng=1e999', 'lat=35&lng=139&cursor=%00', 'lat=35&lng=139&q=%00'])('returns 400 for %s', async (query) => {
+  it.each([
+    'lng=139',
+    'lat=&lng=139',
+    'lat=91&lng=139',
+    'lat=north&lng=139',
+    'lat=35&lng=1e999',
+    'lat=35&lng=139&cursor=%00',
+    'lat=35&lng=139&q=%00',
+  ])('returns 400 for %s', async (query) => {
     expect((await app.http.get(`/halls/nearby?${query}`)).status).toBe(400);
   });
 
@@ -67,10 +89,13 @@ describe('GET /halls/nearby', () => {
 });
 
 describe('GET /halls', () => {
-  it.each(['まるはん 新宿', 'ﾏﾙﾊﾝ新宿', '新宿　マルハン', ' マルハン新宿店 ', '新宿３－３７－１４'])('finds マルハン新宿店 by %j', async (q) => {
-    const { body } = await app.http.get('/halls').query({ q });
-    expect(body.items.map((hall) => hall.name)).toContain('マルハン新宿店');
-  });
+  it.each(['まるはん 新宿', 'ﾏﾙﾊﾝ新宿', '新宿　マルハン', ' マルハン新宿店 ', '新宿３－３７－１４'])(
+    'finds マルハン新宿店 by %j',
+    async (q) => {
+      const { body } = await app.http.get('/halls').query({ q });
+      expect(body.items.map((hall) => hall.name)).toContain('マルハン新宿店');
+    },
+  );
 
   it('ignores the case and width of Latin letters', async () => {
     const { id } = await createHall(app, { name: 'Test Palace' });
@@ -78,19 +103,33 @@ describe('GET /halls', () => {
   });
 
   it.each(['ダイナム', '大阪', '栄', '%', '_', '\\'])('returns every match of %j once', async (q) => {
-    const matches = (await listStoredHalls()).filter(({ name, address }) => [name, address].some((text) => normalizeSearchText(text).includes(normalizeSearchText(q))));
+    const matches = (await listStoredHalls()).filter(({ name, address }) =>
+      [name, address].some((text) => normalizeSearchText(text).includes(normalizeSearchText(q))),
+    );
     expect(getIds(await listAllPages('/halls', { q })).sort()).toEqual(getIds(matches).sort());
   });
 
   it.each(['', 'パチンコ'])('restricts the matches of %j to a prefecture', async (q) => {
-    const matches = (await listStoredHalls()).filter((hall) => hall.prefecture === '京都府' && (hall.name + hall.address).includes(q));
-    expect(getIds(await listAllPages('/halls', { q, prefecture: '京都府' })).sort()).toEqual(getIds(matches).sort());
+    const matches = (await listStoredHalls()).filter(
+      (hall) => hall.prefecture === '京都府' && (hall.name + hall.address).includes(q),
+    );
+    expect(getIds(await listAllPages('/halls', { q, prefecture: '京都府' })).sort()).toEqual(
+      getIds(matches).sort(),
+    );
   });
 });
 
 describe('GET /stations', () => {
   it.each([
-    ['新宿', '新宿'], ['新宿駅', '新宿'], ['しんじゅく', '新宿'], ['Shinjuku Station', '新宿'], ['akihab', '秋葉原'], ['Ōmiya', '大宮'], ['Shimbashi', '新橋'], ['shinbashi', '新橋'], ['kashiwa', '柏'],
+    ['新宿', '新宿'],
+    ['新宿駅', '新宿'],
+    ['しんじゅく', '新宿'],
+    ['Shinjuku Station', '新宿'],
+    ['akihab', '秋葉原'],
+    ['Ōmiya', '大宮'],
+    ['Shimbashi', '新橋'],
+    ['shinbashi', '新橋'],
+    ['kashiwa', '柏'],
   ])('ranks first for %j the station %s', async (q, expectedName) => {
     expect((await app.http.get('/stations').query({ q })).body.items[0].name).toBe(expectedName);
   });

@@ -1,7 +1,12 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { stationListSchema, stationSearchQuerySchema, type StationList, type StationSearchQuery } from './stations.schemas.ts';
+import {
+  stationListSchema,
+  stationSearchQuerySchema,
+  type StationList,
+  type StationSearchQuery,
+} from './stations.schemas.ts';
 import { StationsService } from './stations.service.ts';
 
 @Controller('stations')
@@ -12,7 +17,9 @@ export class StationsController {
   @Get()
   @Access('guest')
   @ResponseSchema(stationListSchema)
-  async searchStations(@Query({ schema: stationSearchQuerySchema }) query: StationSearchQuery): Promise<StationList> {
+  async searchStations(
+    @Query({ schema: stationSearchQuerySchema }) query: StationSearchQuery,
+  ): Promise<StationList> {
     return { items: await this.stationsService.searchStations(query), nextCursor: null };
   }
 }

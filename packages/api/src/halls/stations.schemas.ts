@@ -2,12 +2,24 @@ import { z } from 'zod';
 import { prefectureSchema, searchQuerySchema } from './halls.schemas.ts';
 
 const stationSchema = z
-  .object({ id: z.int(), name: z.string(), nameLatin: z.string().nullable(), prefecture: prefectureSchema, lat: z.number(), lng: z.number() })
+  .object({
+    id: z.int(),
+    name: z.string(),
+    nameLatin: z.string().nullable(),
+    prefecture: prefectureSchema,
+    lat: z.number(),
+    lng: z.number(),
+  })
   .meta({ id: 'Station' });
 
-export const stationListSchema = z.object({ items: z.array(stationSchema), nextCursor: z.string().nullable() }).meta({ id: 'StationList' });
+export const stationListSchema = z
+  .object({ items: z.array(stationSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'StationList' });
 
-export const stationSearchQuerySchema = z.object({ q: searchQuerySchema, prefecture: prefectureSchema.optional() });
+export const stationSearchQuerySchema = z.object({
+  q: searchQuerySchema,
+  prefecture: prefectureSchema.optional(),
+});
 
 export type Station = z.infer<typeof stationSchema>;
 export type StationList = z.infer<typeof stationListSchema>;

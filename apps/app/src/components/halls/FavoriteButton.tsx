@@ -18,5 +18,12 @@ export function FavoriteButton({ hall }: FavoriteButtonProps): ReactElement {
     else saveFavoriteHall(hall);
   }
 
-  return <IconButton icon={isFavorite ? 'star' : 'star-outline'} color={isFavorite ? 'warning' : 'textSecondary'} label={t(isFavorite ? 'halls.removeFavorite' : 'halls.addFavorite')} onPress={toggleFavorite} />;
+  return (
+    <IconButton
+      icon={isFavorite ? 'star' : 'star-outline'}
+      color={isFavorite ? 'warning' : 'textSecondary'}
+      label={t(isFavorite ? 'halls.removeFavorite' : 'halls.addFavorite')}
+      onPress={toggleFavorite}
+    />
+  );
 }

@@ -21,8 +21,18 @@ export function HallActions({ hall }: HallActionsProps): ReactElement {
 
   const actions = [
     { icon: 'navigate', tone: 'info', label: t('halls.directions'), onPress: openDirections },
-    { icon: 'play', tone: 'primary', label: t('halls.startSession'), onPress: () => navigation.navigate('PlaySessionSetup', params) },
-    { icon: 'analytics', tone: 'secondary', label: t('halls.analyzeData'), onPress: () => navigation.navigate('HallAnalysisInput', params) },
+    {
+      icon: 'play',
+      tone: 'primary',
+      label: t('halls.startSession'),
+      onPress: () => navigation.navigate('PlaySessionSetup', params),
+    },
+    {
+      icon: 'analytics',
+      tone: 'secondary',
+      label: t('halls.analyzeData'),
+      onPress: () => navigation.navigate('HallAnalysisInput', params),
+    },
   ] as const;
 
   return (
@@ -30,7 +40,9 @@ export function HallActions({ hall }: HallActionsProps): ReactElement {
       {actions.map(({ icon, tone, label, onPress }) => (
         <Card key={icon} onPress={onPress} className="flex-1 items-center gap-1.5 px-1 py-3">
           <IconBadge icon={icon} tone={tone} size={36} />
-          <Text variant="labelSmall" className="text-center">{label}</Text>
+          <Text variant="labelSmall" className="text-center">
+            {label}
+          </Text>
         </Card>
       ))}
     </View>

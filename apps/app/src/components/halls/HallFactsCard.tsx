@@ -7,7 +7,9 @@ import { formatNumber } from '@/utils/format-number';
 
 type HallFactsCardProps = { hall: Hall };
 
-export function HallFactsCard({ hall: { openTime, closeTime, slotCount, pachinkoCount } }: HallFactsCardProps): ReactElement {
+export function HallFactsCard({
+  hall: { openTime, closeTime, slotCount, pachinkoCount },
+}: HallFactsCardProps): ReactElement {
   const { t } = useTranslation();
 
   if (openTime === null && slotCount === null && pachinkoCount === null) {
@@ -16,16 +18,32 @@ export function HallFactsCard({ hall: { openTime, closeTime, slotCount, pachinko
         <IconBadge icon="storefront" tone="neutral" size={36} />
         <View className="flex-1 gap-1">
           <Text variant="labelSmall">{t('halls.noFactsTitle')}</Text>
-          <Text variant="caption" color="textTertiary">{t('halls.noFactsBody')}</Text>
+          <Text variant="caption" color="textTertiary">
+            {t('halls.noFactsBody')}
+          </Text>
         </View>
       </Card>
     );
   }
   return (
     <Card className="flex-row flex-wrap gap-3 p-4">
-      {openTime !== null && <Stat label={t('halls.hours')} value={`${openTime}–${closeTime}`} className="grow" />}
-      {slotCount !== null && <Stat label={t('playSessions.slot')} value={t('halls.units', { units: formatNumber(slotCount) })} className="grow" />}
-      {pachinkoCount !== null && <Stat label={t('playSessions.pachinko')} value={t('halls.units', { units: formatNumber(pachinkoCount) })} className="grow" />}
+      {openTime !== null && (
+        <Stat label={t('halls.hours')} value={`${openTime}–${closeTime}`} className="grow" />
+      )}
+      {slotCount !== null && (
+        <Stat
+          label={t('playSessions.slot')}
+          value={t('halls.units', { units: formatNumber(slotCount) })}
+          className="grow"
+        />
+      )}
+      {pachinkoCount !== null && (
+        <Stat
+          label={t('playSessions.pachinko')}
+          value={t('halls.units', { units: formatNumber(pachinkoCount) })}
+          className="grow"
+        />
+      )}
     </Card>
   );
 }

@@ -27,10 +27,22 @@ export function HallList({ list, origin, selectedHallId, header, emptyState }: H
 
   return (
     <>
-      {selectedHallId && <SelectedHallRow hallId={selectedHallId} origin={origin} hasMission={missionHallIds.has(selectedHallId)} />}
+      {selectedHallId && (
+        <SelectedHallRow
+          hallId={selectedHallId}
+          origin={origin}
+          hasMission={missionHallIds.has(selectedHallId)}
+        />
+      )}
       <PagedList
         list={list}
-        renderItem={(hall) => (hall.id === selectedHallId ? <View /> : <HallRow hall={hall} origin={origin} hasMission={missionHallIds.has(hall.id)} />)}
+        renderItem={(hall) =>
+          hall.id === selectedHallId ? (
+            <View />
+          ) : (
+            <HallRow hall={hall} origin={origin} hasMission={missionHallIds.has(hall.id)} />
+          )
+        }
         skeleton={<HallListSkeleton />}
         emptyState={emptyState}
         header={

@@ -7,9 +7,19 @@ import type { HallScope } from '@/hooks/use-hall-directory';
 import { useLanguage } from '@/hooks/use-language';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
 
-type HallListHeaderProps = { scope: HallScope; hasQuery: boolean; hasPosition: boolean; onChangeScope: (scope: HallScope) => void };
+type HallListHeaderProps = {
+  scope: HallScope;
+  hasQuery: boolean;
+  hasPosition: boolean;
+  onChangeScope: (scope: HallScope) => void;
+};
 
-export function HallListHeader({ scope, hasQuery, hasPosition, onChangeScope }: HallListHeaderProps): ReactElement {
+export function HallListHeader({
+  scope,
+  hasQuery,
+  hasPosition,
+  onChangeScope,
+}: HallListHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
@@ -22,20 +32,31 @@ export function HallListHeader({ scope, hasQuery, hasPosition, onChangeScope }: 
       case 'prefecture':
         return { title: t('halls.inPrefecture', { name: getPrefectureName(scope.prefecture, language) }) };
       case 'station':
-        return { title: t('halls.nearStation', { name: getStationName(scope.origin, language) }), order: t('halls.fromStation') };
+        return {
+          title: t('halls.nearStation', { name: getStationName(scope.origin, language) }),
+          order: t('halls.fromStation'),
+        };
       case 'mapArea':
         return { title: t('halls.inMapArea'), order: t('halls.fromMapCenter') };
       case 'user':
-        return hasPosition ? { title: t('halls.nearby'), order: t('halls.fromUser') } : { title: t('halls.allHalls') };
+        return hasPosition
+          ? { title: t('halls.nearby'), order: t('halls.fromUser') }
+          : { title: t('halls.allHalls') };
     }
   }
 
   const { title, order } = describeScope();
   return (
-    <View className="min-h-12 flex-row items-center gap-1 px-4 pb-1">
+    <View className="min-h-12 flex-row items-center gap-1 px-4 pb-2">
       <View className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>{hasQuery && !isFavorites ? t('halls.results') : title}</Text>
-        {order && <Text variant="caption" color="textTertiary">{order}</Text>}
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {hasQuery && !isFavorites ? t('halls.results') : title}
+        </Text>
+        {order && (
+          <Text variant="caption" color="textTertiary">
+            {order}
+          </Text>
+        )}
       </View>
       <IconButton
         icon={isFavorites ? 'star' : 'star-outline'}

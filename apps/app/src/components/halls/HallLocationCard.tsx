@@ -10,7 +10,8 @@ import { HallMap } from './HallMap';
 import { OpenStatusTag } from './OpenStatusTag';
 
 /** Wide enough to include the nearest station in most towns. */
-const MAP_ZOOM = 12.8;
+const MAP_ZOOM = 11.6;
+const APPROXIMATE_MAP_ZOOM = 9;
 
 type HallLocationCardProps = { hall: Hall };
 
@@ -21,20 +22,44 @@ export function HallLocationCard({ hall }: HallLocationCardProps): ReactElement 
   return (
     <Card className="">
       <View pointerEvents="none" className="h-40 border-b border-border">
-        <HallMap camera={{ lat, lng, zoom: MAP_ZOOM }} halls={[]} selection={hall} userPosition={position} />
+        <HallMap
+          camera={{ lat, lng, zoom: hall.isLocationApproximate ? APPROXIMATE_MAP_ZOOM : MAP_ZOOM }}
+          halls={[]}
+          selection={hall}
+          userPosition={position}
+        />
       </View>
       <View className="gap-2 p-4">
         <View className="gap-0.5">
-          <Text role="heading" variant="headline" selectable>{hall.name}</Text>
-          <Text variant="bodySmall" color="textSecondary" selectable>{hall.address}</Text>
+          <Text role="heading" variant="headline" selectable>
+            {hall.name}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary" selectable>
+            {hall.address}
+          </Text>
         </View>
         {(openTime !== null || position) && (
           <View className="flex-row flex-wrap gap-1.5">
             {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}
-            {position && <Tag tone="info" icon="navigate" label={t('halls.distanceFromUser', { distance: formatDistance(getDistanceMeters(position, hall)) })} />}
+            {position && (
+              <Tag
+                tone="info"
+                icon="navigate"
+                label={t('halls.distanceFromUser', {
+                  distance: formatDistance(getDistanceMeters(position, hall)),
+                })}
+              />
+            )}
           </View>
         )}
-        {hall.isLocationApproximate && <Notice tone="warning" icon="locate" title={t('halls.approximate')} message={t('halls.approximateBody')} />}
+        {hall.isLocationApproximate && (
+          <Notice
+            tone="warning"
+            icon="locate"
+            title={t('halls.approximate')}
+            message={t('halls.approximateBody')}
+          />
+        )}
       </View>
     </Card>
   );

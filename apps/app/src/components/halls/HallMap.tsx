@@ -21,7 +21,9 @@ export function HallMap(props: HallMapProps): ReactElement {
     return (
       <View className="flex-1 items-center justify-center gap-2">
         <Icon name="map-outline" size={28} color="textTertiary" />
-        <Text variant="bodySmall" color="textTertiary">{t('halls.mapUnavailable')}</Text>
+        <Text variant="bodySmall" color="textTertiary">
+          {t('halls.mapUnavailable')}
+        </Text>
       </View>
     );
   }
@@ -29,7 +31,9 @@ export function HallMap(props: HallMapProps): ReactElement {
     <View accessible role="img" aria-label={t('halls.map')} className="flex-1">
       <MapView {...props} hasLatinLabels={usesLatinPlaceNames(language)} onError={() => setHasFailed(true)} />
       <View pointerEvents="none" className="absolute bottom-1 left-3 rounded bg-background/70 px-1">
-        <Text variant="caption" color="textTertiary" allowFontScaling={false} style={{ fontSize: 10 }}>{MAP_ATTRIBUTION}</Text>
+        <Text variant="caption" color="textTertiary" allowFontScaling={false} style={{ fontSize: 10 }}>
+          {MAP_ATTRIBUTION}
+        </Text>
       </View>
     </View>
   );

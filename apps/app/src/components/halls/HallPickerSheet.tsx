@@ -42,7 +42,12 @@ export function HallPickerSheet({
   const query = useDebouncedValue(text.trim());
   const { position } = useUserPosition({ shouldPrompt: false });
   const hasFilter = query !== '' || position !== undefined;
-  const { items: halls, error, isPaused, refreshList } = useHallList(hasFilter ? { query, origin: position } : undefined);
+  const {
+    items: halls,
+    error,
+    isPaused,
+    refreshList,
+  } = useHallList(hasFilter ? { query, origin: position } : undefined);
   const recentHalls = useRecentHalls()
     .filter(({ id, name }) => (allowsPrivateHall || !isPrivateHallId(id)) && matchesQuery(text, name))
     .slice(0, MAX_RECENT_HALL_COUNT);
@@ -53,7 +58,8 @@ export function HallPickerSheet({
     !recentHalls.some(({ id }) => id === privateHall.id);
 
   function renderListedHalls(): ReactElement {
-    if (!halls) return error || isPaused ? <ErrorState error={error} onRetry={refreshList} /> : <HallListSkeleton />;
+    if (!halls)
+      return error || isPaused ? <ErrorState error={error} onRetry={refreshList} /> : <HallListSkeleton />;
     if (halls.length === 0)
       return <EmptyState icon="search" title={t('halls.noMatchTitle')} message={t('halls.noMatchBody')} />;
     return (
@@ -70,7 +76,9 @@ export function HallPickerSheet({
             onPress={() => onSelect(hall)}
           />
         ))}
-        <Text variant="caption" color="textTertiary" className="py-3 text-center">{t('halls.refineHint')}</Text>
+        <Text variant="caption" color="textTertiary" className="py-3 text-center">
+          {t('halls.refineHint')}
+        </Text>
       </>
     );
   }

@@ -12,7 +12,12 @@ import { formatDistance } from '@/utils/format-distance';
 import { joinDetails } from '@/utils/join-details';
 import { OpenStatusTag } from './OpenStatusTag';
 
-export type HallRowProps = { hall: Hall; origin: Coordinates | undefined; hasMission: boolean; isSelected?: boolean };
+export type HallRowProps = {
+  hall: Hall;
+  origin: Coordinates | undefined;
+  hasMission: boolean;
+  isSelected?: boolean;
+};
 
 export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRowProps): ReactElement {
   const { t } = useTranslation();
@@ -31,15 +36,21 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
       onPress={() => navigation.navigate('Hall', { hallId: hall.id })}
       className={clsx(
         'flex-row items-center gap-2 py-3 active:opacity-60',
-        isSelected ? 'mx-2 rounded-card border border-primary/50 bg-primaryContainer/50 px-2' : 'border-b border-border',
+        isSelected
+          ? 'mx-2 rounded-card border border-primary/50 bg-primaryContainer/50 px-2'
+          : 'border-b border-border',
       )}
     >
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="label" numberOfLines={2} className="shrink">{hall.name}</Text>
+          <Text variant="label" numberOfLines={2} className="shrink">
+            {hall.name}
+          </Text>
           {isFavorite && <Icon name="star" size={14} color="warning" />}
         </View>
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>{machineCounts || hall.address}</Text>
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {machineCounts || hall.address}
+        </Text>
         {(openTime !== null || hasMission) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
             {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}

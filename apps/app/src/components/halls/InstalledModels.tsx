@@ -15,15 +15,27 @@ export function InstalledModels({ hallId }: InstalledModelsProps): ReactElement 
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderModels(): ReactElement {
-    if (!detail) return hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-24" />;
+    if (!detail)
+      return hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-24" />;
     const models = detail.installedModels;
     const shownModels = isExpanded ? models : models.slice(0, COLLAPSED_MODEL_COUNT);
     return (
       <Card className="px-4 py-1.5">
-        {models.length === 0 && <Text variant="bodySmall" color="textTertiary" className="py-3.5 text-center">{t('halls.noInstalledModels')}</Text>}
-        {shownModels.map((model) => <InstalledModelRow key={model.modelName} installedModel={model} />)}
+        {models.length === 0 && (
+          <Text variant="bodySmall" color="textTertiary" className="py-3.5 text-center">
+            {t('halls.noInstalledModels')}
+          </Text>
+        )}
+        {shownModels.map((model) => (
+          <InstalledModelRow key={model.modelName} installedModel={model} />
+        ))}
         {shownModels.length < models.length && (
-          <Button variant="plain" size="small" label={t('halls.showAllModels', { modelCount: models.length })} onPress={() => setIsExpanded(true)} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('halls.showAllModels', { modelCount: models.length })}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </Card>
     );

@@ -21,8 +21,22 @@ export function LocateButton({ requestPosition, onLocate }: LocateButtonProps): 
 
   return (
     <>
-      <IconButton variant="filled" icon="navigate" color="info" label={t('halls.locate')} isDisabled={status === 'locating'} onPress={locateUser} className="absolute bottom-3 right-4" />
-      {status === 'denied' && <PermissionSheet title={t('halls.denied')} message={t('halls.enableLocationBody')} onClose={() => setStatus('idle')} />}
+      <IconButton
+        variant="filled"
+        icon="navigate"
+        color="info"
+        label={t('halls.locate')}
+        isDisabled={status === 'locating'}
+        onPress={locateUser}
+        className="absolute bottom-3 right-4"
+      />
+      {status === 'denied' && (
+        <PermissionSheet
+          title={t('halls.denied')}
+          message={t('halls.enableLocationBody')}
+          onClose={() => setStatus('idle')}
+        />
+      )}
     </>
   );
 }

@@ -11,11 +11,22 @@ export function LocationNotice({ failure, onChoosePrefecture, onRetry }: Locatio
   const { t } = useTranslation();
   const isDenied = failure === 'denied';
   return (
-          <Notice icon="navigate-circle" title={t(`halls.${failure}`)} message={t('halls.fallbackBody')}>
-        <View className="flex-row flex-wrap gap-2">
-          <Button size="small" label={t('halls.choosePrefecture')} onPress={onChoosePrefecture} className="grow" />
-          <Button variant="secondary" size="small" label={t(isDenied ? 'common.openSettings' : 'common.retry')} onPress={isDenied ? openSettings : onRetry} className="grow" />
-        </View>
-      </Notice>
+    <Notice icon="navigate-circle" title={t(`halls.${failure}`)} message={t('halls.fallbackBody')}>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          size="small"
+          label={t('halls.choosePrefecture')}
+          onPress={onChoosePrefecture}
+          className="grow"
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t(isDenied ? 'common.openSettings' : 'common.retry')}
+          onPress={isDenied ? openSettings : onRetry}
+          className="grow"
+        />
+      </View>
+    </Notice>
   );
 }

@@ -42,21 +42,27 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
 
   return (
     <>
-      <View className="absolute inset-x-0 top-0" style={{ height: mapHeight }}>{map}</View>
+      <View className="absolute inset-x-0 top-0" style={{ height: mapHeight }}>
+        {map}
+      </View>
       <Animated.View style={[{ flex: 1 }, panelStyle]}>
         <View className="flex-1 rounded-t-2xl border-t border-border bg-surface">
           <View
             onStartShouldSetResponderCapture={recordDragStart}
             onMoveShouldSetResponderCapture={(event) => Math.abs(getDragDistance(event)) > MIN_DRAG_DISTANCE}
-            onResponderMove={(event) => offset.set(clamp(restingOffset + getDragDistance(event), EXPANDED_OFFSET, mapHeight))}
+            onResponderMove={(event) =>
+              offset.set(clamp(restingOffset + getDragDistance(event), EXPANDED_OFFSET, mapHeight))
+            }
             onResponderRelease={(event) => setExpanded(getDragDistance(event) < 0)}
+            onResponderTerminationRequest={() => false}
             onResponderTerminate={() => setExpanded(isExpanded)}
           >
             <Pressable
               role="button"
               aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
               onPress={() => setExpanded(!isExpanded)}
-              className="z-10 -mb-7 h-11 w-14 items-center self-center pt-2 active:opacity-60"
+              hitSlop={{ top: 24 }}
+              className="h-5 w-32 items-center self-center pt-2 active:opacity-60"
             >
               <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
             </Pressable>

@@ -16,7 +16,11 @@ const REGIONS = [
   { key: 'regionKyushu', firstCode: 40, lastCode: 47 },
 ] as const;
 
-type PrefectureSheetProps = { value: Prefecture | undefined; onSelect: (prefecture: Prefecture | undefined) => void; onClose: () => void };
+type PrefectureSheetProps = {
+  value: Prefecture | undefined;
+  onSelect: (prefecture: Prefecture | undefined) => void;
+  onClose: () => void;
+};
 
 export function PrefectureSheet({ value, onSelect, onClose }: PrefectureSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +46,9 @@ export function PrefectureSheet({ value, onSelect, onClose }: PrefectureSheetPro
       {REGIONS.map(({ key, firstCode, lastCode }) => (
         <View key={key}>
           <SectionTitle title={t(`halls.${key}`)} />
-          <View className="flex-row flex-wrap gap-x-2">{PREFECTURES.slice(firstCode - 1, lastCode).map(renderChip)}</View>
+          <View className="flex-row flex-wrap gap-x-2">
+            {PREFECTURES.slice(firstCode - 1, lastCode).map(renderChip)}
+          </View>
         </View>
       ))}
     </BottomSheet>

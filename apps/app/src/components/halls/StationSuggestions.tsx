@@ -13,14 +13,30 @@ export function StationSuggestions({ stations, onSelect }: StationSuggestionsPro
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-4" contentContainerClassName="gap-2 px-4 py-1">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4 py-1"
+    >
       {stations.map((station) => (
-        <Card key={station.id} tone="secondary" onPress={() => onSelect(station)} className="flex-row items-center gap-2.5 px-3 py-2">
+        <Card
+          key={station.id}
+          tone="secondary"
+          onPress={() => onSelect(station)}
+          className="flex-row items-center gap-2.5 px-3 py-2"
+        >
           <Icon name="train" color="onSecondaryContainer" />
           <View>
-            <Text variant="labelSmall">{t('halls.station', { name: getStationName(station, language) })}</Text>
+            <Text variant="labelSmall">
+              {t('halls.station', { name: getStationName(station, language) })}
+            </Text>
             <Text variant="caption" color="textTertiary">
-              {joinDetails(usesLatinPlaceNames(language) && station.nameLatin && station.name, getPrefectureName(station.prefecture, language))}
+              {joinDetails(
+                usesLatinPlaceNames(language) && station.nameLatin && station.name,
+                getPrefectureName(station.prefecture, language),
+              )}
             </Text>
           </View>
         </Card>

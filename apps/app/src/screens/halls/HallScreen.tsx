@@ -11,7 +11,15 @@ import { InstalledModels } from '@/components/halls/InstalledModels';
 import { CheckinButton } from '@/components/missions/CheckinButton';
 import { HallMissions } from '@/components/missions/HallMissions';
 import { RecentPosts } from '@/components/posts/RecentPosts';
-import { EmptyState, ErrorState, Screen, ScreenFooter, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+} from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useHall } from '@/hooks/use-hall';
 
@@ -20,12 +28,24 @@ export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): Re
   const navigation = useNavigation();
   const { hall, isMissing, hasFailed, error, refetch } = useHall(route.params.hallId);
   const queryClient = useQueryClient();
-  const refresh = useMutation({ mutationFn: () => queryClient.refetchQueries({ predicate: ({ queryHash }) => queryHash.includes(route.params.hallId), type: 'active' }) });
+  const refresh = useMutation({
+    mutationFn: () =>
+      queryClient.refetchQueries({
+        predicate: ({ queryHash }) => queryHash.includes(route.params.hallId),
+        type: 'active',
+      }),
+  });
 
   function renderContent(): ReactElement {
     if (isMissing) {
       const openHalls = (): void => navigation.navigate('Home', { screen: 'Halls' }, { pop: true });
-      return <EmptyState icon="location-outline" title={t('halls.notFoundTitle')} action={{ label: t('halls.browseHalls'), onPress: openHalls }} />;
+      return (
+        <EmptyState
+          icon="location-outline"
+          title={t('halls.notFoundTitle')}
+          action={{ label: t('halls.browseHalls'), onPress: openHalls }}
+        />
+      );
     }
     if (!hall && hasFailed) return <ErrorState error={error} onRetry={refetch} />;
     if (!hall) {
@@ -39,7 +59,15 @@ export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): Re
     }
     return (
       <>
-        <ScreenScrollView refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} tintColor={COLORS.primary} />}>
+        <ScreenScrollView
+          refreshControl={
+            <RefreshControl
+              refreshing={refresh.isPending}
+              onRefresh={refresh.mutate}
+              tintColor={COLORS.primary}
+            />
+          }
+        >
           <HallLocationCard hall={hall} />
           <HallActions hall={hall} />
           <HallFactsCard hall={hall} />

@@ -23,7 +23,12 @@ export function HallsScreen(): ReactElement {
   const debouncedText = useDebouncedValue(text);
   const query = text === '' ? '' : debouncedText.trim();
   const { position, failure, requestPosition } = useUserPosition({ shouldPrompt: true });
-  const { list, stations, origin, isFiltered, markers, camera } = useHallDirectory({ scope, query, position, isLocating: !position && !failure });
+  const { list, stations, origin, isFiltered, markers, camera } = useHallDirectory({
+    scope,
+    query,
+    position,
+    isLocating: !position && !failure,
+  });
   const selection = markers.find(({ id }) => id === selectedHallId);
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const choosePrefecture = (): void => setIsChoosingPrefecture(true);
@@ -45,20 +50,42 @@ export function HallsScreen(): ReactElement {
         onSelect={setSelectedHallId}
         onPan={isFiltered ? undefined : (center) => setScope({ kind: 'mapArea', origin: center })}
       />
-      <HallSearchBar text={text} prefecture={prefecture} onChangeText={setText} onChoosePrefecture={choosePrefecture} />
+      <HallSearchBar
+        text={text}
+        prefecture={prefecture}
+        onChangeText={setText}
+        onChoosePrefecture={choosePrefecture}
+      />
       <LocateButton requestPosition={requestPosition} onLocate={() => resetSearch({ kind: 'user' })} />
     </>
   );
   const listHeader = (
     <>
-      {failure && !origin && !isFiltered && <LocationNotice failure={failure} onChoosePrefecture={choosePrefecture} onRetry={requestPosition} />}
-      {stations.length > 0 && <StationSuggestions stations={stations} onSelect={(station) => resetSearch({ kind: 'station', origin: station })} />}
+      {failure && !origin && !isFiltered && (
+        <LocationNotice failure={failure} onChoosePrefecture={choosePrefecture} onRetry={requestPosition} />
+      )}
+      {stations.length > 0 && (
+        <StationSuggestions
+          stations={stations}
+          onSelect={(station) => resetSearch({ kind: 'station', origin: station })}
+        />
+      )}
     </>
   );
 
   return (
     <Screen>
-      <MapListLayout map={map} header={<HallListHeader scope={scope} hasQuery={query !== ''} hasPosition={!failure} onChangeScope={resetSearch} />}>
+      <MapListLayout
+        map={map}
+        header={
+          <HallListHeader
+            scope={scope}
+            hasQuery={query !== ''}
+            hasPosition={!failure}
+            onChangeScope={resetSearch}
+          />
+        }
+      >
         <HallList
           // A new search starts at the top of the list.
           key={JSON.stringify([scope, query])}
@@ -66,7 +93,12 @@ export function HallsScreen(): ReactElement {
           origin={origin}
           selectedHallId={selection?.id}
           header={listHeader}
-          emptyState={<NoHalls isFavorites={scope.kind === 'favorites' && query === ''} hasStations={stations.length > 0} />}
+          emptyState={
+            <NoHalls
+              isFavorites={scope.kind === 'favorites' && query === ''}
+              hasStations={stations.length > 0}
+            />
+          }
         />
       </MapListLayout>
       {isChoosingPrefecture && (

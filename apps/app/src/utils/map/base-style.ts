@@ -19,13 +19,22 @@ const BILINGUAL_NAME: LabelLayout['text-field'] = [
 
 /** The source layers are those that tools/basemap writes. */
 export function createBaseStyle(archiveUrl: string, hasLatinLabels: boolean): StyleSpecification {
-  function createLabelLayer(sourceLayer: string, color: string, layout: LabelLayout): SymbolLayerSpecification {
+  function createLabelLayer(
+    sourceLayer: string,
+    color: string,
+    layout: LabelLayout,
+  ): SymbolLayerSpecification {
     return {
       id: `${sourceLayer}-labels`,
       type: 'symbol',
       source: SOURCE_ID,
       'source-layer': sourceLayer,
-      layout: { 'text-field': hasLatinLabels ? BILINGUAL_NAME : ['get', 'name'], 'text-font': [MAP_FONT], 'text-size': 12, ...layout },
+      layout: {
+        'text-field': hasLatinLabels ? BILINGUAL_NAME : ['get', 'name'],
+        'text-font': [MAP_FONT],
+        'text-size': 12,
+        ...layout,
+      },
       paint: { 'text-color': color, 'text-halo-color': COLORS.surface, 'text-halo-width': 1.5 },
     };
   }
@@ -35,8 +44,20 @@ export function createBaseStyle(archiveUrl: string, hasLatinLabels: boolean): St
     sources: { [SOURCE_ID]: { type: 'vector', url: `pmtiles://${archiveUrl}` } },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': COLORS.background } },
-      { id: 'land', type: 'fill', source: SOURCE_ID, 'source-layer': 'land', paint: { 'fill-color': COLORS.surfaceRaised, 'fill-opacity': 0.8 } },
-      { id: 'coastline', type: 'line', source: SOURCE_ID, 'source-layer': 'land', paint: { 'line-color': COLORS.border } },
+      {
+        id: 'land',
+        type: 'fill',
+        source: SOURCE_ID,
+        'source-layer': 'land',
+        paint: { 'fill-color': COLORS.surfaceRaised, 'fill-opacity': 0.8 },
+      },
+      {
+        id: 'coastline',
+        type: 'line',
+        source: SOURCE_ID,
+        'source-layer': 'land',
+        paint: { 'line-color': COLORS.border },
+      },
       {
         id: 'railways',
         type: 'line',
@@ -62,7 +83,13 @@ export function createBaseStyle(archiveUrl: string, hasLatinLabels: boolean): St
         },
       },
       { ...createLabelLayer('prefectures', COLORS.textTertiary, {}), maxzoom: 8.5 },
-      { ...createLabelLayer('municipalities', COLORS.textTertiary, { 'text-padding': 12, 'text-letter-spacing': 0.1 }), minzoom: 8.5 },
+      {
+        ...createLabelLayer('municipalities', COLORS.textTertiary, {
+          'text-padding': 12,
+          'text-letter-spacing': 0.1,
+        }),
+        minzoom: 8.5,
+      },
       {
         ...createLabelLayer('stations', COLORS.textSecondary, {
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],

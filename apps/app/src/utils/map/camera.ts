@@ -17,7 +17,11 @@ const MAX_ORIGIN_DISTANCE_M = 150_000;
 function frameAround({ lat, lng }: Coordinates, points: Coordinates[]): MapCamera {
   const radiusM = Math.max(...points.map((point) => getDistanceMeters({ lat, lng }, point)));
   const visibleRadiusM = VISIBLE_RADIUS_POINTS * METERS_PER_POINT_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180);
-  return { lat, lng, zoom: Math.max(MIN_ZOOM, Math.min(NEIGHBORHOOD_ZOOM, Math.log2(visibleRadiusM / radiusM))) };
+  return {
+    lat,
+    lng,
+    zoom: Math.max(MIN_ZOOM, Math.min(NEIGHBORHOOD_ZOOM, Math.log2(visibleRadiusM / radiusM))),
+  };
 }
 
 function getMidrange(values: number[]): number {
@@ -27,6 +31,10 @@ function getMidrange(values: number[]): number {
 /** Frames the first of `halls` around `origin`, or all of them when there is no origin. */
 export function frameHalls(halls: Coordinates[], origin?: Coordinates): MapCamera | undefined {
   if (halls.length === 0) return origin && frameAround(origin, [origin]);
-  if (origin && getDistanceMeters(origin, halls[0]) < MAX_ORIGIN_DISTANCE_M) return frameAround(origin, halls.slice(0, FRAMED_HALL_COUNT));
-  return frameAround({ lat: getMidrange(halls.map(({ lat }) => lat)), lng: getMidrange(halls.map(({ lng }) => lng)) }, halls);
+  if (origin && getDistanceMeters(origin, halls[0]) < MAX_ORIGIN_DISTANCE_M)
+    return frameAround(origin, halls.slice(0, FRAMED_HALL_COUNT));
+  return frameAround(
+    { lat: getMidrange(halls.map(({ lat }) => lat)), lng: getMidrange(halls.map(({ lng }) => lng)) },
+    halls,
+  );
 }
