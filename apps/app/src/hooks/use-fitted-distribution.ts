@@ -5,16 +5,14 @@ import {
   type HallRow,
   type SlotModel,
 } from '@rokuscope/shared';
-import { hallAnalysisCollection } from '@/stores/hall-analyses';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
+import { useHallAnalyses } from './use-hall-analyses';
 import { useModels } from './use-models';
-import { useRecords } from './use-records';
 
 const MAX_DAY_COUNT = 60;
 
 function* readRecentDays(analyses: HallAnalysis[]): Generator<HallRow[]> {
-  for (const { table } of sortNewestFirst(analyses, ({ date }) => date).slice(0, MAX_DAY_COUNT)) {
+  for (const { table } of analyses.slice(0, MAX_DAY_COUNT)) {
     yield unpackRows(table);
   }
 }
@@ -25,7 +23,7 @@ export function useFittedDistribution(
   model: SlotModel | undefined,
 ): FittedDistribution | null {
   const models = useModels();
-  const analyses = useRecords(hallAnalysisCollection);
+  const analyses = useHallAnalyses();
   if (hallId === null || !model || !isJuggler(model)) return null;
   return fitSettingDistribution(
     readRecentDays(analyses.filter((analysis) => analysis.hallId === hallId)),

@@ -19,7 +19,7 @@ export function useHallSummary(analysis: HallAnalysis): HallSummary {
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
       const { summary } = await analyzeHall(createAnalysisRequest(analysis, models, language));
-      saveHallSummary(analysis, summary);
+      saveHallSummary(analysis.id, summary);
     },
   });
   return { text: analysis.summary, requestSummary: mutate, isPending, error };

@@ -4,7 +4,7 @@ import { createInstructions } from '../llm/create-instructions.ts';
 import type { LlmRequest } from '../llm/llm-client.ts';
 import type { HallFindings } from './hall-ranking.schemas.ts';
 
-export const MAX_SUMMARY_LENGTH = 1500;
+const MAX_SUMMARY_LENGTH = 1500;
 
 /** Bounds every list, so that the prompt's size does not depend on the row count. */
 const MAX_LIST_LENGTH = 10;

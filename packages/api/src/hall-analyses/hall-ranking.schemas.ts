@@ -17,7 +17,7 @@ export const unitSchema = z.int().min(0).max(MAX_UNIT_NUMBER);
 export const gamesSchema = z.int().min(0).max(MAX_GAMES);
 export const diffSchema = z.int().min(-MAX_DIFF).max(MAX_DIFF).nullable();
 export const bonusCountSchema = z.int().min(0).max(MAX_BONUS_COUNT);
-export const modelNameSchema = createTextSchema(0, MAX_HALL_MODEL_NAME_LENGTH);
+const modelNameSchema = createTextSchema(0, MAX_HALL_MODEL_NAME_LENGTH);
 
 const rowSchema = z
   .object({

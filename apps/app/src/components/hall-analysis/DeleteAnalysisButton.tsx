@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '@/components/ui';
-import { hallAnalysisCollection } from '@/stores/hall-analyses';
+import { deleteHallAnalyses } from '@/stores/hall-analyses';
+import type { HallDay } from '@/utils/hall-analysis/hall-analysis';
 
-type DeleteAnalysisButtonProps = { analysisId: string };
+type DeleteAnalysisButtonProps = { hallDay: HallDay };
 
-export function DeleteAnalysisButton({ analysisId }: DeleteAnalysisButtonProps): ReactElement {
+export function DeleteAnalysisButton({ hallDay }: DeleteAnalysisButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteAnalysis(): void {
     navigation.goBack();
-    void hallAnalysisCollection.remove(analysisId);
+    deleteHallAnalyses(hallDay);
   }
 
   return (

@@ -52,7 +52,7 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
       <ScreenHeader
         title={analysis.hallName}
         subtitle={subtitle}
-        actions={<DeleteAnalysisButton analysisId={analysis.id} />}
+        actions={<DeleteAnalysisButton hallDay={analysis} />}
       />
       <ChipTabs
         options={TABS.map((value) => ({ value, label: t(`hallAnalysis.${value}Tab`) }))}

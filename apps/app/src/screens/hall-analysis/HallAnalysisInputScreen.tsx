@@ -7,13 +7,13 @@ import { DiscardInputGuard } from '@/components/hall-analysis/DiscardInputGuard'
 import { TableEditor } from '@/components/hall-analysis/TableEditor';
 import { HallField } from '@/components/halls/HallField';
 import { Button, Card, Notice, Screen, ScreenFooter, ScreenHeader, Text } from '@/components/ui';
+import { useHallAnalyses } from '@/hooks/use-hall-analyses';
 import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
 import { useHallTableInput } from '@/hooks/use-hall-table-input';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useRecord } from '@/hooks/use-records';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { hallAnalysisCollection, saveHallAnalysis } from '@/stores/hall-analyses';
-import { getHallAnalysisId } from '@/utils/hall-analysis/hall-analysis';
+import { saveHallAnalysis } from '@/stores/hall-analyses';
+import { isSameHallDay } from '@/utils/hall-analysis/hall-analysis';
 import { findExceededLimit } from '@/utils/hall-table/warnings';
 import { getHallReference } from '@/utils/play-session/get-hall-reference';
 
@@ -28,10 +28,7 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
   const [hall, setHall] = useState(getHallReference(route.params ?? {}));
   const [date, setDate] = useState(useTokyoDate());
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const savedAnalysis = useRecord(
-    hallAnalysisCollection,
-    hall ? getHallAnalysisId(hall.id, date) : undefined,
-  );
+  const isReplacement = useHallAnalyses().some((analysis) => hall && isSameHallDay(analysis, { hallId: hall.id, date }));
   const { rows } = input.table;
 
   function findInputError(): string | undefined {
@@ -56,7 +53,7 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
         <HallField value={hall} onChange={setHall} allowsPrivateHall />
         <DateField value={date} onChange={setDate} />
       </Card>
-      {savedAnalysis && <Notice icon="swap-horizontal" message={t('hallAnalysis.replacesSaved')} />}
+      {isReplacement && <Notice icon="swap-horizontal" message={t('hallAnalysis.replacesSaved')} />}
     </>
   );
 

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HallAnalysisCard } from '@/components/hall-analysis/HallAnalysisCard';
 import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
-import { useRecords } from '@/hooks/use-records';
-import { hallAnalysisCollection } from '@/stores/hall-analyses';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
+import { useHallAnalyses } from '@/hooks/use-hall-analyses';
 
 export function HallAnalysisListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const analyses = sortNewestFirst(useRecords(hallAnalysisCollection), ({ date }) => date);
+  const analyses = useHallAnalyses();
   return (
     <Screen hasGlow>
       <ScreenHeader title={t('hallAnalysis.title')} />

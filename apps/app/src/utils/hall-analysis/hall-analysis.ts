@@ -23,16 +23,17 @@ export const hallAnalysisSchema = z.object({
   table: rowColumnsSchema,
   /** The AI's summary; null until it has answered. */
   summary: z.string().nullable(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.iso.datetime(),
 });
 
 export type HallAnalysis = z.infer<typeof hallAnalysisSchema>;
 
 type RowColumns = HallAnalysis['table'];
 
-/** A hall has one analysis per date, on all of a member's devices. */
-export function getHallAnalysisId(hallId: string, date: string): string {
-  return `${hallId}_${date}`;
+export type HallDay = Pick<HallAnalysis, 'hallId' | 'date'>;
+
+export function isSameHallDay(left: HallDay, right: HallDay): boolean {
+  return left.hallId === right.hallId && left.date === right.date;
 }
 
 export function packRows(rows: HallRow[]): RowColumns {

@@ -1,12 +1,14 @@
 import { parseNumber } from '@rokuscope/shared';
 
 const BLANK_PATTERN = /^([-−ー‐–—―]*|#?n\/?a|null|nan|none)$/i;
+const VISIBLE_ASCII_PATTERN = /^[!-~]*$/;
 const LETTER_PATTERN = /\p{Letter}/u;
 const DATE_PATTERN = /^\d+[-/年月]\d+/;
 const RATING_MARKS_PATTERN = /^[▲△◯○〇◎●☆★\s]+/;
 
 /** Apply it after splitting: NFKC turns a full-width comma into a separator. */
 export function normalizeCell(cell: string): string {
+  if (VISIBLE_ASCII_PATTERN.test(cell)) return cell;
   return cell
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u2060]|\p{Surrogate}/gu, '')

@@ -34,7 +34,7 @@ function findLineDelimiter(line: string): string | undefined {
 
 /** Papa Parse's own detection reads the first ten lines, which in a pasted page are menus. */
 function findTableDelimiter(text: string): string {
-  const linesWithNumbers = text.split('\n').filter((line) => /\d\D+\d/.test(line));
+  const linesWithNumbers = text.split('\n').filter((line) => /[0-9０-９]/.test(line));
   const votes = sampleLines(linesWithNumbers).map(findLineDelimiter);
   const voteCounts = DELIMITERS.map((delimiter) => votes.filter((vote) => vote === delimiter).length);
   return DELIMITERS[voteCounts.indexOf(Math.max(...voteCounts))];

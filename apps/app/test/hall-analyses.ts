@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { packRows } from '../src/utils/hall-analysis/hall-analysis.ts';
+
+/** Three My Juggler V units that look like setting 6. */
+export const STRONG_ROWS = [101, 102, 103].map((unit) => ({ unit, modelName: 'マイジャグラーV', games: 8000, diff: 3200, big: 36, reg: 38 }));
+
+export function buildHallAnalysis({ rows = STRONG_ROWS, ...overrides } = {}) {
+  return {
+    id: randomUUID(),
+    hallId: 'sample_shinjuku',
+    hallName: 'サンプルホール新宿',
+    date: '2027-01-07',
+    table: packRows(rows),
+    summary: null,
+    createdAt: '2020-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}

@@ -1,0 +1,45 @@
+import { expect, test } from '../support/fixtures.ts';
+
+const HALL_QUERY = `hallId=sample_shinjuku&hallName=${encodeURIComponent('サンプルホール新宿')}`;
+const TABLE_TEXT = [
+  '機種\t台番\t差枚\tG数\tBB\tRB',
+  'マイジャグラーV\t101\t2,400\t8,000\t36\t38',
+  'マイジャグラーV\t102\t-600\t1,000\t1\t2',
+  'L東京喰種\t103\t500\t5,000\t12\t0',
+].join('\n');
+
+async function analyzeTable({ page, t, openApp, tapButton }) {
+  await openApp(`/hall-analyses/new?${HALL_QUERY}`);
+  await page.getByRole('textbox', { name: t('hallAnalysis.machineData') }).fill(TABLE_TEXT);
+  await tapButton('hallAnalysis.analyze');
+  await expect(page.getByText('[Sample output]')).toBeVisible();
+}
+
+test('a pasted table is ranked and summarised', async ({ page, t, openApp, tapButton }) => {
+  await analyzeTable({ page, t, openApp, tapButton });
+  await expect(page.getByRole('button', { name: t('hallAnalysis.smallSample') })).toHaveText([/Tokyo Ghoul\+100/, /My Juggler V-150/]);
+});
+
+test('a Juggler session uses the saved analysis of its hall', async ({ page, t, openApp, tapButton }) => {
+  await analyzeTable({ page, t, openApp, tapButton });
+  await openApp(`/sessions/new?modelId=my-juggler-v&${HALL_QUERY}`);
+  await tapButton('playSessions.start');
+  await expect(page.getByText(t('estimate.fittedDays', { dayCount: 1 })).last()).toBeVisible();
+});
+
+test("a member's analysis reaches a device that lacks it", async ({ page, t, openApp, tapButton, signIn }) => {
+  const member = await signIn();
+  const upload = page.waitForResponse(
+    (response) => response.url().endsWith('/hall-analyses/sync') && Boolean(response.request().postData()?.includes('modelNames')),
+  );
+  await analyzeTable({ page, t, openApp, tapButton });
+  await upload;
+
+  await page.goto('/metadata.json');
+  await page.evaluate((ownerId) => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith(ownerId)) localStorage.removeItem(key);
+  }, member.id);
+  await openApp('/hall-analyses');
+
+  await expect(page.getByRole('button', { name: 'サンプルホール新宿' })).toContainText('+2,300');
+});
