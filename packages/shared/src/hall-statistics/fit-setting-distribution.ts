@@ -17,7 +17,7 @@ const TYPICAL_SHARES = normalizeWeights(SETTING_DISTRIBUTIONS.typical);
 const PSEUDO_ROW_COUNT = 20;
 const SUFFICIENT_ROW_COUNT = 2000;
 const MAX_ITERATIONS = 200;
-const SHARE_TOLERANCE = 1e-4;
+const SHARE_TOLERANCE = 5e-4;
 
 export function isJuggler(model: MachineModel): boolean {
   return model.kind === 'slot' && model.name.includes('ジャグラー');

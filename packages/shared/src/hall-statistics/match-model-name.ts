@@ -14,18 +14,14 @@ export function normalizeModelName(name: string): string {
   return normalizeSearchText(name).replace(/[!?.()]/g, '');
 }
 
-function getBaseName(name: string): string {
-  return normalizeModelName(name).replace(PREFIX_PATTERN, '').replace(SUFFIX_PATTERN, '');
+function removeAffixes(normalizedName: string): string {
+  return normalizedName.replace(PREFIX_PATTERN, '').replace(SUFFIX_PATTERN, '');
 }
 
-function indexModels(models: SlotModel[], getKey: (name: string) => string): ModelIndex {
-  const index: ModelIndex = new Map();
-  for (const model of models) {
-    for (const key of new Set([model.name, model.nameEn, ...model.aliases].map(getKey))) {
-      if (key !== '') index.set(key, index.has(key) ? null : model);
-    }
+function indexModel(index: ModelIndex, model: SlotModel, keys: string[]): void {
+  for (const key of new Set(keys)) {
+    if (key !== '') index.set(key, index.has(key) ? null : model);
   }
-  return index;
 }
 
 /**
@@ -33,8 +29,16 @@ function indexModels(models: SlotModel[], getKey: (name: string) => string): Mod
  * suffixes. It never matches a substring, or an alias that several models share.
  */
 export function createModelMatcher(models: MachineModel[]): ModelMatcher {
-  const slotModels = models.filter((model) => model.kind === 'slot');
-  const byFullName = indexModels(slotModels, normalizeModelName);
-  const byBaseName = indexModels(slotModels, getBaseName);
-  return (name) => byFullName.get(normalizeModelName(name)) ?? byBaseName.get(getBaseName(name)) ?? undefined;
+  const byFullName: ModelIndex = new Map();
+  const byBaseName: ModelIndex = new Map();
+  for (const model of models) {
+    if (model.kind !== 'slot') continue;
+    const names = [model.name, model.nameEn, ...model.aliases].map(normalizeModelName);
+    indexModel(byFullName, model, names);
+    indexModel(byBaseName, model, names.map(removeAffixes));
+  }
+  return (name) => {
+    const normalizedName = normalizeModelName(name);
+    return byFullName.get(normalizedName) ?? byBaseName.get(removeAffixes(normalizedName)) ?? undefined;
+  };
 }

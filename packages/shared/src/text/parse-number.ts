@@ -1,3 +1,4 @@
+const PLAIN_INTEGER_PATTERN = /^[+-]?\d+$/;
 const NUMBER_PATTERN = /^[+-]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$/;
 
 /**
@@ -6,6 +7,8 @@ const NUMBER_PATTERN = /^[+-]?(\d+|\d{1,3}([, ]\d{3})+)(\.\d{1,2})?$/;
  * depends on the writer's locale.
  */
 export function parseNumber(text: string): number | null {
+  // Most cells of a pasted table need no normalisation.
+  if (PLAIN_INTEGER_PATTERN.test(text)) return Number(text);
   const numberText = text
     .normalize('NFKC')
     .trim()

@@ -12,6 +12,9 @@ export const MAX_TABLE_MEGABYTES = 2;
 const MAX_TABLE_BYTES = MAX_TABLE_MEGABYTES * 1024 * 1024;
 const SAMPLE_ROW_COUNT = 3;
 
+/** Refuses a huge text before parsing it, while leaving room for empty lines and line breaks inside cells. */
+const MAX_LINE_COUNT = 4 * MAX_HALL_ROWS;
+
 export type HallTable = {
   rows: HallRow[];
   warnings: HallTableWarning[];
@@ -70,6 +73,8 @@ export function parseHallTable(text: string, options: HallTableOptions = {}): Ha
   if (text.length > MAX_TABLE_BYTES || new TextEncoder().encode(text).length > MAX_TABLE_BYTES) {
     return createRefusal('textTooLarge');
   }
+  if (text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) return createRefusal('tooManyRows');
+
   const { lines, columns, basis, firstRowIndex } = findLayout(splitLines(text).map(classifyLine), options);
   if (lines.filter(({ kind }) => kind === 'figures').length > MAX_HALL_ROWS)
     return createRefusal('tooManyRows');
