@@ -17,7 +17,10 @@ async function analyzeTable({ page, t, openApp, tapButton }) {
 
 test('a pasted table is ranked and summarised', async ({ page, t, openApp, tapButton }) => {
   await analyzeTable({ page, t, openApp, tapButton });
-  await expect(page.getByRole('button', { name: t('hallAnalysis.smallSample') })).toHaveText([/Tokyo Ghoul\+100/, /My Juggler V-150/]);
+  await expect(page.getByRole('button', { name: t('hallAnalysis.smallSample') })).toHaveText([
+    /Tokyo Ghoul\+100/,
+    /My Juggler V-150/,
+  ]);
 });
 
 test('a Juggler session uses the saved analysis of its hall', async ({ page, t, openApp, tapButton }) => {
@@ -27,10 +30,18 @@ test('a Juggler session uses the saved analysis of its hall', async ({ page, t, 
   await expect(page.getByText(t('estimate.fittedDays', { dayCount: 1 })).last()).toBeVisible();
 });
 
-test("a member's analysis reaches a device that lacks it", async ({ page, t, openApp, tapButton, signIn }) => {
+test("a member's analysis reaches a device that lacks it", async ({
+  page,
+  t,
+  openApp,
+  tapButton,
+  signIn,
+}) => {
   const member = await signIn();
   const upload = page.waitForResponse(
-    (response) => response.url().endsWith('/hall-analyses/sync') && Boolean(response.request().postData()?.includes('modelNames')),
+    (response) =>
+      response.url().endsWith('/hall-analyses/sync') &&
+      Boolean(response.request().postData()?.includes('modelNames')),
   );
   await analyzeTable({ page, t, openApp, tapButton });
   await upload;

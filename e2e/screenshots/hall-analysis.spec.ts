@@ -1,4 +1,4 @@
-import { buildHallAnalysis } from '../../apps/app/test/hall-analyses.ts';
+import { buildHallAnalysis, PATTERNED_ROWS } from '../../apps/app/test/hall-analyses.ts';
 import { getModel } from '../../packages/shared/test/catalog.ts';
 import { createRandom, formatHallTable, simulateHallDay } from '../../packages/shared/test/simulate-hall.js';
 import { expect, test } from '../support/fixtures.ts';
@@ -83,6 +83,17 @@ test('hall analysis result', async ({ page, t, openApp, tapButton, captureScreen
   await tapButton('common.share');
   await expect(page.getByRole('dialog', { name: 'Share sheet' })).toBeVisible();
   await captureScreen('hall-analysis-shared-image');
+});
+
+test('hall analysis with patterns', async ({ page, t, openApp, tapButton, captureScreen }) => {
+  const analysis = buildHallAnalysis({ rows: PATTERNED_ROWS });
+  await openApp(`/hall-analyses/${analysis.id}`, { 'guest/hall-analyses': [analysis] });
+  await expect(page.getByRole('heading', { name: t('hallAnalysis.likelyHigh') })).toBeVisible();
+  await captureScreen('hall-analysis-result-patterns');
+  await tapButton('hallAnalysis.lastDigit', { digit: 7 });
+  await captureScreen('hall-analysis-last-digit');
+  await scrollDown(page, 2000);
+  await captureScreen('hall-analysis-adjacent-runs');
 });
 
 test('saved hall analyses', async ({ page, context, t, openApp, tapButton, captureScreen }) => {

@@ -2,7 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { packRows } from '../src/utils/hall-analysis/hall-analysis.ts';
 
 /** Three My Juggler V units that look like setting 6. */
-export const STRONG_ROWS = [101, 102, 103].map((unit) => ({ unit, modelName: 'マイジャグラーV', games: 8000, diff: 3200, big: 36, reg: 38 }));
+export const STRONG_ROWS = [101, 102, 103].map((unit) => ({
+  unit,
+  modelName: 'マイジャグラーV',
+  games: 8000,
+  diff: 3200,
+  big: 36,
+  reg: 38,
+}));
+
+/** Units ending in 7 win, and so do two runs of adjacent units. */
+export const PATTERNED_ROWS = Array.from({ length: 80 }, (_, index) => {
+  const unit = 101 + index;
+  const isStrong = unit % 10 === 7 || (unit >= 111 && unit <= 115) || (unit >= 150 && unit <= 154);
+  return { unit, modelName: 'L東京喰種', games: 6000, diff: isStrong ? 3000 + unit * 3 : -900 };
+});
 
 export function buildHallAnalysis({ rows = STRONG_ROWS, ...overrides } = {}) {
   return {

@@ -5,6 +5,9 @@ import { useRecords } from './use-records';
 
 /** Returns the saved analyses, latest date first. When two devices saved the same hall and date, the later one counts. */
 export function useHallAnalyses(): HallAnalysis[] {
-  const analyses = sortNewestFirst(useRecords(hallAnalysisCollection), ({ date, hallId, createdAt }) => `${date} ${hallId} ${createdAt}`);
+  const analyses = sortNewestFirst(
+    useRecords(hallAnalysisCollection),
+    ({ date, hallId, createdAt }) => `${date} ${hallId} ${createdAt}`,
+  );
   return analyses.filter((analysis, index) => index === 0 || !isSameHallDay(analysis, analyses[index - 1]));
 }

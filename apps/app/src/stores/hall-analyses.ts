@@ -1,7 +1,13 @@
 import type { HallRow } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { syncHallAnalyses } from '@/api/generated/client';
-import { hallAnalysisSchema, isSameHallDay, packRows, type HallAnalysis, type HallDay } from '@/utils/hall-analysis/hall-analysis';
+import {
+  hallAnalysisSchema,
+  isSameHallDay,
+  packRows,
+  type HallAnalysis,
+  type HallDay,
+} from '@/utils/hall-analysis/hall-analysis';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { RecordCollection } from './storage/record-collection';
 import { registerSyncedCollection } from './sync/sync-registry';
@@ -16,7 +22,8 @@ registerSyncedCollection({ collection: hallAnalysisCollection, sendRequest: sync
 
 export function deleteHallAnalyses(hallDay: HallDay, retainedId?: string): void {
   for (const analysis of hallAnalysisCollection.getAll()) {
-    if (isSameHallDay(analysis, hallDay) && analysis.id !== retainedId) void hallAnalysisCollection.remove(analysis.id);
+    if (isSameHallDay(analysis, hallDay) && analysis.id !== retainedId)
+      void hallAnalysisCollection.remove(analysis.id);
   }
 }
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { hallAnalysisCollection } from '@/stores/hall-analyses';
 import { createApiError } from '../fake-api';
-import { buildHallAnalysis, STRONG_ROWS } from '../hall-analyses';
+import { buildHallAnalysis, PATTERNED_ROWS, STRONG_ROWS } from '../hall-analyses';
 import { pressButton, renderApp, setOnline, typeText } from '../render-app';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -100,7 +100,9 @@ describe('input', () => {
 
 describe('result', () => {
   it("shows the AI's summary of the rows", async () => {
-    const analyzeHall = jest.fn(({ body }) => ({ summary: `Models: ${body.rows.map(({ modelId }) => modelId)}` }));
+    const analyzeHall = jest.fn(({ body }) => ({
+      summary: `Models: ${body.rows.map(({ modelId }) => modelId)}`,
+    }));
     await renderApp({ path: INPUT_PATH, api: { 'POST /ai/hall-analysis': analyzeHall } });
     await analyzeTypedRows();
     expect(await screen.findByText('Models: my-juggler-v,my-juggler-v,unlisted-1')).toBeOnTheScreen();
@@ -108,7 +110,10 @@ describe('result', () => {
   });
 
   it('offers a retry when the AI fails', async () => {
-    const analyzeHall = jest.fn().mockRejectedValueOnce(createApiError(502, 'ai_unavailable')).mockResolvedValue({ summary: 'A quiet day.' });
+    const analyzeHall = jest
+      .fn()
+      .mockRejectedValueOnce(createApiError(502, 'ai_unavailable'))
+      .mockResolvedValue({ summary: 'A quiet day.' });
     await renderApp({ path: INPUT_PATH, api: { 'POST /ai/hall-analysis': analyzeHall } });
     await analyzeTypedRows();
     await pressButton('Try again');
@@ -119,13 +124,24 @@ describe('result', () => {
     await renderApp({ path: INPUT_PATH });
     await setOnline(false);
     await analyzeTypedRows();
-    expect(screen.getByRole('button', { name: /My Juggler V/ })).toHaveTextContent(/-150.*Payout 106\.7% · 1 of 2 up.*Small sample/);
+    expect(screen.getByRole('button', { name: /My Juggler V/ })).toHaveTextContent(
+      /-150.*Payout 106\.7% · 1 of 2 up.*Small sample/,
+    );
   });
 
   it('says that nothing stands out on an ordinary day', async () => {
     await renderAnalysis({ rows: STRONG_ROWS.map((row) => ({ ...row, diff: -200, big: 29, reg: 21 })) });
     expect(screen.getByText('Nothing stands out')).toBeOnTheScreen();
   });
+
+  it.each(['Numbers ending in 7', 'Nos. 111–115 · Tokyo Ghoul'])(
+    'calls out the pattern "%s"',
+    async (expectedText) => {
+      await renderAnalysis({ rows: PATTERNED_ROWS });
+      await pressButton('Patterns', 'tab');
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('reports masked diffs instead of ranking them', async () => {
     await renderAnalysis({ rows: STRONG_ROWS.map((row) => ({ ...row, diff: 1 })) });
@@ -145,7 +161,9 @@ describe('result', () => {
     const { adapters } = await renderAnalysis();
     await pressButton('Share');
     expect(adapters.sharing.shareImage).toHaveBeenCalledTimes(1);
-    expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(/サンプルホール新宿.*Likely high settings.*My Juggler V/);
+    expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
+      /サンプルホール新宿.*Likely high settings.*My Juggler V/,
+    );
   });
 
   it('deletes the analysis after confirmation', async () => {
@@ -157,7 +175,10 @@ describe('result', () => {
 });
 
 it('lists only the later of two analyses of one hall and date', async () => {
-  const analyses = [buildHallAnalysis({ hallName: 'Earlier copy' }), buildHallAnalysis({ hallName: 'Later copy', createdAt: '2020-01-02T00:00:00.000Z' })];
+  const analyses = [
+    buildHallAnalysis({ hallName: 'Earlier copy' }),
+    buildHallAnalysis({ hallName: 'Later copy', createdAt: '2020-01-02T00:00:00.000Z' }),
+  ];
   await renderApp({ path: 'hall-analyses', records: { 'guest/hall-analyses': analyses } });
   expect(screen.getByText(/ copy$/)).toHaveTextContent('Later copy');
 });

@@ -7,9 +7,15 @@ import { advanceTime, pressButton, renderApp } from '../render-app';
 const FITTED_LABEL = /This hall’s 2-day data/;
 const HALL = { hallId: 'sample_shinjuku', hallName: 'Shinjuku' };
 const HALL_RECORDS = {
-  'guest/hall-analyses': [buildHallAnalysis(), buildHallAnalysis({ date: '2027-01-06' }), buildHallAnalysis({ hallId: 'other' })],
+  'guest/hall-analyses': [
+    buildHallAnalysis(),
+    buildHallAnalysis({ date: '2027-01-06' }),
+    buildHallAnalysis({ hallId: 'other' }),
+  ],
   'guest/recent-halls': [{ id: HALL.hallId, name: HALL.hallName, usedAt: '2027-01-07T00:00:00.000Z' }],
-  'guest/hall-terms': [{ id: `${HALL.hallId}:slot`, hallTendency: 'low', lendingRate: 46, exchangeRate: 5.6 }],
+  'guest/hall-terms': [
+    { id: `${HALL.hallId}:slot`, hallTendency: 'low', lendingRate: 46, exchangeRate: 5.6 },
+  ],
 };
 
 async function selectHall() {
@@ -24,7 +30,10 @@ async function renderSetup(modelId) {
 
 function renderStoredSession(overrides, subpath = '') {
   const session = buildPlaySession({ games: 3000, big: 12, reg: 10, ...overrides });
-  return renderApp({ path: `sessions/${session.id}${subpath}`, records: { ...HALL_RECORDS, 'guest/play-sessions': [session] } });
+  return renderApp({
+    path: `sessions/${session.id}${subpath}`,
+    records: { ...HALL_RECORDS, 'guest/play-sessions': [session] },
+  });
 }
 
 it('loads the rates remembered for the chosen hall', async () => {
@@ -48,20 +57,26 @@ it('lets a preset replace the fitted distribution', async () => {
   await pressButton(/^Hall tendency/);
   await pressButton(/^Event day/, 'radio');
   await pressButton('Start counting');
-  expect(playSessionCollection.getAll()).toMatchObject([{ ...HALL, hallTendency: 'high', fittedDistribution: null }]);
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { ...HALL, hallTendency: 'high', fittedDistribution: null },
+  ]);
 });
 
 it('adds a hall to an existing session', async () => {
   await renderStoredSession({}, '/edit');
   await selectHall();
   await pressButton('Save');
-  expect(playSessionCollection.getAll()).toMatchObject([{ ...HALL, lendingRate: 46, fittedDistribution: { dayCount: 2 } }]);
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { ...HALL, lendingRate: 46, fittedDistribution: { dayCount: 2 } },
+  ]);
 });
 
 it('keeps the distribution of an edited session whose hall stays', async () => {
   await renderStoredSession(HALL, '/edit');
   await pressButton('Save');
-  expect(playSessionCollection.getAll()).toMatchObject([{ hallTendency: 'uniform', fittedDistribution: null }]);
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { hallTendency: 'uniform', fittedDistribution: null },
+  ]);
 });
 
 it('labels the verdict after the fitted distribution is chosen on the result', async () => {
@@ -70,5 +85,7 @@ it('labels the verdict after the fitted distribution is chosen on the result', a
   await advanceTime();
   await pressButton(/^Hall tendency/);
   await pressButton(FITTED_LABEL, 'radio');
-  expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(FITTED_LABEL);
+  expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
+    FITTED_LABEL,
+  );
 });

@@ -2,7 +2,12 @@ import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { syncRequestSchema, syncResponseSchema, type SyncRequest, type SyncResponse } from '../sync/sync.schemas.ts';
+import {
+  syncRequestSchema,
+  syncResponseSchema,
+  type SyncRequest,
+  type SyncResponse,
+} from '../sync/sync.schemas.ts';
 import { SyncService } from '../sync/sync.service.ts';
 import { HALL_ANALYSIS_KIND } from './saved-analyses.schemas.ts';
 
@@ -13,7 +18,10 @@ export class SavedAnalysesController {
   @Post('sync')
   @Access('member', { allowsBanned: true })
   @ResponseSchema(syncResponseSchema)
-  syncHallAnalyses(@CurrentUser() user: AuthUser, @Body({ schema: syncRequestSchema }) request: SyncRequest): Promise<SyncResponse> {
+  syncHallAnalyses(
+    @CurrentUser() user: AuthUser,
+    @Body({ schema: syncRequestSchema }) request: SyncRequest,
+  ): Promise<SyncResponse> {
     return this.syncService.syncRecords(user, HALL_ANALYSIS_KIND, request);
   }
 }

@@ -6,7 +6,15 @@ import { useTestApp } from '../../test/support/test-app.ts';
 
 const app = useTestApp();
 
-const TABLE = { modelNames: ['マイジャグラーV'], unit: [1, 2], modelIndex: [0, 0], games: [5000, 0], diff: [-300, null], big: [18, null], reg: [12, null] };
+const TABLE = {
+  modelNames: ['マイジャグラーV'],
+  unit: [1, 2],
+  modelIndex: [0, 0],
+  games: [5000, 0],
+  diff: [-300, null],
+  big: [18, null],
+  reg: [12, null],
+};
 
 const ANALYSIS = {
   id: randomUUID(),
@@ -39,7 +47,9 @@ describe('POST /hall-analyses/sync', () => {
     ['columns of unequal length', { games: [5000] }],
     ['a modelIndex without a name', { modelIndex: [0, 1] }],
   ])('rejects %s', async (_, overrides) => {
-    const { body } = await syncAnalyses(await createMember(app), [{ ...ANALYSIS, table: { ...TABLE, ...overrides } }]);
+    const { body } = await syncAnalyses(await createMember(app), [
+      { ...ANALYSIS, table: { ...TABLE, ...overrides } },
+    ]);
     expect(body.upload.rejectedIds).toEqual([ANALYSIS.id]);
   });
 

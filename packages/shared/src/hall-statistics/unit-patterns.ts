@@ -7,9 +7,9 @@ export type LastDigitStatistics = PlayTotals & { digit: number; isAboveChance: b
 
 const DIGITS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 
-/** One-sided false-alarm rates: 0.19% for each of ten digits and 1.4% for adjacency, about 3.3% a day in all. */
+/** Nominal false-alarm rates: 0.19% for each of ten digits and 0.8% for adjacency, about 3% a day in all. */
 const MIN_LAST_DIGIT_Z_SCORE = 2.9;
-const MIN_ADJACENCY_Z_SCORE = 2.2;
+const MIN_ADJACENCY_Z_SCORE = 2.4;
 
 const MIN_RUN_LENGTH = 3;
 const MIN_RUN_PERCENTILE = 0.6;

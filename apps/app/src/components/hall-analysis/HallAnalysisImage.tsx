@@ -6,7 +6,7 @@ import { HallOverview } from './HallOverview';
 import { RankingHeading } from './RankingHeading';
 import { getScoreScale, RankingRow } from './RankingRow';
 
-const RANKED_MODEL_COUNT = 5;
+const RANKED_MODEL_COUNT = 3;
 
 type HallAnalysisImageProps = { title: string; subtitle: string; statistics: HallStatistics };
 

@@ -28,7 +28,9 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
   const [hall, setHall] = useState(getHallReference(route.params ?? {}));
   const [date, setDate] = useState(useTokyoDate());
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isReplacement = useHallAnalyses().some((analysis) => hall && isSameHallDay(analysis, { hallId: hall.id, date }));
+  const isReplacement = useHallAnalyses().some(
+    (analysis) => hall && isSameHallDay(analysis, { hallId: hall.id, date }),
+  );
   const { rows } = input.table;
 
   function findInputError(): string | undefined {

@@ -5,7 +5,13 @@ import { parseHallTable } from './parse-hall-table';
 
 const RUN_COUNT = 400;
 const FIELDS = ['unit', 'modelName', 'games', 'diff', 'big', 'reg'];
-const MODEL_NAMES = ['マイジャグラーV', 'スマスロ 北斗の拳 転生の章2', 'Funky Juggler 2', "I'm Juggler EX", '沖ドキ!GOLD-30'];
+const MODEL_NAMES = [
+  'マイジャグラーV',
+  'スマスロ 北斗の拳 転生の章2',
+  'Funky Juggler 2',
+  "I'm Juggler EX",
+  '沖ドキ!GOLD-30',
+];
 const HEADER_LABELS = {
   unit: ['台番', '台番号', 'machine_number', 'DABAN'],
   modelName: ['機種', '機種名', 'Machine Name'],
@@ -18,7 +24,8 @@ const NUMBER_FORMATS = [
   String,
   (value) => value.toLocaleString('en-US'),
   (value) => String(value).replace('-', '−'),
-  (value) => String(value).replace(/./g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0)),
+  (value) =>
+    String(value).replace(/./g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0)),
 ];
 
 function checkProperty(assertCase) {
@@ -41,7 +48,9 @@ function generateRows({ getInteger, pickItem }) {
 
 function formatCells({ pickItem }, rows, fields) {
   const formatNumber = pickItem(NUMBER_FORMATS);
-  return rows.map((row) => fields.map((field) => (field === 'modelName' ? row[field] : formatNumber(row[field]))));
+  return rows.map((row) =>
+    fields.map((field) => (field === 'modelName' ? row[field] : formatNumber(row[field]))),
+  );
 }
 
 function shuffleItems({ getInteger }, items) {
@@ -57,9 +66,15 @@ it('reads the same rows from any saved form of a table with a header', () => {
     const records = [
       ...pickItem([[], [['サンプルホール 2027年1月8日'], ['']]]),
       fields.map((field) => pickItem(HEADER_LABELS[field])),
-      ...formatCells(generator, rows, fields).flatMap((cells) => pickItem([[cells], [cells, cells.map(() => '')]])),
+      ...formatCells(generator, rows, fields).flatMap((cells) =>
+        pickItem([[cells], [cells, cells.map(() => '')]]),
+      ),
     ];
-    const format = { delimiter: pickItem([',', '\t', ';']), newline: pickItem(['\n', '\r\n', '\r']), quotes: pickItem([true, false]) };
+    const format = {
+      delimiter: pickItem([',', '\t', ';']),
+      newline: pickItem(['\n', '\r\n', '\r']),
+      quotes: pickItem([true, false]),
+    };
     const text = pickItem(['', '\ufeff']) + Papa.unparse(records, format);
 
     expect({ text, rows: parseHallTable(text).rows }).toEqual({ text, rows });
@@ -72,7 +87,9 @@ it('reads typed rows whichever separator each line uses', () => {
     const text = formatCells(generator, rows, FIELDS)
       .map((cells) => {
         const separators = [' ', '  ', '\u3000', '\t', ', ', '、'];
-        return cells.join(generator.pickItem(cells.join('').includes(',') ? separators : [...separators, ',']));
+        return cells.join(
+          generator.pickItem(cells.join('').includes(',') ? separators : [...separators, ',']),
+        );
       })
       .join('\n');
 
@@ -81,12 +98,38 @@ it('reads typed rows whichever separator each line uses', () => {
 });
 
 it('returns only valid rows for arbitrary text', () => {
-  const fragments = ['\n', '\n', '\t', '\t', ',', ' ', '"', '\0', '-', '1', '250', '4,000', '1e9', '%', '台番', 'G数', '差枚', '機'];
+  const fragments = [
+    '\n',
+    '\n',
+    '\t',
+    '\t',
+    ',',
+    ' ',
+    '"',
+    '\0',
+    '-',
+    '1',
+    '250',
+    '4,000',
+    '1e9',
+    '%',
+    '台番',
+    'G数',
+    '差枚',
+    '機',
+  ];
   checkProperty(({ getInteger, pickItem }) => {
     const noise = Array.from({ length: getInteger(0, 150) }, () => pickItem(fragments)).join('');
     const { rows } = parseHallTable(pickItem(['', '台番\tG数\t差枚\n']) + noise);
     const invalidRows = rows.filter(
-      ({ unit, games, diff }) => !(unit >= 0 && unit <= MAX_UNIT_NUMBER && games >= 0 && games <= MAX_GAMES && Math.abs(diff) <= MAX_DIFF),
+      ({ unit, games, diff }) =>
+        !(
+          unit >= 0 &&
+          unit <= MAX_UNIT_NUMBER &&
+          games >= 0 &&
+          games <= MAX_GAMES &&
+          Math.abs(diff) <= MAX_DIFF
+        ),
     );
 
     expect(invalidRows).toEqual([]);

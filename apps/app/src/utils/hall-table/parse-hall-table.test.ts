@@ -21,17 +21,46 @@ describe('formats', () => {
     ['a table with a header', [HEADER, FIRST_LINE, SECOND_LINE]],
     [
       'a whole page',
-      ['HOME »東京都', '"全台データ', HEADER, FIRST_LINE, HEADER, SECOND_LINE, '☆サンプル機', '  1\t8/8(土) サンプル店\t東京都\t+1,220'],
+      [
+        'HOME »東京都',
+        '"全台データ',
+        HEADER,
+        FIRST_LINE,
+        HEADER,
+        SECOND_LINE,
+        '☆サンプル機',
+        '  1\t8/8(土) サンプル店\t東京都\t+1,220',
+      ],
     ],
     ['a selection that starts above a repeated header', [FIRST_LINE, HEADER, SECOND_LINE]],
-    ['model headings', ['台番号\tG数\t差枚', '◎マイジャグラーV', '101\t5,000\t+1,200', 'スマスロ 北斗の拳', '102\t2,000\t-300']],
+    [
+      'model headings',
+      [
+        '台番号\tG数\t差枚',
+        '◎マイジャグラーV',
+        '101\t5,000\t+1,200',
+        'スマスロ 北斗の拳',
+        '102\t2,000\t-300',
+      ],
+    ],
     [
       'a heading above each header',
-      ['マイジャグラーV', '台番,G数,差枚', '101,5000,1200', 'スマスロ 北斗の拳', '台番,差枚,G数', '102,-300,2000'],
+      [
+        'マイジャグラーV',
+        '台番,G数,差枚',
+        '101,5000,1200',
+        'スマスロ 北斗の拳',
+        '台番,差枚,G数',
+        '102,-300,2000',
+      ],
     ],
     [
       'CSV with quoted numbers and line breaks',
-      ['machine_number,machine_name,G,samai', '"\n0101\n",ﾏｲｼﾞｬｸﾞﾗｰV,"5,000","1,200"', '102,スマスロ 北斗の拳,2000,-300'],
+      [
+        'machine_number,machine_name,G,samai',
+        '"\n0101\n",ﾏｲｼﾞｬｸﾞﾗｰV,"5,000","1,200"',
+        '102,スマスロ 北斗の拳,2000,-300',
+      ],
     ],
     [
       'summaries around the units',
@@ -46,10 +75,19 @@ describe('formats', () => {
         '1\t30\t450\t3,500',
       ],
     ],
-    ['typed rows with spaces', ['101 マイジャグラーV 5,000G 1,200枚', '１０２　スマスロ　北斗の拳　２０００　ー３００']],
+    [
+      'typed rows with spaces',
+      ['101 マイジャグラーV 5,000G 1,200枚', '１０２　スマスロ　北斗の拳　２０００　ー３００'],
+    ],
     ['typed rows with commas', ['101, マイジャグラーV, 5,000, 1,200', '102, スマスロ 北斗の拳, 2,000, −300']],
-    ['typed rows with mixed separators', ['101、マイジャグラーV、5000、1200', '102 スマスロ 北斗の拳 2000 －300']],
-    ['a full-width thousands separator in CSV', ['101,マイジャグラーV,５，０００,１，２００', '102,スマスロ 北斗の拳,2000,-300']],
+    [
+      'typed rows with mixed separators',
+      ['101、マイジャグラーV、5000、1200', '102 スマスロ 北斗の拳 2000 －300'],
+    ],
+    [
+      'a full-width thousands separator in CSV',
+      ['101,マイジャグラーV,５，０００,１，２００', '102,スマスロ 北斗の拳,2000,-300'],
+    ],
   ])('reads %s without a warning', (_, lines) => {
     expect(parseLines(lines)).toMatchObject({ rows: EXPECTED_ROWS, warnings: [] });
   });
@@ -62,7 +100,10 @@ describe('formats', () => {
   });
 
   it('does not take 最大持玉 for diff or BB確率 for BB', () => {
-    const { rows } = parseLines(['台番号,累計スタート,BB確率,BB回数,RB回数,最大持玉', '478,4000,1/250.0,16,14,1100']);
+    const { rows } = parseLines([
+      '台番号,累計スタート,BB確率,BB回数,RB回数,最大持玉',
+      '478,4000,1/250.0,16,14,1100',
+    ]);
     expect(rows).toEqual([{ unit: 478, modelName: '', games: 4000, diff: null, big: 16, reg: 14 }]);
   });
 
@@ -74,10 +115,15 @@ describe('formats', () => {
   it.each([
     [true, 'マイジャグラーV'],
     [false, ''],
-  ])('when isModelName returns %s, the title above the header gives the model %j', (isModelName, expectedName) => {
-    const { rows } = parseLines(['マイジャグラーV', '台番,G数,差枚', '101,5000,1200'], { isModelName: () => isModelName });
-    expect(rows[0].modelName).toBe(expectedName);
-  });
+  ])(
+    'when isModelName returns %s, the title above the header gives the model %j',
+    (isModelName, expectedName) => {
+      const { rows } = parseLines(['マイジャグラーV', '台番,G数,差枚', '101,5000,1200'], {
+        isModelName: () => isModelName,
+      });
+      expect(rows[0].modelName).toBe(expectedName);
+    },
+  );
 });
 
 describe('without a header', () => {
@@ -87,11 +133,17 @@ describe('without a header', () => {
     ['its signs', [UNSIGNED_LINE, 'スマスロ 北斗の拳\t102\t-300\t2,000']],
     ['the payout rate', [FIRST_LINE]],
   ])('finds diff before games by %s, and says so', (_, lines) => {
-    expect(parseLines(lines)).toMatchObject({ rows: EXPECTED_ROWS.slice(0, lines.length), warnings: [{ code: 'inferredColumns' }] });
+    expect(parseLines(lines)).toMatchObject({
+      rows: EXPECTED_ROWS.slice(0, lines.length),
+      warnings: [{ code: 'inferredColumns' }],
+    });
   });
 
   it('says so when only the typed order tells games from diff', () => {
-    expect(parseLines(['101 マイジャグラーV 5000 1200'])).toMatchObject({ rows: [EXPECTED_ROWS[0]], warnings: [{ code: 'assumedColumns' }] });
+    expect(parseLines(['101 マイジャグラーV 5000 1200'])).toMatchObject({
+      rows: [EXPECTED_ROWS[0]],
+      warnings: [{ code: 'assumedColumns' }],
+    });
   });
 
   it('reads no row when nothing tells games from diff', () => {
@@ -99,7 +151,10 @@ describe('without a header', () => {
   });
 
   it('applies a corrected mapping', () => {
-    expect(parseLines([UNSIGNED_LINE], { columns: ['modelName', 'unit', 'diff', 'games'] })).toMatchObject({ rows: [EXPECTED_ROWS[0]], warnings: [] });
+    expect(parseLines([UNSIGNED_LINE], { columns: ['modelName', 'unit', 'diff', 'games'] })).toMatchObject({
+      rows: [EXPECTED_ROWS[0]],
+      warnings: [],
+    });
   });
 });
 
@@ -113,7 +168,9 @@ describe('warnings', () => {
     ['103,サンプル機,10,100,9,9', 'bonusesExceedGames'],
     ['101,サンプル機,4000,100', 'duplicateUnit'],
   ])('skips %j as %s', (line, reason) => {
-    expect(parseLines(['台番,機種,G数,差枚,BB,RB', '101,サンプル機,5000,-300,10,10', '', line])).toMatchObject({
+    expect(
+      parseLines(['台番,機種,G数,差枚,BB,RB', '101,サンプル機,5000,-300,10,10', '', line]),
+    ).toMatchObject({
       rows: [{ unit: 101, games: 5000 }],
       skippedLines: [{ lineNumber: 4, reason }],
       warnings: [{ rowCount: 1 }],
@@ -130,7 +187,9 @@ describe('warnings', () => {
   });
 
   it('asks for the columns when the header lacks games', () => {
-    expect(parseLines(['台番,機種,稼働,差枚', '101,サンプル機,5000,-300']).warnings).toEqual([{ code: 'missingColumns' }]);
+    expect(parseLines(['台番,機種,稼働,差枚', '101,サンプル機,5000,-300']).warnings).toEqual([
+      { code: 'missingColumns' },
+    ]);
   });
 });
 
