@@ -6,12 +6,13 @@ const mockEaseTo = jest.fn();
 
 jest.mock('./map-assets', () => ({ loadMapAssets: jest.fn() }));
 jest.mock('@maplibre/maplibre-react-native', () => {
-  const { Component, createElement } = require('react');
+  const { Component } = require('react');
+  const { View } = require('react-native');
   class NativeComponent extends Component {
     easeTo = mockEaseTo;
     getClusterExpansionZoom = () => Promise.resolve(11);
     render() {
-      return createElement('View', { testID: this.props.mapStyle ? 'map' : this.props.id, ...this.props });
+      return <View testID={this.props.mapStyle ? 'map' : this.props.id} {...this.props} />;
     }
   }
   return {
