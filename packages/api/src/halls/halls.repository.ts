@@ -50,6 +50,7 @@ export class HallsRepository {
     return rows;
   }
 
+  /** Inserts in address order, so that the matches of a place name share heap pages. */
   async upsertHalls(transaction: Queryable, halls: HallRecord[]): Promise<void> {
     const rows = halls.map((hall) => ({
       ...hall,
@@ -64,6 +65,7 @@ export class HallsRepository {
                 id text, name text, prefecture text, address text, lat double precision, lng double precision,
                 "openTime" text, "closeTime" text, "slotCount" integer, "pachinkoCount" integer,
                 "isLocationApproximate" boolean, source text, "searchName" text, "searchAddress" text)
+        ORDER BY address
            ON CONFLICT (id) DO UPDATE
           SET name = excluded.name, prefecture = excluded.prefecture, address = excluded.address,
               lat = excluded.lat, lng = excluded.lng,
