@@ -18,7 +18,7 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
     }),
     'POST /auth/sign-out': jest.fn(),
     'GET /me': jest.fn(() => user),
-    'PATCH /me': ({ body }) => Object.assign(user, body),
+    'PATCH /me': ({ body }) => (user = { ...user, ...body }),
     'DELETE /me': jest.fn(),
     'POST /sessions/import': jest.fn(({ body }) => ({
       sessions: sessions.uploadChanges(body.sessions),

@@ -16,7 +16,7 @@ export function useAccountRefresh(): void {
   const { user } = useAccount();
 
   useQuery({
-    queryKey: ['current-user', user?.id],
+    queryKey: ['current-user'],
     queryFn: async ({ signal }) => {
       updateAccountUser(await getCurrentUser({ signal }));
       return null;

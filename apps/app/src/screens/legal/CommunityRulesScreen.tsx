@@ -1,38 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalSection } from '@/components/legal/LegalSection';
-import { Notice, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import { LegalPage, type LegalSection } from '@/components/legal/LegalPage';
+import { Notice } from '@/components/ui';
 
-const SECTIONS = [
-  { key: 'respect', icon: 'heart', tone: 'primary' },
-  { key: 'photos', icon: 'camera', tone: 'info' },
-  { key: 'accuracy', icon: 'checkmark-circle', tone: 'success' },
-  { key: 'solicitation', icon: 'megaphone', tone: 'warning' },
-  { key: 'enforcement', icon: 'flag', tone: 'secondary' },
-] as const;
+const SECTIONS: LegalSection[] = [
+  { icon: 'heart', tone: 'primary', titleKey: 'legal.respectTitle', bodyKey: 'legal.respectBody' },
+  { icon: 'camera', tone: 'info', titleKey: 'legal.photosTitle', bodyKey: 'legal.photosBody' },
+  {
+    icon: 'checkmark-circle',
+    tone: 'success',
+    titleKey: 'legal.accuracyTitle',
+    bodyKey: 'legal.accuracyBody',
+  },
+  {
+    icon: 'megaphone',
+    tone: 'warning',
+    titleKey: 'legal.solicitationTitle',
+    bodyKey: 'legal.solicitationBody',
+  },
+  { icon: 'flag', tone: 'secondary', titleKey: 'legal.enforcementTitle', bodyKey: 'legal.enforcementBody' },
+];
 
 export function CommunityRulesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <ScreenHeader title={t('legal.rules')} />
-      <ScreenScrollView>
-        <Notice
-          tone="warning"
-          icon="alert-circle"
-          title={t('account.ageTitle')}
-          message={t('legal.ageRule')}
-        />
-        {SECTIONS.map(({ key, icon, tone }) => (
-          <LegalSection
-            key={key}
-            icon={icon}
-            tone={tone}
-            title={t(`legal.${key}Title`)}
-            body={t(`legal.${key}Body`)}
-          />
-        ))}
-      </ScreenScrollView>
-    </Screen>
+    <LegalPage title={t('legal.rules')} sections={SECTIONS}>
+      <Notice tone="warning" icon="alert-circle" title={t('account.ageTitle')} message={t('legal.ageRule')} />
+    </LegalPage>
   );
 }

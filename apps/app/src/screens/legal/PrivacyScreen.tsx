@@ -1,37 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalSection } from '@/components/legal/LegalSection';
+import { LegalPage, type LegalSection } from '@/components/legal/LegalPage';
 import { TrackingSwitch } from '@/components/settings/TrackingSwitch';
-import { Screen, ScreenHeader, ScreenScrollView, SectionTitle } from '@/components/ui';
+import { SectionTitle } from '@/components/ui';
 
-const SECTIONS = [
-  { key: 'guest', icon: 'phone-portrait', tone: 'success' },
-  { key: 'member', icon: 'person', tone: 'info' },
-  { key: 'public', icon: 'chatbubbles', tone: 'secondary' },
-  { key: 'location', icon: 'location', tone: 'success' },
-  { key: 'ai', icon: 'sparkles', tone: 'primary' },
-  { key: 'network', icon: 'shield-checkmark', tone: 'info' },
-  { key: 'deletion', icon: 'trash', tone: 'warning' },
-] as const;
+const SECTIONS: LegalSection[] = [
+  { icon: 'phone-portrait', tone: 'success', titleKey: 'legal.guestTitle', bodyKey: 'legal.guestBody' },
+  { icon: 'person', tone: 'info', titleKey: 'legal.memberTitle', bodyKey: 'legal.memberBody' },
+  { icon: 'chatbubbles', tone: 'secondary', titleKey: 'legal.publicTitle', bodyKey: 'legal.publicBody' },
+  { icon: 'location', tone: 'success', titleKey: 'legal.locationTitle', bodyKey: 'legal.locationBody' },
+  { icon: 'sparkles', tone: 'primary', titleKey: 'legal.aiTitle', bodyKey: 'legal.aiBody' },
+  { icon: 'shield-checkmark', tone: 'info', titleKey: 'legal.networkTitle', bodyKey: 'legal.networkBody' },
+  { icon: 'trash', tone: 'warning', titleKey: 'legal.deletionTitle', bodyKey: 'legal.deletionBody' },
+];
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <ScreenHeader title={t('legal.privacy')} />
-      <ScreenScrollView>
-        <TrackingSwitch />
-        <SectionTitle title={t('legal.dataHandling')} className="mt-2" />
-        {SECTIONS.map(({ key, icon, tone }) => (
-          <LegalSection
-            key={key}
-            icon={icon}
-            tone={tone}
-            title={t(`legal.${key}Title`)}
-            body={t(`legal.${key}Body`)}
-          />
-        ))}
-      </ScreenScrollView>
-    </Screen>
+    <LegalPage title={t('legal.privacy')} sections={SECTIONS}>
+      <TrackingSwitch />
+      <SectionTitle title={t('legal.dataHandling')} className="mt-2" />
+    </LegalPage>
   );
 }
