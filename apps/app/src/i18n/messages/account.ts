@@ -58,7 +58,7 @@ export const account = {
     es: 'Escribe una dirección como name@example.com',
   },
   emailFootnote: {
-    ja: '初めての方は無料のアカウントが作成されます（18歳以上）。メールアドレスは公開されません。',
+    ja: '初めての方は無料のアカウントが作成されます（18歳以上）。\nメールアドレスは公開されません。',
     en: 'New here? This creates a free account, for ages 18 and over. Your address is never shown to others.',
     'zh-Hans': '首次登录将创建免费账号（限18岁以上）。邮箱地址不会公开。',
     'zh-Hant': '首次登入會建立免費帳號（限18歲以上）。電子郵件地址不會公開。',
@@ -66,7 +66,7 @@ export const account = {
     es: '¿Primera vez? Se creará una cuenta gratuita, solo para mayores de 18 años. Nadie más verá tu correo.',
   },
   benefitSync: {
-    ja: '実戦記録をバックアップして、別の端末でも使える',
+    ja: '実戦記録を保存して、別の端末でも使える',
     en: 'Back up your sessions and use them on any phone',
     'zh-Hans': '备份实战记录，在其他设备上继续使用',
     'zh-Hant': '備份實戰紀錄，在其他裝置上繼續使用',
@@ -74,7 +74,7 @@ export const account = {
     es: 'Guarda tus sesiones y úsalas en cualquier móvil',
   },
   benefitPosts: {
-    ja: 'ホールの状況を投稿して、返信やいいねができる',
+    ja: 'ホールの状況を投稿・返信できる',
     en: 'Post from the hall, reply and like',
     'zh-Hans': '发布店内情况，回复和点赞',
     'zh-Hant': '發布店內情況，回覆和按讚',
@@ -82,7 +82,7 @@ export const account = {
     es: 'Publica desde la sala, responde y da me gusta',
   },
   benefitCards: {
-    ja: 'チェックインとミッションで限定カードを集められる',
+    ja: 'ミッションで限定カードを集められる',
     en: 'Collect limited cards with check-ins and missions',
     'zh-Hans': '通过签到和任务收集限定卡牌',
     'zh-Hant': '透過打卡和任務收集限定卡牌',
@@ -122,7 +122,7 @@ export const account = {
     es: 'Código de 6 cifras',
   },
   codeHint: {
-    ja: '有効期限は{{minutes}}分です。届かないときは迷惑メールもご確認ください。',
+    ja: '有効期限は{{minutes}}分です。\n届かないときは迷惑メールもご確認ください。',
     en: 'It is valid for {{minutes}} minutes. If it has not arrived, check your spam folder.',
     'zh-Hans': '{{minutes}}分钟内有效。如未收到，请查看垃圾邮件。',
     'zh-Hant': '{{minutes}}分鐘內有效。若未收到，請查看垃圾郵件。',

@@ -10,7 +10,7 @@ export const authErrors = {
     es: 'Esta cuenta está suspendida y no puede hacer esto.',
   },
   code_invalid: {
-    ja: 'コードが違います。いちばん新しいメールを確認してください。',
+    ja: 'コードが違います。最新のメールを確認してください。',
     en: 'That code is not right. Check the newest email.',
     'zh-Hans': '验证码不正确，请查看最新的邮件。',
     'zh-Hant': '驗證碼不正確，請查看最新的郵件。',

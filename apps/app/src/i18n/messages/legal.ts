@@ -256,7 +256,7 @@ export const legal = {
   },
   mapTitle: { ja: '地図', en: 'Map', 'zh-Hans': '地图', 'zh-Hant': '地圖', ko: '지도', es: 'Mapa' },
   mapBody: {
-    ja: '海岸線、地名、鉄道、地図の文字に次のデータを使っています。',
+    ja: '海岸線、地名、鉄道、地図の文字の出典です。',
     en: 'Coastlines, place names, railways and map lettering come from these sources.',
     'zh-Hans': '海岸线、地名、铁路和地图字体来自以下数据。',
     'zh-Hant': '海岸線、地名、鐵路和地圖字型來自以下資料。',

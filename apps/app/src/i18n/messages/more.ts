@@ -42,7 +42,7 @@ export const more = {
     es: 'Aún no hay imágenes',
   },
   noImagesBody: {
-    ja: '判別結果などで「{{button}}」をタップすると、ここに並びます。',
+    ja: '判別結果などで「{{button}}」をタップすると、\nここに並びます。',
     en: 'Tap “{{button}}” on an estimate and it will appear here.',
     'zh-Hans': '在判别结果中点按“{{button}}”，图片就会显示在这里。',
     'zh-Hant': '在判別結果中點一下「{{button}}」，圖片就會顯示在這裡。',
