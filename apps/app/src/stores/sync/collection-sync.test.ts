@@ -72,6 +72,14 @@ it('adds no storage write to a save', async () => {
   expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
 });
 
+it('lets other tasks run while it hashes many records', async () => {
+  for (let index = 0; index < 50; index += 1) await notes.save(buildNote('local', `id-${index}`));
+  const otherTask = jest.fn();
+  setTimeout(otherTask, 0);
+  await noteSync.cacheHashes();
+  expect(otherTask).toHaveBeenCalled();
+});
+
 it('uploads an edit made just before a restart', async () => {
   await notes.save(buildNote('local'));
   await restartApp();

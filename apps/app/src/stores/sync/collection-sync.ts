@@ -14,6 +14,8 @@ import {
 /** At up to 3 UTF-8 bytes per character, two batches fit in the server's 4 MB body limit. */
 const MAX_BATCH_LENGTH = 600_000;
 
+const HASHES_PER_TASK = 20;
+
 export type SyncOptions<Value extends { id: string }> = {
   /** An 'owner' collection whose ids are random UUIDs. */
   collection: RecordCollection<Value>;
@@ -53,6 +55,15 @@ export class CollectionSync<Value extends { id: string }> {
 
   subscribe(listener: () => void): () => void {
     return this.records.subscribe(listener);
+  }
+
+  /** Fills the hash cache in short tasks, so that the first getPendingIds after a launch does not block input. */
+  async cacheHashes(): Promise<void> {
+    const unhashedRecords = this.records.getAll().filter((record) => !this.hashes.has(record));
+    for (const [index, record] of unhashedRecords.entries()) {
+      this.getHash(record);
+      if ((index + 1) % HASHES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    }
   }
 
   /** Returns the ids whose edit or deletion the server has not confirmed. */

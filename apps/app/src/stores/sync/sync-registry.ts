@@ -2,7 +2,7 @@ import { CollectionSync, type SyncOptions } from './collection-sync';
 
 type RegisteredSync = Pick<
   CollectionSync<{ id: string }>,
-  'subscribe' | 'getPendingIds' | 'restoreMissingRecords' | 'exchangeChanges'
+  'subscribe' | 'cacheHashes' | 'getPendingIds' | 'restoreMissingRecords' | 'exchangeChanges'
 >;
 
 export const collectionSyncs: RegisteredSync[] = [];

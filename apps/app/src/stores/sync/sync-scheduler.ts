@@ -47,7 +47,10 @@ async function syncCollections(mode: SyncMode, signal: AbortSignal): Promise<voi
 }
 
 async function runSync(mode: SyncMode, signal: AbortSignal): Promise<void> {
-  if (signal.aborted || !getAccountUser()) return;
+  if (!getAccountUser()) return;
+  for (const collectionSync of collectionSyncs) await collectionSync.cacheHashes();
+  if (signal.aborted) return;
+
   let outcome: Partial<SyncStatus> = {};
   if (onlineManager.isOnline()) {
     syncStatusStore.setState({ isSyncing: true });
