@@ -63,9 +63,8 @@ test('a check-in leads through the socket toast, a claim and an opening to three
   await openApp('/halls/sample_shinjuku');
 
   await tapButton('missions.checkIn');
-  await page.getByText('Mission complete:').click();
-  await expect(page).toHaveURL('/cards');
-  await tapButton('missions.claim');
+  await expect(page.getByText('Mission complete:').first()).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Claim' }).first().click();
   await expect(page.getByText('Your pack is ready')).toBeVisible();
   for (const messageKey of [
     'cards.open',
@@ -75,6 +74,8 @@ test('a check-in leads through the socket toast, a claim and an opening to three
     'cards.done',
   ])
     await tapButton(messageKey);
+  await tapButton('common.back');
+  await page.getByRole('tab', { name: 'Cards' }).click();
 
   await expect(page.getByRole('button', { name: /[1-3] of 12 collected/ })).toBeVisible();
   expect(await listRows('owned_cards', member)).toHaveLength(3);

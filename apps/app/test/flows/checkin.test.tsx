@@ -97,7 +97,7 @@ it('disables check-in under the offline banner', async () => {
 it('asks a guest to sign in first', async () => {
   await renderHall({ user: undefined });
   await pressButton('Check in');
-  expect(await screen.findByLabelText(/Email/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
 it("omits another hall's mission", async () => {
