@@ -18,7 +18,7 @@ export const missions = {
     es: 'Ahora no hay misiones',
   },
   emptyBody: {
-    ja: '新しいミッションが始まると、ここに表示されます。',
+    ja: '次のミッションはここに表示されます。',
     en: 'New missions appear here when they start.',
     'zh-Hans': '新任务开始后会显示在这里。',
     'zh-Hant': '新任務開始後會顯示在這裡。',
