@@ -28,9 +28,10 @@ export const SCENES: Record<GuideStepId, Layer[]> = {
     ['medals', 180, 92, 1.2],
   ],
   'howToPlay.bet': [
-    ['machine', 104, 38, 2], ['highlight', 65, 59, 1.2], [{ text: 'BET' }, 65, 90], ['medals', 206, 58, 1.2],
+    ['machine', 150, 38, 2], ['highlight', 111, 57, 1.2], ['arrow', 68, 57], [{ text: 'BET' }, 36, 57],
+    ['medals', 36, 90],
   ],
-  'howToPlay.lever': [['machine', 140, 38, 2], ['highlight', 88, 78], ['arrow', 50, 78]],
+  'howToPlay.lever': [['machine', 140, 38, 2], ['arrow', 46, 78, 1.5]],
   'howToPlay.stop': [
     ['machine', 120, 34, 2], ['badge', 94, 102, 0.9], [{ text: '1' }, 94, 102], ['badge', 120, 102, 0.9],
     [{ text: '2' }, 120, 102], ['badge', 146, 102, 0.9], [{ text: '3' }, 146, 102],
@@ -54,11 +55,11 @@ export const SCENES: Record<GuideStepId, Layer[]> = {
   ],
   'cardUnits.side': [['machine', 88, 62], ['billAcceptor', 142, 62], ['allowed', 184, 34], ['card', 188, 80]],
   'cardUnits.count': [
-    ['billAcceptor', 52, 50, 2], ['highlight', 52, 60, 1.6], ['medals', 116, 60], ['arrow', 156, 60],
+    ['billAcceptor', 52, 50, 2], ['highlight', 52, 60, 2], ['medals', 116, 60], ['arrow', 156, 60],
     ['card', 200, 60, 1.2],
   ],
   'cardUnits.eject': [
-    ['billAcceptor', 70, 10, 2], ['highlight', 70, 50, 1.6], ['arrow', 124, 84], ['card', 178, 80, 1.5],
+    ['billAcceptor', 70, 10, 2], ['highlight', 70, 50, 2], ['arrow', 124, 84], ['card', 178, 80, 1.5],
   ],
   'cardUnits.refund': [['card', 44, 66], ['arrow', 88, 66], ['refundMachine', 136, 66], ['clock', 198, 42]],
   'prohibitedActs.damage': [['machine', 84, 62], ['impact', 166, 60, 1.2], ['prohibited', 166, 60, 1.2]],
@@ -77,7 +78,7 @@ export const SCENES: Record<GuideStepId, Layer[]> = {
   'holdingSeat.break': [
     ['player', 42, 80], ['staff', 86, 80], ['clock', 168, 46, 1.5], [{ text: '30–40 min' }, 168, 92],
   ],
-  'callingStaff.button': [['machine', 120, 160, 2], ['callPanel', 120, 34, 2], ['highlight', 152, 34, 1.8]],
+  'callingStaff.button': [['machine', 120, 160, 2], ['callPanel', 120, 34, 2], ['highlight', 152, 34, 2]],
   'callingStaff.finished': [['player', 86, 66, 1.45], ['crossedArms', 86, 70, 1.45], ['staff', 164, 80]],
   'callingStaff.sevens': [
     ['machine', 70, 62], ['sevens', 70, 62], ['staff', 178, 76, 0.8], ['prohibited', 178, 74, 1.2],
