@@ -1,4 +1,5 @@
 import { GUIDE_TOPIC_IDS } from '../../apps/app/src/constants/guide.ts';
+import { guide } from '../../apps/app/src/i18n/messages/guide.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { installSpeechEngine } from '../support/speech.ts';
 
@@ -24,7 +25,7 @@ test('guide topics', async ({ page, viewport, t, tapButton, openApp, captureScre
   }
 });
 
-test('buttons and phrases', async ({ page, t, tapButton, openApp, captureScreen }) => {
+test('buttons and phrases', async ({ page, tapButton, openApp, captureScreen }) => {
   await installSpeechEngine(page, []);
   await openApp('/guide');
   await tapButton('guide.buttons');
@@ -32,17 +33,17 @@ test('buttons and phrases', async ({ page, t, tapButton, openApp, captureScreen 
   await tapButton('common.back');
   await tapButton('guide.phrases');
   await captureScreen('guide-phrases');
-  await page.getByText(t('guide.phrase.finish')).click();
+  await page.getByText('計数をお願いします').click();
   await captureScreen('guide-phrase');
   await tapButton('guide.play');
   await captureScreen('guide-no-voice');
 });
 
-test('translation', async ({ page, context, t, tapButton, openApp, captureScreen }) => {
+test('translation', async ({ page, context, locale, t, tapButton, openApp, captureScreen }) => {
   await openApp('/guide/translate');
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen('guide-translate-empty');
-  await page.getByRole('textbox').fill(t('guide.phrase.isFree'));
+  await page.getByRole('textbox').fill(guide['phrase.isFree'][locale]);
   await page.route('**/ai/translate', (route) => route.abort(), { times: 1 });
   await tapButton('guide.translate');
   await captureScreen('guide-translate-error');

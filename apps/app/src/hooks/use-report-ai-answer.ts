@@ -1,6 +1,7 @@
 import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { reportAiAnswer, type AiReportRequest } from '@/api/generated/client';
 import { showToast } from '@/utils/toast';
 import { useErrorMessage } from './use-error-message';
@@ -15,7 +16,7 @@ export function useReportAiAnswer(onSent: () => void): AiAnswerReport {
       reportAiAnswer({ ...report, text: [...report.text].slice(0, MAX_REPORTED_ANSWER_LENGTH).join('') }),
     onSuccess: () => {
       onSent();
-      showToast('success', t('aiReports.sent'));
+      AccessibilityInfo.announceForAccessibility(t('aiReports.sent'));
     },
     onError: (error) => showToast('error', getErrorMessage(error)),
   });

@@ -11,20 +11,37 @@ type ReportAiAnswerButtonProps = { task: AiTask; text: string };
 export function ReportAiAnswerButton({ task, text }: ReportAiAnswerButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The text instead of a flag, because lists recycle this component for other answers.
+  const [reportedText, setReportedText] = useState<string>();
+  const isReported = reportedText === text;
+
+  function confirmReport(): void {
+    setReportedText(text);
+    setIsSheetOpen(false);
+  }
+
   return (
     <>
       <Pressable
         role="button"
-        aria-label={t('aiReports.title')}
+        aria-label={t(isReported ? 'aiReports.sent' : 'aiReports.title')}
+        disabled={isReported}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-11 min-w-11 flex-row items-center justify-center gap-1 self-end active:opacity-60"
       >
-        <Icon name="flag-outline" size={14} color="textTertiary" />
+        <Icon name={isReported ? 'checkmark' : 'flag-outline'} size={14} color="textTertiary" />
         <Text variant="caption" color="textTertiary">
-          {t('aiReports.report')}
+          {t(isReported ? 'aiReports.sent' : 'aiReports.report')}
         </Text>
       </Pressable>
-      {isSheetOpen && <ReportAiAnswerSheet task={task} text={text} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ReportAiAnswerSheet
+          task={task}
+          text={text}
+          onSent={confirmReport}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,12 +5,12 @@ import { AiReportReason, type AiTask } from '@/api/generated/client';
 import { BottomSheet, Button, OptionRow, Text } from '@/components/ui';
 import { useReportAiAnswer } from '@/hooks/use-report-ai-answer';
 
-type ReportAiAnswerSheetProps = { task: AiTask; text: string; onClose: () => void };
+type ReportAiAnswerSheetProps = { task: AiTask; text: string; onSent: () => void; onClose: () => void };
 
-export function ReportAiAnswerSheet({ task, text, onClose }: ReportAiAnswerSheetProps): ReactElement {
+export function ReportAiAnswerSheet({ task, text, onSent, onClose }: ReportAiAnswerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [reason, setReason] = useState<AiReportReason>('incorrect');
-  const { sendReport, isPending } = useReportAiAnswer(onClose);
+  const { sendReport, isPending } = useReportAiAnswer(onSent);
   const footer = (
     <Button
       label={t('aiReports.send')}

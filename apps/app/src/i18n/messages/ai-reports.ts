@@ -27,12 +27,12 @@ export const aiReports = {
     es: 'Enviar denuncia',
   },
   sent: {
-    ja: '報告を送りました',
+    ja: '報告済み',
     en: 'Report sent',
     'zh-Hans': '举报已提交',
     'zh-Hant': '已送出檢舉',
-    ko: '신고를 보냈습니다',
-    es: 'Denuncia enviada',
+    ko: '신고 완료',
+    es: 'Denunciada',
   },
   'reason.incorrect': {
     ja: '内容が間違っている',

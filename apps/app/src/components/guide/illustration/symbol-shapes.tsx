@@ -28,7 +28,9 @@ export const SYMBOL_SHAPES = {
   ),
   crossedArms: <Stroke d="M-11 5l20-17M11 5l-20-17" color={textPrimary} width={5} />,
   arrow: <Stroke d="M-10 0h20M3 -7l7 7-7 7" color={textPrimary} width={3} />,
-  highlight: <Rect x={-14} y={-8} width={28} height={16} rx={5} fill="none" stroke={textPrimary} strokeWidth={1.5} />,
+  highlight: (
+    <Rect x={-14} y={-8} width={28} height={16} rx={5} fill="none" stroke={textPrimary} strokeWidth={1.5} />
+  ),
   badge: <Circle r={12} fill={surfaceRaised} stroke={warning} strokeWidth={1.5} />,
   speechBubble: <Path d="M-9 9a15 13 0 1 1 7 3l-12 5z" fill={surfaceRaised} stroke={textTertiary} />,
   impact: <Path d="M0 -18l5 10 11-4-4 11 9 7-12 2-1 12-8-9-10 7 2-12-11-4 11-5z" fill={warning} />,
