@@ -11,10 +11,10 @@ export const STRONG_ROWS = [101, 102, 103].map((unit) => ({
   reg: 38,
 }));
 
-/** Units ending in 7 win, and so do two runs of adjacent units. */
+/** Units ending in 7 win, and so do three runs of adjacent units. */
 export const PATTERNED_ROWS = Array.from({ length: 80 }, (_, index) => {
   const unit = 101 + index;
-  const isStrong = unit % 10 === 7 || (unit >= 111 && unit <= 115) || (unit >= 150 && unit <= 154);
+  const isStrong = unit % 10 === 7 || [111, 131, 151].some((start) => unit >= start && unit < start + 5);
   return { unit, modelName: 'L東京喰種', games: 6000, diff: isStrong ? 3000 + unit * 3 : -900 };
 });
 
