@@ -1,4 +1,5 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
 import { AccessModule } from './access/access.module.ts';
 import { AdaptersModule, type ServerDependencies } from './adapters/adapters.module.ts';
 import { DatabaseModule } from './database/database.module.ts';
@@ -47,6 +48,7 @@ import { TranslationsModule } from './translations/translations.module.ts';
     PhotoJudgementsModule,
     PostsModule,
     RealtimeModule,
+    ScheduleModule.forRoot(),
     SyncModule,
     TranslationsModule,
   ],

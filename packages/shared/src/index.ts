@@ -1,6 +1,7 @@
 export * from './accounts.ts';
 export * from './ai-limits.ts';
 export * from './calm-chat.ts';
+export * from './catalog/analyze-model.ts';
 export * from './catalog/machine-model.ts';
 export * from './catalog/search-models.ts';
 export * from './checkins.ts';

@@ -1,7 +1,6 @@
 import multipart from '@fastify/multipart';
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import { ScheduleModule } from '@nestjs/schedule';
 import type { FastifyInstance } from 'fastify';
 import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
@@ -12,7 +11,7 @@ import { MediaService } from './media.service.ts';
 const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 
 @Module({
-  imports: [AccountDeletionModule, RateLimitsModule, ScheduleModule.forRoot()],
+  imports: [AccountDeletionModule, RateLimitsModule],
   controllers: [MediaController],
   providers: [MediaRepository, MediaService],
   exports: [MediaService],

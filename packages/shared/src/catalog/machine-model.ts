@@ -1,5 +1,3 @@
-export * from './analyze-model.ts';
-
 export type Counter = {
   key: string;
   labelJa: string;
