@@ -16,6 +16,7 @@ export function buildHall(id, distanceM, overrides) {
     slotCount: null,
     pachinkoCount: null,
     isLocationApproximate: false,
+    isClosed: false,
     ...overrides,
   };
 }

@@ -28,6 +28,9 @@ CREATE TABLE halls (
   slot_count integer CHECK (slot_count >= 0),
   pachinko_count integer CHECK (pachinko_count >= 0),
   is_location_approximate boolean NOT NULL DEFAULT false,
+  is_closed boolean NOT NULL DEFAULT false,
+  -- ConfirmationDates: the observation date of each approved fact. Imports keep these facts.
+  confirmation_dates jsonb NOT NULL DEFAULT '{}',
   source text,
   -- normalizeSearchText of name and of address.
   search_name text NOT NULL,
@@ -38,8 +41,8 @@ CREATE TABLE halls (
 
 CREATE INDEX halls_unit_vector_index ON halls USING gist (unit_vector);
 CREATE INDEX halls_ngrams_index ON halls USING gin (split_into_ngrams(search_text)) WITH (fastupdate = off);
-CREATE INDEX halls_address_index ON halls (address, id) INCLUDE (search_text);
-CREATE INDEX halls_prefecture_index ON halls (prefecture, address, id) INCLUDE (search_text);
+CREATE INDEX halls_address_index ON halls (address, id) INCLUDE (search_text) WHERE NOT is_closed;
+CREATE INDEX halls_prefecture_index ON halls (prefecture, address, id) INCLUDE (search_text) WHERE NOT is_closed;
 
 CREATE TABLE hall_models (
   hall_id text NOT NULL REFERENCES halls ON DELETE CASCADE,

@@ -15,6 +15,7 @@ import { CheckinsModule } from './checkins/checkins.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { ExplanationsModule } from './explanations/explanations.module.ts';
 import { HallAnalysesModule } from './hall-analyses/hall-analyses.module.ts';
+import { HallSuggestionsModule } from './hall-suggestions/hall-suggestions.module.ts';
 import { HallsModule } from './halls/halls.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MissionsModule } from './missions/missions.module.ts';
@@ -40,6 +41,7 @@ import { TranslationsModule } from './translations/translations.module.ts';
     ExplanationsModule,
     HallAnalysesModule,
     HallsModule,
+    HallSuggestionsModule,
     HealthModule,
     MediaModule,
     MissionsModule,

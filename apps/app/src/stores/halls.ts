@@ -16,6 +16,7 @@ const favoriteHallSchema: z.ZodType<Hall> = z.object({
   slotCount: z.number().nullable(),
   pachinkoCount: z.number().nullable(),
   isLocationApproximate: z.boolean(),
+  isClosed: z.boolean(),
 });
 
 /** Holds a copy of each hall, so that the list needs no connection. */

@@ -1,11 +1,13 @@
-import { parseNumber, PREFECTURE_LATIN_NAMES, PREFECTURES, type Prefecture } from '@rokuscope/shared';
+import {
+  JAPAN_BOUNDS,
+  MAX_MACHINE_COUNT,
+  parseNumber,
+  parseTime,
+  PREFECTURE_LATIN_NAMES,
+  PREFECTURES,
+  type Prefecture,
+} from '@rokuscope/shared';
 import { z } from 'zod';
-
-const MAX_MACHINE_COUNT = 9999;
-/** Halls write a closing time after midnight as, for example, 25:00. */
-const MAX_HOUR = 29;
-const TIME_PATTERN =
-  /^(?<prefix>午前|午後)?(?<hour>\d{1,2})(?:[:時](?<minute>[0-5]\d)(?::00|分)?|時)(?<suffix>am|pm)?$/i;
 
 /** `parseCell` returns undefined for an invalid value. */
 function createCellSchema<Value>(
@@ -28,17 +30,6 @@ function createDegreesCellSchema(min: number, max: number): z.ZodType<number, st
   });
 }
 
-/** Returns HH:MM. */
-export function parseTime(text: string): string | undefined {
-  const groups = TIME_PATTERN.exec(text.replaceAll(' ', ''))?.groups;
-  if (!groups) return undefined;
-  const period = groups.prefix ?? groups.suffix;
-  let hour = Number(groups.hour);
-  if (hour > (period ? 12 : MAX_HOUR)) return undefined;
-  if (period) hour = (hour % 12) + (/午後|pm/i.test(period) ? 12 : 0);
-  return `${String(hour % 24).padStart(2, '0')}:${groups.minute ?? '00'}`;
-}
-
 /** Accepts 東京都, 東京 and Tokyo. */
 export function parsePrefecture(text: string | undefined): Prefecture | undefined {
   return PREFECTURES.find((prefecture) =>
@@ -50,9 +41,9 @@ export function parsePrefecture(text: string | undefined): Prefecture | undefine
   );
 }
 
-export const latitudeCellSchema = createDegreesCellSchema(20, 46);
+export const latitudeCellSchema = createDegreesCellSchema(JAPAN_BOUNDS.minLat, JAPAN_BOUNDS.maxLat);
 
-export const longitudeCellSchema = createDegreesCellSchema(122, 154);
+export const longitudeCellSchema = createDegreesCellSchema(JAPAN_BOUNDS.minLng, JAPAN_BOUNDS.maxLng);
 
 export const timeCellSchema = createCellSchema('a time such as 10:00', parseTime);
 

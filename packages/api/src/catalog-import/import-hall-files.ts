@@ -1,5 +1,5 @@
 import type { Database, Queryable } from '../database/database.ts';
-import { HallsRepository } from '../halls/halls.repository.ts';
+import { HallsRepository, type InstalledModelRecord, type ListedHall } from '../halls/halls.repository.ts';
 import { ModelsRepository } from '../models/models.repository.ts';
 import type { ImportFile } from './import-file.ts';
 import { mergeHalls, type ImportedHall, type Precedence } from './merge-halls.ts';
@@ -20,6 +20,20 @@ export async function importHalls(
   const { addedHalls, updatedHalls } = mergeHalls(halls, listedHalls, precedence);
   await hallsRepository.upsertHalls(transaction, [...addedHalls, ...updatedHalls]);
   return `${halls.length} halls (${addedHalls.length} added, ${updatedHalls.length} updated)`;
+}
+
+function skipApprovedLists(
+  records: InstalledModelRecord[],
+  listedHalls: ListedHall[],
+): { importableRecords: InstalledModelRecord[]; skippedHallIds: string[] } {
+  const approvedHallIds = new Set(
+    listedHalls.filter((hall) => hall.confirmationDates.installedModels).map(({ id }) => id),
+  );
+  const importedHallIds = new Set(records.map(({ hallId }) => hallId));
+  return {
+    importableRecords: records.filter(({ hallId }) => !approvedHallIds.has(hallId)),
+    skippedHallIds: [...importedHallIds].filter((hallId) => approvedHallIds.has(hallId)),
+  };
 }
 
 /** Imports an operator's files in one transaction and returns the lines of a report. */
@@ -44,8 +58,14 @@ export async function importHallFiles(database: Database, files: HallFiles): Pro
     if (files.installedModels) {
       const listedHalls = await hallsRepository.listHallsForUpdate(transaction);
       const { records, warnings } = parseInstalledModelsCsv(files.installedModels, listedHalls, models);
-      await hallsRepository.replaceInstalledModels(transaction, records);
-      report.push(...warnings, `${files.installedModels.name}: ${records.length} installed models`);
+      const { importableRecords, skippedHallIds } = skipApprovedLists(records, listedHalls);
+      await hallsRepository.replaceInstalledModels(transaction, importableRecords);
+      const fileName = files.installedModels.name;
+      report.push(
+        ...warnings,
+        ...skippedHallIds.map((hallId) => `${fileName}: hall (${hallId}) keeps its approved list`),
+        `${fileName}: ${importableRecords.length} installed models`,
+      );
     }
     return report;
   });

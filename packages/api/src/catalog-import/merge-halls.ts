@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { HallRecord } from '../halls/halls.repository.ts';
+import type { HallRecord, ListedHall } from '../halls/halls.repository.ts';
 import { HallMatcher, hasSameName, hasSimilarName, isDuplicateEntry } from './hall-matcher.ts';
 
 export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
@@ -9,9 +9,9 @@ export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
 export type Precedence = 'imported' | 'listed';
 
 /** Stricter rules run first over the whole file, and a listed hall matches at most one entry. */
-function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): Map<ImportedHall, HallRecord> {
+function matchHalls(importedHalls: ImportedHall[], listedHalls: ListedHall[]): Map<ImportedHall, ListedHall> {
   const listedHallsById = new Map(listedHalls.map((hall) => [hall.id, hall]));
-  const matcher = new HallMatcher<HallRecord>();
+  const matcher = new HallMatcher<ListedHall>();
   for (const hall of listedHalls) matcher.add(hall);
 
   const lookups = [
@@ -20,7 +20,7 @@ function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): M
       (rule) => (hall: ImportedHall) => matcher.findNearestMatch(hall, rule),
     ),
   ];
-  const matches = new Map<ImportedHall, HallRecord>();
+  const matches = new Map<ImportedHall, ListedHall>();
   for (const findListedHall of lookups) {
     for (const hall of importedHalls) {
       const listedHall = !matches.has(hall) && findListedHall(hall);
@@ -32,8 +32,17 @@ function matchHalls(importedHalls: ImportedHall[], listedHalls: HallRecord[]): M
   return matches;
 }
 
-/** An unknown value never replaces a known one, nor an approximate position an exact one. */
-function mergeHall(listed: HallRecord, imported: ImportedHall, precedence: Precedence): HallRecord {
+function getApprovedValues({ confirmationDates, ...hall }: ListedHall): Partial<HallRecord> {
+  return {
+    ...(confirmationDates.hours && { openTime: hall.openTime, closeTime: hall.closeTime }),
+    ...(confirmationDates.slotCount && { slotCount: hall.slotCount }),
+    ...(confirmationDates.pachinkoCount && { pachinkoCount: hall.pachinkoCount }),
+    ...(confirmationDates.position && { lat: hall.lat, lng: hall.lng }),
+  };
+}
+
+/** Approved values are kept. An unknown value never replaces a known one, nor an approximate position an exact one. */
+function mergeHall(listed: ListedHall, imported: ImportedHall, precedence: Precedence): HallRecord {
   const [primary, secondary] = precedence === 'imported' ? [imported, listed] : [listed, imported];
   const { lat, lng, isLocationApproximate } =
     primary.isLocationApproximate && !secondary.isLocationApproximate ? secondary : primary;
@@ -52,6 +61,7 @@ function mergeHall(listed: HallRecord, imported: ImportedHall, precedence: Prece
     closeTime: primary.closeTime ?? secondary.closeTime,
     slotCount: primary.slotCount ?? secondary.slotCount,
     pachinkoCount: primary.pachinkoCount ?? secondary.pachinkoCount,
+    ...getApprovedValues(listed),
   };
   if (isDeepStrictEqual(hall, listed)) return listed;
   const sources = [listed, imported].flatMap(({ source }) => source?.split(';') ?? []);
@@ -66,7 +76,7 @@ function getHallId({ id, name, lat, lng }: ImportedHall): string {
 /** Returns the records to write; halls that the import does not change are left out. */
 export function mergeHalls(
   importedHalls: ImportedHall[],
-  listedHalls: HallRecord[],
+  listedHalls: ListedHall[],
   precedence: Precedence,
 ): { addedHalls: HallRecord[]; updatedHalls: HallRecord[] } {
   const matches = matchHalls(importedHalls, listedHalls);

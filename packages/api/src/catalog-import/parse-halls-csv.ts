@@ -1,4 +1,4 @@
-import { MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
+import { MAX_HALL_ADDRESS_LENGTH, MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
 import {
@@ -14,13 +14,13 @@ import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';
 import { createCellError, parseTable } from './parse-table.ts';
 
-const MAX_TEXT_LENGTH = 300;
+const MAX_SOURCE_LENGTH = 300;
 
 const rowSchema = z.object({
   id: catalogIdSchema.optional(),
   name: createTextSchema(1, MAX_HALL_NAME_LENGTH),
   prefecture: prefectureCellSchema.optional(),
-  address: createTextSchema(1, MAX_TEXT_LENGTH),
+  address: createTextSchema(1, MAX_HALL_ADDRESS_LENGTH),
   lat: latitudeCellSchema,
   lng: longitudeCellSchema,
   open_time: timeCellSchema.optional(),
@@ -28,7 +28,7 @@ const rowSchema = z.object({
   slot_count: countCellSchema.optional(),
   pachinko_count: countCellSchema.optional(),
   is_location_approximate: booleanCellSchema.default(false),
-  source: createTextSchema(1, MAX_TEXT_LENGTH).default('operator'),
+  source: createTextSchema(1, MAX_SOURCE_LENGTH).default('operator'),
 });
 
 const headerAliases = {

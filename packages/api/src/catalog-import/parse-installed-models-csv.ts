@@ -1,4 +1,9 @@
-import { getModelSearchNames, normalizeSearchText, type MachineModel } from '@rokuscope/shared';
+import {
+  getModelSearchNames,
+  MAX_INSTALLED_MODEL_NAME_LENGTH,
+  normalizeSearchText,
+  type MachineModel,
+} from '@rokuscope/shared';
 import { z } from 'zod';
 import type { InstalledModelRecord } from '../halls/halls.repository.ts';
 import type { Hall } from '../halls/halls.schemas.ts';
@@ -7,12 +12,10 @@ import { countCellSchema } from './cell.schemas.ts';
 import type { ImportFile } from './import-file.ts';
 import { createCellError, parseTable } from './parse-table.ts';
 
-const MAX_MODEL_NAME_LENGTH = 100;
-
 const rowSchema = z.object({
   hall_id: z.string().optional(),
   hall: z.string().optional(),
-  model: createTextSchema(1, MAX_MODEL_NAME_LENGTH),
+  model: createTextSchema(1, MAX_INSTALLED_MODEL_NAME_LENGTH),
   units: countCellSchema
     .refine((units) => units > 0, 'must be at least 1; delete the row of a removed model')
     .optional(),

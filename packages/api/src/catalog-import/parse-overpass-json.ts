@@ -1,7 +1,7 @@
-import { MAX_HALL_NAME_LENGTH, type Prefecture } from '@rokuscope/shared';
+import { MAX_HALL_NAME_LENGTH, parseTime, type Prefecture } from '@rokuscope/shared';
 import { z } from 'zod';
 import { createTextSchema } from '../http/common.schemas.ts';
-import { latitudeCellSchema, longitudeCellSchema, parsePrefecture, parseTime } from './cell.schemas.ts';
+import { latitudeCellSchema, longitudeCellSchema, parsePrefecture } from './cell.schemas.ts';
 import { HallMatcher, isDuplicateEntry } from './hall-matcher.ts';
 import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';

@@ -8,6 +8,8 @@ export type HallFilter = {
   /** Normalised terms, each of which must occur in the name or the address. */
   terms: string[];
   prefecture?: Prefecture;
+  /** A model that the hall must have installed. */
+  modelId?: string;
   /** Sorts by distance from `origin` instead of by address. */
   origin?: Coordinates;
   /** The id of the previous page's last hall. */
@@ -44,7 +46,7 @@ export class HallSearchRepository {
   }
 
   private async queryHalls(
-    { terms, prefecture, origin, cursor }: HallFilter,
+    { terms, prefecture, modelId, origin, cursor }: HallFilter,
     strategy: SearchStrategy,
   ): Promise<Hall[]> {
     const values: unknown[] = [];
@@ -53,8 +55,10 @@ export class HallSearchRepository {
     const sortKey = origin
       ? `unit_vector <-> get_unit_vector(${bindValue(origin.lat)}, ${bindValue(origin.lng)})`
       : 'address';
-    const conditions = ['true'];
+    const conditions = ['NOT is_closed'];
     if (prefecture) conditions.push(`prefecture = ${bindValue(prefecture)}`);
+    if (modelId)
+      conditions.push(`id IN (SELECT hall_id FROM hall_models WHERE model_id = ${bindValue(modelId)})`);
     if (cursor)
       conditions.push(
         `(${sortKey}, id) > (SELECT ${sortKey}, id FROM halls WHERE id = ${bindValue(cursor)})`,

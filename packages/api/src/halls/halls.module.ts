@@ -10,6 +10,6 @@ import { StationsService } from './stations.service.ts';
 @Module({
   controllers: [HallsController, StationsController],
   providers: [HallSearchRepository, HallsRepository, HallsService, StationsRepository, StationsService],
-  exports: [HallsService],
+  exports: [HallsRepository, HallsService],
 })
 export class HallsModule {}

@@ -1,16 +1,29 @@
 import { Injectable } from '@nestjs/common';
-import { normalizeSearchText } from '@rokuscope/shared';
+import { normalizeSearchText, type Coordinates } from '@rokuscope/shared';
 import { Database, type Queryable } from '../database/database.ts';
-import type { Hall, HallMarkerList, InstalledModel } from './halls.schemas.ts';
+import type { Hall, HallDetail, HallMarkerList, InstalledModel } from './halls.schemas.ts';
 
-export type HallRecord = Hall & { source: string | null };
+/** The values that an import writes. */
+export type HallRecord = Omit<Hall, 'isClosed'> & { source: string | null };
+
+export type ListedHall = HallRecord & Pick<HallDetail, 'isClosed' | 'confirmationDates'>;
+
+/** Has the keys of `confirmationDates`. */
+export type HallFacts = {
+  hours?: { openTime: string; closeTime: string };
+  slotCount?: number;
+  pachinkoCount?: number;
+  installedModels?: InstalledModel[];
+  position?: Coordinates;
+  isClosed?: boolean;
+};
 
 export type InstalledModelRecord = InstalledModel & { hallId: string };
 
 /** The select list of a `Hall`. */
 export const HALL_COLUMNS = `id, name, prefecture, address, lat, lng, open_time AS "openTime",
   close_time AS "closeTime", slot_count AS "slotCount", pachinko_count AS "pachinkoCount",
-  is_location_approximate AS "isLocationApproximate"`;
+  is_location_approximate AS "isLocationApproximate", is_closed AS "isClosed"`;
 
 @Injectable()
 export class HallsRepository {
@@ -25,27 +38,63 @@ export class HallsRepository {
 
   async listMarkers(): Promise<HallMarkerList['items']> {
     const { rows } = await this.database.query<HallMarkerList['items'][number]>(
-      'SELECT id, lat, lng FROM halls',
+      'SELECT id, lat, lng FROM halls WHERE NOT is_closed',
     );
     return rows;
   }
 
-  async listInstalledModels(hallId: string): Promise<InstalledModel[]> {
-    const { rows } = await this.database.query<InstalledModel>(
-      `SELECT model_id AS "modelId", model_name AS "modelName", units
-         FROM hall_models
-        WHERE hall_id = $1
-        ORDER BY units DESC NULLS LAST, model_name`,
-      [hallId],
+  async listHallDetails(hallIds: string[]): Promise<HallDetail[]> {
+    const { rows } = await this.database.query<HallDetail>(
+      `SELECT ${HALL_COLUMNS}, confirmation_dates AS "confirmationDates",
+              ARRAY(SELECT json_build_object('modelId', model_id, 'modelName', model_name, 'units', units)
+                      FROM hall_models
+                     WHERE hall_id = halls.id
+                     ORDER BY units DESC NULLS LAST, model_name) AS "installedModels"
+         FROM halls
+        WHERE id = ANY ($1)`,
+      [hallIds],
     );
     return rows;
+  }
+
+  /** Stores each defined fact, with `date` as its confirmation date. */
+  async confirmFacts(transaction: Queryable, hallId: string, facts: HallFacts, date: string): Promise<void> {
+    const { hours, slotCount, pachinkoCount, position, isClosed, installedModels } = facts;
+    const dates = Object.entries(facts).flatMap(([name, value]) =>
+      value === undefined ? [] : [[name, date]],
+    );
+    await transaction.query(
+      `UPDATE halls
+          SET open_time = coalesce($2, open_time), close_time = coalesce($3, close_time),
+              slot_count = coalesce($4, slot_count), pachinko_count = coalesce($5, pachinko_count),
+              lat = coalesce($6, lat), lng = coalesce($7, lng),
+              is_location_approximate = is_location_approximate AND $6 IS NULL,
+              is_closed = coalesce($8, is_closed), confirmation_dates = confirmation_dates || $9
+        WHERE id = $1`,
+      [
+        hallId,
+        hours?.openTime,
+        hours?.closeTime,
+        slotCount,
+        pachinkoCount,
+        position?.lat,
+        position?.lng,
+        isClosed,
+        JSON.stringify(Object.fromEntries(dates)),
+      ],
+    );
+    if (installedModels)
+      await this.replaceInstalledModels(
+        transaction,
+        installedModels.map((model) => ({ ...model, hallId })),
+      );
   }
 
   /** Blocks other writers of `halls`, but no reader, until `transaction` ends. */
-  async listHallsForUpdate(transaction: Queryable): Promise<HallRecord[]> {
+  async listHallsForUpdate(transaction: Queryable): Promise<ListedHall[]> {
     await transaction.query('LOCK TABLE halls IN SHARE ROW EXCLUSIVE MODE');
-    const { rows } = await transaction.query<HallRecord>(
-      `SELECT ${HALL_COLUMNS}, source FROM halls ORDER BY id`,
+    const { rows } = await transaction.query<ListedHall>(
+      `SELECT ${HALL_COLUMNS}, confirmation_dates AS "confirmationDates", source FROM halls ORDER BY id`,
     );
     return rows;
   }

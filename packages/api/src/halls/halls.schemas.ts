@@ -27,6 +27,7 @@ const hallSchema = z
     slotCount: z.int().nullable(),
     pachinkoCount: z.int().nullable(),
     isLocationApproximate: z.boolean(),
+    isClosed: z.boolean(),
   })
   .meta({ id: 'Hall' });
 
@@ -34,8 +35,20 @@ const installedModelSchema = z
   .object({ modelId: z.string().nullable(), modelName: z.string(), units: z.int().nullable() })
   .meta({ id: 'InstalledModel' });
 
+const confirmationDatesSchema = z
+  .object({
+    hours: z.iso.date(),
+    slotCount: z.iso.date(),
+    pachinkoCount: z.iso.date(),
+    installedModels: z.iso.date(),
+    position: z.iso.date(),
+    isClosed: z.iso.date(),
+  })
+  .partial()
+  .meta({ id: 'ConfirmationDates', description: 'The date on which a member observed each approved fact.' });
+
 export const hallDetailSchema = hallSchema
-  .extend({ installedModels: z.array(installedModelSchema) })
+  .extend({ installedModels: z.array(installedModelSchema), confirmationDates: confirmationDatesSchema })
   .meta({ id: 'HallDetail' });
 
 export const hallListSchema = z
@@ -50,7 +63,11 @@ export const hallMarkerListSchema = hallListSchema
   .extend({ items: z.array(hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' })) })
   .meta({ id: 'HallMarkerList' });
 
-const pageQuerySchema = z.object({ q: searchQuerySchema.optional(), cursor: catalogIdSchema.optional() });
+const pageQuerySchema = z.object({
+  q: searchQuerySchema.optional(),
+  modelId: catalogIdSchema.optional(),
+  cursor: catalogIdSchema.optional(),
+});
 
 export const hallSearchQuerySchema = pageQuerySchema.extend({ prefecture: prefectureSchema.optional() });
 

@@ -13,6 +13,10 @@ import type {
   NearbyHallsQuery,
 } from './halls.schemas.ts';
 
+function createNotFoundError(hallId: string): ApiError {
+  return new ApiError('not_found', `hallId (${hallId}) is not in the directory`);
+}
+
 @Injectable()
 export class HallsService {
   constructor(
@@ -22,16 +26,21 @@ export class HallsService {
 
   async getHall(hallId: string): Promise<Hall> {
     const hall = await this.hallsRepository.findHall(hallId);
-    if (!hall) throw new ApiError('not_found', `hallId (${hallId}) is not in the directory`);
+    if (!hall) throw createNotFoundError(hallId);
+    return hall;
+  }
+
+  /** Throws hall_closed for a hall that has closed down. */
+  async getOperatingHall(hallId: string): Promise<Hall> {
+    const hall = await this.getHall(hallId);
+    if (hall.isClosed) throw new ApiError('hall_closed', `Hall (${hallId}) is permanently closed`);
     return hall;
   }
 
   async getHallDetail(hallId: string): Promise<HallDetail> {
-    const [hall, installedModels] = await Promise.all([
-      this.getHall(hallId),
-      this.hallsRepository.listInstalledModels(hallId),
-    ]);
-    return { ...hall, installedModels };
+    const hall = (await this.hallsRepository.listHallDetails([hallId])).at(0);
+    if (!hall) throw createNotFoundError(hallId);
+    return hall;
   }
 
   searchHalls({ q = '', ...filter }: HallSearchQuery): Promise<HallList> {

@@ -36,3 +36,18 @@ it('restricts nearby halls to the matches of q', async () => {
   const { body } = await app.http.get('/halls/nearby').query({ lat: 35, lng: 139, q: 'とおくのみせ' });
   expect(body.items).toMatchObject([{ id, distanceM: 111_195 }]);
 });
+
+it.each([
+  ['/halls', 'tokyo-ghoul', {}],
+  ['/halls', 'monkey-turn-v', { q: 'テスト' }],
+  ['/halls/nearby', 'shin-hanabi', { lat: 35, lng: 139 }],
+])('restricts %s to the halls that have %s', async (path, modelId, query) => {
+  const { id: hallId } = await createHall(app);
+  await app.nest
+    .get(HallsRepository)
+    .replaceInstalledModels(app.database, [{ hallId, modelId, modelName: modelId, units: 1 }]);
+
+  const { body } = await app.http.get(path).query({ ...query, modelId });
+
+  expect(body.items).toMatchObject([{ id: hallId }]);
+});

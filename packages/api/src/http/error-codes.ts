@@ -1,6 +1,7 @@
 import { AI_ERROR_STATUSES } from '../ai/ai.errors.ts';
 import { AUTH_ERROR_STATUSES } from '../auth/auth.errors.ts';
 import { CARDS_ERROR_STATUSES } from '../cards/cards.errors.ts';
+import { HALLS_ERROR_STATUSES } from '../halls/halls.errors.ts';
 import { POSTS_ERROR_STATUSES } from '../posts/posts.errors.ts';
 
 /** The HTTP status of every error code. Each domain declares its codes in `<domain>.errors.ts`. */
@@ -16,6 +17,7 @@ export const ERROR_STATUSES = {
   ...AI_ERROR_STATUSES,
   ...AUTH_ERROR_STATUSES,
   ...CARDS_ERROR_STATUSES,
+  ...HALLS_ERROR_STATUSES,
   ...POSTS_ERROR_STATUSES,
 };
 

@@ -2,11 +2,13 @@ import type { ErrorCode } from '@/api/generated/client';
 import type { Message } from '../message';
 import { authErrors } from './auth-errors';
 import { cardsErrors } from './cards-errors';
+import { hallsErrors } from './halls-errors';
 import { postsErrors } from './posts-errors';
 
 export const errors = {
   ...authErrors,
   ...cardsErrors,
+  ...hallsErrors,
   ...postsErrors,
   network: {
     ja: 'サーバーに接続できません。通信状況を確認してください。',

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { Database, type Queryable } from '../database/database.ts';
+import { HallsRepository, type HallFacts } from '../halls/halls.repository.ts';
+import { ApiError } from '../http/api-error.ts';
+import { HallSuggestionsRepository, type SuggestionRecord } from './hall-suggestions.repository.ts';
+import type { HallChange, HallSuggestionList, NewHallChange } from './hall-suggestions.schemas.ts';
+import { HallSuggestionsService } from './hall-suggestions.service.ts';
+
+const PAGE_SIZE = 20;
+
+function createNotPendingError(suggestionId: string): ApiError {
+  return new ApiError('not_found', `suggestionId (${suggestionId}) is not pending`);
+}
+
+function getHallId({ change }: SuggestionRecord): string | undefined {
+  return change.kind === 'newHall' ? undefined : change.hallId;
+}
+
+function getFacts(change: HallChange): HallFacts {
+  switch (change.kind) {
+    case 'hours':
+      return { hours: change };
+    case 'machineCounts':
+      return { slotCount: change.slotCount, pachinkoCount: change.pachinkoCount };
+    case 'installedModels':
+      return { installedModels: change.installedModels };
+    case 'position':
+      return { position: change };
+    case 'closure':
+      return { isClosed: change.isClosed };
+    case 'newHall':
+      return { isClosed: false, position: change.accuracyM === null ? undefined : change };
+  }
+}
+
+@Injectable()
+export class SuggestionReviewService {
+  constructor(
+    private readonly database: Database,
+    private readonly hallsRepository: HallsRepository,
+    private readonly hallSuggestionsRepository: HallSuggestionsRepository,
+    private readonly hallSuggestionsService: HallSuggestionsService,
+  ) {}
+
+  /** Lists the oldest first. */
+  async listSuggestions(cursor = '0'): Promise<HallSuggestionList> {
+    const rows = await this.hallSuggestionsRepository.listSuggestions(cursor, PAGE_SIZE + 1);
+    const page = rows.slice(0, PAGE_SIZE);
+    const halls = await this.hallsRepository.listHallDetails(page.flatMap((row) => getHallId(row) ?? []));
+    return {
+      items: page.map((row) => ({ ...row, hall: halls.find(({ id }) => id === getHallId(row)) ?? null })),
+      nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].id : null,
+    };
+  }
+
+  async approveSuggestion(suggestionId: string): Promise<void> {
+    const suggestion = await this.hallSuggestionsRepository.findSuggestion(suggestionId);
+    if (!suggestion) throw createNotPendingError(suggestionId);
+    const { change, observedOn } = suggestion;
+    // The hall may have been added since it was suggested.
+    if (change.kind === 'newHall') await this.hallSuggestionsService.validateNewHall(change);
+
+    await this.database.runTransaction(async (transaction) => {
+      await this.closeSuggestion(transaction, suggestionId);
+      const hallId = change.kind === 'newHall' ? await this.addHall(transaction, change) : change.hallId;
+      await this.hallsRepository.confirmFacts(transaction, hallId, getFacts(change), observedOn);
+    });
+  }
+
+  rejectSuggestion(suggestionId: string): Promise<void> {
+    return this.closeSuggestion(this.database, suggestionId);
+  }
+
+  private async closeSuggestion(queryable: Queryable, suggestionId: string): Promise<void> {
+    if (!(await this.hallSuggestionsRepository.deleteSuggestion(queryable, suggestionId)))
+      throw createNotPendingError(suggestionId);
+  }
+
+  /** Returns the new hall's id. */
+  private async addHall(
+    transaction: Queryable,
+    { name, prefecture, address, lat, lng, accuracyM }: NewHallChange,
+  ): Promise<string> {
+    const id = `hall_${randomUUID()}`;
+    await this.hallsRepository.upsertHalls(transaction, [
+      {
+        id,
+        name,
+        prefecture,
+        address,
+        lat,
+        lng,
+        openTime: null,
+        closeTime: null,
+        slotCount: null,
+        pachinkoCount: null,
+        isLocationApproximate: accuracyM === null,
+        source: 'member',
+      },
+    ]);
+    return id;
+  }
+}
