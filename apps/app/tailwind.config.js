@@ -9,11 +9,6 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    fontFamily: {
-      sans: ['Inter', 'sans-serif'],
-      mono: ['JetBrains Mono', 'sans-serif'],
-      display: ['Fraunces', 'serif'],
-    },
     fontSize: {
       xs: ['12px', '17px'],
       sm: ['13px', '19px'],
@@ -24,6 +19,14 @@ module.exports = {
       '3xl': ['34px', '42px'],
       '4xl': ['68px', '82px'],
     },
-    extend: { borderRadius: { control: '14px', card: '16px' } },
+    extend: {
+      borderRadius: { control: '14px', card: '16px' },
+      // NativeWind's native preset extends sans and mono, which would override theme.fontFamily.
+      fontFamily: {
+        sans: ['Inter', 'sans-serif'],
+        mono: ['JetBrains Mono', 'sans-serif'],
+        display: ['Fraunces', 'serif'],
+      },
+    },
   },
 };

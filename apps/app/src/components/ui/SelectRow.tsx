@@ -13,7 +13,7 @@ export function SelectRow({ label, value, onPress }: SelectRowProps): ReactEleme
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
-      <Text variant="bodySmall" color="textSecondary">
+      <Text variant="bodySmall" color="textSecondary" className="shrink">
         {label}
       </Text>
       <Text variant="labelSmall" className="flex-1 text-right">

@@ -26,7 +26,7 @@ export function Stat({
         {label}
       </Text>
       <View className="flex-row items-center gap-1.5">
-        <Text variant={variant} color={color}>
+        <Text variant={variant} color={color} className="shrink">
           {value}
         </Text>
         {accessory}
