@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetOverlay } from './SheetOverlay';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -21,7 +23,7 @@ type BottomSheetProps = {
   hasUnsavedInput?: boolean;
 };
 
-/** Open while mounted. It skips the native transition, during which iOS cannot present the next sheet. */
+/** Open while mounted. */
 export function BottomSheet({
   title,
   onClose,
@@ -37,13 +39,7 @@ export function BottomSheet({
   useEffect(() => offset.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={onClose}
-    >
+    <SheetOverlay onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
@@ -66,18 +62,14 @@ export function BottomSheet({
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView
-              className="grow-0"
-              contentContainerClassName="gap-3 px-4 py-2"
-              keyboardShouldPersistTaps="handled"
-            >
+            <FormScrollView className="grow-0" contentContainerClassName="gap-3 px-4 py-2">
               {children}
-            </ScrollView>
+            </FormScrollView>
             {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </SheetOverlay>
   );
 }

@@ -49,7 +49,8 @@ export function NumberField({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      // In regions such as Spain, the iOS decimal pad has a comma and no full stop.
+      onChangeText={(text) => onChange(isDecimal ? text.replace(/,$/, '.') : text)}
       onBlur={onBlur}
       error={fieldState.error?.message}
       inputMode={isDecimal ? 'decimal' : 'numeric'}

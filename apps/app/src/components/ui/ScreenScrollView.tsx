@@ -1,14 +1,9 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 
 /** A screen's scrolling body, with the standard gutter and gap. Lists that grow use FlashList instead. */
-export function ScreenScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ScreenScrollView(props: FormScrollViewProps): ReactElement {
   return (
-    <ScrollView
-      className="flex-1"
-      contentContainerClassName="grow gap-3 px-4 pb-4 pt-1"
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    <FormScrollView className="flex-1" contentContainerClassName="grow gap-3 px-4 pb-4 pt-1" {...props} />
   );
 }

@@ -1,0 +1,55 @@
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { ScrollView, type FocusEvent, type HostInstance, type ScrollViewProps } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+
+/** Leaves room for a field's error message. */
+const FIELD_MARGIN = 32;
+
+export type FormScrollViewProps = ScrollViewProps & { ref?: Ref<ScrollView> };
+
+type Focus = { field: HostInstance; viewport: HostInstance };
+
+function scrollToField(scrollView: ScrollView, { field, viewport }: Focus): void {
+  const fieldRect = field.getBoundingClientRect();
+  const viewportRect = viewport.getBoundingClientRect();
+  const hiddenHeight = fieldRect.bottom + FIELD_MARGIN - viewportRect.bottom;
+  const distance = Math.min(hiddenHeight, fieldRect.top - viewportRect.top);
+  if (distance > 0) scrollView.scrollTo({ y: viewport.scrollTop + distance });
+}
+
+/**
+ * Scrolls the focused field into view after a KeyboardAvoidingView above it has shrunk the viewport.
+ * KeyboardAwareScrollView would add the keyboard's height a second time.
+ */
+export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const focusRef = useRef<Focus>(undefined);
+  useImperativeHandle(ref, () => scrollViewRef.current as ScrollView, []);
+
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      if (scrollViewRef.current && focusRef.current) scrollToField(scrollViewRef.current, focusRef.current);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function recordFocus(event: FocusEvent): void {
+    // A sheet's events also bubble to the scroll view of the screen that renders it.
+    event.stopPropagation();
+    focusRef.current = { field: event.target, viewport: event.currentTarget };
+  }
+
+  function clearFocus(): void {
+    focusRef.current = undefined;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onFocus={recordFocus}
+      onBlur={clearFocus}
+      {...props}
+    />
+  );
+}
