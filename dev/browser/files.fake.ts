@@ -20,4 +20,5 @@ export const browserFiles: FileAdapter = {
     localStorage.setItem(KEY_PREFIX + fileName, await readAsDataUrl(sourceUri)),
   getFileUri: (fileName) => localStorage.getItem(KEY_PREFIX + fileName) ?? '',
   deleteFile: (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
+  createUploadPart: async (uri) => (await fetch(uri)).blob(),
 };

@@ -16,5 +16,4 @@ export const browserSharing: SharingAdapter = {
     showShareDialog(Object.assign(new Image(), { src: uri, alt: title }));
   },
   shareLink: async (url, text) => showShareDialog(`${text}\n${url}`),
-  createUploadPart: async (uri) => (await fetch(uri)).blob(),
 };

@@ -10,6 +10,8 @@ export type FileAdapter = {
   storeFile(sourceUri: string, fileName: string): Promise<void>;
   getFileUri(fileName: string): string;
   deleteFile(fileName: string): void;
+  /** Returns the value that FormData sends as the JPEG file at `uri`. */
+  createUploadPart(uri: string): Promise<Blob>;
 };
 
 /** Some native modules return a bare path where others need a file URI. */
@@ -30,4 +32,6 @@ export const deviceFiles: FileAdapter = {
     const file = new File(Paths.document, fileName);
     if (file.exists) file.delete();
   },
+  // React Native's FormData takes this descriptor where the standard one takes a Blob.
+  createUploadPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
 };

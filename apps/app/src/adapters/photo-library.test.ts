@@ -1,7 +1,11 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { devicePhotoLibrary } from './photo-library';
 
-jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -20,4 +24,16 @@ it('returns at most limit photos', async () => {
   const assets = ['a', 'b', 'c'].map((uri) => ({ uri, width: 4, height: 3 }));
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
   expect(await devicePhotoLibrary.pickImages(2)).toEqual(assets.slice(0, 2));
+});
+
+it('saves an image with write-only access', async () => {
+  expect(await devicePhotoLibrary.saveImage('file:///a.png')).toBe('saved');
+  expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
+  expect(Asset.create).toHaveBeenCalledWith('file:///a.png');
+});
+
+it('saves no image without the permission', async () => {
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  expect(await devicePhotoLibrary.saveImage('file:///b.png')).toBe('denied');
+  expect(Asset.create).not.toHaveBeenCalledWith('file:///b.png');
 });

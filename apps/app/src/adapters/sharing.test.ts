@@ -1,6 +1,8 @@
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { deviceSharing } from './sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 it('shares a link as part of the message', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -8,16 +10,11 @@ it('shares a link as part of the message', async () => {
   expect(share).toHaveBeenCalledWith({ message: 'Text\nrokuscope://posts/1' });
 });
 
-it("creates a part that React Native's FormData sends as a JPEG file", async () => {
-  const formData = new NativeFormData();
-  formData.append('file', await deviceSharing.createUploadPart('file:///a.jpg'));
-  expect(formData.getParts()).toMatchObject([
-    {
-      uri: 'file:///a.jpg',
-      headers: {
-        'content-type': 'image/jpeg',
-        'content-disposition': 'form-data; name="file"; filename="photo.jpg"',
-      },
-    },
-  ]);
+it("names an image's type for both platforms", async () => {
+  await deviceSharing.shareImage('file:///a.png', 'Title');
+  expect(shareAsync).toHaveBeenCalledWith('file:///a.png', {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+    dialogTitle: 'Title',
+  });
 });

@@ -5,8 +5,6 @@ export type SharingAdapter = {
   /** Opens the share sheet with the PNG file at `uri`. */
   shareImage(uri: string, title: string): Promise<void>;
   shareLink(url: string, text: string): Promise<void>;
-  /** Returns the value that FormData sends as the JPEG file at `uri`. */
-  createUploadPart(uri: string): Promise<Blob>;
 };
 
 export const deviceSharing: SharingAdapter = {
@@ -16,6 +14,4 @@ export const deviceSharing: SharingAdapter = {
     // Android ignores the separate `url` option.
     await Share.share({ message: `${text}\n${url}` });
   },
-  // React Native's FormData takes this descriptor where the standard one takes a Blob.
-  createUploadPart: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,
 };

@@ -24,14 +24,14 @@ type DraftPublication = {
  */
 export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublication {
   const { t } = useTranslation();
-  const { files, sharing } = useAdapters();
+  const { files } = useAdapters();
   const queryClient = useQueryClient();
   const [uploadProgress, setUploadProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function uploadPhoto(photoIndex: number, signal: AbortSignal): Promise<string> {
-    const file = await sharing.createUploadPart(files.getFileUri(draft.photosLocal[photoIndex]));
+    const file = await files.createUploadPart(files.getFileUri(draft.photosLocal[photoIndex]));
     const { url } = await uploadMedia(
       { file },
       {

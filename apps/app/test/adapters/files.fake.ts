@@ -4,5 +4,6 @@ export function createFakeFiles() {
     storeFile: jest.fn(async () => {}),
     getFileUri: (fileName) => `file:///documents/${fileName}`,
     deleteFile: jest.fn(),
+    createUploadPart: jest.fn(async (uri) => uri),
   };
 }

@@ -2,6 +2,5 @@ export function createFakeSharing() {
   return {
     shareImage: jest.fn(async () => {}),
     shareLink: jest.fn(async () => {}),
-    createUploadPart: jest.fn(async (uri) => uri),
   };
 }
