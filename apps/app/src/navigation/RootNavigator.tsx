@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef, type ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { DEEP_LINK_PREFIX } from '@/constants/brand';
 import { COLORS } from '@/constants/theme';
 import { trackScreenView } from '@/stores/tracking';
@@ -67,6 +68,8 @@ const LINKING = {
   enabled: true,
   prefixes: [DEEP_LINK_PREFIX],
   config: { initialRouteName: 'Home' as const },
+  // The default has a timeout of 150 ms, which drops the link on a slow cold start.
+  getInitialURL: (): Promise<string | null> => Linking.getInitialURL(),
 };
 
 const THEME: Theme = {
