@@ -2,6 +2,7 @@ const { colors } = require('../src/constants/design-tokens.json');
 const { version } = require('../package.json');
 const usageDescriptions = require('./usage-descriptions.json');
 
+const APP_NAME = 'Rokuscope';
 const APPLICATION_ID = 'app.rokuscope';
 
 function defineFont(weight, fileName) {
@@ -29,7 +30,7 @@ const fonts = [
  * @type {import('expo/config').ExpoConfig}
  */
 module.exports = {
-  name: 'Rokuscope',
+  name: APP_NAME,
   slug: 'rokuscope',
   scheme: 'rokuscope',
   version,
@@ -39,7 +40,10 @@ module.exports = {
   backgroundColor: colors.background,
   icon: require.resolve('../assets/icon.png'),
   locales: Object.fromEntries(
-    Object.entries(usageDescriptions).map(([language, ios]) => [language, { ios }]),
+    Object.entries(usageDescriptions).map(([language, ios]) => [
+      language,
+      { ios, android: { app_name: ios.CFBundleDisplayName ?? APP_NAME } },
+    ]),
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -53,6 +57,10 @@ module.exports = {
       backgroundColor: colors.background,
     },
     permissions: ['android.permission.CAMERA'],
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   experiments: { reactCompiler: true },
   plugins: [
