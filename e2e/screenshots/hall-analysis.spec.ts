@@ -46,7 +46,7 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await tapButton('hallAnalysis.newAnalysis');
   await tapButton('hallAnalysis.analyze');
   await captureScreen('hall-analysis-input-empty');
-  await tapButton('hallAnalysis.date');
+  await tapButton('common.date');
   await captureScreen('hall-analysis-date');
   await tapButton('common.close');
   await tapButton('hallAnalysis.addRow');

@@ -25,7 +25,7 @@ export const test = base.extend({
   /** Returns the app's text for a message key in the project's locale. */
   t: async ({ locale }, use) => {
     await use((messageKey, values = {}) => {
-      const [feature, key] = messageKey.split('.');
+      const [feature, key] = messageKey.split(/\.(.+)/);
       return catalogs[feature][key][locale].replace(/{{(\w+)}}/g, (_, name) => values[name]);
     });
   },

@@ -4,14 +4,14 @@ import { deleteAccount } from '@/api/generated/client';
 import { removeAccount } from '@/stores/account-lifecycle';
 import { showToast } from '@/utils/toast';
 import { useAdapters } from './use-adapters';
-import { useErrorMessage } from './use-error-message';
+import { useErrorToast } from './use-error-toast';
 
 export const ACCOUNT_DELETION_KEY = ['account-deletion'];
 
 export function useAccountDeletion(): { confirmDeletion: () => void; isPending: boolean } {
   const { t } = useTranslation();
   const { secureStorage } = useAdapters();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationKey: ACCOUNT_DELETION_KEY,
     mutationFn: async () => {
@@ -19,7 +19,7 @@ export function useAccountDeletion(): { confirmDeletion: () => void; isPending: 
       await removeAccount(secureStorage);
     },
     onSuccess: () => showToast('success', t('account.deleted')),
-    onError: (error) => showToast('error', getErrorMessage(error)),
+    onError: (error) => showError(error),
   });
   return { confirmDeletion: mutate, isPending };
 }

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getErrorResponse } from '@/api/api-error';
 import { claimMissionReward, type OwnedPack } from '@/api/generated/client';
-import { showToast } from '@/utils/toast';
 import { refreshCardCollection } from './use-card-collection';
-import { useErrorMessage } from './use-error-message';
+import { useErrorToast } from './use-error-toast';
 import { markMissionSoldOut, refreshMissions } from './use-missions';
 
 type RewardClaim = { claimReward: () => void; isClaiming: boolean; isSoldOut: boolean };
@@ -14,7 +13,7 @@ function isSoldOutError(error: unknown): boolean {
 }
 
 export function useClaimReward(missionId: string, onClaimed: (pack: OwnedPack) => void): RewardClaim {
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => claimMissionReward(missionId),
     onSuccess: (pack) => {
@@ -23,7 +22,7 @@ export function useClaimReward(missionId: string, onClaimed: (pack: OwnedPack) =
     },
     onError: (claimError) => {
       if (isSoldOutError(claimError)) markMissionSoldOut(missionId);
-      else showToast('error', getErrorMessage(claimError));
+      else showError(claimError);
     },
     // A claim whose response was lost may still have succeeded.
     onSettled: () => void Promise.all([refreshMissions(), refreshCardCollection()]),

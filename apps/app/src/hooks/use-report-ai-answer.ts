@@ -3,14 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { reportAiAnswer, type AiReportRequest } from '@/api/generated/client';
-import { showToast } from '@/utils/toast';
-import { useErrorMessage } from './use-error-message';
+import { useErrorToast } from './use-error-toast';
 
 type AiAnswerReport = { sendReport: (report: AiReportRequest) => void; isPending: boolean };
 
 export function useReportAiAnswer(onSent: () => void): AiAnswerReport {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (report: AiReportRequest) =>
       reportAiAnswer({ ...report, text: [...report.text].slice(0, MAX_REPORTED_ANSWER_LENGTH).join('') }),
@@ -18,7 +17,7 @@ export function useReportAiAnswer(onSent: () => void): AiAnswerReport {
       onSent();
       AccessibilityInfo.announceForAccessibility(t('aiReports.sent'));
     },
-    onError: (error) => showToast('error', getErrorMessage(error)),
+    onError: (error) => showError(error),
   });
   return { sendReport: mutate, isPending };
 }

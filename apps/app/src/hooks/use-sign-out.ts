@@ -7,7 +7,7 @@ import { removeAccount } from '@/stores/account-lifecycle';
 import { countPendingChanges, requestSync } from '@/stores/sync/sync-scheduler';
 import { showToast } from '@/utils/toast';
 import { useAdapters } from './use-adapters';
-import { useErrorMessage } from './use-error-message';
+import { useErrorToast } from './use-error-toast';
 
 type SignOut = {
   /** Uploads pending changes, and signs out only when none remains. */
@@ -21,7 +21,7 @@ type SignOut = {
 export function useSignOut(): SignOut {
   const { t } = useTranslation();
   const { secureStorage } = useAdapters();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [unsyncedCount, setUnsyncedCount] = useState(0);
 
   const upload = useMutation({ mutationFn: () => requestSync('upload') });
@@ -33,7 +33,7 @@ export function useSignOut(): SignOut {
       revokeAuthToken({ headers }).catch(() => {});
     },
     onSuccess: () => showToast('success', t('account.signedOut')),
-    onError: (error) => showToast('error', getErrorMessage(error)),
+    onError: (error) => showError(error),
   });
 
   // A callback passed to mutate is skipped after unmounting, so closing the sheet cancels the sign-out.

@@ -2,12 +2,11 @@ import {
   estimateSettings,
   REACH_JUDGEMENTS,
   VERDICTS,
-  type PlaySessionSnapshot,
   type SlotModel,
 } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { snapshotSchema } from '@/utils/play-session/play-session';
+import { snapshotSchema, type LabelledSnapshot } from '@/utils/play-session/play-session';
 import { isSameSnapshot } from '@/utils/play-session/session-snapshot';
 import { RecordCollection } from './storage/record-collection';
 
@@ -40,7 +39,7 @@ export const estimateCollection = new RecordCollection({
 export function getOrCreateEstimate(
   sessionId: string,
   model: SlotModel,
-  snapshot: PlaySessionSnapshot,
+  snapshot: LabelledSnapshot,
 ): Estimate {
   const stored = estimateCollection
     .getAll()

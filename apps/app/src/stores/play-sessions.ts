@@ -1,10 +1,14 @@
+import { getTokyoDate } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
+import { getSessionDate } from '@/utils/balance/period';
 import {
   createPlaySession,
   playSessionSchema,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-session/play-session';
+import { getEndTime } from '@/utils/play-session/session-times';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { getAccountUser } from './account';
 import { removeSessionEstimates } from './estimates';
 import { RecordCollection } from './storage/record-collection';
@@ -17,10 +21,16 @@ export const playSessionCollection = new RecordCollection({
 
 playSessionCollection.addRemovalListener(removeSessionEstimates);
 
-export function startPlaySession(setup: PlaySessionSetup): PlaySession {
+export function findLatestSessionOfToday(): PlaySession | undefined {
+  const [latest] = sortNewestFirst(playSessionCollection.getAll(), ({ startedAt }) => startedAt);
+  return latest && getSessionDate(latest) === getTokyoDate(new Date()) ? latest : undefined;
+}
+
+export function startPlaySession(setup: PlaySessionSetup, investmentMedals = 0): PlaySession {
   const session = {
     ...createPlaySession(randomUUID(), setup, new Date().toISOString()),
     ownerId: getAccountUser()?.id ?? null,
+    investmentMedals,
   };
   void playSessionCollection.save(session);
   return session;
@@ -32,8 +42,8 @@ export function updatePlaySession(sessionId: string, changes: Partial<PlaySessio
     void playSessionCollection.save({ ...session, ...changes, updatedAt: new Date().toISOString() });
 }
 
-export function endPlaySession(sessionId: string): void {
-  updatePlaySession(sessionId, { status: 'ended', endedAt: new Date().toISOString() });
+export function endPlaySession(session: PlaySession): void {
+  updatePlaySession(session.id, { status: 'ended', endedAt: getEndTime(session, new Date()) });
 }
 
 export function resumePlaySession(sessionId: string): void {

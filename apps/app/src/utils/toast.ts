@@ -1,9 +1,19 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export type ToastType = 'success' | 'error' | 'info';
 
+const MIN_READING_TIME_MS = 1500;
+
+let latestToast: { params: ToastShowParams; shownAtMs: number } | undefined;
+
 export function showToast(type: ToastType, message: string, onPress?: () => void): void {
-  Toast.show({ type, text1: message, onPress });
+  latestToast = { params: { type, text1: message, onPress }, shownAtMs: Date.now() };
+  Toast.show(latestToast.params);
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A toast goes to the topmost host. When that host closes before the toast could be read, the next one shows it. */
+export function restoreUnreadToast(): void {
+  if (latestToast && Date.now() - latestToast.shownAtMs < MIN_READING_TIME_MS) Toast.show(latestToast.params);
 }

@@ -1,5 +1,6 @@
 import bundledModels from '@rokuscope/shared/data/models.json';
 import { screen } from '@testing-library/react-native';
+import { playSessionCollection } from '@/stores/play-sessions';
 import { buildPlaySession } from '../play-sessions';
 import { pressButton, renderApp, typeText } from '../render-app';
 import { renderSession } from '../render-session';
@@ -72,4 +73,28 @@ it('deletes a session after confirmation', async () => {
   await pressButton('Delete session');
   await pressButton('Delete');
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it("offers today's hall for the next session", async () => {
+  const session = buildPlaySession({ hallId: 'hall_a', hallName: 'Hall A' });
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v', records: { 'guest/play-sessions': [session] } });
+  expect(screen.getByRole('button', { name: /Hall A/ })).toBeOnTheScreen();
+});
+
+it('carries the payout to the next machine as medals spent', async () => {
+  await renderSession({ payout: 600 });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await pressButton(/carry the payout/);
+  await pressButton(/My Juggler V(?!I)/);
+  await pressButton('Start counting');
+  expect(screen.getByText('-¥12,000')).toBeOnTheScreen();
+});
+
+it('moves a session to an earlier date', async () => {
+  await renderSession({ status: 'ended', startedAt: '2020-03-10T03:00:00.000Z' });
+  await pressButton('Menu');
+  await pressButton('Change date');
+  await pressButton('March 2nd, 2020');
+  expect(playSessionCollection.getAll()).toMatchObject([{ startedAt: '2020-03-02T03:00:00.000Z' }]);
 });

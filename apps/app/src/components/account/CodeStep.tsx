@@ -7,6 +7,7 @@ import { getErrorResponse } from '@/api/api-error';
 import type { SignInResponse } from '@/api/generated/client';
 import { Button, IconBadge, ScreenFooter, ScreenScrollView, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useErrorToast } from '@/hooks/use-error-toast';
 import { useResendCountdown } from '@/hooks/use-resend-countdown';
 import { useCodeRequest, useCodeVerification } from '@/hooks/use-sign-in';
 import { showToast } from '@/utils/toast';
@@ -22,6 +23,7 @@ type CodeStepProps = {
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+const showError = useErrorToast();
   const codeRequest = useCodeRequest();
   const verification = useCodeVerification(email);
   const { remainingSeconds, restartCountdown } = useResendCountdown();
@@ -58,7 +60,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
         restartCountdown();
         showToast('success', t('account.codeResent'));
       },
-      onError: (error) => showToast('error', getErrorMessage(error)),
+      onError: (error) => showError(error),
     });
   }
 

@@ -5,7 +5,8 @@ import { getBalanceColor } from '@/components/play-session/BalanceText';
 import { Text } from '@/components/ui';
 import { getTranslucentColor } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCalendarDate, formatThousands } from '@/utils/balance/calendar';
+import { formatThousands } from '@/utils/balance/format-thousands';
+import { formatCalendarDate } from '@/utils/calendar';
 import { formatSignedYen } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 

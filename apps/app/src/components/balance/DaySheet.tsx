@@ -6,7 +6,7 @@ import { BalanceText } from '@/components/play-session/BalanceText';
 import { PlaySessionCard } from '@/components/play-session/PlaySessionCard';
 import { BottomSheet, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCalendarDate } from '@/utils/balance/calendar';
+import { formatCalendarDate } from '@/utils/calendar';
 import type { BalanceGroup } from '@/utils/balance/groups';
 
 type DaySheetProps = { day: BalanceGroup; onClose: () => void };

@@ -6,7 +6,7 @@ import { EstimateBasis } from '@/components/estimate/EstimateBasis';
 import { SettingColumns } from '@/components/estimate/SettingColumns';
 import { VerdictTag } from '@/components/estimate/VerdictTag';
 import { Card, IconBadge, Text } from '@/components/ui';
-import type { LabelledSnapshot } from '@/utils/play-session/session-snapshot';
+import type { LabelledSnapshot } from '@/utils/play-session/play-session';
 
 type LiveEstimateCardProps = {
   model: SlotModel;

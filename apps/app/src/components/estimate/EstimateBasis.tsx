@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
-import type { LabelledSnapshot } from '@/utils/play-session/session-snapshot';
+import type { LabelledSnapshot } from '@/utils/play-session/play-session';
 import { VERDICT_STYLES } from './VerdictTag';
 
 type EstimateBasisProps = { snapshot: LabelledSnapshot; estimate: SettingEstimate };

@@ -1,18 +1,17 @@
-import type { PlaySessionSnapshot, SlotModel } from '@rokuscope/shared';
+import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useFittedDistribution } from '@/hooks/use-fitted-distribution';
 import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import { getOrCreateEstimate } from '@/stores/estimates';
 import { saveHallTerms } from '@/stores/hall-terms';
 import { updatePlaySession } from '@/stores/play-sessions';
-import type { PlaySession } from '@/utils/play-session/play-session';
-import { findFittedDayCount } from '@/utils/play-session/session-snapshot';
+import type { LabelledSnapshot, PlaySession } from '@/utils/play-session/play-session';
 import { HallTendencyField, type TendencyChoice } from './HallTendencyField';
 
 type EstimateTendencyFieldProps = {
   session: PlaySession;
   model: SlotModel;
-  snapshot: PlaySessionSnapshot;
+  snapshot: LabelledSnapshot;
   onEstimate: (estimateId: string) => void;
 };
 
@@ -24,15 +23,15 @@ export function EstimateTendencyField({
   onEstimate,
 }: EstimateTendencyFieldProps): ReactElement {
   const offeredDistribution = useFittedDistribution(session.hallId, model) ?? session.fittedDistribution;
-  const label = useTendencyLabel(snapshot, findFittedDayCount(snapshot, session));
+  const label = useTendencyLabel(snapshot, snapshot.fittedDayCount);
 
   function changeTendency(choice: TendencyChoice): void {
     const hallTendency = choice === 'fitted' ? session.hallTendency : choice;
     const fittedDistribution = choice === 'fitted' ? offeredDistribution : null;
-    const settingDistribution = fittedDistribution?.shares;
+    const fit = { settingDistribution: fittedDistribution?.shares, fittedDayCount: fittedDistribution?.dayCount };
     updatePlaySession(session.id, { hallTendency, fittedDistribution });
     saveHallTerms({ ...session, hallTendency });
-    onEstimate(getOrCreateEstimate(session.id, model, { ...snapshot, hallTendency, settingDistribution }).id);
+    onEstimate(getOrCreateEstimate(session.id, model, { ...snapshot, hallTendency, ...fit }).id);
   }
 
   return (

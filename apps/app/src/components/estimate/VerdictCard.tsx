@@ -10,12 +10,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Stat, Tag, Text } from '@/components/ui';
-import { useRecord } from '@/hooks/use-records';
 import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import type { Estimate } from '@/stores/estimates';
-import { playSessionCollection } from '@/stores/play-sessions';
 import { formatPercent } from '@/utils/format-number';
-import { findFittedDayCount } from '@/utils/play-session/session-snapshot';
 import { VERDICT_STYLES } from './VerdictTag';
 
 type VerdictCardProps = { model: SlotModel; estimate: Estimate; deviceEstimate: SettingEstimate };
@@ -25,8 +22,7 @@ export function VerdictCard({ model, estimate, deviceEstimate }: VerdictCardProp
   const { verdict, probs, snapshot } = estimate;
   const { tone, icon } = VERDICT_STYLES[verdict];
   const typical = deviceEstimate.typicalHallEstimate;
-  const session = useRecord(playSessionCollection, estimate.sessionId);
-  const tendencyLabel = useTendencyLabel(snapshot, findFittedDayCount(snapshot, session));
+  const tendencyLabel = useTendencyLabel(snapshot, snapshot.fittedDayCount);
   return (
     <Card tone={tone} className="gap-1.5 p-4">
       <View className="flex-row flex-wrap items-center gap-x-2">

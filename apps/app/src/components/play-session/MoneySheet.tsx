@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -18,6 +19,7 @@ type MoneySheetProps = { session: PlaySession; endsSession?: boolean; onClose: (
 
 export function MoneySheet({ session, endsSession = false, onClose }: MoneySheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useForm<NumberFormValues>({
     defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),
   });
@@ -28,8 +30,14 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
     const amounts = parseNumberFields(values);
     updatePlaySession(session.id, amounts);
     if (session.status === 'active') saveHallTerms({ ...session, ...amounts });
-    if (endsSession) endPlaySession(session.id);
+    if (endsSession) endPlaySession(session);
     onClose();
+  }
+
+  function saveAndChangeMachine(values: NumberFormValues): void {
+    saveAmounts(values);
+    navigation.navigate('Home', undefined, { pop: true });
+    navigation.navigate('PlaySessionSetup', { previousSessionId: session.id });
   }
 
   function renderAddButton(name: string, step: number): ReactElement {
@@ -52,10 +60,12 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
       onClose={onClose}
       hasUnsavedInput={isDirty}
       footer={
+<>
+{endsSession && <Button variant="secondary" size="small" icon="swap-horizontal" label={t('playSessions.endAndMove')} onPress={form.handleSubmit(saveAndChangeMachine)} />}
         <Button
           label={t(endsSession ? 'playSessions.end' : 'common.save')}
           onPress={form.handleSubmit(saveAmounts)}
-        />
+        /></>
       }
     >
       <NumberField

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
+import { BottomSheet, CalendarSheet, ConfirmSheet, ListRow } from '@/components/ui';
 import { useModels } from '@/hooks/use-models';
 import { useOpenCompose } from '@/hooks/use-open-compose';
-import { deletePlaySession, resumePlaySession } from '@/stores/play-sessions';
+import { useTokyoDate } from '@/hooks/use-tokyo-date';
+import { deletePlaySession, resumePlaySession, updatePlaySession } from '@/stores/play-sessions';
+import { getSessionDate } from '@/utils/balance/period';
 import type { PlaySession } from '@/utils/play-session/play-session';
+import { moveToDate } from '@/utils/play-session/session-times';
 import { createSessionReport } from '@/utils/posts/session-report';
 import { MoneySheet } from './MoneySheet';
 
@@ -15,7 +18,8 @@ type PlaySessionMenuProps = { session: PlaySession; onClose: () => void; onDelet
 export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [step, setStep] = useState<'menu' | 'end' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'end' | 'date' | 'delete'>('menu');
+  const today = useTokyoDate();
   const models = useModels();
   const openCompose = useOpenCompose({ sessionId: session.id });
 
@@ -34,6 +38,11 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
     resumePlaySession(session.id);
   }
 
+  function changeDate(date: string): void {
+    onClose();
+    updatePlaySession(session.id, moveToDate(session, date));
+  }
+
   function deleteSession(): void {
     onClose();
     onDeleted?.();
@@ -42,6 +51,9 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
 
   if (step === 'end') {
     return <MoneySheet session={session} endsSession onClose={onClose} />;
+  }
+  if (step === 'date') {
+    return <CalendarSheet value={getSessionDate(session)} maxDate={today} onSelect={changeDate} onClose={onClose} />;
   }
   if (step === 'delete') {
     return (
@@ -63,6 +75,7 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
           <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
         )}
         <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
+        {session.status === 'ended' && <ListRow icon="calendar" title={t('playSessions.changeDate')} onPress={() => setStep('date')} />}
         {createSessionReport(session, models) && (
           <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />
         )}

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, ErrorState, Skeleton, Text } from '@/components/ui';
+import { BottomSheet, Button, QueryPlaceholder, Skeleton, Text } from '@/components/ui';
 import { APP_NAME, APP_VERSION } from '@/constants/brand';
 import { useContact } from '@/hooks/use-contact';
 import { showToast } from '@/utils/toast';
@@ -37,12 +37,10 @@ type ContactSheetProps = { onClose: () => void };
 
 export function ContactSheet({ onClose }: ContactSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { data, error, isPaused, refetch } = useContact();
-  const placeholder =
-    error || isPaused ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-56" />;
+  const contact = useContact();
   return (
     <BottomSheet title={t('more.contact')} onClose={onClose}>
-      {data ? <ContactDetails email={data.email} /> : placeholder}
+      {contact.data ? <ContactDetails email={contact.data.email} /> : <QueryPlaceholder queries={[contact]}><Skeleton className="h-56" /></QueryPlaceholder>}
     </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import type { ToastType } from '@/utils/toast';
+import { restoreUnreadToast, type ToastType } from '@/utils/toast';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -43,5 +43,6 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, in
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => restoreUnreadToast, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }

@@ -185,4 +185,10 @@ export const common = {
     ko: '최대 {{max}}자입니다(현재 {{length}}자)',
     es: 'El límite es de {{max}} caracteres (ahora {{length}})',
   },
+  "date": { ja: "日付", en: "Date", 'zh-Hans': "日期", 'zh-Hant': "日期", ko: "날짜", es: "Fecha" },
+  "previousMonth": { ja: "前の月", en: "Previous month", 'zh-Hans': "上个月", 'zh-Hant': "上個月", ko: "이전 달", es: "Mes anterior" },
+  "nextMonth": { ja: "次の月", en: "Next month", 'zh-Hans': "下个月", 'zh-Hant': "下個月", ko: "다음 달", es: "Mes siguiente" },
+  "discardInputTitle": { ja: "入力した内容を破棄しますか？", en: "Discard what you entered?", 'zh-Hans': "要放弃已输入的内容吗？", 'zh-Hant': "要捨棄已輸入的內容嗎？", ko: "입력한 내용을 버릴까요?", es: "¿Descartar lo que escribiste?" },
+  "discard": { ja: "破棄する", en: "Discard", 'zh-Hans': "放弃", 'zh-Hant': "捨棄", ko: "버리기", es: "Descartar" },
+  "keepEditing": { ja: "入力を続ける", en: "Keep editing", 'zh-Hans': "继续编辑", 'zh-Hant': "繼續編輯", ko: "계속 입력", es: "Seguir editando" },
 } satisfies MessageCatalog;

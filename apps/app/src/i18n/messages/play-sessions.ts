@@ -329,4 +329,6 @@ export const playSessions = {
   slotUnit: { ja: '枚', en: 'medals', 'zh-Hans': '枚', 'zh-Hant': '枚', ko: '매', es: 'fichas' },
   pachinkoUnit: { ja: '玉', en: 'balls', 'zh-Hans': '颗', 'zh-Hant': '顆', ko: '개', es: 'bolas' },
   slot: { ja: 'スロット', en: 'Slot', 'zh-Hans': '柏青嫂', 'zh-Hant': '柏青嫂', ko: '슬롯', es: 'Pachislot' },
+  "endAndMove": { ja: "終了して台移動（持ち越し）", en: "End and carry the payout to another machine", 'zh-Hans': "结束并带到下一台", 'zh-Hant': "結束並帶到下一台", ko: "종료하고 다른 기기로 이월", es: "Terminar y llevar el cobro a otra máquina" },
+  "changeDate": { ja: "日付を変更", en: "Change date", 'zh-Hans': "更改日期", 'zh-Hant': "變更日期", ko: "날짜 변경", es: "Cambiar la fecha" },
 } satisfies MessageCatalog;

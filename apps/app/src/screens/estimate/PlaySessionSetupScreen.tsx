@@ -5,13 +5,14 @@ import { MachinePicker } from '@/components/play-session/MachinePicker';
 import { PlaySessionForm } from '@/components/play-session/PlaySessionForm';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/use-models';
+import { useRecord } from '@/hooks/use-records';
 import { getHallTerms } from '@/stores/hall-terms';
-import { startPlaySession } from '@/stores/play-sessions';
+import { findLatestSessionOfToday, playSessionCollection, startPlaySession } from '@/stores/play-sessions';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-session/get-hall-reference';
-import { selectModel, type MachineSelection, type PlaySessionSetup } from '@/utils/play-session/play-session';
+import { getCarriedMedals, selectModel, type MachineSelection, type PlaySessionSetup } from '@/utils/play-session/play-session';
 
-type SetupParams = { modelId?: string; hallId?: string; hallName?: string };
+type SetupParams = { modelId?: string; hallId?: string; hallName?: string; previousSessionId?: string };
 
 function createInitialSetup(machine: MachineSelection, selectedHall: HallReference | null): PlaySessionSetup {
   const hall = { hallId: selectedHall?.id ?? null, hallName: selectedHall?.name ?? null };
@@ -32,7 +33,8 @@ export function PlaySessionSetupScreen({
   const navigation = useNavigation();
   const initialModel = useModel(params?.modelId);
   const [machine, setMachine] = useState(initialModel && selectModel(initialModel));
-  const [hall, setHall] = useState(getHallReference(params ?? {}));
+  const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
+  const [hall, setHall] = useState(() => getHallReference(params ?? {}) ?? getHallReference(previousSession ?? findLatestSessionOfToday() ?? {}));
 
   function reopenMachinePicker(selectedHall: HallReference | null): void {
     setHall(selectedHall);
@@ -40,7 +42,8 @@ export function PlaySessionSetupScreen({
   }
 
   function startSession(setup: PlaySessionSetup): void {
-    navigation.dispatch(StackActions.replace('PlaySession', { sessionId: startPlaySession(setup).id }));
+    const { id } = startPlaySession(setup, getCarriedMedals(previousSession, setup));
+    navigation.dispatch(StackActions.replace('PlaySession', { sessionId: id }));
   }
 
   return (

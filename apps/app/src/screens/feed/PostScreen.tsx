@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ContentMenu, type ContentMenuState } from '@/components/posts/ContentMenu';
 import { PostSkeleton } from '@/components/posts/PostSkeleton';
 import { PostThread } from '@/components/posts/PostThread';
-import { EmptyState, ErrorState, IconButton, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import { EmptyState, IconButton, QueryPlaceholder, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { usePost } from '@/hooks/use-posts';
 
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
   const { postId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: post, error, isPaused, refetch } = usePost(postId);
+  const postQuery = usePost(postId);
+  const post = postQuery.data;
   const [menu, setMenu] = useState<ContentMenuState>();
   const [translatedIds, setTranslatedIds] = useState<string[]>([]);
   const openMenu = (content: ContentMenuState['content']): void => setMenu({ content, step: 'menu' });
@@ -41,11 +42,10 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
         />
       );
     }
-    if (error || isPaused) return <ErrorState error={error} onRetry={refetch} />;
     return (
-      <ScreenScrollView>
+      <QueryPlaceholder queries={[postQuery]}><ScreenScrollView>
         <PostSkeleton rowCount={2} />
-      </ScreenScrollView>
+      </ScreenScrollView></QueryPlaceholder>
     );
   }
 

@@ -2,7 +2,7 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { isPlayed, MIN_PLAYED_ROWS } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '@/components/hall-analysis/DateField';
+import { DateField } from '@/components/ui/DateField';
 import { DiscardInputGuard } from '@/components/hall-analysis/DiscardInputGuard';
 import { TableEditor } from '@/components/hall-analysis/TableEditor';
 import { HallField } from '@/components/halls/HallField';

@@ -1,5 +1,6 @@
 import { buildPlaySession } from '../../../test/play-sessions';
-import { formatThousands, getCalendarWeeks } from './calendar';
+import { getCalendarWeeks } from '../calendar';
+import { formatThousands } from './format-thousands';
 import { accumulateBalance, groupSessions } from './groups';
 import { filterByPeriod, shiftPeriod } from './period';
 import { calculateDailyLoss, calculateTotals } from './totals';

@@ -1,4 +1,5 @@
 import { getTokyoDate, getTokyoDayRange } from '@rokuscope/shared';
+import { shiftMonth } from '@/utils/calendar';
 import type { PlaySession } from '@/utils/play-session/play-session';
 
 export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
@@ -21,9 +22,7 @@ export function getFirstDate({ unit, yearMonth }: Period): string {
 }
 
 export function shiftPeriod(period: Period, offset: number): Period {
-  const date = new Date(getFirstDate(period));
-  date.setUTCMonth(date.getUTCMonth() + offset * (period.unit === 'year' ? 12 : 1));
-  return { ...period, yearMonth: date.toISOString().slice(0, 7) };
+  return { ...period, yearMonth: shiftMonth(getFirstDate(period).slice(0, 7), offset * (period.unit === 'year' ? 12 : 1)) };
 }
 
 /** `end` is exclusive. UTC ISO strings are compared as text, so no session's time is parsed. */

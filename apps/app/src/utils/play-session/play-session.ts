@@ -12,6 +12,8 @@ export const snapshotSchema = checkpointSchema.extend({
   settingHintIds: z.array(z.string()).optional(),
   hallTendency: z.enum(HALL_TENDENCIES).optional(),
   settingDistribution: z.array(z.number().positive()).length(6).optional(),
+  /** Labels `settingDistribution`; it is no input of the estimate. */
+  fittedDayCount: countSchema.optional(),
 });
 
 const playCountsSchema = checkpointSchema.extend({
@@ -61,6 +63,7 @@ export const playSessionSchema = playSessionSetupSchema.extend({
   hallNotes: z.string(),
 });
 
+export type LabelledSnapshot = z.infer<typeof snapshotSchema>;
 export type HallTerms = z.infer<typeof hallTermsSchema>;
 export type PlayCounts = z.infer<typeof playCountsSchema>;
 export type PlaySessionSetup = z.infer<typeof playSessionSetupSchema>;
@@ -110,4 +113,10 @@ export function applySetup(session: PlaySession, setup: PlaySessionSetup): PlayS
     big: Math.max(session.big, big),
     reg: Math.max(session.reg, reg),
   };
+}
+
+/** Medals move only between machines of one hall and one rate. */
+export function getCarriedMedals(previous: PlaySession | undefined, setup: PlaySessionSetup): number {
+  const fields = ['hallId', 'machineKind', 'exchangeRate'] as const;
+  return previous && fields.every((field) => previous[field] === setup[field]) ? previous.payout : 0;
 }

@@ -8,10 +8,7 @@ import {
   type SlotModel,
 } from '@rokuscope/shared';
 import { hashKey } from '@tanstack/react-query';
-import type { PlayCounts, PlaySession } from './play-session';
-
-/** `fittedDayCount` labels `settingDistribution`; it is no input of the estimate. */
-export type LabelledSnapshot = PlaySessionSnapshot & { fittedDayCount?: number };
+import type { LabelledSnapshot, PlayCounts, PlaySession } from './play-session';
 
 export function getKoyakuStartGames(counts: PlayCounts, key: string): number {
   return Math.max(counts.koyakuStartGames[key] ?? 0, counts.startCounts.games);
@@ -39,23 +36,8 @@ export function createSessionSnapshot(session: PlaySession): LabelledSnapshot {
   };
 }
 
-function hashSnapshot(snapshot: LabelledSnapshot): string {
-  return hashKey([{ ...snapshot, fittedDayCount: undefined }]);
-}
-
-export function isSameSnapshot(left: PlaySessionSnapshot, right: PlaySessionSnapshot): boolean {
-  return hashSnapshot(left) === hashSnapshot(right);
-}
-
-/** A stored snapshot has no day count, so it is known only while `session` still uses the same distribution. */
-export function findFittedDayCount(
-  snapshot: PlaySessionSnapshot,
-  session: PlaySession | undefined,
-): number | undefined {
-  const fit = session?.fittedDistribution;
-  return fit?.shares.every((share, index) => share === snapshot.settingDistribution?.[index])
-    ? fit.dayCount
-    : undefined;
+export function isSameSnapshot(left: LabelledSnapshot, right: LabelledSnapshot): boolean {
+  return hashKey([left]) === hashKey([right]);
 }
 
 /** `model` is undefined for a machine without an estimate. */

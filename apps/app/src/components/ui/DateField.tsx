@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectRow } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { formatCalendarDate } from '@/utils/hall-analysis/format-statistics';
+import { formatCalendarDate } from '@/utils/calendar';
 import { CalendarSheet } from './CalendarSheet';
+import { SelectRow } from './SelectRow';
 
 type DateFieldProps = { value: string; onChange: (date: string) => void };
 
@@ -23,8 +23,8 @@ export function DateField({ value, onChange }: DateFieldProps): ReactElement {
   return (
     <>
       <SelectRow
-        label={t('hallAnalysis.date')}
-        value={formatCalendarDate(value, language)}
+        label={t('common.date')}
+        value={formatCalendarDate(value, 'PP (EEE)', language)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

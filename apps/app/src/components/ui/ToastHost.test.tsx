@@ -1,0 +1,21 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { showToast } from '@/utils/toast';
+import { ToastHost } from './ToastHost';
+
+jest.useFakeTimers();
+
+function Hosts({ hasSheet }) {
+  return (
+    <>
+      <ToastHost />
+      {hasSheet && <ToastHost />}
+    </>
+  );
+}
+
+it("keeps a toast that was shown just before its sheet's host closed", () => {
+  render(<Hosts hasSheet />);
+  act(() => showToast('success', 'Saved'));
+  screen.rerender(<Hosts hasSheet={false} />);
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
