@@ -8,6 +8,8 @@ import { useModels } from './use-models';
 export type HallTableInput = {
   text: string;
   changeText: (text: string) => void;
+  /** Keeps the rows read so far and starts on `text`. Returns false while one of them has no model. */
+  addPage: (text: string) => boolean;
   /** The model of the rows that name none. */
   modelName: string;
   changeModelName: (modelName: string) => void;
@@ -31,6 +33,8 @@ export function useHallTableInput(): HallTableInput {
     isModelName: (name) => matchModel(name) !== undefined,
   });
 
+  const table = amendHallTable(parsedTable, formRows, modelName.trim());
+
   function changeText(nextText: string): void {
     // A corrected mapping outlives edits, but not a change of the first line, which means another table.
     if (nextText.split('\n', 1)[0] !== text.split('\n', 1)[0]) setColumns(undefined);
@@ -38,16 +42,30 @@ export function useHallTableInput(): HallTableInput {
     setText(nextText);
   }
 
+  // Pages are parsed separately, so that one page's model name or heading never applies to the next.
+  function addPage(pageText: string): boolean {
+    if (table.rows.some((row) => row.modelName === '')) return false;
+    if (parsedTable.rows.length === 0) {
+      changeText(text.trim() === '' ? pageText : `${text}\n${pageText}`);
+      return true;
+    }
+    setFormRows(table.rows);
+    setModelName('');
+    changeText(pageText);
+    return true;
+  }
+
   return {
     text,
     changeText,
+    addPage,
     modelName,
     changeModelName: setModelName,
     changeColumns: setColumns,
     formRows,
     addFormRow: (row) => setFormRows([...formRows.filter(({ unit }) => unit !== row.unit), row]),
     removeFormRow: (unit) => setFormRows(formRows.filter((row) => row.unit !== unit)),
-    table: amendHallTable(parsedTable, formRows, modelName.trim()),
+    table,
     isEmpty: text.trim() === '' && formRows.length === 0,
   };
 }

@@ -47,6 +47,7 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
         <TableTextCard
           text={input.text}
           onChangeText={input.changeText}
+          onAddPage={input.addPage}
           onAddRow={() => setIsFormOpen(true)}
         />
         <TableWarnings warnings={warnings} />

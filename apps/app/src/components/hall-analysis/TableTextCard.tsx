@@ -10,16 +10,16 @@ import { showToast } from '@/utils/toast';
 const MAX_EDITABLE_LENGTH = 4000;
 const MAX_INPUT_HEIGHT = 168;
 
-type TableTextCardProps = { text: string; onChangeText: (text: string) => void; onAddRow: () => void };
+type TableTextCardProps = { text: string; onChangeText: (text: string) => void; onAddPage: (text: string) => boolean; onAddRow: () => void };
 
-export function TableTextCard({ text, onChangeText, onAddRow }: TableTextCardProps): ReactElement {
+export function TableTextCard({ text, onChangeText, onAddPage, onAddRow }: TableTextCardProps): ReactElement {
   const { t } = useTranslation();
 
-  /** Appends, because some sites have one page per model. */
+  /** Adds to what is there, because some sites have one page per model. */
   async function pasteText(): Promise<void> {
     const pastedText = await getStringAsync().catch(() => '');
     if (pastedText.trim() === '') showToast('info', t('hallAnalysis.clipboardEmpty'));
-    else onChangeText(text.trim() === '' ? pastedText : `${text}\n${pastedText}`);
+    else if (!onAddPage(pastedText)) showToast('info', t('hallAnalysis.nameModelFirst'));
   }
 
   return (
