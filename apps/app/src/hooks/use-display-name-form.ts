@@ -4,10 +4,11 @@ import {
   DISPLAY_NAME_MIN_LENGTH,
   isPrintableName,
 } from '@rokuscope/shared';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { updateProfile, type ProfileUpdate } from '@/api/generated/client';
+import { POSTS_KEY } from '@/api/post-cache';
 import type { TextFieldProps } from '@/components/ui';
 import { updateAccountUser } from '@/stores/account-lifecycle';
 import { useErrorMessage } from './use-error-message';
@@ -24,6 +25,7 @@ type DisplayNameForm = {
 export function useDisplayNameForm(currentName: string, onSaved: () => void): DisplayNameForm {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const queryClient = useQueryClient();
   const { control, handleSubmit, setError } = useForm<ProfileUpdate>({
     defaultValues: { displayName: currentName },
   });
@@ -41,7 +43,10 @@ export function useDisplayNameForm(currentName: string, onSaved: () => void): Di
   });
   const { mutate, isPending } = useMutation({
     mutationFn: (update: ProfileUpdate) => updateProfile(update),
-    onSuccess: updateAccountUser,
+    onSuccess: (user) => {
+      void queryClient.invalidateQueries({ queryKey: POSTS_KEY });
+      return updateAccountUser(user);
+    },
     onError: (error) => setError('displayName', { message: getErrorMessage(error) }),
   });
 

@@ -25,20 +25,26 @@ export function useHallSetup(
   const [fit, setFit] = useState<FittedDistribution | 'latest' | null>(
     isNew ? 'latest' : initialSetup.fittedDistribution,
   );
+  const [isTendencyChosen, setIsTendencyChosen] = useState(false);
   const latestFit = useFittedDistribution(hall.hallId, model);
   const fittedDistribution = fit === 'latest' ? latestFit : fit;
   const offeredDistribution = latestFit ?? fittedDistribution;
 
   function changeHall(nextHall: HallReference | null): HallTerms {
     const hallId = nextHall?.id ?? null;
-    const terms = getHallTerms({ hallId, machineKind: initialSetup.machineKind });
+    const key = { hallId, machineKind: initialSetup.machineKind };
+    // A session that is already under way keeps its own terms at a hall that has none stored.
+    const terms = getHallTerms(key, isNew ? undefined : initialSetup);
     setHall({ hallId, hallName: nextHall?.name ?? null });
-    setHallTendency(terms.hallTendency);
-    setFit('latest');
+    if (!isTendencyChosen) {
+      setHallTendency(terms.hallTendency);
+      setFit('latest');
+    }
     return terms;
   }
 
   function changeTendency(choice: HallTendency | 'fitted'): void {
+    setIsTendencyChosen(true);
     setFit(choice === 'fitted' ? offeredDistribution : null);
     if (choice !== 'fitted') setHallTendency(choice);
   }

@@ -65,6 +65,6 @@ export function saveDraft(draft: Draft, changes?: Partial<Draft>): Promise<boole
   return draftCollection.save({ ...getCurrentDraft(draft), ...changes, updatedAt: new Date().toISOString() });
 }
 
-export function hasDraftContent({ text, photosLocal }: Draft): boolean {
-  return text.trim() !== '' || photosLocal.length > 0;
+export function hasDraftContent({ text, photosLocal, playReport }: Draft): boolean {
+  return text.trim() !== '' || photosLocal.length > 0 || playReport !== null;
 }

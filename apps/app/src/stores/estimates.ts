@@ -1,9 +1,4 @@
-import {
-  estimateSettings,
-  REACH_JUDGEMENTS,
-  VERDICTS,
-  type SlotModel,
-} from '@rokuscope/shared';
+import { estimateSettings, REACH_JUDGEMENTS, VERDICTS, type SlotModel } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { snapshotSchema, type LabelledSnapshot } from '@/utils/play-session/play-session';

@@ -1,4 +1,4 @@
-import { DEFAULT_MEDAL_RATES } from '@rokuscope/shared';
+import { DEFAULT_MEDAL_RATES, getTokyoDate } from '@rokuscope/shared';
 import { z } from 'zod';
 import {
   hallTermsSchema,
@@ -25,11 +25,13 @@ function getRecordId({ hallId, machineKind }: HallTermsKey): string {
   return `${hallId ?? 'no-hall'}:${machineKind}`;
 }
 
-/** Returns the rates and tendency last used at a hall. */
-export function getHallTerms(key: HallTermsKey): HallTerms {
-  return hallTermsSchema.parse(hallTermsCollection.get(getRecordId(key)) ?? DEFAULT_TERMS[key.machineKind]);
+/** Returns the rates and tendency last used at a hall, or `fallback` on a first visit. */
+export function getHallTerms(key: HallTermsKey, fallback = DEFAULT_TERMS[key.machineKind]): HallTerms {
+  return hallTermsSchema.parse(hallTermsCollection.get(getRecordId(key)) ?? fallback);
 }
 
-export function saveHallTerms(session: HallTermsKey & HallTerms): void {
+/** Ignores a session of an earlier day, whose terms may be out of date. */
+export function saveHallTerms(session: HallTermsKey & HallTerms & { startedAt?: string }): void {
+  if (session.startedAt && getTokyoDate(new Date(session.startedAt)) !== getTokyoDate(new Date())) return;
   void hallTermsCollection.save({ id: getRecordId(session), ...hallTermsSchema.parse(session) });
 }

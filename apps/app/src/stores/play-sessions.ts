@@ -47,7 +47,7 @@ export function endPlaySession(session: PlaySession): void {
 }
 
 export function resumePlaySession(sessionId: string): void {
-  updatePlaySession(sessionId, { status: 'active', endedAt: null });
+  updatePlaySession(sessionId, { status: 'active' });
 }
 
 export function deletePlaySession(sessionId: string): void {

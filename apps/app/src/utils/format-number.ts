@@ -40,3 +40,11 @@ export function formatPreciseRate(denominator: number): string {
   if (!Number.isFinite(denominator)) return NO_VALUE;
   return `1/${denominator.toFixed(denominator < FREQUENT_DENOMINATOR ? 2 : 1)}`;
 }
+
+export function formatGames(games: number): string {
+  return `${formatNumber(Math.round(games))}G`;
+}
+
+export function formatPayoutRate(payoutRate: number | null): string {
+  return payoutRate === null ? NO_VALUE : formatPercent(payoutRate / 100, 1);
+}

@@ -77,7 +77,10 @@ it('deletes a session after confirmation', async () => {
 
 it("offers today's hall for the next session", async () => {
   const session = buildPlaySession({ hallId: 'hall_a', hallName: 'Hall A' });
-  await renderApp({ path: 'sessions/new?modelId=my-juggler-v', records: { 'guest/play-sessions': [session] } });
+  await renderApp({
+    path: 'sessions/new?modelId=my-juggler-v',
+    records: { 'guest/play-sessions': [session] },
+  });
   expect(screen.getByRole('button', { name: /Hall A/ })).toBeOnTheScreen();
 });
 
@@ -97,4 +100,31 @@ it('moves a session to an earlier date', async () => {
   await pressButton('Change date');
   await pressButton('March 2nd, 2020');
   expect(playSessionCollection.getAll()).toMatchObject([{ startedAt: '2020-03-02T03:00:00.000Z' }]);
+});
+
+it('keeps the typed setup when the machine is changed', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await typeText('Total games', '1200');
+  await pressButton('Change');
+  await pressButton(/Funky Juggler/);
+  expect(screen.getByLabelText('Total games')).toHaveDisplayValue('1200');
+});
+
+it('asks which totals apply when start counts are added after play', async () => {
+  await renderSession({ games: 3000, big: 12, reg: 10 });
+  await pressButton('Menu');
+  await pressButton('Edit session details');
+  await typeText('Total games', '500');
+  await pressButton('Save');
+  await pressButton(/3,500G/, 'radio');
+  expect(screen.getByText('3,500')).toBeOnTheScreen();
+});
+
+it('confirms pending taps with the final game count when a session ends', async () => {
+  await renderSession({ games: 3000, koyaku: { grape: 530 }, pendingKoyaku: { grape: 17 } });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await typeText('Total games', '3100');
+  await pressButton('End session');
+  expect(playSessionCollection.getAll()[0].pendingKoyaku).toEqual({});
 });

@@ -23,7 +23,7 @@ type CodeStepProps = {
 export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-const showError = useErrorToast();
+  const showError = useErrorToast();
   const codeRequest = useCodeRequest();
   const verification = useCodeVerification(email);
   const { remainingSeconds, restartCountdown } = useResendCountdown();

@@ -44,6 +44,18 @@ export function AiReportQueue(): ReactElement {
   const { t } = useTranslation();
   const list = useAiReports();
   return (
-    <PagedList list={list} renderItem={(report) => <AiReportCard report={report} />} skeleton={<Skeleton className="mt-3 h-40" />} emptyState={<EmptyState icon="checkmark-done" tone="success" title={t('aiReports.emptyTitle')} message={t('aiReports.emptyBody')} />} />
+    <PagedList
+      list={list}
+      renderItem={(report) => <AiReportCard report={report} />}
+      skeleton={<Skeleton className="mt-3 h-40" />}
+      emptyState={
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={t('aiReports.emptyTitle')}
+          message={t('aiReports.emptyBody')}
+        />
+      }
+    />
   );
 }

@@ -22,7 +22,18 @@ export function CalendarCard({ yearMonth, today, days }: CalendarCardProps): Rea
           {t('balance.calendarUnit')}
         </Text>
       </View>
-      <MonthGrid yearMonth={yearMonth} className="pt-3" renderDay={(date) => (<CalendarDay date={date} balanceYen={daysByDate.get(date)?.totals.balanceYen} isToday={date === today} onPress={() => setOpenDay(daysByDate.get(date))} />)} />
+      <MonthGrid
+        yearMonth={yearMonth}
+        className="pt-3"
+        renderDay={(date) => (
+          <CalendarDay
+            date={date}
+            balanceYen={daysByDate.get(date)?.totals.balanceYen}
+            isToday={date === today}
+            onPress={() => setOpenDay(daysByDate.get(date))}
+          />
+        )}
+      />
       {openDay && <DaySheet day={openDay} onClose={() => setOpenDay(undefined)} />}
     </Card>
   );

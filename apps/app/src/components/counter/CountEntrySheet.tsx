@@ -39,7 +39,7 @@ export function CountEntrySheet({ counts, ...props }: CountSheetProps): ReactEle
           </View>
           {counters.some(({ role }) => role === 'koyaku') && (
             <Text variant="caption" color="textTertiary">
-              {t('counter.enterCountsHint')}
+              {t('counter.typedCountHint')} {t('counter.enterCountsHint')}
             </Text>
           )}
         </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EstimateHistory } from '@/components/estimate/EstimateHistory';
 import { Card, EmptyState, LineChart, Stat, Text } from '@/components/ui';
-import { formatNumber, formatPercent } from '@/utils/format-number';
+import { formatGames, formatPercent } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-session/play-session';
 import { getTrend } from '@/utils/play-session/trend';
 
@@ -41,12 +41,13 @@ export function TrendPanel({ session, model }: TrendPanelProps): ReactElement {
           />
           <View className="flex-row justify-between border-t border-border pt-2">
             {[trend[0], trend[trend.length - 1]].map(({ games, highProbability }) => (
-              <Stat key={games} label={`${formatNumber(games)}G`} value={formatPercent(highProbability)} />
+              <Stat key={games} label={formatGames(games)} value={formatPercent(highProbability)} />
             ))}
           </View>
         </Card>
       )}
       <EstimateHistory
+        model={model}
         sessionId={session.id}
         onOpen={(estimateId) => navigation.navigate('EstimateResult', { estimateId })}
       />

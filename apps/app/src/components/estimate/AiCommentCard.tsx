@@ -13,12 +13,12 @@ export function AiCommentCard({ reasons, isPending, error, onAsk }: AiCommentCar
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
 
-  if (reasons.length === 0 && !isPending) {
+  if ((error || reasons.length === 0) && !isPending) {
     return (
       <Notice
         tone={error ? 'warning' : 'neutral'}
         icon="phone-portrait-outline"
-        title={t('estimate.deviceEstimate')}
+        title={reasons.length === 0 ? t('estimate.deviceEstimate') : undefined}
         message={error ? getErrorMessage(error) : t('counter.notesDisclosure')}
       >
         <Button

@@ -1,24 +1,33 @@
-import { getHighProbability, isCountsOnly } from '@rokuscope/shared';
+import {
+  getHighProbability,
+  isCountsOnly,
+  type PlaySessionSnapshot,
+  type SlotModel,
+} from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionTitle } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useRecords } from '@/hooks/use-records';
 import { estimateCollection } from '@/stores/estimates';
+import { describeCountsOnly } from '@/utils/estimate/describe-counts-only';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber, formatPercent } from '@/utils/format-number';
+import { formatGames, formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
+import { estimateIfValid } from '@/utils/play-session/session-snapshot';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { VerdictTag } from './VerdictTag';
 
 type EstimateHistoryProps = {
   sessionId: string;
+  model: SlotModel;
   excludedEstimateId?: string;
   onOpen: (estimateId: string) => void;
 };
 
 export function EstimateHistory({
   sessionId,
+  model,
   excludedEstimateId,
   onOpen,
 }: EstimateHistoryProps): ReactElement | null {
@@ -29,6 +38,11 @@ export function EstimateHistory({
   );
   if (estimates.length === 0) return null;
 
+  function describeBasis(snapshot: PlaySessionSnapshot): string | undefined {
+    const estimate = isCountsOnly(snapshot) ? estimateIfValid(model, snapshot) : undefined;
+    return estimate && describeCountsOnly(t, estimate.typicalHallEstimate.probs, snapshot.games);
+  }
+
   return (
     <>
       <SectionTitle title={t('estimate.history')} />
@@ -38,12 +52,12 @@ export function EstimateHistory({
             <ListRow
               key={id}
               title={joinDetails(
-                `${formatNumber(snapshot.games)}G`,
+                formatGames(snapshot.games),
                 `${t('estimate.highProbability')} ${formatPercent(getHighProbability(probs))}`,
               )}
               description={joinDetails(
                 formatDateTime(createdAt, language),
-                isCountsOnly(snapshot) && t('estimate.countsOnly'),
+                describeBasis(snapshot),
                 reachJudgement && t(`photo.${reachJudgement}`),
               )}
               accessory={<VerdictTag verdict={verdict} />}

@@ -87,7 +87,12 @@ export function EstimateResult({
         <AiCommentCard reasons={estimate.reasons} isPending={isPending} error={error} onAsk={askAi} />
         <ReasonsCard model={model} snapshot={snapshot} estimate={deviceEstimate} />
         {model.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
-        <EstimateHistory sessionId={session.id} excludedEstimateId={estimate.id} onOpen={openEstimate} />
+        <EstimateHistory
+          model={model}
+          sessionId={session.id}
+          excludedEstimateId={estimate.id}
+          onOpen={openEstimate}
+        />
       </ScreenScrollView>
       <ImageExportFooter title={modelName}>
         <View>

@@ -28,7 +28,10 @@ export function EstimateTendencyField({
   function changeTendency(choice: TendencyChoice): void {
     const hallTendency = choice === 'fitted' ? session.hallTendency : choice;
     const fittedDistribution = choice === 'fitted' ? offeredDistribution : null;
-    const fit = { settingDistribution: fittedDistribution?.shares, fittedDayCount: fittedDistribution?.dayCount };
+    const fit = {
+      settingDistribution: fittedDistribution?.shares,
+      fittedDayCount: fittedDistribution?.dayCount,
+    };
     updatePlaySession(session.id, { hallTendency, fittedDistribution });
     saveHallTerms({ ...session, hallTendency });
     onEstimate(getOrCreateEstimate(session.id, model, { ...snapshot, hallTendency, ...fit }).id);

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { Card, Icon, Stat, Tag, Text } from '@/components/ui';
 import { useTendencyLabel } from '@/hooks/use-tendency-label';
 import type { Estimate } from '@/stores/estimates';
-import { formatPercent } from '@/utils/format-number';
+import { formatPayoutRate, formatPercent } from '@/utils/format-number';
 import { VERDICT_STYLES } from './VerdictTag';
 
 type VerdictCardProps = { model: SlotModel; estimate: Estimate; deviceEstimate: SettingEstimate };
@@ -57,7 +57,7 @@ export function VerdictCard({ model, estimate, deviceEstimate }: VerdictCardProp
         <Stat
           variant="figureMedium"
           label={t('estimate.expectedPayoutRate')}
-          value={formatPercent(getExpectedPayoutRate(model, probs) / 100, 1)}
+          value={formatPayoutRate(getExpectedPayoutRate(model, probs))}
         />
       </View>
       {estimate.isAdjusted && (

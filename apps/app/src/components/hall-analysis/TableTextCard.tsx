@@ -10,7 +10,12 @@ import { showToast } from '@/utils/toast';
 const MAX_EDITABLE_LENGTH = 4000;
 const MAX_INPUT_HEIGHT = 168;
 
-type TableTextCardProps = { text: string; onChangeText: (text: string) => void; onAddPage: (text: string) => boolean; onAddRow: () => void };
+type TableTextCardProps = {
+  text: string;
+  onChangeText: (text: string) => void;
+  onAddPage: (text: string) => boolean;
+  onAddRow: () => void;
+};
 
 export function TableTextCard({ text, onChangeText, onAddPage, onAddRow }: TableTextCardProps): ReactElement {
   const { t } = useTranslation();

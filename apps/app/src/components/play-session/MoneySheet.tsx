@@ -1,25 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseNumber } from '@rokuscope/shared';
+import { MAX_GAMES, parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, NumberField, type NumberFormValues } from '@/components/ui';
+import { useMachine } from '@/hooks/use-machine';
 import { saveHallTerms } from '@/stores/hall-terms';
 import { endPlaySession, updatePlaySession } from '@/stores/play-sessions';
 import { formatSignedNumber } from '@/utils/format-number';
 import { parseNumberFields } from '@/utils/parse-number-fields';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import { setGames } from '@/utils/play-session/counting';
+import { getPlayCounts, type PlaySession } from '@/utils/play-session/play-session';
 import { RateFields } from './RateFields';
 
 const MAX_AMOUNT = 9_999_999;
 const CASH_STEP_YEN = 1000;
-const FIELD_NAMES = ['investment', 'investmentMedals', 'payout', 'lendingRate', 'exchangeRate'] as const;
+const FIELD_NAMES = [
+  'games',
+  'investment',
+  'investmentMedals',
+  'payout',
+  'lendingRate',
+  'exchangeRate',
+] as const;
 
 type MoneySheetProps = { session: PlaySession; endsSession?: boolean; onClose: () => void };
 
 export function MoneySheet({ session, endsSession = false, onClose }: MoneySheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { counters, gamesLabel } = useMachine(session);
   const form = useForm<NumberFormValues>({
     defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),
   });
@@ -27,9 +37,10 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
   const amountProps = { control: form.control, max: MAX_AMOUNT, placeholder: '0', isOptional: true };
 
   function saveAmounts(values: NumberFormValues): void {
-    const amounts = parseNumberFields(values);
-    updatePlaySession(session.id, amounts);
-    if (session.status === 'active') saveHallTerms({ ...session, ...amounts });
+    const { games, ...amounts } = parseNumberFields(values);
+    const counts = games > session.games ? getPlayCounts(setGames(session, counters, games)) : undefined;
+    updatePlaySession(session.id, { ...counts, ...amounts });
+    saveHallTerms({ ...session, ...amounts });
     if (endsSession) endPlaySession(session);
     onClose();
   }
@@ -60,12 +71,21 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
       onClose={onClose}
       hasUnsavedInput={isDirty}
       footer={
-<>
-{endsSession && <Button variant="secondary" size="small" icon="swap-horizontal" label={t('playSessions.endAndMove')} onPress={form.handleSubmit(saveAndChangeMachine)} />}
-        <Button
-          label={t(endsSession ? 'playSessions.end' : 'common.save')}
-          onPress={form.handleSubmit(saveAmounts)}
-        /></>
+        <>
+          {endsSession && (
+            <Button
+              variant="secondary"
+              size="small"
+              icon="swap-horizontal"
+              label={t('playSessions.endAndMove')}
+              onPress={form.handleSubmit(saveAndChangeMachine)}
+            />
+          )}
+          <Button
+            label={t(endsSession ? 'playSessions.end' : 'common.save')}
+            onPress={form.handleSubmit(saveAmounts)}
+          />
+        </>
       }
     >
       <NumberField
@@ -81,6 +101,9 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
         accessory={renderAddButton('investmentMedals', Math.round(session.lendingRate))}
       />
       <NumberField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
+      {endsSession && (
+        <NumberField {...amountProps} name="games" label={gamesLabel} min={session.games} max={MAX_GAMES} />
+      )}
       <RateFields form={form} machineKind={session.machineKind} />
     </BottomSheet>
   );

@@ -8,11 +8,10 @@ import { VerdictTag } from '@/components/estimate/VerdictTag';
 import { Card, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/use-machine';
-import { getCatalogLabel } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
+import { formatTotals } from '@/utils/play-session/format-totals';
 import type { PlaySession } from '@/utils/play-session/play-session';
 import {
   createSessionSnapshot,
@@ -42,9 +41,6 @@ export function PlaySessionCard({
   // The AI's adjustment holds only until the counts change.
   const estimate =
     latestEstimate && isSameSnapshot(latestEstimate.snapshot, snapshot) ? latestEstimate : deviceEstimate;
-  const bonusTexts = counters.flatMap((counter) =>
-    counter.role === 'koyaku' ? [] : `${getCatalogLabel(counter, language)} ${session[counter.role]}`,
-  );
 
   return (
     <Card
@@ -76,7 +72,7 @@ export function PlaySessionCard({
       )}
       <View className="flex-row items-center gap-2">
         <Text variant="figureSmall" color="textSecondary" className="flex-1">
-          {[`${formatNumber(session.games)}G`, ...bonusTexts].join(' ')}
+          {formatTotals(session, counters, language)}
         </Text>
         <BalanceText yen={calculateBalance(session).balanceYen} />
       </View>

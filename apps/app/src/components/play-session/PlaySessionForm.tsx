@@ -1,6 +1,6 @@
 import { MAX_GAMES, MAX_UNIT_NUMBER, parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HallTendencyField } from '@/components/estimate/HallTendencyField';
@@ -47,8 +47,7 @@ type PlaySessionFormProps = {
   onSubmit: (setup: PlaySessionSetup) => void;
   /** A new session defaults to the hall's fitted distribution. */
   isNew?: boolean;
-  /** Receives the hall chosen so far. */
-  onChangeMachine?: (hall: HallReference | null) => void;
+  onChangeMachine?: () => void;
 };
 
 export function PlaySessionForm({
@@ -69,6 +68,7 @@ export function PlaySessionForm({
     fittedDistribution?.dayCount,
   );
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
+  const { dirtyFields } = useFormState({ control: form.control });
   const startCountFields = [
     { name: 'games', label: gamesLabel },
     ...counters
@@ -80,13 +80,13 @@ export function PlaySessionForm({
     if (nextHall?.id === hall?.id) return;
     const terms = hallSetup.changeHall(nextHall);
     for (const fieldName of ['lendingRate', 'exchangeRate'] as const) {
-      form.setValue(fieldName, String(terms[fieldName]), { shouldValidate: true });
+      if (!dirtyFields[fieldName]) form.resetField(fieldName, { defaultValue: String(terms[fieldName]) });
     }
   }
 
   function submitSetup(values: NumberFormValues): void {
     const { games, big, reg, lendingRate, exchangeRate } = parseNumberFields(values);
-    const startCounts = { games, big, reg };
+    const startCounts = { games, big, reg: counters.some(({ role }) => role === 'reg') ? reg : 0 };
     const error = findSnapshotError(slotModel, { ...startCounts, koyaku: {} });
     if (error) {
       form.setError(error.field, {
@@ -114,12 +114,7 @@ export function PlaySessionForm({
             {name}
           </Text>
           {onChangeMachine && (
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('common.change')}
-              onPress={() => onChangeMachine(hall)}
-            />
+            <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
           )}
         </Card>
         {!slotModel && <Notice message={t('playSessions.noEstimate')} />}

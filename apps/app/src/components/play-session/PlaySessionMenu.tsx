@@ -53,7 +53,14 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
     return <MoneySheet session={session} endsSession onClose={onClose} />;
   }
   if (step === 'date') {
-    return <CalendarSheet value={getSessionDate(session)} maxDate={today} onSelect={changeDate} onClose={onClose} />;
+    return (
+      <CalendarSheet
+        value={getSessionDate(session)}
+        maxDate={today}
+        onSelect={changeDate}
+        onClose={onClose}
+      />
+    );
   }
   if (step === 'delete') {
     return (
@@ -75,7 +82,9 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
           <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
         )}
         <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
-        {session.status === 'ended' && <ListRow icon="calendar" title={t('playSessions.changeDate')} onPress={() => setStep('date')} />}
+        {session.status === 'ended' && (
+          <ListRow icon="calendar" title={t('playSessions.changeDate')} onPress={() => setStep('date')} />
+        )}
         {createSessionReport(session, models) && (
           <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />
         )}

@@ -40,7 +40,13 @@ export function ContactSheet({ onClose }: ContactSheetProps): ReactElement {
   const contact = useContact();
   return (
     <BottomSheet title={t('more.contact')} onClose={onClose}>
-      {contact.data ? <ContactDetails email={contact.data.email} /> : <QueryPlaceholder queries={[contact]}><Skeleton className="h-56" /></QueryPlaceholder>}
+      {contact.data ? (
+        <ContactDetails email={contact.data.email} />
+      ) : (
+        <QueryPlaceholder queries={[contact]}>
+          <Skeleton className="h-56" />
+        </QueryPlaceholder>
+      )}
     </BottomSheet>
   );
 }

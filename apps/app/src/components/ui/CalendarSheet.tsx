@@ -11,7 +11,12 @@ import { MonthGrid } from './MonthGrid';
 import { Text } from './Text';
 
 /** Dates are YYYY-MM-DD. */
-type CalendarSheetProps = { value: string; maxDate: string; onSelect: (date: string) => void; onClose: () => void };
+type CalendarSheetProps = {
+  value: string;
+  maxDate: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+};
 
 export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +31,11 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
         aria-selected={date === value}
         disabled={date > maxDate}
         onPress={() => onSelect(date)}
-        className={clsx('h-11 items-center justify-center rounded-xl active:opacity-60', date === value && 'bg-primary', date > maxDate && 'opacity-30')}
+        className={clsx(
+          'h-11 items-center justify-center rounded-xl active:opacity-60',
+          date === value && 'bg-primary',
+          date > maxDate && 'opacity-30',
+        )}
       >
         <Text variant="figure" color={date === value ? 'onPrimary' : 'textPrimary'}>
           {formatCalendarDate(date, 'd', language)}
@@ -38,9 +47,23 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
   return (
     <BottomSheet title={t('common.date')} onClose={onClose}>
       <View className="flex-row items-center justify-between">
-        <IconButton icon="chevron-back" label={t('common.previousMonth')} onPress={() => setYearMonth(shiftMonth(yearMonth, -1))} />
-        <Text variant="label">{t('balance.monthTitle', { year: yearMonth.slice(0, 4), month: formatMonthName(yearMonth, language) })}</Text>
-        <IconButton icon="chevron-forward" label={t('common.nextMonth')} isDisabled={maxDate.startsWith(yearMonth)} onPress={() => setYearMonth(shiftMonth(yearMonth, 1))} />
+        <IconButton
+          icon="chevron-back"
+          label={t('common.previousMonth')}
+          onPress={() => setYearMonth(shiftMonth(yearMonth, -1))}
+        />
+        <Text variant="label">
+          {t('balance.monthTitle', {
+            year: yearMonth.slice(0, 4),
+            month: formatMonthName(yearMonth, language),
+          })}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('common.nextMonth')}
+          isDisabled={maxDate.startsWith(yearMonth)}
+          onPress={() => setYearMonth(shiftMonth(yearMonth, 1))}
+        />
       </View>
       {/* Tall enough for six weeks, so that the month buttons do not move. */}
       <MonthGrid yearMonth={yearMonth} renderDay={renderDay} className="min-h-[300px]" />

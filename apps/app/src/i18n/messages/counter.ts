@@ -320,4 +320,12 @@ export const counter = {
     ko: '메모·사진',
     es: 'Notas y foto',
   },
+  typedCountHint: {
+    ja: 'ここで入力した小役は、自分の全ゲーム分の回数として扱います。',
+    en: 'A small win typed here counts over all of your games.',
+    'zh-Hans': '在此输入的小役次数按你的全部游戏数计算。',
+    'zh-Hant': '在這裡輸入的小役次數會以你的全部遊戲數計算。',
+    ko: '여기에 입력한 소역은 내 전체 게임의 횟수로 계산합니다.',
+    es: 'Un premio menor escrito aquí cuenta sobre todos tus juegos.',
+  },
 } satisfies MessageCatalog;

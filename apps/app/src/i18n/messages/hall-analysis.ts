@@ -783,5 +783,12 @@ export const hallAnalysis = {
     ko: '기기 데이터가 삭제되고 매장 경향에도 쓰이지 않습니다. 되돌릴 수 없습니다.',
     es: 'Sus datos se borrarán y dejarán de contar para la tendencia de la sala. No se puede deshacer.',
   },
-  "nameModelFirst": { ja: "次のページを貼り付ける前に、機種名を入力してください。", en: "Name the machine before pasting the next page.", 'zh-Hans': "粘贴下一页之前，请先输入机种名。", 'zh-Hant': "貼上下一頁之前，請先輸入機種名稱。", ko: "다음 페이지를 붙여 넣기 전에 기종명을 입력하세요.", es: "Indica la máquina antes de pegar la página siguiente." },
+  nameModelFirst: {
+    ja: '次のページを貼り付ける前に、機種名を入力してください。',
+    en: 'Name the machine before pasting the next page.',
+    'zh-Hans': '粘贴下一页之前，请先输入机种名。',
+    'zh-Hant': '貼上下一頁之前，請先輸入機種名稱。',
+    ko: '다음 페이지를 붙여 넣기 전에 기종명을 입력하세요.',
+    es: 'Indica la máquina antes de pegar la página siguiente.',
+  },
 } satisfies MessageCatalog;

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BreakOfferSheet } from '@/components/calm/BreakOfferSheet';
 import { CalmChatButton } from '@/components/calm/CalmChatButton';
 import { MonthSummaryCard } from '@/components/play-session/MonthSummaryCard';
 import { PlaySessionCard } from '@/components/play-session/PlaySessionCard';
@@ -16,6 +17,13 @@ export function PlaySessionListScreen(): ReactElement {
   const navigation = useNavigation();
   const items = usePlaySessionList();
   const [menuSession, setMenuSession] = useState<PlaySession>();
+  const [editedSession, setEditedSession] = useState<PlaySession>();
+  const isFocused = useIsFocused();
+
+  function closeMenu(): void {
+    setEditedSession(menuSession);
+    setMenuSession(undefined);
+  }
 
   function renderItem({
     item: { session, latestEstimate, isFirstOfStatus },
@@ -78,7 +86,10 @@ export function PlaySessionListScreen(): ReactElement {
         onPress={() => navigation.navigate('PlaySessionSetup')}
         className="absolute bottom-4 right-4"
       />
-      {menuSession && <PlaySessionMenu session={menuSession} onClose={() => setMenuSession(undefined)} />}
+      {menuSession && <PlaySessionMenu session={menuSession} onClose={closeMenu} />}
+      {isFocused && !menuSession && editedSession?.status === 'active' && (
+        <BreakOfferSheet session={editedSession} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MachinePicker } from '@/components/play-session/MachinePicker';
 import { PlaySessionForm } from '@/components/play-session/PlaySessionForm';
 import { Screen, ScreenHeader } from '@/components/ui';
@@ -10,7 +11,12 @@ import { getHallTerms } from '@/stores/hall-terms';
 import { findLatestSessionOfToday, playSessionCollection, startPlaySession } from '@/stores/play-sessions';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-session/get-hall-reference';
-import { getCarriedMedals, selectModel, type MachineSelection, type PlaySessionSetup } from '@/utils/play-session/play-session';
+import {
+  getCarriedMedals,
+  selectModel,
+  type MachineSelection,
+  type PlaySessionSetup,
+} from '@/utils/play-session/play-session';
 
 type SetupParams = { modelId?: string; hallId?: string; hallName?: string; previousSessionId?: string };
 
@@ -34,11 +40,15 @@ export function PlaySessionSetupScreen({
   const initialModel = useModel(params?.modelId);
   const [machine, setMachine] = useState(initialModel && selectModel(initialModel));
   const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
-  const [hall, setHall] = useState(() => getHallReference(params ?? {}) ?? getHallReference(previousSession ?? findLatestSessionOfToday() ?? {}));
+  const [isChangingMachine, setIsChangingMachine] = useState(false);
+  const [hall] = useState(
+    () =>
+      getHallReference(params ?? {}) ?? getHallReference(previousSession ?? findLatestSessionOfToday() ?? {}),
+  );
 
-  function reopenMachinePicker(selectedHall: HallReference | null): void {
-    setHall(selectedHall);
-    setMachine(undefined);
+  function selectMachine(selection: MachineSelection): void {
+    setMachine(selection);
+    setIsChangingMachine(false);
   }
 
   function startSession(setup: PlaySessionSetup): void {
@@ -49,17 +59,20 @@ export function PlaySessionSetupScreen({
   return (
     <Screen>
       <ScreenHeader title={t('playSessions.newSession')} />
-      {machine ? (
-        <PlaySessionForm
-          initialSetup={createInitialSetup(machine, hall)}
-          isNew
-          submitLabel={t('playSessions.start')}
-          onSubmit={startSession}
-          onChangeMachine={reopenMachinePicker}
-        />
-      ) : (
-        <MachinePicker onSelect={setMachine} />
+      {/* The form stays mounted behind the picker, which keeps what was typed. */}
+      {machine && (
+        <View style={{ flex: 1, display: isChangingMachine ? 'none' : 'flex' }}>
+          <PlaySessionForm
+            key={machine.machineKind}
+            initialSetup={createInitialSetup(machine, hall)}
+            isNew
+            submitLabel={t('playSessions.start')}
+            onSubmit={startSession}
+            onChangeMachine={() => setIsChangingMachine(true)}
+          />
+        </View>
       )}
+      {(!machine || isChangingMachine) && <MachinePicker onSelect={selectMachine} />}
     </Screen>
   );
 }

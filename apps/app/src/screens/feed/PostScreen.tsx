@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ContentMenu, type ContentMenuState } from '@/components/posts/ContentMenu';
 import { PostSkeleton } from '@/components/posts/PostSkeleton';
 import { PostThread } from '@/components/posts/PostThread';
-import { EmptyState, IconButton, QueryPlaceholder, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  QueryPlaceholder,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '@/components/ui';
 import { usePost } from '@/hooks/use-posts';
 
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
@@ -43,9 +50,11 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
       );
     }
     return (
-      <QueryPlaceholder queries={[postQuery]}><ScreenScrollView>
-        <PostSkeleton rowCount={2} />
-      </ScreenScrollView></QueryPlaceholder>
+      <QueryPlaceholder queries={[postQuery]}>
+        <ScreenScrollView>
+          <PostSkeleton rowCount={2} />
+        </ScreenScrollView>
+      </QueryPlaceholder>
     );
   }
 

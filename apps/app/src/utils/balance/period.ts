@@ -22,7 +22,10 @@ export function getFirstDate({ unit, yearMonth }: Period): string {
 }
 
 export function shiftPeriod(period: Period, offset: number): Period {
-  return { ...period, yearMonth: shiftMonth(getFirstDate(period).slice(0, 7), offset * (period.unit === 'year' ? 12 : 1)) };
+  return {
+    ...period,
+    yearMonth: shiftMonth(getFirstDate(period).slice(0, 7), offset * (period.unit === 'year' ? 12 : 1)),
+  };
 }
 
 /** `end` is exclusive. UTC ISO strings are compared as text, so no session's time is parsed. */

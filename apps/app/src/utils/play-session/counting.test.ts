@@ -39,6 +39,10 @@ describe('taps', () => {
     expect(createCountsSnapshot(counts).koyaku.grape).toBe(170);
   });
 
+  it('stops counting a koyaku whose only hit is subtracted', () => {
+    expect(tapKey(tapKey(session, 'cherry'), 'cherry', -1).koyaku).toEqual({});
+  });
+
   it('applies a subset tap to its parent at once and enables its sibling', () => {
     expect(createCountsSnapshot(tapKey(session, 'soloReg'))).toMatchObject({
       reg: 4,

@@ -84,6 +84,9 @@ export function tapCounter(
   step: 1 | -1,
 ): PlayCounts {
   if (step === -1 && !canSubtract(counts, counters, counter)) return counts;
+  // Subtracting a koyaku's only hit reverts an accidental tap; 0 hits would be evidence of a low setting.
+  if (step === -1 && !counter.subsetOf && counts.koyaku[counter.key] === 1)
+    return stopCounting(counts, counters, counter);
   // Trials of an in-BIG koyaku come from the BIG count, so its taps need not wait for a game-count entry.
   const inBigCounters = counters.filter(({ trialsPerBig }) => trialsPerBig !== undefined);
   return confirmPendingTaps(addToCount(counts, counters, counter, step), inBigCounters);

@@ -103,18 +103,6 @@ export function selectModel({ id, name, kind }: MachineModel): MachineSelection 
   return { modelId: id, modelName: name, machineKind: kind };
 }
 
-/** Totals include the start counts, so they are raised to at least those. */
-export function applySetup(session: PlaySession, setup: PlaySessionSetup): PlaySession {
-  const { games, big, reg } = setup.startCounts;
-  return {
-    ...session,
-    ...setup,
-    games: Math.max(session.games, games),
-    big: Math.max(session.big, big),
-    reg: Math.max(session.reg, reg),
-  };
-}
-
 /** Medals move only between machines of one hall and one rate. */
 export function getCarriedMedals(previous: PlaySession | undefined, setup: PlaySessionSetup): number {
   const fields = ['hallId', 'machineKind', 'exchangeRate'] as const;
