@@ -34,11 +34,12 @@ function listStations(lines) {
   for (const record of lines.flatMap((line) => line.stations)) {
     const key = `${record.gid} ${record.name.ja}`;
     const { id, location } = record;
+    const prefecture = getPrefectureName(record);
     if (!stations.has(key))
       stations.set(key, {
         id,
-        ...getStationNames(record),
-        prefecture: getPrefectureName(record),
+        ...getStationNames(record, prefecture),
+        prefecture,
         lat: location.lat,
         lng: location.lng,
         lineCount: 0,

@@ -1,22 +1,37 @@
+import { readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { parse } from 'csv-parse/sync';
 import kuromoji from 'kuromoji';
 import { isKana, toHiragana, toRomaji } from 'wanakana';
-
-const builder = kuromoji.builder({ dicPath: `${import.meta.dirname}/node_modules/kuromoji/dict` });
-const tokenizer = await promisify(builder.build.bind(builder))();
 
 // Columns of an IPADIC entry, as kuromoji stores it.
 const SUBCATEGORY_INDEX = 2;
 const NAME_TYPE_INDEX = 3;
 const READING_INDEX = 8;
+const HYPHENATED_PREFIX_PATTERN = /^[東西南北新]$/;
+/** The numerals 1 to 9 as they are romanised before 丁目. */
+const CHOME_NUMERALS = ['it', 'ni', 'san', 'yon', 'go', 'roku', 'nana', 'hat', 'kyu'];
+const CHOME_NUMERAL_PATTERN = new RegExp(`(?<!ju)(${CHOME_NUMERALS.join('|')})(?=chome)`);
+
+const builder = kuromoji.builder({ dicPath: `${import.meta.dirname}/node_modules/kuromoji/dict` });
+const tokenizer = await promisify(builder.build.bind(builder))();
+const corrections = parse(readFileSync(`${import.meta.dirname}/station-readings.csv`), {
+  columns: true,
+  comment: '#',
+});
 
 export function removeDiacritics(text) {
   return text.normalize('NFD').replace(/\p{Mark}/gu, '');
 }
 
-/** Hepburn without long vowels, as on station signs. */
+function capitalizeWords(text) {
+  return text.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+/** Hepburn without long vowels, as on station signs. In `reading`, "-" separates words and "." separates vowels. */
 function romanizeReading(reading) {
-  return toRomaji(reading).replace(/o[ou]/g, 'o').replaceAll('uu', 'u').replace(/['-]/g, '');
+  const romaji = toRomaji(reading.replaceAll('ー', ''));
+  return capitalizeWords(romaji.replace(/o[ou]/g, 'o').replaceAll('uu', 'u').replace(/['.]/g, ''));
 }
 
 function getComparisonKey(latinName) {
@@ -37,22 +52,26 @@ function listDictionaryReadings(name) {
     .map((entry) => entry[READING_INDEX]);
 }
 
-/**
- * The source's English names are machine translations (柏 is "oak"), so they only confirm a dictionary reading.
- * `nameLatin` is empty unless a reading is confirmed or is the dictionary's only one. `aliases` are for search.
- */
-export function getStationNames({ name, location }) {
-  const baseName = name.ja
-    .normalize('NFKC')
-    .replace(/[(〈].*[)〉]/, '')
-    .trim();
-  const dictionaryReadings = isKana(baseName) ? [baseName] : [...new Set(listDictionaryReadings(baseName))];
-  const tokenReading = tokenizer
-    .tokenize(baseName)
-    .map((token) => token.reading ?? token.surface_form)
-    .join('');
-  const readings = [...dictionaryReadings, tokenReading].filter((reading) => isKana(reading));
+/** A one-character token is usually part of its neighbour's word, such as 前 in 都庁前. */
+function isWordBoundary(previousText, text) {
+  return text.length > 1 && (previousText.length > 1 || HYPHENATED_PREFIX_PATTERN.test(previousText));
+}
 
+function getTokenReading(name) {
+  return tokenizer
+    .tokenize(name)
+    .filter((token) => token.pos !== '記号')
+    .map((token, index, tokens) => {
+      const separator = isWordBoundary(tokens[index - 1]?.surface_form ?? '', token.surface_form) ? '-' : '';
+      return separator + (token.reading ?? token.surface_form);
+    })
+    .join('');
+}
+
+/** The source's English names are machine translations (柏 is "oak"), so they only select among the readings. */
+function selectReading(baseName, { name, location }) {
+  if (isKana(baseName)) return baseName;
+  const readings = [...listDictionaryReadings(baseName), getTokenReading(baseName)];
   const addressNames = Object.values(location)
     .filter((part) => part.ja === baseName && part.en)
     .map((part) => part.en);
@@ -61,19 +80,44 @@ export function getStationNames({ name, location }) {
       readings.find((reading) => getComparisonKey(romanizeReading(reading)) === getComparisonKey(latinName)),
     )
     .find(Boolean);
-  const reading = confirmedReading ?? (dictionaryReadings.length === 1 ? dictionaryReadings[0] : '');
-  const romanizedName = romanizeReading(reading);
-  const isTranslationCorrect =
-    getComparisonKey(name.en) === getComparisonKey(romanizedName) && reading !== '';
-  const nameLatin = isTranslationCorrect ? removeDiacritics(name.en) : romanizedName;
-  const aliases = readings.flatMap((kana) => [
-    toHiragana(kana, { convertLongVowelMark: false }),
-    romanizeReading(kana),
-  ]);
+  return hyphenatePrefix(baseName, confirmedReading ?? readings[0]);
+}
 
-  return {
-    name: baseName,
-    nameLatin: nameLatin.replace(/^./, (letter) => letter.toUpperCase()),
-    aliases: aliases.length > 0 ? [...new Set(aliases)] : [getComparisonKey(name.en)],
-  };
+/** Splits a compound that is one dictionary entry, such as 西船橋, if the part after the prefix is a proper noun. */
+function hyphenatePrefix(name, reading) {
+  if (name.length < 3 || !HYPHENATED_PREFIX_PATTERN.test(name[0])) return reading;
+  const [, prefix, remainder] = reading.match(/^(ヒガシ|ニシ|ミナミ|キタ|シン)(.+)/) ?? [];
+  return listDictionaryReadings(name.slice(1)).includes(remainder) ? `${prefix}-${remainder}` : reading;
+}
+
+/** Adds the spellings that the server's normalisation does not fold: Hacchobori, Tanimachi 4-chome. */
+function listLatinAliases(latinName) {
+  const alias = latinName.toLowerCase().replace(/[- ]/g, '');
+  return [
+    alias,
+    alias.replaceAll('tch', 'cch'),
+    alias.replace(CHOME_NUMERAL_PATTERN, (numeral) => CHOME_NUMERALS.indexOf(numeral) + 1),
+  ];
+}
+
+function findCorrection(name, id, prefecture) {
+  return corrections.find((row) => row.name === name && ['', prefecture, String(id)].includes(row.scope));
+}
+
+/** A row of station-readings.csv overrides the dictionary. `aliases` are for search. */
+export function getStationNames(record, prefecture) {
+  const name = record.name.ja
+    .normalize('NFKC')
+    .replace(/[(〈].*[)〉]/, '')
+    .trim();
+  const correction = findCorrection(name, record.id, prefecture);
+  const reading = correction?.reading ?? selectReading(name, record);
+  const romanizedName = romanizeReading(reading);
+  const nameLatin = correction?.name_latin || romanizedName;
+  const kanaAlias = toHiragana(reading.replace(/[-.]/g, ''), {
+    convertLongVowelMark: false,
+    passRomaji: true,
+  });
+  const latinAliases = [nameLatin, romanizedName].flatMap(listLatinAliases);
+  return { name, nameLatin, aliases: [...new Set([kanaAlias, ...latinAliases])] };
 }
