@@ -17,6 +17,8 @@ export function buildHall(id, distanceM, overrides) {
     pachinkoCount: null,
     isLocationApproximate: false,
     isClosed: false,
+    installedModels: [],
+    confirmationDates: {},
     ...overrides,
   };
 }

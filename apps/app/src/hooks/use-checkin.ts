@@ -3,10 +3,9 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getErrorResponse } from '@/api/api-error';
 import type { LocationAdapter, LocationFailure, Position } from '@/adapters/location';
 import { createCheckin, listTodaysCheckins } from '@/api/generated/client';
-import { showToast } from '@/utils/toast';
 import { useAccount } from './use-account';
 import { useAdapters } from './use-adapters';
-import { useErrorMessage } from './use-error-message';
+import { useErrorToast } from './use-error-toast';
 import { refreshMissions } from './use-missions';
 import { useTokyoDate } from './use-tokyo-date';
 
@@ -43,7 +42,7 @@ export function useCheckin(hallId: string): CheckinAction {
   const { user } = useAccount();
   const { location } = useAdapters();
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const tokyoDate = useTokyoDate();
 
   const { data: checkins } = useQuery({
@@ -58,7 +57,7 @@ export function useCheckin(hallId: string): CheckinAction {
       void notificationAsync(
         type === 'checkedIn' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
       ),
-    onError: (error) => showToast('error', getErrorMessage(error)),
+    onError: (error) => showError(error),
     onSettled: () =>
       void Promise.all([queryClient.invalidateQueries({ queryKey: ['checkins'] }), refreshMissions()]),
   });

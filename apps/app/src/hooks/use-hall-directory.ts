@@ -21,6 +21,8 @@ export type HallScope =
 type HallDirectoryOptions = {
   scope: HallScope;
   query: string;
+  /** A model that the halls must have installed. */
+  modelId: string | undefined;
   position: Coordinates | undefined;
   isLocating: boolean;
 };
@@ -40,15 +42,17 @@ type HallDirectory = {
 export function useHallDirectory({
   scope,
   query,
+  modelId,
   position,
   isLocating,
 }: HallDirectoryOptions): HallDirectory {
   const origin = 'origin' in scope ? scope.origin : position;
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
-  const filter = prefecture ? { query, prefecture } : { query, origin };
+  const filter = { query, modelId, prefecture, origin };
   const isFavorites = scope.kind === 'favorites';
-  const isFiltered = query !== '' || isFavorites || prefecture !== undefined;
-  const isAwaitingOrigin = isLocating && !origin && !isFiltered;
+  const isSearch = query !== '' || isFavorites || prefecture !== undefined;
+  const isFiltered = isSearch || modelId !== undefined;
+  const isAwaitingOrigin = isLocating && !origin && !isSearch;
 
   const serverList = useHallList(isFavorites || isAwaitingOrigin ? undefined : filter);
   const favoriteHalls = useRecords(favoriteHallCollection);
@@ -59,8 +63,8 @@ export function useHallDirectory({
   const halls = list.items ?? [];
 
   function getCamera(): MapCamera | undefined {
-    if (isFiltered) return frameHalls(halls);
-    if (scope.kind === 'mapArea') return undefined;
+    if (isSearch) return frameHalls(halls);
+    if (scope.kind === 'mapArea' && !isFiltered) return undefined;
     return origin ? frameHalls(halls, origin) : JAPAN_CAMERA;
   }
 
@@ -69,7 +73,9 @@ export function useHallDirectory({
     stations,
     origin,
     isFiltered,
-    markers: isFiltered ? halls : removeDuplicateHalls([...allMarkers, ...halls]),
+    markers: isFiltered
+      ? halls.filter(({ isClosed }) => !isClosed)
+      : removeDuplicateHalls([...allMarkers, ...halls]),
     camera: getCamera(),
   };
 }

@@ -14,11 +14,12 @@ export function getVisitedHalls(): Hall[] {
   return removeDuplicateHalls(lists.flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []));
 }
 
-function fetchPage({ query, prefecture, origin }: HallFilter, cursor: string | undefined): Promise<HallList> {
-  const params = { q: query || undefined, cursor };
-  return origin
-    ? listNearbyHalls({ ...params, lat: origin.lat, lng: origin.lng })
-    : searchHalls({ ...params, prefecture });
+function fetchPage(
+  { query, prefecture, origin, modelId }: HallFilter,
+  cursor: string | undefined,
+): Promise<HallList> {
+  const params = { q: query || undefined, prefecture, modelId, cursor };
+  return origin ? listNearbyHalls({ ...params, lat: origin.lat, lng: origin.lng }) : searchHalls(params);
 }
 
 /**
@@ -32,7 +33,7 @@ export function useHallList(filter: HallFilter | undefined): PagedListState<Hall
     maxAgeMs: MAX_LIST_AGE_MS,
   });
   if (!filter) return { ...list, items: undefined, isPaused: false };
-  if (list.items || (!list.isPaused && !list.error)) return list;
+  if (list.items || filter.modelId || (!list.isPaused && !list.error)) return list;
 
   const visitedHalls = filterHalls(getVisitedHalls(), filter);
   return visitedHalls.length > 0 ? { ...list, items: visitedHalls } : list;

@@ -22,7 +22,7 @@ const favoriteHallSchema: z.ZodType<Hall> = z.object({
 /** Holds a copy of each hall, so that the list needs no connection. */
 export const favoriteHallCollection = new RecordCollection({
   name: 'favorite-halls',
-  scope: 'device',
+  scope: 'owner',
   schema: favoriteHallSchema,
 });
 

@@ -78,6 +78,16 @@ it.each([
   expect(getLastParams(api['GET /halls'])).toEqual({ prefecture: '大阪府' });
 });
 
+it('sorts the halls of a prefecture by distance when the position is known', async () => {
+  const { api } = await renderHalls();
+  await pressButton(/^Prefecture/);
+  await pressButton('Osaka');
+  expect(getLastParams(api['GET /halls/nearby'])).toMatchObject({
+    prefecture: '大阪府',
+    lat: FAKE_POSITION.lat,
+  });
+});
+
 it('shows nearby halls when a retry gets a fix', async () => {
   const { adapters } = await renderHalls({ locationResult: 'noFix' });
   adapters.location.getPosition.mockResolvedValue(FAKE_POSITION);

@@ -63,15 +63,14 @@ export const hallMarkerListSchema = hallListSchema
   .extend({ items: z.array(hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' })) })
   .meta({ id: 'HallMarkerList' });
 
-const pageQuerySchema = z.object({
+export const hallSearchQuerySchema = z.object({
   q: searchQuerySchema.optional(),
+  prefecture: prefectureSchema.optional(),
   modelId: catalogIdSchema.optional(),
   cursor: catalogIdSchema.optional(),
 });
 
-export const hallSearchQuerySchema = pageQuerySchema.extend({ prefecture: prefectureSchema.optional() });
-
-export const nearbyHallsQuerySchema = pageQuerySchema.extend({
+export const nearbyHallsQuerySchema = hallSearchQuerySchema.extend({
   lat: createDegreesSchema(90),
   lng: createDegreesSchema(180),
 });

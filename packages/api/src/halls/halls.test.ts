@@ -51,3 +51,10 @@ it.each([
 
   expect(body.items).toMatchObject([{ id: hallId }]);
 });
+
+it('restricts nearby halls to prefecture', async () => {
+  const { body } = await app.http
+    .get('/halls/nearby')
+    .query({ lat: 35.69, lng: 139.7, prefecture: '大阪府' });
+  expect(new Set(body.items.map((hall) => hall.prefecture))).toEqual(new Set(['大阪府']));
+});

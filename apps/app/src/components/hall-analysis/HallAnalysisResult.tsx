@@ -1,6 +1,7 @@
 import { analyzeHallRows, type ModelStatistics, type UnitStatistics } from '@rokuscope/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AnalysisSuggestionCard } from '@/components/hall-suggestions/AnalysisSuggestionCard';
 import { ChipTabs, ImageExportFooter, Screen, ScreenHeader } from '@/components/ui';
 import { useHallSummary } from '@/hooks/use-hall-summary';
 import { useLanguage } from '@/hooks/use-language';
@@ -59,7 +60,14 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
         value={tab}
         onChange={(value) => setSelection({ tab: value })}
       />
-      {tab === 'overview' && <RankingPanel statistics={statistics} summary={summary} actions={actions} />}
+      {tab === 'overview' && (
+        <RankingPanel
+          statistics={statistics}
+          summary={summary}
+          actions={actions}
+          footer={<AnalysisSuggestionCard analysis={analysis} />}
+        />
+      )}
       {tab === 'units' && (
         <UnitGridPanel
           units={statistics.units}

@@ -8,20 +8,33 @@ import { getModelName } from '@/i18n/catalog-labels';
 
 const MAX_SUGGESTIONS = 3;
 
-type ModelNameFieldProps = { label: string; value: string; onChange: (modelName: string) => void };
+type ModelNameFieldProps = {
+  label: string;
+  value: string;
+  error?: string;
+  includesPachinko?: boolean;
+  onChange: (modelName: string) => void;
+};
 
 /** Accepts any name, and suggests the catalogue's. */
-export function ModelNameField({ label, value, onChange }: ModelNameFieldProps): ReactElement {
+export function ModelNameField({
+  label,
+  value,
+  error,
+  includesPachinko = false,
+  onChange,
+}: ModelNameFieldProps): ReactElement {
   const language = useLanguage();
-  const slotModels = useModels().filter(({ kind }) => kind === 'slot');
+  const models = useModels().filter(({ kind }) => includesPachinko || kind === 'slot');
   const names =
-    value.trim() === '' ? [] : searchModels(slotModels, value).map((model) => getModelName(model, language));
+    value.trim() === '' ? [] : searchModels(models, value).map((model) => getModelName(model, language));
   const suggestions = names.includes(value) ? [] : names.slice(0, MAX_SUGGESTIONS);
   return (
     <View>
       <TextField
         label={label}
         value={value}
+        error={error}
         onChangeText={onChange}
         maxLength={MAX_HALL_MODEL_NAME_LENGTH}
         autoCorrect={false}

@@ -9,9 +9,14 @@ import { HallSummaryCard } from './HallSummaryCard';
 import { RankingHeading } from './RankingHeading';
 import { getScoreScale, RankingRow } from './RankingRow';
 
-type RankingPanelProps = { statistics: HallStatistics; summary: HallSummary; actions: FindingActions };
+type RankingPanelProps = {
+  statistics: HallStatistics;
+  summary: HallSummary;
+  actions: FindingActions;
+  footer: ReactElement;
+};
 
-export function RankingPanel({ statistics, summary, actions }: RankingPanelProps): ReactElement {
+export function RankingPanel({ statistics, summary, actions, footer }: RankingPanelProps): ReactElement {
   const fullScale = getScoreScale(statistics.ranking);
   return (
     <FlashList
@@ -33,6 +38,7 @@ export function RankingPanel({ statistics, summary, actions }: RankingPanelProps
           <RankingHeading hasScores={statistics.diffs.isUsable} />
         </View>
       }
+      ListFooterComponent={<View className="py-3">{footer}</View>}
       contentContainerStyle={{ paddingHorizontal: 16 }}
     />
   );

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SuggestPrivateHallButton } from '@/components/hall-suggestions/SuggestPrivateHallButton';
 import { SelectRow } from '@/components/ui';
 import { saveRecentHall } from '@/stores/halls';
-import type { HallReference } from '@/utils/halls/hall-reference';
+import { isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';
 import { HallPickerSheet } from './HallPickerSheet';
 
 type HallFieldProps = {
@@ -35,6 +36,7 @@ export function HallField({
         value={value?.name ?? t(isOptional ? 'halls.notSelected' : 'halls.select')}
         onPress={() => setIsOpen(true)}
       />
+      {value && isPrivateHallId(value.id) && <SuggestPrivateHallButton hallName={value.name} />}
       {isOpen && (
         <HallPickerSheet
           allowsPrivateHall={allowsPrivateHall}

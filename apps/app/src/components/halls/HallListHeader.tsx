@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import type { MachineModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, IconButton, Text } from '@/components/ui';
 import type { HallScope } from '@/hooks/use-hall-directory';
 import { useLanguage } from '@/hooks/use-language';
+import { getModelName } from '@/i18n/catalog-labels';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
 
 type HallListHeaderProps = {
   scope: HallScope;
+  model: MachineModel | undefined;
   hasQuery: boolean;
   hasPosition: boolean;
   onChangeScope: (scope: HallScope) => void;
@@ -16,6 +19,7 @@ type HallListHeaderProps = {
 
 export function HallListHeader({
   scope,
+  model,
   hasQuery,
   hasPosition,
   onChangeScope,
@@ -46,15 +50,17 @@ export function HallListHeader({
   }
 
   const { title, order } = describeScope();
+  // The expanded list covers the filter's chip.
+  const caption = model ? t('halls.withModel', { name: getModelName(model, language) }) : order;
   return (
     <View className="min-h-12 flex-row items-center gap-1 px-4 pb-2">
       <View className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={2}>
           {hasQuery && !isFavorites ? t('halls.results') : title}
         </Text>
-        {order && (
-          <Text variant="caption" color="textTertiary">
-            {order}
+        {caption && (
+          <Text variant="caption" color={model ? 'onPrimaryContainer' : 'textTertiary'} numberOfLines={2}>
+            {caption}
           </Text>
         )}
       </View>
@@ -65,7 +71,7 @@ export function HallListHeader({
         isSelected={isFavorites}
         onPress={() => onChangeScope({ kind: isFavorites ? 'user' : 'favorites' })}
       />
-      <Chip label={t('halls.models')} onPress={() => navigation.navigate('Models')} />
+      <Chip label={t('models.title')} onPress={() => navigation.navigate('Models')} />
     </View>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
-import { Card, Notice, Tag, Text } from '@/components/ui';
+import { Button, Card, Notice, Tag, Text } from '@/components/ui';
+import { useConfirmationLabel } from '@/hooks/use-confirmation-label';
 import { useUserPosition } from '@/hooks/use-user-position';
 import { formatDistance } from '@/utils/format-distance';
 import { HallMap } from './HallMap';
@@ -13,12 +14,21 @@ import { OpenStatusTag } from './OpenStatusTag';
 const MAP_ZOOM = 11.6;
 const APPROXIMATE_MAP_ZOOM = 9;
 
-type HallLocationCardProps = { hall: Hall };
+type HallLocationCardProps = {
+  hall: Hall;
+  confirmationDate: string | undefined;
+  onSuggestPosition: () => void;
+};
 
-export function HallLocationCard({ hall }: HallLocationCardProps): ReactElement {
+export function HallLocationCard({
+  hall,
+  confirmationDate,
+  onSuggestPosition,
+}: HallLocationCardProps): ReactElement {
   const { t } = useTranslation();
   const { position } = useUserPosition({ shouldPrompt: false });
-  const { lat, lng, openTime, closeTime } = hall;
+  const getConfirmationLabel = useConfirmationLabel();
+  const { lat, lng, openTime, isClosed } = hall;
   return (
     <Card className="">
       <View pointerEvents="none" className="h-40 border-b border-border">
@@ -37,10 +47,15 @@ export function HallLocationCard({ hall }: HallLocationCardProps): ReactElement 
           <Text variant="bodySmall" color="textSecondary" selectable>
             {hall.address}
           </Text>
+          {confirmationDate !== undefined && (
+            <Text variant="caption" color="textTertiary">
+              {getConfirmationLabel(confirmationDate)}
+            </Text>
+          )}
         </View>
-        {(openTime !== null || position) && (
+        {(openTime !== null || isClosed || position) && (
           <View className="flex-row flex-wrap gap-1.5">
-            {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}
+            <OpenStatusTag hall={hall} />
             {position && (
               <Tag
                 tone="info"
@@ -52,13 +67,20 @@ export function HallLocationCard({ hall }: HallLocationCardProps): ReactElement 
             )}
           </View>
         )}
-        {hall.isLocationApproximate && (
+        {hall.isLocationApproximate && !isClosed && (
           <Notice
             tone="warning"
             icon="locate"
             title={t('halls.approximate')}
             message={t('halls.approximateBody')}
-          />
+          >
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('hallSuggestions.insideHall')}
+              onPress={onSuggestPosition}
+            />
+          </Notice>
         )}
       </View>
     </Card>

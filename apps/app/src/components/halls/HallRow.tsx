@@ -23,7 +23,7 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFavorite = useRecord(favoriteHallCollection, hall.id) !== undefined;
-  const { openTime, closeTime, slotCount, pachinkoCount } = hall;
+  const { openTime, isClosed, slotCount, pachinkoCount } = hall;
   const machineCounts = joinDetails(
     Boolean(slotCount) && t('halls.slotCount', { units: slotCount }),
     Boolean(pachinkoCount) && t('halls.pachinkoCount', { units: pachinkoCount }),
@@ -51,9 +51,9 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
           {machineCounts || hall.address}
         </Text>
-        {(openTime !== null || hasMission) && (
+        {(openTime !== null || isClosed || hasMission) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
-            {openTime && closeTime && <OpenStatusTag openTime={openTime} closeTime={closeTime} />}
+            <OpenStatusTag hall={hall} />
             {hasMission && <Tag tone="primary" icon="gift" label={t('halls.mission')} />}
           </View>
         )}

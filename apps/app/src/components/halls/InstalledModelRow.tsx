@@ -8,16 +8,18 @@ import { useLanguage } from '@/hooks/use-language';
 import { useModel } from '@/hooks/use-models';
 import { getModelName } from '@/i18n/catalog-labels';
 
-type InstalledModelRowProps = { installedModel: InstalledModel };
+type InstalledModelRowProps = { installedModel: InstalledModel; onPress?: () => void };
 
-/** Only a catalogued model has a page to open. */
+/** Without `onPress`, it opens the model's page, which only a catalogued model has. */
 export function InstalledModelRow({
   installedModel: { modelId, modelName, units },
+  onPress,
 }: InstalledModelRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
   const model = useModel(modelId);
+  const handlePress = onPress ?? (model && (() => navigation.navigate('Model', { modelId: model.id })));
   const content = (
     <>
       <Text variant="labelSmall" color={model ? 'textPrimary' : 'textSecondary'} className="flex-1">
@@ -31,11 +33,11 @@ export function InstalledModelRow({
     </>
   );
 
-  if (!model) return <View className="min-h-11 flex-row items-center gap-2 py-1 pr-6">{content}</View>;
+  if (!handlePress) return <View className="min-h-11 flex-row items-center gap-2 py-1 pr-6">{content}</View>;
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate('Model', { modelId: model.id })}
+      onPress={handlePress}
       className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
     >
       {content}

@@ -2,16 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
+import { useConfirmationLabel } from '@/hooks/use-confirmation-label';
 import { useHall } from '@/hooks/use-hall';
 import { InstalledModelRow } from './InstalledModelRow';
 
 const COLLAPSED_MODEL_COUNT = 5;
 
-type InstalledModelsProps = { hallId: string };
+type InstalledModelsProps = { hallId: string; onSuggest: () => void };
 
-export function InstalledModels({ hallId }: InstalledModelsProps): ReactElement {
+export function InstalledModels({ hallId, onSuggest }: InstalledModelsProps): ReactElement {
   const { t } = useTranslation();
   const { detail, hasFailed, error, refetch } = useHall(hallId);
+  const getConfirmationLabel = useConfirmationLabel();
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderModels(): ReactElement {
@@ -37,13 +39,27 @@ export function InstalledModels({ hallId }: InstalledModelsProps): ReactElement 
             onPress={() => setIsExpanded(true)}
           />
         )}
+        <View className="border-t border-border pt-1">
+          <Button
+            variant="plain"
+            size="small"
+            icon={models.length === 0 ? 'add' : 'create-outline'}
+            label={t(models.length === 0 ? 'hallSuggestions.addModels' : 'hallSuggestions.editModels')}
+            onPress={onSuggest}
+          />
+        </View>
       </Card>
     );
   }
 
   return (
     <View className="gap-2">
-      <SectionTitle title={t('halls.installedModels')} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <SectionTitle title={t('halls.installedModels')} />
+        <Text variant="caption" color="textTertiary">
+          {getConfirmationLabel(detail?.confirmationDates.installedModels)}
+        </Text>
+      </View>
       {renderModels()}
     </View>
   );

@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Text } from '@/components/ui';
+import { Button, EmptyState, Notice, Text } from '@/components/ui';
+import { useOpenSuggestHall } from '@/hooks/use-open-suggest-hall';
 
-type NoHallsProps = { isFavorites: boolean; hasStations: boolean };
+type NoHallsProps = {
+  query: string;
+  isFavorites: boolean;
+  hasStations: boolean;
+  /** Undefined when no model filter is active. */
+  onClearModelFilter: (() => void) | undefined;
+};
 
-export function NoHalls({ isFavorites, hasStations }: NoHallsProps): ReactElement {
+export function NoHalls({ query, isFavorites, hasStations, onClearModelFilter }: NoHallsProps): ReactElement {
   const { t } = useTranslation();
+  const openSuggestHall = useOpenSuggestHall();
   if (hasStations)
     return (
       <Text variant="bodySmall" color="textTertiary" className="py-3">
         {t('halls.stationHint')}
       </Text>
     );
-  if (isFavorites)
+  if (isFavorites && query === '')
     return (
       <EmptyState
         icon="star"
@@ -21,5 +29,18 @@ export function NoHalls({ isFavorites, hasStations }: NoHallsProps): ReactElemen
         message={t('halls.noFavoritesBody')}
       />
     );
-  return <EmptyState icon="search" title={t('halls.noMatchTitle')} message={t('halls.noMatchBody')} />;
+  const action = onClearModelFilter
+    ? { label: t('halls.clearModelFilter'), onPress: onClearModelFilter }
+    : { label: t('hallSuggestions.suggestHall'), onPress: () => openSuggestHall(query) };
+  // An EmptyState would push its button below the fold, under the map of a small phone.
+  return (
+    <Notice
+      tone="secondary"
+      icon="search"
+      title={t('halls.noMatchTitle')}
+      message={t(onClearModelFilter ? 'halls.modelFilterHint' : 'halls.noMatchBody')}
+    >
+      {!isFavorites && <Button variant="secondary" size="small" {...action} />}
+    </Notice>
+  );
 }

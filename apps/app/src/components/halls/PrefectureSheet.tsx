@@ -18,11 +18,18 @@ const REGIONS = [
 
 type PrefectureSheetProps = {
   value: Prefecture | undefined;
+  /** Omits the choice of all Japan. */
+  isRequired?: boolean;
   onSelect: (prefecture: Prefecture | undefined) => void;
   onClose: () => void;
 };
 
-export function PrefectureSheet({ value, onSelect, onClose }: PrefectureSheetProps): ReactElement {
+export function PrefectureSheet({
+  value,
+  isRequired = false,
+  onSelect,
+  onClose,
+}: PrefectureSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
 
@@ -42,7 +49,7 @@ export function PrefectureSheet({ value, onSelect, onClose }: PrefectureSheetPro
 
   return (
     <BottomSheet title={t('halls.prefecture')} onClose={onClose}>
-      <View className="flex-row">{renderChip(undefined)}</View>
+      {!isRequired && <View className="flex-row">{renderChip(undefined)}</View>}
       {REGIONS.map(({ key, firstCode, lastCode }) => (
         <View key={key}>
           <SectionTitle title={t(`halls.${key}`)} />

@@ -1,8 +1,9 @@
-import { MAX_CHECKIN_DISTANCE_M } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { MAX_CHECKIN_DISTANCE_M, MAX_POSITION_CORRECTION_M } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Hall } from '@/api/generated/client';
-import { BottomSheet, Button, Card, Notice, Stat, Text } from '@/components/ui';
+import { PositionSheet } from '@/components/hall-suggestions/PositionSheet';
+import { BottomSheet, Button, Card, ListRow, Notice, Stat, Text } from '@/components/ui';
 import type { CheckinOutcome } from '@/hooks/use-checkin';
 import { formatDistance } from '@/utils/format-distance';
 
@@ -16,6 +17,9 @@ type TooFarSheetProps = {
 /** A check-in that was refused because of the distance to the hall. */
 export function TooFarSheet({ hall, refusal, onRetry, onClose }: TooFarSheetProps): ReactElement {
   const { t } = useTranslation();
+  const [isCorrectingPosition, setIsCorrectingPosition] = useState(false);
+  if (isCorrectingPosition) return <PositionSheet hall={hall} onClose={onClose} />;
+
   const distance = formatDistance(refusal.distanceM);
   const limit = formatDistance(MAX_CHECKIN_DISTANCE_M);
   return (
@@ -36,6 +40,17 @@ export function TooFarSheet({ hall, refusal, onRetry, onClose }: TooFarSheetProp
       </Card>
       <Text color="textSecondary">{t('missions.distance', { hallName: hall.name, distance, limit })}</Text>
       {hall.isLocationApproximate && <Notice message={t('missions.approximate')} />}
+      {refusal.distanceM <= MAX_POSITION_CORRECTION_M && (
+        <Card className="px-4 py-1">
+          <ListRow
+            icon="locate"
+            tone="info"
+            title={t('hallSuggestions.insideHall')}
+            description={t('hallSuggestions.positionHint')}
+            onPress={() => setIsCorrectingPosition(true)}
+          />
+        </Card>
+      )}
     </BottomSheet>
   );
 }

@@ -12,6 +12,7 @@ export { feed } from './feed';
 export { guide } from './guide';
 export { hallAnalysis } from './hall-analysis';
 export { halls } from './halls';
+export { hallSuggestions } from './hall-suggestions';
 export { helpLines } from './help-lines';
 export { legal } from './legal';
 export { missions } from './missions';

@@ -6,11 +6,11 @@ import { modelExplainer } from './model-explainer';
 export const models = {
   title: {
     ja: '機種一覧',
-    en: 'Machines',
+    en: 'Machine list',
     'zh-Hans': '机种一览',
     'zh-Hant': '機種一覽',
     ko: '기종 목록',
-    es: 'Máquinas',
+    es: 'Catálogo',
   },
   detailTitle: {
     ja: '機種情報',

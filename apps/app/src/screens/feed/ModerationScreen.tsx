@@ -1,27 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiReportQueue } from '@/components/ai/AiReportQueue';
+import { SuggestionQueue } from '@/components/hall-suggestions/SuggestionQueue';
 import { ReportQueue } from '@/components/moderation/ReportQueue';
 import { ChipTabs, EmptyState, Screen, ScreenHeader } from '@/components/ui';
 import { useAccount } from '@/hooks/use-account';
 
-const QUEUES = ['contentQueue', 'aiQueue'] as const;
+const QUEUES = [
+  { labelKey: 'moderation.contentQueue', Component: ReportQueue },
+  { labelKey: 'hallSuggestions.queue', Component: SuggestionQueue },
+  { labelKey: 'moderation.aiQueue', Component: AiReportQueue },
+] as const;
 
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const [queue, setQueue] = useState<(typeof QUEUES)[number]>('contentQueue');
+  const [queue, setQueue] = useState<(typeof QUEUES)[number]>(QUEUES[0]);
   return (
     <Screen>
       <ScreenHeader title={t('moderation.title')} />
       {user?.role === 'moderator' ? (
         <>
           <ChipTabs
-            options={QUEUES.map((value) => ({ value, label: t(`moderation.${value}`) }))}
+            options={QUEUES.map((value) => ({ value, label: t(value.labelKey) }))}
             value={queue}
             onChange={setQueue}
           />
-          {queue === 'contentQueue' ? <ReportQueue /> : <AiReportQueue />}
+          <queue.Component />
         </>
       ) : (
         <EmptyState icon="lock-closed" title={t('moderation.moderatorsOnly')} />

@@ -3,6 +3,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
+import { SuggestionTopicSheet } from '@/components/hall-suggestions/SuggestionTopicSheet';
+import { ClosedHallNotice } from '@/components/halls/ClosedHallNotice';
 import { FavoriteButton } from '@/components/halls/FavoriteButton';
 import { HallActions } from '@/components/halls/HallActions';
 import { HallFactsCard } from '@/components/halls/HallFactsCard';
@@ -22,16 +24,20 @@ import {
 } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useHall } from '@/hooks/use-hall';
+import { useSuggestionTopic } from '@/hooks/use-suggestion-topic';
 
 export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hall, isMissing, hasFailed, error, refetch } = useHall(route.params.hallId);
+  const { hall, detail, isMissing, hasFailed, error, refetch } = useHall(route.params.hallId);
+  const confirmationDates = detail?.confirmationDates;
+  const { topic, openTopic, closeTopic } = useSuggestionTopic(route.params.hallId);
   const queryClient = useQueryClient();
   const refresh = useMutation({
     mutationFn: () =>
       queryClient.refetchQueries({
-        predicate: ({ queryHash }) => queryHash.includes(route.params.hallId),
+        predicate: ({ queryHash, queryKey: [scope] }) =>
+          queryHash.includes(route.params.hallId) || scope === 'missions' || scope === 'checkins',
         type: 'active',
       }),
   });
@@ -68,16 +74,31 @@ export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): Re
             />
           }
         >
-          <HallLocationCard hall={hall} />
-          <HallActions hall={hall} />
-          <HallFactsCard hall={hall} />
-          <InstalledModels hallId={hall.id} />
-          <HallMissions hallId={hall.id} />
+          <HallLocationCard
+            hall={hall}
+            confirmationDate={hall.isClosed ? confirmationDates?.isClosed : confirmationDates?.position}
+            onSuggestPosition={() => openTopic('position')}
+          />
+          {hall.isClosed ? (
+            <ClosedHallNotice onSuggestReopening={() => openTopic('closure')} />
+          ) : (
+            <>
+              <HallActions hall={hall} />
+              <HallFactsCard hall={hall} confirmationDates={confirmationDates} onSuggest={openTopic} />
+              <InstalledModels hallId={hall.id} onSuggest={() => openTopic('installedModels')} />
+              <HallMissions hallId={hall.id} />
+            </>
+          )}
           <RecentPosts hall={hall} />
         </ScreenScrollView>
-        <ScreenFooter>
-          <CheckinButton hall={hall} />
-        </ScreenFooter>
+        {!hall.isClosed && (
+          <ScreenFooter>
+            <CheckinButton hall={hall} />
+          </ScreenFooter>
+        )}
+        {topic && (
+          <SuggestionTopicSheet hall={hall} topic={topic} onSelect={openTopic} onClose={closeTopic} />
+        )}
       </>
     );
   }

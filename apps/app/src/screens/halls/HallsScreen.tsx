@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 import { HallList } from '@/components/halls/HallList';
 import { HallListHeader } from '@/components/halls/HallListHeader';
 import { HallMap } from '@/components/halls/HallMap';
@@ -7,31 +8,43 @@ import { HallSearchBar } from '@/components/halls/HallSearchBar';
 import { LocateButton } from '@/components/halls/LocateButton';
 import { LocationNotice } from '@/components/halls/LocationNotice';
 import { MapListLayout } from '@/components/halls/MapListLayout';
+import { ModelFilterChip } from '@/components/halls/ModelFilterChip';
 import { NoHalls } from '@/components/halls/NoHalls';
 import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
 import { StationSuggestions } from '@/components/halls/StationSuggestions';
 import { Screen } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHallDirectory, type HallScope } from '@/hooks/use-hall-directory';
+import { useModel } from '@/hooks/use-models';
 import { useUserPosition } from '@/hooks/use-user-position';
+import { hallModelFilterStore, setHallModelFilter } from '@/stores/hall-model-filter';
 
 export function HallsScreen(): ReactElement {
+  const modelFilter = useStore(hallModelFilterStore);
   const [text, setText] = useState('');
   const [scope, setScope] = useState<HallScope>({ kind: 'user' });
   const [selectedHallId, setSelectedHallId] = useState<string>();
   const [isChoosingPrefecture, setIsChoosingPrefecture] = useState(false);
   const debouncedText = useDebouncedValue(text);
   const query = text === '' ? '' : debouncedText.trim();
+  const isFavorites = scope.kind === 'favorites';
+  const model = useModel(isFavorites ? undefined : modelFilter.modelId);
   const { position, failure, requestPosition } = useUserPosition({ shouldPrompt: true });
   const { list, stations, origin, isFiltered, markers, camera } = useHallDirectory({
     scope,
     query,
+    modelId: model?.id,
     position,
     isLocating: !position && !failure,
   });
   const selection = markers.find(({ id }) => id === selectedHallId);
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const choosePrefecture = (): void => setIsChoosingPrefecture(true);
+
+  function filterByModel(modelId: string | undefined): void {
+    setSelectedHallId(undefined);
+    setHallModelFilter(modelId);
+  }
 
   function resetSearch(newScope: HallScope): void {
     Keyboard.dismiss();
@@ -56,6 +69,7 @@ export function HallsScreen(): ReactElement {
         onChangeText={setText}
         onChoosePrefecture={choosePrefecture}
       />
+      {!isFavorites && <ModelFilterChip model={model} onChange={filterByModel} />}
       <LocateButton requestPosition={requestPosition} onLocate={() => resetSearch({ kind: 'user' })} />
     </>
   );
@@ -80,6 +94,7 @@ export function HallsScreen(): ReactElement {
         header={
           <HallListHeader
             scope={scope}
+            model={model}
             hasQuery={query !== ''}
             hasPosition={!failure}
             onChangeScope={resetSearch}
@@ -88,14 +103,16 @@ export function HallsScreen(): ReactElement {
       >
         <HallList
           // A new search starts at the top of the list.
-          key={JSON.stringify([scope, query])}
+          key={JSON.stringify([scope, query, model?.id])}
           list={list}
           origin={origin}
           selectedHallId={selection?.id}
           header={listHeader}
           emptyState={
             <NoHalls
-              isFavorites={scope.kind === 'favorites' && query === ''}
+              query={query}
+              isFavorites={isFavorites}
+              onClearModelFilter={model && (() => filterByModel(undefined))}
               hasStations={stations.length > 0}
             />
           }

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HallsWithModel } from '@/components/halls/HallsWithModel';
 import { MissingModel } from '@/components/models/MissingModel';
 import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
 import { ModelSummaryCard } from '@/components/models/ModelSummaryCard';
@@ -28,6 +29,7 @@ export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): 
         />
       </Card>
       {model.kind === 'slot' ? <SlotFigures model={model} /> : <PachinkoFigures model={model} />}
+      <HallsWithModel modelId={model.id} />
       <RecentPosts modelId={model.id} />
     </ModelScreenLayout>
   );

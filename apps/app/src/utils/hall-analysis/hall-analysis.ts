@@ -60,3 +60,10 @@ export function unpackRows(table: RowColumns): HallRow[] {
     reg: table.reg[index] ?? undefined,
   }));
 }
+
+/** Counts unplayed units too. */
+export function countUnitsByModelName(table: RowColumns): { modelName: string; units: number }[] {
+  const entries = table.modelNames.map((modelName) => ({ modelName, units: 0 }));
+  for (const index of table.modelIndex) entries[index].units += 1;
+  return entries;
+}

@@ -9,3 +9,7 @@ export function getDirectionsUrl(
   const destination = isLocationApproximate ? encodeURIComponent(`${name} ${address}`) : `${lat},${lng}`;
   return platform === 'android' ? `geo:0,0?q=${destination}` : `https://maps.apple.com/?daddr=${destination}`;
 }
+
+export function getPinUrl({ lat, lng }: Pick<Hall, 'lat' | 'lng'>): string {
+  return Platform.OS === 'android' ? `geo:0,0?q=${lat},${lng}` : `https://maps.apple.com/?q=${lat},${lng}`;
+}

@@ -7,15 +7,14 @@ import {
 } from '@rokuscope/shared';
 import type { Hall } from '@/api/generated/client';
 
-/** A list has an `origin` or a `prefecture`, never both. */
-export type HallFilter = { query: string; prefecture?: Prefecture; origin?: Coordinates };
+export type HallFilter = { query: string; prefecture?: Prefecture; origin?: Coordinates; modelId?: string };
 
 export function matchesQuery(query: string, ...texts: string[]): boolean {
   const searchText = texts.map(normalizeSearchText).join(' ');
   return splitSearchTerms(query).every((term) => searchText.includes(term));
 }
 
-/** Applies `filter` to halls that are on the device. */
+/** Applies `filter` to halls that are on the device, except `modelId`: their installed models are not stored. */
 export function filterHalls(halls: Hall[], { query, prefecture, origin }: HallFilter): Hall[] {
   return halls
     .filter(

@@ -1,0 +1,84 @@
+import { normalizeModelName, resolveInstalledModels } from '@rokuscope/shared';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createHallSuggestion, getHall } from '@/api/generated/client';
+import { Button, Card, IconBadge, Notice, Text } from '@/components/ui';
+import { useModels } from '@/hooks/use-models';
+import { useRequireMember } from '@/hooks/use-require-member';
+import { formatNumber } from '@/utils/format-number';
+import { countUnitsByModelName, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
+import { isPrivateHallId } from '@/utils/halls/hall-reference';
+import { SendError } from './SendError';
+import { SuggestPrivateHallButton } from './SuggestPrivateHallButton';
+
+type AnalysisSuggestionCardProps = { analysis: HallAnalysis };
+
+/** Suggests the models of an analysed table as the hall's installed models. */
+export function AnalysisSuggestionCard({
+  analysis: { hallId, hallName, date, table },
+}: AnalysisSuggestionCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const models = useModels();
+  const requireMember = useRequireMember();
+  const namedEntries = countUnitsByModelName(table).filter(
+    ({ modelName }) => normalizeModelName(modelName) !== '',
+  );
+  const slotEntries = resolveInstalledModels(
+    namedEntries.map((entry) => ({ ...entry, modelId: null })),
+    models,
+  );
+
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: async () => {
+      // A table has only slots, and the suggestion replaces the whole list.
+      const pachinkoEntries = (await getHall(hallId)).installedModels.filter(({ modelId }) =>
+        models.some(({ id, kind }) => id === modelId && kind === 'pachinko'),
+      );
+      await createHallSuggestion({
+        kind: 'installedModels',
+        hallId,
+        installedModels: [...slotEntries, ...pachinkoEntries],
+        observedOn: date,
+      });
+    },
+  });
+
+  if (isPrivateHallId(hallId)) return <SuggestPrivateHallButton hallName={hallName} />;
+  if (slotEntries.length === 0) return null;
+  if (isSuccess)
+    return (
+      <Notice
+        tone="success"
+        icon="checkmark-circle"
+        title={t('hallSuggestions.sent')}
+        message={t('hallSuggestions.sentBody')}
+      />
+    );
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconBadge icon="storefront" tone="info" size={36} />
+        <Text variant="label" className="flex-1">
+          {t('hallSuggestions.fromAnalysisTitle')}
+        </Text>
+      </View>
+      <Text variant="bodySmall" color="textSecondary">
+        {t('hallSuggestions.fromAnalysisBody', {
+          modelCount: slotEntries.length,
+          unitCount: formatNumber(namedEntries.reduce((total, { units }) => total + units, 0)),
+        })}
+      </Text>
+      <SendError error={error} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="paper-plane-outline"
+        label={t('hallSuggestions.fromAnalysis')}
+        onPress={() => requireMember(mutate)}
+        isLoading={isPending}
+      />
+    </Card>
+  );
+}

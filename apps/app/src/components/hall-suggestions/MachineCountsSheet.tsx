@@ -1,0 +1,52 @@
+import { MAX_MACHINE_COUNT, parseNumber } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { HallChange } from '@/api/generated/client';
+import { NumberField, Text, type NumberFormValues } from '@/components/ui';
+import { SuggestionSheet, type HallSheetProps } from './SuggestionSheet';
+
+export function MachineCountsSheet({ hall, onClose }: HallSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError } = useForm<NumberFormValues>({
+    defaultValues: { slot: String(hall.slotCount ?? ''), pachinko: String(hall.pachinkoCount ?? '') },
+  });
+  const { isDirty } = useFormState({ control });
+
+  function submitCounts(sendChange: (change: HallChange) => void): void {
+    void handleSubmit((values) => {
+      const slotCount = parseNumber(values.slot) ?? undefined;
+      const pachinkoCount = parseNumber(values.pachinko) ?? undefined;
+      if (slotCount === undefined && pachinkoCount === undefined)
+        setError('slot', { message: t('common.numberRequired') });
+      else sendChange({ kind: 'machineCounts', hallId: hall.id, slotCount, pachinkoCount });
+    })();
+  }
+
+  return (
+    <SuggestionSheet
+      title={t('hallSuggestions.machineCounts')}
+      hasUnsavedInput={isDirty}
+      onSubmit={submitCounts}
+      onClose={onClose}
+    >
+      <Text variant="bodySmall" color="textSecondary">
+        {t('hallSuggestions.countsHint')}
+      </Text>
+      <View className="flex-row gap-2">
+        {(['slot', 'pachinko'] as const).map((name) => (
+          <NumberField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`playSessions.${name}`)}
+            max={MAX_MACHINE_COUNT}
+            isOptional
+            className="flex-1"
+          />
+        ))}
+      </View>
+    </SuggestionSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
+import { useHallList } from '@/hooks/use-hall-list';
+import { useUserPosition } from '@/hooks/use-user-position';
+import { setHallModelFilter } from '@/stores/hall-model-filter';
+import { HallRow } from './HallRow';
+
+const SHOWN_HALL_COUNT = 3;
+
+type HallsWithModelProps = { modelId: string };
+
+/** A section of a model's page: the nearest halls that have it, or any while the position is unknown. */
+export function HallsWithModel({ modelId }: HallsWithModelProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position } = useUserPosition({ shouldPrompt: false });
+  const {
+    items: halls,
+    error,
+    isPaused,
+    refreshList,
+  } = useHallList({ query: '', origin: position, modelId });
+
+  function openDirectory(): void {
+    setHallModelFilter(modelId);
+    navigation.navigate('Home', { screen: 'Halls' }, { pop: true });
+  }
+
+  function renderHalls(): ReactNode {
+    if (!halls)
+      return error || isPaused ? (
+        <ErrorState error={error} onRetry={refreshList} />
+      ) : (
+        <Skeleton className="h-24" />
+      );
+    if (halls.length === 0) {
+      return (
+        <Card className="p-5">
+          <Text variant="bodySmall" color="textTertiary" className="text-center">
+            {t('halls.noHallsWithModel')}
+          </Text>
+        </Card>
+      );
+    }
+    return (
+      <Card className="px-4 py-1">
+        {halls.slice(0, SHOWN_HALL_COUNT).map((hall) => (
+          <HallRow key={hall.id} hall={hall} origin={position} hasMission={false} />
+        ))}
+        <Button
+          variant="plain"
+          size="small"
+          icon="map-outline"
+          label={t('halls.seeOnMap')}
+          onPress={openDirectory}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <View className="gap-2 pt-2">
+      <SectionTitle title={t(position ? 'halls.nearestWithModel' : 'halls.withThisModel')} />
+      {renderHalls()}
+    </View>
+  );
+}

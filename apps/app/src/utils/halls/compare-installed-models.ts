@@ -1,0 +1,36 @@
+import type { InstalledModel } from '@/api/generated/client';
+
+const STATUS_ORDER = ['removed', 'added', 'changed', 'unchanged'] as const;
+
+export type ModelComparison = {
+  modelName: string;
+  status: (typeof STATUS_ORDER)[number];
+  current: InstalledModel | undefined;
+  suggested: InstalledModel | undefined;
+};
+
+function getStatus(
+  current: InstalledModel | undefined,
+  suggested: InstalledModel | undefined,
+): ModelComparison['status'] {
+  if (!current) return 'added';
+  if (!suggested) return 'removed';
+  return current.units === suggested.units ? 'unchanged' : 'changed';
+}
+
+/** Pairs the lists by name. Removals come first, since an incomplete table causes them by mistake. */
+export function compareInstalledModels(
+  currentModels: InstalledModel[],
+  suggestedModels: InstalledModel[],
+): ModelComparison[] {
+  const [currentByName, suggestedByName] = [currentModels, suggestedModels].map(
+    (models) => new Map(models.map((model) => [model.modelName, model])),
+  );
+  return [...new Set([...suggestedByName.keys(), ...currentByName.keys()])]
+    .map((modelName) => {
+      const current = currentByName.get(modelName);
+      const suggested = suggestedByName.get(modelName);
+      return { modelName, status: getStatus(current, suggested), current, suggested };
+    })
+    .sort((left, right) => STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status));
+}

@@ -1,0 +1,14 @@
+import { PREFECTURES, type Prefecture } from '@rokuscope/shared';
+
+/** What map apps and websites put before an address. */
+const POSTAL_PREFIX_PATTERN = /^(日本[、,]\s*)?(〒?\s*\d{3}-?\d{4}\s*)?/;
+
+/** Splits a typed or pasted address. `defaultPrefecture` applies when it names none. */
+export function parseAddress(
+  text: string,
+  defaultPrefecture: Prefecture | null,
+): { prefecture: Prefecture | null; locality: string } {
+  const address = text.normalize('NFKC').trim().replace(POSTAL_PREFIX_PATTERN, '');
+  const prefecture = PREFECTURES.find((name) => address.startsWith(name));
+  return { prefecture: prefecture ?? defaultPrefecture, locality: address.slice(prefecture?.length).trim() };
+}
