@@ -7,9 +7,9 @@ export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /
 
 export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: httpUrlSchema,
   MEDIA_DIRECTORY: z.string().min(1),
   TRUST_PROXY: z.string().min(1).optional(),
+  REQUEST_ADDRESS_MINUTE_LIMIT: limitSchema.default(6000),
   AI_ADDRESS_MINUTE_LIMIT: limitSchema.default(20),
   AI_ADDRESS_DAILY_LIMIT: limitSchema.default(300),
   AI_DAILY_LIMIT: limitSchema.default(20_000),
