@@ -10,6 +10,8 @@ CREATE TABLE posts (
   -- In display order. media.post_id decides who may read a file.
   media_ids uuid[] NOT NULL DEFAULT '{}',
   hall_id text REFERENCES halls ON DELETE SET NULL,
+  -- A copy of halls.search_name, so that one index serves a search. The triggers below keep it current.
+  hall_search_name text NOT NULL,
   model_id text REFERENCES machine_models ON DELETE SET NULL,
   tag text NOT NULL,
   play_report jsonb,
@@ -23,16 +25,34 @@ CREATE INDEX posts_hall_index ON posts (hall_id, sequence) WHERE hall_id IS NOT 
 CREATE INDEX posts_model_index ON posts (model_id, sequence) WHERE model_id IS NOT NULL;
 CREATE INDEX posts_tag_index ON posts (tag, sequence);
 
--- The lexemes are the unigrams and bigrams of search_text, 'hall:<id>' and 'model:<id>'. The subquery prevents
+CREATE FUNCTION copy_hall_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.hall_search_name := coalesce((SELECT search_name FROM halls WHERE id = NEW.hall_id), '');
+  RETURN NEW;
+END
+$$;
+CREATE TRIGGER posts_hall_trigger BEFORE INSERT OR UPDATE OF hall_id ON posts
+  FOR EACH ROW EXECUTE FUNCTION copy_hall_search_name();
+
+CREATE FUNCTION propagate_hall_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE posts SET hall_search_name = NEW.search_name WHERE hall_id = NEW.id;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER halls_search_name_trigger AFTER UPDATE OF search_name ON halls
+  FOR EACH ROW WHEN (OLD.search_name <> NEW.search_name) EXECUTE FUNCTION propagate_hall_search_name();
+
+-- The lexemes are the unigrams and bigrams of both texts, and 'model:<id>'. The subquery prevents
 -- inlining, so the planner uses this COST: enough to prefer the index, too little to trigger JIT compilation.
-CREATE FUNCTION create_post_lexemes(search_text text, hall_id text, model_id text) RETURNS tsvector
+CREATE FUNCTION create_post_lexemes(search_text text, hall_search_name text, model_id text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 200
 RETURN (
   SELECT array_to_tsvector(
-    split_into_ngrams(search_text) || array_remove(ARRAY['hall:' || hall_id, 'model:' || model_id], NULL))
+    split_into_ngrams(search_text || ' ' || hall_search_name) || array_remove(ARRAY['model:' || model_id], NULL))
 );
 -- Every search would have to scan the pending list that fastupdate keeps.
-CREATE INDEX posts_search_index ON posts USING gin (create_post_lexemes(search_text, hall_id, model_id))
+CREATE INDEX posts_search_index ON posts USING gin (create_post_lexemes(search_text, hall_search_name, model_id))
   WITH (fastupdate = off);
 
 CREATE TABLE post_likes (

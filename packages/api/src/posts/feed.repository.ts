@@ -16,15 +16,20 @@ const FILTER_COLUMNS = [
   ['tag', 'tag'],
 ] as const;
 
-/** A term in more than about 2% of posts fills a page within this many rows. */
-const RECENT_SCAN_ROW_COUNT = 1000;
+/** A search with MIN_SAMPLE_MATCH_COUNT matches in the sample probably fills a page within the recent scan. */
+const SAMPLE_ROW_COUNT = 500;
+const MIN_SAMPLE_MATCH_COUNT = 2;
+const RECENT_SCAN_ROW_COUNT = 10_000;
 
 /** The index only narrows the candidates: a text can have every bigram of a term without having the term. */
 const MATCHES_EVERY_TERM = `
   (SELECT bool_and((strpos(posts.search_text, terms.text) > 0
-                    OR posts.hall_id = ANY (terms.hall_ids)
+                    OR strpos(posts.hall_search_name, terms.text) > 0
                     OR posts.model_id = ANY (terms."modelIds")) IS TRUE)
      FROM terms)`;
+
+/** Formatting the time here is several times cheaper than parsing and formatting it in Node.js. */
+const CREATED_AT_ISO = `to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export type PostFilter = Partial<Record<(typeof FILTER_COLUMNS)[number][0] | 'cursor', string>> & {
   terms?: SearchTerm[];
@@ -35,28 +40,33 @@ function createListSql(condition: string): string {
 }
 
 /**
- * Scans the newest rows first, which is fastest for a common term, and reads the index only when they do not fill
- * the page. MATERIALIZED keeps the planner from serving the second step with an ordered scan of the whole table.
+ * Scans the newest rows when a sample shows that the terms are common, and reads the index only when that does not
+ * fill the page. MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
+ * As with VIEWER_ID, the subquery around `termsParameter` lets PostgreSQL reuse one generic plan.
  */
 function createSearchSql(condition: string, termsParameter: string): string {
+  const createScanSql = (rowCount: number, matchCount: number): string => `
+    SELECT sequence
+      FROM (SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${rowCount}) AS posts
+     WHERE ${condition} AND ${MATCHES_EVERY_TERM}
+     ORDER BY sequence DESC LIMIT ${matchCount}`;
+
   return `
     WITH terms AS MATERIALIZED (
-      SELECT *, ARRAY(SELECT id FROM halls WHERE strpos(search_name, term.text) > 0) AS hall_ids
-        FROM unnest(${termsParameter}::jsonb[]) AS element,
+      SELECT term.*
+        FROM unnest((SELECT ${termsParameter}::jsonb[])) AS element,
              jsonb_to_record(element) AS term (text text, "modelIds" text[], "indexQuery" text)
     ), index_query AS (
-      SELECT string_agg(format('(%s)', array_to_string(
-               "indexQuery" || ARRAY(SELECT quote_literal('hall:' || unnest(hall_ids))), ' | ')), ' & ')::tsquery
-        FROM terms
+      SELECT string_agg(format('(%s)', "indexQuery"), ' & ')::tsquery FROM terms
+    ), sample_matches AS MATERIALIZED (
+      ${createScanSql(SAMPLE_ROW_COUNT, MIN_SAMPLE_MATCH_COUNT)}
     ), recent_matches AS MATERIALIZED (
-      SELECT sequence
-        FROM (SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${RECENT_SCAN_ROW_COUNT}) AS posts
-       WHERE ${condition} AND ${MATCHES_EVERY_TERM}
-       ORDER BY sequence DESC LIMIT ${PAGE_ROW_LIMIT}
+      SELECT sequence FROM (${createScanSql(RECENT_SCAN_ROW_COUNT, PAGE_ROW_LIMIT)}) AS scan
+       WHERE (SELECT count(*) FROM sample_matches) = ${MIN_SAMPLE_MATCH_COUNT}
     ), index_matches AS MATERIALIZED (
       SELECT sequence FROM posts
        WHERE (SELECT count(*) FROM recent_matches) < ${PAGE_ROW_LIMIT}
-         AND create_post_lexemes(search_text, hall_id, model_id) @@ (TABLE index_query)
+         AND create_post_lexemes(search_text, hall_search_name, model_id) @@ (TABLE index_query)
          AND ${condition} AND ${MATCHES_EVERY_TERM}
     )
     SELECT * FROM posts
@@ -84,7 +94,7 @@ export class FeedRepository {
     const { rows } = await this.database.query<SequencedRow<FeedPost>>(
       `SELECT id, sequence, author_id AS "authorId", text, to_json(media_ids) AS photos, hall_id AS "hallId",
               model_id AS "modelId", tag, play_report AS "playReport", like_count AS "likeCount",
-              reply_count AS "replyCount", state, created_at AS "createdAt",
+              reply_count AS "replyCount", state, ${CREATED_AT_ISO} AS "createdAt",
               (SELECT display_name FROM users WHERE users.id = page.author_id) AS "authorName",
               (SELECT name FROM halls WHERE halls.id = page.hall_id) AS "hallName",
               (SELECT true FROM post_likes WHERE post_id = page.id AND user_id = ${VIEWER_ID}) IS TRUE AS "isLiked"

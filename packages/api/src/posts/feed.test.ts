@@ -89,6 +89,13 @@ describe.each([0, 1000])('q with %i newer posts', (newerPostCount) => {
     expect(await searchPosts({ q: '流星' })).toHaveLength(1);
   });
 
+  it("does not match a deleted hall's name", async () => {
+    const { id } = await createHall(app, { name: 'パーラー彗星' });
+    await app.createPost({ hallId: id });
+    await app.database.query('DELETE FROM halls WHERE id = $1', [id]);
+    expect(await searchPosts({ q: '彗星' })).toEqual([]);
+  });
+
   it.each([
     ['ぶどう', 'ブドウ良好', 'ふどう'],
     ['ﾌﾞﾄﾞｳ', 'ぶどう良好', 'ぶど'],
@@ -133,7 +140,7 @@ describe.each([0, 1000])('q with %i newer posts', (newerPostCount) => {
 
 it('pages through matches on both sides of the recent rows', async () => {
   await insertPosts('満席a', 30);
-  await insertPosts('#', 1000);
+  await insertPosts('#', 10_000);
   await insertPosts('満席b', 30);
   expect(await listAllTexts({ q: '満席' })).toEqual([
     ...createDescendingTexts('満席b', 30),
