@@ -23,11 +23,16 @@ async function listItems(path, key = 'items') {
 }
 
 async function syncSessions(changes) {
-  return (await app.http.post('/sessions/sync').set(viewer.headers).send({ cursor: 0, changes }).expect(200)).body;
+  return (await app.http.post('/sessions/sync').set(viewer.headers).send({ cursor: 0, changes }).expect(200))
+    .body;
 }
 
 async function createDetailedPost(author) {
-  const details = { hallId: (await createHall(app)).id, modelId: 'my-juggler-v', photos: [await app.uploadPhoto(author)] };
+  const details = {
+    hallId: (await createHall(app)).id,
+    modelId: 'my-juggler-v',
+    photos: [await app.uploadPhoto(author)],
+  };
   return app.createPost(details, author);
 }
 
@@ -41,7 +46,10 @@ const CASES = {
   'own posts': () => [() => listItems('/me/posts'), () => createDetailedPost(viewer)],
   replies: async () => {
     const post = await app.createPost();
-    return [() => listItems(`/posts/${post.id}/replies`), async () => app.sendReply(post, {}, await createMember(app))];
+    return [
+      () => listItems(`/posts/${post.id}/replies`),
+      async () => app.sendReply(post, {}, await createMember(app)),
+    ];
   },
   'blocked users': () => [
     () => listItems('/me/blocks'),
@@ -60,7 +68,10 @@ const CASES = {
   'check-ins': () => [() => listItems('/checkins/today'), async () => checkIn(app, viewer, await addHall())],
   missions: () => [() => listItems('/missions'), () => createMission(app)],
   'the card collection': () => [() => listItems('/cards', 'packs'), () => createPack(app)],
-  'a sync download': () => [async () => (await syncSessions([])).items, () => syncSessions([buildChange(buildSession())])],
+  'a sync download': () => [
+    async () => (await syncSessions([])).items,
+    () => syncSessions([buildChange(buildSession())]),
+  ],
   'a sync upload': () => {
     let changeCount = 0;
     const buildChanges = () => Array.from({ length: changeCount }, () => buildChange(buildSession()));
@@ -77,15 +88,21 @@ async function measureRequest(sendRequest) {
   return { itemCount: items.length, queryCount };
 }
 
-it.each(Object.entries(CASES))('keeps the query count of %s constant as items are added', async (_name, createCase) => {
-  const [sendRequest, addItem] = await createCase();
-  await addItem();
-  // The first search also loads the model catalogue.
-  await sendRequest();
-  const { itemCount, queryCount } = await measureRequest(sendRequest);
+it.each(Object.entries(CASES))(
+  'keeps the query count of %s constant as items are added',
+  async (_name, createCase) => {
+    const [sendRequest, addItem] = await createCase();
+    await addItem();
+    // The first search also loads the model catalogue.
+    await sendRequest();
+    const { itemCount, queryCount } = await measureRequest(sendRequest);
 
-  for (let index = 0; index < ADDED_ITEM_COUNT; index += 1) await addItem();
+    for (let index = 0; index < ADDED_ITEM_COUNT; index += 1) await addItem();
 
-  expect(queryCount).toBeGreaterThan(0);
-  expect(await measureRequest(sendRequest)).toEqual({ itemCount: itemCount + ADDED_ITEM_COUNT, queryCount });
-});
+    expect(queryCount).toBeGreaterThan(0);
+    expect(await measureRequest(sendRequest)).toEqual({
+      itemCount: itemCount + ADDED_ITEM_COUNT,
+      queryCount,
+    });
+  },
+);

@@ -33,7 +33,11 @@ describe('behind a trusted proxy', () => {
   });
 
   it('refuses a request to another route before parsing its body', async () => {
-    const response = await app.http.post('/events').set('X-Forwarded-For', CLIENT_ADDRESS).type('json').send('{');
+    const response = await app.http
+      .post('/events')
+      .set('X-Forwarded-For', CLIENT_ADDRESS)
+      .type('json')
+      .send('{');
 
     expect(response.status).toBe(429);
   });

@@ -28,6 +28,11 @@ export function createRequestThrottle(limit: number, clock: Clock): onRequestHoo
 
     const retryAfterSeconds = Math.ceil((WINDOW_MS - (nowMs % WINDOW_MS)) / 1000);
     reply.header('Retry-After', retryAfterSeconds);
-    done(new ApiError('rate_limited', `request limit (${limit} per minute) is reached`, { limit, retryAfterSeconds }));
+    done(
+      new ApiError('rate_limited', `request limit (${limit} per minute) is reached`, {
+        limit,
+        retryAfterSeconds,
+      }),
+    );
   };
 }
