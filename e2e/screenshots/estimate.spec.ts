@@ -82,6 +82,8 @@ test('counter', async ({ page, context, t, tapButton, openApp, captureScreen }) 
   await tapButton('counter.apply');
   await captureScreen('estimate-count-entry');
   await tapButton('common.close');
+  await captureScreen('estimate-discard-input');
+  await tapButton('common.discard');
   await page.getByRole('button', { name: '¥9,000' }).click();
   await captureScreen('estimate-money');
   await tapButton('common.close');

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiscardInputPrompt } from './DiscardInputPrompt';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SheetOverlay } from './SheetOverlay';
@@ -19,7 +20,7 @@ type BottomSheetProps = {
   children: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  /** Stops a stray tap on the backdrop from discarding typed input. */
+  /** Disables the backdrop, and asks before Back or the close button discards typed input. */
   hasUnsavedInput?: boolean;
 };
 
@@ -33,13 +34,25 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const offset = useSharedValue(ENTRY_OFFSET);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => offset.set(withTiming(0, { duration: ENTRY_DURATION_MS })), [offset]);
 
+  function requestClose(): void {
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const footerContent = isConfirmingDiscard ? (
+    <DiscardInputPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+  ) : (
+    footer
+  );
+
   return (
-    <SheetOverlay onRequestClose={onClose}>
+    <SheetOverlay onRequestClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
@@ -60,12 +73,12 @@ export function BottomSheet({
               <Text role="heading" variant="heading" className="flex-1">
                 {title}
               </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
             </View>
             <FormScrollView className="grow-0" contentContainerClassName="gap-3 px-4 py-2">
               {children}
             </FormScrollView>
-            {footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
+            {footerContent && <View className="gap-2 px-4 pt-2">{footerContent}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
