@@ -11,6 +11,6 @@ test('a guest finds a model by its Korean name and reads its explanation', async
   await page.getByRole('button', { name: 'マイジャグラーV' }).click();
   await tapButton('models.explain');
 
-  const explanationCard = page.getByText(t('models.explanationCaveat')).locator('..');
+  const explanationCard = page.getByText(t('models.explanationCaveat')).locator('../..');
   await expect(explanationCard).toContainText('1/273.1');
 });

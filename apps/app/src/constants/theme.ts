@@ -30,4 +30,10 @@ export function getTranslucentColor(color: ColorName, opacity: number): string {
   );
 }
 
+/** Returns the colour of a gain, a loss or neither. */
+export function getSignColor(value: number | null): ColorName {
+  if (!value) return 'textSecondary';
+  return value > 0 ? 'success' : 'error';
+}
+
 export const PRIMARY_GLOW_STYLE = { boxShadow: `0 4px 20px ${getTranslucentColor('primary', 0.3)}` };

@@ -1,8 +1,8 @@
 import { MAX_HALL_MODELS, MAX_HALL_ROWS, type PlayTotals, type UnitStatistics } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
 import { getModelName } from '@/i18n/catalog-labels';
-import { formatNumber } from '@/utils/format-number';
-import { formatAverageGames, formatPayoutRate } from '@/utils/hall-analysis/format-statistics';
+import { formatNumber, formatPayoutRate } from '@/utils/format-number';
+import { formatAverageGames } from '@/utils/hall-analysis/format-statistics';
 import { MAX_TABLE_MEGABYTES } from '@/utils/hall-table/parse-hall-table';
 import type { HallTableWarning } from '@/utils/hall-table/warnings';
 import { joinDetails } from '@/utils/join-details';

@@ -9,7 +9,7 @@ export function countOwnedCards(pack: CardPack): number {
 }
 
 /** Sorts owned cards before missing ones, and the rarest first within each group. */
-export function sortBestFirst(cards: CollectionCard[]): CollectionCard[] {
+export function sortByOwnershipAndRarity(cards: CollectionCard[]): CollectionCard[] {
   return [...cards].sort(
     (left, right) =>
       Math.sign(right.ownedCount) - Math.sign(left.ownedCount) ||

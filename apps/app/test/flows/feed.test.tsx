@@ -51,7 +51,7 @@ it('loads newer posts on pull to refresh', async () => {
   expect(await screen.findByText('Newer post')).toBeOnTheScreen();
 });
 
-it('holds a new post back until the pill is pressed', async () => {
+it('defers a new post until the pill is pressed', async () => {
   (await renderFeed()).mockReturnValue(buildPage([NEWER_POST, buildPost()]));
   await announcePost();
   expect(screen.queryByText('Newer post')).toBeNull();

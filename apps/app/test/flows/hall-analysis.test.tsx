@@ -78,7 +78,7 @@ describe('input', () => {
     await renderApp({ path: INPUT_PATH });
     await typeText('Machine data', TYPED_ROWS);
     await pressButton('Back');
-    expect(screen.getByText('Discard this data?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
   });
 
   it('saves under the date picked in the calendar', async () => {

@@ -85,7 +85,7 @@ describe('replies', () => {
     await renderPost();
     await typeText('Write a reply', 'Good luck');
     await pressButton('Back');
-    expect(screen.getByText('Discard your reply?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
     await pressButton('Discard');
     expect(screen.queryByText('First post')).toBeNull();
   });

@@ -56,7 +56,7 @@ describe('ranking', () => {
 });
 
 describe('likely high models', () => {
-  it('includes an A-type whose units all pay well', () => {
+  it('includes an A-type whose units all have a high payoutRate', () => {
     expect(analyzeDiffs([2000, 2500, 1800, 2200]).ranking[0].isLikelyHigh).toBe(true);
   });
 
@@ -70,7 +70,7 @@ describe('likely high models', () => {
     expect(analyzeDiffs([9000]).ranking[0]).toMatchObject({ isSmallSample: true, isLikelyHigh: false });
   });
 
-  it('excludes a model that one unit carries', () => {
+  it('excludes a model whose total is dominated by one outlier', () => {
     expect(analyzeDiffs([19_000, -500, -500, -500]).ranking[0].isLikelyHigh).toBe(false);
   });
 

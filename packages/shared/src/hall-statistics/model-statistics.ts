@@ -40,7 +40,7 @@ function getAssumedVariance(model: SlotModel | undefined): number {
   return model.machineType === 'A' ? A_TYPE_VARIANCE : EXTENDED_A_TYPE_VARIANCE;
 }
 
-/** The units' own scatter replaces the assumed variance when it is larger, so one jackpot cannot carry a model. */
+/** The units' own scatter replaces the assumed variance when it is larger, so one outlier cannot dominate. */
 function isPayoutAboveChance(
   model: SlotModel | undefined,
   playedRows: HallRow[],
@@ -58,7 +58,7 @@ function isPayoutAboveChance(
   return totalDiff >= MIN_STANDARD_ERRORS * Math.sqrt(variance);
 }
 
-export function analyzeModel({ model, modelName, rows }: ModelGroup): ModelStatistics {
+export function calculateModelStatistics({ model, modelName, rows }: ModelGroup): ModelStatistics {
   const units = rows.map((row) => analyzeUnit(row, model)).sort((left, right) => left.unit - right.unit);
   const playedUnits = units.filter(isPlayed);
   const totals = sumPlayTotals(playedUnits);

@@ -63,7 +63,7 @@ function isAdjacencyAboveChance(models: RankedModel[], unitNumbers: Set<number>)
   return variance > 0 && total >= MIN_ADJACENCY_Z_SCORE * Math.sqrt(variance);
 }
 
-function isStrong({ percentile, statistics: { diff } }: RankedUnit): boolean {
+function isAboveRunPercentile({ percentile, statistics: { diff } }: RankedUnit): boolean {
   return percentile >= MIN_RUN_PERCENTILE && (diff === null || diff > 0);
 }
 
@@ -74,7 +74,7 @@ export function findAdjacentRuns(units: UnitStatistics[], models: RankedModel[])
 
   const runs: RankedUnit[][] = [];
   for (const model of models) {
-    model.units.filter(isStrong).forEach((unit, index, strongUnits) => {
+    model.units.filter(isAboveRunPercentile).forEach((unit, index, strongUnits) => {
       if (index > 0 && areAdjacent(strongUnits[index - 1], unit, unitNumbers))
         runs[runs.length - 1].push(unit);
       else runs.push([unit]);

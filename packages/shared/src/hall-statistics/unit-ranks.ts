@@ -12,7 +12,7 @@ export type RankedUnit = {
 
 export type RankedModel = { units: RankedUnit[]; deviationVariance: number };
 
-function getStrength({ probs, diff, games }: UnitStatistics, usesProbs: boolean): number | null {
+function getRankingScore({ probs, diff, games }: UnitStatistics, usesProbs: boolean): number | null {
   if (usesProbs) return probs && getHighProbability(probs);
   return diff === null ? null : diff / Math.sqrt(games);
 }
@@ -37,7 +37,7 @@ function getPercentiles(values: number[]): number[] {
 export function rankUnits(modelUnits: UnitStatistics[]): RankedModel {
   const usesProbs = modelUnits.some(({ probs }) => probs !== null);
   const entries = modelUnits.filter(isPlayed).flatMap((statistics) => {
-    const strength = getStrength(statistics, usesProbs);
+    const strength = getRankingScore(statistics, usesProbs);
     return strength === null ? [] : { statistics, strength };
   });
   if (entries.length < 2) return { units: [], deviationVariance: 0 };

@@ -2,8 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { Button, IconBadge, Notice, ScreenFooter, ScreenScrollView, TextField } from '@/components/ui';
-import { ListSection } from '@/components/ui/ListSection';
+import {
+  Button,
+  IconBadge,
+  ListSection,
+  Notice,
+  ScreenFooter,
+  ScreenScrollView,
+  TextField,
+} from '@/components/ui';
 import { useDisplayNameForm } from '@/hooks/use-display-name-form';
 import { SignInHeading } from './SignInHeading';
 

@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { getBalanceColor } from '@/components/play-session/BalanceText';
 import { Text } from '@/components/ui';
-import { getTranslucentColor } from '@/constants/theme';
+import { getSignColor, getTranslucentColor } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { formatThousands } from '@/utils/balance/format-thousands';
 import { formatCalendarDate } from '@/utils/calendar';
@@ -21,7 +20,7 @@ type CalendarDayProps = {
 export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayProps): ReactElement {
   const language = useLanguage();
   const hasSessions = balanceYen !== undefined;
-  const color = getBalanceColor(balanceYen ?? 0);
+  const color = getSignColor(balanceYen ?? 0);
   return (
     <Pressable
       role="button"

@@ -1,9 +1,8 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BalanceText } from '@/components/play-session/BalanceText';
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, DivergingBar, Icon, Text } from '@/components/ui';
 import { useMachine } from '@/hooks/use-machine';
 import { usePeriodLabel } from '@/hooks/use-period-label';
 import type { BalanceGroup, Grouping } from '@/utils/balance/groups';
@@ -39,16 +38,7 @@ export function GroupRow({ group, grouping, scaleYen, onPress }: GroupRowProps):
         <BalanceText yen={balanceYen} />
         {onPress && <Icon name="chevron-forward" size={16} color="textTertiary" />}
       </View>
-      <View className="h-1.5 items-center justify-center rounded-full bg-surfaceRaised">
-        <View
-          className={clsx(
-            'absolute h-1.5',
-            balanceYen < 0 ? 'right-1/2 rounded-l-full bg-error' : 'left-1/2 rounded-r-full bg-success',
-          )}
-          style={{ width: `${(Math.abs(balanceYen) / scaleYen) * 50}%` }}
-        />
-        <View className="h-2.5 w-px bg-textTertiary" />
-      </View>
+      <DivergingBar value={balanceYen} fullScale={scaleYen} />
       <Text variant="caption" color="textTertiary">
         {t('playSessions.monthRecord', group.totals)}
       </Text>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText, getBalanceColor } from '@/components/play-session/BalanceText';
+import { BalanceText } from '@/components/play-session/BalanceText';
 import { Card, Stat, Text } from '@/components/ui';
+import { getSignColor } from '@/constants/theme';
 import type { BalanceTotals } from '@/utils/balance/totals';
 import { formatSignedYen, formatYen } from '@/utils/format-number';
 
@@ -25,13 +26,13 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactElement {
         <Stat
           label={t('balance.losses')}
           value={formatSignedYen(-lossYen)}
-          color={getBalanceColor(-lossYen)}
+          color={getSignColor(-lossYen)}
           className="w-1/2"
         />
         <Stat
           label={t('balance.wins')}
           value={formatSignedYen(winYen)}
-          color={getBalanceColor(winYen)}
+          color={getSignColor(winYen)}
           className="w-1/2"
         />
       </View>

@@ -1,8 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, ScreenHeader, ScreenScrollView, Skeleton } from '@/components/ui';
-import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import {
+  EmptyState,
+  QueryPlaceholder,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Skeleton,
+} from '@/components/ui';
 
 type CollectionPlaceholderProps = { query: UseQueryResult };
 

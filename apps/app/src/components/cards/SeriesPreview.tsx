@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { CardPack } from '@/api/generated/client';
 import { Icon, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { countOwnedCards, sortBestFirst } from '@/utils/card-collection';
+import { countOwnedCards, sortByOwnershipAndRarity } from '@/utils/card-collection';
 import { CardGrid } from './CardGrid';
 
 const PREVIEW_CARD_COUNT = 3;
@@ -37,7 +37,7 @@ export function SeriesPreview({ pack }: SeriesPreviewProps): ReactElement {
         </Text>
         <Icon name="chevron-forward" size={16} color="onPrimaryContainer" />
       </Pressable>
-      <CardGrid cards={sortBestFirst(pack.cards).slice(0, PREVIEW_CARD_COUNT)} />
+      <CardGrid cards={sortByOwnershipAndRarity(pack.cards).slice(0, PREVIEW_CARD_COUNT)} />
     </View>
   );
 }

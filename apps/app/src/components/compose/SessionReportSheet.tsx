@@ -7,7 +7,7 @@ import { useMachine } from '@/hooks/use-machine';
 import { useModels } from '@/hooks/use-models';
 import { usePlaySessionList } from '@/hooks/use-play-session-list';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber } from '@/utils/format-number';
+import { formatGames } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-session/play-session';
 import { createSessionReport, type SessionReport } from '@/utils/posts/session-report';
@@ -22,7 +22,7 @@ function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
   const { name } = useMachine(session);
   const description = joinDetails(
     formatDateTime(session.startedAt, language),
-    `${formatNumber(session.games)}G`,
+    formatGames(session.games),
     session.hallName,
   );
   return (

@@ -72,7 +72,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   }
 
   /** On a short screen, keeps the counters in reach and lets the estimate scroll away instead. */
-  function revealCounters(): void {
+  function scrollToCounters(): void {
     if (tab === 'counters' && session.status === 'active')
       scrollViewRef.current?.scrollToEnd({ animated: false });
   }
@@ -85,7 +85,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
     <>
       <ScreenScrollView
         ref={scrollViewRef}
-        onContentSizeChange={revealCounters}
+        onContentSizeChange={scrollToCounters}
         contentContainerClassName="grow gap-1"
       >
         <View className="gap-2 px-4">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Tag, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCalendarDate } from '@/utils/hall-analysis/format-statistics';
+import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { TotalsRow } from './TotalsRow';
 
@@ -18,7 +18,11 @@ export function HallAnalysisCard({ analysis, onPress }: HallAnalysisCardProps): 
         <Text variant="label" numberOfLines={2} className="flex-1">
           {analysis.hallName}
         </Text>
-        <Tag tone="secondary" icon="calendar-outline" label={formatCalendarDate(analysis.date, language)} />
+        <Tag
+          tone="secondary"
+          icon="calendar-outline"
+          label={formatDateWithWeekday(analysis.date, language)}
+        />
       </View>
       <TotalsRow totals={sumPlayTotals(removeUnusableDiffs(rows, assessDiffs(rows)))} />
     </Card>

@@ -7,7 +7,7 @@ import { useHallSummary } from '@/hooks/use-hall-summary';
 import { useLanguage } from '@/hooks/use-language';
 import { useModels } from '@/hooks/use-models';
 import { formatNumber } from '@/utils/format-number';
-import { formatCalendarDate } from '@/utils/hall-analysis/format-statistics';
+import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { joinDetails } from '@/utils/join-details';
 import { DeleteAnalysisButton } from './DeleteAnalysisButton';
@@ -39,7 +39,7 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
 
   const statistics = analyzeHallRows(unpackRows(analysis.table), models);
   const subtitle = joinDetails(
-    formatCalendarDate(analysis.date, language),
+    formatDateWithWeekday(analysis.date, language),
     t('hallAnalysis.unitCount', { unitCount: formatNumber(analysis.table.unit.length) }),
   );
   const actions: FindingActions = {

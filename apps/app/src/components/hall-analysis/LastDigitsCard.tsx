@@ -2,11 +2,10 @@ import type { LastDigitStatistics } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Tag, Text } from '@/components/ui';
+import { Card, DivergingBar, Tag, Text } from '@/components/ui';
 import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
-import { formatPayoutRate } from '@/utils/hall-analysis/format-statistics';
+import { formatPayoutRate } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
-import { DivergingBar } from './DivergingBar';
 
 const BREAK_EVEN_RATE = 100;
 

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
-import { formatDiff, formatGames, getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import { getSignColor } from '@/constants/theme';
+import { formatGames } from '@/utils/format-number';
+import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 import { joinDetails } from '@/utils/join-details';
 
 type PreviewRowProps = { row: HallRow; onRemove?: () => void };
@@ -30,7 +32,7 @@ export function PreviewRow({ row, onRemove }: PreviewRowProps): ReactElement {
             : t('hallAnalysis.unplayed')}
         </Text>
       </View>
-      <Text variant="figureSmall" color={getDiffColor(diff)}>
+      <Text variant="figureSmall" color={getSignColor(diff)}>
         {formatDiff(diff)}
       </Text>
       {onRemove && (

@@ -2,11 +2,11 @@ import type { ModelStatistics } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Tag, Text } from '@/components/ui';
+import { Card, DivergingBar, Tag, Text } from '@/components/ui';
+import { getSignColor } from '@/constants/theme';
 import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
 import { formatPercent } from '@/utils/format-number';
-import { formatDiff, getDiffColor } from '@/utils/hall-analysis/format-statistics';
-import { DivergingBar } from './DivergingBar';
+import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 
 /** In medals per 1,000 games. Keeps a flat day from filling the bars. */
 const MIN_FULL_SCALE = 200;
@@ -37,7 +37,7 @@ export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps)
           {getModelLabel(model)}
         </Text>
         {score !== null && (
-          <Text variant="figure" color={getDiffColor(score)}>
+          <Text variant="figure" color={getSignColor(score)}>
             {formatDiff(score)}
           </Text>
         )}

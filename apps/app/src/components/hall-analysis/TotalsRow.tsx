@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Stat } from '@/components/ui';
-import { formatNumber } from '@/utils/format-number';
-import {
-  formatAverageGames,
-  formatDiff,
-  formatPayoutRate,
-  getDiffColor,
-} from '@/utils/hall-analysis/format-statistics';
+import { getSignColor } from '@/constants/theme';
+import { formatNumber, formatPayoutRate } from '@/utils/format-number';
+import { formatAverageGames, formatDiff } from '@/utils/hall-analysis/format-statistics';
 
 type TotalsRowProps = { totals: PlayTotals };
 
@@ -18,7 +14,7 @@ export function TotalsRow({ totals }: TotalsRowProps): ReactElement {
   const { diff, payoutRate, winCount, unitCount } = totals;
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
-      <Stat label={t('hallAnalysis.totalDiff')} value={formatDiff(diff)} color={getDiffColor(diff)} />
+      <Stat label={t('hallAnalysis.totalDiff')} value={formatDiff(diff)} color={getSignColor(diff)} />
       {winCount === null ? (
         <>
           <Stat label={t('hallAnalysis.averageGames')} value={formatAverageGames(totals)} />

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import { COLORS, getTranslucentColor } from '@/constants/theme';
-import { NO_VALUE } from '@/utils/format-number';
-import { formatDiff, formatGames, getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import { COLORS, getSignColor, getTranslucentColor } from '@/constants/theme';
+import { formatGames, NO_VALUE } from '@/utils/format-number';
+import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 import { GRID_COLUMN_COUNT } from '@/utils/hall-analysis/unit-grid';
 import { joinDetails } from '@/utils/join-details';
 
@@ -19,7 +19,7 @@ function getBackgroundColor(diff: number | null): string {
   if (!diff) return COLORS.surface;
   const intensity = Math.min(1, Math.abs(diff) / FULL_TINT_DIFF);
   return getTranslucentColor(
-    getDiffColor(diff),
+    getSignColor(diff),
     MIN_TINT_OPACITY + intensity * (MAX_TINT_OPACITY - MIN_TINT_OPACITY),
   );
 }

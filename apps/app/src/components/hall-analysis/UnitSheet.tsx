@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { Disclaimer } from '@/components/estimate/Disclaimer';
 import { SettingBars } from '@/components/estimate/SettingBars';
 import { BottomSheet, Notice, SectionTitle, Stat, Text } from '@/components/ui';
+import { getSignColor } from '@/constants/theme';
 import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
 import { useModel } from '@/hooks/use-models';
-import { formatPreciseRate, formatRate } from '@/utils/format-number';
-import { formatDiff, formatGames, getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import { formatGames, formatPreciseRate, formatRate } from '@/utils/format-number';
+import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 import { joinDetails } from '@/utils/join-details';
 
 type UnitSheetProps = { unit: UnitStatistics; onClose: () => void };
@@ -34,7 +35,7 @@ export function UnitSheet({ unit, onClose }: UnitSheetProps): ReactElement {
           variant="figureMedium"
           label={t('hallAnalysis.diff')}
           value={formatDiff(diff)}
-          color={getDiffColor(diff)}
+          color={getSignColor(diff)}
           className="w-1/2"
         />
         {(['big', 'reg'] as const).map((role) => {

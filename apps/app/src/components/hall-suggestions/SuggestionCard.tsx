@@ -6,7 +6,7 @@ import type { HallSuggestion } from '@/api/generated/client';
 import { Button, Card, ListRow, Tag, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useSuggestionDecision } from '@/hooks/use-suggestion-queue';
-import { formatCalendarDate } from '@/utils/hall-analysis/format-statistics';
+import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { ChangeComparison } from './ChangeComparison';
 
 const KIND_TAGS = {
@@ -33,7 +33,7 @@ export function SuggestionCard({
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Tag tone={tone} icon={icon} label={t(messageKey)} />
         <Text variant="caption" color="textTertiary">
-          {formatCalendarDate(observedOn, language)}
+          {formatDateWithWeekday(observedOn, language)}
         </Text>
       </View>
       {hall && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Skeleton } from '@/components/ui';
-import { PagedList } from '@/components/ui/PagedList';
+import { EmptyState, PagedList, Skeleton } from '@/components/ui';
 import { useSuggestionQueue } from '@/hooks/use-suggestion-queue';
 import { SuggestionCard } from './SuggestionCard';
 

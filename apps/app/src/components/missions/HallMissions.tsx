@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionTitle, Skeleton } from '@/components/ui';
-import { QueryPlaceholder } from '@/components/ui/QueryPlaceholder';
+import { QueryPlaceholder, SectionTitle, Skeleton } from '@/components/ui';
 import { useMissions } from '@/hooks/use-missions';
 import { MissionCard } from './MissionCard';
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AuthorAvatar } from '@/components/posts/AuthorAvatar';
-import { Button, EmptyState, Skeleton, Text } from '@/components/ui';
-import { PagedList } from '@/components/ui/PagedList';
+import { Button, EmptyState, PagedList, Skeleton, Text } from '@/components/ui';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/use-blocked-users';
 
 export function BlockedUserList(): ReactElement {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Skeleton } from '@/components/ui';
-import { PagedList } from '@/components/ui/PagedList';
+import { EmptyState, PagedList, Skeleton } from '@/components/ui';
 import { useReportQueue } from '@/hooks/use-moderation';
 import { ReportedContentCard } from './ReportedContentCard';
 

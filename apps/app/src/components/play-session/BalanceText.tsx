@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextVariant } from '@/components/ui';
-import type { ColorName } from '@/constants/theme';
+import { getSignColor } from '@/constants/theme';
 import { formatSignedYen } from '@/utils/format-number';
-
-export function getBalanceColor(balance: number): ColorName {
-  if (balance === 0) return 'textSecondary';
-  return balance > 0 ? 'success' : 'error';
-}
 
 type BalanceTextProps = { yen: number; variant?: TextVariant };
 
 export function BalanceText({ yen, variant = 'figure' }: BalanceTextProps): ReactElement {
   return (
-    <Text variant={variant} color={getBalanceColor(yen)}>
+    <Text variant={variant} color={getSignColor(yen)}>
       {formatSignedYen(yen)}
     </Text>
   );

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Stat, Text } from '@/components/ui';
+import { getSignColor } from '@/constants/theme';
 import { formatNumber, formatSignedYen, formatYen } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-session/play-session';
-import { getBalanceColor } from './BalanceText';
 import { MoneySheet } from './MoneySheet';
 
 type MoneyCardProps = { session: PlaySession };
@@ -36,7 +36,7 @@ export function MoneyCard({ session }: MoneyCardProps): ReactElement {
           <Stat
             label={t('playSessions.balance')}
             value={formatSignedYen(balanceYen)}
-            color={getBalanceColor(balanceYen)}
+            color={getSignColor(balanceYen)}
             className="grow"
           />
         </View>

@@ -8,9 +8,9 @@ import { VerdictTag } from '@/components/estimate/VerdictTag';
 import { Card, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/use-machine';
-import { getCatalogLabel } from '@/i18n/catalog-labels';
-import { formatNumber, formatPercent } from '@/utils/format-number';
-import { joinDetails } from '@/utils/join-details';
+import { describeCountsOnly } from '@/utils/estimate/describe-counts-only';
+import { formatPercent } from '@/utils/format-number';
+import { formatTotals } from '@/utils/play-session/format-totals';
 
 type PlayReportCardProps = { modelId: string | null; report: PlayReport };
 
@@ -18,10 +18,6 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, counters } = useMachine({ modelId, modelName: t('compose.playReport'), machineKind: 'slot' });
-  const bonusTexts = counters.map(
-    (counter) => counter.role !== 'koyaku' && `${getCatalogLabel(counter, language)} ${report[counter.role]}`,
-  );
-  const typicalHallText = `${t('estimate.inTypicalHall')} ${formatPercent(getHighProbability(report.typicalHallProbs))}`;
 
   return (
     <Card className="gap-2 p-3">
@@ -34,7 +30,7 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
       <SettingStrip probs={report.probs} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="labelTiny" color="textSecondary">
-          {joinDetails(`${formatNumber(report.games)}G`, ...bonusTexts)}
+          {formatTotals(report, counters, language)}
         </Text>
         <Text variant="labelTiny">
           {t('estimate.highProbability')} {formatPercent(getHighProbability(report.probs))}
@@ -43,7 +39,7 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
       <View>
         {report.isCountsOnly && (
           <Text variant="caption" color="textTertiary">
-            {joinDetails(t('estimate.countsOnly'), typicalHallText)}
+            {describeCountsOnly(t, report.typicalHallProbs, report.games)}
           </Text>
         )}
         <Text variant="caption" color="textTertiary">

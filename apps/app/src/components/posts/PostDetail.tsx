@@ -11,7 +11,7 @@ import { InlineAction } from './InlineAction';
 import { PostActionBar } from './PostActionBar';
 import { PostAttachments } from './PostAttachments';
 import { PostTagLabel } from './PostTagLabel';
-import { TranslationCard } from './TranslationCard';
+import { PostTranslationCard } from './PostTranslationCard';
 
 type PostDetailProps = { post: Post; isTranslated: boolean; onTranslate: () => void; onReply: () => void };
 
@@ -35,7 +35,7 @@ export function PostDetail({ post, isTranslated, onTranslate, onReply }: PostDet
         {post.text}
       </Text>
       {isTranslated ? (
-        <TranslationCard text={post.text} />
+        <PostTranslationCard text={post.text} />
       ) : (
         <View className="-my-3 items-start">
           <InlineAction

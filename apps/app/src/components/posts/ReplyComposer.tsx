@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
-import { useState, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { Button, ConfirmSheet, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { Button, DiscardInputGuard, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReplyForm } from '@/hooks/use-reply-form';
@@ -13,12 +12,9 @@ type ReplyComposerProps = { postId: string; onSent: () => void; inputRef: Ref<Te
 
 export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const { text, setText, sendReply, isValid, isSending, error } = useReplyForm(postId, onSent);
-  const [exitAction, setExitAction] = useState<NavigationAction>();
-  usePreventRemove(text.trim() !== '', ({ data }) => setExitAction(data.action));
 
   return (
     <View className="gap-1 border-t border-border px-4 py-2">
@@ -48,15 +44,7 @@ export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps):
         />
       </View>
       {text !== '' && <LengthCounter text={text} maxLength={MAX_REPLY_LENGTH} />}
-      {exitAction && (
-        <ConfirmSheet
-          title={t('feed.discardReplyTitle')}
-          message={t('feed.discardReplyBody')}
-          confirmLabel={t('feed.discardReply')}
-          onConfirm={() => navigation.dispatch(exitAction)}
-          onClose={() => setExitAction(undefined)}
-        />
-      )}
+      <DiscardInputGuard hasInput={text.trim() !== ''} />
     </View>
   );
 }

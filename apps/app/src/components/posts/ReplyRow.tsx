@@ -6,7 +6,7 @@ import { IconButton, Text } from '@/components/ui';
 import { AuthorAvatar } from './AuthorAvatar';
 import { AuthorLine } from './AuthorLine';
 import { HiddenNotice } from './HiddenNotice';
-import { TranslationCard } from './TranslationCard';
+import { PostTranslationCard } from './PostTranslationCard';
 
 type ReplyRowProps = { reply: Reply; isTranslated: boolean; onOpenMenu: () => void };
 
@@ -21,7 +21,7 @@ export function ReplyRow({ reply, isTranslated, onOpenMenu }: ReplyRowProps): Re
         </View>
         <Text selectable>{reply.text}</Text>
         {reply.state === 'hidden' && <HiddenNotice />}
-        {isTranslated && <TranslationCard text={reply.text} />}
+        {isTranslated && <PostTranslationCard text={reply.text} />}
       </View>
       <IconButton
         icon="ellipsis-horizontal"

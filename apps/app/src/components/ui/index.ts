@@ -7,6 +7,8 @@ export * from './Chip';
 export * from './ChipTabs';
 export * from './ConfirmSheet';
 export * from './DateField';
+export * from './DiscardInputGuard';
+export * from './DivergingBar';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './Icon';

@@ -226,4 +226,12 @@ export const common = {
     ko: '계속 입력',
     es: 'Seguir editando',
   },
+  discardInputBody: {
+    ja: 'この画面を離れると、入力した内容は消えます。',
+    en: 'What you entered will be lost if you leave this screen.',
+    'zh-Hans': '离开此页面后，已输入的内容将会丢失。',
+    'zh-Hant': '離開這個畫面後，已輸入的內容將會消失。',
+    ko: '이 화면을 나가면 입력한 내용이 사라집니다.',
+    es: 'Si sales de esta pantalla, se perderá lo que escribiste.',
+  },
 } satisfies MessageCatalog;

@@ -6,8 +6,16 @@ import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { DisplayNameSheet } from '@/components/account/DisplayNameSheet';
 import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { SyncStatusCard } from '@/components/account/SyncStatusCard';
-import { Card, IconButton, ListRow, Notice, Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
-import { ListSection } from '@/components/ui/ListSection';
+import {
+  Card,
+  IconButton,
+  ListRow,
+  ListSection,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '@/components/ui';
 import { useAccount } from '@/hooks/use-account';
 import { requestSync } from '@/stores/sync/sync-scheduler';
 

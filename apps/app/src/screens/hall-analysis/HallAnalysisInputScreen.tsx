@@ -2,11 +2,19 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { isPlayed, MIN_PLAYED_ROWS } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateField } from '@/components/ui/DateField';
-import { DiscardInputGuard } from '@/components/hall-analysis/DiscardInputGuard';
 import { TableEditor } from '@/components/hall-analysis/TableEditor';
 import { HallField } from '@/components/halls/HallField';
-import { Button, Card, Notice, Screen, ScreenFooter, ScreenHeader, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  DateField,
+  DiscardInputGuard,
+  Notice,
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  Text,
+} from '@/components/ui';
 import { useHallAnalyses } from '@/hooks/use-hall-analyses';
 import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
 import { useHallTableInput } from '@/hooks/use-hall-table-input';

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LicenseRow } from '@/components/legal/LicenseRow';
-import { Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
-import { ListSection } from '@/components/ui/ListSection';
+import { ListSection, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { LICENSE_SECTIONS } from '@/constants/licenses';
 
 export function LicensesScreen(): ReactElement {

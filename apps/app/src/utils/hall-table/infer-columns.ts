@@ -3,11 +3,11 @@ import { isBlank, isName, isNumeric } from './cells';
 import type { ColumnField, ColumnMapping } from './columns';
 
 /**
- * How games and diff were told apart without a header:
+ * How games and diff were distinguished without a header:
  * - standard: the figures confirm the order unit, model, games, diff.
  * - assumed: the columns fit that order, but nothing in the figures confirms it.
  * - inferred: the figures show another order.
- * - ambiguous: they were not told apart, and are left unmapped.
+ * - ambiguous: they were not distinguished, and are left unmapped.
  */
 export type ColumnBasis = 'standard' | 'assumed' | 'inferred' | 'ambiguous';
 
@@ -69,10 +69,10 @@ export function inferColumns(samples: string[][]): { columns: ColumnMapping; bas
     .sort((left, right) => new Set(values[left]).size - new Set(values[right]).size)
     .pop();
   // Figures come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
-  const isLastColumnStray =
+  const isLastColumnSparse =
     numberIndexes.length % 2 === 1 &&
     values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;
-  const figureIndexes = isLastColumnStray ? numberIndexes.slice(0, -1) : numberIndexes;
+  const figureIndexes = isLastColumnSparse ? numberIndexes.slice(0, -1) : numberIndexes;
 
   function createMapping(diffIndex?: number): ColumnMapping {
     const [gamesIndex, bigIndex, regIndex] =

@@ -139,14 +139,14 @@ describe('without a header', () => {
     });
   });
 
-  it('says so when only the typed order tells games from diff', () => {
+  it('warns when only the typed order distinguishes games from diff', () => {
     expect(parseLines(['101 マイジャグラーV 5000 1200'])).toMatchObject({
       rows: [EXPECTED_ROWS[0]],
       warnings: [{ code: 'assumedColumns' }],
     });
   });
 
-  it('reads no row when nothing tells games from diff', () => {
+  it('reads no row when nothing distinguishes games from diff', () => {
     expect(parseLines([UNSIGNED_LINE])).toMatchObject({ rows: [], warnings: [{ code: 'ambiguousColumns' }] });
   });
 

@@ -37,7 +37,7 @@ const RANGES: Record<FigureField, { min: number; max: number }> = {
 /** Wins out of units, such as "4/6", which only a model's summary has. */
 const WIN_RATIO_PATTERN = /^\d+\/\d+$/;
 
-/** An unquoted thousands separator or an omitted name shifts the cells, which must not be read as they lie. */
+/** An unquoted thousands separator or an omitted name shifts the cells, which must not be read by index. */
 function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
   const hasSurplus = cells.length > columns.length && !cells.slice(columns.length).every(isBlank);
   const endsAfterBig =

@@ -45,7 +45,7 @@ function splitRecords(text: string, delimiter: string): string[][] {
   if (delimiter === ', ' && text.includes('"')) return splitRecords(text.replaceAll(', "', ',"'), ',');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors.length === 0) return data;
-  // An unbalanced quote in the page's prose would swallow the lines after it, so confine it to its line.
+  // An unbalanced quote in the page's prose would merge the following lines into one cell, so confine it to its line.
   return text
     .split('\n')
     .map((line) => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? []);

@@ -8,6 +8,6 @@ it('gives different names different ids', () => {
   expect(createPrivateHall('駅前1号店').id).not.toBe(createPrivateHall('駅前2号店').id);
 });
 
-it('tells private ids from listed ones', () => {
+it('distinguishes private ids from listed ones', () => {
   expect([createPrivateHall('駅前').id, 'hall_286349d353'].map(isPrivateHallId)).toEqual([true, false]);
 });

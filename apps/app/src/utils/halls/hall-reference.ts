@@ -1,10 +1,7 @@
 import { normalizeSearchText } from '@rokuscope/shared';
+import { hashValue } from '@/utils/hash-value';
 
 const PRIVATE_ID_PREFIX = 'private_';
-
-/** Their product stays below Number.MAX_SAFE_INTEGER. */
-const HASH_BASE = 65_599;
-const HASH_MODULUS = 2 ** 36 - 5;
 
 /** A listed hall, or a private one that a player named. */
 export type HallReference = { id: string; name: string };
@@ -15,9 +12,7 @@ export function isPrivateHallId(hallId: string): boolean {
 
 /** The id is a hash of the normalised name, so one name means one hall on all of a player's devices. */
 export function createPrivateHall(name: string): HallReference {
-  const hash = normalizeSearchText(name)
-    .split('')
-    .reduce((value, character) => (value * HASH_BASE + character.charCodeAt(0)) % HASH_MODULUS, 0);
+  const hash = hashValue(normalizeSearchText(name));
   return { id: PRIVATE_ID_PREFIX + hash.toString(36), name: name.trim() };
 }
 

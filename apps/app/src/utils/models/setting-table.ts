@@ -1,14 +1,10 @@
 import { sumValues, type Counter, type Language, type SlotModel } from '@rokuscope/shared';
 import type { TFunction } from 'i18next';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
-import { formatPercent, formatPreciseRate } from '@/utils/format-number';
+import { formatPayoutRate, formatPreciseRate } from '@/utils/format-number';
 
 /** `values` is aligned with the model's `settings`. */
 export type SettingColumn = { label: string; values: string[]; isEstimate?: boolean };
-
-export function formatPayoutRate(payoutRate: number): string {
-  return formatPercent(payoutRate / 100, 1);
-}
 
 function createCounterColumn(counter: Counter, language: Language): SettingColumn {
   return {

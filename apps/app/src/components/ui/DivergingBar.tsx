@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getTranslucentColor } from '@/constants/theme';
-import { getDiffColor } from '@/utils/hall-analysis/format-statistics';
+import { getSignColor, getTranslucentColor } from '@/constants/theme';
 
 const MUTED_OPACITY = 0.4;
 
@@ -17,7 +16,7 @@ export function DivergingBar({ value, fullScale, isMuted = false }: DivergingBar
         style={{
           left: `${value < 0 ? 50 - widthPercent : 50}%`,
           width: `${widthPercent}%`,
-          backgroundColor: getTranslucentColor(getDiffColor(value), isMuted ? MUTED_OPACITY : 1),
+          backgroundColor: getTranslucentColor(getSignColor(value), isMuted ? MUTED_OPACITY : 1),
         }}
       />
       <View className="absolute inset-y-0 left-1/2 w-px bg-textTertiary" />

@@ -6,9 +6,9 @@ import { Button, Card, Notice, Skeleton, Tag, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useTranslatedText } from '@/hooks/use-translated-text';
 
-type TranslationCardProps = { text: string };
+type PostTranslationCardProps = { text: string };
 
-export function TranslationCard({ text }: TranslationCardProps): ReactElement {
+export function PostTranslationCard({ text }: PostTranslationCardProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { data, error, refetch } = useTranslatedText(text);

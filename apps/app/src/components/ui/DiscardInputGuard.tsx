@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui';
+import { ConfirmSheet } from './ConfirmSheet';
 
 type DiscardInputGuardProps = { hasInput: boolean };
 
@@ -19,9 +19,9 @@ export function DiscardInputGuard({ hasInput }: DiscardInputGuardProps): ReactEl
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
-      title={t('hallAnalysis.discardTitle')}
-      message={t('hallAnalysis.discardBody')}
-      confirmLabel={t('hallAnalysis.discard')}
+      title={t('common.discardInputTitle')}
+      message={t('common.discardInputBody')}
+      confirmLabel={t('common.discard')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />
