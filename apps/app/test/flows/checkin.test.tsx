@@ -16,7 +16,9 @@ const HALL = {
   slotCount: null,
   pachinkoCount: null,
   isLocationApproximate: false,
+  isClosed: false,
   installedModels: [],
+  confirmationDates: {},
 };
 
 async function renderHall({ refusal, hall, missions = [buildMission()], ...options } = {}) {
