@@ -43,7 +43,9 @@ test('installed models', async ({ page, t, signIn, openApp, analyzeTable, tapBut
   const summaryResponse = page.waitForResponse('**/ai/hall-analysis');
   await analyzeTable();
   await (await summaryResponse).finished();
-  await scrollToCenter(page.getByRole('button', { name: t('hallSuggestions.fromAnalysis') }));
+  await page
+    .getByRole('button', { name: t('hallSuggestions.fromAnalysis') })
+    .evaluate((button) => button.scrollIntoView({ block: 'end' }));
   await captureScreen('suggestions-analysis');
   await openApp('/halls/sample_shinjuku/suggest-models');
   await expect(page.getByText(t('hallSuggestions.modelsHint'))).toBeVisible();

@@ -16,7 +16,7 @@ export type HallFilter = {
   cursor?: string;
 };
 
-type SearchStrategy = 'orderedScan' | 'ngramIndex';
+type SearchStrategy = 'orderedScan' | 'filterIndex';
 
 const PAGE_SIZE = 20;
 /** The additional row shows whether a next page exists. */
@@ -30,15 +30,18 @@ function getNgrams(term: string): string[] {
   return characters.slice(1).map((character, index) => characters[index] + character);
 }
 
+function isSelective({ terms, modelId }: HallFilter): boolean {
+  return terms.length > 0 || modelId !== undefined;
+}
+
 @Injectable()
 export class HallSearchRepository {
   constructor(private readonly database: Database) {}
 
-  /** A common term fills the page from the first rows in sort order; a rare term needs the n-gram index. */
+  /** A common term or model fills the page from the first rows in sort order; a rare one needs its index. */
   async listHalls(filter: HallFilter): Promise<HallList> {
     let rows = await this.queryHalls(filter, 'orderedScan');
-    if (rows.length < ROW_LIMIT && filter.terms.length > 0)
-      rows = await this.queryHalls(filter, 'ngramIndex');
+    if (rows.length < ROW_LIMIT && isSelective(filter)) rows = await this.queryHalls(filter, 'filterIndex');
     return {
       items: rows.slice(0, PAGE_SIZE),
       nextCursor: rows.length === ROW_LIMIT ? rows[PAGE_SIZE - 1].id : null,
@@ -57,18 +60,26 @@ export class HallSearchRepository {
       : 'address';
     const conditions = ['NOT is_closed'];
     if (prefecture) conditions.push(`prefecture = ${bindValue(prefecture)}`);
-    if (modelId)
-      conditions.push(`id IN (SELECT hall_id FROM hall_models WHERE model_id = ${bindValue(modelId)})`);
     if (cursor)
       conditions.push(
         `(${sortKey}, id) > (SELECT ${sortKey}, id FROM halls WHERE id = ${bindValue(cursor)})`,
       );
-    if (strategy === 'ngramIndex')
+    if (strategy === 'filterIndex' && modelId)
+      conditions.push(
+        `id = ANY (ARRAY(SELECT hall_id FROM hall_models WHERE model_id = ${bindValue(modelId)}))`,
+      );
+    if (strategy === 'filterIndex' && terms.length > 0)
       conditions.push(`split_into_ngrams(search_text) @> ${bindValue(terms.flatMap(getNgrams))}`);
+
+    // A scalar subquery looks up each candidate, whereas a join may read every hall that has the model.
+    const modelCondition =
+      strategy === 'orderedScan' && modelId
+        ? `(SELECT true FROM hall_models WHERE hall_id = id AND model_id = ${bindValue(modelId)})`
+        : 'true';
 
     // A GiST scan cannot sort by a second column, so it includes ties and the next step sorts them by id.
     const scanLimit = `ORDER BY sort_key
-      FETCH FIRST ${terms.length > 0 ? ORDERED_SCAN_ROW_LIMIT : ROW_LIMIT} ROWS WITH TIES`;
+      FETCH FIRST ${isSelective({ terms, modelId }) ? ORDERED_SCAN_ROW_LIMIT : ROW_LIMIT} ROWS WITH TIES`;
 
     const { rows } = await this.database.query<Hall>(
       `WITH candidates AS MATERIALIZED (
@@ -80,6 +91,7 @@ export class HallSearchRepository {
          SELECT id, sort_key
            FROM candidates
           WHERE search_text LIKE ALL (${bindValue(terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`))})
+            AND ${modelCondition}
           ORDER BY sort_key, id
           LIMIT ${ROW_LIMIT}
        )

@@ -462,14 +462,6 @@ export const hallSuggestions = {
   },
   approve: { ja: '承認', en: 'Approve', 'zh-Hans': '通过', 'zh-Hant': '通過', ko: '승인', es: 'Aprobar' },
   reject: { ja: '却下', en: 'Reject', 'zh-Hans': '驳回', 'zh-Hant': '駁回', ko: '반려', es: 'Rechazar' },
-  discardBody: {
-    ja: 'この提案はまだ送られていません。',
-    en: 'This suggestion has not been sent.',
-    'zh-Hans': '这条建议尚未发送。',
-    'zh-Hant': '這則建議尚未送出。',
-    ko: '이 제안은 아직 보내지 않았습니다.',
-    es: 'Esta sugerencia aún no se ha enviado.',
-  },
   noModelsTitle: {
     ja: 'どんな機種がありましたか？',
     en: 'Which machines are there?',
