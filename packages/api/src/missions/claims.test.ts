@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import {
   claimReward,
   completeMission,
+  createClaimants,
   createMission,
   createPack,
   getCollection,
@@ -70,8 +71,7 @@ it('keeps a completed mission claimable after its deadline', async () => {
 
 it('gives exactly 50 packs to 200 concurrent claims on a stock of 50', async () => {
   const mission = await createCompletedMission(50);
-  const members = await Promise.all(Array.from({ length: 200 }, () => createMember(app)));
-  await Promise.all(members.map((claimant) => completeMission(app, claimant, mission)));
+  const members = await createClaimants(app, mission, 200);
 
   const responses = await Promise.all(members.map((claimant) => claimReward(app, claimant, mission)));
 

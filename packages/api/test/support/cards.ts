@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getDistanceMeters, LANGUAGES } from '@rokuscope/shared';
 import { CardImportRepository } from '../../src/card-import/card-import.repository.ts';
 import { RARITIES } from '../../src/cards/cards.schemas.ts';
+import { createMember } from './members.ts';
 
 const METERS_PER_DEGREE = getDistanceMeters({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
@@ -66,6 +67,23 @@ export function completeMission(app, member, mission) {
     mission.id,
     mission.target,
   ]);
+}
+
+/** Creates members who have completed `mission`. */
+export async function createClaimants(app, mission, memberCount) {
+  const members = [];
+  while (members.length < memberCount) members.push(await createMember(app));
+  for (const member of members) await completeMission(app, member, mission);
+  return members;
+}
+
+export async function getStockCounts(app, pack) {
+  const { rows } = await app.database.query(
+    `SELECT stock_left AS "stockLeft", (SELECT count(*)::integer FROM owned_packs WHERE pack_id = $1) AS "claimedCount"
+       FROM card_packs WHERE id = $1`,
+    [pack.id],
+  );
+  return rows[0];
 }
 
 export function movePositionNorth({ lat, lng }, distanceM) {

@@ -6,7 +6,9 @@ import { json } from 'node:stream/consumers';
 export async function startLlmServer() {
   let handleRequest;
   const server = createServer(async (request, response) => {
-    llmServer.requests.push({ path: request.url, headers: request.headers, body: await json(request) });
+    // A client's timeout can end the request before its body has arrived.
+    const body = await json(request).catch(() => undefined);
+    llmServer.requests.push({ path: request.url, headers: request.headers, body });
     handleRequest(response);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -21,6 +23,8 @@ export async function startLlmServer() {
     setHandler(handler) {
       handleRequest = handler;
     },
+    /** Answers a request that an earlier handler left open. */
+    sendResponse: (response) => handleRequest(response),
     setChoice(message, finishReason = 'stop') {
       const choices = [{ index: 0, finish_reason: finishReason, message: { role: 'assistant', ...message } }];
       handleRequest = (response) =>

@@ -11,6 +11,13 @@ export function createImage(width = 40, height = 20) {
   return sharp({ create: { width, height, channels: 3, background: 'red' } });
 }
 
+export function sendPost(app, member, overrides) {
+  return app.http
+    .post('/posts')
+    .set(member.headers)
+    .send({ id: randomUUID(), text: 'Text', tag: 'other', ...overrides });
+}
+
 /** A test application with request helpers. Each test starts with no posts and a new `author` and `reader`. */
 export function useFeedApp() {
   const app = useTestApp();
@@ -24,11 +31,7 @@ export function useFeedApp() {
   });
 
   return Object.assign(app, {
-    sendPost: (overrides, member = app.author) =>
-      app.http
-        .post('/posts')
-        .set(member.headers)
-        .send({ id: randomUUID(), text: 'Text', tag: 'other', ...overrides }),
+    sendPost: (overrides, member = app.author) => sendPost(app, member, overrides),
     createPost: async (overrides, member) => (await app.sendPost(overrides, member).expect(201)).body,
     getPost: async (post, viewer = GUEST) =>
       (await app.http.get(`/posts/${post.id}`).set(viewer.headers)).body,

@@ -9,8 +9,10 @@ export async function startSmtpServer() {
     disableReverseLookup: true,
     // The package's bundled certificate has expired.
     disabledCommands: ['STARTTLS'],
-    onRcptTo: (_address, _session, callback) =>
-      callback(smtpServer.isRejecting ? new Error('Mailbox unavailable') : undefined),
+    onRcptTo({ address }, _session, callback) {
+      if (smtpServer.isStalled) smtpServer.stalledCallbacks.push(callback);
+      else callback(smtpServer.isRejecting ? new Error(`Mailbox <${address}> is unavailable`) : undefined);
+    },
     async onData(stream, session, callback) {
       const { from, subject, text } = await simpleParser(stream);
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
@@ -27,9 +29,14 @@ export async function startSmtpServer() {
     },
     messages: [],
     isRejecting: false,
+    /** While true, RCPT TO gets no reply until `reset`. */
+    isStalled: false,
+    stalledCallbacks: [],
     reset() {
       smtpServer.messages = [];
       smtpServer.isRejecting = false;
+      smtpServer.isStalled = false;
+      for (const callback of smtpServer.stalledCallbacks.splice(0)) callback();
     },
     close: () => server.close(),
   };

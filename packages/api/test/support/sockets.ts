@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
+import { RealtimeService } from '../../src/realtime/realtime.service.ts';
+import { waitUntil } from './wait-until.ts';
 
 /** Resolves with the payload of the next `event`. */
 export function waitForEvent(socket, event) {
@@ -17,4 +20,18 @@ export async function connectSocket(app, member, options) {
   onTestFinished(() => void socket.disconnect());
   await waitForEvent(socket, 'connect');
   return socket;
+}
+
+/**
+ * Emits `payload` from `sourceInstance` until `socket` receives it, because an instance starts to listen
+ * asynchronously. Resolves with the received payload.
+ */
+export function waitForRelay(sourceInstance, socket, payload = {}) {
+  const event = randomUUID();
+  let receivedPayload;
+  socket.once(event, (value) => (receivedPayload = value));
+  return waitUntil(() => {
+    if (!receivedPayload) sourceInstance.get(RealtimeService).emitToAll(event, payload);
+    return receivedPayload;
+  });
 }

@@ -27,8 +27,9 @@ function createFixedClock() {
 /**
  * Starts the real application on loopback for the enclosing file or describe block, with its own database.
  * The clock, the LLM mock, the SMTP server and the rate limits are reset before each test; other rows are kept.
+ * `dependencyTimeoutMs` replaces the timeouts of the LLM client and the mailer.
  */
-export function useTestApp(environment = {}) {
+export function useTestApp(environment = {}, { dependencyTimeoutMs } = {}) {
   const app = { clock: createFixedClock() };
   let testDatabase;
 
@@ -46,8 +47,8 @@ export function useTestApp(environment = {}) {
     app.dependencies = {
       config: app.config,
       clock: app.clock,
-      llmClient: new ChatCompletionsClient(app.llm.config),
-      mailer: new SmtpMailer(app.smtp.config),
+      llmClient: new ChatCompletionsClient(app.llm.config, dependencyTimeoutMs),
+      mailer: new SmtpMailer(app.smtp.config, dependencyTimeoutMs),
     };
     app.nest = await createApp(app.dependencies);
     await app.nest.listen(0, '127.0.0.1');

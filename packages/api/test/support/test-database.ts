@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { inject } from 'vitest';
 import { replaceDatabaseName, runMaintenanceQuery } from '../../dev/database.ts';
 
-export async function createTestDatabase() {
-  const { serverUrl, templateName } = inject('template');
+export async function createTestDatabase(templateName = inject('template').templateName) {
+  const { serverUrl } = inject('template');
   const name = `rokuscope_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceQuery(serverUrl, `CREATE DATABASE ${name} TEMPLATE ${templateName}`);
   return {
