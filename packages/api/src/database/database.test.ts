@@ -1,5 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { startTcpProxy } from '../../test/support/tcp-proxy.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
+import { DatabaseUnavailableError } from './database-errors.ts';
+import { Database } from './database.ts';
 
 const app = useTestApp();
 
@@ -17,4 +20,27 @@ it('rolls a transaction back when its callback rejects', async () => {
 
   const { rows } = await app.database.query(`SELECT to_regclass('uncommitted') AS name`);
   expect(rows).toEqual([{ name: null }]);
+});
+
+it("limits the duration of the server's statements", async () => {
+  expect((await app.database.query('SHOW statement_timeout')).rows).toEqual([{ statement_timeout: '10s' }]);
+});
+
+it('does not report an invalid statement as unavailability', async () => {
+  await expect(app.database.query('SELECT missing_column')).rejects.toMatchObject({ code: '42703' });
+});
+
+it.each([
+  ['a query', (database) => database.query('SELECT 1')],
+  ['a transaction', (database) => database.runTransaction(async () => {})],
+])('discards a connection that stops responding during %s', async (_, runStatement) => {
+  const proxy = await startTcpProxy(app.config.DATABASE_URL);
+  onTestFinished(proxy.close);
+  const database = new Database({ DATABASE_URL: proxy.url }, { query_timeout: 100 });
+  (await database.pool.connect()).release();
+
+  proxy.stallConnections();
+
+  await expect(runStatement(database)).rejects.toThrow(DatabaseUnavailableError);
+  expect(database.pool.totalCount).toBe(0);
 });

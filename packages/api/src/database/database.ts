@@ -1,13 +1,13 @@
-import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
-import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
+import type { ServerConfig } from '../config/config.ts';
+import { convertDriverError, DatabaseUnavailableError } from './database-errors.ts';
+import { CONNECTION_OPTIONS } from './pool-options.ts';
 
 /** The pool or an open transaction. `sql` must not contain values: each distinct text is prepared and kept. */
 export type Queryable = {
   query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<pg.QueryResult<Row>>;
 };
-
-const CONNECTION_TIMEOUT_MS = 5000;
 
 const statementNames = new Map<string, string>();
 
@@ -27,15 +27,19 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
-@Injectable()
+function rethrowDriverError(error: Error): never {
+  throw convertDriverError(error);
+}
+
 export class Database implements Queryable, OnApplicationShutdown {
   private readonly logger = new Logger(Database.name);
   readonly pool: pg.Pool;
 
-  constructor(@Inject(SERVER_CONFIG) config: Pick<ServerConfig, 'DATABASE_URL'>) {
+  constructor(config: Pick<ServerConfig, 'DATABASE_URL'>, poolOptions?: pg.PoolConfig) {
     this.pool = new pg.Pool({
+      ...CONNECTION_OPTIONS,
+      ...poolOptions,
       connectionString: config.DATABASE_URL,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       types: createTypeParsers(),
     });
     // A dropped connection emits 'error' on the pool when idle and on the client when checked out.
@@ -46,26 +50,27 @@ export class Database implements Queryable, OnApplicationShutdown {
   }
 
   query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<pg.QueryResult<Row>> {
-    return this.pool.query<Row>(createNamedStatement(sql, values));
+    return this.pool.query<Row>(createNamedStatement(sql, values)).catch(rethrowDriverError);
   }
 
   /** Commits when `callback` resolves and rolls back when it rejects. */
   async runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result> {
-    const client = await this.pool.connect();
-    let rollbackError: Error | undefined;
+    const client = await this.pool.connect().catch(rethrowDriverError);
+    let shouldDiscardClient = false;
     try {
-      await client.query('BEGIN');
+      await client.query('BEGIN').catch(rethrowDriverError);
       const result = await callback({
-        query: (sql, values) => client.query(createNamedStatement(sql, values)),
+        query: (sql, values) => client.query(createNamedStatement(sql, values)).catch(rethrowDriverError),
       });
-      await client.query('COMMIT');
+      await client.query('COMMIT').catch(rethrowDriverError);
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((cause: Error) => (rollbackError = cause));
+      // Closing the connection also rolls back, without waiting for a server that may not respond.
+      if (error instanceof DatabaseUnavailableError) shouldDiscardClient = true;
+      else await client.query('ROLLBACK').catch(() => (shouldDiscardClient = true));
       throw error;
     } finally {
-      // An error argument makes the pool discard the client.
-      client.release(rollbackError);
+      client.release(shouldDiscardClient);
     }
   }
 

@@ -1,4 +1,7 @@
 import { expect, it } from 'vitest';
+import { holdLocks, waitForBlockedQueries } from '../../test/support/database-locks.ts';
+import { createMember } from '../../test/support/members.ts';
+import { sendPost } from '../../test/support/posts.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 import { convertToApiError } from './api-exception.filter.ts';
 
@@ -29,4 +32,16 @@ it('hides the message of an unexpected exception', () => {
     code: 'internal_error',
     message: 'Unexpected server error',
   });
+});
+
+it("returns not_found when the caller's account is deleted during a write", async () => {
+  const member = await createMember(app);
+  const commitDeletion = await holdLocks(app.database, 'DELETE FROM users WHERE id = $1', [member.id]);
+
+  const [response] = await Promise.all([
+    sendPost(app, member),
+    waitForBlockedQueries(app.database, 1).then(commitDeletion),
+  ]);
+
+  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
 });

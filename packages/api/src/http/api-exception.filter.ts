@@ -1,5 +1,6 @@
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
+import { DatabaseUnavailableError, isForeignKeyViolation } from '../database/database-errors.ts';
 import { ApiError } from './api-error.ts';
 import type { ErrorCode } from './error-codes.ts';
 
@@ -20,6 +21,13 @@ function getFrameworkStatus(exception: Error): number {
 /** Logs an unexpected exception and hides its message from the client. */
 export function convertToApiError(exception: Error): ApiError {
   if (exception instanceof ApiError) return exception;
+  if (exception instanceof DatabaseUnavailableError) {
+    logger.warn(`PostgreSQL is unavailable: ${exception.message}`);
+    return new ApiError('service_unavailable', 'PostgreSQL is unavailable');
+  }
+  // A concurrent request deleted the record, such as the caller's account, after this one had checked it.
+  if (isForeignKeyViolation(exception))
+    return new ApiError('not_found', 'A referenced record no longer exists');
   const status = getFrameworkStatus(exception);
   if (status < 500)
     return new ApiError(CODES_BY_CLIENT_STATUS[status] ?? 'validation_failed', exception.message);
