@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { systemClock } from './adapters/clock.ts';
 import { SmtpMailer } from './adapters/smtp-mailer.ts';
 import { runCommand } from './commands/run-command.ts';
@@ -16,6 +17,7 @@ await runCommand(async () => {
     llmClient: new ChatCompletionsClient(config),
     mailer: new SmtpMailer(config),
   });
-  app.enableShutdownHooks();
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(config.PORT, '0.0.0.0');
+  Logger.log(`Listening on ${await app.getUrl()}`, 'Main');
 });

@@ -1,4 +1,4 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, type BeforeApplicationShutdown } from '@nestjs/common';
 import { z } from 'zod';
 import { Access } from '../access/access.decorator.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -10,8 +10,14 @@ const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' }
 type Health = z.infer<typeof healthSchema>;
 
 @Controller('health')
-export class HealthController {
+export class HealthController implements BeforeApplicationShutdown {
+  private isShuttingDown = false;
+
   constructor(private readonly healthRepository: HealthRepository) {}
+
+  beforeApplicationShutdown(): void {
+    this.isShuttingDown = true;
+  }
 
   @Get('live')
   @Access('guest')
@@ -24,6 +30,7 @@ export class HealthController {
   @Access('guest')
   @ResponseSchema(healthSchema)
   async getReadiness(): Promise<Health> {
+    if (this.isShuttingDown) throw new ApiError('service_unavailable', 'The server is shutting down');
     if (await this.healthRepository.isDatabaseReachable()) return { status: 'ok' };
     throw new ApiError('service_unavailable', 'PostgreSQL is unreachable');
   }

@@ -1,6 +1,6 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createMember } from '../../test/support/members.ts';
-import { connectSocket, waitForEvent } from '../../test/support/sockets.ts';
+import { connectSocket, waitForEvent, waitForRelay } from '../../test/support/sockets.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 import { createApp } from '../create-app.ts';
 import { PushService } from './push.service.ts';
@@ -73,18 +73,8 @@ describe('two instances', () => {
 
   afterAll(() => secondInstance.close());
 
-  /** Repeats the event, because an instance starts to listen asynchronously. */
   async function relayEvent(payload) {
-    const listener = vi.fn();
-    (await connectSocket(app)).on('sample', listener);
-    await vi.waitUntil(
-      () => {
-        secondInstance.get(RealtimeService).emitToAll('sample', payload);
-        return listener.mock.calls.length > 0;
-      },
-      { timeout: 30_000, interval: 200 },
-    );
-    return listener.mock.calls[0][0];
+    return waitForRelay(secondInstance, await connectSocket(app), payload);
   }
 
   it('delivers an event from the other instance', async () => {
