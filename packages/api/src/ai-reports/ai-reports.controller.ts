@@ -1,13 +1,12 @@
 import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { pageQuerySchema, type PageQuery } from '../posts/sequence-page.ts';
 import {
   aiReportIdSchema,
   aiReportListSchema,
-  aiReportQuerySchema,
   aiReportRequestSchema,
   type AiReportList,
-  type AiReportQuery,
   type AiReportRequest,
 } from './ai-reports.schemas.ts';
 import { AiReportsService } from './ai-reports.service.ts';
@@ -29,7 +28,7 @@ export class AiReportsController {
   @Get()
   @Access('moderator')
   @ResponseSchema(aiReportListSchema)
-  listAiReports(@Query({ schema: aiReportQuerySchema }) query: AiReportQuery): Promise<AiReportList> {
+  listAiReports(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<AiReportList> {
     return this.aiReportsService.listReports(query.cursor);
   }
 

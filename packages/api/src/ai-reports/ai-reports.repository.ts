@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import type { AiReport, AiReportRequest } from './ai-reports.schemas.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../posts/sequence-page.ts';
+import type { AiReport, AiReportList, AiReportRequest } from './ai-reports.schemas.ts';
 
 @Injectable()
 export class AiReportsRepository {
@@ -16,16 +17,16 @@ export class AiReportsRepository {
     );
   }
 
-  async listReports(afterId: string, limit: number): Promise<AiReport[]> {
-    const { rows } = await this.database.query<AiReport>(
-      `SELECT id, task, reason, text, created_at AS "createdAt"
+  async listReports(cursor = '0'): Promise<AiReportList> {
+    const { rows } = await this.database.query<SequencedRow<AiReport>>(
+      `SELECT id, id AS sequence, task, reason, text, created_at AS "createdAt"
          FROM ai_reports
         WHERE id > $1
         ORDER BY id
-        LIMIT $2`,
-      [afterId, limit],
+        LIMIT ${PAGE_ROW_LIMIT}`,
+      [cursor],
     );
-    return rows;
+    return createPage(rows);
   }
 
   async deleteReport(reportId: string): Promise<void> {

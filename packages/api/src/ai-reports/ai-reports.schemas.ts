@@ -19,13 +19,10 @@ const aiReportSchema = aiReportRequestSchema
   .extend({ id: aiReportIdSchema, createdAt: z.iso.datetime() })
   .meta({ id: 'AiReport' });
 
-export const aiReportQuerySchema = z.object({ cursor: aiReportIdSchema.optional() });
-
 export const aiReportListSchema = z
   .object({ items: z.array(aiReportSchema), nextCursor: z.string().nullable() })
   .meta({ id: 'AiReportList' });
 
 export type AiReportRequest = z.infer<typeof aiReportRequestSchema>;
 export type AiReport = z.infer<typeof aiReportSchema>;
-export type AiReportQuery = z.infer<typeof aiReportQuerySchema>;
 export type AiReportList = z.infer<typeof aiReportListSchema>;

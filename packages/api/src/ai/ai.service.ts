@@ -1,5 +1,4 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { normalizeIp } from '@nestjs/throttler';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { LlmClient, type LlmRequest } from '../llm/llm-client.ts';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.ts';
@@ -18,30 +17,29 @@ export class AiService {
     request: LlmRequest<Output> | (() => Promise<LlmRequest<Output>>),
     clientAddress: string,
   ): Promise<Output> {
-    // normalizeIp maps an IPv6 address to its subnet, within which a client can change address freely.
-    await this.consumeLimits(normalizeIp(clientAddress));
+    await this.consumeLimits(clientAddress);
     return this.llmClient.generateOutput(typeof request === 'function' ? await request() : request);
   }
 
-  private async consumeLimits(address: string): Promise<void> {
+  private async consumeLimits(clientAddress: string): Promise<void> {
     const { AI_ADDRESS_MINUTE_LIMIT, AI_ADDRESS_DAILY_LIMIT, AI_DAILY_LIMIT } = this.config;
-    await this.rateLimitsService.consumeLimit(
+    await this.rateLimitsService.consumeAddressLimit(
       {
         scope: 'ai_address_minute',
         limit: AI_ADDRESS_MINUTE_LIMIT,
         period: 'minute',
         errorCode: 'rate_limited',
       },
-      address,
+      clientAddress,
     );
-    await this.rateLimitsService.consumeLimit(
+    await this.rateLimitsService.consumeAddressLimit(
       {
         scope: 'ai_address_day',
         limit: AI_ADDRESS_DAILY_LIMIT,
         period: 'day',
         errorCode: 'ai_daily_limit_reached',
       },
-      address,
+      clientAddress,
     );
     await this.rateLimitsService.consumeLimit(
       { scope: 'ai_total_day', limit: AI_DAILY_LIMIT, period: 'day', errorCode: 'ai_daily_limit_reached' },

@@ -11,6 +11,10 @@ import { createSignInMail } from './sign-in-mail.ts';
 
 const VERIFICATIONS_PER_REQUEST = 5;
 
+function createRateLimit(scope: string, limit: number, period: RateLimit['period']): RateLimit {
+  return { scope, limit, period, errorCode: 'rate_limited' };
+}
+
 @Injectable()
 export class AuthService {
   private readonly logger = new Logger(AuthService.name);
@@ -26,14 +30,20 @@ export class AuthService {
 
   /** Never reads the users table, so neither the response nor its timing reveals whether an account exists. */
   async requestCode({ email, lang = 'ja' }: SignInCodeRequest, clientAddress: string): Promise<void> {
-    await this.consumeLimit(
-      'sign_in_address',
-      this.config.SIGN_IN_ADDRESS_HOURLY_LIMIT,
-      'hour',
+    const { SIGN_IN_ADDRESS_HOURLY_LIMIT, SIGN_IN_EMAIL_HOURLY_LIMIT, SIGN_IN_EMAIL_DAILY_LIMIT } =
+      this.config;
+    await this.rateLimitsService.consumeAddressLimit(
+      createRateLimit('sign_in_address', SIGN_IN_ADDRESS_HOURLY_LIMIT, 'hour'),
       clientAddress,
     );
-    await this.consumeLimit('sign_in_email_hour', this.config.SIGN_IN_EMAIL_HOURLY_LIMIT, 'hour', email);
-    await this.consumeLimit('sign_in_email_day', this.config.SIGN_IN_EMAIL_DAILY_LIMIT, 'day', email);
+    await this.rateLimitsService.consumeLimit(
+      createRateLimit('sign_in_email_hour', SIGN_IN_EMAIL_HOURLY_LIMIT, 'hour'),
+      email,
+    );
+    await this.rateLimitsService.consumeLimit(
+      createRateLimit('sign_in_email_day', SIGN_IN_EMAIL_DAILY_LIMIT, 'day'),
+      email,
+    );
 
     const code = await this.signInCodesService.issueCode(email);
     try {
@@ -46,19 +56,13 @@ export class AuthService {
 
   async verifyCode({ email, code }: SignInRequest, clientAddress: string): Promise<SignInResponse> {
     const limit = this.config.SIGN_IN_ADDRESS_HOURLY_LIMIT * VERIFICATIONS_PER_REQUEST;
-    await this.consumeLimit('verification_address', limit, 'hour', clientAddress);
+    await this.rateLimitsService.consumeAddressLimit(
+      createRateLimit('verification_address', limit, 'hour'),
+      clientAddress,
+    );
     await this.signInCodesService.redeemCode(email, code);
 
     const { user, isNewUser } = await this.accountsService.getOrCreateUser(email);
     return { token: await this.authTokensService.issueToken(user.id), user, isNewUser };
-  }
-
-  private consumeLimit(
-    scope: string,
-    limit: number,
-    period: RateLimit['period'],
-    subject: string,
-  ): Promise<void> {
-    return this.rateLimitsService.consumeLimit({ scope, limit, period, errorCode: 'rate_limited' }, subject);
   }
 }

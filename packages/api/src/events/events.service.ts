@@ -24,7 +24,7 @@ export class EventsService {
   ) {}
 
   async recordEvents(batch: UsageEventBatch, clientAddress: string): Promise<void> {
-    await this.rateLimitsService.consumeLimit(BATCH_LIMIT, clientAddress);
+    await this.rateLimitsService.consumeAddressLimit(BATCH_LIMIT, clientAddress);
     await this.eventsRepository.insertEvents(batch, new Date(this.clock.getTime().getTime() + RETENTION_MS));
   }
 }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { normalizeIp } from '@nestjs/throttler';
 import { getTokyoDayRange } from '@rokuscope/shared';
 import { Clock } from '../adapters/clock.ts';
 import { Database, type Queryable } from '../database/database.ts';
@@ -28,6 +29,11 @@ export class RateLimitsService {
     private readonly database: Database,
     private readonly rateLimitsRepository: RateLimitsRepository,
   ) {}
+
+  /** Counts an IPv6 address as its subnet, within which a client can change address freely. */
+  consumeAddressLimit(rateLimit: RateLimit, clientAddress: string): Promise<void> {
+    return this.consumeLimit(rateLimit, normalizeIp(clientAddress));
+  }
 
   /** Counts one request by `subject` or throws `errorCode`. A rollback of `queryable` restores the count. */
   async consumeLimit(
