@@ -3,12 +3,28 @@ import { Database } from '../database/database.ts';
 
 export const EXPIRING_TABLES = ['auth_tokens', 'rate_limits', 'sign_in_codes', 'usage_events'];
 
+/** Keeps each statement well within statement_timeout. */
+export const DELETION_BATCH_SIZE = 10_000;
+
 @Injectable()
 export class RetentionRepository {
   constructor(private readonly database: Database) {}
 
   async deleteExpiredRows(now: Date): Promise<void> {
-    for (const table of EXPIRING_TABLES)
-      await this.database.query(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
+    for (const table of EXPIRING_TABLES) {
+      let hasMoreRows = true;
+      while (hasMoreRows) hasMoreRows = await this.deleteBatch(table, now);
+    }
+  }
+
+  /** Returns true when the batch was full. Every instance runs this at the same time, hence SKIP LOCKED. */
+  private async deleteBatch(table: string, now: Date): Promise<boolean> {
+    const { rowCount } = await this.database.query(
+      `DELETE FROM ${table}
+        WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${table} WHERE expires_at <= $1
+                                LIMIT ${DELETION_BATCH_SIZE} FOR UPDATE SKIP LOCKED))`,
+      [now],
+    );
+    return rowCount === DELETION_BATCH_SIZE;
   }
 }

@@ -5,7 +5,7 @@ import { createMember } from '../../test/support/members.ts';
 import { requestCode } from '../../test/support/sign-in.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 import { buildEventBatch } from '../../test/support/usage-events.ts';
-import { EXPIRING_TABLES } from './retention.repository.ts';
+import { DELETION_BATCH_SIZE, EXPIRING_TABLES } from './retention.repository.ts';
 import { RetentionService } from './retention.service.ts';
 
 const app = useTestApp();
@@ -30,6 +30,24 @@ it('keeps unexpired rows', async () => {
 
 it('deletes expired rows', async () => {
   expect(await listNonEmptyTablesAfter(90 * DAY_MS)).toEqual([]);
+});
+
+it('deletes more rows than one batch holds', async () => {
+  await app.database.query(
+    `INSERT INTO rate_limits (scope, subject_hash, expires_at, request_count)
+     SELECT index::text, '', $1, 1 FROM generate_series(0, $2) AS index`,
+    [app.clock.getTime(), DELETION_BATCH_SIZE],
+  );
+
+  expect(await listNonEmptyTablesAfter(DAY_MS)).not.toContain('rate_limits');
+});
+
+it('covers every table that has expires_at', async () => {
+  const { rows } = await app.database.query(
+    `SELECT table_name FROM information_schema.columns WHERE column_name = 'expires_at' ORDER BY table_name`,
+  );
+
+  expect(rows.map((row) => row.table_name)).toEqual(EXPIRING_TABLES);
 });
 
 it('is scheduled', () => {
