@@ -4,7 +4,7 @@ import { createTextSchema, languageSchema } from '../http/common.schemas.ts';
 
 const historyMessageSchema = z.object({
   role: z.enum(['user', 'ai']),
-  text: z.string().max(MAX_CALM_REPLY_LENGTH),
+  text: createTextSchema(0, MAX_CALM_REPLY_LENGTH),
 });
 
 export const calmRequestSchema = z

@@ -1,5 +1,6 @@
 import { MAX_CALM_REPLY_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
+import { createTextSchema } from '../http/common.schemas.ts';
 import { createInstructions } from '../llm/create-instructions.ts';
 import type { LlmRequest } from '../llm/llm-client.ts';
 import type { CalmRequest } from './calm-chat.schemas.ts';
@@ -22,7 +23,7 @@ services if they are in danger.
 self-harm; then point to the app's help lines in "text". It is false for ordinary frustration about a loss.`;
 
 const outputSchema = z.object({
-  text: z.string().min(1).max(MAX_CALM_REPLY_LENGTH),
+  text: createTextSchema(1, MAX_CALM_REPLY_LENGTH),
   needsSupport: z.boolean(),
 });
 

@@ -56,6 +56,7 @@ export class CardsService {
   }
 
   private async drawIfUnopened(transaction: Queryable, userId: string, ownedPackId: string): Promise<void> {
+    await this.packsRepository.lockUnopenedPacks(transaction, userId);
     const pack = await this.packsRepository.markOpened(
       transaction,
       userId,

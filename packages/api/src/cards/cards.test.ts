@@ -6,6 +6,7 @@ import {
   createPack,
   getCollection,
 } from '../../test/support/cards.ts';
+import { holdLocks, waitForBlockedQueries } from '../../test/support/database-locks.ts';
 import { createMember } from '../../test/support/members.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 
@@ -75,6 +76,18 @@ it('marks only the first copy of a card as new', async () => {
     false,
     false,
   ]);
+});
+
+it('marks a card as new in only one of two concurrently opened packs', async () => {
+  const pack = await createPack(app, { ...ONLY_SR, cardsPerPack: 1 });
+  const ownedPacks = [await earnPack(pack), await earnPack(pack)];
+  const releaseLocks = await holdLocks(app.database, 'LOCK owned_cards IN SHARE MODE');
+  const responses = Promise.all(ownedPacks.map((ownedPack) => openPack(ownedPack)));
+  await waitForBlockedQueries(app.database, 2);
+
+  await releaseLocks();
+
+  expect((await responses).filter(({ body }) => body.cards[0].isNew)).toHaveLength(1);
 });
 
 it("does not open another member's pack", async () => {

@@ -58,6 +58,14 @@ export class PacksRepository {
     return rowCount === 1;
   }
 
+  /** Serialises a member's openings, so that only one of them counts a card as new. */
+  async lockUnopenedPacks(transaction: Queryable, userId: string): Promise<void> {
+    await transaction.query(
+      'SELECT FROM owned_packs WHERE user_id = $1 AND opened_at IS NULL ORDER BY id FOR UPDATE',
+      [userId],
+    );
+  }
+
   /** Returns the pack's definition to the one caller that opens it, and undefined to every other. */
   async markOpened(
     transaction: Queryable,

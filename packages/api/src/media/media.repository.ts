@@ -39,7 +39,7 @@ export class MediaRepository {
                OR media.owner_id = $2
                OR ($3 AND EXISTS (SELECT FROM reports
                                    WHERE post_id = posts.id AND reply_id IS NULL AND status = 'open')))`,
-      [mediaId, viewer?.id, viewer?.role === 'moderator'],
+      [mediaId, viewer?.id, viewer?.role === 'moderator' && !viewer.banned],
     );
     return rowCount === 1;
   }

@@ -23,6 +23,10 @@ const UPLOAD_LIMIT: RateLimit = {
   errorCode: 'rate_limited',
 };
 
+function createMissingMediaError(mediaId: string): ApiError {
+  return new ApiError('not_found', `mediaId (${mediaId}) does not exist`);
+}
+
 @Injectable()
 export class MediaService {
   constructor(
@@ -54,8 +58,13 @@ export class MediaService {
 
   async readImage(mediaId: string, variant: MediaVariant, viewer: AuthUser | undefined): Promise<Buffer> {
     if (!(await this.mediaRepository.isMediaReadable(mediaId, viewer)))
-      throw new ApiError('not_found', `mediaId (${mediaId}) does not exist`);
-    return readFile(this.getFilePath(mediaId.toLowerCase(), variant));
+      throw createMissingMediaError(mediaId);
+    return readFile(this.getFilePath(mediaId.toLowerCase(), variant)).catch(
+      (error: NodeJS.ErrnoException) => {
+        // A row outlives its files during a deletion and after the restore of a database backup.
+        throw error.code === 'ENOENT' ? createMissingMediaError(mediaId) : error;
+      },
+    );
   }
 
   async attachMedia(

@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { DAY_MS } from '@rokuscope/shared';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -106,6 +108,12 @@ describe('an upload', () => {
     const { photos } = await app.createPost({ photos: [await app.uploadPhoto()] });
     await app.http.delete('/me').set(app.author.headers);
     expect(await app.listMediaFiles(photos[0])).toEqual([]);
+  });
+
+  it('is not_found when its files are missing', async () => {
+    const url = await app.uploadPhoto();
+    for (const path of await app.listMediaFiles(url)) await rm(join(app.config.MEDIA_DIRECTORY, path));
+    expect((await app.http.get(url).set(app.author.headers)).status).toBe(404);
   });
 
   it('expires when it is unused for a day', async () => {

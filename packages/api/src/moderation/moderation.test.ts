@@ -95,6 +95,11 @@ describe('a hidden post', () => {
     expect((await app.http.get(post.photos[0]).set(moderator.headers)).status).toBe(404);
   });
 
+  it('does not serve its photo to a banned moderator', async () => {
+    const { headers } = await createMember(app, { role: 'moderator', banned: true });
+    expect((await app.http.get(post.photos[0]).set(headers)).status).toBe(404);
+  });
+
   it('is restored by Dismiss, which closes the reports', async () => {
     await sendDecision('dismiss');
     expect([await getState(), await listReportStatuses()]).toEqual(['visible', ['dismissed']]);
