@@ -1,27 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { getDistanceMeters, MAX_CHECKIN_ACCURACY_M, MAX_CHECKIN_DISTANCE_M } from '@rokuscope/shared';
+import { MAX_CHECKIN_DISTANCE_M } from '@rokuscope/shared';
 import { Clock } from '../adapters/clock.ts';
 import { Database } from '../database/database.ts';
-import type { Hall } from '../halls/halls.schemas.ts';
 import { HallsService } from '../halls/halls.service.ts';
+import { validatePosition } from '../halls/validate-position.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MissionProgressService } from '../missions/mission-progress.service.ts';
 import { CheckinsRepository } from './checkins.repository.ts';
 import type { Checkin, CheckinRequest } from './checkins.schemas.ts';
-
-/** Accuracy is checked first, because an inaccurate position gives a misleading distance. */
-function validatePosition(request: CheckinRequest, hall: Hall): void {
-  const accuracyM = Math.ceil(request.accuracyM);
-  if (accuracyM > MAX_CHECKIN_ACCURACY_M) {
-    const message = `accuracyM (${accuracyM}) exceeds ${MAX_CHECKIN_ACCURACY_M}`;
-    throw new ApiError('location_inaccurate', message, { accuracyM });
-  }
-  const distanceM = Math.ceil(getDistanceMeters(request, hall));
-  if (distanceM > MAX_CHECKIN_DISTANCE_M) {
-    const message = `distanceM (${distanceM}) to hall (${hall.id}) exceeds ${MAX_CHECKIN_DISTANCE_M}`;
-    throw new ApiError('too_far_from_hall', message, { distanceM });
-  }
-}
 
 @Injectable()
 export class CheckinsService {
@@ -35,7 +21,7 @@ export class CheckinsService {
 
   async createCheckin(userId: string, request: CheckinRequest): Promise<Checkin> {
     const { hallId } = request;
-    validatePosition(request, await this.hallsService.getHall(hallId));
+    validatePosition(request, await this.hallsService.getOperatingHall(hallId), MAX_CHECKIN_DISTANCE_M);
 
     const time = this.clock.getTime();
     const result = await this.database.runTransaction(async (transaction) => {

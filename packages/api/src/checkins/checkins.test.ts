@@ -102,3 +102,9 @@ it.each([{ lat: 91 }, { lng: '139' }, { accuracyM: -1 }, { accuracyM: null }, { 
     expect((await checkIn(app, member, hall, overrides)).status).toBe(400);
   },
 );
+
+it('refuses a check-in at a hall that has closed down', async () => {
+  await app.database.query('UPDATE halls SET is_closed = true WHERE id = $1', [hall.id]);
+
+  expect(await checkIn(app, member, hall)).toMatchObject({ status: 409, body: { code: 'hall_closed' } });
+});
