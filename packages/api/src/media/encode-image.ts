@@ -22,7 +22,7 @@ function resizeToJpeg(input: Buffer, edgePixels: number): Promise<Buffer> {
 }
 
 /** Detects the format from the bytes of `input`; the declared type and the file name are not consulted. */
-export async function encodeImage(input: Buffer): Promise<Record<MediaVariant, Buffer>> {
+export async function encodeFullImage(input: Buffer): Promise<Buffer> {
   if (input.length === 0) throw new ApiError('unsupported_image', 'file is empty');
   const { format, width, height } = await sharp(input, { limitInputPixels: false })
     .metadata()
@@ -35,6 +35,10 @@ export async function encodeImage(input: Buffer): Promise<Record<MediaVariant, B
   if (width * height > MAX_PIXEL_COUNT)
     throw new ApiError('payload_too_large', `pixel count (${width * height}) exceeds ${MAX_PIXEL_COUNT}`);
 
-  const full = await resizeToJpeg(input, FULL_EDGE_PIXELS).catch(rejectUnreadableImage);
+  return resizeToJpeg(input, FULL_EDGE_PIXELS).catch(rejectUnreadableImage);
+}
+
+export async function encodeImage(input: Buffer): Promise<Record<MediaVariant, Buffer>> {
+  const full = await encodeFullImage(input);
   return { full, thumbnail: await resizeToJpeg(full, THUMBNAIL_EDGE_PIXELS) };
 }

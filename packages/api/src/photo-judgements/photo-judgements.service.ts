@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { AiService } from '../ai/ai.service.ts';
 import { ApiError } from '../http/api-error.ts';
-import { encodeImage } from '../media/encode-image.ts';
+import { encodeFullImage } from '../media/encode-image.ts';
 import { ModelsService } from '../models/models.service.ts';
 import type { PhotoJudgement, PhotoJudgementRequest } from './photo-judgements.schemas.ts';
 import { createPhotoPrompt } from './photo.prompt.ts';
@@ -23,8 +23,8 @@ export class PhotoJudgementsService {
       throw new ApiError('validation_failed', `modelId (${modelId}) has no reels`, { field: 'modelId' });
     }
     const { areReelsLegible, judgement, reason } = await this.aiService.runTask(async () => {
-      const { full } = await encodeImage(Buffer.from(photo, 'base64'));
-      return createPhotoPrompt(model, full, lang);
+      const jpegImage = await encodeFullImage(Buffer.from(photo, 'base64'));
+      return createPhotoPrompt(model, jpegImage, lang);
     }, clientAddress);
     return { judgement: areReelsLegible ? judgement : 'unsure', reason };
   }
