@@ -8,13 +8,13 @@ import {
 } from '../support/example-requests.ts';
 import { createMember } from '../support/members.ts';
 import { listExtremeValues, listInvalidValues, mutateRequest } from '../support/mutate-request.ts';
-import { ROUTES } from '../support/openapi.ts';
+import { ROUTE_VARIANTS, ROUTES } from '../support/openapi.ts';
 import { useFeedApp } from '../support/posts.ts';
 
 const SEED = 'malformed-input';
 const CORRUPTED_BODY_COUNT = 20;
 
-const app = useFeedApp();
+const app = useFeedApp({ REQUEST_ADDRESS_MINUTE_LIMIT: '1000000' });
 let moderator;
 let recordIds;
 
@@ -28,8 +28,8 @@ beforeEach(async () => {
 async function listUnexpectedResponses(route, requests, isExpectedStatus) {
   const descriptions = [];
   for (const request of requests) {
-    const { status, text } = await sendRequest(app, route, request, moderator);
-    if (!isExpectedStatus(status))
+    const { status, code, text } = await sendRequest(app, route, request, moderator);
+    if (!isExpectedStatus(status) || code === 'rate_limited')
       descriptions.push(`${request.description}: ${status} ${text.slice(0, 100)}`);
     // A 429 would hide the response to the input.
     if (status !== 400) await app.database.query('DELETE FROM rate_limits');
@@ -53,7 +53,7 @@ function replaceExampleId(request, example) {
 const isClientError = (status) => status >= 400 && status < 500;
 const isNotServerError = (status) => status < 500;
 
-describe.each(ROUTES.filter(({ parameters, bodySchema }) => parameters.length > 0 || bodySchema))(
+describe.each(ROUTE_VARIANTS.filter(({ parameters, bodySchema }) => parameters.length > 0 || bodySchema))(
   'fields of $method $path',
   (route) => {
     // When this fails for a new route, add the field that the message names to FIELD_EXAMPLES.
@@ -127,7 +127,7 @@ describe.each(ROUTES.filter(({ contentType }) => contentType))('body of $method 
   });
 });
 
-it.each(ROUTES.filter(({ bodySchema }) => bodySchema))(
+it.each(ROUTE_VARIANTS.filter(({ bodySchema }) => bodySchema))(
   '$method $path returns no 5xx for a corrupted byte',
   async (route) => {
     const requests = Array.from({ length: CORRUPTED_BODY_COUNT }, (_, index) =>

@@ -29,6 +29,10 @@ const FIELD_EXAMPLES = {
   snapshot: ESTIMATE_REQUEST.snapshot,
   lat: 35.6812,
   lng: 139.7671,
+  prefecture: '東京都',
+  address: '東京都千代田区',
+  openTime: '10:00',
+  closeTime: '22:45',
   games: 3000,
   probs: ESTIMATE_REQUEST.localPrior,
   typicalHallProbs: ESTIMATE_REQUEST.localPrior,
@@ -64,6 +68,7 @@ export function createExampleValue(unresolvedSchema, examples = {}) {
   if (variants) return createExampleValue(variants[0], examples);
   if (schema.enum) return schema.enum[0];
   if (schema.format === 'uuid') return randomUUID();
+  if (schema.format === 'date') return '2027-01-08';
   if (schema.format === 'date-time') return '2027-01-08T03:00:00.000Z';
   switch (schema.type) {
     case 'object':

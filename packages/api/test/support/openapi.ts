@@ -19,3 +19,9 @@ export const ROUTES = Object.entries(document.paths).flatMap(([path, operations]
     bodySchema: operation.requestBody?.content['application/json']?.schema,
   })),
 );
+
+/** Repeats a route whose body is a union once per member of the union. */
+export const ROUTE_VARIANTS = ROUTES.flatMap((route) => {
+  const variants = route.bodySchema && resolveSchema(route.bodySchema).oneOf;
+  return variants?.map((bodySchema) => ({ ...route, bodySchema })) ?? route;
+});

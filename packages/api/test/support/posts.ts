@@ -19,8 +19,8 @@ export function sendPost(app, member, overrides) {
 }
 
 /** A test application with request helpers. Each test starts with no posts and a new `author` and `reader`. */
-export function useFeedApp() {
-  const app = useTestApp();
+export function useFeedApp(environment) {
+  const app = useTestApp(environment);
 
   beforeEach(async () => {
     await app.database.query('DELETE FROM posts');
