@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, beforeEach } from 'vitest';
+import { systemClock } from '../../src/adapters/clock.ts';
 import { useTestApp } from './test-app.ts';
 import { waitUntil } from './wait-until.ts';
 
@@ -38,7 +39,7 @@ export function useProductionApp() {
   const servers = [];
 
   // A child process checks token expiry against the system clock.
-  beforeEach(() => void app.clock.setTime(Date.now()));
+  beforeEach(() => void app.clock.setTime(systemClock.getTime()));
   afterAll(() => Promise.all(servers.map((server) => server.stop('SIGKILL'))));
 
   return Object.assign(app, {

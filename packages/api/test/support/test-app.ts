@@ -40,7 +40,6 @@ export function useTestApp(environment = {}, { dependencyTimeoutMs } = {}) {
     app.smtp = await startSmtpServer();
     app.config = parseConfig(serverConfigSchema, {
       DATABASE_URL: testDatabase.url,
-      PUBLIC_URL: 'http://127.0.0.1',
       MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'rokuscope-media-')),
       ...environment,
     });
