@@ -16,6 +16,8 @@ const FAKES_BY_TASK: Record<string, (request: LlmRequest<unknown>) => unknown> =
 };
 
 export class FakeLlmClient implements LlmClient {
+  readonly modelName = 'fake';
+
   async generateOutput<Output>(request: LlmRequest<Output>): Promise<Output> {
     return request.outputSchema.parse(await FAKES_BY_TASK[request.task](request));
   }

@@ -12,6 +12,10 @@ export class AiService {
     private readonly rateLimitsService: RateLimitsService,
   ) {}
 
+  getLlmModelName(): string {
+    return this.llmClient.modelName;
+  }
+
   /** Pass a function when `request` is costly to build: it is called only once the limits allow the task. */
   async runTask<Output>(
     request: LlmRequest<Output> | (() => Promise<LlmRequest<Output>>),

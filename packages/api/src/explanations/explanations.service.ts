@@ -7,8 +7,8 @@ import { createExplainPrompt } from './explain.prompt.ts';
 import { ExplanationsRepository } from './explanations.repository.ts';
 import type { Explanation, ExplanationRequest } from './explanations.schemas.ts';
 
-export function hashPrompt({ instructions, input }: LlmRequest<Explanation>): Buffer {
-  return createHash('sha256').update(JSON.stringify({ instructions, input })).digest();
+function hashPrompt({ instructions, input }: LlmRequest<Explanation>, llmModelName: string): Buffer {
+  return createHash('sha256').update(JSON.stringify({ instructions, input, llmModelName })).digest();
 }
 
 @Injectable()
@@ -22,7 +22,7 @@ export class ExplanationsService {
   /** A cached explanation does not count against the AI limits. */
   async explainModel({ modelId, lang }: ExplanationRequest, clientAddress: string): Promise<Explanation> {
     const prompt = createExplainPrompt(await this.modelsService.getModel(modelId), lang);
-    const key = { modelId, language: lang, promptHash: hashPrompt(prompt) };
+    const key = { modelId, language: lang, promptHash: hashPrompt(prompt, this.aiService.getLlmModelName()) };
     const cachedExplanation = await this.explanationsRepository.findExplanation(key);
     if (cachedExplanation) return cachedExplanation;
 

@@ -27,6 +27,13 @@ describe('POST /ai/explain', () => {
     expect(await postExplain()).toMatchObject({ status: 200, body: FIRST_OUTPUT });
   });
 
+  it('regenerates the explanation after LLM_MODEL changes', async () => {
+    await postExplain();
+    app.dependencies.llmClient.modelName = 'another-model';
+    app.llm.setOutput(SECOND_OUTPUT);
+    expect((await postExplain()).body).toEqual(SECOND_OUTPUT);
+  });
+
   it('grounds the prompt in the catalogue entry and its analysis', async () => {
     await postExplain();
     const { model, analysis } = app.llm.getLastPrompt().input;

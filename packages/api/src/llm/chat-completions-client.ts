@@ -40,13 +40,15 @@ function parseOutput<Output>(request: LlmRequest<Output>, completion: OpenAI.Cha
 
 /** Speaks the OpenAI-compatible chat-completions protocol to LLM_BASE_URL. */
 export class ChatCompletionsClient implements LlmClient {
+  readonly modelName: string;
   private readonly logger = new Logger(ChatCompletionsClient.name);
   private readonly openai: OpenAI;
 
   constructor(
-    private readonly config: LlmConfig,
+    config: LlmConfig,
     private readonly timeoutMs = DEFAULT_TIMEOUT_MS,
   ) {
+    this.modelName = config.LLM_MODEL;
     // No retries: the SDK's wait for Retry-After could outlast the deadline, and the app offers its own retry.
     this.openai = new OpenAI({ baseURL: config.LLM_BASE_URL, apiKey: config.LLM_API_KEY, maxRetries: 0 });
   }
@@ -54,7 +56,7 @@ export class ChatCompletionsClient implements LlmClient {
   async generateOutput<Output>(request: LlmRequest<Output>): Promise<Output> {
     const signal = AbortSignal.timeout(this.timeoutMs);
     const body = {
-      model: this.config.LLM_MODEL,
+      model: this.modelName,
       messages: createMessages(request),
       response_format: zodResponseFormat(request.outputSchema, request.task),
       max_completion_tokens: MAX_OUTPUT_TOKENS,

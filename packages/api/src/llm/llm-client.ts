@@ -12,6 +12,8 @@ export type LlmRequest<Output> = {
 };
 
 export abstract class LlmClient {
+  abstract readonly modelName: string;
+
   /** Rejects with an ApiError whose code is ai_timeout, ai_refused or ai_unavailable. */
   abstract generateOutput<Output>(request: LlmRequest<Output>): Promise<Output>;
 }
