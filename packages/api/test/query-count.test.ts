@@ -65,6 +65,10 @@ const CASES = {
   ],
   'a hall search': () => [() => listItems(`/halls?q=${HALL_NAME}`), addHall],
   'nearby halls': () => [() => listItems(`/halls/nearby?lat=35&lng=139&q=${HALL_NAME}`), addHall],
+  'hall suggestions': () => [
+    () => listItems('/moderation/hall-suggestions'),
+    async () => app.http.post('/hall-suggestions').set(viewer.headers).send({ kind: 'closure', hallId: (await addHall()).id, isClosed: true }),
+  ],
   'check-ins': () => [() => listItems('/checkins/today'), async () => checkIn(app, viewer, await addHall())],
   missions: () => [() => listItems('/missions'), () => createMission(app)],
   'the card collection': () => [() => listItems('/cards', 'packs'), () => createPack(app)],
