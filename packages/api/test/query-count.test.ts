@@ -67,7 +67,11 @@ const CASES = {
   'nearby halls': () => [() => listItems(`/halls/nearby?lat=35&lng=139&q=${HALL_NAME}`), addHall],
   'hall suggestions': () => [
     () => listItems('/moderation/hall-suggestions'),
-    async () => app.http.post('/hall-suggestions').set(viewer.headers).send({ kind: 'closure', hallId: (await addHall()).id, isClosed: true }),
+    async () =>
+      app.http
+        .post('/hall-suggestions')
+        .set(viewer.headers)
+        .send({ kind: 'closure', hallId: (await addHall()).id, isClosed: true }),
   ],
   'check-ins': () => [() => listItems('/checkins/today'), async () => checkIn(app, viewer, await addHall())],
   missions: () => [() => listItems('/missions'), () => createMission(app)],
