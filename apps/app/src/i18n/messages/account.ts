@@ -78,14 +78,14 @@ export const account = {
     en: 'Post from the hall, reply and like',
     'zh-Hans': '发布店内情况，回复和点赞',
     'zh-Hant': '發布店內情況，回覆和按讚',
-    ko: '홀 상황을 올리고 답글과 좋아요 남기기',
+    ko: '매장 상황을 올리고 답글과 좋아요 남기기',
     es: 'Publica desde la sala, responde y da me gusta',
   },
   benefitCards: {
     ja: 'ミッションで限定カードを集められる',
     en: 'Collect limited cards with check-ins and missions',
-    'zh-Hans': '通过签到和任务收集限定卡牌',
-    'zh-Hant': '透過打卡和任務收集限定卡牌',
+    'zh-Hans': '通过签到和任务收集限定卡片',
+    'zh-Hant': '透過打卡和任務收集限定卡片',
     ko: '체크인과 미션으로 한정 카드 모으기',
     es: 'Consigue cartas limitadas con visitas y misiones',
   },
@@ -245,8 +245,8 @@ export const account = {
   guestBody: {
     ja: 'ログインすると、記録の同期・投稿・カード集めができます。',
     en: 'Sign in to sync your records, post and collect cards.',
-    'zh-Hans': '登录后可同步记录、发帖和收集卡牌。',
-    'zh-Hant': '登入後可同步紀錄、發文和收集卡牌。',
+    'zh-Hans': '登录后可同步记录、发帖和收集卡片。',
+    'zh-Hant': '登入後可同步紀錄、發文和收集卡片。',
     ko: '로그인하면 기록 동기화, 글쓰기, 카드 수집을 할 수 있습니다.',
     es: 'Entra para sincronizar tus registros, publicar y coleccionar cartas.',
   },
@@ -325,9 +325,9 @@ export const account = {
   syncBody: {
     ja: '実戦記録・判別結果・ホール分析は、ログイン中のすべての端末に自動で同期されます。',
     en: 'Sessions, estimates and hall analyses sync automatically to every phone you are signed in on.',
-    'zh-Hans': '实战记录、判别结果和店铺分析会自动同步到所有已登录的设备。',
-    'zh-Hant': '實戰紀錄、判別結果和店家分析會自動同步到所有已登入的裝置。',
-    ko: '실전 기록, 판별 결과, 홀 분석은 로그인한 모든 기기에 자동으로 동기화됩니다.',
+    'zh-Hans': '实战记录、推测结果和店铺分析会自动同步到所有已登录的设备。',
+    'zh-Hant': '實戰紀錄、推測結果和店家分析會自動同步到所有已登入的裝置。',
+    ko: '실전 기록, 판별 결과, 매장 분석은 로그인한 모든 기기에 자동으로 동기화됩니다.',
     es: 'Las sesiones, estimaciones y análisis de salas se sincronizan solos con todos tus móviles.',
   },
   syncNow: {
@@ -355,14 +355,14 @@ export const account = {
     es: '¿Cerrar sesión?',
   },
   signOutBody: {
-    ja: '実戦記録・判別結果・ホール分析はアカウントに残り、次のログインで戻ります。\n\nこの端末だけにあるものは消えます：下書き、アプリ内の保存画像、リール写真、チャットと翻訳の履歴、最近のホールとそのレート。',
-    en: 'Your sessions, estimates and hall analyses stay in your account and return when you sign in.\n\nWhat is only on this phone will be erased: drafts, images saved in the app, reel photos, chat and translation history, and recent halls with their rates.',
+    ja: '実戦記録・判別結果・ホール分析はアカウントに残り、次のログインで戻ります。\n\nこの端末だけにあるものは消えます：下書き、アプリ内の保存画像、リール写真、チャットと翻訳の履歴、お気に入り、最近のホールとそのレート。',
+    en: 'Your sessions, estimates and hall analyses stay in your account and return when you sign in.\n\nWhat is only on this phone will be erased: drafts, images saved in the app, reel photos, chat and translation history, favourites, and recent halls with their rates.',
     'zh-Hans':
-      '实战记录、判别结果和店铺分析会保留在账号中，下次登录即可恢复。\n\n仅存于本机的内容将被清除：草稿、应用内保存的图片、转轮照片、聊天和翻译记录、最近的店铺及其兑换率。',
+      '实战记录、推测结果和店铺分析会保留在账号中，下次登录即可恢复。\n\n仅存于本机的内容将被清除：草稿、应用内保存的图片、转轮照片、聊天和翻译记录、收藏、最近的店铺及其兑换率。',
     'zh-Hant':
-      '實戰紀錄、判別結果和店家分析會保留在帳號中，下次登入即可恢復。\n\n只存在本機的內容將被清除：草稿、應用程式內儲存的圖片、轉輪照片、聊天和翻譯紀錄、最近的店家及其兌換率。',
-    ko: '실전 기록, 판별 결과, 홀 분석은 계정에 남아 다음 로그인 때 돌아옵니다.\n\n이 기기에만 있는 항목은 삭제됩니다: 임시 저장 글, 앱에 저장한 이미지, 릴 사진, 채팅과 번역 기록, 최근 홀과 교환율.',
-    es: 'Tus sesiones, estimaciones y análisis de salas quedan en tu cuenta y volverán cuando entres.\n\nSe borrará lo que solo está en este móvil: borradores, imágenes guardadas en la app, fotos de rodillos, historial de chat y de traducción, y salas recientes con sus tarifas.',
+      '實戰紀錄、推測結果和店家分析會保留在帳號中，下次登入即可恢復。\n\n只存在本機的內容將被清除：草稿、應用程式內儲存的圖片、轉輪照片、聊天和翻譯紀錄、收藏、最近的店家及其兌換率。',
+    ko: '실전 기록, 판별 결과, 매장 분석은 계정에 남아 다음 로그인 때 돌아옵니다.\n\n이 기기에만 있는 항목은 삭제됩니다: 임시 저장 글, 앱에 저장한 이미지, 릴 사진, 채팅과 번역 기록, 즐겨찾기, 최근 매장과 교환율.',
+    es: 'Tus sesiones, estimaciones y análisis de salas quedan en tu cuenta y volverán cuando entres.\n\nSe borrará lo que solo está en este móvil: borradores, imágenes guardadas en la app, fotos de rodillos, historial de chat y de traducción, favoritas y salas recientes con sus tarifas.',
   },
   unsyncedTitle: {
     ja: '同期できていない変更があります',
@@ -416,10 +416,10 @@ export const account = {
     ja: '実戦記録、判別結果、ホール分析、投稿、返信、いいね、写真、チェックイン、カードと、この端末の下書き・保存画像・履歴がすべて削除されます。\n\nこの操作は取り消せません。',
     en: 'This erases your sessions, estimates, hall analyses, posts, replies, likes, photos, check-ins and cards, and the drafts, saved images and history on this phone.\n\nIt cannot be undone.',
     'zh-Hans':
-      '你的实战记录、判别结果、店铺分析、帖子、回复、点赞、照片、签到和卡牌，以及本机的草稿、已保存图片和历史记录都将被删除。\n\n此操作无法撤销。',
+      '你的实战记录、推测结果、店铺分析、帖子、回复、点赞、照片、签到和卡片，以及本机的草稿、已保存图片和历史记录都将被删除。\n\n此操作无法撤销。',
     'zh-Hant':
-      '你的實戰紀錄、判別結果、店家分析、貼文、回覆、按讚、照片、打卡和卡牌，以及本機的草稿、已儲存圖片和歷史紀錄都將被刪除。\n\n此操作無法復原。',
-    ko: '실전 기록, 판별 결과, 홀 분석, 게시물, 답글, 좋아요, 사진, 체크인, 카드와 이 기기의 임시 저장 글, 저장한 이미지, 이용 기록이 모두 삭제됩니다.\n\n되돌릴 수 없습니다.',
+      '你的實戰紀錄、推測結果、店家分析、貼文、回覆、按讚、照片、打卡和卡片，以及本機的草稿、已儲存圖片和歷史紀錄都將被刪除。\n\n此操作無法復原。',
+    ko: '실전 기록, 판별 결과, 매장 분석, 게시물, 답글, 좋아요, 사진, 체크인, 카드와 이 기기의 임시 저장 글, 저장한 이미지, 이용 기록이 모두 삭제됩니다.\n\n되돌릴 수 없습니다.',
     es: 'Se borrarán tus sesiones, estimaciones, análisis, publicaciones, respuestas, me gusta, fotos, visitas y cartas, y los borradores, imágenes e historial de este móvil.\n\nNo se puede deshacer.',
   },
   deletePermanently: {

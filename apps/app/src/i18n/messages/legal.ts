@@ -28,9 +28,9 @@ export const legal = {
   guestBody: {
     ja: '実戦記録、判別結果、ホール分析はこの端末だけに保存されます。',
     en: 'Your sessions, estimates and hall analyses are stored only on this phone.',
-    'zh-Hans': '实战记录、判别结果和店铺分析只保存在本机。',
-    'zh-Hant': '實戰紀錄、判別結果和店家分析只儲存在本機。',
-    ko: '실전 기록, 판별 결과, 홀 분석은 이 기기에만 저장됩니다.',
+    'zh-Hans': '实战记录、推测结果和店铺分析只保存在本机。',
+    'zh-Hant': '實戰紀錄、推測結果和店家分析只儲存在本機。',
+    ko: '실전 기록, 판별 결과, 매장 분석은 이 기기에만 저장됩니다.',
     es: 'Tus sesiones, estimaciones y análisis de salas solo se guardan en este móvil.',
   },
   memberTitle: {
@@ -44,9 +44,9 @@ export const legal = {
   memberBody: {
     ja: 'メールアドレス、表示名、記録（金額とメモを含む）、ミッション、カードをサーバーに保存します。メールアドレスと記録がほかの利用者に見えることはありません。',
     en: 'Our server stores your email address, display name, records (with amounts and notes), missions and cards. Other users never see your address or your records.',
-    'zh-Hans': '服务器会保存你的邮箱、昵称、记录（含金额和备注）、任务和卡牌。其他用户看不到你的邮箱和记录。',
+    'zh-Hans': '服务器会保存你的邮箱、昵称、记录（含金额和备注）、任务和卡片。其他用户看不到你的邮箱和记录。',
     'zh-Hant':
-      '伺服器會儲存你的電子郵件、暱稱、紀錄（含金額和備註）、任務和卡牌。其他使用者看不到你的電子郵件和紀錄。',
+      '伺服器會儲存你的電子郵件、暱稱、紀錄（含金額和備註）、任務和卡片。其他使用者看不到你的電子郵件和紀錄。',
     ko: '이메일 주소, 표시 이름, 기록(금액과 메모 포함), 미션, 카드를 서버에 저장합니다. 이메일 주소와 기록은 다른 이용자에게 보이지 않습니다.',
     es: 'Nuestro servidor guarda tu correo, tu nombre, tus registros (con importes y notas), misiones y cartas. Los demás usuarios nunca ven tu correo ni tus registros.',
   },
@@ -75,12 +75,12 @@ export const legal = {
     es: 'Ubicación',
   },
   locationBody: {
-    ja: '近くのホールの検索とチェックインのときにサーバーへ送ります。保存するのはチェックインしたときの位置だけです。バックグラウンドでは使いません。',
-    en: 'It is sent to our server to find nearby halls and to check in. Only the position of a check-in is stored. It is never used in the background.',
-    'zh-Hans': '搜索附近店铺和签到时会发送到服务器，仅保存签到时的位置。不会在后台使用。',
-    'zh-Hant': '搜尋附近店家和打卡時會傳送到伺服器，只儲存打卡時的位置。不會在背景使用。',
-    ko: '주변 홀 검색과 체크인 때 서버로 보냅니다. 체크인한 위치만 저장하며 백그라운드에서는 사용하지 않습니다.',
-    es: 'Se envía al servidor para buscar salas cercanas y registrar visitas. Solo se guarda la posición de cada visita. Nunca se usa en segundo plano.',
+    ja: '近くのホールの検索とチェックインのときにサーバーへ送ります。チェックインした位置は保存します。ホールの位置として提案した場所は審査まで保存し、名前を伏せてモデレーターに表示し、承認されるとホールのピンになります。バックグラウンドでは使いません。',
+    en: 'It is sent to our server to find nearby halls and to check in. The position of a check-in is stored. A position that you suggest for a hall is stored until reviewed, shown to moderators without your name, and becomes the hall’s pin if approved. Your location is never used in the background.',
+    'zh-Hans': '搜索附近店铺和签到时会发送到服务器。签到位置会被保存。你提议的店铺位置会保存至审核完毕，匿名显示给管理员，通过后成为店铺的位置。不会在后台使用。',
+    'zh-Hant': '搜尋附近店家和打卡時會傳送到伺服器。打卡位置會被儲存。你提議的店家位置會儲存至審核完畢，匿名顯示給管理員，通過後成為店家的位置。不會在背景使用。',
+    ko: '주변 매장 검색과 체크인 때 서버로 보냅니다. 체크인한 위치는 저장합니다. 매장 위치로 제안한 장소는 검토할 때까지 저장하고 이름 없이 운영자에게 보여 주며, 승인되면 매장의 핀이 됩니다. 백그라운드에서는 사용하지 않습니다.',
+    es: 'Se envía al servidor para buscar salas cercanas y registrar visitas. Se guarda la posición de cada visita. La que sugieras para una sala se guarda hasta su revisión, se muestra a los moderadores sin tu nombre y, si se aprueba, pasa a ser la de la sala. Nunca se usa en segundo plano.',
   },
   aiTitle: {
     ja: 'AI機能',
@@ -145,7 +145,7 @@ export const legal = {
     en: 'People under 18 may not enter halls in Japan, and may not create an account.',
     'zh-Hans': '未满18岁者不得进入日本的柏青哥店，也不能创建账号。',
     'zh-Hant': '未滿18歲者不得進入日本的柏青哥店，也不能建立帳號。',
-    ko: '만 18세 미만은 일본의 홀에 입장할 수 없으며 계정도 만들 수 없습니다.',
+    ko: '만 18세 미만은 일본의 매장에 입장할 수 없으며 계정도 만들 수 없습니다.',
     es: 'Los menores de 18 años no pueden entrar en las salas de Japón ni crear una cuenta.',
   },
   respectTitle: {
@@ -177,7 +177,7 @@ export const legal = {
     en: 'Do not post faces or anything that identifies someone. Follow the hall’s rules on photography, and post only your own photos.',
     'zh-Hans': '请勿发布他人的面部或可识别身份的信息。拍照请遵守店铺规定，只发布自己拍摄的照片。',
     'zh-Hant': '請勿發布他人的臉部或可識別身分的資訊。拍照請遵守店家規定，只發布自己拍攝的照片。',
-    ko: '타인의 얼굴이나 신원을 알 수 있는 정보는 올리지 마세요. 촬영은 홀의 규칙을 따르고 직접 찍은 사진만 올리세요.',
+    ko: '타인의 얼굴이나 신원을 알 수 있는 정보는 올리지 마세요. 촬영은 매장의 규칙을 따르고 직접 찍은 사진만 올리세요.',
     es: 'No publiques caras ni datos que identifiquen a alguien. Respeta las normas de la sala sobre fotos y sube solo las tuyas.',
   },
   accuracyTitle: {
@@ -193,7 +193,7 @@ export const legal = {
     en: 'Keep facts and guesses apart. Made-up results and baseless accusations against halls are not allowed.',
     'zh-Hans': '请区分事实与推测。禁止虚假的出玉信息和对店铺的无端指责。',
     'zh-Hant': '請區分事實與推測。禁止不實的出玉資訊和對店家的無端指控。',
-    ko: '사실과 추측을 구분해 쓰세요. 거짓 결과나 근거 없는 홀 비난은 금지합니다.',
+    ko: '사실과 추측을 구분해 쓰세요. 거짓 결과나 근거 없는 매장 비난은 금지합니다.',
     es: 'Separa los hechos de las suposiciones. No se permiten resultados inventados ni acusaciones sin base contra las salas.',
   },
   solicitationTitle: {
@@ -241,7 +241,7 @@ export const legal = {
     en: 'Hall directory',
     'zh-Hans': '店铺信息',
     'zh-Hant': '店家資訊',
-    ko: '홀 정보',
+    ko: '매장 정보',
     es: 'Directorio de salas',
   },
   hallsBody: {
@@ -251,7 +251,7 @@ export const legal = {
       '由AI根据名称从以下开放数据中筛选（ODbL 1.0）。并非全部店铺，可能包含已停业或位置有偏差的店铺。',
     'zh-Hant':
       '由AI根據名稱從以下開放資料中篩選（ODbL 1.0）。並非全部店家，可能包含已歇業或位置有誤差的店家。',
-    ko: '아래 오픈 데이터에서 AI가 이름을 보고 홀로 분류한 목록입니다(ODbL 1.0). 모든 점포가 있지는 않으며 폐점했거나 위치가 다를 수 있습니다.',
+    ko: '아래 오픈 데이터에서 AI가 이름을 보고 매장으로 분류한 목록입니다(ODbL 1.0). 모든 점포가 있지는 않으며 폐점했거나 위치가 다를 수 있습니다.',
     es: 'Una IA seleccionó las salas por su nombre en estos datos abiertos; la lista se ofrece bajo ODbL 1.0. Está incompleta y puede incluir salas cerradas o mal situadas.',
   },
   mapTitle: { ja: '地図', en: 'Map', 'zh-Hans': '地图', 'zh-Hant': '地圖', ko: '지도', es: 'Mapa' },
@@ -278,7 +278,7 @@ export const legal = {
       '数值整理自公开的解析资料，并非自行测量，部分为第三方估算。机种名称为各公司的商标，本应用与厂商及店铺无关。',
     'zh-Hant':
       '數值整理自公開的解析資料，並非自行測量，部分為第三方估算。機種名稱為各公司的商標，本應用程式與廠商及店家無關。',
-    ko: '공개된 해석 수치를 정리한 것으로 직접 측정한 값이 아니며 제3자의 추정치를 포함합니다. 기종명은 각 회사의 상표이며 이 앱은 제조사나 홀과 관계가 없습니다.',
+    ko: '공개된 해석 수치를 정리한 것으로 직접 측정한 값이 아니며 제3자의 추정치를 포함합니다. 기종명은 각 회사의 상표이며 이 앱은 제조사나 매장과 관계가 없습니다.',
     es: 'Las cifras proceden de análisis publicados, no de mediciones propias, y algunas son estimaciones de terceros. Los nombres son marcas de sus titulares. La app no está vinculada a fabricantes ni salas.',
   },
   librariesTitle: {

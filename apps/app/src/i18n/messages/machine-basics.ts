@@ -118,7 +118,7 @@ export const machineBasics = {
     en: 'The hall picks a hidden setting',
     'zh-Hans': '设定由店家决定',
     'zh-Hant': '設定由店家決定',
-    ko: '설정은 홀이 정합니다',
+    ko: '설정은 매장이 정합니다',
     es: 'La sala elige un ajuste oculto',
   },
   settingsBody: {

@@ -14,7 +14,7 @@ export const more = {
     en: 'Help in the hall',
     'zh-Hans': '店内帮助',
     'zh-Hant': '店內協助',
-    ko: '홀에서 도움이 필요할 때',
+    ko: '매장에서 도움이 필요할 때',
     es: 'Ayuda en la sala',
   },
   appSection: {
@@ -44,7 +44,7 @@ export const more = {
   noImagesBody: {
     ja: '判別結果などで「{{button}}」をタップすると、\nここに並びます。',
     en: 'Tap “{{button}}” on an estimate and it will appear here.',
-    'zh-Hans': '在判别结果中点按“{{button}}”，图片就会显示在这里。',
+    'zh-Hans': '在推测结果中点按“{{button}}”，图片就会显示在这里。',
     'zh-Hant': '在判別結果中點一下「{{button}}」，圖片就會顯示在這裡。',
     ko: '판별 결과에서 ‘{{button}}’ 버튼을 누르면 여기에 표시됩니다.',
     es: 'Toca «{{button}}» en una estimación y aparecerá aquí.',
