@@ -20,9 +20,14 @@ const styleRules = [
     ([family, weight, asset]) =>
       `@font-face { font-family: "${family}"; font-weight: ${weight}; src: url("${Asset.fromModule(asset).uri}"); }`,
   ),
+  // A phone cannot scroll a view that clips its content; a browser can.
+  '.overflow-hidden { overflow: clip !important; }',
   'input, textarea { outline: none; }',
 ];
 document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules.join('\n') }));
+
+// A browser would otherwise fetch a font on its first use, which can be offline.
+for (const [family, weight] of FONTS) document.fonts.load(`${weight} 1em "${family}"`).catch(console.warn);
 
 // The page language selects the regional forms of CJK glyphs.
 document.documentElement.lang = i18n.language;

@@ -60,6 +60,7 @@ export const test = base.extend({
         entries,
       );
       await page.goto(path);
+      await page.evaluate(() => document.fonts.ready);
     });
   },
 

@@ -29,7 +29,7 @@ async function activateAccount(account: Account): Promise<void> {
   accountStore.setState(account);
 }
 
-async function clearQueryCache(): Promise<void> {
+export async function clearQueryCache(): Promise<void> {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries();
   await persistOptions.persister.removeClient();

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
 import { i18n } from '@/i18n/i18n';
+import { clearQueryCache } from '@/stores/account-lifecycle';
 import { trackRenderError } from '@/stores/tracking';
 
 type ErrorBoundaryProps = { children: ReactNode };
@@ -16,6 +17,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   componentDidCatch(error: Error): void {
     trackRenderError(error);
+    // A cached response that caused the error would cause it again on every retry and launch.
+    void clearQueryCache();
   }
 
   render(): ReactNode {

@@ -86,6 +86,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
       <ScreenScrollView
         ref={scrollViewRef}
         onContentSizeChange={scrollToCounters}
+        onLayout={scrollToCounters}
         contentContainerClassName="grow gap-1"
       >
         <View className="gap-2 px-4">

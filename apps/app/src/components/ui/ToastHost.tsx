@@ -43,6 +43,9 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, in
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  useEffect(() => restoreUnreadToast, []);
+  useEffect(() => {
+    restoreUnreadToast();
+    return restoreUnreadToast;
+  }, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }

@@ -77,8 +77,10 @@ export const legal = {
   locationBody: {
     ja: '近くのホールの検索とチェックインのときにサーバーへ送ります。チェックインした位置は保存します。ホールの位置として提案した場所は審査まで保存し、名前を伏せてモデレーターに表示し、承認されるとホールのピンになります。バックグラウンドでは使いません。',
     en: 'It is sent to our server to find nearby halls and to check in. The position of a check-in is stored. A position that you suggest for a hall is stored until reviewed, shown to moderators without your name, and becomes the hall’s pin if approved. Your location is never used in the background.',
-    'zh-Hans': '搜索附近店铺和签到时会发送到服务器。签到位置会被保存。你提议的店铺位置会保存至审核完毕，匿名显示给管理员，通过后成为店铺的位置。不会在后台使用。',
-    'zh-Hant': '搜尋附近店家和打卡時會傳送到伺服器。打卡位置會被儲存。你提議的店家位置會儲存至審核完畢，匿名顯示給管理員，通過後成為店家的位置。不會在背景使用。',
+    'zh-Hans':
+      '搜索附近店铺和签到时会发送到服务器。签到位置会被保存。你提议的店铺位置会保存至审核完毕，匿名显示给管理员，通过后成为店铺的位置。不会在后台使用。',
+    'zh-Hant':
+      '搜尋附近店家和打卡時會傳送到伺服器。打卡位置會被儲存。你提議的店家位置會儲存至審核完畢，匿名顯示給管理員，通過後成為店家的位置。不會在背景使用。',
     ko: '주변 매장 검색과 체크인 때 서버로 보냅니다. 체크인한 위치는 저장합니다. 매장 위치로 제안한 장소는 검토할 때까지 저장하고 이름 없이 운영자에게 보여 주며, 승인되면 매장의 핀이 됩니다. 백그라운드에서는 사용하지 않습니다.',
     es: 'Se envía al servidor para buscar salas cercanas y registrar visitas. Se guarda la posición de cada visita. La que sugieras para una sala se guarda hasta su revisión, se muestra a los moderadores sin tu nombre y, si se aprueba, pasa a ser la de la sala. Nunca se usa en segundo plano.',
   },
