@@ -1,9 +1,9 @@
 import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import { ApiNoContentResponse } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator.ts';
-import { BearerToken } from '../access/current-user.decorator.ts';
+import { BearerToken, CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { AuthTokensService } from './auth-tokens.service.ts';
+import type { AuthUser } from '../access/auth-user.ts';
 import {
   signInCodeRequestSchema,
   signInRequestSchema,
@@ -18,7 +18,6 @@ import { AuthService } from './auth.service.ts';
 export class AuthController {
   constructor(
     private readonly authService: AuthService,
-    private readonly authTokensService: AuthTokensService,
   ) {}
 
   @Post('request-code')
@@ -46,7 +45,7 @@ export class AuthController {
   @Access('member', { allowsBanned: true })
   @HttpCode(204)
   @ApiNoContentResponse()
-  revokeAuthToken(@BearerToken() token: string): Promise<void> {
-    return this.authTokensService.revokeToken(token);
+  revokeAuthToken(@CurrentUser() user: AuthUser, @BearerToken() token: string): Promise<void> {
+    return this.authService.signOutUser(user.id, token);
   }
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
 import { AccountsModule } from '../accounts/accounts.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
+import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { AuthTokensModule } from './auth-tokens.module.ts';
 import { AuthController } from './auth.controller.ts';
 import { AuthService } from './auth.service.ts';
@@ -9,7 +10,7 @@ import { SignInCodesRepository } from './sign-in-codes.repository.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
 
 @Module({
-  imports: [AccountDeletionModule, AccountsModule, AuthTokensModule, RateLimitsModule],
+  imports: [AccountDeletionModule, AccountsModule, AuthTokensModule, RateLimitsModule, RealtimeModule],
   controllers: [AuthController],
   providers: [AuthService, SignInCodesRepository, SignInCodesService],
 })

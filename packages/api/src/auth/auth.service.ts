@@ -4,6 +4,7 @@ import { Mailer } from '../adapters/mailer.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { AuthTokensService } from './auth-tokens.service.ts';
 import type { SignInCodeRequest, SignInRequest, SignInResponse } from './auth.schemas.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
@@ -25,6 +26,7 @@ export class AuthService {
     @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
     private readonly mailer: Mailer,
     private readonly rateLimitsService: RateLimitsService,
+    private readonly realtimeService: RealtimeService,
     private readonly signInCodesService: SignInCodesService,
   ) {}
 
@@ -64,5 +66,11 @@ export class AuthService {
 
     const { user, isNewUser } = await this.accountsService.getOrCreateUser(email);
     return { token: await this.authTokensService.issueToken(user.id), user, isNewUser };
+  }
+
+  /** Sockets are authenticated on the handshake, so they are closed; those of the user's other devices reconnect. */
+  async signOutUser(userId: string, token: string): Promise<void> {
+    await this.authTokensService.revokeToken(token);
+    this.realtimeService.disconnectUser(userId);
   }
 }

@@ -80,7 +80,7 @@ describe('a hidden post', () => {
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 200]);
   });
 
-  it('takes no like, reply or report', async () => {
+  it('rejects a like, reply or report', async () => {
     const responses = await Promise.all([
       app.http.post(`/posts/${post.id}/like`).set(app.reader.headers),
       app.sendReply(post),

@@ -96,6 +96,15 @@ describe('two instances', () => {
     expect(await reason).toBe('io server disconnect');
   });
 
+  it("closes a member's sockets on sign-out", async () => {
+    const member = await createMember(app);
+    const reason = waitForEvent(await connectSocket(app, member), 'disconnect');
+
+    await app.http.post('/auth/sign-out').set(member.headers);
+
+    expect(await reason).toBe('io server disconnect');
+  });
+
   it('resumes the relay after the listening connections drop', async () => {
     const { rowCount } = await app.database.query(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
