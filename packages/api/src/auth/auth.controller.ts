@@ -16,9 +16,7 @@ import { AuthService } from './auth.service.ts';
 
 @Controller('auth')
 export class AuthController {
-  constructor(
-    private readonly authService: AuthService,
-  ) {}
+  constructor(private readonly authService: AuthService) {}
 
   @Post('request-code')
   @Access('guest')

@@ -33,7 +33,7 @@ export function LargePhraseScreen({ route }: LargePhraseScreenProps): ReactEleme
             accessibilityLanguage={lang}
             style={{ fontSize, lineHeight: fontSize * 1.4 }}
           >
-            {text}
+            {text.replace(/。(?=.)/g, '。\n')}
           </Text>
         </View>
         <Text color="textSecondary" className="text-center">
