@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorResponse } from '@/api/api-error';
 import { deleteAccount } from '@/api/generated/client';
 import { removeAccount } from '@/stores/account-lifecycle';
 import { showToast } from '@/utils/toast';
@@ -12,10 +14,16 @@ export function useAccountDeletion(): { confirmDeletion: () => void; isPending: 
   const { t } = useTranslation();
   const { secureStorage } = useAdapters();
   const showError = useErrorToast();
+  const hasAttemptedRef = useRef(false);
   const { mutate, isPending } = useMutation({
     mutationKey: ACCOUNT_DELETION_KEY,
     mutationFn: async () => {
-      await deleteAccount();
+      const isRetry = hasAttemptedRef.current;
+      hasAttemptedRef.current = true;
+      await deleteAccount().catch((error: unknown) => {
+        // An earlier attempt whose response was lost has deleted the account, and the token with it.
+        if (!isRetry || getErrorResponse(error)?.code !== 'unauthorized') throw error;
+      });
       await removeAccount(secureStorage);
     },
     onSuccess: () => showToast('success', t('account.deleted')),

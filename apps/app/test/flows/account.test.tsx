@@ -165,6 +165,14 @@ describe('account deletion', () => {
     expect(await readStorage()).not.toContain(USER_ID);
   });
 
+  it('removes them when a retry shows that the first request succeeded', async () => {
+    const { api } = await renderMember();
+    api['DELETE /me'].mockRejectedValueOnce(new Error('response lost')).mockRejectedValueOnce(createApiError(401, 'unauthorized'));
+    await confirmAccountAction('Delete account', 'Delete permanently');
+    await pressButton('Delete permanently');
+    expect(await readStorage()).not.toContain(USER_ID);
+  });
+
   it('keeps them when the request fails', async () => {
     await renderMember({ 'DELETE /me': undefined });
     await confirmAccountAction('Delete account', 'Delete permanently');
