@@ -131,7 +131,8 @@ function MapView({
   useEffect(() => void map?.setStyle(style), [map, style]);
 
   useEffect(() => {
-    if (hasCamera) map?.easeTo({ center: [lng, lat], zoom });
+    // An animated zoom cancels tile requests, after which maplibre-gl can leave the final tiles blank.
+    if (hasCamera) map?.jumpTo({ center: [lng, lat], zoom });
   }, [map, hasCamera, lat, lng, zoom]);
 
   return (

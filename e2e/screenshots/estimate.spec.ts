@@ -98,6 +98,19 @@ test('counter', async ({ page, context, t, tapButton, openApp, captureScreen }) 
   }
 });
 
+test('ending and editing a session', async ({ page, t, tapButton, openApp, captureScreen }) => {
+  await openSession(openApp, ACTIVE_SESSION);
+  await tapButton('common.menu');
+  await tapButton('playSessions.end');
+  await captureScreen('estimate-end');
+  await tapButton('common.close');
+  await tapButton('common.menu');
+  await tapButton('playSessions.edit');
+  await page.getByRole('textbox', { name: t('counter.totalGames') }).fill('500');
+  await tapButton('common.save');
+  await captureScreen('estimate-edit-totals');
+});
+
 test('other machine types', async ({ page, t, openApp, captureScreen }) => {
   await openSession(openApp, { modelId: 'tokyo-ghoul', games: 1800, big: 6, koyaku: { chanceZone: 9 } });
   await expect(page.getByText(t('counter.normalGamesNotice'))).toBeVisible();

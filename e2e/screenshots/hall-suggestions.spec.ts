@@ -18,6 +18,7 @@ test('forms of a hall', async ({ page, context, t, hall, signIn, openApp, tapBut
   await tapButton('hallSuggestions.send');
   await captureScreen('suggestions-hours');
   await tapButton('common.close');
+  await tapButton('common.discard');
   for (const topic of ['machineCounts', 'closure']) {
     await tapButton('hallSuggestions.suggestEdit');
     await tapButton(`hallSuggestions.${topic}`);

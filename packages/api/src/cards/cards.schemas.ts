@@ -51,7 +51,6 @@ export const cardCollectionSchema = z
 export const packOpeningSchema = z.object({ cards: z.array(drawnCardSchema) }).meta({ id: 'PackOpening' });
 
 export type Rarity = z.infer<typeof raritySchema>;
-export type RarityPercents = z.infer<typeof rarityPercentsSchema>;
 export type CollectionCard = z.infer<typeof collectionCardSchema>;
 export type DrawnCard = z.infer<typeof drawnCardSchema>;
 export type CardPack = z.infer<typeof cardPackSchema>;

@@ -8,5 +8,3 @@ const shape = Object.fromEntries(LANGUAGES.map((language) => [language, createTe
 export const localizedTextSchema = z
   .object(shape as Record<Language, z.ZodString>)
   .meta({ id: 'LocalizedText' });
-
-export type LocalizedText = z.infer<typeof localizedTextSchema>;

@@ -1,3 +1,4 @@
+import { REACH_JUDGEMENTS } from '@rokuscope/shared';
 import { z } from 'zod';
 import { probsSchema, verdictSchema } from '../estimates/estimates.schemas.ts';
 import type { RecordKind } from './plan-upload.ts';
@@ -32,7 +33,7 @@ export const ESTIMATE_KIND: RecordKind = {
     probs: probsSchema,
     verdict: verdictSchema,
     reasons: z.array(z.string()),
-    reachJudgement: z.enum(['yes', 'no', 'unsure']).nullable(),
+    reachJudgement: z.enum(REACH_JUDGEMENTS).nullable(),
     reachReason: z.string().nullish(),
   }),
 };

@@ -1,9 +1,8 @@
 import { countCharacters, MAX_CALM_MESSAGE_LENGTH } from '@rokuscope/shared';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { IconButton, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { View } from 'react-native';
+import { IconButton, MessageInput, Text } from '@/components/ui';
 import { useRecord } from '@/hooks/use-records';
 import { CALM_DRAFT_ID, calmDraftCollection, saveCalmDraft } from '@/stores/calm-messages';
 
@@ -24,18 +23,11 @@ export function MessageComposer({ isPending, onSend }: MessageComposerProps): Re
   return (
     <View className="gap-1.5 px-4 pb-2 pt-1">
       <View className="flex-row items-end gap-2">
-        <TextInput
-          {...TEXT_INPUT_DEFAULTS}
-          multiline
-          aria-label={t('calm.placeholder')}
+        <MessageInput
           placeholder={t('calm.placeholder')}
           value={draft}
           onChangeText={saveCalmDraft}
-          className={clsx(
-            'max-h-28 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-surfaceRaised px-4 py-2.5 font-sans text-[15px] text-textPrimary',
-            draft === '' && 'h-11',
-            isTooLong ? 'border-error' : 'border-border focus:border-secondary',
-          )}
+          hasError={isTooLong}
         />
         <IconButton
           icon="arrow-up"

@@ -1,8 +1,8 @@
 import { countCharacters, MAX_TRANSLATION_LENGTH } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, Keyboard, TextInput, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 import { getErrorMessageKey } from '@/api/api-error';
-import { IconButton, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { IconButton, MessageInput, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useGuideTranslation } from '@/hooks/use-guide-translation';
@@ -35,24 +35,21 @@ export function TranslationComposer(): ReactElement {
     <View className="gap-2 border-t border-border px-4 pb-2 pt-3">
       <TranslationDirectionBar direction={direction} onChange={setDirection} />
       <View className="flex-row items-end gap-2">
-        <TextInput
-          {...TEXT_INPUT_DEFAULTS}
-          multiline
+        <MessageInput
           aria-label={t('guide.translationText')}
           placeholder={t('guide.translationText', { lng: direction.source })}
           value={input}
           onChangeText={setInput}
           readOnly={isPending}
-          textAlignVertical="top"
-          className="max-h-28 min-h-14 min-w-0 flex-1 rounded-control bg-surfaceRaised px-3 py-2.5 font-sans text-[15px] text-textPrimary"
+          hasError={isOversized}
         />
         {isPending ? (
-          <View className="h-14 w-14 justify-center">
+          <View className="h-11 w-11 justify-center">
             <ActivityIndicator aria-label={t('common.loading')} color={COLORS.primary} />
           </View>
         ) : (
           <IconButton
-            variant="primary"
+            color="onPrimary" className="bg-primary"
             icon="arrow-up"
             label={t('guide.translate')}
             onPress={submitText}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 
 const NO_VALUE = '—';
-const VALUE_CLASSES = 'w-[30%] text-right';
+const VALUE_CLASSES = 'min-w-[26%] max-w-[38%] text-right';
 
 export type ComparisonRow = {
   label: string;

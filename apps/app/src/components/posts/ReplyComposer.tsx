@@ -1,8 +1,8 @@
 import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { Button, DiscardInputGuard, Text, TEXT_INPUT_DEFAULTS } from '@/components/ui';
+import { View, type TextInput } from 'react-native';
+import { Button, DiscardInputGuard, MessageInput, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReplyForm } from '@/hooks/use-reply-form';
@@ -24,16 +24,12 @@ export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps):
         </Text>
       )}
       <View className="flex-row items-end gap-2">
-        <TextInput
-          {...TEXT_INPUT_DEFAULTS}
+        <MessageInput
           ref={inputRef}
-          multiline
-          aria-label={t('feed.replyPlaceholder')}
           placeholder={t('feed.replyPlaceholder')}
           value={text}
           onChangeText={setText}
           readOnly={isSending}
-          className="max-h-28 min-h-11 min-w-0 flex-1 rounded-control bg-surfaceRaised px-3 py-2.5 font-sans text-[15px] text-textPrimary"
         />
         <Button
           size="small"

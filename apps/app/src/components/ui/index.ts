@@ -18,6 +18,7 @@ export * from './ImageExportFooter';
 export * from './LineChart';
 export * from './ListRow';
 export * from './ListSection';
+export * from './MessageInput';
 export * from './MonthGrid';
 export * from './Notice';
 export * from './NumberField';
