@@ -22,6 +22,7 @@ const PAGE_SIZE = 20;
 /** The additional row shows whether a next page exists. */
 const ROW_LIMIT = PAGE_SIZE + 1;
 const ORDERED_SCAN_ROW_LIMIT = 500;
+const NGRAM_SCAN_ROW_LIMIT = 60;
 
 /** Returns the bigrams of `term`, or `term` itself when it has one character. */
 function getNgrams(term: string): string[] {
@@ -58,7 +59,7 @@ export class HallSearchRepository {
     const sortKey = origin
       ? `unit_vector <-> get_unit_vector(${bindValue(origin.lat)}, ${bindValue(origin.lng)})`
       : 'address';
-    const conditions = ['NOT is_closed'];
+    const conditions: string[] = [];
     if (prefecture) conditions.push(`prefecture = ${bindValue(prefecture)}`);
     if (cursor)
       conditions.push(
@@ -70,6 +71,15 @@ export class HallSearchRepository {
       );
     if (strategy === 'filterIndex' && terms.length > 0)
       conditions.push(`split_into_ngrams(search_text) @> ${bindValue(terms.flatMap(getNgrams))}`);
+    // In address order, the scan can skip the halls that lack the first n-gram.
+    if (strategy === 'orderedScan' && terms.length > 0 && !origin) {
+      const ngramConditions = [`ngram = ${bindValue(getNgrams(terms[0])[0])}`, ...conditions];
+      conditions.push(
+        `id = ANY (ARRAY(SELECT id FROM hall_ngrams
+                          WHERE ${ngramConditions.join(' AND ')}
+                          ORDER BY address, id LIMIT ${NGRAM_SCAN_ROW_LIMIT}))`,
+      );
+    }
 
     // A scalar subquery looks up each candidate, whereas a join may read every hall that has the model.
     const modelCondition =
@@ -85,7 +95,7 @@ export class HallSearchRepository {
       `WITH candidates AS MATERIALIZED (
          SELECT id, search_text, ${sortKey} AS sort_key
            FROM halls
-          WHERE ${conditions.join(' AND ')}
+          WHERE ${['NOT is_closed', ...conditions].join(' AND ')}
           ${strategy === 'orderedScan' ? scanLimit : ''}
        ), page AS (
          SELECT id, sort_key
