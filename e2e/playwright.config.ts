@@ -54,7 +54,6 @@ export default defineConfig({
         DATABASE_URL,
         MEDIA_DIRECTORY,
         PORT: String(API_PORT),
-        PUBLIC_URL: API_URL,
         LLM_BASE_URL: '',
         SMTP_URL: '',
         AI_ADDRESS_MINUTE_LIMIT: '1000',

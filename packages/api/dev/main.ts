@@ -12,7 +12,6 @@ import { SAMPLE_ACCOUNTS } from './sample-data/accounts.ts';
 import { loadSampleData } from './sample-data/load-sample-data.ts';
 
 const DEFAULT_ENVIRONMENT = {
-  PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
   MEDIA_DIRECTORY: '.media',
 };
 
