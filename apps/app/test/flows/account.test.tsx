@@ -167,7 +167,9 @@ describe('account deletion', () => {
 
   it('removes them when a retry shows that the first request succeeded', async () => {
     const { api } = await renderMember();
-    api['DELETE /me'].mockRejectedValueOnce(new Error('response lost')).mockRejectedValueOnce(createApiError(401, 'unauthorized'));
+    api['DELETE /me']
+      .mockRejectedValueOnce(new Error('response lost'))
+      .mockRejectedValueOnce(createApiError(401, 'unauthorized'));
     await confirmAccountAction('Delete account', 'Delete permanently');
     await pressButton('Delete permanently');
     expect(await readStorage()).not.toContain(USER_ID);

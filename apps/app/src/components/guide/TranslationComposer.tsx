@@ -49,7 +49,8 @@ export function TranslationComposer(): ReactElement {
           </View>
         ) : (
           <IconButton
-            color="onPrimary" className="bg-primary"
+            color="onPrimary"
+            className="bg-primary"
             icon="arrow-up"
             label={t('guide.translate')}
             onPress={submitText}

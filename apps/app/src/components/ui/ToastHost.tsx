@@ -43,9 +43,6 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, in
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    restoreUnreadToast();
-    return restoreUnreadToast;
-  }, []);
+  useEffect(() => restoreUnreadToast, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }
