@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../posts/sequence-page.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
 import type { AiReport, AiReportList, AiReportRequest } from './ai-reports.schemas.ts';
 
 @Injectable()

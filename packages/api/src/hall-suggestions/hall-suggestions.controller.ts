@@ -3,14 +3,13 @@ import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { pageQuerySchema, type PageQuery } from '../http/sequence-page.ts';
 import {
   hallChangeSchema,
   hallSuggestionListSchema,
-  hallSuggestionQuerySchema,
   suggestionIdSchema,
   type HallChange,
   type HallSuggestionList,
-  type HallSuggestionQuery,
 } from './hall-suggestions.schemas.ts';
 import { HallSuggestionsService } from './hall-suggestions.service.ts';
 import { SuggestionReviewService } from './suggestion-review.service.ts';
@@ -36,7 +35,7 @@ export class HallSuggestionsController {
   @Access('moderator')
   @ResponseSchema(hallSuggestionListSchema)
   listHallSuggestions(
-    @Query({ schema: hallSuggestionQuerySchema }) { cursor }: HallSuggestionQuery,
+    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
   ): Promise<HallSuggestionList> {
     return this.suggestionReviewService.listSuggestions(cursor);
   }

@@ -115,10 +115,7 @@ export const hallSuggestionListSchema = z
   .object({ items: z.array(hallSuggestionSchema), nextCursor: z.string().nullable() })
   .meta({ id: 'HallSuggestionList' });
 
-export const hallSuggestionQuerySchema = z.object({ cursor: suggestionIdSchema.optional() });
-
 export type HallChange = z.infer<typeof hallChangeSchema>;
 export type NewHallChange = z.infer<typeof newHallChangeSchema>;
 export type HallSuggestion = z.infer<typeof hallSuggestionSchema>;
 export type HallSuggestionList = z.infer<typeof hallSuggestionListSchema>;
-export type HallSuggestionQuery = z.infer<typeof hallSuggestionQuerySchema>;

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../posts/sequence-page.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
 import type {
   ClosedReportStatus,
   ReportedContent,

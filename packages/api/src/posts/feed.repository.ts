@@ -3,7 +3,7 @@ import { Database } from '../database/database.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
 import type { FeedPost, PostPage } from './posts.schemas.ts';
 import type { SearchTerm } from './search-terms.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from './sequence-page.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
 import { createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
 
 const MAX_SEQUENCE = '9223372036854775807';

@@ -19,7 +19,7 @@ import {
   type PostRequest,
 } from './posts.schemas.ts';
 import { PostsService } from './posts.service.ts';
-import { pageQuerySchema, type PageQuery } from './sequence-page.ts';
+import { pageQuerySchema, type PageQuery } from '../http/sequence-page.ts';
 
 @Controller()
 export class PostsController {

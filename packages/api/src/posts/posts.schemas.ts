@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
 import { mediaUrlSchema } from '../media/media.schemas.ts';
-import { pageQuerySchema } from './sequence-page.ts';
+import { pageQuerySchema } from '../http/sequence-page.ts';
 
 const MAX_QUERY_LENGTH = 60;
 const PROBS_SUM_TOLERANCE = 0.01;

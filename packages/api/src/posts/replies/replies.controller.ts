@@ -4,7 +4,7 @@ import type { AuthUser } from '../../access/auth-user.ts';
 import { CurrentUser } from '../../access/current-user.decorator.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import { postParamsSchema, type PostParams } from '../posts.schemas.ts';
-import { pageQuerySchema, type PageQuery } from '../sequence-page.ts';
+import { pageQuerySchema, type PageQuery } from '../../http/sequence-page.ts';
 import {
   replyPageSchema,
   replyParamsSchema,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database.ts';
 import type { ContentState } from '../posts.schemas.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../sequence-page.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../../http/sequence-page.ts';
 import { createVisibilityCondition } from '../visibility.sql.ts';
 import type { Reply, ReplyPage, ReplyParams } from './replies.schemas.ts';
 
