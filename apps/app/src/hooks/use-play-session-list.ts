@@ -1,5 +1,7 @@
 import { estimateCollection, type Estimate } from '@/stores/estimates';
 import { playSessionCollection } from '@/stores/play-sessions';
+import { findOtherVersion } from '@/stores/session-conflicts';
+import { getConflictStatus, type ConflictStatus } from '@/utils/play-session/conflict-status';
 import type { PlaySession } from '@/utils/play-session/play-session';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { useRecords } from './use-records';
@@ -7,6 +9,7 @@ import { useRecords } from './use-records';
 export type PlaySessionListItem = {
   session: PlaySession;
   latestEstimate: Estimate | undefined;
+  conflictStatus: ConflictStatus | undefined;
   isFirstOfStatus: boolean;
 };
 
@@ -25,6 +28,7 @@ export function usePlaySessionList(): PlaySessionListItem[] {
       .map((session, index) => ({
         session,
         latestEstimate: latestEstimates.get(session.id),
+        conflictStatus: getConflictStatus(session, findOtherVersion(session.id)),
         isFirstOfStatus: index === 0,
       })),
   );

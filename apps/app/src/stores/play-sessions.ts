@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getSessionDate } from '@/utils/balance/period';
 import {
   createPlaySession,
+  isConflictCopy,
   playSessionSchema,
   type PlaySession,
   type PlaySessionSetup,
@@ -17,6 +18,7 @@ export const playSessionCollection = new RecordCollection({
   name: 'play-sessions',
   scope: 'owner',
   schema: playSessionSchema,
+  isIndexed: isConflictCopy,
 });
 
 playSessionCollection.addRemovalListener(removeSessionEstimates);

@@ -46,6 +46,16 @@ it('loads the remembered tendency for a model that is not a Juggler', async () =
   expect(screen.getByText('Tight hall')).toBeOnTheScreen();
 });
 
+it('fits a day once when a sync conflict left two analyses of it', async () => {
+  const analyses = HALL_RECORDS['guest/hall-analyses'];
+  await renderApp({
+    path: 'sessions/new?modelId=my-juggler-v',
+    records: { ...HALL_RECORDS, 'guest/hall-analyses': [...analyses, { ...analyses[0], id: 'copy' }] },
+  });
+  await selectHall();
+  expect(screen.getByText(FITTED_LABEL)).toBeOnTheScreen();
+});
+
 it("starts a Juggler session on the hall's fitted distribution", async () => {
   await renderSetup('my-juggler-v');
   await pressButton('Start counting');

@@ -11,18 +11,21 @@ import { useMachine } from '@/hooks/use-machine';
 import type { Estimate } from '@/stores/estimates';
 import { formatDateTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/join-details';
+import type { ConflictStatus } from '@/utils/play-session/conflict-status';
 import { formatTotals } from '@/utils/play-session/format-totals';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import { isConflictCopy, type PlaySession } from '@/utils/play-session/play-session';
 import {
   createSessionSnapshot,
   estimateIfValid,
   isSameSnapshot,
 } from '@/utils/play-session/session-snapshot';
 import { BalanceText } from './BalanceText';
+import { ConflictLabel } from './ConflictLabel';
 
 type PlaySessionCardProps = {
   session: PlaySession;
   latestEstimate?: Estimate;
+  conflictStatus?: ConflictStatus;
   onPress: () => void;
   onLongPress?: () => void;
 };
@@ -30,6 +33,7 @@ type PlaySessionCardProps = {
 export function PlaySessionCard({
   session,
   latestEstimate,
+  conflictStatus,
   onPress,
   onLongPress,
 }: PlaySessionCardProps): ReactElement {
@@ -41,14 +45,20 @@ export function PlaySessionCard({
   // The AI's adjustment holds only until the counts change.
   const estimate =
     latestEstimate && isSameSnapshot(latestEstimate.snapshot, snapshot) ? latestEstimate : deviceEstimate;
+  const statusTone = session.status === 'active' ? 'primary' : undefined;
 
   return (
     <Card
-      tone={session.status === 'active' ? 'primary' : undefined}
+      tone={isConflictCopy(session) ? 'warning' : statusTone}
       onPress={onPress}
       onLongPress={onLongPress}
       className="gap-2.5 p-4"
     >
+      {conflictStatus && (
+        <View className="border-b border-border pb-2.5">
+          <ConflictLabel status={conflictStatus} />
+        </View>
+      )}
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
           <Text variant="label" numberOfLines={2}>

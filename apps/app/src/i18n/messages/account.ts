@@ -225,14 +225,6 @@ export const account = {
     ko: '동의하고 시작하기',
     es: 'Aceptar y continuar',
   },
-  syncConflict: {
-    ja: '同じ実戦が別の端末でも変更されていたため、両方を残しました。',
-    en: 'A session was also changed on another phone. Both versions are in your list.',
-    'zh-Hans': '同一条实战记录在其他设备上也被修改，两个版本均已保留。',
-    'zh-Hant': '同一筆實戰紀錄在其他裝置上也被修改，兩個版本皆已保留。',
-    ko: '같은 실전이 다른 기기에서도 변경되어 두 버전을 모두 남겼습니다.',
-    es: 'Una sesión también cambió en otro móvil. Tienes las dos versiones en tu lista.',
-  },
   title: { ja: 'アカウント', en: 'Account', 'zh-Hans': '账号', 'zh-Hant': '帳號', ko: '계정', es: 'Cuenta' },
   guestTitle: {
     ja: 'ゲストで利用中',

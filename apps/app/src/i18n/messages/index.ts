@@ -22,4 +22,5 @@ export { more } from './more';
 export { onboarding } from './onboarding';
 export { photo } from './photo';
 export { playSessions } from './play-sessions';
+export { syncConflicts } from './sync-conflicts';
 export { tabs } from './tabs';

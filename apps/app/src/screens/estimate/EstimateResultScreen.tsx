@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EstimateResult } from '@/components/estimate/EstimateResult';
 import { MissingRecord } from '@/components/play-session/MissingRecord';
+import { useConflictRedirect } from '@/hooks/use-conflict-redirect';
 import { useModel } from '@/hooks/use-models';
 import { useRecord } from '@/hooks/use-records';
 import { estimateCollection } from '@/stores/estimates';
@@ -15,6 +16,7 @@ export function EstimateResultScreen({ route }: EstimateResultScreenProps): Reac
   const estimate = useRecord(estimateCollection, estimateId);
   const session = useRecord(playSessionCollection, estimate?.sessionId);
   const model = useModel(session?.modelId);
+  useConflictRedirect();
   if (!estimate || !session || model?.kind !== 'slot') return <MissingRecord />;
 
   const deviceEstimate = estimateIfValid(model, estimate.snapshot);

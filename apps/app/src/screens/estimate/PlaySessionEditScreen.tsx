@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/components/play-session/MissingRecord';
 import { PlaySessionEditor } from '@/components/play-session/PlaySessionEditor';
 import { Screen, ScreenHeader } from '@/components/ui';
+import { useConflictRedirect } from '@/hooks/use-conflict-redirect';
 import { useRecord } from '@/hooks/use-records';
 import { playSessionCollection } from '@/stores/play-sessions';
 
 export function PlaySessionEditScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const { t } = useTranslation();
   const session = useRecord(playSessionCollection, route.params.sessionId);
+  useConflictRedirect();
   if (!session) return <MissingRecord />;
 
   return (

@@ -26,7 +26,7 @@ export function PlaySessionListScreen(): ReactElement {
   }
 
   function renderItem({
-    item: { session, latestEstimate, isFirstOfStatus },
+    item: { session, latestEstimate, conflictStatus, isFirstOfStatus },
   }: {
     item: PlaySessionListItem;
   }): ReactElement {
@@ -36,6 +36,7 @@ export function PlaySessionListScreen(): ReactElement {
         <PlaySessionCard
           session={session}
           latestEstimate={latestEstimate}
+          conflictStatus={conflictStatus}
           onPress={() => navigation.navigate('PlaySession', { sessionId: session.id })}
           onLongPress={() => setMenuSession(session)}
         />

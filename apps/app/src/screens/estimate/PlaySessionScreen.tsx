@@ -5,20 +5,24 @@ import { BreakOfferSheet } from '@/components/calm/BreakOfferSheet';
 import { CounterHeader } from '@/components/counter/CounterHeader';
 import { CounterPanel } from '@/components/counter/CounterPanel';
 import { KeepAwake } from '@/components/counter/KeepAwake';
+import { ConflictBanner } from '@/components/play-session/ConflictBanner';
 import { MissingRecord } from '@/components/play-session/MissingRecord';
 import { Screen } from '@/components/ui';
+import { useConflictRedirect } from '@/hooks/use-conflict-redirect';
 import { useRecord } from '@/hooks/use-records';
 import { playSessionCollection } from '@/stores/play-sessions';
 
 export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const isFocused = useIsFocused();
   const session = useRecord(playSessionCollection, route.params.sessionId);
+  useConflictRedirect();
   if (!session) return <MissingRecord />;
 
   return (
     <Screen>
       {isFocused && session.status === 'active' && <KeepAwake />}
       <CounterHeader session={session} />
+      <ConflictBanner session={session} />
       <CounterPanel session={session} />
       {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
       {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}

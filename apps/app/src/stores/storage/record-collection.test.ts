@@ -59,3 +59,33 @@ it('does not let a retry overwrite a newer write', async () => {
   await loadCollections(null);
   expect(notes.get('a').text).toBe('Second');
 });
+
+describe('a partial index', () => {
+  const tasks = new RecordCollection({
+    name: 'tasks',
+    scope: 'owner',
+    schema: z.object({ id: z.string(), isOpen: z.boolean() }),
+    isIndexed: ({ isOpen }) => isOpen,
+  });
+
+  function listSearchedIds() {
+    const isMatch = jest.fn();
+    tasks.findIndexed(isMatch);
+    return isMatch.mock.calls.map(([{ id }]) => id);
+  }
+
+  beforeEach(async () => {
+    await tasks.save({ id: 'open', isOpen: true });
+    await tasks.save({ id: 'closed', isOpen: false });
+  });
+
+  it.each([
+    ['a reload', () => loadCollections(null), ['open']],
+    ['a change of owner', () => loadCollections('member'), []],
+    ['an update', () => tasks.save({ id: 'open', isOpen: false }), []],
+    ['a removal', () => tasks.remove('open'), []],
+  ])('searches only the selected records after %s', async (_, changeRecords, expectedIds) => {
+    await changeRecords();
+    expect(listSearchedIds()).toEqual(expectedIds);
+  });
+});

@@ -11,8 +11,10 @@ type CollectionScope = 'device' | 'owner';
 export type CollectionOptions<Value> = RecordFormat<Value> & {
   name: string;
   scope: CollectionScope;
-  /** The stored files that belong to `record`. They are deleted when it is removed, alone or with its account. */
+  /** The stored files of `record`. A file is deleted with the last record that names it, or with its account. */
   getFileNames?: (record: Value) => string[];
+  /** Selects the records of a partial index, which findIndexed searches. */
+  isIndexed?: (record: Value) => boolean;
 };
 
 type Identified = { id: string };
@@ -48,6 +50,7 @@ export class RecordCollection<Value extends Identified> {
   private readonly revisionStore = createStore(() => 0);
   private readonly removalListeners: ((id: string) => void)[] = [];
   private records = new Map<string, Value>();
+  private readonly indexedRecords = new Map<string, Value>();
   private cachedList: Value[] | undefined;
   private keyPrefix = '';
 
@@ -81,24 +84,31 @@ export class RecordCollection<Value extends Identified> {
     return this.records.get(id);
   }
 
+  /** The cost depends only on the number of records that `isIndexed` selects. */
+  findIndexed(isMatch: (record: Value) => boolean): Value | undefined {
+    return [...this.indexedRecords.values()].find(isMatch);
+  }
+
   /** Takes effect in memory at once. Resolves to false when the write to storage failed. */
   save(record: Value): Promise<boolean> {
     this.records.set(record.id, record);
+    this.updateIndex(record);
     this.notifyListeners();
     return writeValue(this.keyPrefix + record.id, encodeRecord(this.options, record));
   }
 
   remove(id: string): Promise<boolean> {
     const record = this.records.get(id);
-    if (record) this.deleteFiles(record);
     for (const listener of this.removalListeners) listener(id);
     this.records.delete(id);
+    this.indexedRecords.delete(id);
+    if (record) this.deleteUnreferencedFiles(this.getFileNames(record));
     this.notifyListeners();
     return writeValue(this.keyPrefix + id, null);
   }
 
   deleteAllFiles(): void {
-    for (const record of this.records.values()) this.deleteFiles(record);
+    for (const fileName of this.getAllFileNames()) fileAdapter?.deleteFile(fileName);
   }
 
   /** An unreadable record is counted, skipped and left in storage. */
@@ -114,11 +124,28 @@ export class RecordCollection<Value extends Identified> {
     }));
     this.keyPrefix = keyPrefix;
     this.records = new Map(records.map((record) => [record.id, record]));
+    this.indexedRecords.clear();
+    for (const record of records) this.updateIndex(record);
     this.notifyListeners();
   }
 
-  private deleteFiles(record: Value): void {
-    for (const fileName of this.options.getFileNames?.(record) ?? []) fileAdapter?.deleteFile(fileName);
+  private updateIndex(record: Value): void {
+    if (this.options.isIndexed?.(record)) this.indexedRecords.set(record.id, record);
+    else this.indexedRecords.delete(record.id);
+  }
+
+  private getFileNames(record: Value): string[] {
+    return this.options.getFileNames?.(record) ?? [];
+  }
+
+  private getAllFileNames(): Set<string> {
+    return new Set([...this.records.values()].flatMap((record) => this.getFileNames(record)));
+  }
+
+  private deleteUnreferencedFiles(fileNames: string[]): void {
+    for (const fileName of fileNames) {
+      if (!this.getAllFileNames().has(fileName)) fileAdapter?.deleteFile(fileName);
+    }
   }
 
   private notifyListeners(): void {

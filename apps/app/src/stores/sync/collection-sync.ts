@@ -16,14 +16,23 @@ const MAX_BATCH_LENGTH = 600_000;
 
 const HASHES_PER_TASK = 20;
 
-export type SyncOptions<Value extends { id: string }> = {
+/** `conflictOriginId` marks an unresolved conflict copy. It is merged separately from the content. */
+export type SyncedRecord = { id: string; conflictOriginId?: string };
+
+/** What the other device did. */
+type ConflictCause = 'edit' | 'deletion';
+
+export type SyncOptions<Value extends SyncedRecord> = {
   /** An 'owner' collection whose ids are random UUIDs. */
   collection: RecordCollection<Value>;
   sendRequest: (request: SyncRequest, options: { signal: AbortSignal }) => Promise<SyncResponse>;
   /** Fields that stay on this device, with the values that other devices get. */
   deviceOnlyFields?: Partial<Value>;
-  /** Called after a local edit has been kept as a new record because the server had another edit. */
-  onConflict?: () => void;
+  /**
+   * Called when the local version of `sourceId` has been saved as `copy`, before the server's version replaces it.
+   * With this option, a copy gets a `conflictOriginId`, and an edit of a deleted record is copied too.
+   */
+  onConflictCopy?: (sourceId: string, copy: Value, cause: ConflictCause) => void;
 };
 
 /** `signal` aborts when the account changes; the collections then belong to another owner. */
@@ -38,7 +47,7 @@ async function confirmWrites(writes: Promise<boolean>[], signal: AbortSignal): P
 }
 
 /** Syncs one collection. Each step can be repeated, so the app may be killed between any two writes. */
-export class CollectionSync<Value extends { id: string }> {
+export class CollectionSync<Value extends SyncedRecord> {
   private readonly records: RecordCollection<Value>;
   private readonly states: RecordCollection<SyncState>;
   /** Records are immutable, so each version is hashed once. */
@@ -71,6 +80,17 @@ export class CollectionSync<Value extends { id: string }> {
     const edits = this.records.getAll().filter((record) => this.isEdited(record));
     const deletions = this.states.getAll().filter(({ id, isDeleted }) => isDeleted && !this.records.get(id));
     return [...edits, ...deletions].map(({ id }) => id);
+  }
+
+  /** True when the server has confirmed any version of the record. */
+  isUploaded(id: string): boolean {
+    return (this.states.get(id)?.revision ?? 0) > 0;
+  }
+
+  /** Reopens the conflict if the server refuses the deletion of `originId`, so that the two never both count. */
+  markReplaced(originId: string, replacementId: string): void {
+    const state = this.states.get(originId);
+    if (state) void this.states.save({ ...state, replacementId });
   }
 
   /** Restarts the download when a synced record is missing from storage, or a newer app version wrote it. */
@@ -136,7 +156,7 @@ export class CollectionSync<Value extends { id: string }> {
     const sentData = new Map(changes.map(({ id, data }) => [id, data]));
     const writes = result.accepted.map(({ id, revision }) => {
       const data = sentData.get(id);
-      return data ? this.saveState(id, revision, hashValue(data)) : this.states.remove(id);
+      return data ? this.saveState(data as Value, revision) : this.states.remove(id);
     });
     await confirmWrites(writes, signal);
     await this.applyRemoteRecords(result.conflicts, signal);
@@ -150,9 +170,9 @@ export class CollectionSync<Value extends { id: string }> {
       const remote = data && parseRecord(this.records.format, formatVersion, data);
       if (remote) {
         recordWrites.push(...this.replaceRecord(remote));
-        stateWriters.push(() => this.saveState(id, revision, this.getHash(remote)));
+        stateWriters.push(() => this.saveState(remote, revision));
       } else if (data === null) {
-        if (this.records.get(id)) recordWrites.push(this.records.remove(id));
+        recordWrites.push(...this.removeRecord(id));
         stateWriters.push(() => this.states.remove(id));
       } else {
         recordWrites.push(this.saveCursor({ hasUnreadableRecords: true }));
@@ -165,18 +185,53 @@ export class CollectionSync<Value extends { id: string }> {
     );
   }
 
-  /** Keeps an edited local version as a new record. */
+  /** Keeps the local version as a new record when both devices edited the content. Resolving is no such edit. */
   private replaceRecord(remote: Value): Promise<boolean>[] {
     const local = this.records.get(remote.id);
-    if (!local) return [this.records.save(remote)];
+    if (!local) return [...this.reopenConflict(remote.id), this.records.save(remote)];
+    if (this.getHash(local) === this.getHash(remote)) return [];
 
-    const localHash = this.getHash(local);
-    if (localHash === this.getHash(remote)) return [];
-    if (localHash === this.states.get(local.id)?.hash)
-      return [this.records.save({ ...remote, ...this.getDeviceOnlyData(local) })];
+    const state = this.states.get(local.id);
+    const baseHash = state?.contentHash ?? state?.hash;
+    const localHash = this.getContentHash(local);
+    const remoteHash = this.getContentHash(remote);
+    const wasUnresolved = baseHash !== state?.hash;
+    const conflictOriginId = wasUnresolved
+      ? local.conflictOriginId && remote.conflictOriginId
+      : (local.conflictOriginId ?? remote.conflictOriginId);
 
-    this.options.onConflict?.();
-    return [this.records.save({ ...local, id: randomUUID() }), this.records.save(remote)];
+    if (localHash === baseHash || localHash === remoteHash)
+      return [this.records.save({ ...remote, ...this.getDeviceOnlyData(local), conflictOriginId })];
+    if (remoteHash === baseHash) return [this.records.save({ ...local, conflictOriginId })];
+    return [
+      this.saveCopy({ ...local, conflictOriginId }, 'edit'),
+      this.records.save({ ...remote, conflictOriginId }),
+    ];
+  }
+
+  private reopenConflict(originId: string): Promise<boolean>[] {
+    const replacementId = this.states.get(originId)?.replacementId;
+    const replacement = replacementId && this.records.get(replacementId);
+    return replacement ? [this.records.save({ ...replacement, conflictOriginId: originId })] : [];
+  }
+
+  private removeRecord(id: string): Promise<boolean>[] {
+    const local = this.records.get(id);
+    if (!local) return [];
+    if (this.options.onConflictCopy && this.getHash(local) !== this.states.get(id)?.hash)
+      return [this.saveCopy(local, 'deletion'), this.records.remove(id)];
+    return [this.records.remove(id)];
+  }
+
+  /** A copy of an unresolved copy refers to the same origin. */
+  private saveCopy(local: Value, cause: ConflictCause): Promise<boolean> {
+    const { onConflictCopy } = this.options;
+    if (!onConflictCopy) return this.records.save({ ...local, id: randomUUID() });
+
+    const copy = { ...local, id: randomUUID(), conflictOriginId: local.conflictOriginId ?? local.id };
+    const write = this.records.save(copy);
+    onConflictCopy(local.id, copy, cause);
+    return write;
   }
 
   private getCursor(): SyncCursor {
@@ -189,8 +244,16 @@ export class CollectionSync<Value extends { id: string }> {
   }
 
   /** The user may have deleted the record while the request was in flight. */
-  private saveState(id: string, revision: number, hash: number): Promise<boolean> {
-    return this.states.save({ id, revision, hash, isDeleted: !this.records.get(id), pendingUpload: null });
+  private saveState(serverRecord: Value, revision: number): Promise<boolean> {
+    const { id } = serverRecord;
+    return this.states.save({
+      id,
+      revision,
+      hash: this.getHash(serverRecord),
+      contentHash: this.getContentHash(serverRecord),
+      isDeleted: !this.records.get(id),
+      pendingUpload: null,
+    });
   }
 
   private isEdited(record: Value): boolean {
@@ -202,6 +265,10 @@ export class CollectionSync<Value extends { id: string }> {
     const hash = this.hashes.get(record) ?? hashValue(this.getSyncedData(record));
     this.hashes.set(record, hash);
     return hash;
+  }
+
+  private getContentHash(record: Value): number {
+    return this.getHash(record.conflictOriginId ? { ...record, conflictOriginId: undefined } : record);
   }
 
   private getSyncedData(record: Value): Value {

@@ -1,14 +1,20 @@
+import { randomUUID } from 'expo-crypto';
 import { importPlaySessions, syncEstimates, syncPlaySessions } from '@/api/generated/client';
 import { i18n } from '@/i18n/i18n';
 import { showToast } from '@/utils/toast';
 import { estimateCollection } from '../estimates';
 import { playSessionCollection } from '../play-sessions';
+import { emitConflictCopy } from './conflict-events';
 import { registerSyncedCollection } from './sync-registry';
 
-const playSessionSync = registerSyncedCollection({
+export const playSessionSync = registerSyncedCollection({
   collection: playSessionCollection,
   sendRequest: syncPlaySessions,
-  onConflict: () => showToast('info', i18n.t('account.syncConflict')),
+  onConflictCopy: (sourceId, copy, cause) => {
+    emitConflictCopy({ idName: 'sessionId', sourceId, copyId: copy.id });
+    transferEstimates(sourceId, copy.id);
+    showToast('info', i18n.t(`syncConflicts.${cause}Toast`));
+  },
 });
 
 const estimateSync = registerSyncedCollection({
@@ -16,6 +22,16 @@ const estimateSync = registerSyncedCollection({
   sendRequest: syncEstimates,
   deviceOnlyFields: { photoUrl: null },
 });
+
+/** Moves the estimates that only this device has. Uploaded ones belong to both versions and are duplicated. */
+function transferEstimates(sourceSessionId: string, sessionId: string): void {
+  for (const estimate of estimateCollection.getAll()) {
+    if (estimate.sessionId !== sourceSessionId) continue;
+    const id = estimateSync.isUploaded(estimate.id) ? randomUUID() : estimate.id;
+    void estimateCollection.save({ ...estimate, id, sessionId });
+    if (id !== estimate.id) emitConflictCopy({ idName: 'estimateId', sourceId: estimate.id, copyId: id });
+  }
+}
 
 /** Assigns the guest's sessions to `ownerId` and uploads them. What a failure leaves over is pending as usual. */
 export async function importGuestSessions(ownerId: string, signal: AbortSignal): Promise<void> {

@@ -1,14 +1,14 @@
-import { CollectionSync, type SyncOptions } from './collection-sync';
+import { CollectionSync, type SyncedRecord, type SyncOptions } from './collection-sync';
 
 type RegisteredSync = Pick<
-  CollectionSync<{ id: string }>,
+  CollectionSync<SyncedRecord>,
   'subscribe' | 'cacheHashes' | 'getPendingIds' | 'restoreMissingRecords' | 'exchangeChanges'
 >;
 
 export const collectionSyncs: RegisteredSync[] = [];
 
 /** Makes a collection sync with the member's other devices. Call it at module level, beside the collection. */
-export function registerSyncedCollection<Value extends { id: string }>(
+export function registerSyncedCollection<Value extends SyncedRecord>(
   options: SyncOptions<Value>,
 ): CollectionSync<Value> {
   const collectionSync = new CollectionSync(options);

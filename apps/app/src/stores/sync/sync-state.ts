@@ -7,8 +7,12 @@ const syncStateSchema = z.object({
   revision: z.int(),
   /** The hash of the record at `revision`. A different hash means a local edit, so a save needs no dirty flag. */
   hash: z.number().nullable(),
+  /** The same hash without conflictOriginId. Default: `hash`. */
+  contentHash: z.number().optional(),
   /** Distinguishes a deletion from a record that storage lost or could not read. */
   isDeleted: z.boolean(),
+  /** On a pending deletion, the conflict copy that the user kept instead. */
+  replacementId: z.string().optional(),
   /** An upload whose result has not arrived. The server may have stored it. */
   pendingUpload: z.object({ changeId: z.string(), attempt: z.int() }).nullable(),
 });

@@ -1,6 +1,6 @@
 import { getTokyoDate, getTokyoDayRange } from '@rokuscope/shared';
 import { shiftMonth } from '@/utils/calendar';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import { isConflictCopy, type PlaySession } from '@/utils/play-session/play-session';
 
 export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
 
@@ -28,11 +28,18 @@ export function shiftPeriod(period: Period, offset: number): Period {
   };
 }
 
+/** Every total selects its sessions through filterByDate or filterByPeriod, and so omits unresolved copies. */
+function omitConflictCopies(sessions: PlaySession[]): PlaySession[] {
+  return sessions.filter((session) => !isConflictCopy(session));
+}
+
 /** `end` is exclusive. UTC ISO strings are compared as text, so no session's time is parsed. */
 function filterByStartTime(sessions: PlaySession[], start: Date, end: Date): PlaySession[] {
   const startTime = start.toISOString();
   const endTime = end.toISOString();
-  return sessions.filter(({ startedAt }) => startedAt >= startTime && startedAt < endTime);
+  return omitConflictCopies(
+    sessions.filter(({ startedAt }) => startedAt >= startTime && startedAt < endTime),
+  );
 }
 
 export function filterByDate(sessions: PlaySession[], date: string): PlaySession[] {
@@ -45,6 +52,6 @@ function getPeriodStart(period: Period): Date {
 }
 
 export function filterByPeriod(sessions: PlaySession[], period: Period): PlaySession[] {
-  if (period.unit === 'all') return sessions;
+  if (period.unit === 'all') return omitConflictCopies(sessions);
   return filterByStartTime(sessions, getPeriodStart(period), getPeriodStart(shiftPeriod(period, 1)));
 }

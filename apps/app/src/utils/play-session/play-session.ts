@@ -61,6 +61,11 @@ export const playSessionSchema = playSessionSetupSchema.extend({
   payout: countSchema,
   machineNotes: z.string(),
   hallNotes: z.string(),
+  /**
+   * On an unresolved conflict copy, the id of the session that it diverged from, which may be deleted.
+   * It has no default, because a default would change the sync hash of every stored session.
+   */
+  conflictOriginId: z.string().optional(),
 });
 
 export type LabelledSnapshot = z.infer<typeof snapshotSchema>;
@@ -92,6 +97,15 @@ export function createPlaySession(id: string, setup: PlaySessionSetup, startedAt
     machineNotes: '',
     hallNotes: '',
   };
+}
+
+export function isConflictCopy(session: PlaySession): boolean {
+  return session.conflictOriginId !== undefined;
+}
+
+/** Drops every other field of a whole session. */
+export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
+  return playSessionSetupSchema.parse(session);
 }
 
 export function getPlayCounts(session: PlayCounts): PlayCounts {
