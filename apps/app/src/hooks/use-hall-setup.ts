@@ -9,6 +9,7 @@ type HallSetup = {
   values: Pick<PlaySessionSetup, 'hallId' | 'hallName' | 'hallTendency' | 'fittedDistribution'>;
   /** The fitted distribution that can be chosen, whether or not it is. */
   offeredDistribution: FittedDistribution | null;
+  isDirty: boolean;
   /** Applies the tendency remembered for `hall`, or its fitted distribution, and returns the remembered terms. */
   changeHall: (hall: HallReference | null) => HallTerms;
   changeTendency: (choice: HallTendency | 'fitted') => void;
@@ -52,6 +53,7 @@ export function useHallSetup(
   return {
     values: { ...hall, hallTendency, fittedDistribution },
     offeredDistribution,
+    isDirty: hall.hallId !== initialSetup.hallId || isTendencyChosen,
     changeHall,
     changeTendency,
   };

@@ -7,22 +7,22 @@ import { invalidatePostThread } from '@/api/post-cache';
 
 const EMPTY_REPLY: ReplyRequest = { id: '', text: '' };
 
-type ReplyForm = {
+export type ReplyForm = {
   text: string;
   setText: (text: string) => void;
-  sendReply: () => void;
+  sendReply: (onSent: () => void) => void;
   isValid: boolean;
   isSending: boolean;
   error: Error | null;
 };
 
 /** The id changes only with the text, so a retry cannot post the same reply twice. */
-export function useReplyForm(postId: string, onSent: () => void): ReplyForm {
+export function useReplyForm(postId: string): ReplyForm {
   const [reply, setReply] = useState(EMPTY_REPLY);
   const length = countCharacters(reply.text.trim());
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useMutation<unknown, Error, () => void>({
     mutationFn: () => createReply(postId, reply),
-    onSuccess: () => {
+    onSuccess: (_, onSent) => {
       setReply(EMPTY_REPLY);
       void invalidatePostThread(postId).then(onSent);
     },

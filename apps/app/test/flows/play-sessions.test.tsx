@@ -128,3 +128,73 @@ it('confirms pending taps with the final game count when a session ends', async 
   await pressButton('End session');
   expect(playSessionCollection.getAll()[0].pendingKoyaku).toEqual({});
 });
+
+const DISCARD_QUESTION = 'Discard what you entered?';
+
+const openSetup = () => renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+
+async function openEditor() {
+  await renderSession();
+  await pressButton('Menu');
+  await pressButton('Edit session details');
+}
+
+describe.each([
+  ['session setup', openSetup, 'Start counting'],
+  ['the session editor', openEditor, 'Save'],
+])('leaving %s', (_, openForm, submitLabel) => {
+  beforeEach(openForm);
+
+  it('asks before discarding typed input', async () => {
+    await typeText('Total games', '1200');
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a chosen tendency', async () => {
+    await pressButton(/^Hall tendency/);
+    await pressButton('Tight hall', 'radio');
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+
+  it('asks nothing without input', async () => {
+    await pressButton('Back');
+    expect(screen.queryByText(submitLabel, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('asks nothing after a save', async () => {
+    await typeText('Total games', '1200');
+    await pressButton(submitLabel);
+    expect(screen.getByRole('button', { name: 'Ask AI' })).toBeOnTheScreen();
+  });
+});
+
+it('asks before discarding the setup behind the machine picker', async () => {
+  await openSetup();
+  await typeText('Total games', '1200');
+  await pressButton('Change');
+  await pressButton('Back');
+  expect(screen.getByText(DISCARD_QUESTION)).toBeVisible();
+});
+
+describe('a note over the length limit, after a change of tab', () => {
+  const note = 'a'.repeat(501);
+
+  beforeEach(async () => {
+    await renderSession();
+    await pressButton('Notes & photo', 'tab');
+    await typeText('Machine behaviour', note);
+    await pressButton('Counters', 'tab');
+  });
+
+  it('is still in its field', async () => {
+    await pressButton('Notes & photo', 'tab');
+    expect(screen.getByLabelText('Machine behaviour')).toHaveDisplayValue(note);
+  });
+
+  it('makes Back ask first', async () => {
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+});

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { createAccountApi, submitCode, submitEmail } from '../account-api';
 import { createApiError } from '../fake-api';
 import { buildPage, buildPost, buildReply, createFailingHandler, MEMBER, renderPost } from '../posts';
 import { advanceTime, pressButton, typeText } from '../render-app';
@@ -88,6 +89,29 @@ describe('replies', () => {
     expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
     await pressButton('Discard');
     expect(screen.queryByText('First post')).toBeNull();
+  });
+
+  describe('after a 401', () => {
+    const createReply = jest.fn();
+
+    beforeEach(async () => {
+      createReply.mockReset().mockRejectedValueOnce(createApiError(401, 'unauthorized'));
+      await renderPost({}, { api: { ...createAccountApi().api, 'POST /posts/post/replies': createReply } });
+      await typeText('Write a reply', 'Good luck');
+      await pressButton('Send');
+    });
+
+    it('keeps the text', async () => {
+      expect(await screen.findByLabelText('Write a reply')).toHaveDisplayValue('Good luck');
+    });
+
+    it('sends the reply once the member has signed in again', async () => {
+      await pressButton('Send');
+      await submitEmail();
+      await submitCode();
+      await advanceTime(1000);
+      expect(createReply.mock.calls.map(([{ body }]) => body.text)).toEqual(['Good luck', 'Good luck']);
+    });
   });
 
   it("deletes the member's own reply", async () => {

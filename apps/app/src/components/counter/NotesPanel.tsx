@@ -1,20 +1,22 @@
 import { countCharacters, MAX_NOTE_LENGTH } from '@rokuscope/shared';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, TextField } from '@/components/ui';
+import { useOversizedNotes, type NoteName } from '@/hooks/use-oversized-notes';
 import { updatePlaySession } from '@/stores/play-sessions';
 import type { PlaySession } from '@/utils/play-session/play-session';
 
-type NoteFieldProps = { session: PlaySession; name: 'machineNotes' | 'hallNotes' };
+type NoteFieldProps = { session: PlaySession; name: NoteName };
 
 /** Saves on every change. Text over the limit stays in the field, with an error, until it is shortened. */
 function NoteField({ session, name }: NoteFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [oversizedText, setOversizedText] = useState<string>();
+  const [oversizedNotes, setOversizedNotes] = useOversizedNotes();
+  const oversizedText = oversizedNotes[name];
 
   function changeText(text: string): void {
     const isOversized = countCharacters(text) > MAX_NOTE_LENGTH;
-    setOversizedText(isOversized ? text : undefined);
+    setOversizedNotes({ ...oversizedNotes, [name]: isOversized ? text : undefined });
     if (!isOversized) updatePlaySession(session.id, { [name]: text });
   }
 

@@ -8,6 +8,7 @@ import { HallField } from '@/components/halls/HallField';
 import {
   Button,
   Card,
+  DiscardInputGuard,
   Notice,
   NumberField,
   ScreenFooter,
@@ -47,6 +48,8 @@ type PlaySessionFormProps = {
   onSubmit: (setup: PlaySessionSetup) => void;
   /** A new session defaults to the hall's fitted distribution. */
   isNew?: boolean;
+  /** Keeps the input, and the question on leaving, while something else fills the screen. */
+  isHidden?: boolean;
   onChangeMachine?: () => void;
 };
 
@@ -55,6 +58,7 @@ export function PlaySessionForm({
   submitLabel,
   onSubmit,
   isNew = false,
+  isHidden = false,
   onChangeMachine,
 }: PlaySessionFormProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +72,7 @@ export function PlaySessionForm({
     fittedDistribution?.dayCount,
   );
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
-  const { dirtyFields } = useFormState({ control: form.control });
+  const { dirtyFields, isDirty } = useFormState({ control: form.control });
   const startCountFields = [
     { name: 'games', label: gamesLabel },
     ...counters
@@ -108,64 +112,67 @@ export function PlaySessionForm({
 
   return (
     <>
-      <ScreenScrollView>
-        <Card tone="primary" className="min-h-16 flex-row items-center gap-3 px-4 py-2">
-          <Text variant="heading" className="flex-1">
-            {name}
-          </Text>
-          {onChangeMachine && (
-            <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
-          )}
-        </Card>
-        {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
-        {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
-        <Card className="gap-1 p-4">
-          <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
-          {slotModel && (
-            <HallTendencyField
-              value={fittedDistribution ? 'fitted' : hallTendency}
-              valueLabel={tendencyLabel}
-              fittedDistribution={hallSetup.offeredDistribution}
-              onChange={hallSetup.changeTendency}
-            />
-          )}
-          <NumberField
-            control={form.control}
-            name="unit"
-            label={t('playSessions.unit')}
-            max={MAX_UNIT_NUMBER}
-            isOptional
-          />
-        </Card>
-        <Card className="gap-2 p-4">
-          <Text variant="label">{t('playSessions.startCounts')}</Text>
-          <View className="flex-row items-end gap-2">
-            {startCountFields.map((field) => (
-              <NumberField
-                key={field.name}
-                control={form.control}
-                {...field}
-                max={MAX_GAMES}
-                placeholder="0"
-                isOptional
-                className={field.name === 'games' ? 'flex-[1.7]' : 'flex-1'}
-              />
-            ))}
-          </View>
-          {slotModel && (
-            <Text variant="caption" color="textTertiary">
-              {t('playSessions.startCountsHint')}
+      <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
+        <ScreenScrollView>
+          <Card tone="primary" className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+            <Text variant="heading" className="flex-1">
+              {name}
             </Text>
-          )}
-        </Card>
-        <Card className="gap-2 p-4">
-          <Text variant="label">{t('playSessions.rates')}</Text>
-          <RateFields form={form} machineKind={initialSetup.machineKind} />
-        </Card>
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button label={submitLabel} onPress={form.handleSubmit(submitSetup)} className="flex-1" />
-      </ScreenFooter>
+            {onChangeMachine && (
+              <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
+            )}
+          </Card>
+          {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
+          {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
+          <Card className="gap-1 p-4">
+            <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
+            {slotModel && (
+              <HallTendencyField
+                value={fittedDistribution ? 'fitted' : hallTendency}
+                valueLabel={tendencyLabel}
+                fittedDistribution={hallSetup.offeredDistribution}
+                onChange={hallSetup.changeTendency}
+              />
+            )}
+            <NumberField
+              control={form.control}
+              name="unit"
+              label={t('playSessions.unit')}
+              max={MAX_UNIT_NUMBER}
+              isOptional
+            />
+          </Card>
+          <Card className="gap-2 p-4">
+            <Text variant="label">{t('playSessions.startCounts')}</Text>
+            <View className="flex-row items-end gap-2">
+              {startCountFields.map((field) => (
+                <NumberField
+                  key={field.name}
+                  control={form.control}
+                  {...field}
+                  max={MAX_GAMES}
+                  placeholder="0"
+                  isOptional
+                  className={field.name === 'games' ? 'flex-[1.7]' : 'flex-1'}
+                />
+              ))}
+            </View>
+            {slotModel && (
+              <Text variant="caption" color="textTertiary">
+                {t('playSessions.startCountsHint')}
+              </Text>
+            )}
+          </Card>
+          <Card className="gap-2 p-4">
+            <Text variant="label">{t('playSessions.rates')}</Text>
+            <RateFields form={form} machineKind={initialSetup.machineKind} />
+          </Card>
+        </ScreenScrollView>
+        <ScreenFooter>
+          <Button label={submitLabel} onPress={form.handleSubmit(submitSetup)} className="flex-1" />
+        </ScreenFooter>
+      </View>
+      <DiscardInputGuard hasInput={isDirty || hallSetup.isDirty} />
     </>
   );
 }

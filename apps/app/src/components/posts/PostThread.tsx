@@ -7,6 +7,7 @@ import { invalidatePostThread } from '@/api/post-cache';
 import { Button, PagedList, ScreenFooter, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/use-account';
 import { useReplies } from '@/hooks/use-posts';
+import type { ReplyForm } from '@/hooks/use-reply-form';
 import { useRequireMember } from '@/hooks/use-require-member';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { showToast } from '@/utils/toast';
@@ -17,13 +18,20 @@ import { ReplyRow } from './ReplyRow';
 
 type PostThreadProps = {
   post: Post;
+  replyForm: ReplyForm;
   translatedIds: string[];
   onTranslate: (contentId: string) => void;
   onOpenMenu: (reply: Reply) => void;
 };
 
 /** A post, its replies and the reply field. */
-export function PostThread({ post, translatedIds, onTranslate, onOpenMenu }: PostThreadProps): ReactElement {
+export function PostThread({
+  post,
+  replyForm,
+  translatedIds,
+  onTranslate,
+  onOpenMenu,
+}: PostThreadProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
   const requireMember = useRequireMember();
@@ -42,6 +50,10 @@ export function PostThread({ post, translatedIds, onTranslate, onOpenMenu }: Pos
   function confirmReply(): void {
     showToast('success', t('feed.replySent'));
     listRef.current?.scrollToEnd();
+  }
+
+  function sendReply(): void {
+    requireMember(() => replyForm.sendReply(confirmReply));
   }
 
   return (
@@ -71,8 +83,8 @@ export function PostThread({ post, translatedIds, onTranslate, onOpenMenu }: Pos
           </Text>
         }
       />
-      {user ? (
-        <ReplyComposer postId={post.id} onSent={confirmReply} inputRef={inputRef} />
+      {user || replyForm.text !== '' ? (
+        <ReplyComposer form={replyForm} onSend={sendReply} inputRef={inputRef} />
       ) : (
         <ScreenFooter>
           <Button

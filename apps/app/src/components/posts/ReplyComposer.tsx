@@ -2,19 +2,19 @@ import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Button, DiscardInputGuard, MessageInput, Text } from '@/components/ui';
+import { Button, MessageInput, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useReplyForm } from '@/hooks/use-reply-form';
+import type { ReplyForm } from '@/hooks/use-reply-form';
 import { LengthCounter } from './LengthCounter';
 
-type ReplyComposerProps = { postId: string; onSent: () => void; inputRef: Ref<TextInput> };
+type ReplyComposerProps = { form: ReplyForm; onSend: () => void; inputRef: Ref<TextInput> };
 
-export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps): ReactElement {
+export function ReplyComposer({ form, onSend, inputRef }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const { text, setText, sendReply, isValid, isSending, error } = useReplyForm(postId, onSent);
+  const { text, setText, isValid, isSending, error } = form;
 
   return (
     <View className="gap-1 border-t border-border px-4 py-2">
@@ -34,13 +34,12 @@ export function ReplyComposer({ postId, onSent, inputRef }: ReplyComposerProps):
         <Button
           size="small"
           label={t('feed.sendReply')}
-          onPress={sendReply}
+          onPress={onSend}
           isDisabled={!isValid || !isOnline}
           isLoading={isSending}
         />
       </View>
       {text !== '' && <LengthCounter text={text} maxLength={MAX_REPLY_LENGTH} />}
-      <DiscardInputGuard hasInput={text.trim() !== ''} />
     </View>
   );
 }

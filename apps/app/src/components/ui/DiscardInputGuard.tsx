@@ -3,6 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
+/** Goes back without a question. `hasInput` is still true then, since the save has not been rendered. */
+export const BACK_AFTER_SAVE_ACTION = { type: 'GO_BACK', payload: { isInputSaved: true } };
+
+function isInputSaved({ type, payload = {} }: NavigationAction): boolean {
+  return type === 'REPLACE' || 'isInputSaved' in payload;
+}
+
 type DiscardInputGuardProps = { hasInput: boolean };
 
 /** Asks before the screen is left. Being replaced by the result needs no question, since the input is saved by then. */
@@ -12,7 +19,7 @@ export function DiscardInputGuard({ hasInput }: DiscardInputGuardProps): ReactEl
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasInput, ({ data: { action } }) => {
-    if (action.type === 'REPLACE') navigation.dispatch(action);
+    if (isInputSaved(action)) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 

@@ -7,6 +7,7 @@ import { CounterPanel } from '@/components/counter/CounterPanel';
 import { KeepAwake } from '@/components/counter/KeepAwake';
 import { ConflictBanner } from '@/components/play-session/ConflictBanner';
 import { MissingRecord } from '@/components/play-session/MissingRecord';
+import { OversizedNotesProvider } from '@/components/play-session/OversizedNotesProvider';
 import { Screen } from '@/components/ui';
 import { useConflictRedirect } from '@/hooks/use-conflict-redirect';
 import { useRecord } from '@/hooks/use-records';
@@ -23,7 +24,9 @@ export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: stri
       {isFocused && session.status === 'active' && <KeepAwake />}
       <CounterHeader session={session} />
       <ConflictBanner session={session} />
-      <CounterPanel session={session} />
+      <OversizedNotesProvider>
+        <CounterPanel session={session} />
+      </OversizedNotesProvider>
       {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
       {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}
     </Screen>

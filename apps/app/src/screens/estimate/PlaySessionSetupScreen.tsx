@@ -1,7 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MachinePicker } from '@/components/play-session/MachinePicker';
 import { PlaySessionForm } from '@/components/play-session/PlaySessionForm';
 import { Screen, ScreenHeader } from '@/components/ui';
@@ -59,18 +58,16 @@ export function PlaySessionSetupScreen({
   return (
     <Screen>
       <ScreenHeader title={t('playSessions.newSession')} />
-      {/* The form stays mounted behind the picker, which keeps what was typed. */}
       {machine && (
-        <View style={{ flex: 1, display: isChangingMachine ? 'none' : 'flex' }}>
-          <PlaySessionForm
-            key={machine.machineKind}
-            initialSetup={createInitialSetup(machine, hall)}
-            isNew
-            submitLabel={t('playSessions.start')}
-            onSubmit={startSession}
-            onChangeMachine={() => setIsChangingMachine(true)}
-          />
-        </View>
+        <PlaySessionForm
+          key={machine.machineKind}
+          initialSetup={createInitialSetup(machine, hall)}
+          isNew
+          isHidden={isChangingMachine}
+          submitLabel={t('playSessions.start')}
+          onSubmit={startSession}
+          onChangeMachine={() => setIsChangingMachine(true)}
+        />
       )}
       {(!machine || isChangingMachine) && <MachinePicker onSelect={selectMachine} />}
     </Screen>

@@ -5,6 +5,7 @@ import { ContentMenu, type ContentMenuState } from '@/components/posts/ContentMe
 import { PostSkeleton } from '@/components/posts/PostSkeleton';
 import { PostThread } from '@/components/posts/PostThread';
 import {
+  DiscardInputGuard,
   EmptyState,
   IconButton,
   QueryPlaceholder,
@@ -13,6 +14,7 @@ import {
   ScreenScrollView,
 } from '@/components/ui';
 import { usePost } from '@/hooks/use-posts';
+import { useReplyForm } from '@/hooks/use-reply-form';
 
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
   const { postId } = route.params;
@@ -20,6 +22,8 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
   const navigation = useNavigation();
   const postQuery = usePost(postId);
   const post = postQuery.data;
+  // Held here because a 401 resets every query, which unmounts the thread.
+  const replyForm = useReplyForm(postId);
   const [menu, setMenu] = useState<ContentMenuState>();
   const [translatedIds, setTranslatedIds] = useState<string[]>([]);
   const openMenu = (content: ContentMenuState['content']): void => setMenu({ content, step: 'menu' });
@@ -34,6 +38,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
       return (
         <PostThread
           post={post}
+          replyForm={replyForm}
           translatedIds={translatedIds}
           onTranslate={showTranslation}
           onOpenMenu={openMenu}
@@ -69,6 +74,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
         }
       />
       {renderBody()}
+      <DiscardInputGuard hasInput={post !== null && replyForm.text.trim() !== ''} />
       {menu && (
         <ContentMenu
           state={menu}
