@@ -11,12 +11,14 @@ import {
 } from '@/api/generated/client';
 import {
   findListedPost,
+  invalidatePostThread,
   POST_DETAILS_KEY,
   POST_LISTS_KEY,
   removeCachedPosts,
   REPLY_LISTS_KEY,
   updateCachedPost,
 } from '@/api/post-cache';
+import { queryClient } from '@/api/query-client';
 import { usePagedList, type PagedListState } from './use-paged-list';
 
 const LIST_MAX_AGE_MS = 30_000;
@@ -63,12 +65,23 @@ async function fetchPost(postId: string): Promise<Post | null> {
   }
 }
 
+function getPostQueryOptions(postId: string): {
+  queryKey: string[];
+  queryFn: () => Promise<Post | null>;
+  staleTime: number;
+} {
+  return { queryKey: [...POST_DETAILS_KEY, postId], queryFn: () => fetchPost(postId), staleTime: 0 };
+}
+
+/** Reloads a post, and with it its rows in the cached lists, whether or not its thread is open. */
+export async function refreshPost(postId: string): Promise<void> {
+  await Promise.all([invalidatePostThread(postId), queryClient.prefetchQuery(getPostQueryOptions(postId))]);
+}
+
 /** `data` is null for a post that is deleted or hidden, and for a malformed link. */
 export function usePost(postId: string): UseQueryResult<Post | null> {
   return useQuery<Post | null>({
-    queryKey: [...POST_DETAILS_KEY, postId],
-    queryFn: () => fetchPost(postId),
+    ...getPostQueryOptions(postId),
     initialData: () => findListedPost(postId),
-    staleTime: 0,
   });
 }

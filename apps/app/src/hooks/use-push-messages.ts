@@ -8,6 +8,7 @@ import { showToast } from '@/utils/toast';
 import { useAdapters } from './use-adapters';
 import { useLanguage } from './use-language';
 import { refreshMissions } from './use-missions';
+import { refreshPost } from './use-posts';
 
 /** Registers the account for push messages, and shows each as a toast that opens the related screen. */
 export function usePushMessages(): void {
@@ -24,6 +25,7 @@ export function usePushMessages(): void {
         navigation.navigate('Home', { screen: 'Cards' }, { pop: true }),
       );
     } else if (message.type === 'newReply') {
+      void refreshPost(message.postId);
       showToast('info', t('missions.pushNewReply'), () =>
         navigation.navigate('Post', { postId: message.postId }),
       );

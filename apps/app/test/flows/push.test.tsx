@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMission, renderCards } from '../cards';
+import { buildPage, buildPost, buildReply, renderPost } from '../posts';
 import { advanceTime } from '../render-app';
 import { AUTH_TOKEN } from '../users';
 
@@ -22,9 +23,33 @@ it('opens the Cards tab from a missionDone toast', async () => {
 });
 
 it('opens the post from a newReply toast', async () => {
-  const getPost = jest.fn(() => new Promise(() => {}));
   await pressPushToast({ type: 'newReply', postId: 'post' }, 'Someone replied to your post', {
-    'GET /posts/post': getPost,
+    'GET /posts/post': () => buildPost(),
   });
-  expect(getPost).toHaveBeenCalled();
+  expect(await screen.findByText('First post')).toBeOnTheScreen();
+});
+
+async function receiveReply(path) {
+  const replies = [];
+  const getPost = () => buildPost({ replyCount: replies.length });
+  const api = {
+    'GET /posts': () => buildPage([getPost()]),
+    'GET /posts/post': getPost,
+    'GET /posts/post/replies': () => buildPage(replies),
+  };
+  const { adapters } = await renderPost({}, { path, api });
+  await screen.findByText('First post');
+  replies.push(buildReply());
+  act(() => adapters.push.emitMessage({ type: 'newReply', postId: 'post' }));
+  await advanceTime();
+}
+
+it.each(['feed', 'posts/post'])('updates the reply count at %s on a newReply message', async (path) => {
+  await receiveReply(path);
+  expect(screen.getByRole('button', { name: 'Replies (1)' })).toBeOnTheScreen();
+});
+
+it('adds the reply of a newReply message to the open thread', async () => {
+  await receiveReply('posts/post');
+  expect(screen.getByText('First reply')).toBeOnTheScreen();
 });

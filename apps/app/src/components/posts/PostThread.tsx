@@ -2,14 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import type { Post, PushMessage, Reply } from '@/api/generated/client';
-import { invalidatePostThread } from '@/api/post-cache';
+import type { Post, Reply } from '@/api/generated/client';
 import { Button, PagedList, ScreenFooter, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/use-account';
 import { useReplies } from '@/hooks/use-posts';
 import type { ReplyForm } from '@/hooks/use-reply-form';
 import { useRequireMember } from '@/hooks/use-require-member';
-import { useSocketEvent } from '@/hooks/use-socket-event';
 import { showToast } from '@/utils/toast';
 import { PostDetail } from './PostDetail';
 import { PostSkeleton } from './PostSkeleton';
@@ -38,10 +36,6 @@ export function PostThread({
   const replies = useReplies(post.id);
   const listRef = useRef<FlashListRef<Reply>>(null);
   const inputRef = useRef<TextInput>(null);
-
-  useSocketEvent<PushMessage>('push', (message) => {
-    if (message.type === 'newReply' && message.postId === post.id) void invalidatePostThread(post.id);
-  });
 
   function startReply(): void {
     requireMember(() => inputRef.current?.focus());
