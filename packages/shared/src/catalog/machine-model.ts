@@ -55,6 +55,11 @@ export type PachinkoModel = ModelIdentity & {
 
 export type MachineModel = SlotModel | PachinkoModel;
 
+/** True for "A" and its hybrids, such as "A+RT". */
+export function isAType({ machineType }: MachineModel): boolean {
+  return machineType === 'A' || machineType.startsWith('A+');
+}
+
 export function getCounter(counters: Counter[], key: string): Counter {
   const counter = counters.find((candidate) => candidate.key === key);
   if (!counter) throw new RangeError(`counter key (${key}) is unknown`);

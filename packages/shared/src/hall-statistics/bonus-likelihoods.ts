@@ -1,4 +1,4 @@
-import type { SlotModel } from '../catalog/machine-model.ts';
+import { isAType, type SlotModel } from '../catalog/machine-model.ts';
 import { expandLogWeights, getBinomialLogLikelihood, normalizeLogWeights } from '../estimator/probability.ts';
 import type { HallRow } from './hall-rows.ts';
 
@@ -6,16 +6,14 @@ import type { HallRow } from './hall-rows.ts';
 const MAX_BONUS_FACTOR = 3;
 const BONUS_MARGIN = 5;
 
-/** True for "A", "A+RT" and the like. On an AT machine, the hall counter's BB and RB are not the catalogue's. */
-export function isAType(model: SlotModel): boolean {
-  return (
-    model.gameBasis === 'totalGames' && (model.machineType === 'A' || model.machineType.startsWith('A+'))
-  );
+/** On any other machine, the hall counter's games, BB and RB are not the catalogue's. */
+export function isTotalGamesAType(model: SlotModel): boolean {
+  return model.gameBasis === 'totalGames' && isAType(model);
 }
 
 /** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
 export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
-  if (!isAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games)
+  if (!isTotalGamesAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games)
     return null;
 
   const logLikelihoods = model.settings.map(() => 0);

@@ -1,6 +1,6 @@
 import type { SlotModel } from '../catalog/machine-model.ts';
 import { getHighProbability, sumValues } from '../estimator/probability.ts';
-import { isAType } from './bonus-likelihoods.ts';
+import { isTotalGamesAType } from './bonus-likelihoods.ts';
 import type { ModelGroup } from './group-rows.ts';
 import { isPlayed, type HallRow } from './hall-rows.ts';
 import { sumPlayTotals, type PlayTotals } from './play-totals.ts';
@@ -36,7 +36,7 @@ function getMean(values: number[]): number | null {
 }
 
 function getAssumedVariance(model: SlotModel | undefined): number {
-  if (!model || !isAType(model)) return AT_VARIANCE;
+  if (!model || !isTotalGamesAType(model)) return AT_VARIANCE;
   return model.machineType === 'A' ? A_TYPE_VARIANCE : EXTENDED_A_TYPE_VARIANCE;
 }
 

@@ -1,10 +1,10 @@
-import { searchModels } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { BottomSheet, EmptyState, ListRow, SearchField, Text } from '@/components/ui';
 import { useModels } from '@/hooks/use-models';
 import { useRecentMachines } from '@/hooks/use-recent-machines';
+import { listMachineOptions } from '@/utils/models/list-machine-options';
 import { ModelRow } from './ModelRow';
 
 /** A sheet's content is not virtualised. */
@@ -20,11 +20,10 @@ export function ModelPickerSheet({ hasSelection, onSelect, onClose }: ModelPicke
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const matches = searchModels(useModels(), query);
-  const recentMatches = useRecentMachines().flatMap(({ modelId }) =>
-    matches.filter(({ id }) => id === modelId),
+  const matches = listMachineOptions(useModels(), useRecentMachines(), query).flatMap(
+    ({ model }) => model ?? [],
   );
-  const rows = [...new Set([...recentMatches, ...matches])].slice(0, MAX_ROW_COUNT);
+  const rows = matches.slice(0, MAX_ROW_COUNT);
   return (
     <BottomSheet title={t('models.field')} onClose={onClose}>
       {/* A constant height keeps the search field still while the results change. */}

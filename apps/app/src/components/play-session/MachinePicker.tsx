@@ -1,4 +1,3 @@
-import { searchModels, type MachineModel } from '@rokuscope/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,23 +6,8 @@ import { ModelRow } from '@/components/models/ModelRow';
 import { EmptyState, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
 import { useModels } from '@/hooks/use-models';
 import { useRecentMachines } from '@/hooks/use-recent-machines';
-import { selectModel, type MachineSelection } from '@/utils/play-session/play-session';
-
-type MachineOption = { selection: MachineSelection; model: MachineModel | undefined };
-
-/** Recent machines come first, also among search results. */
-function listOptions(
-  models: MachineModel[],
-  recentMachines: MachineSelection[],
-  query: string,
-): MachineOption[] {
-  const matches = searchModels(models, query);
-  const recentOptions = recentMachines
-    .map((selection) => ({ selection, model: matches.find(({ id }) => id === selection.modelId) }))
-    .filter(({ model }) => query === '' || model);
-  const otherModels = matches.filter((model) => !recentOptions.some((option) => option.model === model));
-  return [...recentOptions, ...otherModels.map((model) => ({ selection: selectModel(model), model }))];
-}
+import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
+import type { MachineSelection } from '@/utils/play-session/play-session';
 
 type MachinePickerProps = { onSelect: (selection: MachineSelection) => void };
 
@@ -84,7 +68,7 @@ export function MachinePicker({ onSelect }: MachinePickerProps): ReactElement {
         className="mx-4 mb-1"
       />
       <FlashList
-        data={listOptions(models, recentMachines, query)}
+        data={listMachineOptions(models, recentMachines, query)}
         renderItem={renderOption}
         keyExtractor={({ selection }) =>
           selection.modelId ?? `${selection.machineKind}:${selection.modelName}`

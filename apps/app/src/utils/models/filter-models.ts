@@ -1,4 +1,4 @@
-import { searchModels, type MachineModel } from '@rokuscope/shared';
+import { isAType, searchModels, type MachineModel } from '@rokuscope/shared';
 
 export const MODEL_CATEGORIES = ['aType', 'smartAt', 'medalAt', 'pachinko'] as const;
 
@@ -6,11 +6,10 @@ export type ModelCategory = (typeof MODEL_CATEGORIES)[number];
 
 export type ModelFilter = { query: string; category: ModelCategory | null; isNewestFirst: boolean };
 
-/** `aType` includes the hybrids, such as A+RT. */
-export function getModelCategory({ kind, machineType }: MachineModel): ModelCategory {
-  if (kind === 'pachinko') return 'pachinko';
-  if (machineType.split('+')[0] === 'A') return 'aType';
-  return machineType.startsWith('smart') ? 'smartAt' : 'medalAt';
+export function getModelCategory(model: MachineModel): ModelCategory {
+  if (model.kind === 'pachinko') return 'pachinko';
+  if (isAType(model)) return 'aType';
+  return model.machineType.startsWith('smart') ? 'smartAt' : 'medalAt';
 }
 
 export function filterModels(
