@@ -47,7 +47,7 @@ export const syncConflicts = {
     'zh-Hans': '此版本计入收支',
     'zh-Hant': '此版本計入收支',
     ko: '이 기록이 수지에 반영됩니다',
-    es: 'Esta cuenta en tu saldo',
+    es: 'Tu saldo usa esta versión',
   },
   notCounted: {
     ja: '収支と負け上限には入りません',

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { API_URL } from '../support/environment.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { buildPlaySession } from '../support/play-sessions.ts';
+
+const LOCAL_FIELDS = {
+  hallId: 'sample_shinjuku',
+  hallName: 'サンプルホール新宿',
+  unit: 327,
+  games: 4120,
+  big: 17,
+  reg: 16,
+  koyaku: { grape: 721 },
+  investment: 9000,
+  payout: 1190,
+};
+const REMOTE_FIELDS = {
+  games: 3000,
+  big: 12,
+  reg: 10,
+  koyaku: { grape: 512 },
+  investment: 12_000,
+  payout: 0,
+};
+
+/** Acts as the member's other device. Returns the stored sessions, except those of `changes`. */
+async function syncSessions(request, { headers }, changes = []) {
+  const response = await request.post(`${API_URL}/sessions/sync`, {
+    failOnStatusCode: true,
+    headers,
+    data: { cursor: 0, changes },
+  });
+  return (await response.json()).items.flatMap(({ data }) => data ?? []);
+}
+
+/** Opens the counter of a session that the other device has edited or, with null `remoteFields`, deleted. */
+async function openConflict({ request, signIn, openApp }, remoteFields) {
+  const member = await signIn();
+  const session = buildPlaySession({ ...LOCAL_FIELDS, ownerId: member.id });
+  const data = remoteFields && { ...session, ...remoteFields };
+  await syncSessions(request, member, [
+    { id: session.id, data, formatVersion: 1, baseRevision: 0, changeId: randomUUID(), attempt: 1 },
+  ]);
+  await openApp(`/sessions/${session.id}`, { [`${member.id}/play-sessions`]: [session] });
+  return { member, session };
+}
+
+test('edits on two devices', async ({ page, request, t, tapButton, openApp, signIn, captureScreen }) => {
+  const { member, session } = await openConflict({ request, signIn, openApp }, REMOTE_FIELDS);
+  const toast = page.getByRole('alert').getByText(t('syncConflicts.editToast'));
+  await toast.waitFor();
+  await captureScreen('conflict-toast');
+  await expect
+    .poll(() => syncSessions(request, member))
+    .toMatchObject([
+      { id: session.id, games: 3000 },
+      { conflictOriginId: session.id, games: 4120 },
+    ]);
+  await toast.waitFor({ state: 'hidden' });
+  await captureScreen('conflict-copy');
+  await tapButton('common.back');
+  await captureScreen('conflict-list');
+  await tapButton('syncConflicts.originLabel');
+  await captureScreen('conflict-origin');
+  await tapButton('syncConflicts.choose');
+  await captureScreen('conflict-choice');
+  await tapButton('syncConflicts.keepOther');
+  await captureScreen('conflict-confirmation');
+  await tapButton('common.delete');
+  await expect.poll(() => syncSessions(request, member)).toEqual([{ ...session, id: expect.any(String) }]);
+  await captureScreen('conflict-resolved');
+});
+
+test('edit of a deleted session', async ({ page, request, t, tapButton, openApp, signIn, captureScreen }) => {
+  await openConflict({ request, signIn, openApp }, null);
+  await page.getByText(t('syncConflicts.deletionToast')).click();
+  await captureScreen('conflict-orphan');
+  await tapButton('syncConflicts.choose');
+  await captureScreen('conflict-orphan-choice');
+});
