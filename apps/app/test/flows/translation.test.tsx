@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { aiReports } from '@/i18n/messages';
+import { setGuideLanguage } from '@/stores/guide-language';
 import { translationCollection } from '@/stores/translations';
 import { createApiError } from '../fake-api';
 import { pressButton, renderApp, setOnline, typeText } from '../render-app';
@@ -63,6 +65,13 @@ it('sends nothing offline', async () => {
   await setOnline(false);
   await submitText('Hello');
   expect(handleRequest).not.toHaveBeenCalled();
+});
+
+it("shows the report sheet in the guide's language", async () => {
+  await renderTranslation(1);
+  act(() => setGuideLanguage('ko'));
+  await pressButton(aiReports.title.ko);
+  expect(screen.getByText(aiReports.disclosure.ko)).toBeOnTheScreen();
 });
 
 it('plays a stored translation in its own language', async () => {

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
 import { useGuideLanguage } from '@/hooks/use-guide-language';
@@ -8,7 +9,8 @@ import { setGuideLanguage } from '@/stores/guide-language';
 
 /** Wraps instead of scrolling, so that a visitor who cannot read the screen still sees their language. */
 export function GuideLanguagePicker(): ReactElement {
-  const { t, language } = useGuideLanguage();
+  const { t } = useTranslation();
+  const language = useGuideLanguage();
   return (
     <View role="tablist" aria-label={t('guide.language')} className="flex-row flex-wrap gap-x-2">
       {LANGUAGES.map((option) => (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, IconBadge, Text } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 
 const TOOLS = [
   { route: 'Translation', labelKey: 'guide.translate', icon: 'language', tone: 'warning' },
@@ -11,7 +11,7 @@ const TOOLS = [
 ] as const;
 
 export function GuideTools(): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row gap-3">

@@ -1,7 +1,7 @@
 import type { Language } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import type { Speech, Utterance } from '@/hooks/use-speech';
 
 type SpeechButtonProps = { speech: Speech; utterances: Utterance[]; language: Language; isPrimary?: boolean };
@@ -13,7 +13,7 @@ export function SpeechButton({
   language,
   isPrimary = false,
 }: SpeechButtonProps): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const props = utterances.some(({ id }) => id === speech.activeId)
     ? { icon: 'stop' as const, label: t('guide.stop'), onPress: speech.stopSpeaking }
     : {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import type { SpeechFailure } from '@/hooks/use-speech';
 
 type SpeechFailureNoticeProps = { failure: SpeechFailure | undefined };
 
 export function SpeechFailureNotice({ failure }: SpeechFailureNoticeProps): ReactElement | null {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   if (!failure) return null;
   return (
     <View role="alert" aria-live="polite" className="px-4 py-2">

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import type { GuideStepId } from '@/constants/guide';
@@ -9,7 +10,8 @@ import { StepIllustration } from './StepIllustration';
 type StepCardProps = { stepId: GuideStepId; stepNumber: number; isSpeaking: boolean };
 
 export function StepCard({ stepId, stepNumber, isSpeaking }: StepCardProps): ReactElement {
-  const { t, language } = useGuideLanguage();
+  const { t } = useTranslation();
+  const language = useGuideLanguage();
   return (
     <Card tone={isSpeaking ? 'primary' : undefined} className="p-0">
       <StepIllustration stepId={stepId} height={140} />

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { GUIDE_TOPICS, type GuideTopicId } from '@/constants/guide';
 import type { Tone } from '@/constants/theme';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { StepIllustration } from './StepIllustration';
 
 type TopicGridProps = { topicIds: GuideTopicId[]; tone?: Tone };
 
 export function TopicGrid({ topicIds, tone }: TopicGridProps): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row flex-wrap gap-3">

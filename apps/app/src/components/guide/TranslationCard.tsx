@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Card, IconButton, Text } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import type { Speech } from '@/hooks/use-speech';
 import type { Translation } from '@/stores/translations';
 import { SpeechButton } from './SpeechButton';
@@ -11,7 +11,7 @@ import { SpeechButton } from './SpeechButton';
 type TranslationCardProps = { translation: Translation; speech: Speech };
 
 export function TranslationCard({ translation, speech }: TranslationCardProps): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { sourceText, text, lang } = translation;
   return (

@@ -1,16 +1,19 @@
 import { countCharacters, MAX_TRANSLATION_LENGTH } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
-import { getErrorMessageKey } from '@/api/api-error';
 import { IconButton, MessageInput, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useGuideTranslation } from '@/hooks/use-guide-translation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { TranslationDirectionBar, type TranslationDirection } from './TranslationDirectionBar';
 
 export function TranslationComposer(): ReactElement {
-  const { t, language } = useGuideLanguage();
+  const { t } = useTranslation();
+  const language = useGuideLanguage();
+  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { mutate, isPending, error } = useGuideTranslation();
   const [input, setInput] = useState('');
@@ -24,7 +27,7 @@ export function TranslationComposer(): ReactElement {
   const isOversized = length > MAX_TRANSLATION_LENGTH;
   const errorMessage = isOversized
     ? t('common.textTooLong', { max: MAX_TRANSLATION_LENGTH, length })
-    : error && t(getErrorMessageKey(error));
+    : error && getErrorMessage(error);
 
   function submitText(): void {
     Keyboard.dismiss();

@@ -1,8 +1,8 @@
 import { LANGUAGES, type Language } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, OptionSheet } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { NATIVE_LANGUAGE_NAMES } from '@/i18n/languages';
 
 export type TranslationDirection = { source: Language; target: Language };
@@ -15,7 +15,7 @@ type TranslationDirectionBarProps = {
 };
 
 export function TranslationDirectionBar({ direction, onChange }: TranslationDirectionBarProps): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const [editedSide, setEditedSide] = useState<Side>();
 
   function swapLanguages(): void {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GuideLanguagePicker } from '@/components/guide/GuideLanguagePicker';
 import { GuideTools } from '@/components/guide/GuideTools';
 import { TopicGrid } from '@/components/guide/TopicGrid';
 import { Screen, ScreenHeader, ScreenScrollView, SectionTitle } from '@/components/ui';
 import { BASIC_TOPIC_IDS, MANNERS_TOPIC_IDS } from '@/constants/guide';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 
 export function GuideScreen(): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   return (
     <Screen hasGlow>
       <ScreenHeader title={t('more.guide')} />

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SpeechButton } from '@/components/guide/SpeechButton';
@@ -11,7 +12,8 @@ import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useSpeech } from '@/hooks/use-speech';
 
 export function GuideTopicScreen({ route }: StaticScreenProps<{ topicId: string }>): ReactElement {
-  const { t, language } = useGuideLanguage();
+  const { t } = useTranslation();
+  const language = useGuideLanguage();
   const speech = useSpeech();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);

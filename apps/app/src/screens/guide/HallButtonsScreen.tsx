@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Card, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { HALL_BUTTONS } from '@/constants/guide';
 import { COLORS } from '@/constants/theme';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useSpeech } from '@/hooks/use-speech';
 
 export function HallButtonsScreen(): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const speech = useSpeech();
   return (
     <Screen>

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Screen, ScreenFooter, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useSpeech } from '@/hooks/use-speech';
 import type { Translation } from '@/stores/translations';
 
@@ -16,7 +16,7 @@ const FONT_SIZE_RATIOS = { short: 0.115, long: 0.07 };
 type LargePhraseScreenProps = StaticScreenProps<Pick<Translation, 'sourceText' | 'text' | 'lang'>>;
 
 export function LargePhraseScreen({ route }: LargePhraseScreenProps): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const speech = useSpeech();
   const { sourceText, text, lang } = route.params;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
@@ -9,7 +10,8 @@ import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useSpeech } from '@/hooks/use-speech';
 
 export function StaffPhrasesScreen(): ReactElement {
-  const { t, language } = useGuideLanguage();
+  const { t } = useTranslation();
+  const language = useGuideLanguage();
   const navigation = useNavigation();
   const speech = useSpeech();
   const phrases = STAFF_PHRASE_IDS.map((id) => ({

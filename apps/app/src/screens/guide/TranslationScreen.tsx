@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { TranslationCard } from '@/components/guide/TranslationCard';
 import { TranslationComposer } from '@/components/guide/TranslationComposer';
@@ -11,14 +12,13 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
 import { useRecords } from '@/hooks/use-records';
 import { useSpeech } from '@/hooks/use-speech';
 import { translationCollection, truncateTranslations } from '@/stores/translations';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 
 export function TranslationScreen(): ReactElement {
-  const { t } = useGuideLanguage();
+  const { t } = useTranslation();
   const speech = useSpeech();
   const translations = sortNewestFirst(useRecords(translationCollection), ({ createdAt }) => createdAt);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
