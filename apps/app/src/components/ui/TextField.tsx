@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { COLORS } from '@/constants/theme';
+import { useAutoFocus } from '@/hooks/use-auto-focus';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 export const TEXT_INPUT_DEFAULTS: TextInputProps = {
@@ -26,8 +27,12 @@ export function TextField({
   isFigure = false,
   accessory,
   className,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  useAutoFocus(inputRef, props);
   return (
     <View className={clsx('gap-1.5', className)}>
       <Text variant="bodySmall" color="textSecondary">
@@ -36,6 +41,7 @@ export function TextField({
       <View className="flex-row items-center gap-1.5">
         <TextInput
           {...TEXT_INPUT_DEFAULTS}
+          ref={inputRef}
           aria-label={label}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={clsx(
