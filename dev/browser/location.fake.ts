@@ -4,6 +4,7 @@ const FIX_TIMEOUT_MS = 5000;
 
 export const browserLocation: LocationAdapter = {
   hasPermission: async () => (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
+  getCachedPosition: async () => undefined,
   getPosition: () =>
     new Promise((resolve) =>
       navigator.geolocation.getCurrentPosition(

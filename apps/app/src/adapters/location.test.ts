@@ -4,6 +4,7 @@ import { deviceLocation } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
@@ -41,4 +42,16 @@ it('returns noFix after the timeout', async () => {
   const result = deviceLocation.getPosition();
   await jest.advanceTimersByTimeAsync(12_000);
   expect(await result).toBe('noFix');
+});
+
+it("returns the system's cached fix", async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValue({
+    coords: { latitude: 35, longitude: 139, accuracy: 60 },
+  });
+  expect(await deviceLocation.getCachedPosition()).toEqual({ lat: 35, lng: 139, accuracyM: 60 });
+});
+
+it('returns no cached fix when the system rejects the request', async () => {
+  Location.getLastKnownPositionAsync.mockRejectedValue(new Error('unauthorized'));
+  expect(await deviceLocation.getCachedPosition()).toBeUndefined();
 });

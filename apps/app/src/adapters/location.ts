@@ -3,11 +3,14 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
+  type LocationObject,
 } from 'expo-location';
 
 const FIX_TIMEOUT_MS = 12_000;
+const MAX_CACHED_FIX_AGE_MS = 10 * 60_000;
 
 /** Stands for an accuracy that the system did not report; too coarse for a check-in. */
 const UNKNOWN_ACCURACY_M = 5000;
@@ -19,9 +22,15 @@ export type LocationFailure = 'denied' | 'servicesOff' | 'noFix';
 export type LocationAdapter = {
   /** Never shows a prompt. */
   hasPermission(): Promise<boolean>;
+  /** Returns the system's recent fix at once, if it has one. Never shows a prompt. */
+  getCachedPosition(): Promise<Position | undefined>;
   /** Asks for permission if necessary and takes a fresh fix. */
   getPosition(): Promise<Position | LocationFailure>;
 };
+
+function convertToPosition({ coords }: LocationObject): Position {
+  return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M };
+}
 
 function getFix(): Promise<Position | 'noFix'> {
   return new Promise((resolve) => {
@@ -29,12 +38,7 @@ function getFix(): Promise<Position | 'noFix'> {
     const timer = setTimeout(() => resolve('noFix'), FIX_TIMEOUT_MS);
     void getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false })
       .then(
-        ({ coords }) =>
-          resolve({
-            lat: coords.latitude,
-            lng: coords.longitude,
-            accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M,
-          }),
+        (location) => resolve(convertToPosition(location)),
         () => resolve('noFix'),
       )
       .finally(() => clearTimeout(timer));
@@ -43,6 +47,11 @@ function getFix(): Promise<Position | 'noFix'> {
 
 export const deviceLocation: LocationAdapter = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
+  async getCachedPosition() {
+    // Rejects without permission.
+    const location = await getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS }).catch(() => null);
+    return location ? convertToPosition(location) : undefined;
+  },
   async getPosition() {
     // iOS reports the permission as denied while location services are off, so services are checked first.
     if (!(await hasServicesEnabledAsync())) return 'servicesOff';

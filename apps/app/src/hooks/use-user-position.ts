@@ -30,6 +30,9 @@ export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): Us
 
   async function requestPosition(): Promise<Position | LocationFailure> {
     isPromptDue.current = false;
+    // A fresh fix can take many seconds indoors.
+    const cachedPosition = await location.getCachedPosition();
+    if (cachedPosition) setState((previous) => (previous.position ? previous : { position: cachedPosition }));
     const result = await location.getPosition();
     setState((previous) => applyResult(previous, result));
     return result;

@@ -16,9 +16,10 @@ const STATION = {
   lng: 139.71,
 };
 
-async function renderHalls({ locationResult = FAKE_POSITION, handlers } = {}) {
+async function renderHalls({ locationResult = FAKE_POSITION, cachedPosition, handlers } = {}) {
   const adapters = createFakeAdapters();
   adapters.location.getPosition.mockResolvedValue(locationResult);
+  adapters.location.getCachedPosition.mockResolvedValue(cachedPosition);
   const api = {
     'GET /halls/nearby': mockListHandler(NEAR_HALL, FAR_HALL),
     'GET /halls/markers': mockListHandler(NEAR_HALL, FAR_HALL, OSAKA_HALL),
@@ -157,4 +158,9 @@ it('keeps the list when the map fails', async () => {
   await callMapHandler('onError');
   expect(screen.getByText("The map can't be shown")).toBeOnTheScreen();
   expect(screen.getByText('Hall near')).toBeOnTheScreen();
+});
+
+it('lists halls near the cached position while a fresh fix is pending', async () => {
+  await renderHalls({ locationResult: new Promise(() => {}), cachedPosition: FAKE_POSITION });
+  expect(screen.getByText(NEAR_HALL.name)).toBeOnTheScreen();
 });
