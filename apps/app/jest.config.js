@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^axios$': require.resolve('axios') },
   // Components run through React Compiler, as they do on the phone.

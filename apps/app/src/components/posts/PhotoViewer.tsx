@@ -1,15 +1,18 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Modal, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery } from 'react-native-zoom-toolkit';
 import { IconButton, Text } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
 
 const MAX_ZOOM_SCALE = 4;
 
 type PhotoViewerProps = { sources: ImageSource[]; initialIndex: number; onClose: () => void };
 
-/** Open while mounted. Swiping changes the photo. */
+/** Open while mounted. A swipe changes the photo; a pinch or a double tap zooms it. */
 export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -24,28 +27,20 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View className="flex-1 bg-scrim">
-        <FlatList
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
+      {/* On Android, a Modal is a separate window and needs its own gesture root. */}
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.scrim }}>
+        <Gallery
           data={sources}
-          initialScrollIndex={initialIndex}
-          getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
-          onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
-          renderItem={({ item, index }) => (
-            <ScrollView
-              maximumZoomScale={MAX_ZOOM_SCALE}
-              showsVerticalScrollIndicator={false}
-              style={{ width }}
-            >
-              <Image
-                source={item}
-                alt={t('feed.photo', { number: index + 1 })}
-                contentFit="contain"
-                style={{ width, height }}
-              />
-            </ScrollView>
+          initialIndex={initialIndex}
+          maxScale={MAX_ZOOM_SCALE}
+          onIndexChange={setCurrentIndex}
+          renderItem={(source, index) => (
+            <Image
+              source={source}
+              alt={t('feed.photo', { number: index + 1 })}
+              contentFit="contain"
+              style={{ width, height }}
+            />
           )}
         />
         <View
@@ -63,7 +58,7 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
             className="bg-surfaceRaised/80"
           />
         </View>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
