@@ -1,18 +1,17 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
-import { useDevice } from '@/hooks/use-device';
 import { usePushMessages } from '@/hooks/use-push-messages';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
 import { PlaySessionListScreen } from '@/screens/estimate/PlaySessionListScreen';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { HallsScreen } from '@/screens/halls/HallsScreen';
-import type { Device } from '@/stores/device';
+import { getDevice, type Device } from '@/stores/device';
 import { MoreStack, type MoreStackParams } from './MoreStack';
 
 export type HomeTabParams = {
@@ -62,7 +61,8 @@ export function HomeTabs(
   _props: StaticScreenProps<NavigatorScreenParams<HomeTabParams> | undefined>,
 ): ReactElement {
   const { t } = useTranslation();
-  const { startTab } = useDevice();
+  const [{ startTab }] = useState(getDevice);
+  const [moreTabParams, setMoreTabParams] = useState(startTab === 'guide' ? GUIDE_START_PARAMS : undefined);
   const insets = useSafeAreaInsets();
 
   // The tabs stay mounted beneath every other screen.
@@ -104,7 +104,9 @@ export function HomeTabs(
         name="More"
         component={MoreStack}
         options={createTabOptions(t('tabs.more'), 'ellipsis-horizontal-circle')}
-        initialParams={startTab === 'guide' ? GUIDE_START_PARAMS : undefined}
+        initialParams={moreTabParams}
+        // The router applies initialParams on every press of the tab, which would reopen the guide.
+        listeners={{ blur: () => setMoreTabParams(undefined) }}
       />
     </Tab.Navigator>
   );

@@ -4,10 +4,12 @@ import { z } from 'zod';
 import { getDeviceLanguage } from '@/i18n/languages';
 import { RecordCollection } from './storage/record-collection';
 
+export const START_TABS = ['estimate', 'feed', 'halls', 'guide'] as const;
+
 const deviceSchema = z.object({
   id: z.string(),
   onboarded: z.boolean(),
-  startTab: z.enum(['estimate', 'feed', 'halls', 'guide']),
+  startTab: z.enum(START_TABS),
   uiLanguage: z.enum(LANGUAGES),
   trackingAllowed: z.boolean(),
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../render-app';
+import { getDevice } from '@/stores/device';
+import { ONBOARDED_DEVICE, pressButton, renderApp } from '../render-app';
 
 it('reports unreadable records', async () => {
   await AsyncStorage.setItem('guest/play-sessions/corrupt', '{');
@@ -16,4 +17,17 @@ it('recovers through the error boundary when storage fails to load once', async 
 
   await pressButton('Try again');
   expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it('does not reopen the start guide on a later press of the More tab', async () => {
+  await renderApp({ records: { 'device/preferences': [{ ...ONBOARDED_DEVICE, startTab: 'guide' }] } });
+  for (const buttonName of ['Back', 'Estimate', 'More']) await pressButton(buttonName);
+  expect(screen.getByRole('button', { name: /Start screen/ })).toBeOnTheScreen();
+});
+
+it('changes the start screen from More', async () => {
+  await renderApp({ path: 'more' });
+  await pressButton(/Start screen/);
+  await pressButton('Halls', 'radio');
+  expect(getDevice().startTab).toBe('halls');
 });

@@ -139,4 +139,12 @@ export const more = {
     ko: '메일 앱을 열 수 없습니다. 주소를 복사하세요.',
     es: 'No se pudo abrir el correo. Copia la dirección.',
   },
+  startTab: {
+    ja: '起動時の画面',
+    en: 'Start screen',
+    'zh-Hans': '启动页面',
+    'zh-Hant': '啟動畫面',
+    ko: '시작 화면',
+    es: 'Pantalla de inicio',
+  },
 } satisfies MessageCatalog;

@@ -6,6 +6,7 @@ import { AccountCard } from '@/components/account/AccountCard';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { ContactSheet } from '@/components/settings/ContactSheet';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
+import { StartTabRow } from '@/components/settings/StartTabRow';
 import { ListRow, ListSection, Screen, ScreenScrollView, TabHeader, Text } from '@/components/ui';
 import { APP_NAME, APP_VERSION } from '@/constants/brand';
 import { useAccount } from '@/hooks/use-account';
@@ -83,6 +84,7 @@ export function MoreScreen(): ReactElement {
             description={NATIVE_LANGUAGE_NAMES[language]}
             onPress={() => setOpenSheet('language')}
           />
+          <StartTabRow />
           <LegalLinks />
           <ListRow
             icon="mail"
