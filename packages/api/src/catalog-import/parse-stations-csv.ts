@@ -3,6 +3,7 @@ import { prefectureSchema } from '../halls/halls.schemas.ts';
 import { normalizeStationName } from '../halls/normalize-station-name.ts';
 import type { StationRecord } from '../halls/stations.repository.ts';
 import { countCellSchema, latitudeCellSchema, longitudeCellSchema } from './cell.schemas.ts';
+import { getHangulSpellings } from './hangul-spellings.ts';
 import type { ImportFile } from './import-file.ts';
 import { parseTable } from './parse-table.ts';
 
@@ -27,6 +28,10 @@ export function parseStationsCsv(file: ImportFile): StationRecord[] {
     lat: row.lat,
     lng: row.lng,
     lineCount: row.line_count,
-    searchNames: [row.name, ...(row.aliases?.split(';') ?? [])].map(normalizeStationName),
+    searchNames: [
+      row.name,
+      ...(row.aliases?.split(';') ?? []),
+      ...(row.name_latin ? getHangulSpellings(row.name_latin) : []),
+    ].map(normalizeStationName),
   }));
 }

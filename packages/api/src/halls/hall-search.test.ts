@@ -130,6 +130,8 @@ describe('GET /stations', () => {
     ['Shimbashi', '新橋'],
     ['shinbashi', '新橋'],
     ['kashiwa', '柏'],
+    ['하카타역', '博多'],
+    ['텐진', '天神'],
   ])('ranks first for %j the station %s', async (q, expectedName) => {
     expect((await app.http.get('/stations').query({ q })).body.items[0].name).toBe(expectedName);
   });
