@@ -2,7 +2,17 @@ import { isValidEmail, normalizeEmail } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BrandMark, Button, Card, ScreenFooter, ScreenScrollView, Text, TextField } from '@/components/ui';
+import { LegalLinks } from '@/components/legal/LegalLinks';
+import {
+  BrandMark,
+  Button,
+  Card,
+  ListSection,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useCodeRequest } from '@/hooks/use-sign-in';
 import { FactRow } from './FactRow';
@@ -59,7 +69,13 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         <Text variant="caption" color="textTertiary" className="text-center">
           {t('account.emailFootnote')}
         </Text>
+        <ListSection>
+          <LegalLinks />
+        </ListSection>
       </ScreenScrollView>
+      <Text variant="caption" color="textSecondary" className="px-4 pt-2 text-center">
+        {t('account.ageBody')}
+      </Text>
       <ScreenFooter>
         <Button
           label={t('account.sendCode')}
