@@ -5,7 +5,12 @@ import { PlaySessionSetupScreen } from '@/screens/estimate/PlaySessionSetupScree
 
 export const estimateRoutes = {
   PlaySessionSetup: { screen: PlaySessionSetupScreen, linking: 'sessions/new' },
-  PlaySession: { screen: PlaySessionScreen, linking: 'sessions/:sessionId' },
+  PlaySession: {
+    screen: PlaySessionScreen,
+    linking: 'sessions/:sessionId',
+    // From iOS 26, a thumb that slides on a counter would start the back gesture.
+    options: { fullScreenGestureEnabled: false },
+  },
   PlaySessionEdit: { screen: PlaySessionEditScreen, linking: 'sessions/:sessionId/edit' },
   EstimateResult: { screen: EstimateResultScreen, linking: 'estimates/:estimateId' },
 };
