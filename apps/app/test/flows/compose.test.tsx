@@ -164,3 +164,10 @@ it("posts a session's result from its menu", async () => {
     playReport: { ...counts, isCountsOnly: true },
   });
 });
+
+it('says that a draft with only photos needs text', async () => {
+  await renderCompose();
+  await writePost(1);
+  await typeText('Your post', '');
+  expect(screen.getByText('Add a few words to publish')).toBeOnTheScreen();
+});

@@ -8,7 +8,7 @@ import { Button, Chip, ScreenFooter, ScreenScrollView, SectionTitle, Text, TextF
 import { useDraftPhotos } from '@/hooks/use-draft-photos';
 import { useEditedDraft, type DraftSource } from '@/hooks/use-drafts';
 import { usePublishDraft } from '@/hooks/use-publish-draft';
-import { saveDraft, type Draft } from '@/stores/drafts';
+import { hasDraftContent, saveDraft, type Draft } from '@/stores/drafts';
 import { DraftAttachmentFields } from './DraftAttachmentFields';
 import { DraftPhotoStrip } from './DraftPhotoStrip';
 import { PublishStatus } from './PublishStatus';
@@ -74,6 +74,11 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
         </View>
       </ScreenScrollView>
       <View aria-live="polite" className="px-4">
+        {length === 0 && hasDraftContent(draft) && (
+          <Text variant="caption" color="textSecondary" className="py-1 text-center">
+            {t('compose.textRequired')}
+          </Text>
+        )}
         <PublishStatus
           uploadProgress={isPublishing && draft.photosLocal.length > 0 ? uploadProgress : undefined}
           error={error}

@@ -219,4 +219,12 @@ export const compose = {
     ko: '이 임시 글을 삭제할까요?',
     es: '¿Eliminar el borrador?',
   },
+  textRequired: {
+    ja: 'ひとこと書くと投稿できます',
+    en: 'Add a few words to publish',
+    'zh-Hans': '写几句话即可发布',
+    'zh-Hant': '寫幾句話即可發佈',
+    ko: '한마디를 적으면 게시할 수 있습니다',
+    es: 'Escribe unas palabras para publicar',
+  },
 } satisfies MessageCatalog;
