@@ -13,8 +13,8 @@ export function CalendarCard({ yearMonth, today, days }: CalendarCardProps): Rea
   const [openDay, setOpenDay] = useState<BalanceGroup>();
   const daysByDate = new Map(days.map((day) => [day.key, day]));
   return (
-    <Card className="px-1.5 pb-2 pt-4">
-      <View className="flex-row flex-wrap items-center justify-between px-2.5">
+    <Card className="w-full min-w-[318px] self-center px-1 pb-2 pt-4">
+      <View className="flex-row flex-wrap items-center justify-between px-3">
         <Text role="heading" variant="label">
           {t('balance.calendar')}
         </Text>

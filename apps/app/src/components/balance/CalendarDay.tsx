@@ -32,7 +32,7 @@ export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayP
       onPress={() => onPress()}
       className={clsx(
         'min-h-12 items-center gap-0.5 rounded-lg border py-1 active:opacity-60',
-        isToday ? 'border-secondary' : 'border-transparent',
+        isToday ? 'border-secondary' : 'border-surface',
       )}
       style={{ backgroundColor: getTranslucentColor(color, hasSessions ? 0.14 : 0) }}
     >

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLanguage } from '@/hooks/use-language';
@@ -6,12 +7,12 @@ import { Text } from './Text';
 
 type MonthGridProps = { yearMonth: string; renderDay: (date: string) => ReactElement; className?: string };
 
-/** The days of `yearMonth` (YYYY-MM) under their weekdays. */
+/** The days of `yearMonth` (YYYY-MM) under their weekdays. Each is at least 44 wide, at the gutter's expense. */
 export function MonthGrid({ yearMonth, renderDay, className }: MonthGridProps): ReactElement {
   const language = useLanguage();
   const weeks = getCalendarWeeks(yearMonth, language);
   return (
-    <View className={className}>
+    <View className={clsx('w-full min-w-[308px] self-center', className)}>
       <View aria-hidden className="flex-row pb-1">
         {weeks[0].map((date) => (
           <Text key={date} variant="labelTiny" color="textTertiary" className="flex-1 text-center">
@@ -22,7 +23,7 @@ export function MonthGrid({ yearMonth, renderDay, className }: MonthGridProps): 
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">
           {week.map((date) => (
-            <View key={date} className="flex-1 p-px">
+            <View key={date} className="flex-1">
               {date.startsWith(yearMonth) && renderDay(date)}
             </View>
           ))}
