@@ -14,8 +14,6 @@ import type { MessageKey } from '@/i18n/i18n';
 import { showToast } from '@/utils/toast';
 import { useErrorToast } from './use-error-toast';
 
-const SHEET_CLOSE_DELAY_MS = 100;
-
 type ContentActions = {
   reportContent: (reason: ReportReason) => void;
   blockAuthor: () => void;
@@ -39,8 +37,7 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
     onError: showError,
     onSuccess: (_, { successKey }) => {
       onSuccess();
-      // Deferred until the sheet has closed: a toast shown earlier would close with it.
-      setTimeout(() => showToast('success', t(successKey)), SHEET_CLOSE_DELAY_MS);
+      showToast('success', t(successKey));
     },
   });
 

@@ -13,7 +13,7 @@ export function showToast(type: ToastType, message: string, onPress?: () => void
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** A toast goes to the topmost host. When that host closes before the toast could be read, the next one shows it. */
-export function restoreUnreadToast(): void {
+/** Shows an unread toast again in the topmost host, which changes when a sheet opens or closes. */
+export function moveUnreadToast(): void {
   if (latestToast && Date.now() - latestToast.shownAtMs < MIN_READING_TIME_MS) Toast.show(latestToast.params);
 }

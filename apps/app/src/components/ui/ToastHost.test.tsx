@@ -19,3 +19,10 @@ it("keeps a toast that was shown just before its sheet's host closed", () => {
   screen.rerender(<Hosts hasSheet={false} />);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
+
+it('repeats a toast in the host of a sheet that opens just after it', () => {
+  render(<Hosts hasSheet={false} />);
+  act(() => showToast('success', 'Mission complete'));
+  screen.rerender(<Hosts hasSheet />);
+  expect(screen.getAllByText('Mission complete')).toHaveLength(2);
+});

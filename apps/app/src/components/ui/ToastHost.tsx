@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { restoreUnreadToast, type ToastType } from '@/utils/toast';
+import { moveUnreadToast, type ToastType } from '@/utils/toast';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -43,6 +43,9 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, in
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  useEffect(() => restoreUnreadToast, []);
+  useEffect(() => {
+    moveUnreadToast();
+    return moveUnreadToast;
+  }, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }
