@@ -8,5 +8,8 @@ export function usePeriodLabel(): (period: Period) => string {
   const { t } = useTranslation();
   const language = useLanguage();
   return ({ unit, yearMonth }) =>
-    t(`balance.${unit}Title`, { year: yearMonth.slice(0, 4), month: formatMonthName(yearMonth, language) });
+    t(unit === 'month' ? 'common.monthTitle' : `balance.${unit}Title`, {
+      year: yearMonth.slice(0, 4),
+      month: formatMonthName(yearMonth, language),
+    });
 }

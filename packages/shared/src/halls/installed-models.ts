@@ -1,7 +1,7 @@
 import type { MachineModel } from '../catalog/machine-model.ts';
 import { createModelMatcher, normalizeModelName } from '../hall-statistics/match-model-name.ts';
 
-type ModelUnits = { modelId: string | null; modelName: string; units: number | null };
+export type ModelUnits = { modelId: string | null; modelName: string; units: number | null };
 
 /**
  * Links each entry to the catalogue by id or name, and merges the spellings of one model, adding their units.

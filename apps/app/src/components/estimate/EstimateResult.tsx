@@ -4,15 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReachJudgementCard } from '@/components/photo/ReachJudgementCard';
-import {
-  Card,
-  ImageExportFooter,
-  Notice,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-  Text,
-} from '@/components/ui';
+import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
+import { Card, Notice, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { useAiEstimate } from '@/hooks/use-ai-estimate';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';

@@ -2,7 +2,8 @@ import { analyzeHallRows, type ModelStatistics, type UnitStatistics } from '@rok
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnalysisSuggestionCard } from '@/components/hall-suggestions/AnalysisSuggestionCard';
-import { ChipTabs, ImageExportFooter, Screen, ScreenHeader } from '@/components/ui';
+import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
+import { ChipTabs, Screen, ScreenHeader } from '@/components/ui';
 import { useHallSummary } from '@/hooks/use-hall-summary';
 import { useLanguage } from '@/hooks/use-language';
 import { useModels } from '@/hooks/use-models';

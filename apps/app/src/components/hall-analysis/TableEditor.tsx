@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ChipTabs } from '@/components/ui';
+import { Card, ChipTabs, FormScrollView } from '@/components/ui';
 import type { HallTableInput } from '@/hooks/use-hall-table-input';
 import { formatNumber } from '@/utils/format-number';
 import type { SkippedLine } from '@/utils/hall-table/read-lines';
@@ -77,7 +77,7 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
         renderItem={renderItem}
         keyExtractor={(item) => ('reason' in item ? `line-${item.lineNumber}` : `unit-${item.unit}`)}
         ListHeaderComponent={listHeader}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={FormScrollView}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
       />

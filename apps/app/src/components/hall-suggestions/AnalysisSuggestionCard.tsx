@@ -1,12 +1,11 @@
 import { normalizeModelName, resolveInstalledModels } from '@rokuscope/shared';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createHallSuggestion, getHall } from '@/api/generated/client';
 import { Button, Card, IconBadge, Notice, Text } from '@/components/ui';
 import { useModels } from '@/hooks/use-models';
 import { useRequireMember } from '@/hooks/use-require-member';
+import { useSlotModelsSuggestion } from '@/hooks/use-slot-models-suggestion';
 import { formatNumber } from '@/utils/format-number';
 import { countUnitsByModelName, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { isPrivateHallId } from '@/utils/halls/hall-reference';
@@ -29,21 +28,7 @@ export function AnalysisSuggestionCard({
     namedEntries.map((entry) => ({ ...entry, modelId: null })),
     models,
   );
-
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: async () => {
-      // A table has only slots, and the suggestion replaces the whole list.
-      const pachinkoEntries = (await getHall(hallId)).installedModels.filter(({ modelId }) =>
-        models.some(({ id, kind }) => id === modelId && kind === 'pachinko'),
-      );
-      await createHallSuggestion({
-        kind: 'installedModels',
-        hallId,
-        installedModels: [...slotEntries, ...pachinkoEntries],
-        observedOn: date,
-      });
-    },
-  });
+  const { mutate, isPending, isSuccess, error } = useSlotModelsSuggestion(hallId, date);
 
   if (isPrivateHallId(hallId)) return <SuggestPrivateHallButton hallName={hallName} />;
   if (slotEntries.length === 0) return null;
@@ -76,7 +61,7 @@ export function AnalysisSuggestionCard({
         size="small"
         icon="paper-plane-outline"
         label={t('hallSuggestions.fromAnalysis')}
-        onPress={() => requireMember(mutate)}
+        onPress={() => requireMember(() => mutate(slotEntries))}
         isLoading={isPending}
       />
     </Card>

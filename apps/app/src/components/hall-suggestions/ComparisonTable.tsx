@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
-
-const NO_VALUE = '—';
+import { NO_VALUE } from '@/utils/format-number';
 const VALUE_CLASSES = 'min-w-[26%] max-w-[38%] text-right';
 
 export type ComparisonRow = {

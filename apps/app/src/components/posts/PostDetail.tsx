@@ -31,7 +31,7 @@ export function PostDetail({ post, isTranslated, onTranslate, onReply }: PostDet
         </View>
         <PostTagLabel tag={post.tag} />
       </View>
-      <Text selectable style={{ fontSize: 17, lineHeight: 26 }}>
+      <Text selectable variant="bodyLarge">
         {post.text}
       </Text>
       {isTranslated ? (

@@ -53,7 +53,7 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
           onPress={() => setYearMonth(shiftMonth(yearMonth, -1))}
         />
         <Text variant="label">
-          {t('balance.monthTitle', {
+          {t('common.monthTitle', {
             year: yearMonth.slice(0, 4),
             month: formatMonthName(yearMonth, language),
           })}

@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import type { PagedListState } from '@/hooks/use-paged-list';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
+import { RefreshControl } from './RefreshControl';
 
 type PagedListProps<Item> = {
   list: PagedListState<Item>;
@@ -58,15 +59,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={renderFooter()}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={list.isRefreshing}
-          onRefresh={list.refreshList}
-          tintColor={COLORS.primary}
-          colors={[COLORS.primary]}
-          progressBackgroundColor={COLORS.surfaceRaised}
-        />
-      }
+      refreshControl={<RefreshControl refreshing={list.isRefreshing} onRefresh={list.refreshList} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

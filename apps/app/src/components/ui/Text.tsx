@@ -10,6 +10,7 @@ const VARIANT_CLASSES = {
   label: 'font-sans text-base font-bold',
   labelSmall: 'font-sans text-sm font-bold',
   labelTiny: 'font-sans text-xs font-bold',
+  bodyLarge: 'font-sans text-lg',
   body: 'font-sans text-base',
   bodySmall: 'font-sans text-sm',
   caption: 'font-sans text-xs',

@@ -12,14 +12,6 @@ export const balance = {
   monthTab: { ja: '月', en: 'Month', 'zh-Hans': '月', 'zh-Hant': '月', ko: '월', es: 'Mes' },
   yearTab: { ja: '年', en: 'Year', 'zh-Hans': '年', 'zh-Hant': '年', ko: '연', es: 'Año' },
   allTab: { ja: '全期間', en: 'All time', 'zh-Hans': '全部', 'zh-Hant': '全部', ko: '전체', es: 'Todo' },
-  monthTitle: {
-    ja: '{{year}}年{{month}}',
-    en: '{{month}} {{year}}',
-    'zh-Hans': '{{year}}年{{month}}',
-    'zh-Hant': '{{year}}年{{month}}',
-    ko: '{{year}}년 {{month}}',
-    es: '{{month}} de {{year}}',
-  },
   yearTitle: {
     ja: '{{year}}年',
     en: '{{year}}',

@@ -111,7 +111,7 @@ export const calm = {
     en: 'Saved only on this device',
     'zh-Hans': '仅保存在本机',
     'zh-Hant': '只儲存在這部裝置',
-    ko: '이 기기에만 저장됩니다',
+    ko: '이 휴대폰에만 저장됩니다',
     es: 'Solo se guarda en este dispositivo',
   },
   clearTitle: {
@@ -127,7 +127,7 @@ export const calm = {
     en: 'All messages will be removed from this device. This cannot be undone.',
     'zh-Hans': '所有消息将从本机删除，且无法恢复。',
     'zh-Hant': '所有訊息將從這部裝置刪除，且無法復原。',
-    ko: '모든 메시지가 이 기기에서 삭제되며 되돌릴 수 없습니다.',
+    ko: '모든 메시지가 이 휴대폰에서 삭제되며 되돌릴 수 없습니다.',
     es: 'Se borrarán todos los mensajes de este dispositivo. No se puede deshacer.',
   },
   breathe: {

@@ -118,7 +118,7 @@ export const common = {
     en: 'Your saved records are still on this device.',
     'zh-Hans': '已保存的记录仍在本机上。',
     'zh-Hant': '已儲存的紀錄仍在這部裝置上。',
-    ko: '저장된 기록은 기기에 남아 있습니다.',
+    ko: '저장된 기록은 휴대폰에 남아 있습니다.',
     es: 'Tus registros guardados siguen en este dispositivo.',
   },
   writeFailedTitle: {
@@ -126,7 +126,7 @@ export const common = {
     en: 'Could not save to this device',
     'zh-Hans': '无法保存到本机',
     'zh-Hant': '無法儲存到裝置',
-    ko: '기기에 저장하지 못했습니다',
+    ko: '휴대폰에 저장하지 못했습니다',
     es: 'No se pudo guardar en el dispositivo',
   },
   writeFailedBody: {
@@ -186,6 +186,14 @@ export const common = {
     es: 'El límite es de {{max}} caracteres (ahora {{length}})',
   },
   date: { ja: '日付', en: 'Date', 'zh-Hans': '日期', 'zh-Hant': '日期', ko: '날짜', es: 'Fecha' },
+  monthTitle: {
+    ja: '{{year}}年{{month}}',
+    en: '{{month}} {{year}}',
+    'zh-Hans': '{{year}}年{{month}}',
+    'zh-Hant': '{{year}}年{{month}}',
+    ko: '{{year}}년 {{month}}',
+    es: '{{month}} de {{year}}',
+  },
   previousMonth: {
     ja: '前の月',
     en: 'Previous month',

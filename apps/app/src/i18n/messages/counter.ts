@@ -9,7 +9,7 @@ export const counter = {
     ko: '카운터',
     es: 'Contadores',
   },
-  hintsTab: { ja: '示唆', en: 'Hints', 'zh-Hans': '暗示', 'zh-Hant': '暗示', ko: '시사', es: 'Pistas' },
+  hintsTab: { ja: '示唆', en: 'Hints', 'zh-Hans': '暗示', 'zh-Hant': '暗示', ko: '설정 힌트', es: 'Pistas' },
   notesTab: { ja: 'メモ', en: 'Notes', 'zh-Hans': '备注', 'zh-Hant': '筆記', ko: '메모', es: 'Notas' },
   trendTab: { ja: '推移', en: 'Trend', 'zh-Hans': '走势', 'zh-Hant': '走勢', ko: '추이', es: 'Evolución' },
   totalGames: {
@@ -213,7 +213,7 @@ export const counter = {
     en: 'Select the hints you saw to rule out settings.',
     'zh-Hans': '选择出现过的暗示，即可排除不可能的设定。',
     'zh-Hant': '選擇出現過的暗示，就能排除不可能的設定。',
-    ko: '나온 시사를 선택하면 불가능한 설정을 제외합니다.',
+    ko: '나온 힌트를 선택하면 불가능한 설정을 제외합니다.',
     es: 'Marca las pistas que viste para descartar ajustes.',
   },
   hintSettings: {
@@ -229,7 +229,7 @@ export const counter = {
     en: 'Contradicts a selected hint',
     'zh-Hans': '与已选暗示矛盾',
     'zh-Hant': '與已選暗示矛盾',
-    ko: '선택한 시사와 모순됩니다',
+    ko: '선택한 힌트와 모순됩니다',
     es: 'Contradice una pista marcada',
   },
   noHintsTitle: {
@@ -237,7 +237,7 @@ export const counter = {
     en: 'No hints listed for this machine',
     'zh-Hans': '此机种暂无暗示资料',
     'zh-Hant': '這個機種尚無暗示資料',
-    ko: '이 기종에는 등록된 시사가 없습니다',
+    ko: '이 기종에는 등록된 힌트가 없습니다',
     es: 'No hay pistas para esta máquina',
   },
   noHintsBody: {

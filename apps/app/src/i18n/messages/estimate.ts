@@ -25,7 +25,14 @@ export const estimate = {
     ko: 'AI에게 묻기',
     es: 'Consultar IA',
   },
-  keep: { ja: 'キープ', en: 'Keep', 'zh-Hans': '守住', 'zh-Hant': '守住', ko: '킵', es: 'Conservar' },
+  keep: {
+    ja: 'キープ',
+    en: 'Keep',
+    'zh-Hans': '守住',
+    'zh-Hant': '守住',
+    ko: '고설정 기대',
+    es: 'Conservar',
+  },
   continue: { ja: '続行', en: 'Continue', 'zh-Hans': '继续', 'zh-Hant': '繼續', ko: '계속', es: 'Seguir' },
   quit: {
     ja: 'ヤメ推奨',
@@ -265,7 +272,7 @@ export const estimate = {
     en: 'The AI is working. This is the on-device estimate for now.',
     'zh-Hans': 'AI正在分析，目前显示本机计算的结果。',
     'zh-Hant': 'AI正在分析，目前顯示裝置計算的結果。',
-    ko: 'AI가 분석 중입니다. 지금은 기기에서 계산한 결과입니다.',
+    ko: 'AI가 분석 중입니다. 지금은 휴대폰에서 계산한 결과입니다.',
     es: 'La IA está analizando. Por ahora ves la estimación del dispositivo.',
   },
   deviceEstimate: {
@@ -273,7 +280,7 @@ export const estimate = {
     en: 'This is the on-device estimate',
     'zh-Hans': '这是本机计算的结果',
     'zh-Hant': '這是裝置計算的結果',
-    ko: '기기에서 계산한 결과입니다',
+    ko: '휴대폰에서 계산한 결과입니다',
     es: 'Estimación calculada en el dispositivo',
   },
   adjusted: {

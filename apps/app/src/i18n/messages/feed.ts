@@ -16,7 +16,7 @@ export const feed = {
     en: 'Setting hint',
     'zh-Hans': '设定暗示',
     'zh-Hant': '設定暗示',
-    ko: '설정 시사',
+    ko: '설정 힌트',
     es: 'Pistas',
   },
   newMachine: {

@@ -39,7 +39,7 @@ export const halls = {
     en: "If your hall isn't listed, type its name to add it just for you.",
     'zh-Hans': '如果店铺未收录，输入店名即可添加为自用。',
     'zh-Hant': '如果店家未收錄，輸入店名即可新增為自用。',
-    ko: '목록에 없는 매장은 이름을 입력해 나만의 매장으로 추가할 수 있어요.',
+    ko: '목록에 없는 매장은 이름을 입력해 나만의 매장으로 추가할 수 있습니다.',
     es: 'Si tu sala no aparece, escribe su nombre para añadirla solo para ti.',
   },
   listedOnlyHint: {
@@ -47,7 +47,7 @@ export const halls = {
     en: 'Choose from the halls in the directory.',
     'zh-Hans': '可从已收录的店铺中选择。',
     'zh-Hant': '可從已收錄的店家中選擇。',
-    ko: '등록된 매장 중에서 선택할 수 있어요.',
+    ko: '등록된 매장 중에서 선택할 수 있습니다.',
     es: 'Elige entre las salas del directorio.',
   },
   privateHall: {
@@ -103,16 +103,16 @@ export const halls = {
     en: 'No halls found',
     'zh-Hans': '没有找到店铺',
     'zh-Hant': '找不到店家',
-    ko: '매장을 찾지 못했어요',
+    ko: '매장을 찾지 못했습니다',
     es: 'No se encontraron salas',
   },
   noMatchBody: {
     ja: '名前の一部や市区町村でお試しください。まだ掲載されていないホールもあります。',
-    en: "Try part of the Japanese name or the city. Some halls aren't listed yet.",
-    'zh-Hans': '请试试日文店名的一部分或城市名。部分店铺尚未收录。',
-    'zh-Hant': '請試試日文店名的一部分或城市名。部分店家尚未收錄。',
-    ko: '일본어 이름의 일부나 지역명으로 검색해 보세요. 아직 등록되지 않은 매장도 있어요.',
-    es: 'Prueba con parte del nombre en japonés o la ciudad. Aún faltan algunas salas.',
+    en: "Try a station, such as Hakata, or part of the Japanese name. Some halls aren't listed yet.",
+    'zh-Hans': '请试试车站名（如 Hakata）或日文店名的一部分。部分店铺尚未收录。',
+    'zh-Hant': '請試試車站名（如 Hakata）或日文店名的一部分。部分店家尚未收錄。',
+    ko: '역 이름(예: 하카타)이나 일본어 매장명의 일부로 검색해 보세요. 아직 등록되지 않은 매장도 있습니다.',
+    es: 'Prueba con una estación, como Hakata, o parte del nombre en japonés. Aún faltan algunas salas.',
   },
   searchPlaceholder: {
     ja: 'ホール名・駅名で検索',
@@ -224,7 +224,7 @@ export const halls = {
     en: 'No favourites yet',
     'zh-Hans': '还没有收藏',
     'zh-Hant': '還沒有收藏',
-    ko: '아직 즐겨찾기가 없어요',
+    ko: '아직 즐겨찾기가 없습니다',
     es: 'Aún no tienes favoritas',
   },
   noFavoritesBody: {
@@ -232,7 +232,7 @@ export const halls = {
     en: "Tap the star on a hall's page to keep it here.",
     'zh-Hans': '在店铺页面点按星标，就会显示在这里。',
     'zh-Hant': '在店家頁面點按星號，就會顯示在這裡。',
-    ko: '매장 페이지에서 별을 누르면 여기에 표시돼요.',
+    ko: '매장 페이지에서 별을 누르면 여기에 표시됩니다.',
     es: 'Toca la estrella en la página de una sala para guardarla aquí.',
   },
   map: {
@@ -248,7 +248,7 @@ export const halls = {
     en: "The map can't be shown",
     'zh-Hans': '无法显示地图',
     'zh-Hant': '無法顯示地圖',
-    ko: '지도를 표시할 수 없어요',
+    ko: '지도를 표시할 수 없습니다',
     es: 'No se puede mostrar el mapa',
   },
   locate: {
@@ -280,7 +280,7 @@ export const halls = {
     en: 'Location access is off',
     'zh-Hans': '未允许使用位置信息',
     'zh-Hant': '未允許使用位置資訊',
-    ko: '위치 권한이 꺼져 있어요',
+    ko: '위치 권한이 꺼져 있습니다',
     es: 'Sin permiso de ubicación',
   },
   servicesOff: {
@@ -288,7 +288,7 @@ export const halls = {
     en: 'Location services are off',
     'zh-Hans': '定位服务已关闭',
     'zh-Hant': '定位服務已關閉',
-    ko: '위치 서비스가 꺼져 있어요',
+    ko: '위치 서비스가 꺼져 있습니다',
     es: 'La ubicación está desactivada',
   },
   noFix: {
@@ -296,7 +296,7 @@ export const halls = {
     en: "Can't find your location",
     'zh-Hans': '无法获取当前位置',
     'zh-Hant': '無法取得目前位置',
-    ko: '현재 위치를 찾을 수 없어요',
+    ko: '현재 위치를 찾을 수 없습니다',
     es: 'No encontramos tu ubicación',
   },
   fallbackBody: {
@@ -304,7 +304,7 @@ export const halls = {
     en: 'Search by prefecture, hall or station instead.',
     'zh-Hans': '可按都道府县、店名或车站名查找。',
     'zh-Hant': '可依都道府縣、店名或車站名尋找。',
-    ko: '지역, 매장명, 역 이름으로 찾을 수 있어요.',
+    ko: '지역, 매장명, 역 이름으로 찾을 수 있습니다.',
     es: 'Busca por prefectura, sala o estación.',
   },
   enableLocationBody: {
@@ -328,7 +328,7 @@ export const halls = {
     en: "No connection, so only halls you've seen before are shown.",
     'zh-Hans': '无法连接，仅显示之前浏览过的店铺。',
     'zh-Hant': '無法連線，僅顯示先前瀏覽過的店家。',
-    ko: '연결할 수 없어 이전에 본 매장만 표시해요.',
+    ko: '연결할 수 없어 이전에 본 매장만 표시합니다.',
     es: 'Sin conexión: solo se muestran las salas que ya viste.',
   },
   openUntil: {
@@ -408,7 +408,7 @@ export const halls = {
     en: "Couldn't open a map app",
     'zh-Hans': '无法打开地图应用',
     'zh-Hant': '無法開啟地圖 App',
-    ko: '지도 앱을 열 수 없어요',
+    ko: '지도 앱을 열 수 없습니다',
     es: 'No se pudo abrir una app de mapas',
   },
   analyzeData: {
@@ -456,7 +456,7 @@ export const halls = {
     en: "Installed machines aren't listed yet.",
     'zh-Hans': '尚未收录设置机种。',
     'zh-Hant': '尚未收錄設置機種。',
-    ko: '설치 기종이 아직 등록되지 않았어요.',
+    ko: '설치 기종이 아직 등록되지 않았습니다.',
     es: 'Aún no constan las máquinas instaladas.',
   },
   noFactsTitle: {
@@ -472,7 +472,7 @@ export const halls = {
     en: "This hall isn't listed",
     'zh-Hans': '该店铺未收录',
     'zh-Hant': '此店家未收錄',
-    ko: '등록되지 않은 매장이에요',
+    ko: '등록되지 않은 매장입니다',
     es: 'Esta sala no está en el directorio',
   },
   browseHalls: {
@@ -488,7 +488,7 @@ export const halls = {
     en: 'Choose a station to see the halls near it.',
     'zh-Hans': '选择车站即可查看附近的店铺。',
     'zh-Hant': '選擇車站即可查看附近的店家。',
-    ko: '역을 선택하면 근처 매장을 보여 드려요.',
+    ko: '역을 선택하면 근처 매장을 보여 드립니다.',
     es: 'Elige una estación para ver las salas cercanas.',
   },
   regionNorth: {
@@ -531,7 +531,7 @@ export const halls = {
     en: "The pin marks the district or the nearest station. Directions use the hall's name and address.",
     'zh-Hans': '图钉标示的是街区中心或最近的车站。路线将按店名和地址查找。',
     'zh-Hant': '圖釘標示的是街區中心或最近的車站。路線將依店名和地址搜尋。',
-    ko: '핀은 동네 중심이나 가까운 역을 가리켜요. 길찾기는 매장명과 주소로 검색해요.',
+    ko: '핀은 동네 중심이나 가까운 역을 가리킵니다. 길찾기는 매장명과 주소로 검색합니다.',
     es: 'El punto marca el barrio o la estación más cercana. La ruta usa el nombre y la dirección de la sala.',
   },
   filterByModel: {
@@ -579,7 +579,7 @@ export const halls = {
     en: 'No hall lists this machine yet. You can add it from a hall’s page.',
     'zh-Hans': '还没有店铺登记该机种，可以在店铺页面添加。',
     'zh-Hant': '還沒有店家登記該機種，可以在店家頁面新增。',
-    ko: '아직 이 기종의 설치 정보가 없어요. 매장 페이지에서 추가할 수 있어요.',
+    ko: '아직 이 기종의 설치 정보가 없습니다. 매장 페이지에서 추가할 수 있습니다.',
     es: 'Aún no figura en ninguna sala. Puedes añadirla desde la ficha de una sala.',
   },
   modelFilterHint: {
@@ -587,7 +587,7 @@ export const halls = {
     en: 'Only halls whose machines are listed can match.',
     'zh-Hans': '仅搜索已登记机种的店铺。',
     'zh-Hant': '只搜尋已登記機種的店家。',
-    ko: '설치 기종이 등록된 매장만 검색해요.',
+    ko: '설치 기종이 등록된 매장만 검색합니다.',
     es: 'Solo se buscan las salas con máquinas registradas.',
   },
   seeOnMap: {
@@ -603,7 +603,7 @@ export const halls = {
     en: "Only this hall's name and location are known. Check that it is still open before you go.",
     'zh-Hans': '目前只收录了店名和位置，出发前请确认是否仍在营业。',
     'zh-Hant': '目前只收錄了店名和位置，出發前請確認是否仍在營業。',
-    ko: '매장명과 위치만 등록되어 있어요. 방문 전에 영업 여부를 확인해 주세요.',
+    ko: '매장명과 위치만 등록되어 있습니다. 방문 전에 영업 여부를 확인해 주세요.',
     es: 'Solo conocemos su nombre y ubicación. Comprueba que sigue abierta antes de ir.',
   },
 } satisfies MessageCatalog;

@@ -30,7 +30,7 @@ export const legal = {
     en: 'Your sessions, estimates and hall analyses are stored only on this phone.',
     'zh-Hans': '实战记录、推测结果和店铺分析只保存在本机。',
     'zh-Hant': '實戰紀錄、推測結果和店家分析只儲存在本機。',
-    ko: '실전 기록, 판별 결과, 매장 분석은 이 기기에만 저장됩니다.',
+    ko: '실전 기록, 판별 결과, 매장 분석은 이 휴대폰에만 저장됩니다.',
     es: 'Tus sesiones, estimaciones y análisis de salas solo se guardan en este móvil.',
   },
   memberTitle: {
@@ -99,7 +99,7 @@ export const legal = {
       '你提供给AI的计数、备注、照片和消息会经由服务器发送给AI提供方，不含邮箱和昵称。聊天和翻译记录只保留在本机。被举报的AI回答会保存以供审核。',
     'zh-Hant':
       '你提供給AI的計數、備註、照片和訊息會經由伺服器傳送給AI供應商，不含電子郵件和暱稱。聊天和翻譯紀錄只保留在本機。被檢舉的AI回答會儲存以供審核。',
-    ko: 'AI에 전달한 카운트, 메모, 사진, 메시지는 서버를 거쳐 AI 제공업체로 전송됩니다. 이메일 주소와 이름은 보내지 않습니다. 채팅과 번역 기록은 이 기기에만 남습니다. 신고한 AI 답변은 검토를 위해 저장합니다.',
+    ko: 'AI에 전달한 카운트, 메모, 사진, 메시지는 서버를 거쳐 AI 제공업체로 전송됩니다. 이메일 주소와 이름은 보내지 않습니다. 채팅과 번역 기록은 이 휴대폰에만 남습니다. 신고한 AI 답변은 검토를 위해 저장합니다.',
     es: 'Los recuentos, notas, fotos y mensajes que das a la IA pasan por nuestro servidor al proveedor de IA, sin tu correo ni tu nombre. El historial de chat y traducción queda en este móvil. Las respuestas que denuncias se guardan para revisarlas.',
   },
   networkTitle: {

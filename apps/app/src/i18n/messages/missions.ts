@@ -14,7 +14,7 @@ export const missions = {
     en: 'No missions right now',
     'zh-Hans': '目前没有任务',
     'zh-Hant': '目前沒有任務',
-    ko: '진행 중인 미션이 없어요',
+    ko: '진행 중인 미션이 없습니다',
     es: 'Ahora no hay misiones',
   },
   emptyBody: {
@@ -22,7 +22,7 @@ export const missions = {
     en: 'New missions appear here when they start.',
     'zh-Hans': '新任务开始后会显示在这里。',
     'zh-Hant': '新任務開始後會顯示在這裡。',
-    ko: '새 미션이 시작되면 여기에 표시돼요.',
+    ko: '새 미션이 시작되면 여기에 표시됩니다.',
     es: 'Las nuevas misiones aparecerán aquí cuando empiecen.',
   },
   noSpending: {
@@ -30,7 +30,7 @@ export const missions = {
     en: 'No mission asks you to play or spend.',
     'zh-Hans': '无需游玩或消费。',
     'zh-Hant': '無需遊玩或消費。',
-    ko: '플레이하거나 돈을 쓸 필요는 없어요.',
+    ko: '플레이하거나 돈을 쓸 필요는 없습니다.',
     es: 'Ninguna misión exige jugar ni gastar.',
   },
   stockLeft: {
@@ -87,7 +87,7 @@ export const missions = {
     en: 'Every pack has been claimed. Your mission stays complete.',
     'zh-Hans': '卡包已全部发放，任务仍保持完成状态。',
     'zh-Hant': '卡包已全部發放，任務仍維持完成狀態。',
-    ko: '팩이 모두 소진됐어요. 미션은 달성 상태로 남아요.',
+    ko: '팩이 모두 소진되었습니다. 미션은 달성 상태로 남습니다.',
     es: 'Ya no quedan sobres. Tu misión sigue completada.',
   },
   checkIn: {
@@ -111,7 +111,7 @@ export const missions = {
     en: 'You are checked in',
     'zh-Hans': '签到成功',
     'zh-Hant': '打卡成功',
-    ko: '체크인했어요',
+    ko: '체크인했습니다',
     es: 'Check-in completado',
   },
   oncePerDay: {
@@ -119,7 +119,7 @@ export const missions = {
     en: 'One check-in per hall counts each day.',
     'zh-Hans': '每家店每天可签到一次。',
     'zh-Hant': '每家店每天可打卡一次。',
-    ko: '같은 매장에서는 하루에 한 번 체크인할 수 있어요.',
+    ko: '같은 매장에서는 하루에 한 번 체크인할 수 있습니다.',
     es: 'Cuenta un check-in por sala y día.',
   },
   distance: {
@@ -127,7 +127,7 @@ export const missions = {
     en: 'You are {{distance}} from {{hallName}}. Get within {{limit}} to check in.',
     'zh-Hans': '距离{{hallName}}还有{{distance}}。进入{{limit}}范围内即可签到。',
     'zh-Hant': '距離{{hallName}}還有{{distance}}。進入{{limit}}範圍內即可打卡。',
-    ko: '{{hallName}}까지 {{distance}} 남았어요. {{limit}} 이내에서 체크인할 수 있어요.',
+    ko: '{{hallName}}까지 {{distance}} 남았습니다. {{limit}} 이내에서 체크인할 수 있습니다.',
     es: 'Estás a {{distance}} de {{hallName}}. Acércate a {{limit}} para hacer check-in.',
   },
   distanceLabel: {
@@ -151,7 +151,7 @@ export const missions = {
     en: "This hall's position is approximate, so you may seem far away even when you are inside.",
     'zh-Hans': '这家店的位置为大致位置，即使在店内也可能被判定为距离太远。',
     'zh-Hant': '這家店的位置為大致位置，即使在店內也可能被判定為距離太遠。',
-    ko: '이 매장의 위치는 대략적이어서 안에 있어도 멀다고 판정될 수 있어요.',
+    ko: '이 매장의 위치는 대략적이어서 안에 있어도 멀다고 판정될 수 있습니다.',
     es: 'La posición de esta sala es aproximada: puedes aparecer lejos aunque estés dentro.',
   },
   accuracy: {
@@ -159,7 +159,7 @@ export const missions = {
     en: 'Your location is accurate to about {{accuracy}}. Check-in needs {{limit}} or better.',
     'zh-Hans': '当前误差约{{accuracy}}，签到需要误差在{{limit}}以内。',
     'zh-Hant': '目前誤差約{{accuracy}}，打卡需要誤差在{{limit}}以內。',
-    ko: '현재 오차는 약 {{accuracy}}예요. 체크인하려면 {{limit}} 이내여야 해요.',
+    ko: '현재 오차는 약 {{accuracy}}입니다. 체크인하려면 {{limit}} 이내여야 합니다.',
     es: 'Tu ubicación tiene un margen de {{accuracy}}. El check-in admite hasta {{limit}}.',
   },
   betterFix: {
@@ -183,7 +183,7 @@ export const missions = {
     en: "To check in, turn on location services in your phone's settings.",
     'zh-Hans': '如需签到，请在手机设置中打开定位服务。',
     'zh-Hant': '如需打卡，請在手機設定中開啟定位服務。',
-    ko: '체크인하려면 기기 설정에서 위치 서비스를 켜 주세요.',
+    ko: '체크인하려면 휴대폰 설정에서 위치 서비스를 켜 주세요.',
     es: 'Para hacer check-in, activa la ubicación en los ajustes del teléfono.',
   },
   pushMissionDone: {
@@ -199,7 +199,7 @@ export const missions = {
     en: 'Someone replied to your post',
     'zh-Hans': '有人回复了你的帖子',
     'zh-Hant': '有人回覆了你的貼文',
-    ko: '내 게시글에 답글이 달렸어요',
+    ko: '내 게시글에 답글이 달렸습니다',
     es: 'Han respondido a tu publicación',
   },
 } satisfies MessageCatalog;

@@ -86,7 +86,7 @@ export const modelDetails = {
     en: 'Setting hints',
     'zh-Hans': '设定暗示',
     'zh-Hant': '設定暗示',
-    ko: '설정 시사',
+    ko: '설정 힌트',
     es: 'Pistas del ajuste',
   },
   hintsNote: {
@@ -94,7 +94,7 @@ export const modelDetails = {
     en: 'Numbers are the settings still possible once it appears. Only the main hints are listed.',
     'zh-Hans': '数字是出现后仍有可能的设定。仅列出主要暗示。',
     'zh-Hant': '數字是出現後仍有可能的設定。僅列出主要暗示。',
-    ko: '숫자는 출현했을 때 남는 설정입니다. 주요 시사만 실었습니다.',
+    ko: '숫자는 출현했을 때 남는 설정입니다. 주요 힌트만 실었습니다.',
     es: 'Los números son los ajustes aún posibles si aparece. Solo figuran las pistas principales.',
   },
   analysis: {

@@ -39,7 +39,7 @@ export const onboarding = {
     en: 'Lotteries, hints and new machines',
     'zh-Hans': '抽签、暗示、新机的真实心得',
     'zh-Hant': '抽籤、暗示、新機的真實心得',
-    ko: '추첨·시사·신기종의 생생한 후기',
+    ko: '추첨·설정 힌트·신기종의 생생한 후기',
     es: 'Sorteos, pistas y máquinas nuevas',
   },
   hallsTitle: { ja: 'ホール', en: 'Halls', 'zh-Hans': '店铺', 'zh-Hant': '店家', ko: '매장', es: 'Salas' },

@@ -299,7 +299,7 @@ export const playSessions = {
     en: 'Banked medals used',
     'zh-Hans': '使用的存币（枚）',
     'zh-Hant': '使用的存幣（枚）',
-    ko: '사용한 저장 메달(매)',
+    ko: '사용한 적립 메달(매)',
     es: 'Fichas guardadas usadas',
   },
   slotPayout: {
@@ -315,7 +315,7 @@ export const playSessions = {
     en: 'Banked balls used',
     'zh-Hans': '使用的存珠（颗）',
     'zh-Hant': '使用的存珠（顆）',
-    ko: '사용한 저장 구슬(개)',
+    ko: '사용한 적립 구슬(개)',
     es: 'Bolas guardadas usadas',
   },
   pachinkoPayout: {

@@ -1,12 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { PackInventory } from '@/components/cards/PackInventory';
 import { SeriesPreview } from '@/components/cards/SeriesPreview';
 import { MissionList } from '@/components/missions/MissionList';
-import { QueryPlaceholder, Screen, ScreenScrollView, Skeleton, TabHeader } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import {
+  QueryPlaceholder,
+  RefreshControl,
+  Screen,
+  ScreenScrollView,
+  Skeleton,
+  TabHeader,
+} from '@/components/ui';
 import { refreshCardCollection, useCardCollection } from '@/hooks/use-card-collection';
 import { refreshMissions, useMissions } from '@/hooks/use-missions';
 
@@ -22,13 +27,7 @@ export function CardsScreen(): ReactElement {
     <Screen hasGlow>
       <TabHeader title={t('tabs.cards')} />
       <ScreenScrollView
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={refresh.mutate}
-            tintColor={COLORS.primary}
-          />
-        }
+        refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />}
       >
         {collection.data && missions.data ? (
           <>

@@ -1,8 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { SuggestionTopicSheet } from '@/components/hall-suggestions/SuggestionTopicSheet';
 import { ClosedHallNotice } from '@/components/halls/ClosedHallNotice';
 import { FavoriteButton } from '@/components/halls/FavoriteButton';
@@ -16,14 +14,15 @@ import { RecentPosts } from '@/components/posts/RecentPosts';
 import {
   EmptyState,
   ErrorState,
+  RefreshControl,
   Screen,
   ScreenFooter,
   ScreenHeader,
   ScreenScrollView,
   Skeleton,
 } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
 import { useHall } from '@/hooks/use-hall';
+import { useHallRefresh } from '@/hooks/use-hall-refresh';
 import { useSuggestionTopic } from '@/hooks/use-suggestion-topic';
 
 export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): ReactElement {
@@ -32,15 +31,7 @@ export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): Re
   const { hall, detail, isMissing, hasFailed, error, refetch } = useHall(route.params.hallId);
   const confirmationDates = detail?.confirmationDates;
   const { topic, openTopic, closeTopic } = useSuggestionTopic(route.params.hallId);
-  const queryClient = useQueryClient();
-  const refresh = useMutation({
-    mutationFn: () =>
-      queryClient.refetchQueries({
-        predicate: ({ queryHash, queryKey: [scope] }) =>
-          queryHash.includes(route.params.hallId) || scope === 'missions' || scope === 'checkins',
-        type: 'active',
-      }),
-  });
+  const refresh = useHallRefresh(route.params.hallId);
 
   function renderContent(): ReactElement {
     if (isMissing) {
@@ -66,13 +57,7 @@ export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): Re
     return (
       <>
         <ScreenScrollView
-          refreshControl={
-            <RefreshControl
-              refreshing={refresh.isPending}
-              onRefresh={refresh.mutate}
-              tintColor={COLORS.primary}
-            />
-          }
+          refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />}
         >
           <HallLocationCard
             hall={hall}

@@ -1,14 +1,9 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BrandMark, Button, PermissionSheet, ScreenFooter, Text, TopGlow } from '@/components/ui';
 import { APP_NAME } from '@/constants/brand';
 import { useImageExport } from '@/hooks/use-image-export';
-import { BrandMark } from './BrandMark';
-import { Button } from './Button';
-import { PermissionSheet } from './PermissionSheet';
-import { ScreenFooter } from './ScreenFooter';
-import { Text } from './Text';
-import { TopGlow } from './TopGlow';
 
 type ImageExportFooterProps = { title: string; children: ReactNode };
 
