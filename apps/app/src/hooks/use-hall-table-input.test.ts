@@ -13,3 +13,20 @@ it("does not give a second page the first page's model name", () => {
     { unit: 201, modelName: '' },
   ]);
 });
+
+function pastePages(...pages) {
+  const { result } = renderHook(useHallTableInput);
+  for (const page of pages) act(() => void result.current.addPage(`台番,機種,G数,差枚\n${page}`));
+  return result;
+}
+
+it("takes a repeated unit's figures from the later page", () => {
+  const result = pastePages('101,ジャグラー,5000,300', '101,ジャグラー,7000,-900');
+  expect(result.current.table.rows).toMatchObject([{ unit: 101, games: 7000, diff: -900 }]);
+});
+
+it('clears the earlier pages with the text', () => {
+  const result = pastePages('101,ジャグラー,5000,300', '201,ハナハナ,7000,-900');
+  act(() => result.current.clearPages());
+  expect(result.current.table.rows).toEqual([]);
+});

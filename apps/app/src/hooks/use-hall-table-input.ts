@@ -14,10 +14,13 @@ export type HallTableInput = {
   modelName: string;
   changeModelName: (modelName: string) => void;
   changeColumns: (columns: ColumnMapping) => void;
-  formRows: HallRow[];
+  /** The rows that are not in `text`: those of earlier pages and of the row form. */
+  addedRows: HallRow[];
   addFormRow: (row: HallRow) => void;
-  removeFormRow: (unit: number) => void;
-  /** The text and the form rows together. */
+  removeAddedRow: (unit: number) => void;
+  /** Removes every pasted page. */
+  clearPages: () => void;
+  /** The text and the added rows together. */
   table: HallTable;
   isEmpty: boolean;
 };
@@ -28,12 +31,16 @@ export function useHallTableInput(): HallTableInput {
   const [modelName, setModelName] = useState('');
   const [columns, setColumns] = useState<ColumnMapping>();
   const [formRows, setFormRows] = useState<HallRow[]>([]);
+  const [earlierPageRows, setEarlierPageRows] = useState<HallRow[]>([]);
   const parsedTable = parseHallTable(text, {
     columns,
     isModelName: (name) => matchModel(name) !== undefined,
   });
 
-  const table = amendHallTable(parsedTable, formRows, modelName.trim());
+  // A unit that is pasted or typed again takes its newest figures.
+  const currentUnits = new Set([...parsedTable.rows, ...formRows].map(({ unit }) => unit));
+  const addedRows = [...earlierPageRows.filter(({ unit }) => !currentUnits.has(unit)), ...formRows];
+  const table = amendHallTable(parsedTable, addedRows, modelName.trim());
 
   function changeText(nextText: string): void {
     // A corrected mapping outlives edits, but not a change of the first line, which means another table.
@@ -49,10 +56,21 @@ export function useHallTableInput(): HallTableInput {
       changeText(text.trim() === '' ? pageText : `${text}\n${pageText}`);
       return true;
     }
-    setFormRows(table.rows);
+    setEarlierPageRows(table.rows);
+    setFormRows([]);
     setModelName('');
     changeText(pageText);
     return true;
+  }
+
+  function removeAddedRow(unit: number): void {
+    setFormRows(formRows.filter((row) => row.unit !== unit));
+    setEarlierPageRows(earlierPageRows.filter((row) => row.unit !== unit));
+  }
+
+  function clearPages(): void {
+    setEarlierPageRows([]);
+    changeText('');
   }
 
   return {
@@ -62,10 +80,11 @@ export function useHallTableInput(): HallTableInput {
     modelName,
     changeModelName: setModelName,
     changeColumns: setColumns,
-    formRows,
+    addedRows,
     addFormRow: (row) => setFormRows([...formRows.filter(({ unit }) => unit !== row.unit), row]),
-    removeFormRow: (unit) => setFormRows(formRows.filter((row) => row.unit !== unit)),
+    removeAddedRow,
+    clearPages,
     table,
-    isEmpty: text.trim() === '' && formRows.length === 0,
+    isEmpty: text.trim() === '' && addedRows.length === 0,
   };
 }

@@ -36,8 +36,10 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
 
   function renderItem({ item }: { item: HallRow | SkippedLine }): ReactElement {
     if ('reason' in item) return <SkippedLineRow line={item} />;
-    const isFormRow = input.formRows.some(({ unit }) => unit === item.unit);
-    return <PreviewRow row={item} onRemove={isFormRow ? () => input.removeFormRow(item.unit) : undefined} />;
+    const isAddedRow = input.addedRows.some(({ unit }) => unit === item.unit);
+    return (
+      <PreviewRow row={item} onRemove={isAddedRow ? () => input.removeAddedRow(item.unit) : undefined} />
+    );
   }
 
   const listHeader = (
@@ -48,6 +50,7 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
           text={input.text}
           onChangeText={input.changeText}
           onAddPage={input.addPage}
+          onClear={input.clearPages}
           onAddRow={() => setIsFormOpen(true)}
         />
         <TableWarnings warnings={warnings} />
@@ -83,7 +86,7 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
       />
       {isFormOpen && (
         <RowFormSheet
-          previousRow={input.formRows.at(-1)}
+          previousRow={input.addedRows.at(-1)}
           onAdd={input.addFormRow}
           onClose={() => setIsFormOpen(false)}
         />

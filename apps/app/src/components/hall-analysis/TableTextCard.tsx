@@ -14,10 +14,17 @@ type TableTextCardProps = {
   text: string;
   onChangeText: (text: string) => void;
   onAddPage: (text: string) => boolean;
+  onClear: () => void;
   onAddRow: () => void;
 };
 
-export function TableTextCard({ text, onChangeText, onAddPage, onAddRow }: TableTextCardProps): ReactElement {
+export function TableTextCard({
+  text,
+  onChangeText,
+  onAddPage,
+  onClear,
+  onAddRow,
+}: TableTextCardProps): ReactElement {
   const { t } = useTranslation();
 
   /** Adds to what is there, because some sites have one page per model. */
@@ -38,12 +45,7 @@ export function TableTextCard({ text, onChangeText, onAddPage, onAddRow }: Table
               {t('hallAnalysis.lineCount', { lineCount: formatNumber(text.split('\n').length) })}
             </Text>
           </View>
-          <Button
-            variant="plain"
-            size="small"
-            label={t('hallAnalysis.clear')}
-            onPress={() => onChangeText('')}
-          />
+          <Button variant="plain" size="small" label={t('hallAnalysis.clear')} onPress={onClear} />
         </View>
       ) : (
         <TextField

@@ -2,10 +2,10 @@ import type { HallRow } from '@rokuscope/shared';
 import type { HallTable } from './parse-hall-table';
 import { getRowWarnings } from './warnings';
 
-/** Adds `formRows`, each replacing a parsed row of the same unit, and gives `modelName` to rows without a model. */
-export function amendHallTable(table: HallTable, formRows: HallRow[], modelName: string): HallTable {
-  const formUnits = new Set(formRows.map(({ unit }) => unit));
-  const rows = [...formRows, ...table.rows.filter(({ unit }) => !formUnits.has(unit))].map((row) =>
+/** Adds `addedRows`, each replacing a parsed row of the same unit, and gives `modelName` to rows without a model. */
+export function amendHallTable(table: HallTable, addedRows: HallRow[], modelName: string): HallTable {
+  const addedUnits = new Set(addedRows.map(({ unit }) => unit));
+  const rows = [...addedRows, ...table.rows.filter(({ unit }) => !addedUnits.has(unit))].map((row) =>
     row.modelName === '' ? { ...row, modelName } : row,
   );
   const staleCodes = getRowWarnings(table.rows).map(({ code }) => code);
