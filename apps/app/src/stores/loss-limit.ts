@@ -39,7 +39,11 @@ export function findBreakOffer(session: PlaySession): BreakOffer | undefined {
   if (!limit || (session.status === 'ended' && date !== getTokyoDate(new Date()))) return undefined;
 
   const { limitYen, lastDismissal } = limit;
-  const lossYen = calculateDailyLoss(playSessionCollection.getAll(), date);
+  // On a conflict copy, the player's current amounts count in place of its origin's.
+  const otherSessions = playSessionCollection
+    .getAll()
+    .filter(({ id }) => id !== session.id && id !== session.conflictOriginId);
+  const lossYen = calculateDailyLoss([...otherSessions, { ...session, conflictOriginId: undefined }], date);
   const isDismissed =
     lastDismissal?.date === date && lossYen <= lastDismissal.lossYen && session.startedAt <= lastDismissal.at;
   return lossYen >= limitYen && !isDismissed ? { date, lossYen, limitYen } : undefined;

@@ -61,6 +61,14 @@ it('offers a break when two machines together reach the limit', async () => {
   expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
 });
 
+it('counts an open conflict copy in place of its origin', async () => {
+  await renderWithLimit({ investment: 11_000, conflictOriginId: 'origin' }, [
+    { id: 'origin', investment: 4000 },
+    { investment: 1000 },
+  ]);
+  expect(screen.getByText('-¥12,000')).toBeOnTheScreen();
+});
+
 it('ignores a loss of the previous day in Asia/Tokyo', async () => {
   await renderWithLimit({ investment: 3000 }, [
     { startedAt: '2027-01-07T14:59:00.000Z', investment: 50_000 },

@@ -50,12 +50,12 @@ export const syncConflicts = {
     es: 'Tu saldo usa esta versión',
   },
   notCounted: {
-    ja: '収支と負け上限には入りません',
-    en: 'Not in your balance or loss limit',
-    'zh-Hans': '不计入收支和亏损上限',
-    'zh-Hant': '不計入收支與虧損上限',
-    ko: '수지와 손실 한도에 반영되지 않습니다',
-    es: 'No cuenta en el saldo ni en el límite de pérdidas',
+    ja: '収支には入りません',
+    en: 'Not in your balance',
+    'zh-Hans': '不计入收支',
+    'zh-Hant': '不計入收支',
+    ko: '수지에 반영되지 않습니다',
+    es: 'No cuenta en el saldo',
   },
   choose: { ja: '選ぶ', en: 'Choose', 'zh-Hans': '选择', 'zh-Hant': '選擇', ko: '선택', es: 'Elegir' },
   title: {
