@@ -18,20 +18,28 @@ const DEFAULT_TERMS: Record<MachineKind, HallTerms> = {
 export const hallTermsCollection = new RecordCollection({
   name: 'hall-terms',
   scope: 'owner',
-  schema: hallTermsSchema.extend({ id: z.string() }),
+  schema: hallTermsSchema.extend({ id: z.string(), savedOn: z.iso.date().optional() }),
 });
 
 function getRecordId({ hallId, machineKind }: HallTermsKey): string {
   return `${hallId ?? 'no-hall'}:${machineKind}`;
 }
 
-/** Returns the rates and tendency last used at a hall, or `fallback` on a first visit. */
+/** Returns the rates and tendency last used at a hall, or `fallback` on a first visit. An event day lasts one day. */
 export function getHallTerms(key: HallTermsKey, fallback = DEFAULT_TERMS[key.machineKind]): HallTerms {
-  return hallTermsSchema.parse(hallTermsCollection.get(getRecordId(key)) ?? fallback);
+  const record = hallTermsCollection.get(getRecordId(key));
+  const terms = hallTermsSchema.parse(record ?? fallback);
+  const isEventOver = record?.hallTendency === 'high' && record.savedOn !== getTokyoDate(new Date());
+  return isEventOver ? { ...terms, hallTendency: fallback.hallTendency } : terms;
 }
 
 /** Ignores a session of an earlier day, whose terms may be out of date. */
 export function saveHallTerms(session: HallTermsKey & HallTerms & { startedAt?: string }): void {
-  if (session.startedAt && getTokyoDate(new Date(session.startedAt)) !== getTokyoDate(new Date())) return;
-  void hallTermsCollection.save({ id: getRecordId(session), ...hallTermsSchema.parse(session) });
+  const today = getTokyoDate(new Date());
+  if (session.startedAt && getTokyoDate(new Date(session.startedAt)) !== today) return;
+  void hallTermsCollection.save({
+    id: getRecordId(session),
+    savedOn: today,
+    ...hallTermsSchema.parse(session),
+  });
 }

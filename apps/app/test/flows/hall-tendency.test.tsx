@@ -46,6 +46,17 @@ it('loads the remembered tendency for a model that is not a Juggler', async () =
   expect(screen.getByText('Tight hall')).toBeOnTheScreen();
 });
 
+it.each([
+  ['2027-01-08', 'high'],
+  ['2027-01-07', 'uniform'],
+])('on 2027-01-08, turns an event day saved on %s into %s', async (savedOn, expected) => {
+  jest.setSystemTime(new Date('2027-01-08T18:00:00+09:00'));
+  const terms = { id: 'no-hall:slot', hallTendency: 'high', lendingRate: 50, exchangeRate: 5, savedOn };
+  await renderApp({ path: 'sessions/new?modelId=king-hanahana', records: { 'guest/hall-terms': [terms] } });
+  await pressButton('Start counting');
+  expect(playSessionCollection.getAll()).toMatchObject([{ hallTendency: expected }]);
+});
+
 it('fits a day once when a sync conflict left two analyses of it', async () => {
   const analyses = HALL_RECORDS['guest/hall-analyses'];
   await renderApp({
