@@ -48,6 +48,7 @@ export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayP
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
           className="tracking-tighter"
         >
           {formatThousands(balanceYen)}

@@ -61,8 +61,7 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
               role="button"
               aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
               onPress={() => setExpanded(!isExpanded)}
-              hitSlop={{ top: 24 }}
-              className="h-5 w-32 items-center self-center pt-2 active:opacity-60"
+              className="z-10 -my-3 h-11 w-14 items-center justify-center self-center active:opacity-60"
             >
               <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
             </Pressable>

@@ -37,14 +37,14 @@ export function ImageExportFooter({ title, children }: ImageExportFooterProps): 
           label={t('common.saveImage')}
           onPress={saveImage}
           isLoading={isSaving}
-          className="flex-1"
+          className="flex-1 self-stretch"
         />
         <Button
           icon="share-outline"
           label={t('common.share')}
           onPress={shareImage}
           isLoading={isSharing}
-          className="flex-1"
+          className="flex-1 self-stretch"
         />
       </ScreenFooter>
       {isPermissionDenied && (

@@ -19,7 +19,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <View className="flex-1 px-1">
+      <View className="flex-1 p-1">
         <Text role="heading" variant="heading" numberOfLines={1}>
           {title}
         </Text>

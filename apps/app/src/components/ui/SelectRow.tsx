@@ -11,7 +11,7 @@ export function SelectRow({ label, value, onPress }: SelectRowProps): ReactEleme
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
     >
       <Text variant="bodySmall" color="textSecondary" className="shrink">
         {label}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiReportQueue } from '@/components/ai/AiReportQueue';
@@ -14,6 +15,7 @@ const QUEUES = [
 
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user } = useAccount();
   const [queue, setQueue] = useState<(typeof QUEUES)[number]>(QUEUES[0]);
   return (
@@ -29,7 +31,11 @@ export function ModerationScreen(): ReactElement {
           <queue.Component />
         </>
       ) : (
-        <EmptyState icon="lock-closed" title={t('moderation.moderatorsOnly')} />
+        <EmptyState
+          icon="lock-closed"
+          title={t('moderation.moderatorsOnly')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
       )}
     </Screen>
   );
