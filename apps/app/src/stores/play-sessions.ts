@@ -28,11 +28,13 @@ export function findLatestSessionOfToday(): PlaySession | undefined {
   return latest && getSessionDate(latest) === getTokyoDate(new Date()) ? latest : undefined;
 }
 
-export function startPlaySession(setup: PlaySessionSetup, investmentMedals = 0): PlaySession {
+/** The player still holds `carriedMedals`, so they are both spent and paid out, and the balance starts at 0. */
+export function startPlaySession(setup: PlaySessionSetup, carriedMedals = 0): PlaySession {
   const session = {
     ...createPlaySession(randomUUID(), setup, new Date().toISOString()),
     ownerId: getAccountUser()?.id ?? null,
-    investmentMedals,
+    investmentMedals: carriedMedals,
+    payout: carriedMedals,
   };
   void playSessionCollection.save(session);
   return session;

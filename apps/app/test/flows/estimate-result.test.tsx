@@ -52,6 +52,11 @@ it('confirms the game count before sending pending taps', async () => {
   ]);
 });
 
+it('asks for the game count first when bonuses were tapped since its last entry', async () => {
+  await askAi(() => ANSWER, { startCounts: { games: 3000, big: 8, reg: 7 } });
+  expect(screen.getByLabelText('Total games')).toHaveDisplayValue('3000');
+});
+
 it('shows the on-device estimate with a retry after a timeout', async () => {
   await askAi(() => Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT)));
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();

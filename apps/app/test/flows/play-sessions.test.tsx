@@ -1,5 +1,5 @@
 import bundledModels from '@rokuscope/shared/data/models.json';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { playSessionCollection } from '@/stores/play-sessions';
 import { buildPlaySession } from '../play-sessions';
 import { pressButton, renderApp, typeText } from '../render-app';
@@ -84,14 +84,18 @@ it("offers today's hall for the next session", async () => {
   expect(screen.getByRole('button', { name: /Hall A/ })).toBeOnTheScreen();
 });
 
-it('carries the payout to the next machine as medals spent', async () => {
+it("carries the payout to the next machine without changing the day's balance", async () => {
   await renderSession({ payout: 600 });
   await pressButton('Menu');
   await pressButton('End session');
   await pressButton(/carry the payout/);
   await pressButton(/My Juggler V(?!I)/);
   await pressButton('Start counting');
-  expect(screen.getByText('-¥12,000')).toBeOnTheScreen();
+  expect(playSessionCollection.getAll().at(-1)).toMatchObject({
+    status: 'active',
+    investmentMedals: 600,
+    payout: 600,
+  });
 });
 
 it('moves a session to an earlier date', async () => {
@@ -108,6 +112,50 @@ it('keeps the typed setup when the machine is changed', async () => {
   await pressButton('Change');
   await pressButton(/Funky Juggler/);
   expect(screen.getByLabelText('Total games')).toHaveDisplayValue('1200');
+});
+
+it('refuses an exchange rate that pays more than the lending price', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await pressButton('200');
+  await pressButton('Start counting');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'This pays more than the lending price. Enter 20 or more',
+  );
+});
+
+it('shows the net medals of the typed amounts', async () => {
+  await renderSession({ investment: 10_000, lendingRate: 46, exchangeRate: 5.6 });
+  await pressButton(/¥10,000/);
+  await typeText('Medals paid out', '1000');
+  expect(screen.getByText('+540')).toBeOnTheScreen();
+});
+
+describe("changing a stored session's machine", () => {
+  async function changeMachine(name) {
+    await renderSession({ games: 3000, big: 12, reg: 10, koyaku: { grape: 500 } });
+    for (const buttonName of ['Menu', 'Edit session details', 'Change']) await pressButton(buttonName);
+    fireEvent.changeText(screen.getByRole('searchbox'), name);
+    await pressButton(new RegExp(`^${name}`));
+  }
+
+  it('keeps the counts that the new machine has', async () => {
+    await changeMachine('Funky Juggler');
+    await pressButton('Save');
+    expect(playSessionCollection.getAll()).toMatchObject([
+      { modelId: 'funky-juggler-2', reg: 10, koyaku: { grape: 500 } },
+    ]);
+  });
+
+  it('warns when the new machine lacks a counted koyaku', async () => {
+    await changeMachine('King Hanahana');
+    expect(screen.getByText(/Saving removes the counts/)).toBeOnTheScreen();
+  });
+
+  it('removes the koyaku that the new machine lacks', async () => {
+    await changeMachine('King Hanahana');
+    await pressButton('Save');
+    expect(playSessionCollection.getAll()[0].koyaku).toEqual({});
+  });
 });
 
 it('asks which totals apply when start counts are added after play', async () => {

@@ -15,6 +15,7 @@ export const snapshotSchema = bonusCountsSchema
     koyaku: countsByKeySchema,
     startCounts: bonusCountsSchema.optional(),
     koyakuGames: countsByKeySchema.optional(),
+    unobservedBig: countSchema.optional(),
     settingHintIds: z.array(catalogIdSchema).max(50).optional(),
     hallTendency: z.enum(HALL_TENDENCIES).optional(),
     settingDistribution: z.array(z.number().positive()).length(6).optional(),

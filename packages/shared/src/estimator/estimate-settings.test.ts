@@ -70,6 +70,19 @@ describe('trials', () => {
       expect.objectContaining({ counterKey: 'bigWatermelon', trials: 24 * 4 }),
     );
   });
+
+  it('leaves unobservedBig out of the trials in BIG', () => {
+    const snapshot = { ...base, koyaku: { bigWatermelon: 2 }, unobservedBig: 9 };
+    expect(estimateSettings(getModel('hanahana-houou-tensho'), snapshot).evidence).toContainEqual(
+      expect.objectContaining({ counterKey: 'bigWatermelon', trials: 24 * 3 }),
+    );
+  });
+
+  it('rejects an unobservedBig above the own BIG count', () => {
+    expect(() => estimateSettings(myJuggler, { ...base, unobservedBig: 13 })).toThrow(
+      'unobservedBig (13) exceeds own big (12)',
+    );
+  });
 });
 
 describe('omitted koyaku', () => {

@@ -14,6 +14,8 @@ export type PlaySessionSnapshot = BonusCounts & {
   startCounts?: BonusCounts;
   /** Games observed per counter key. Default: games - startCounts.games. */
   koyakuGames?: Record<string, number>;
+  /** The player's own BIGs before a counter with `trialsPerBig` was first counted. Default: 0. */
+  unobservedBig?: number;
   settingHintIds?: string[];
   /** Default: 'uniform'. */
   hallTendency?: HallTendency;
@@ -40,7 +42,8 @@ export function getOwnCounterCount(snapshot: PlaySessionSnapshot, counter: Count
 /** Returns the number of games over which `counter` was counted. */
 export function getTrials(snapshot: PlaySessionSnapshot, counter: Counter): number {
   if (counter.role !== 'koyaku') return snapshot.games;
-  if (counter.trialsPerBig !== undefined) return counter.trialsPerBig * getOwnCount(snapshot, 'big');
+  if (counter.trialsPerBig !== undefined)
+    return counter.trialsPerBig * (getOwnCount(snapshot, 'big') - (snapshot.unobservedBig ?? 0));
   return snapshot.koyakuGames?.[counter.key] ?? getOwnCount(snapshot, 'games');
 }
 

@@ -2,7 +2,7 @@ import { getSubsetCounters, type Counter, type SlotModel } from '../catalog/mach
 import { HALL_TENDENCIES } from './hall-tendency.ts';
 import { SETTINGS, sumValues } from './probability.ts';
 import { getAllowedSettings } from './setting-hints.ts';
-import { getOwnCounterCount, getTrials, type PlaySessionSnapshot } from './snapshot.ts';
+import { getOwnCount, getOwnCounterCount, getTrials, type PlaySessionSnapshot } from './snapshot.ts';
 
 export class SnapshotValidationError extends Error {
   readonly field: string;
@@ -38,6 +38,7 @@ function getKoyakuCounter(model: SlotModel, field: string, key: string): Counter
 }
 
 function validateKoyaku(model: SlotModel, snapshot: PlaySessionSnapshot): void {
+  assertCount('unobservedBig', snapshot.unobservedBig ?? 0, 'own big', getOwnCount(snapshot, 'big'));
   for (const [key, games] of Object.entries(snapshot.koyakuGames ?? {})) {
     getKoyakuCounter(model, 'koyakuGames', key);
     assertCount(`koyakuGames.${key}`, games, 'games', snapshot.games);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalmChatButton } from '@/components/calm/CalmChatButton';
 import { PlaySessionMenu } from '@/components/play-session/PlaySessionMenu';
-import { IconButton, ScreenHeader } from '@/components/ui';
+import { BACK_AFTER_SAVE_ACTION, IconButton, ScreenHeader } from '@/components/ui';
 import { useMachine } from '@/hooks/use-machine';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-session/play-session';
@@ -38,7 +38,7 @@ export function CounterHeader({ session }: CounterHeaderProps): ReactElement {
         <PlaySessionMenu
           session={session}
           onClose={() => setIsMenuOpen(false)}
-          onDeleted={navigation.goBack}
+          onDeleted={() => navigation.dispatch(BACK_AFTER_SAVE_ACTION)}
         />
       )}
     </>

@@ -10,7 +10,7 @@ import { ChipTabs, Notice, ScreenScrollView, Text } from '@/components/ui';
 import { useCountHistory } from '@/hooks/use-count-history';
 import { useMachine } from '@/hooks/use-machine';
 import { getOrCreateEstimate } from '@/stores/estimates';
-import { hasPendingTaps } from '@/utils/play-session/counting';
+import { countBonusesSinceGameEntry, hasPendingTaps } from '@/utils/play-session/counting';
 import type { PlayCounts, PlaySession } from '@/utils/play-session/play-session';
 import { createSessionSnapshot, estimateIfValid } from '@/utils/play-session/session-snapshot';
 import { AskAiDisclosure } from './AskAiDisclosure';
@@ -45,6 +45,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const model = machine.slotModel;
   const snapshot = createSessionSnapshot(session);
   const estimate = model && estimateIfValid(model, snapshot);
+  const newBonusCount = countBonusesSinceGameEntry(session);
   const tabs: PanelTab[] = model ? ['counters', 'hints', 'notesAndPhoto', 'trend'] : ['counters', 'notes'];
 
   function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
@@ -54,7 +55,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   }
 
   function askAi(): void {
-    if (!estimate || hasPendingTaps(session)) setSheet({ type: 'confirmGames' });
+    if (!estimate || hasPendingTaps(session) || newBonusCount > 0) setSheet({ type: 'confirmGames' });
     else openResult(session, true);
   }
 
@@ -95,6 +96,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
               model={model}
               snapshot={snapshot}
               estimate={estimate}
+              isGameCountOutdated={newBonusCount > 1}
               onPress={estimate ? () => openResult(session, false) : editCounts}
             />
           ) : (

@@ -1,4 +1,3 @@
-import { MAX_GAMES } from '@rokuscope/shared';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { Button, Card, IconButton, Stat, Text } from '@/components/ui';
 import type { ChangeCounts } from '@/hooks/use-count-history';
 import type { Machine } from '@/hooks/use-machine';
 import { formatNumber, formatRate } from '@/utils/format-number';
-import { setGames } from '@/utils/play-session/counting';
+import { addGames } from '@/utils/play-session/game-steps';
 import type { PlaySession } from '@/utils/play-session/play-session';
 
 const GAME_STEPS = [10, 100];
@@ -31,15 +30,9 @@ export function GamesCard({
   const isEnded = session.status === 'ended';
   const hasCombinedRate = session.machineKind === 'slot' && counters.some(({ role }) => role === 'reg');
 
-  function addGames(step: number): void {
+  function applyStep(step: number): void {
     void selectionAsync();
-    onChange((counts) =>
-      setGames(
-        counts,
-        counters,
-        Math.min(MAX_GAMES, Math.max(counts.startCounts.games, counts.games + step)),
-      ),
-    );
+    onChange((counts) => addGames(counts, counters, step));
   }
 
   return (
@@ -65,7 +58,7 @@ export function GamesCard({
             label={`${isSubtracting ? '−' : '+'}${size}`}
             accessibilityLabel={t('counter.addGames', { games: step })}
             isDisabled={isEnded}
-            onPress={() => addGames(step)}
+            onPress={() => applyStep(step)}
             className="h-[52px]"
           />
         );

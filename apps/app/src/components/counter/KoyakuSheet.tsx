@@ -1,4 +1,4 @@
-import { MAX_GAMES, type Counter } from '@rokuscope/shared';
+import { getOwnCount, MAX_GAMES, type Counter } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, NumberField, type NumberFormValues } from '@/components/ui';
@@ -8,7 +8,7 @@ import { parseNumberFields } from '@/utils/parse-number-fields';
 import { applyCountEntry } from '@/utils/play-session/count-entry';
 import { stopCounting } from '@/utils/play-session/counting';
 import type { PlayCounts } from '@/utils/play-session/play-session';
-import { getKoyakuStartGames } from '@/utils/play-session/session-snapshot';
+import { createCountsSnapshot, getKoyakuStartGames } from '@/utils/play-session/session-snapshot';
 import { CountFormSheet, type CountSheetProps } from './CountFormSheet';
 
 type KoyakuSheetProps = CountSheetProps & { counter: Counter };
@@ -18,13 +18,13 @@ export function KoyakuSheet({ counts, counter, ...props }: KoyakuSheetProps): Re
   const language = useLanguage();
   const { counters } = props.machine;
   const { key } = counter;
+  const isCountedInBig = counter.trialsPerBig !== undefined;
 
   function applyValues(values: NumberFormValues): PlayCounts {
     const entered = applyCountEntry(counts, counters, values);
-    return {
-      ...entered,
-      koyakuStartGames: { ...entered.koyakuStartGames, [key]: parseNumberFields(values).startGames },
-    };
+    const { startGames, unobservedBig } = parseNumberFields(values);
+    if (isCountedInBig) return { ...entered, unobservedBig };
+    return { ...entered, koyakuStartGames: { ...entered.koyakuStartGames, [key]: startGames } };
   }
 
   function disableCounter(): void {
@@ -40,6 +40,7 @@ export function KoyakuSheet({ counts, counter, ...props }: KoyakuSheetProps): Re
       defaultValues={{
         [key]: String(counts.koyaku[key] ?? ''),
         startGames: String(getKoyakuStartGames(counts, key)),
+        unobservedBig: String(createCountsSnapshot(counts).unobservedBig ?? 0),
       }}
       applyValues={applyValues}
       renderFields={({ control }) => (
@@ -51,7 +52,14 @@ export function KoyakuSheet({ counts, counter, ...props }: KoyakuSheetProps): Re
             max={MAX_GAMES}
             autoFocus
           />
-          {counter.trialsPerBig === undefined && (
+          {isCountedInBig ? (
+            <NumberField
+              control={control}
+              name="unobservedBig"
+              label={t('counter.unobservedBig')}
+              max={getOwnCount(counts, 'big')}
+            />
+          ) : (
             <NumberField
               control={control}
               name="startGames"

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { EstimateBasis } from '@/components/estimate/EstimateBasis';
 import { SettingColumns } from '@/components/estimate/SettingColumns';
 import { VerdictTag } from '@/components/estimate/VerdictTag';
-import { Card, IconBadge, Text } from '@/components/ui';
+import { Card, Icon, IconBadge, Text } from '@/components/ui';
 import type { LabelledSnapshot } from '@/utils/play-session/play-session';
 
 type LiveEstimateCardProps = {
   model: SlotModel;
   snapshot: LabelledSnapshot;
   estimate: SettingEstimate | undefined;
+  isGameCountOutdated: boolean;
   onPress: () => void;
 };
 
@@ -20,6 +21,7 @@ export function LiveEstimateCard({
   model,
   snapshot,
   estimate,
+  isGameCountOutdated,
   onPress,
 }: LiveEstimateCardProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,10 @@ export function LiveEstimateCard({
       </Card>
     );
   }
+
+  let warning: string | undefined;
+  if (estimate.verdict === 'undecided') warning = t('estimate.tooFewGames');
+  else if (isGameCountOutdated) warning = t('counter.gamesOutdated');
   return (
     <Card onPress={onPress} className="min-h-[148px] justify-between px-4 py-3">
       <View className="flex-row items-end gap-3 pb-1">
@@ -54,9 +60,12 @@ export function LiveEstimateCard({
         <SettingColumns model={model} probs={estimate.probs} />
       </View>
       <EstimateBasis snapshot={snapshot} estimate={estimate} />
-      <Text variant="caption" color={estimate.verdict === 'undecided' ? 'warning' : 'textTertiary'}>
-        {t(estimate.verdict === 'undecided' ? 'estimate.tooFewGames' : 'estimate.disclaimer')}
-      </Text>
+      <View className="-mr-2 flex-row items-end gap-1">
+        <Text variant="caption" color={warning ? 'warning' : 'textTertiary'} className="flex-1">
+          {warning ?? t('estimate.disclaimer')}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="textTertiary" />
+      </View>
     </Card>
   );
 }

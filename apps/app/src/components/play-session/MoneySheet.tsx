@@ -11,6 +11,7 @@ import { formatSignedNumber } from '@/utils/format-number';
 import { parseNumberFields } from '@/utils/parse-number-fields';
 import { setGames } from '@/utils/play-session/counting';
 import { getPlayCounts, type PlaySession } from '@/utils/play-session/play-session';
+import { BalancePreview } from './BalancePreview';
 import { RateFields } from './RateFields';
 
 const MAX_AMOUNT = 9_999_999;
@@ -101,6 +102,7 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
         accessory={renderAddButton('investmentMedals', Math.round(session.lendingRate))}
       />
       <NumberField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
+      <BalancePreview session={session} control={form.control} />
       {endsSession && (
         <NumberField {...amountProps} name="games" label={gamesLabel} min={session.games} max={MAX_GAMES} />
       )}

@@ -5,14 +5,17 @@ import { BACK_AFTER_SAVE_ACTION, OptionSheet } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/use-machine';
 import { updatePlaySession } from '@/stores/play-sessions';
+import { countRecordedValues, keepApplicableCounts } from '@/utils/play-session/change-machine';
 import { formatTotals } from '@/utils/play-session/format-totals';
 import {
   getPlayCounts,
   getSetup,
+  type MachineSelection,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-session/play-session';
 import { isStartChangeAmbiguous, shiftStartCounts } from '@/utils/play-session/start-counts';
+import { MachinePicker } from './MachinePicker';
 import { PlaySessionForm } from './PlaySessionForm';
 
 const TOTALS_CHOICES = ['keepTotals', 'shiftTotals'] as const;
@@ -29,12 +32,23 @@ function applySetup(
 
 type PlaySessionEditorProps = { session: PlaySession };
 
-export function PlaySessionEditor({ session }: PlaySessionEditorProps): ReactElement {
+export function PlaySessionEditor({ session: storedSession }: PlaySessionEditorProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { counters } = useMachine(session);
+  const [machine, setMachine] = useState<MachineSelection>();
+  const [isChangingMachine, setIsChangingMachine] = useState(false);
+  const { counters, slotModel } = useMachine(machine ?? storedSession);
+  const session = machine
+    ? { ...keepApplicableCounts(storedSession, counters, slotModel), ...machine }
+    : storedSession;
+  const dropsValues = countRecordedValues(session) < countRecordedValues(storedSession);
   const [ambiguousSetup, setAmbiguousSetup] = useState<PlaySessionSetup>();
+
+  function selectMachine(selection: MachineSelection): void {
+    setMachine(selection);
+    setIsChangingMachine(false);
+  }
 
   function saveSession(editedSession: PlaySession): void {
     updatePlaySession(session.id, editedSession);
@@ -48,7 +62,15 @@ export function PlaySessionEditor({ session }: PlaySessionEditorProps): ReactEle
 
   return (
     <>
-      <PlaySessionForm initialSetup={session} submitLabel={t('common.save')} onSubmit={submitSetup} />
+      <PlaySessionForm
+        initialSetup={session}
+        submitLabel={t('common.save')}
+        onSubmit={submitSetup}
+        warning={dropsValues ? t('playSessions.machineChangeWarning') : undefined}
+        isHidden={isChangingMachine}
+        onChangeMachine={() => setIsChangingMachine(true)}
+      />
+      {isChangingMachine && <MachinePicker onSelect={selectMachine} />}
       {ambiguousSetup && (
         <OptionSheet
           title={t('playSessions.totalsQuestion')}

@@ -50,7 +50,8 @@ type PlaySessionFormProps = {
   isNew?: boolean;
   /** Keeps the input, and the question on leaving, while something else fills the screen. */
   isHidden?: boolean;
-  onChangeMachine?: () => void;
+  warning?: string;
+  onChangeMachine: () => void;
 };
 
 export function PlaySessionForm({
@@ -59,6 +60,7 @@ export function PlaySessionForm({
   onSubmit,
   isNew = false,
   isHidden = false,
+  warning,
   onChangeMachine,
 }: PlaySessionFormProps): ReactElement {
   const { t } = useTranslation();
@@ -118,10 +120,9 @@ export function PlaySessionForm({
             <Text variant="heading" className="flex-1">
               {name}
             </Text>
-            {onChangeMachine && (
-              <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
-            )}
+            <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
           </Card>
+          {warning !== undefined && <Notice tone="warning" icon="warning" message={warning} />}
           {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
           {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
           <Card className="gap-1 p-4">

@@ -8,7 +8,7 @@ import type { MachineKind } from '@/utils/play-session/play-session';
 const MAX_RATE = 10_000;
 
 const COMMON_RATES: Record<MachineKind, { lendingRate: number[]; exchangeRate: number[] }> = {
-  slot: { lendingRate: [50, 47, 46], exchangeRate: [5, 5.6, 20] },
+  slot: { lendingRate: [50, 47, 46, 200], exchangeRate: [5, 5.6, 20] },
   pachinko: { lendingRate: [250, 1000], exchangeRate: [25, 28, 100] },
 };
 
@@ -17,6 +17,12 @@ type RateFieldsProps = { form: UseFormReturn<NumberFormValues>; machineKind: Mac
 export function RateFields({ form: { control, setValue }, machineKind }: RateFieldsProps): ReactElement {
   const { t } = useTranslation();
   const values = useWatch({ control });
+
+  /** No hall pays more for a medal than it charges, so such rates would turn breaking even into a win. */
+  function findExchangeError(exchangeRate: number, formValues: NumberFormValues): string | undefined {
+    const minRate = (parseNumber(formValues.lendingRate) ?? 0) / 10;
+    return exchangeRate < minRate ? t('playSessions.exchangeBelowLending', { minRate }) : undefined;
+  }
 
   function renderPresets(name: 'lendingRate' | 'exchangeRate'): ReactElement[] {
     return COMMON_RATES[machineKind][name].map((rate) => (
@@ -47,6 +53,7 @@ export function RateFields({ form: { control, setValue }, machineKind }: RateFie
         min={1}
         max={MAX_RATE}
         isDecimal
+        findError={findExchangeError}
         accessory={renderPresets('exchangeRate')}
       />
     </>

@@ -18,6 +18,8 @@ type NumberFieldProps = Pick<
   max: number;
   isOptional?: boolean;
   isDecimal?: boolean;
+  /** Returns the message of a further rule that a number within the range breaks. */
+  findError?: (value: number, formValues: NumberFormValues) => string | undefined;
 };
 
 export function NumberField({
@@ -27,11 +29,12 @@ export function NumberField({
   max,
   isOptional = false,
   isDecimal = false,
+  findError,
   ...props
 }: NumberFieldProps): ReactElement {
   const { t } = useTranslation();
 
-  function validateText(text: string): string | undefined {
+  function validateText(text: string, formValues: NumberFormValues): string | undefined {
     if (text.trim() === '') return isOptional ? undefined : t('common.numberRequired');
     const number = parseNumber(text);
     if (number === null || !(isDecimal || Number.isInteger(number))) {
@@ -39,7 +42,7 @@ export function NumberField({
     }
     if (number < min || number > max)
       return t('common.numberOutOfRange', { min: formatNumber(min), max: formatNumber(max) });
-    return undefined;
+    return findError?.(number, formValues);
   }
 
   const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });

@@ -12,7 +12,7 @@ import type { HallReference } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-session/get-hall-reference';
 import {
   getCarriedMedals,
-  selectModel,
+  createMachineSelection,
   type MachineSelection,
   type PlaySessionSetup,
 } from '@/utils/play-session/play-session';
@@ -37,7 +37,7 @@ export function PlaySessionSetupScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const initialModel = useModel(params?.modelId);
-  const [machine, setMachine] = useState(initialModel && selectModel(initialModel));
+  const [machine, setMachine] = useState(initialModel && createMachineSelection(initialModel));
   const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
   const [isChangingMachine, setIsChangingMachine] = useState(false);
   const [hall] = useState(

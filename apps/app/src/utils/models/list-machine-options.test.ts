@@ -1,8 +1,8 @@
 import models from '@rokuscope/shared/data/models.json';
-import { selectModel } from '@/utils/play-session/play-session';
+import { createMachineSelection } from '@/utils/play-session/play-session';
 import { listMachineOptions } from './list-machine-options';
 
-const juggler = selectModel(models.findLast(({ nameEn }) => nameEn.includes('Juggler')));
+const juggler = createMachineSelection(models.findLast(({ nameEn }) => nameEn.includes('Juggler')));
 const unlisted = { modelId: null, modelName: 'Prototype X', machineKind: 'slot' };
 
 const listSelections = (query) =>

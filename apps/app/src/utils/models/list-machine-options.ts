@@ -1,5 +1,5 @@
 import { searchModels, type MachineModel } from '@rokuscope/shared';
-import { selectModel, type MachineSelection } from '@/utils/play-session/play-session';
+import { createMachineSelection, type MachineSelection } from '@/utils/play-session/play-session';
 
 /** `model` is undefined for a recent machine outside the catalogue. */
 export type MachineOption = { selection: MachineSelection; model: MachineModel | undefined };
@@ -15,5 +15,8 @@ export function listMachineOptions(
     .map((selection) => ({ selection, model: matches.find(({ id }) => id === selection.modelId) }))
     .filter(({ model }) => query === '' || model);
   const otherModels = matches.filter((model) => !recentOptions.some((option) => option.model === model));
-  return [...recentOptions, ...otherModels.map((model) => ({ selection: selectModel(model), model }))];
+  return [
+    ...recentOptions,
+    ...otherModels.map((model) => ({ selection: createMachineSelection(model), model })),
+  ];
 }

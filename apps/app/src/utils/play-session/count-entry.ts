@@ -28,7 +28,7 @@ export function applyCountEntry(previous: PlayCounts, counters: Counter[], entry
 
     if (counter.role !== 'koyaku') counts = { ...counts, [counter.role]: count ?? 0 };
     else if (count === undefined) counts = stopCounting(counts, counters, counter);
-    else counts = setKoyakuCount(startCounting(counts, counters, counter), counter.key, count);
+    else counts = setKoyakuCount(startCounting(counts, counters, counter), counter, count);
   }
   const games = parseNumber(entry.games ?? '') ?? previous.games;
   return games === previous.games ? counts : setGames(counts, counters, games);

@@ -1,9 +1,10 @@
-import { getCounter } from '@rokuscope/shared';
+import { getCounter, getTrials } from '@rokuscope/shared';
 import models from '@rokuscope/shared/data/models.json';
 import { buildPlaySession } from '../../../test/play-sessions';
 import { applyCountEntry } from './count-entry';
 import { getCounterLayout } from './counter-layout';
-import { setGames, stopCounting, tapCounter } from './counting';
+import { countBonusesSinceGameEntry, setGames, stopCounting, tapCounter } from './counting';
+import { addGames } from './game-steps';
 import { createCountsSnapshot } from './session-snapshot';
 import { getTrend } from './trend';
 
@@ -74,6 +75,23 @@ describe('taps', () => {
     expect(createCountsSnapshot(counts).koyaku).toEqual({ bigWatermelon: 1 });
   });
 
+  it.each([
+    ['early, over all own BIGs', 3, 60],
+    ['late, over the BIG in progress only', 14, 20],
+  ])('counts an in-BIG koyaku that is first tapped %s', (_, big, expectedTrials) => {
+    const hanahana = models.find(({ id }) => id === 'king-hanahana').counters;
+    const counter = getCounter(hanahana, 'bigWatermelon');
+    const counts = tapCounter(buildPlaySession({ games: 3000, big }), hanahana, counter, 1);
+    expect(getTrials(createCountsSnapshot(counts), counter)).toBe(expectedTrials);
+  });
+
+  it('counts a rare koyaku over the games before its first hit too', () => {
+    const counter = { key: 'rare', role: 'koyaku', denominators: [400, 300] };
+    expect(createCountsSnapshot(tapCounter(session, [counter], counter, 1)).koyakuGames).toEqual({
+      rare: 1000,
+    });
+  });
+
   it('disables exhaustive subsets together', () => {
     expect(
       stopCounting(tapKey(session, 'soloReg'), counters, getCounter(counters, 'cherryReg')).koyaku,
@@ -95,8 +113,56 @@ describe('typed counts', () => {
     expect(createCountsSnapshot(counts).koyakuGames).toEqual({ grape: 6 });
   });
 
+  it('keeps the start of a koyaku whose count is corrected', () => {
+    const counts = { ...session, koyaku: { grape: 100 }, koyakuStartGames: { grape: 400 } };
+    expect(createCountsSnapshot(applyCountEntry(counts, counters, { grape: '101' }))).toMatchObject({
+      koyaku: { grape: 101 },
+      koyakuGames: { grape: 600 },
+    });
+  });
+
+  it('applies a correction to the pending taps', () => {
+    const counts = { ...session, koyaku: { grape: 220 }, pendingKoyaku: { grape: 50 } };
+    expect(applyCountEntry(counts, counters, { grape: '219' }).pendingKoyaku).toEqual({ grape: 49 });
+  });
+
   it('stops counting a koyaku whose field is cleared', () => {
     expect(applyCountEntry(tapKey(session, 'grape'), counters, { grape: '' }).koyaku).toEqual({});
+  });
+});
+
+describe('step buttons', () => {
+  const counts = { ...session, koyaku: { grape: 255 }, pendingKoyaku: { grape: 85 } };
+
+  it('keeps pending the taps that exceed the added games', () => {
+    expect(addGames(counts, counters, 10).pendingKoyaku).toEqual({ grape: 79 });
+  });
+
+  it('confirms no tap when games are subtracted', () => {
+    expect(addGames(counts, counters, -10).pendingKoyaku).toEqual({ grape: 85 });
+  });
+
+  it('confirms every tap once the steps cover its games', () => {
+    const stepped = [100, 100, 100, 100, 100].reduce(
+      (previous, step) => addGames(previous, counters, step),
+      counts,
+    );
+    expect(stepped.pendingKoyaku).toEqual({});
+  });
+});
+
+describe('countBonusesSinceGameEntry', () => {
+  it('counts the bonuses tapped after sitting down', () => {
+    const counts = { ...session, startCounts: { games: 1000, big: 4, reg: 3 } };
+    expect(countBonusesSinceGameEntry(tapKey(tapKey(counts, 'big'), 'reg'))).toBe(2);
+  });
+
+  it('returns 0 after a game-count entry', () => {
+    expect(countBonusesSinceGameEntry(setGames(tapKey(session, 'big'), counters, 1200))).toBe(0);
+  });
+
+  it("returns 0 while the hall's counter is copied by tapping", () => {
+    expect(countBonusesSinceGameEntry(tapKey(setGames(buildPlaySession(), counters, 3000), 'big'))).toBe(0);
   });
 });
 

@@ -1,6 +1,7 @@
 import {
   getCount,
   getCounter,
+  getOwnCount,
   getOwnCounterCount,
   getSubsetCounters,
   getTrials,
@@ -12,6 +13,9 @@ import { createCountsSnapshot } from './session-snapshot';
 
 /** At most one checkpoint is kept per interval, which bounds the size of a stored session. */
 const CHECKPOINT_INTERVAL_GAMES = 200;
+
+/** At this expectation, the chance of no hit is under 2%. */
+const MAX_EXPECTED_HITS_BEFORE_FIRST = 4;
 
 function omitKeys(values: Record<string, number>, keys: string[]): Record<string, number> {
   return Object.fromEntries(Object.entries(values).filter(([key]) => !keys.includes(key)));
@@ -35,16 +39,39 @@ export function hasPendingTaps(counts: PlayCounts): boolean {
   return Object.values(counts.pendingKoyaku).some((tapCount) => tapCount > 0);
 }
 
-/** Starts counting a koyaku from the current game count. Does nothing when it is already counted. */
+/**
+ * The bonuses tapped since the last game-count entry, whose games are probably missing. An entry with games and no
+ * bonus does not count: the player is then copying the hall's counter.
+ */
+export function countBonusesSinceGameEntry(counts: PlayCounts): number {
+  const { games, big, reg } = counts.checkpoints.at(-1) ?? counts.startCounts;
+  return games === counts.games && big + reg > 0 ? counts.big + counts.reg - big - reg : 0;
+}
+
+/**
+ * Starts counting a koyaku from the current game, or from sitting down when it is rare enough to have had no hit
+ * so far; leaving those games out would inflate its rate. Does nothing when it is already counted.
+ */
 export function startCounting(counts: PlayCounts, counters: Counter[], counter: Counter): PlayCounts {
-  const koyaku = { ...counts.koyaku };
-  const koyakuStartGames = { ...counts.koyakuStartGames };
+  if (counter.key in counts.koyaku) return counts;
+
+  const ownTrials = getTrials({ ...counts, unobservedBig: 0 }, counter);
+  const isLateStart =
+    counter.subsetOf !== undefined ||
+    ownTrials / Math.max(...counter.denominators) > MAX_EXPECTED_HITS_BEFORE_FIRST;
+  const started = {
+    ...counts,
+    koyaku: { ...counts.koyaku },
+    koyakuStartGames: { ...counts.koyakuStartGames },
+  };
   for (const key of getLinkedKeys(counters, counter)) {
-    if (key in koyaku) continue;
-    koyaku[key] = 0;
-    koyakuStartGames[key] = counts.games;
+    started.koyaku[key] ??= 0;
+    started.koyakuStartGames[key] = isLateStart ? counts.games : counts.startCounts.games;
   }
-  return { ...counts, koyaku, koyakuStartGames };
+  // The BIG in progress is observed.
+  if (counter.trialsPerBig !== undefined)
+    started.unobservedBig = isLateStart ? getOwnCount(counts, 'big') - 1 : 0;
+  return started;
 }
 
 export function stopCounting(counts: PlayCounts, counters: Counter[], counter: Counter): PlayCounts {
@@ -92,22 +119,43 @@ export function tapCounter(
   return confirmPendingTaps(addToCount(counts, counters, counter, step), inBigCounters);
 }
 
-/** Sets a typed count, which applies at once and covers all of the player's games. */
-export function setKoyakuCount(counts: PlayCounts, key: string, count: number): PlayCounts {
+/**
+ * Sets a typed count, which applies at once and covers all of the player's games. Up to twice the current count, it
+ * is a correction instead: counting keeps its start, and pending taps take the difference.
+ */
+export function setKoyakuCount(
+  counts: PlayCounts,
+  { key, trialsPerBig }: Counter,
+  count: number,
+): PlayCounts {
+  const koyaku = { ...counts.koyaku, [key]: count };
+  const currentCount = counts.koyaku[key];
+  if (currentCount > 0 && count <= 2 * currentCount) {
+    const tapCount = counts.pendingKoyaku[key] ?? 0;
+    const pendingCount = tapCount > 0 ? Math.max(0, tapCount + count - currentCount) : 0;
+    return { ...counts, koyaku, pendingKoyaku: { ...counts.pendingKoyaku, [key]: pendingCount } };
+  }
   return {
     ...counts,
-    koyaku: { ...counts.koyaku, [key]: count },
+    koyaku,
     pendingKoyaku: omitKeys(counts.pendingKoyaku, [key]),
     koyakuStartGames: omitKeys(counts.koyakuStartGames, [key]),
+    unobservedBig: trialsPerBig === undefined ? counts.unobservedBig : 0,
   };
 }
 
-/** Records a game-count entry: confirms pending taps and adds a trend checkpoint. */
-export function setGames(previous: PlayCounts, counters: Counter[], games: number): PlayCounts {
+/** Records a game-count entry: confirms pending taps, except `remainingTaps`, and adds a trend checkpoint. */
+export function setGames(
+  previous: PlayCounts,
+  counters: Counter[],
+  games: number,
+  remainingTaps: Record<string, number> = {},
+): PlayCounts {
   const koyakuStartGames = Object.fromEntries(
     Object.entries(previous.koyakuStartGames).map(([key, startGames]) => [key, Math.min(startGames, games)]),
   );
-  const counts = confirmPendingTaps({ ...previous, games, koyakuStartGames }, counters);
+  const confirmed = confirmPendingTaps({ ...previous, games, koyakuStartGames }, counters);
+  const counts = { ...confirmed, pendingKoyaku: { ...remainingTaps, ...confirmed.pendingKoyaku } };
   const intervalStart = games - (games % CHECKPOINT_INTERVAL_GAMES);
   const { big, reg, koyaku } = createCountsSnapshot(counts);
   const earlierCheckpoints = counts.checkpoints.filter((checkpoint) => checkpoint.games < intervalStart);

@@ -9,6 +9,7 @@ const checkpointSchema = bonusCountsSchema.extend({ koyaku: countsByKeySchema })
 export const snapshotSchema = checkpointSchema.extend({
   startCounts: bonusCountsSchema.optional(),
   koyakuGames: countsByKeySchema.optional(),
+  unobservedBig: countSchema.optional(),
   settingHintIds: z.array(z.string()).optional(),
   hallTendency: z.enum(HALL_TENDENCIES).optional(),
   settingDistribution: z.array(z.number().positive()).length(6).optional(),
@@ -22,6 +23,8 @@ const playCountsSchema = checkpointSchema.extend({
   pendingKoyaku: countsByKeySchema,
   /** The game count at which counting began. Default: startCounts.games. */
   koyakuStartGames: countsByKeySchema,
+  /** See PlaySessionSnapshot. */
+  unobservedBig: countSchema.optional(),
   /** Confirmed counts at earlier game-count entries, ascending, for the trend. */
   checkpoints: z.array(checkpointSchema),
 });
@@ -109,11 +112,31 @@ export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
 }
 
 export function getPlayCounts(session: PlayCounts): PlayCounts {
-  const { games, big, reg, koyaku, startCounts, pendingKoyaku, koyakuStartGames, checkpoints } = session;
-  return { games, big, reg, koyaku, startCounts, pendingKoyaku, koyakuStartGames, checkpoints };
+  const {
+    games,
+    big,
+    reg,
+    koyaku,
+    startCounts,
+    pendingKoyaku,
+    koyakuStartGames,
+    unobservedBig,
+    checkpoints,
+  } = session;
+  return {
+    games,
+    big,
+    reg,
+    koyaku,
+    startCounts,
+    pendingKoyaku,
+    koyakuStartGames,
+    unobservedBig,
+    checkpoints,
+  };
 }
 
-export function selectModel({ id, name, kind }: MachineModel): MachineSelection {
+export function createMachineSelection({ id, name, kind }: MachineModel): MachineSelection {
   return { modelId: id, modelName: name, machineKind: kind };
 }
 

@@ -23,7 +23,8 @@ export function createCountsSnapshot(counts: PlayCounts): PlaySessionSnapshot {
     koyaku[key] = count - (counts.pendingKoyaku[key] ?? 0);
     koyakuGames[key] = Math.max(0, games - getKoyakuStartGames(counts, key));
   }
-  return { games, big, reg, startCounts, koyaku, koyakuGames };
+  const unobservedBig = counts.unobservedBig && Math.min(counts.unobservedBig, big - startCounts.big);
+  return { games, big, reg, startCounts, koyaku, koyakuGames, unobservedBig };
 }
 
 export function createSessionSnapshot(session: PlaySession): LabelledSnapshot {
