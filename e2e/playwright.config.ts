@@ -11,9 +11,14 @@ import {
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 const PHONE = { viewport: { width: 390, height: 844 }, safeArea: { top: 47, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, safeArea: { top: 20, bottom: 0 } };
+const LARGE_TEXT_PHONE = {
+  viewport: { width: 360, height: 780 },
+  safeArea: { top: 24, bottom: 16 },
+  fontScale: 1.3,
+};
 
-function defineScreenshotProject(locale, device) {
-  return { name: `screenshots-${locale}`, testDir: 'screenshots', use: { locale, ...device } };
+function defineScreenshotProject(name, locale, device) {
+  return { name: `screenshots-${name}`, testDir: 'screenshots', use: { locale, ...device } };
 }
 
 export default defineConfig({
@@ -38,9 +43,11 @@ export default defineConfig({
       testDir: 'acceptance',
       use: { locale: 'en', screenshot: 'only-on-failure', ...PHONE },
     },
-    defineScreenshotProject('ja', PHONE),
-    defineScreenshotProject('en', PHONE),
-    defineScreenshotProject('es', SMALL_PHONE),
+    defineScreenshotProject('ja', 'ja', PHONE),
+    defineScreenshotProject('en', 'en', PHONE),
+    defineScreenshotProject('es', 'es', SMALL_PHONE),
+    defineScreenshotProject('ja-large-text', 'ja', LARGE_TEXT_PHONE),
+    defineScreenshotProject('es-large-text', 'es', LARGE_TEXT_PHONE),
   ],
   webServer: [
     {

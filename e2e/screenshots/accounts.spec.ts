@@ -66,6 +66,14 @@ test('information pages', async ({ page, tapButton, openApp, captureScreen }) =>
   await tapButton('legal.rules');
   await captureScreen('more-rules');
   await tapButton('common.back');
+  for (const [messageKey, name] of [
+    ['common.language', 'more-language'],
+    ['more.startTab', 'more-start-tab'],
+  ]) {
+    await tapButton(messageKey);
+    await captureScreen(name);
+    await tapButton('common.close');
+  }
   await tapButton('more.contact');
   await page.getByText('support@example.com').waitFor();
   await captureScreen('more-contact');

@@ -106,6 +106,10 @@ test('ending and editing a session', async ({ page, t, tapButton, openApp, captu
   await tapButton('common.close');
   await tapButton('common.menu');
   await tapButton('playSessions.edit');
+  await tapButton('common.change');
+  await page.getByRole('searchbox').fill('キングハナハナ');
+  await page.getByRole('button', { name: 'キングハナハナ' }).first().click();
+  await captureScreen('estimate-edit-machine');
   await page.getByRole('textbox', { name: t('counter.totalGames') }).fill('500');
   await tapButton('common.save');
   await captureScreen('estimate-edit-totals');
@@ -118,6 +122,16 @@ test('other machine types', async ({ page, t, openApp, captureScreen }) => {
   await page.getByRole('tab', { name: t('counter.hintsTab') }).click();
   await page.getByRole('checkbox').first().click();
   await captureScreen('estimate-hints');
+  const startCounts = { games: 2000, big: 7, reg: 5 };
+  await openSession(openApp, { modelId: 'king-hanahana', startCounts, games: 2000, big: 11, reg: 8 });
+  await expect(page.getByText(t('counter.gamesOutdated'))).toBeVisible();
+  await captureScreen('estimate-counter-outdated-games');
+  await page
+    .getByRole('button', { name: t('counter.notCounted') })
+    .filter({ hasText: 'BIG' })
+    .click({ delay: 800 });
+  await expect(page.getByText(t('counter.unobservedBig'))).toBeVisible();
+  await captureScreen('estimate-koyaku');
   await openSession(openApp, { modelId: 'p-evangelion-15', machineKind: 'pachinko', games: 420, big: 2 });
   await expect(page.getByText(t('playSessions.noEstimate'))).toBeVisible();
   await captureScreen('estimate-counter-pachinko');

@@ -74,10 +74,12 @@ test('loading and failure', async ({ page, openApp, captureScreen, t }) => {
   await openApp('/halls/unknown');
   await expect(page.getByText(t('halls.notFoundTitle'))).toBeVisible();
   await captureScreen('halls-detail-missing');
-  await page.route(`${API_URL}/halls**`, (route) => route.abort());
+  await page.route(`${API_URL}/halls**`, () => {});
   await openApp('/halls');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('halls-loading');
+  await page.route(`${API_URL}/halls**`, (route) => route.abort());
+  await page.reload();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await waitForMap(page);
   await captureScreen('halls-error');

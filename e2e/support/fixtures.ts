@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import * as catalogs from '../../apps/app/src/i18n/messages/index.ts';
 import { API_URL } from './environment.ts';
+import { emulateFontScale } from './font-scale.ts';
+import { findLayoutFaults } from './layout-faults.ts';
 import { createMember } from './members.ts';
 
 const TRANSITION_DURATION_MS = 400;
@@ -10,12 +12,14 @@ export { expect };
 
 export const test = base.extend({
   safeArea: [{ top: 0, bottom: 0 }, { option: true }],
+  fontScale: [1, { option: true }],
 
   /** Points the preview at the test API, and fails the test on an uncaught exception. */
-  page: async ({ page, context, safeArea }, use) => {
+  page: async ({ page, context, safeArea, fontScale }, use) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await context.addInitScript((apiUrl) => (globalThis.previewApiUrl = apiUrl), API_URL);
+    await emulateFontScale(context, fontScale);
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeArea });
     await use(page);
@@ -80,11 +84,16 @@ export const test = base.extend({
     });
   },
 
-  /** Saves output/<locale>/<name>.png. */
-  captureScreen: async ({ page, locale }, use) => {
+  /** Saves output/<project>/<name>.png, and fails the test on a layout fault. */
+  captureScreen: async ({ page, locale }, use, { project }) => {
+    const outputDirectory = `output/${project.name.replace('screenshots-', '')}`;
+    const messages = Object.values(catalogs).flatMap((catalog) =>
+      Object.values(catalog).map((message) => message[locale]),
+    );
     await use(async (name) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
-      await page.screenshot({ path: `output/${locale}/${name}.png` });
+      await page.screenshot({ path: `${outputDirectory}/${name}.png` });
+      expect.soft(await page.evaluate(findLayoutFaults, messages), `layout of ${name}`).toEqual([]);
     });
   },
 });
