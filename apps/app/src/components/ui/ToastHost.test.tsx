@@ -1,4 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { showToast } from '@/utils/toast';
 import { ToastHost } from './ToastHost';
 
@@ -7,22 +8,32 @@ jest.useFakeTimers();
 function Hosts({ hasSheet }) {
   return (
     <>
+      <View testID="sheet">{hasSheet && <ToastHost />}</View>
       <ToastHost />
-      {hasSheet && <ToastHost />}
     </>
   );
 }
 
+beforeEach(() => void render(<Hosts hasSheet={false} />));
+
 it("keeps a toast that was shown just before its sheet's host closed", () => {
-  render(<Hosts hasSheet />);
+  screen.rerender(<Hosts hasSheet />);
   act(() => showToast('success', 'Saved'));
   screen.rerender(<Hosts hasSheet={false} />);
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
-it('repeats a toast in the host of a sheet that opens just after it', () => {
-  render(<Hosts hasSheet={false} />);
+it('moves a toast into a sheet that opens just after it', () => {
   act(() => showToast('success', 'Mission complete'));
   screen.rerender(<Hosts hasSheet />);
-  expect(screen.getAllByText('Mission complete')).toHaveLength(2);
+  expect(within(screen.getByTestId('sheet')).getByText('Mission complete')).toBeOnTheScreen();
+});
+
+it('shows a toast in the open sheet after an earlier one has timed out behind it', () => {
+  act(() => showToast('success', 'Saved'));
+  act(() => jest.advanceTimersByTime(2000));
+  screen.rerender(<Hosts hasSheet />);
+  act(() => jest.advanceTimersByTime(5000));
+  act(() => showToast('error', 'Failed'));
+  expect(within(screen.getByTestId('sheet')).getByText('Failed')).toBeOnTheScreen();
 });
