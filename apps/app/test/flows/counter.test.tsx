@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 import { pressButton, setOnline, typeText } from '../render-app';
 import { renderSession } from '../render-session';
 
@@ -89,4 +90,16 @@ it('stores a tap whose write failed when the banner is pressed', async () => {
   await pressButton(/^BIG/);
   await pressButton(/Could not save to this device/);
   expect(JSON.parse(await AsyncStorage.getItem(`guest/play-sessions/${session.id}`)).data.big).toBe(13);
+});
+
+it.each([
+  ['a short screen', { height: 667, fontScale: 1 }],
+  ['large text', { height: 844, fontScale: 1.3 }],
+])('keeps the estimate outside the scrolling counters with %s', async (_, size) => {
+  Dimensions.set({ window: { width: 375, scale: 2, ...size } });
+  await renderSession({ games: 3000, big: 12, reg: 10 });
+  const scrolledTexts = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .flatMap((view) => within(view).queryAllByText('53%'));
+  expect(scrolledTexts).not.toContain(screen.getByText('53%'));
 });

@@ -8,12 +8,14 @@ import { MoneyCard } from '@/components/play-session/MoneyCard';
 import { MoneySheet } from '@/components/play-session/MoneySheet';
 import { ChipTabs, Notice, ScreenScrollView, Text } from '@/components/ui';
 import { useCountHistory } from '@/hooks/use-count-history';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useMachine } from '@/hooks/use-machine';
 import { getOrCreateEstimate } from '@/stores/estimates';
 import { countBonusesSinceGameEntry, hasPendingTaps } from '@/utils/play-session/counting';
 import type { PlayCounts, PlaySession } from '@/utils/play-session/play-session';
 import { createSessionSnapshot, estimateIfValid } from '@/utils/play-session/session-snapshot';
 import { AskAiDisclosure } from './AskAiDisclosure';
+import { CompactEstimateCard } from './CompactEstimateCard';
 import { ConfirmGamesSheet } from './ConfirmGamesSheet';
 import { CountEntrySheet } from './CountEntrySheet';
 import { CounterFooter } from './CounterFooter';
@@ -35,6 +37,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const machine = useMachine(session);
+  const isShortScreen = useIsShortScreen();
   const { changeCounts, undoChange, canUndo } = useCountHistory(session);
   const [tab, setTab] = useState<PanelTab>('counters');
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -46,6 +49,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const snapshot = createSessionSnapshot(session);
   const estimate = model && estimateIfValid(model, snapshot);
   const newBonusCount = countBonusesSinceGameEntry(session);
+  const isEstimatePinned = isShortScreen && tab === 'counters';
   const tabs: PanelTab[] = model ? ['counters', 'hints', 'notesAndPhoto', 'trend'] : ['counters', 'notes'];
 
   function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
@@ -72,18 +76,31 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
     setSheet(counter?.role === 'koyaku' ? { type: 'koyaku', counter } : { type: 'counts' });
   }
 
-  /** On a short screen, keeps the counters in reach and lets the estimate scroll away instead. */
+  /** On a short screen, keeps the counters in reach and lets the cards above them scroll away. */
   function scrollToCounters(): void {
-    if (tab === 'counters' && session.status === 'active')
-      scrollViewRef.current?.scrollToEnd({ animated: false });
+    if (tab !== 'counters' || session.status !== 'active') return;
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+    scrollViewRef.current?.flashScrollIndicators();
+  }
+
+  function getEstimateWarning(): string | undefined {
+    if (estimate?.verdict === 'undecided') return t('estimate.tooFewGames');
+    return newBonusCount > 1 ? t('counter.gamesOutdated') : undefined;
   }
 
   const closeSheet = (): void => setSheet(undefined);
+  const estimateProps = {
+    snapshot,
+    estimate,
+    warning: getEstimateWarning(),
+    onPress: estimate ? () => openResult(session, false) : editCounts,
+  };
   const counterProps = { session, machine, isSubtracting, onChange: changeCounts, onEdit: editCounts };
   const sheetProps = { counts: session, machine, onClose: closeSheet };
 
   return (
     <>
+      {model && isEstimatePinned && <CompactEstimateCard {...estimateProps} />}
       <ScreenScrollView
         ref={scrollViewRef}
         onContentSizeChange={scrollToCounters}
@@ -91,17 +108,8 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         contentContainerClassName="grow gap-1"
       >
         <View className="gap-2 px-4">
-          {model ? (
-            <LiveEstimateCard
-              model={model}
-              snapshot={snapshot}
-              estimate={estimate}
-              isGameCountOutdated={newBonusCount > 1}
-              onPress={estimate ? () => openResult(session, false) : editCounts}
-            />
-          ) : (
-            <Notice message={t('playSessions.noEstimate')} />
-          )}
+          {model && !isEstimatePinned && <LiveEstimateCard model={model} {...estimateProps} />}
+          {!model && <Notice message={t('playSessions.noEstimate')} />}
           <MoneyCard session={session} />
         </View>
         <ChipTabs

@@ -8,20 +8,21 @@ import { VerdictTag } from '@/components/estimate/VerdictTag';
 import { Card, Icon, IconBadge, Text } from '@/components/ui';
 import type { LabelledSnapshot } from '@/utils/play-session/play-session';
 
-type LiveEstimateCardProps = {
-  model: SlotModel;
+export type LiveEstimateProps = {
   snapshot: LabelledSnapshot;
   estimate: SettingEstimate | undefined;
-  isGameCountOutdated: boolean;
+  warning: string | undefined;
   onPress: () => void;
 };
+
+type LiveEstimateCardProps = LiveEstimateProps & { model: SlotModel };
 
 /** Both states have the same minimum height, so the counters below do not move under the thumb. */
 export function LiveEstimateCard({
   model,
   snapshot,
   estimate,
-  isGameCountOutdated,
+  warning,
   onPress,
 }: LiveEstimateCardProps): ReactElement {
   const { t } = useTranslation();
@@ -38,10 +39,6 @@ export function LiveEstimateCard({
       </Card>
     );
   }
-
-  let warning: string | undefined;
-  if (estimate.verdict === 'undecided') warning = t('estimate.tooFewGames');
-  else if (isGameCountOutdated) warning = t('counter.gamesOutdated');
   return (
     <Card onPress={onPress} className="min-h-[148px] justify-between px-4 py-3">
       <View className="flex-row items-end gap-3 pb-1">
