@@ -50,6 +50,9 @@ export function EstimateResult({
   const modelName = getModelName(model, language);
   const gamesText = t('estimate.atGames', { games: formatNumber(snapshot.games) });
   const verdictCard = <VerdictCard model={model} estimate={estimate} deviceEstimate={deviceEstimate} />;
+  const aiCommentCard = (
+    <AiCommentCard reasons={estimate.reasons} isPending={isPending} error={error} onAsk={askAi} />
+  );
 
   useEffect(() => {
     if (shouldAskAi) askAi();
@@ -63,6 +66,8 @@ export function EstimateResult({
     <Screen>
       <ScreenHeader title={t('estimate.title')} subtitle={joinDetails(modelName, gamesText)} />
       <ScreenScrollView>
+        {/* In its usual position, a failure would be below the fold of a small phone. */}
+        {error && aiCommentCard}
         <ReachJudgementCard estimate={estimate} />
         {verdictCard}
         <Card className="gap-3 px-4 pt-4">
@@ -77,7 +82,7 @@ export function EstimateResult({
           </View>
         </Card>
         <Disclaimer />
-        <AiCommentCard reasons={estimate.reasons} isPending={isPending} error={error} onAsk={askAi} />
+        {!error && aiCommentCard}
         <ReasonsCard model={model} snapshot={snapshot} estimate={deviceEstimate} />
         {model.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
         <EstimateHistory
