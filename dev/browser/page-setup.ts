@@ -1,6 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
+import { Dimensions } from 'react-native';
 import { i18n } from '@/i18n/i18n';
+
+declare global {
+  /** Set by the screenshots that emulate a larger text size. */
+  var previewFontScale: number | undefined;
+}
 
 // A phone build embeds these fonts through the expo-font config plugin.
 const FONTS: [family: string, weight: string, asset: number][] = [
@@ -28,6 +34,9 @@ document.head.append(Object.assign(document.createElement('style'), { textConten
 
 // A browser would otherwise fetch a font on its first use, which can be offline.
 for (const [family, weight] of FONTS) document.fonts.load(`${weight} 1em "${family}"`).catch(console.warn);
+
+// react-native-web always reports a font scale of 1.
+Dimensions.get('window').fontScale = globalThis.previewFontScale ?? 1;
 
 // The page language selects the regional forms of CJK glyphs.
 document.documentElement.lang = i18n.language;

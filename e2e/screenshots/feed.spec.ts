@@ -8,7 +8,7 @@ const POST_TEXT = '朝から打っています。ぶどうが落ちてきたの�
 
 test.afterEach(() => queryDatabase('DELETE FROM posts WHERE text = $1', [POST_TEXT]));
 
-test('feed', async ({ page, request, t, openApp, tapButton, captureScreen }) => {
+test('feed', async ({ page, request, viewport, t, openApp, tapButton, captureScreen }) => {
   await openApp('/feed');
   await expect(page.getByTestId('post-row').first()).toBeVisible();
   await captureScreen('feed-timeline');
@@ -20,6 +20,10 @@ test('feed', async ({ page, request, t, openApp, tapButton, captureScreen }) => 
   await captureScreen('feed-search');
   await tapButton('feed.photo', { number: 3 });
   await captureScreen('feed-photo-viewer');
+  const photo = page.getByRole('dialog').locator('img').last();
+  await page.mouse.dblclick(viewport.width / 2, viewport.height / 2);
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * viewport.width);
+  await captureScreen('feed-photo-zoomed');
   await tapButton('common.close');
   await page.getByRole('searchbox').fill('存在しない店');
   await expect(page.getByText(t('feed.noMatchesTitle'))).toBeVisible();

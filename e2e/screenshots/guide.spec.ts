@@ -1,4 +1,5 @@
 import { GUIDE_TOPIC_IDS } from '../../apps/app/src/constants/guide.ts';
+import { aiReports } from '../../apps/app/src/i18n/messages/ai-reports.ts';
 import { guide } from '../../apps/app/src/i18n/messages/guide.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { installSpeechEngine } from '../support/speech.ts';
@@ -37,6 +38,18 @@ test('buttons and phrases', async ({ page, tapButton, openApp, captureScreen }) 
   await captureScreen('guide-phrase');
   await tapButton('guide.play');
   await captureScreen('guide-no-voice');
+});
+
+test("guide in another language than the app's", async ({ page, openApp, captureScreen }) => {
+  await openApp('/guide');
+  await page.getByRole('tab', { name: '한국어' }).click();
+  const translateButton = page.getByRole('button', { name: guide.translate.ko, exact: true });
+  await translateButton.click();
+  await page.getByRole('textbox').fill(guide['phrase.isFree'].ko);
+  await translateButton.click();
+  await page.getByRole('button', { name: aiReports.title.ko }).click();
+  await expect(page.getByText(aiReports.disclosure.ko)).toBeVisible();
+  await captureScreen('guide-other-language');
 });
 
 test('translation', async ({ page, context, locale, t, tapButton, openApp, captureScreen }) => {

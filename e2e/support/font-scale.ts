@@ -8,6 +8,7 @@ function applyNativeTextProps(fontScale) {
     return undefined;
   }
 
+  globalThis.previewFontScale = fontScale;
   new MutationObserver(() => {
     for (const element of document.querySelectorAll('[dir]:not([data-fits-font-size])')) {
       const props = findTextProps(element);

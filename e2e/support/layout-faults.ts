@@ -22,14 +22,19 @@ export function findLayoutFaults(messages) {
     return element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]');
   }
 
-  function getLineRects(node, start = 0, end = node.data.trimEnd().length) {
+  function getMatchRects(node, { 0: text, index }) {
     const range = new Range();
-    range.setStart(node, start);
-    range.setEnd(node, end);
+    range.setStart(node, index);
+    range.setEnd(node, index + text.length);
     // The middle of a line box holds the glyphs; the rest is leading.
     return [...range.getClientRects()]
-      .filter(({ width }) => width > 6)
+      .filter(({ width }) => width > 0)
       .map(({ x, y, width, height }) => new DOMRect(x, y + height * 0.2, width, height * 0.6));
+  }
+
+  /** Leaves out spaces, which hang outside the box at the end of a line. */
+  function getTextRects(node) {
+    return [...node.data.matchAll(/\S+/g)].flatMap((match) => getMatchRects(node, match));
   }
 
   function isScrollView(element) {
@@ -62,7 +67,7 @@ export function findLayoutFaults(messages) {
           const containers = scrollView ? ancestors.slice(0, ancestors.indexOf(scrollView)) : ancestors;
           const { textOverflow, webkitLineClamp } = getComputedStyle(element);
           const hasLineLimit = textOverflow === 'ellipsis' || webkitLineClamp !== 'none';
-          const rects = hasLineLimit ? [element.getBoundingClientRect()] : getLineRects(node);
+          const rects = hasLineLimit ? [element.getBoundingClientRect()] : getTextRects(node);
           return { node, element, scrollView, containers, hasLineLimit, rects };
         }),
     );
@@ -70,7 +75,7 @@ export function findLayoutFaults(messages) {
 
   function checkClipping({ node, element, containers, hasLineLimit, rects }) {
     const isTruncated =
-      hasLineLimit && getLineRects(node).some((rect) => !containsRect(element.getBoundingClientRect(), rect));
+      hasLineLimit && getTextRects(node).some((rect) => !containsRect(element.getBoundingClientRect(), rect));
     const isFigure = !/\p{L}{2}/u.test(node.data);
     if (isTruncated && element.dataset.fitsFontSize !== 'true' && (isFigure || messages.includes(node.data)))
       addFault('truncated', node.data);
@@ -82,11 +87,9 @@ export function findLayoutFaults(messages) {
   }
 
   function checkWordBreaks({ node }) {
-    for (const { 0: word, index } of node.data.matchAll(
-      /(?:[+-]?¥|[\p{Script=Latin}\d])[\p{Script=Latin}\d,.%]+/gu,
-    )) {
-      if (new Set(getLineRects(node, index, index + word.length).map(({ top }) => top)).size > 1)
-        addFault('split word', word);
+    for (const match of node.data.matchAll(/(?:[+-]?¥|[\p{Script=Latin}\d])[\p{Script=Latin}\d,.%]+/gu)) {
+      if (new Set(getMatchRects(node, match).map(({ top }) => top)).size > 1)
+        addFault('split word', match[0]);
     }
   }
 

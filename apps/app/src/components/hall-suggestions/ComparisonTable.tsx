@@ -25,7 +25,7 @@ export function ComparisonTable({ rows }: ComparisonTableProps): ReactElement {
   const headings = [t('hallSuggestions.current'), t('hallSuggestions.suggested')];
   return (
     <View className="gap-2 rounded-control bg-surfaceRaised p-3">
-      <View aria-hidden className="flex-row justify-end gap-1">
+      <View aria-hidden className="flex-row justify-end gap-2">
         {headings.map((heading) => (
           <Text key={heading} variant="caption" color="textTertiary" className={VALUE_CLASSES}>
             {heading}
@@ -37,7 +37,7 @@ export function ComparisonTable({ rows }: ComparisonTableProps): ReactElement {
           key={row.label}
           accessible
           aria-label={`${row.label}: ${headings[0]} ${row.current ?? NO_VALUE}, ${headings[1]} ${row.suggested}`}
-          className="flex-row items-center gap-1"
+          className="flex-row items-center gap-2"
         >
           <Text variant="caption" color="textSecondary" className="flex-1">
             {row.label}

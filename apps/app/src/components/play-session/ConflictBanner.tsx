@@ -27,7 +27,7 @@ export function ConflictBanner({ session }: ConflictBannerProps): ReactElement |
         className="mx-4 mb-2 min-h-11 flex-row items-center justify-between gap-2 px-3 py-1.5"
       >
         <ConflictLabel status={status} />
-        <Text variant="labelSmall" color="onPrimaryContainer">
+        <Text variant="labelSmall" color="onPrimaryContainer" className="shrink-0">
           {t('syncConflicts.choose')}
         </Text>
       </Card>

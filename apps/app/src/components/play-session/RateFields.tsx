@@ -2,6 +2,7 @@ import { parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip, NumberField, type NumberFormValues } from '@/components/ui';
 import type { MachineKind } from '@/utils/play-session/play-session';
 
@@ -24,8 +25,8 @@ export function RateFields({ form: { control, setValue }, machineKind }: RateFie
     return exchangeRate < minRate ? t('playSessions.exchangeBelowLending', { minRate }) : undefined;
   }
 
-  function renderPresets(name: 'lendingRate' | 'exchangeRate'): ReactElement[] {
-    return COMMON_RATES[machineKind][name].map((rate) => (
+  function renderPresets(name: 'lendingRate' | 'exchangeRate'): ReactElement {
+    const chips = COMMON_RATES[machineKind][name].map((rate) => (
       <Chip
         key={rate}
         label={String(rate)}
@@ -33,6 +34,7 @@ export function RateFields({ form: { control, setValue }, machineKind }: RateFie
         onPress={() => setValue(name, String(rate), { shouldDirty: true, shouldValidate: true })}
       />
     ));
+    return <View className="flex-row gap-1.5">{chips}</View>;
   }
 
   return (

@@ -1,7 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
@@ -29,20 +29,23 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
     >
       {/* On Android, a Modal is a separate window and needs its own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.scrim }}>
-        <Gallery
-          data={sources}
-          initialIndex={initialIndex}
-          maxScale={MAX_ZOOM_SCALE}
-          onIndexChange={setCurrentIndex}
-          renderItem={(source, index) => (
-            <Image
-              source={source}
-              alt={t('feed.photo', { number: index + 1 })}
-              contentFit="contain"
-              style={{ width, height }}
-            />
-          )}
-        />
+        {/* Keeps taps from the post's row, which renders this viewer. */}
+        <Pressable accessible={false} className="flex-1">
+          <Gallery
+            data={sources}
+            initialIndex={initialIndex}
+            maxScale={MAX_ZOOM_SCALE}
+            onIndexChange={setCurrentIndex}
+            renderItem={(source, index) => (
+              <Image
+                source={source}
+                alt={t('feed.photo', { number: index + 1 })}
+                contentFit="contain"
+                style={{ width, height }}
+              />
+            )}
+          />
+        </Pressable>
         <View
           className="absolute left-4 right-4 flex-row items-center justify-between"
           style={{ top: insets.top + 8 }}

@@ -41,6 +41,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       className={clsx(VARIANT_CLASSES[variant], className)}
       style={[{ color: COLORS[color] }, style]}
       {...props}

@@ -38,14 +38,14 @@ export function TextField({
       <Text variant="bodySmall" color="textSecondary">
         {label}
       </Text>
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
         <TextInput
           {...TEXT_INPUT_DEFAULTS}
           ref={inputRef}
           aria-label={label}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-0 flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
+            'min-w-[72px] flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
             isFigure ? 'font-mono text-[17px] font-semibold' : 'font-sans text-[15px]',
             props.multiline ? 'min-h-24' : 'min-h-12',
             error ? 'border-error' : 'border-border focus:border-primary',
