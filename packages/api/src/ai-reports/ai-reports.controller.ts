@@ -1,7 +1,7 @@
 import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { pageQuerySchema, type PageQuery } from '../http/sequence-page.ts';
+import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
 import {
   aiReportIdSchema,
   aiReportListSchema,

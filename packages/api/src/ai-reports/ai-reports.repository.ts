@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
+import { createPage, PAGE_ROW_LIMIT } from '../http/pagination.ts';
 import type { AiReport, AiReportList, AiReportRequest } from './ai-reports.schemas.ts';
 
 @Injectable()
@@ -18,15 +18,15 @@ export class AiReportsRepository {
   }
 
   async listReports(cursor = '0'): Promise<AiReportList> {
-    const { rows } = await this.database.query<SequencedRow<AiReport>>(
-      `SELECT id, id AS sequence, task, reason, text, created_at AS "createdAt"
+    const { rows } = await this.database.query<AiReport>(
+      `SELECT id, task, reason, text, created_at AS "createdAt"
          FROM ai_reports
         WHERE id > $1
         ORDER BY id
         LIMIT ${PAGE_ROW_LIMIT}`,
       [cursor],
     );
-    return createPage(rows);
+    return createPage(rows, 'id');
   }
 
   async deleteReport(reportId: string): Promise<void> {

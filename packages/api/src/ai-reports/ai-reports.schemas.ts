@@ -1,6 +1,7 @@
 import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
 import { createTextSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 /** At most 18 digits, so that it fits a bigint. */
 export const aiReportIdSchema = z.string().regex(/^\d{1,18}$/);
@@ -19,9 +20,7 @@ const aiReportSchema = aiReportRequestSchema
   .extend({ id: aiReportIdSchema, createdAt: z.iso.datetime() })
   .meta({ id: 'AiReport' });
 
-export const aiReportListSchema = z
-  .object({ items: z.array(aiReportSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'AiReportList' });
+export const aiReportListSchema = createPageSchema(aiReportSchema, 'AiReportList');
 
 export type AiReportRequest = z.infer<typeof aiReportRequestSchema>;
 export type AiReport = z.infer<typeof aiReportSchema>;

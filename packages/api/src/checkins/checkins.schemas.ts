@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { catalogIdSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 export const checkinRequestSchema = z
   .object({
@@ -14,9 +15,7 @@ export const checkinSchema = z
   .object({ id: z.string(), hallId: z.string(), at: z.string() })
   .meta({ id: 'Checkin' });
 
-export const checkinListSchema = z
-  .object({ items: z.array(checkinSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'CheckinList' });
+export const checkinListSchema = createPageSchema(checkinSchema, 'CheckinList');
 
 export type CheckinRequest = z.infer<typeof checkinRequestSchema>;
 export type Checkin = z.infer<typeof checkinSchema>;

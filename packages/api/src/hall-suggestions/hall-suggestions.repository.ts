@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
+import { createPage, PAGE_ROW_LIMIT, type Page } from '../http/pagination.ts';
 import type { HallChange, HallSuggestion } from './hall-suggestions.schemas.ts';
 
 export type SuggestionRecord = Omit<HallSuggestion, 'hall'>;
@@ -32,12 +33,12 @@ export class HallSuggestionsRepository {
     return rows.at(0);
   }
 
-  async listSuggestions(afterId: string, limit: number): Promise<SuggestionRecord[]> {
+  async listSuggestions(cursor = '0'): Promise<Page<SuggestionRecord>> {
     const { rows } = await this.database.query<SuggestionRecord>(
-      `SELECT ${SUGGESTION_COLUMNS} FROM hall_suggestions WHERE id > $1 ORDER BY id LIMIT $2`,
-      [afterId, limit],
+      `SELECT ${SUGGESTION_COLUMNS} FROM hall_suggestions WHERE id > $1 ORDER BY id LIMIT ${PAGE_ROW_LIMIT}`,
+      [cursor],
     );
-    return rows;
+    return createPage(rows, 'id');
   }
 
   /** Returns false when the suggestion is no longer pending. */

@@ -9,6 +9,7 @@ import {
 import { z } from 'zod';
 import { hallDetailSchema, prefectureSchema } from '../halls/halls.schemas.ts';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 /** At most 18 digits, so that it fits a bigint. */
 export const suggestionIdSchema = z.string().regex(/^\d{1,18}$/);
@@ -111,9 +112,7 @@ const hallSuggestionSchema = z
   })
   .meta({ id: 'HallSuggestion' });
 
-export const hallSuggestionListSchema = z
-  .object({ items: z.array(hallSuggestionSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'HallSuggestionList' });
+export const hallSuggestionListSchema = createPageSchema(hallSuggestionSchema, 'HallSuggestionList');
 
 export type HallChange = z.infer<typeof hallChangeSchema>;
 export type NewHallChange = z.infer<typeof newHallChangeSchema>;

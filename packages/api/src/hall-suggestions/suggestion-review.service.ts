@@ -7,8 +7,6 @@ import { HallSuggestionsRepository, type SuggestionRecord } from './hall-suggest
 import type { HallChange, HallSuggestionList, NewHallChange } from './hall-suggestions.schemas.ts';
 import { HallSuggestionsService } from './hall-suggestions.service.ts';
 
-const PAGE_SIZE = 20;
-
 function createNotPendingError(suggestionId: string): ApiError {
   return new ApiError('not_found', `suggestionId (${suggestionId}) is not pending`);
 }
@@ -44,13 +42,12 @@ export class SuggestionReviewService {
   ) {}
 
   /** Lists the oldest first. */
-  async listSuggestions(cursor = '0'): Promise<HallSuggestionList> {
-    const rows = await this.hallSuggestionsRepository.listSuggestions(cursor, PAGE_SIZE + 1);
-    const page = rows.slice(0, PAGE_SIZE);
-    const halls = await this.hallsRepository.listHallDetails(page.flatMap((row) => getHallId(row) ?? []));
+  async listSuggestions(cursor: string | undefined): Promise<HallSuggestionList> {
+    const { items, nextCursor } = await this.hallSuggestionsRepository.listSuggestions(cursor);
+    const halls = await this.hallsRepository.listHallDetails(items.flatMap((row) => getHallId(row) ?? []));
     return {
-      items: page.map((row) => ({ ...row, hall: halls.find(({ id }) => id === getHallId(row)) ?? null })),
-      nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1].id : null,
+      items: items.map((row) => ({ ...row, hall: halls.find(({ id }) => id === getHallId(row)) ?? null })),
+      nextCursor,
     };
   }
 

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Coordinates, Prefecture } from '@rokuscope/shared';
 import { Database } from '../database/database.ts';
+import { createPage, PAGE_ROW_LIMIT } from '../http/pagination.ts';
 import { HALL_COLUMNS } from './halls.repository.ts';
 import type { Hall, HallList } from './halls.schemas.ts';
 
@@ -18,9 +19,6 @@ export type HallFilter = {
 
 type SearchStrategy = 'orderedScan' | 'filterIndex';
 
-const PAGE_SIZE = 20;
-/** The additional row shows whether a next page exists. */
-const ROW_LIMIT = PAGE_SIZE + 1;
 const ORDERED_SCAN_ROW_LIMIT = 500;
 const NGRAM_SCAN_ROW_LIMIT = 60;
 
@@ -42,11 +40,9 @@ export class HallSearchRepository {
   /** A common term or model fills the page from the first rows in sort order; a rare one needs its index. */
   async listHalls(filter: HallFilter): Promise<HallList> {
     let rows = await this.queryHalls(filter, 'orderedScan');
-    if (rows.length < ROW_LIMIT && isSelective(filter)) rows = await this.queryHalls(filter, 'filterIndex');
-    return {
-      items: rows.slice(0, PAGE_SIZE),
-      nextCursor: rows.length === ROW_LIMIT ? rows[PAGE_SIZE - 1].id : null,
-    };
+    if (rows.length < PAGE_ROW_LIMIT && isSelective(filter))
+      rows = await this.queryHalls(filter, 'filterIndex');
+    return createPage(rows, 'id');
   }
 
   private async queryHalls(
@@ -89,7 +85,7 @@ export class HallSearchRepository {
 
     // A GiST scan cannot sort by a second column, so it includes ties and the next step sorts them by id.
     const scanLimit = `ORDER BY sort_key
-      FETCH FIRST ${isSelective({ terms, modelId }) ? ORDERED_SCAN_ROW_LIMIT : ROW_LIMIT} ROWS WITH TIES`;
+      FETCH FIRST ${isSelective({ terms, modelId }) ? ORDERED_SCAN_ROW_LIMIT : PAGE_ROW_LIMIT} ROWS WITH TIES`;
 
     const { rows } = await this.database.query<Hall>(
       `WITH candidates AS MATERIALIZED (
@@ -103,7 +99,7 @@ export class HallSearchRepository {
           WHERE search_text LIKE ALL (${bindValue(terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`))})
             AND ${modelCondition}
           ORDER BY sort_key, id
-          LIMIT ${ROW_LIMIT}
+          LIMIT ${PAGE_ROW_LIMIT}
        )
        SELECT ${HALL_COLUMNS} FROM page JOIN halls USING (id) ORDER BY sort_key, id`,
       values,

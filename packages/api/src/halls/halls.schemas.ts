@@ -1,6 +1,7 @@
 import { MAX_HALL_QUERY_LENGTH, PREFECTURES } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 export const prefectureSchema = z.enum(PREFECTURES).meta({ id: 'Prefecture' });
 
@@ -51,17 +52,15 @@ export const hallDetailSchema = hallSchema
   .extend({ installedModels: z.array(installedModelSchema), confirmationDates: confirmationDatesSchema })
   .meta({ id: 'HallDetail' });
 
-export const hallListSchema = z
-  .object({ items: z.array(hallSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'HallList' });
+export const hallListSchema = createPageSchema(hallSchema, 'HallList');
 
-export const nearbyHallListSchema = hallListSchema
-  .extend({ items: z.array(hallSchema.extend({ distanceM: z.int() }).meta({ id: 'NearbyHall' })) })
-  .meta({ id: 'NearbyHallList' });
+const nearbyHallSchema = hallSchema.extend({ distanceM: z.int() }).meta({ id: 'NearbyHall' });
 
-export const hallMarkerListSchema = hallListSchema
-  .extend({ items: z.array(hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' })) })
-  .meta({ id: 'HallMarkerList' });
+export const nearbyHallListSchema = createPageSchema(nearbyHallSchema, 'NearbyHallList');
+
+const hallMarkerSchema = hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' });
+
+export const hallMarkerListSchema = createPageSchema(hallMarkerSchema, 'HallMarkerList');
 
 export const hallSearchQuerySchema = z.object({
   q: searchQuerySchema.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createPageSchema } from '../http/pagination.ts';
 import { prefectureSchema, searchQuerySchema } from './halls.schemas.ts';
 
 const stationSchema = z
@@ -12,9 +13,7 @@ const stationSchema = z
   })
   .meta({ id: 'Station' });
 
-export const stationListSchema = z
-  .object({ items: z.array(stationSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'StationList' });
+export const stationListSchema = createPageSchema(stationSchema, 'StationList');
 
 export const stationSearchQuerySchema = z.object({
   q: searchQuerySchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localizedTextSchema } from '../http/localized-text.schema.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 /** No kind counts money spent or time played. */
 export const missionKindSchema = z.enum(['visit', 'checkinCount', 'postAtHall']).meta({ id: 'MissionKind' });
@@ -21,9 +22,7 @@ const missionSchema = z
   })
   .meta({ id: 'Mission' });
 
-export const missionListSchema = z
-  .object({ items: z.array(missionSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'MissionList' });
+export const missionListSchema = createPageSchema(missionSchema, 'MissionList');
 
 export type MissionKind = z.infer<typeof missionKindSchema>;
 export type Mission = z.infer<typeof missionSchema>;

@@ -1,6 +1,7 @@
 import type { MachineModel } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema } from '../http/common.schemas.ts';
+import { createPageSchema } from '../http/pagination.ts';
 
 const settingSchema = z.int().min(1).max(6);
 
@@ -66,8 +67,6 @@ export const machineModelSchema: z.ZodType<MachineModel> = z
   .discriminatedUnion('kind', [slotModelSchema, pachinkoModelSchema])
   .meta({ id: 'MachineModel' });
 
-export const modelListSchema = z
-  .object({ items: z.array(machineModelSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'ModelList' });
+export const modelListSchema = createPageSchema(machineModelSchema, 'ModelList');
 
 export type ModelList = z.infer<typeof modelListSchema>;

@@ -3,7 +3,7 @@ import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { pageQuerySchema, type PageQuery } from '../http/sequence-page.ts';
+import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
 import {
   reportQueueSchema,
   reportRequestSchema,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
 import type {
   ClosedReportStatus,
   ReportedContent,
@@ -77,6 +77,9 @@ export class ModerationRepository {
         ORDER BY targets.sequence`,
       [cursor],
     );
-    return createPage(rows.map((row) => ({ ...row, photos: row.photos.map(getMediaUrl) })));
+    return createPage(
+      rows.map((row) => ({ ...row, photos: row.photos.map(getMediaUrl) })),
+      'sequence',
+    );
   }
 }

@@ -1,5 +1,6 @@
 import { REPORT_REASONS } from '@rokuscope/shared';
 import { z } from 'zod';
+import { createPageSchema } from '../http/pagination.ts';
 import { contentSchema } from '../posts/posts.schemas.ts';
 
 const reportReasonSchema = z.enum(REPORT_REASONS).meta({ id: 'ReportReason' });
@@ -21,9 +22,7 @@ const reportedContentSchema = contentSchema
   })
   .meta({ id: 'ReportedContent' });
 
-export const reportQueueSchema = z
-  .object({ items: z.array(reportedContentSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'ReportQueue' });
+export const reportQueueSchema = createPageSchema(reportedContentSchema, 'ReportQueue');
 
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 export type ReportRequest = z.infer<typeof reportRequestSchema>;

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
 import type { FeedPost, PostPage } from './posts.schemas.ts';
 import type { SearchTerm } from './search-terms.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/sequence-page.ts';
 import { createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
 
 const MAX_SEQUENCE = '9223372036854775807';
@@ -102,6 +102,9 @@ export class FeedRepository {
         ORDER BY sequence DESC`,
       values,
     );
-    return createPage(rows.map((row) => ({ ...row, photos: row.photos.map(getMediaUrl) })));
+    return createPage(
+      rows.map((row) => ({ ...row, photos: row.photos.map(getMediaUrl) })),
+      'sequence',
+    );
   }
 }

@@ -2,6 +2,7 @@ import { Body, Controller, Delete, Get, HttpCode, Param, Post, Query } from '@ne
 import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
+import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { FeedService } from './feed.service.ts';
 import {
@@ -19,7 +20,6 @@ import {
   type PostRequest,
 } from './posts.schemas.ts';
 import { PostsService } from './posts.service.ts';
-import { pageQuerySchema, type PageQuery } from '../http/sequence-page.ts';
 
 @Controller()
 export class PostsController {

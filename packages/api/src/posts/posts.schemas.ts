@@ -2,8 +2,8 @@ import { MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_TAGS, sumValues } from '@rokusco
 import { z } from 'zod';
 import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { createPageSchema, pageQuerySchema } from '../http/pagination.ts';
 import { mediaUrlSchema } from '../media/media.schemas.ts';
-import { pageQuerySchema } from '../http/sequence-page.ts';
 
 const MAX_QUERY_LENGTH = 60;
 const PROBS_SUM_TOLERANCE = 0.01;
@@ -51,9 +51,7 @@ export const postSchema = contentSchema
   })
   .meta({ id: 'Post' });
 
-export const postPageSchema = z
-  .object({ items: z.array(postSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'PostPage' });
+export const postPageSchema = createPageSchema(postSchema, 'PostPage');
 
 export const postRequestSchema = z
   .object({

@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import { createPageSchema } from '../../http/pagination.ts';
 
 const blockedUserSchema = z.object({ id: z.string(), displayName: z.string() }).meta({ id: 'BlockedUser' });
 
-export const blockedUserListSchema = z
-  .object({ items: z.array(blockedUserSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'BlockedUserList' });
+export const blockedUserListSchema = createPageSchema(blockedUserSchema, 'BlockedUserList');
 
 export const blockParamsSchema = z.object({ userId: z.uuid() });
 

@@ -2,9 +2,9 @@ import { Body, Controller, Delete, Get, HttpCode, Param, Post, Query } from '@ne
 import { Access } from '../../access/access.decorator.ts';
 import type { AuthUser } from '../../access/auth-user.ts';
 import { CurrentUser } from '../../access/current-user.decorator.ts';
+import { pageQuerySchema, type PageQuery } from '../../http/pagination.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import { postParamsSchema, type PostParams } from '../posts.schemas.ts';
-import { pageQuerySchema, type PageQuery } from '../../http/sequence-page.ts';
 import {
   replyPageSchema,
   replyParamsSchema,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database.ts';
+import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../../http/pagination.ts';
 import type { ContentState } from '../posts.schemas.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../../http/sequence-page.ts';
 import { createVisibilityCondition } from '../visibility.sql.ts';
 import type { Reply, ReplyPage, ReplyParams } from './replies.schemas.ts';
 
@@ -22,7 +22,7 @@ export class RepliesRepository {
       `${SELECT_VISIBLE_REPLIES} AND sequence > $3 ORDER BY sequence LIMIT ${PAGE_ROW_LIMIT}`,
       [viewerId, postId, cursor],
     );
-    return createPage(rows);
+    return createPage(rows, 'sequence');
   }
 
   async findReply(

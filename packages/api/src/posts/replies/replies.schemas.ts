@@ -1,13 +1,12 @@
 import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
 import { createTextSchema } from '../../http/common.schemas.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { contentSchema, postParamsSchema } from '../posts.schemas.ts';
 
 export const replySchema = contentSchema.extend({ postId: z.string() }).meta({ id: 'Reply' });
 
-export const replyPageSchema = z
-  .object({ items: z.array(replySchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'ReplyPage' });
+export const replyPageSchema = createPageSchema(replySchema, 'ReplyPage');
 
 export const replyRequestSchema = z
   .object({ id: z.uuid(), text: createTextSchema(1, MAX_REPLY_LENGTH) })

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+const PAGE_SIZE = 20;
+
+/** The extra row shows whether another page follows. */
+export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
+
+/** For a list whose cursor is a bigint, in which 18 digits always fit. */
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional(),
+});
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+export type SequencedRow<Item> = Item & { sequence: string };
+
+/** `id` names the OpenAPI component. */
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>, id: string): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id });
+}
+
+/** `rows` come from a query with a limit of `pageSize` + 1. */
+export function createPage<CursorKey extends string, Row extends Record<CursorKey, string>>(
+  rows: Row[],
+  cursorKey: CursorKey,
+  pageSize = PAGE_SIZE,
+): Page<Row> {
+  return {
+    items: rows.slice(0, pageSize),
+    nextCursor: rows.length > pageSize ? rows[pageSize - 1][cursorKey] : null,
+  };
+}
