@@ -23,6 +23,7 @@ async function renderHalls({ locationResult = FAKE_POSITION, cachedPosition, han
   const api = {
     'GET /halls/nearby': mockListHandler(NEAR_HALL, FAR_HALL),
     'GET /halls/markers': mockListHandler(NEAR_HALL, FAR_HALL, OSAKA_HALL),
+    'GET /halls/markers/version': () => ({ version: '1' }),
     'GET /halls': mockListHandler(OSAKA_HALL),
     'GET /halls/osaka': () => ({ ...OSAKA_HALL, installedModels: [] }),
     'GET /stations': mockListHandler(STATION),

@@ -6,12 +6,16 @@ import {
   hallDetailSchema,
   hallListSchema,
   hallMarkerListSchema,
+  hallMarkerQuerySchema,
+  hallMarkerVersionSchema,
   hallSearchQuerySchema,
   nearbyHallListSchema,
   nearbyHallsQuerySchema,
   type HallDetail,
   type HallList,
   type HallMarkerList,
+  type HallMarkerQuery,
+  type HallMarkerVersion,
   type HallSearchQuery,
   type NearbyHallList,
   type NearbyHallsQuery,
@@ -38,12 +42,21 @@ export class HallsController {
     return this.hallsService.listNearbyHalls(query);
   }
 
-  /** The map clusters every hall's position on the device, so the list has one page. */
   @Get('markers')
   @Access('guest')
   @ResponseSchema(hallMarkerListSchema)
-  listHallMarkers(): Promise<HallMarkerList> {
-    return this.hallsService.listMarkers();
+  listHallMarkers(
+    @Query({ schema: hallMarkerQuerySchema }) { cursor }: HallMarkerQuery,
+  ): Promise<HallMarkerList> {
+    return this.hallsService.listMarkers(cursor);
+  }
+
+  /** A client reads this before the pages, so that its next check detects a change during the download. */
+  @Get('markers/version')
+  @Access('guest')
+  @ResponseSchema(hallMarkerVersionSchema)
+  getHallMarkerVersion(): Promise<HallMarkerVersion> {
+    return this.hallsService.getMarkerVersion();
   }
 
   @Get(':hallId')

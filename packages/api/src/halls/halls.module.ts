@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { HallMarkersRepository } from './hall-markers.repository.ts';
 import { HallSearchRepository } from './hall-search.repository.ts';
 import { HallsController } from './halls.controller.ts';
 import { HallsRepository } from './halls.repository.ts';
@@ -9,7 +10,14 @@ import { StationsService } from './stations.service.ts';
 
 @Module({
   controllers: [HallsController, StationsController],
-  providers: [HallSearchRepository, HallsRepository, HallsService, StationsRepository, StationsService],
+  providers: [
+    HallMarkersRepository,
+    HallSearchRepository,
+    HallsRepository,
+    HallsService,
+    StationsRepository,
+    StationsService,
+  ],
   exports: [HallsRepository, HallsService],
 })
 export class HallsModule {}

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { normalizeSearchText, type Coordinates } from '@rokuscope/shared';
 import { Database, type Queryable } from '../database/database.ts';
-import type { Hall, HallDetail, HallMarkerList, InstalledModel } from './halls.schemas.ts';
+import type { Hall, HallDetail, InstalledModel } from './halls.schemas.ts';
 
 /** The values that an import writes. */
 export type HallRecord = Omit<Hall, 'isClosed'> & { source: string | null };
@@ -34,13 +34,6 @@ export class HallsRepository {
       hallId,
     ]);
     return rows.at(0);
-  }
-
-  async listMarkers(): Promise<HallMarkerList['items']> {
-    const { rows } = await this.database.query<HallMarkerList['items'][number]>(
-      'SELECT id, lat, lng FROM halls WHERE NOT is_closed',
-    );
-    return rows;
   }
 
   async listHallDetails(hallIds: string[]): Promise<HallDetail[]> {

@@ -62,6 +62,10 @@ const hallMarkerSchema = hallSchema.pick({ id: true, lat: true, lng: true }).met
 
 export const hallMarkerListSchema = createPageSchema(hallMarkerSchema, 'HallMarkerList');
 
+export const hallMarkerVersionSchema = z
+  .object({ version: z.string().describe('Changes when a marker is added, moved or removed.') })
+  .meta({ id: 'HallMarkerVersion' });
+
 export const hallSearchQuerySchema = z.object({
   q: searchQuerySchema.optional(),
   prefecture: prefectureSchema.optional(),
@@ -74,11 +78,16 @@ export const nearbyHallsQuerySchema = hallSearchQuerySchema.extend({
   lng: createDegreesSchema(180),
 });
 
+export const hallMarkerQuerySchema = hallSearchQuerySchema.pick({ cursor: true });
+
 export type Hall = z.infer<typeof hallSchema>;
 export type InstalledModel = z.infer<typeof installedModelSchema>;
 export type HallDetail = z.infer<typeof hallDetailSchema>;
 export type HallList = z.infer<typeof hallListSchema>;
 export type NearbyHallList = z.infer<typeof nearbyHallListSchema>;
+export type HallMarker = z.infer<typeof hallMarkerSchema>;
 export type HallMarkerList = z.infer<typeof hallMarkerListSchema>;
+export type HallMarkerVersion = z.infer<typeof hallMarkerVersionSchema>;
+export type HallMarkerQuery = z.infer<typeof hallMarkerQuerySchema>;
 export type HallSearchQuery = z.infer<typeof hallSearchQuerySchema>;
 export type NearbyHallsQuery = z.infer<typeof nearbyHallsQuerySchema>;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { getDistanceMeters, splitSearchTerms } from '@rokuscope/shared';
 import { ApiError } from '../http/api-error.ts';
+import { HallMarkersRepository } from './hall-markers.repository.ts';
 import { HallSearchRepository } from './hall-search.repository.ts';
 import { HallsRepository } from './halls.repository.ts';
 import type {
@@ -8,6 +9,7 @@ import type {
   HallDetail,
   HallList,
   HallMarkerList,
+  HallMarkerVersion,
   HallSearchQuery,
   NearbyHallList,
   NearbyHallsQuery,
@@ -20,6 +22,7 @@ function createNotFoundError(hallId: string): ApiError {
 @Injectable()
 export class HallsService {
   constructor(
+    private readonly hallMarkersRepository: HallMarkersRepository,
     private readonly hallsRepository: HallsRepository,
     private readonly hallSearchRepository: HallSearchRepository,
   ) {}
@@ -56,7 +59,11 @@ export class HallsService {
     };
   }
 
-  async listMarkers(): Promise<HallMarkerList> {
-    return { items: await this.hallsRepository.listMarkers(), nextCursor: null };
+  listMarkers(cursor: string | undefined): Promise<HallMarkerList> {
+    return this.hallMarkersRepository.listMarkers(cursor);
+  }
+
+  getMarkerVersion(): Promise<HallMarkerVersion> {
+    return this.hallMarkersRepository.getVersion();
   }
 }

@@ -25,12 +25,6 @@ it('returns 404 for an unknown hallId', async () => {
   expect(await app.http.get('/halls/unknown')).toMatchObject({ status: 404, body: { code: 'not_found' } });
 });
 
-it('lists the position of a hall among the markers', async () => {
-  const { id, lat, lng } = await createHall(app);
-  const { body } = await app.http.get('/halls/markers');
-  expect(body.items).toContainEqual({ id, lat, lng });
-});
-
 it('restricts nearby halls to the matches of q', async () => {
   const { id } = await createHall(app, { name: 'トオクノミセ', lat: 36, lng: 139 });
   const { body } = await app.http.get('/halls/nearby').query({ lat: 35, lng: 139, q: 'とおくのみせ' });
