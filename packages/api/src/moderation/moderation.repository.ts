@@ -10,7 +10,10 @@ import type {
   ReportTarget,
 } from './moderation.schemas.ts';
 
-const IS_OPEN_REPORT_OF_TARGET = `post_id = $1 AND reply_id IS NOT DISTINCT FROM $2 AND status = 'open'`;
+/** `postId` and `replyId` are SQL expressions. */
+function createOpenReportCondition(postId: string, replyId: string): string {
+  return `post_id = ${postId} AND reply_id IS NOT DISTINCT FROM ${replyId} AND status = 'open'`;
+}
 
 @Injectable()
 export class ModerationRepository {
@@ -33,7 +36,7 @@ export class ModerationRepository {
 
   async countOpenReports(transaction: Queryable, { postId, replyId }: ReportTarget): Promise<number> {
     const { rows } = await transaction.query<{ count: number }>(
-      `SELECT count(*)::int FROM reports WHERE ${IS_OPEN_REPORT_OF_TARGET}`,
+      `SELECT count(*)::int FROM reports WHERE ${createOpenReportCondition('$1', '$2')}`,
       [postId, replyId],
     );
     return rows[0].count;
@@ -46,7 +49,7 @@ export class ModerationRepository {
     status: ClosedReportStatus,
   ): Promise<boolean> {
     const { rowCount } = await transaction.query(
-      `UPDATE reports SET status = $3 WHERE ${IS_OPEN_REPORT_OF_TARGET}`,
+      `UPDATE reports SET status = $3 WHERE ${createOpenReportCondition('$1', '$2')}`,
       [postId, replyId, status],
     );
     return rowCount !== 0;
@@ -54,18 +57,18 @@ export class ModerationRepository {
 
   /** Lists each post or reply with open reports once, ordered by its oldest open report. */
   async listReportedContent(cursor = '0'): Promise<ReportQueue> {
+    const isReportOfTarget = createOpenReportCondition('targets.post_id', 'targets.reply_id');
     const { rows } = await this.database.query<SequencedRow<ReportedContent>>(
-      `WITH reason_counts AS (
-         SELECT post_id, reply_id, reason, count(*), min(sequence) AS sequence
-           FROM reports WHERE status = 'open' GROUP BY post_id, reply_id, reason
-       ), targets AS (
-         SELECT post_id, reply_id, min(sequence) AS sequence,
-                json_agg(json_build_object('reason', reason, 'reportCount', count) ORDER BY count DESC, reason) AS reasons
-           FROM reason_counts GROUP BY post_id, reply_id
-         HAVING min(sequence) > $1 ORDER BY min(sequence) LIMIT ${PAGE_ROW_LIMIT}
+      `WITH targets AS (
+         SELECT post_id, reply_id, sequence FROM reports AS targets
+          WHERE status = 'open' AND sequence > $1
+            AND sequence <= ALL (SELECT sequence FROM reports WHERE ${isReportOfTarget})
+          ORDER BY sequence LIMIT ${PAGE_ROW_LIMIT}
        )
-       SELECT targets.sequence, post_id AS "postId", reply_id AS "replyId", reasons, content.id, text, state,
-              media_ids AS photos, content.created_at AS "createdAt", author_id AS "authorId", display_name AS "authorName"
+       SELECT targets.sequence, post_id AS "postId", reply_id AS "replyId", content.id, text, state,
+              media_ids AS photos, content.created_at AS "createdAt", author_id AS "authorId", display_name AS "authorName",
+              ARRAY(SELECT json_build_object('reason', reason, 'reportCount', count(*)) FROM reports
+                     WHERE ${isReportOfTarget} GROUP BY reason ORDER BY count(*) DESC, reason) AS reasons
          FROM targets
         CROSS JOIN LATERAL (
                 SELECT id, author_id, text, state, created_at, media_ids FROM posts

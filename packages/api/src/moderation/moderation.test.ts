@@ -131,6 +131,22 @@ describe('the queue', () => {
     ]);
   });
 
+  it('pages through each post once, ordered by its oldest open report', async () => {
+    const postIds = [];
+    for (let index = 0; index < 21; index += 1) {
+      postIds.push((await app.createPost({}, await createMember(app))).id);
+      await app.sendReport({ postId: postIds[index] });
+    }
+    await app.createReports({ postId: postIds[0] }, 1);
+
+    const listPage = async (cursor) =>
+      (await app.http.get('/moderation/reports').query({ cursor }).set(moderator.headers)).body;
+    const firstPage = await listPage();
+    const secondPage = await listPage(firstPage.nextCursor);
+
+    expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual(postIds);
+  });
+
   it("keeps a report after the reporter's account is deleted", async () => {
     await app.sendReport(target);
     await app.http.delete('/me').set(app.reader.headers).expect(204);
