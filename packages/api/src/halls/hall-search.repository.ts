@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Coordinates, Prefecture } from '@rokuscope/shared';
 import { Database } from '../database/database.ts';
+import { createSubstringPattern, getNgrams } from '../database/text-search.ts';
 import { createPage, PAGE_ROW_LIMIT } from '../http/pagination.ts';
 import { HALL_COLUMNS } from './halls.repository.ts';
 import type { Hall, HallList } from './halls.schemas.ts';
@@ -21,13 +22,6 @@ type SearchStrategy = 'orderedScan' | 'filterIndex';
 
 const ORDERED_SCAN_ROW_LIMIT = 500;
 const NGRAM_SCAN_ROW_LIMIT = 60;
-
-/** Returns the bigrams of `term`, or `term` itself when it has one character. */
-function getNgrams(term: string): string[] {
-  const characters = Array.from(term);
-  if (characters.length === 1) return characters;
-  return characters.slice(1).map((character, index) => characters[index] + character);
-}
 
 function isSelective({ terms, modelId }: HallFilter): boolean {
   return terms.length > 0 || modelId !== undefined;
@@ -96,7 +90,7 @@ export class HallSearchRepository {
        ), page AS (
          SELECT id, sort_key
            FROM candidates
-          WHERE search_text LIKE ALL (${bindValue(terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`))})
+          WHERE search_text LIKE ALL (${bindValue(terms.map(createSubstringPattern))})
             AND ${modelCondition}
           ORDER BY sort_key, id
           LIMIT ${PAGE_ROW_LIMIT}

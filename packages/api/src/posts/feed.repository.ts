@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
+import type { PostSearch } from './post-search.ts';
 import type { FeedPost, PostPage } from './posts.schemas.ts';
-import type { SearchTerm } from './search-terms.ts';
 import { createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
 
 const MAX_SEQUENCE = '9223372036854775807';
@@ -21,18 +21,11 @@ const SAMPLE_ROW_COUNT = 500;
 const MIN_SAMPLE_MATCH_COUNT = 2;
 const RECENT_SCAN_ROW_COUNT = 10_000;
 
-/** The index only narrows the candidates: a text can have every bigram of a term without having the term. */
-const MATCHES_EVERY_TERM = `
-  (SELECT bool_and((strpos(posts.search_text, terms.text) > 0
-                    OR strpos(posts.hall_search_name, terms.text) > 0
-                    OR posts.model_id = ANY (terms."modelIds")) IS TRUE)
-     FROM terms)`;
-
 /** Formatting the time here is several times cheaper than parsing and formatting it in Node.js. */
 const CREATED_AT_ISO = `to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export type PostFilter = Partial<Record<(typeof FILTER_COLUMNS)[number][0] | 'cursor', string>> & {
-  terms?: SearchTerm[];
+  search?: PostSearch;
 };
 
 function createListSql(condition: string): string {
@@ -42,23 +35,26 @@ function createListSql(condition: string): string {
 /**
  * Scans the newest rows when a sample shows that the terms are common, and reads the index only when that does not
  * fill the page. MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
- * As with VIEWER_ID, the subquery around `termsParameter` lets PostgreSQL reuse one generic plan.
+ * As with VIEWER_ID, the subquery around each parameter lets PostgreSQL reuse one generic plan.
  */
-function createSearchSql(condition: string, termsParameter: string): string {
+function createSearchSql(
+  condition: string,
+  search: PostSearch,
+  addParameter: (value: unknown) => string,
+): string {
+  const patterns = `(SELECT ${addParameter(search.patterns)}::text[])::text[]`;
+  const modelTerms = `coalesce((SELECT ${addParameter(search.termsByModelId)}::jsonb) ->> model_id, '')`;
+  const indexQuery = `(SELECT ${addParameter(search.indexQuery)}::tsquery)`;
+  // The index only narrows the candidates: a text can have every bigram of a term without having the term.
+  const isMatch = `(search_text || ' ' || hall_search_name || ${modelTerms}) LIKE ALL (${patterns}) AND ${condition}`;
   const createScanSql = (rowCount: number, matchCount: number): string => `
     SELECT sequence
       FROM (SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${rowCount}) AS posts
-     WHERE ${condition} AND ${MATCHES_EVERY_TERM}
+     WHERE ${isMatch}
      ORDER BY sequence DESC LIMIT ${matchCount}`;
 
   return `
-    WITH terms AS MATERIALIZED (
-      SELECT term.*
-        FROM unnest((SELECT ${termsParameter}::jsonb[])) AS element,
-             jsonb_to_record(element) AS term (text text, "modelIds" text[], "indexQuery" text)
-    ), index_query AS (
-      SELECT string_agg(format('(%s)', "indexQuery"), ' & ')::tsquery FROM terms
-    ), sample_matches AS MATERIALIZED (
+    WITH sample_matches AS MATERIALIZED (
       ${createScanSql(SAMPLE_ROW_COUNT, MIN_SAMPLE_MATCH_COUNT)}
     ), recent_matches AS MATERIALIZED (
       SELECT sequence FROM (${createScanSql(RECENT_SCAN_ROW_COUNT, PAGE_ROW_LIMIT)}) AS scan
@@ -66,8 +62,8 @@ function createSearchSql(condition: string, termsParameter: string): string {
     ), index_matches AS MATERIALIZED (
       SELECT sequence FROM posts
        WHERE (SELECT count(*) FROM recent_matches) < ${PAGE_ROW_LIMIT}
-         AND create_post_lexemes(search_text, hall_search_name, model_id) @@ (TABLE index_query)
-         AND ${condition} AND ${MATCHES_EVERY_TERM}
+         AND create_post_lexemes(search_text, hall_search_name, model_id) @@ ${indexQuery}
+         AND ${isMatch}
     )
     SELECT * FROM posts
      WHERE sequence = ANY (ARRAY(TABLE recent_matches
@@ -87,8 +83,8 @@ export class FeedRepository {
     for (const [name, column] of FILTER_COLUMNS) {
       if (filter[name] !== undefined) condition += ` AND posts.${column} = ${addParameter(filter[name])}`;
     }
-    const pageSql = filter.terms
-      ? createSearchSql(condition, addParameter(filter.terms))
+    const pageSql = filter.search
+      ? createSearchSql(condition, filter.search, addParameter)
       : createListSql(condition);
 
     const { rows } = await this.database.query<SequencedRow<FeedPost>>(

@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { MachineModel } from '@rokuscope/shared';
+import { splitSearchTerms, type MachineModel } from '@rokuscope/shared';
 import { Clock } from '../adapters/clock.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { FeedRepository } from './feed.repository.ts';
+import { createPostSearch } from './post-search.ts';
 import type { FeedPost, PostPage, PostQuery } from './posts.schemas.ts';
-import { createSearchTerms } from './search-terms.ts';
 
 /** Reading the catalogue takes longer than a search, and only an import changes it. */
 const MODEL_CACHE_DURATION_MS = 60_000;
@@ -26,8 +26,10 @@ export class FeedService {
 
   async listPosts({ q, ...filter }: PostQuery, viewerId: string | undefined): Promise<PostPage> {
     if (!q) return this.feedRepository.listPosts(filter, viewerId);
-    const terms = createSearchTerms(q, await this.getModels());
-    return this.feedRepository.listPosts({ ...filter, terms }, viewerId);
+    const terms = splitSearchTerms(q);
+    if (terms.length === 0) return { items: [], nextCursor: null };
+    const search = createPostSearch(terms, await this.getModels());
+    return this.feedRepository.listPosts({ ...filter, search }, viewerId);
   }
 
   listOwnPosts(authorId: string, cursor: string | undefined): Promise<PostPage> {

@@ -120,6 +120,17 @@ describe.each([0, 1000])('q with %i newer posts', (newerPostCount) => {
     expect(await searchPosts({ q: 'キンハナ　満席' })).toEqual(['満席']);
   });
 
+  it('matches several terms in the attached model', async () => {
+    await app.createPost({ text: 'Attached', modelId: 'king-hanahana' });
+    expect(await searchPosts({ q: 'キング ハナハナ' })).toEqual(['Attached']);
+  });
+
+  it("does not match a term that spans the text and the hall's name", async () => {
+    const { id: hallId } = await createHall(app, { name: '月光' });
+    await app.createPost({ text: '満', hallId });
+    expect(await searchPosts({ q: '満月' })).toEqual([]);
+  });
+
   it('combines with the tag filter', async () => {
     await app.createPost({ text: '満席', tag: 'status' });
     await app.createPost({ text: '満席です' });
