@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
+import { serialIdSchema } from '../http/common.schemas.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
 import {
-  aiReportIdSchema,
   aiReportListSchema,
   aiReportRequestSchema,
   type AiReportList,
@@ -35,7 +35,7 @@ export class AiReportsController {
   @Delete(':reportId')
   @Access('moderator')
   @HttpCode(204)
-  closeAiReport(@Param('reportId', { schema: aiReportIdSchema }) reportId: string): Promise<void> {
+  closeAiReport(@Param('reportId', { schema: serialIdSchema }) reportId: string): Promise<void> {
     return this.aiReportsService.closeReport(reportId);
   }
 }

@@ -1,10 +1,7 @@
 import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createTextSchema } from '../http/common.schemas.ts';
+import { createTextSchema, serialIdSchema } from '../http/common.schemas.ts';
 import { createPageSchema } from '../http/pagination.ts';
-
-/** At most 18 digits, so that it fits a bigint. */
-export const aiReportIdSchema = z.string().regex(/^\d{1,18}$/);
 
 export const aiReportRequestSchema = z
   .object({
@@ -17,7 +14,7 @@ export const aiReportRequestSchema = z
   .meta({ id: 'AiReportRequest' });
 
 const aiReportSchema = aiReportRequestSchema
-  .extend({ id: aiReportIdSchema, createdAt: z.iso.datetime() })
+  .extend({ id: serialIdSchema, createdAt: z.iso.datetime() })
   .meta({ id: 'AiReport' });
 
 export const aiReportListSchema = createPageSchema(aiReportSchema, 'AiReportList');

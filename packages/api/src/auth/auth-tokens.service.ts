@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { DAY_MS } from '@rokuscope/shared';
 import type { AuthUser } from '../access/auth-user.ts';
 import { Clock } from '../adapters/clock.ts';
 import { AuthTokensRepository } from './auth-tokens.repository.ts';
 
 const TOKEN_BYTES = 32;
-export const TOKEN_LIFETIME_MS = 90 * 24 * 3_600_000;
+export const TOKEN_LIFETIME_MS = 90 * DAY_MS;
 
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();

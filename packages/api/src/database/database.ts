@@ -1,8 +1,8 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import type { ServerConfig } from '../config/config.ts';
+import { createPool } from './create-pool.ts';
 import { convertDriverError, DatabaseUnavailableError } from './database-errors.ts';
-import { CONNECTION_OPTIONS } from './pool-options.ts';
 
 /** The pool or an open transaction. `sql` must not contain values: each distinct text is prepared and kept. */
 export type Queryable = {
@@ -36,17 +36,9 @@ export class Database implements Queryable, OnApplicationShutdown {
   readonly pool: pg.Pool;
 
   constructor(config: Pick<ServerConfig, 'DATABASE_URL'>, poolOptions?: pg.PoolConfig) {
-    this.pool = new pg.Pool({
-      ...CONNECTION_OPTIONS,
-      ...poolOptions,
-      connectionString: config.DATABASE_URL,
-      types: createTypeParsers(),
-    });
-    // A dropped connection emits 'error' on the pool when idle and on the client when checked out.
-    // Either event ends the process unless it has a listener.
-    const logError = (error: Error): void => this.logger.warn(`Connection lost: ${error.message}`);
-    this.pool.on('error', logError);
-    this.pool.on('connect', (client) => client.on('error', logError));
+    this.pool = createPool(config.DATABASE_URL, { ...poolOptions, types: createTypeParsers() }, (error) =>
+      this.logger.warn(`Connection lost: ${error.message}`),
+    );
   }
 
   query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<pg.QueryResult<Row>> {

@@ -34,10 +34,7 @@ export class EstimatesService {
   ) {}
 
   async refineEstimate(request: EstimateRequest, clientAddress: string): Promise<EstimateResponse> {
-    const model = await this.modelsService.getModel(request.modelId);
-    if (model.kind !== 'slot') {
-      throw new ApiError('validation_failed', `modelId (${model.id}) is not a slot`, { field: 'modelId' });
-    }
+    const model = await this.modelsService.getSlotModel(request.modelId);
     const estimate = computeEstimate(model, request.snapshot);
     const prompt = createEstimatePrompt(model, estimate, request);
     const { reasons, weights } = await this.aiService.runTask(prompt, clientAddress);

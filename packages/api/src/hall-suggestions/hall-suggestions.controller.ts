@@ -2,12 +2,12 @@ import { Body, Controller, Get, HttpCode, Param, Post, Query } from '@nestjs/com
 import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
+import { serialIdSchema } from '../http/common.schemas.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
 import {
   hallChangeSchema,
   hallSuggestionListSchema,
-  suggestionIdSchema,
   type HallChange,
   type HallSuggestionList,
 } from './hall-suggestions.schemas.ts';
@@ -44,7 +44,7 @@ export class HallSuggestionsController {
   @Access('moderator')
   @HttpCode(204)
   approveHallSuggestion(
-    @Param('suggestionId', { schema: suggestionIdSchema }) suggestionId: string,
+    @Param('suggestionId', { schema: serialIdSchema }) suggestionId: string,
   ): Promise<void> {
     return this.suggestionReviewService.approveSuggestion(suggestionId);
   }
@@ -53,7 +53,7 @@ export class HallSuggestionsController {
   @Access('moderator')
   @HttpCode(204)
   rejectHallSuggestion(
-    @Param('suggestionId', { schema: suggestionIdSchema }) suggestionId: string,
+    @Param('suggestionId', { schema: serialIdSchema }) suggestionId: string,
   ): Promise<void> {
     return this.suggestionReviewService.rejectSuggestion(suggestionId);
   }

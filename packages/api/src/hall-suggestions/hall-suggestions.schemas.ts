@@ -8,11 +8,8 @@ import {
 } from '@rokuscope/shared';
 import { z } from 'zod';
 import { hallDetailSchema, prefectureSchema } from '../halls/halls.schemas.ts';
-import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { catalogIdSchema, createTextSchema, serialIdSchema } from '../http/common.schemas.ts';
 import { createPageSchema } from '../http/pagination.ts';
-
-/** At most 18 digits, so that it fits a bigint. */
-export const suggestionIdSchema = z.string().regex(/^\d{1,18}$/);
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
 const machineCountSchema = z.int().min(0).max(MAX_MACHINE_COUNT);
@@ -105,7 +102,7 @@ export const hallChangeSchema = z
 /** Names no member, because a position is a member's location. */
 const hallSuggestionSchema = z
   .object({
-    id: suggestionIdSchema,
+    id: serialIdSchema,
     observedOn: z.iso.date(),
     change: hallChangeSchema,
     hall: hallDetailSchema.nullable().describe('The current values; null for a new hall.'),

@@ -1,17 +1,12 @@
 import { z } from 'zod';
+import { serialIdSchema } from './common.schemas.ts';
 
 const PAGE_SIZE = 20;
 
 /** The extra row shows whether another page follows. */
 export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
 
-/** For a list whose cursor is a bigint, in which 18 digits always fit. */
-export const pageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,18}$/)
-    .optional(),
-});
+export const pageQuerySchema = z.object({ cursor: serialIdSchema.optional() });
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { MachineModel } from '@rokuscope/shared';
+import type { MachineModel, SlotModel } from '@rokuscope/shared';
 import { ApiError } from '../http/api-error.ts';
 import { ModelsRepository } from './models.repository.ts';
 
@@ -14,6 +14,13 @@ export class ModelsService {
   async getModel(modelId: string): Promise<MachineModel> {
     const model = await this.modelsRepository.findModel(modelId);
     if (!model) throw new ApiError('not_found', `modelId (${modelId}) is not in the catalogue`);
+    return model;
+  }
+
+  async getSlotModel(modelId: string): Promise<SlotModel> {
+    const model = await this.getModel(modelId);
+    if (model.kind !== 'slot')
+      throw new ApiError('validation_failed', `modelId (${modelId}) is not a slot`, { field: 'modelId' });
     return model;
   }
 }

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { AiService } from '../ai/ai.service.ts';
-import { ApiError } from '../http/api-error.ts';
 import { encodeFullImage } from '../media/encode-image.ts';
 import { ModelsService } from '../models/models.service.ts';
 import type { PhotoJudgement, PhotoJudgementRequest } from './photo-judgements.schemas.ts';
@@ -18,10 +17,7 @@ export class PhotoJudgementsService {
     { modelId, photo, lang }: PhotoJudgementRequest,
     clientAddress: string,
   ): Promise<PhotoJudgement> {
-    const model = await this.modelsService.getModel(modelId);
-    if (model.kind !== 'slot') {
-      throw new ApiError('validation_failed', `modelId (${modelId}) has no reels`, { field: 'modelId' });
-    }
+    const model = await this.modelsService.getSlotModel(modelId);
     const { areReelsLegible, judgement, reason } = await this.aiService.runTask(async () => {
       const jpegImage = await encodeFullImage(Buffer.from(photo, 'base64'));
       return createPhotoPrompt(model, jpegImage, lang);

@@ -1,19 +1,8 @@
-import pg from 'pg';
-import { CONNECTION_OPTIONS, SERVER_TIMEOUTS } from '../database/pool-options.ts';
+import type pg from 'pg';
+import { createPool, type ErrorHandler } from '../database/create-pool.ts';
+import { SERVER_TIMEOUTS } from '../database/pool-options.ts';
 
-type ErrorHandler = (error: Error) => void;
-
-function createSingleConnectionPool(databaseUrl: string, handleError: ErrorHandler): pg.Pool {
-  const pool = new pg.Pool({
-    ...CONNECTION_OPTIONS,
-    ...SERVER_TIMEOUTS,
-    connectionString: databaseUrl,
-    max: 1,
-  });
-  pool.on('error', handleError);
-  pool.on('connect', (client) => client.on('error', handleError));
-  return pool;
-}
+const POOL_OPTIONS = { ...SERVER_TIMEOUTS, max: 1 };
 
 /** The adapter replaces a dropped listening client without releasing it, which would exhaust the pool. */
 function releaseDroppedClients(pool: pg.Pool): void {
@@ -33,8 +22,8 @@ function releaseDroppedClients(pool: pg.Pool): void {
  * reconnects twice, as it does when the connection drops during LISTEN.
  */
 export function createRelayPool(databaseUrl: string, handleError: ErrorHandler): pg.Pool {
-  const listeningPool = createSingleConnectionPool(databaseUrl, handleError);
-  const publishingPool = createSingleConnectionPool(databaseUrl, handleError);
+  const listeningPool = createPool(databaseUrl, POOL_OPTIONS, handleError);
+  const publishingPool = createPool(databaseUrl, POOL_OPTIONS, handleError);
   releaseDroppedClients(listeningPool);
 
   return {
