@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../database/database.ts';
-import { HallsRepository, type HallFacts } from '../halls/halls.repository.ts';
+import type { HallFacts } from '../halls/halls.repository.ts';
+import { HallsService } from '../halls/halls.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { HallSuggestionsRepository, type SuggestionRecord } from './hall-suggestions.repository.ts';
 import type { HallChange, HallSuggestionList, NewHallChange } from './hall-suggestions.schemas.ts';
@@ -36,7 +36,7 @@ function getFacts(change: HallChange): HallFacts {
 export class SuggestionReviewService {
   constructor(
     private readonly database: Database,
-    private readonly hallsRepository: HallsRepository,
+    private readonly hallsService: HallsService,
     private readonly hallSuggestionsRepository: HallSuggestionsRepository,
     private readonly hallSuggestionsService: HallSuggestionsService,
   ) {}
@@ -44,7 +44,7 @@ export class SuggestionReviewService {
   /** Lists the oldest first. */
   async listSuggestions(cursor: string | undefined): Promise<HallSuggestionList> {
     const { items, nextCursor } = await this.hallSuggestionsRepository.listSuggestions(cursor);
-    const halls = await this.hallsRepository.listHallDetails(items.flatMap((row) => getHallId(row) ?? []));
+    const halls = await this.hallsService.listHallDetails(items.flatMap((row) => getHallId(row) ?? []));
     return {
       items: items.map((row) => ({ ...row, hall: halls.find(({ id }) => id === getHallId(row)) ?? null })),
       nextCursor,
@@ -61,7 +61,7 @@ export class SuggestionReviewService {
     await this.database.runTransaction(async (transaction) => {
       await this.closeSuggestion(transaction, suggestionId);
       const hallId = change.kind === 'newHall' ? await this.addHall(transaction, change) : change.hallId;
-      await this.hallsRepository.confirmFacts(transaction, hallId, getFacts(change), observedOn);
+      await this.hallsService.confirmFacts(transaction, hallId, getFacts(change), observedOn);
     });
   }
 
@@ -75,27 +75,22 @@ export class SuggestionReviewService {
   }
 
   /** Returns the new hall's id. */
-  private async addHall(
+  private addHall(
     transaction: Queryable,
     { name, prefecture, address, lat, lng, accuracyM }: NewHallChange,
   ): Promise<string> {
-    const id = `hall_${randomUUID()}`;
-    await this.hallsRepository.upsertHalls(transaction, [
-      {
-        id,
-        name,
-        prefecture,
-        address,
-        lat,
-        lng,
-        openTime: null,
-        closeTime: null,
-        slotCount: null,
-        pachinkoCount: null,
-        isLocationApproximate: accuracyM === null,
-        source: 'member',
-      },
-    ]);
-    return id;
+    return this.hallsService.addHall(transaction, {
+      name,
+      prefecture,
+      address,
+      lat,
+      lng,
+      openTime: null,
+      closeTime: null,
+      slotCount: null,
+      pachinkoCount: null,
+      isLocationApproximate: accuracyM === null,
+      source: 'member',
+    });
   }
 }

@@ -18,6 +18,6 @@ import { StationsService } from './stations.service.ts';
     StationsRepository,
     StationsService,
   ],
-  exports: [HallsRepository, HallsService],
+  exports: [HallsService],
 })
 export class HallsModule {}

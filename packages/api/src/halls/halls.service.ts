@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { getDistanceMeters, splitSearchTerms } from '@rokuscope/shared';
+import type { Queryable } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { HallMarkersRepository } from './hall-markers.repository.ts';
 import { HallSearchRepository } from './hall-search.repository.ts';
-import { HallsRepository } from './halls.repository.ts';
+import { HallsRepository, type HallFacts, type HallRecord } from './halls.repository.ts';
 import type {
   Hall,
   HallDetail,
@@ -41,9 +43,24 @@ export class HallsService {
   }
 
   async getHallDetail(hallId: string): Promise<HallDetail> {
-    const hall = (await this.hallsRepository.listHallDetails([hallId])).at(0);
+    const hall = (await this.listHallDetails([hallId])).at(0);
     if (!hall) throw createNotFoundError(hallId);
     return hall;
+  }
+
+  listHallDetails(hallIds: string[]): Promise<HallDetail[]> {
+    return this.hallsRepository.listHallDetails(hallIds);
+  }
+
+  /** Returns the new hall's id. */
+  async addHall(transaction: Queryable, hall: Omit<HallRecord, 'id'>): Promise<string> {
+    const id = `hall_${randomUUID()}`;
+    await this.hallsRepository.upsertHalls(transaction, [{ ...hall, id }]);
+    return id;
+  }
+
+  confirmFacts(transaction: Queryable, hallId: string, facts: HallFacts, date: string): Promise<void> {
+    return this.hallsRepository.confirmFacts(transaction, hallId, facts, date);
   }
 
   searchHalls({ q = '', ...filter }: HallSearchQuery): Promise<HallList> {
