@@ -12,7 +12,7 @@ const COMMON_FIELDS = {
 } as const;
 
 /** Fictional halls at fictional addresses. */
-export const SAMPLE_HALLS: HallRecord[] = [
+const SAMPLE_HALLS: HallRecord[] = [
   {
     ...COMMON_FIELDS,
     id: 'sample_shinjuku',

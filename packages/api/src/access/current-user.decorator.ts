@@ -2,8 +2,6 @@ import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import type { AuthUser } from './auth-user.ts';
 
-export type { AuthUser };
-
 export type AuthenticatedRequest = FastifyRequest & { user?: AuthUser };
 
 export function getBearerToken(context: ExecutionContext): string | undefined {

@@ -1,7 +1,8 @@
 import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiNoContentResponse } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator.ts';
-import { BearerToken, CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
+import type { AuthUser } from '../access/auth-user.ts';
+import { BearerToken, CurrentUser } from '../access/current-user.decorator.ts';
 import { AuthTokensService } from '../auth/auth-tokens.service.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';

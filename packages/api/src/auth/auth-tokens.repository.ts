@@ -15,7 +15,7 @@ export class AuthTokensRepository {
 
   async findUser(tokenHash: Buffer, now: Date): Promise<AuthUser | undefined> {
     const { rows } = await this.database.query<AuthUser>(
-      `SELECT users.id, users.display_name AS "displayName", users.role, users.banned
+      `SELECT users.id, users.role, users.banned
          FROM auth_tokens
          JOIN users ON users.id = auth_tokens.user_id
         WHERE auth_tokens.token_hash = $1 AND auth_tokens.expires_at > $2`,

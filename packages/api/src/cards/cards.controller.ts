@@ -3,7 +3,8 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { Access } from '../access/access.decorator.ts';
-import { CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
+import type { AuthUser } from '../access/auth-user.ts';
+import { CurrentUser } from '../access/current-user.decorator.ts';
 import { catalogIdSchema } from '../http/common.schemas.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import {

@@ -48,16 +48,16 @@ export class CardsService {
   /** The first call draws and stores the cards; every call returns them. */
   async openPack(userId: string, ownedPackId: string): Promise<PackOpening> {
     await this.database.runTransaction((transaction) =>
-      this.drawIfUnopened(transaction, userId, ownedPackId),
+      this.drawUnopenedPack(transaction, userId, ownedPackId),
     );
     const cards = await this.cardsRepository.listDrawnCards(userId, ownedPackId);
     if (cards.length === 0) throw new ApiError('not_found', `The member has no pack (${ownedPackId})`);
     return { cards };
   }
 
-  private async drawIfUnopened(transaction: Queryable, userId: string, ownedPackId: string): Promise<void> {
+  private async drawUnopenedPack(transaction: Queryable, userId: string, ownedPackId: string): Promise<void> {
     await this.packsRepository.lockUnopenedPacks(transaction, userId);
-    const pack = await this.packsRepository.markOpened(
+    const pack = await this.packsRepository.markPackOpened(
       transaction,
       userId,
       ownedPackId,

@@ -67,7 +67,7 @@ export class PacksRepository {
   }
 
   /** Returns the pack's definition to the one caller that opens it, and undefined to every other. */
-  async markOpened(
+  async markPackOpened(
     transaction: Queryable,
     userId: string,
     ownedPackId: string,

@@ -1,6 +1,7 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
-import { CurrentUser, type AuthUser } from '../access/current-user.decorator.ts';
+import type { AuthUser } from '../access/auth-user.ts';
+import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import {
   checkinListSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ERROR_STATUSES, type ErrorCode } from './error-codes.ts';
 
-export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' });
+const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' });
 
 export const errorResponseSchema = z
   .object({

@@ -33,10 +33,17 @@ it('gives one unopened pack from the stock', async () => {
   expect(await getMission(app, member, mission)).toMatchObject({ state: 'claimed', stockLeft: 9 });
 });
 
-it('returns 409 sold_out without stock, and the mission stays done with no pack', async () => {
+it('returns 409 sold_out without stock', async () => {
   const mission = await createCompletedMission(0);
 
   expect(await claimReward(app, member, mission)).toMatchObject({ status: 409, body: { code: 'sold_out' } });
+});
+
+it('leaves a sold-out mission done without a reward', async () => {
+  const mission = await createCompletedMission(0);
+
+  await claimReward(app, member, mission);
+
   expect((await getMission(app, member, mission)).state).toBe('done');
   expect((await getCollection(app, member)).unopenedPacks).toEqual([]);
 });

@@ -32,7 +32,7 @@ export class MissionsRepository {
   }
 
   /** Returns false when the member has not completed the mission. */
-  async markClaimed(transaction: Queryable, userId: string, missionId: string): Promise<boolean> {
+  async markMissionClaimed(transaction: Queryable, userId: string, missionId: string): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `UPDATE mission_progress
           SET state = 'claimed'

@@ -26,7 +26,7 @@ export class MissionsService {
     if (!packId) throw new ApiError('not_found', `missionId (${missionId}) does not exist`);
 
     return this.database.runTransaction(async (transaction) => {
-      if (!(await this.missionsRepository.markClaimed(transaction, userId, missionId)))
+      if (!(await this.missionsRepository.markMissionClaimed(transaction, userId, missionId)))
         throw new ApiError('mission_not_done', `Mission (${missionId}) is not done`);
       return this.cardsService.grantPack(transaction, { userId, missionId, packId });
     });

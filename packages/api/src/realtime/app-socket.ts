@@ -1,5 +1,5 @@
 import type { DefaultEventsMap, Socket } from 'socket.io';
-import type { AuthUser } from '../access/current-user.decorator.ts';
+import type { AuthUser } from '../access/auth-user.ts';
 
 export type SocketData = {
   /** The member at the time of the handshake; undefined for a guest. */
