@@ -36,7 +36,7 @@ const FINAL_OF_DOUBLE_CONSONANT = 'ᆺ';
 
 /** A consonant, a vowel, and either a syllabic n or the first half of a double consonant. */
 const SYLLABLE_PATTERN =
-  /(ch|ts|[bdfghjkmnprstz]?)(y[auo]|wa|[aiueo])(?:([nm](?![aiueoy]))|([kpst](?=[ckpst])))?/g;
+  /(ch|ts|[bdfghjkmnprstz]?)(y[auo]|wa|[aiueo])(?:([nm](?![aiueoy]))|(k(?=k)|p(?=p)|s(?=s)|t(?=[ct])))?/g;
 
 /**
  * Returns the spellings that a Korean visitor types for a name in Hepburn romanisation: the standard one (덴진),
