@@ -1,42 +1,8 @@
 import { DAY_MS } from '@rokuscope/shared';
 import { useQuery } from '@tanstack/react-query';
-import { z } from 'zod';
-import { getHallMarkerVersion, listHallMarkers, type HallMarker } from '@/api/generated/client';
-import { RecordCollection } from '@/stores/storage/record-collection';
+import type { HallMarker } from '@/api/generated/client';
+import { markerPageCollection, syncMarkerPages } from '@/stores/hall-markers';
 import { useRecords } from './use-records';
-
-/** The persisted query cache is bounded, so it would drop the markers or the lists that they displace. */
-const markerPageCollection = new RecordCollection({
-  name: 'hall-marker-pages',
-  scope: 'device',
-  schema: z.object({
-    id: z.string(),
-    version: z.string(),
-    // Validating each of several thousand markers would delay every launch.
-    items: z.custom<HallMarker[]>(Array.isArray),
-    nextCursor: z.string().nullable(),
-  }),
-});
-
-/** Downloads the missing pages of the server's version, then removes those of other versions. Returns the version. */
-async function syncMarkerPages(signal: AbortSignal): Promise<string> {
-  const { version } = await getHallMarkerVersion({ signal });
-  let cursor: string | undefined;
-  do {
-    const id = `${version}/${cursor ?? ''}`;
-    let page = markerPageCollection.get(id);
-    if (!page) {
-      page = { id, version, ...(await listHallMarkers({ cursor }, { signal })) };
-      void markerPageCollection.save(page);
-    }
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-
-  for (const page of markerPageCollection.getAll()) {
-    if (page.version !== version) void markerPageCollection.remove(page.id);
-  }
-  return version;
-}
 
 /** Returns the hall positions downloaded so far. While a new version is downloading, a hall can occur twice. */
 export function useHallMarkers(): HallMarker[] {
