@@ -69,6 +69,16 @@ test('post', async ({ page, t, signIn, openApp, tapButton, captureScreen }) => {
   await captureScreen('feed-post-missing');
 });
 
+test("a shared post's web page", async ({ page, request, locale, captureScreen }) => {
+  const { items } = await (await request.get(`${API_URL}/posts`, { params: { q: '西口' } })).json();
+  const post = items.find(({ photos }) => photos.length > 0);
+  await page.goto(`${API_URL}/posts/${post.id}/page?lang=${locale}`);
+  await expect(page.getByRole('link')).toHaveAttribute('href', `rokuscope://posts/${post.id}`);
+  await captureScreen('feed-web-page');
+  await page.goto(`${API_URL}/posts/${crypto.randomUUID()}/page?lang=${locale}`);
+  await captureScreen('feed-web-page-missing');
+});
+
 test('compose and drafts', async ({
   page,
   context,

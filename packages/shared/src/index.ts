@@ -5,6 +5,7 @@ export * from './catalog/analyze-model.ts';
 export * from './catalog/machine-model.ts';
 export * from './catalog/search-models.ts';
 export * from './checkins.ts';
+export * from './deep-links.ts';
 export * from './estimator/index.ts';
 export * from './hall-statistics/index.ts';
 export * from './halls/index.ts';

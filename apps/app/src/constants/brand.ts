@@ -3,5 +3,3 @@ import Constants from 'expo-constants';
 export const APP_NAME = 'Rokuscope';
 
 export const APP_VERSION = Constants.expoConfig?.version ?? '';
-
-export const DEEP_LINK_PREFIX = 'rokuscope://';

@@ -1,9 +1,10 @@
 import { selectionAsync } from 'expo-haptics';
 import type { Post } from '@/api/generated/client';
+import { httpClient } from '@/api/http-client';
 import { togglePostLike } from '@/api/post-likes';
-import { DEEP_LINK_PREFIX } from '@/constants/brand';
 import { useAdapters } from './use-adapters';
 import { useErrorToast } from './use-error-toast';
+import { useLanguage } from './use-language';
 import { useRequireMember } from './use-require-member';
 
 type PostActions = { toggleLike: () => void; sharePost: () => void };
@@ -12,13 +13,19 @@ export function usePostActions(post: Post): PostActions {
   const { sharing } = useAdapters();
   const requireMember = useRequireMember();
   const showError = useErrorToast();
+  const lang = useLanguage();
+
+  function sharePost(): void {
+    const url = httpClient.getUri({ url: `/posts/${post.id}/page`, params: { lang } });
+    sharing.shareLink(url, post.text).catch(showError);
+  }
+
   return {
     toggleLike: () =>
       requireMember(() => {
         void selectionAsync();
         togglePostLike(post).catch(showError);
       }),
-    sharePost: () =>
-      void sharing.shareLink(`${DEEP_LINK_PREFIX}posts/${post.id}`, post.text).catch(showError),
+    sharePost,
   };
 }

@@ -8,9 +8,9 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DEEP_LINK_PREFIX } from '@rokuscope/shared';
 import { useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { DEEP_LINK_PREFIX } from '@/constants/brand';
 import { COLORS } from '@/constants/theme';
 import { trackScreenView } from '@/stores/tracking';
 import { HomeTabs, type HomeTabParams } from './HomeTabs';

@@ -130,10 +130,13 @@ describe('replies', () => {
   });
 });
 
-it('shares a deep link', async () => {
+it("shares a link to the post's web page", async () => {
   const { adapters } = await renderPost();
   await pressButton('Share');
-  expect(adapters.sharing.shareLink).toHaveBeenCalledWith('rokuscope://posts/post', 'First post');
+  expect(adapters.sharing.shareLink).toHaveBeenCalledWith(
+    expect.stringMatching(/\/posts\/post\/page\?lang=en$/),
+    'First post',
+  );
 });
 
 it("translates into the app's language", async () => {

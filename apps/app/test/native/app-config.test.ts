@@ -2,7 +2,7 @@ import { LANGUAGES } from '@rokuscope/shared';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { DEEP_LINK_PREFIX } from '@/constants/brand';
+import { DEEP_LINK_PREFIX } from '@rokuscope/shared';
 import { dependencies } from '../../package.json';
 import { APP_DIRECTORY } from './source-files';
 

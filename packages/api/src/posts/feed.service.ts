@@ -36,10 +36,15 @@ export class FeedService {
     return this.feedRepository.listPosts({ authorId, cursor }, authorId);
   }
 
-  async getPost(postId: string, viewerId: string | undefined): Promise<FeedPost> {
+  async findPost(postId: string, viewerId: string | undefined): Promise<FeedPost | undefined> {
     const { items } = await this.feedRepository.listPosts({ postId }, viewerId);
-    if (items.length === 0) throw createMissingPostError(postId);
     return items[0];
+  }
+
+  async getPost(postId: string, viewerId: string | undefined): Promise<FeedPost> {
+    const post = await this.findPost(postId, viewerId);
+    if (!post) throw createMissingPostError(postId);
+    return post;
   }
 
   private async getModels(): Promise<MachineModel[]> {

@@ -17,6 +17,7 @@ import { PostsService } from './posts.service.ts';
 import { RepliesController } from './replies/replies.controller.ts';
 import { RepliesRepository } from './replies/replies.repository.ts';
 import { RepliesService } from './replies/replies.service.ts';
+import { WebPageController } from './web-page/web-page.controller.ts';
 
 @Module({
   imports: [
@@ -28,7 +29,7 @@ import { RepliesService } from './replies/replies.service.ts';
     RateLimitsModule,
     RealtimeModule,
   ],
-  controllers: [BlocksController, PostsController, RepliesController],
+  controllers: [BlocksController, PostsController, RepliesController, WebPageController],
   providers: [
     BlocksRepository,
     BlocksService,

@@ -1,7 +1,7 @@
 import { MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_TAGS, sumValues } from '@rokuscope/shared';
 import { z } from 'zod';
 import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
-import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
+import { catalogIdSchema, createTextSchema, languageSchema } from '../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.ts';
 import { mediaUrlSchema } from '../media/media.schemas.ts';
 
@@ -53,6 +53,8 @@ export const postSchema = contentSchema
 
 export const postPageSchema = createPageSchema(postSchema, 'PostPage');
 
+export const webPageQuerySchema = z.object({ lang: languageSchema.default('ja') });
+
 export const postRequestSchema = z
   .object({
     id: z.uuid(),
@@ -87,3 +89,4 @@ export type PostRequest = z.infer<typeof postRequestSchema>;
 export type PostQuery = z.infer<typeof postQuerySchema>;
 export type PostParams = z.infer<typeof postParamsSchema>;
 export type LikeState = z.infer<typeof likeStateSchema>;
+export type WebPageQuery = z.infer<typeof webPageQuerySchema>;

@@ -123,5 +123,6 @@ export async function sendRequest(
     payload,
   });
   const status = response.statusCode;
-  return { status, code: status >= 400 ? response.json().code : undefined, text: response.body };
+  const isJsonError = status >= 400 && response.headers['content-type'].startsWith('application/json');
+  return { status, code: isJsonError ? response.json().code : undefined, text: response.body };
 }
