@@ -1,11 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The height that the counter screen needs at a font scale of 1. */
-const MIN_CONTENT_HEIGHT = 750;
-
-export function useIsShortScreen(): boolean {
+/** `contentHeight` is the height that a screen needs at a font scale of 1. */
+export function useIsShortScreen(contentHeight: number): boolean {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  return (height - top - bottom) / fontScale < MIN_CONTENT_HEIGHT;
+  return (height - top - bottom) / fontScale < contentHeight;
 }

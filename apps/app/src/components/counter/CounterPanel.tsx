@@ -27,6 +27,9 @@ import { LiveEstimateCard } from './LiveEstimateCard';
 import { NotesPanel } from './NotesPanel';
 import { TrendPanel } from './TrendPanel';
 
+const CONTENT_HEIGHT = 750;
+const GAME_BASIS_NOTICE_HEIGHT = 60;
+
 type PanelTab = 'counters' | 'hints' | 'notes' | 'notesAndPhoto' | 'trend';
 
 type OpenSheet = { type: 'counts' | 'confirmGames' | 'end' } | { type: 'koyaku'; counter: Counter };
@@ -37,7 +40,10 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const machine = useMachine(session);
-  const isShortScreen = useIsShortScreen();
+  const hasGameBasisNotice = machine.slotModel?.gameBasis === 'normalGames';
+  const isShortScreen = useIsShortScreen(
+    CONTENT_HEIGHT + (hasGameBasisNotice ? GAME_BASIS_NOTICE_HEIGHT : 0),
+  );
   const { changeCounts, undoChange, canUndo } = useCountHistory(session);
   const [tab, setTab] = useState<PanelTab>('counters');
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -120,7 +126,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         <View className="grow gap-2 px-4">
           {tab === 'counters' && (
             <>
-              {model?.gameBasis === 'normalGames' && (
+              {hasGameBasisNotice && (
                 <Text variant="caption" color="info">
                   {t('counter.normalGamesNotice')}
                 </Text>

@@ -20,7 +20,7 @@ export const WEB_PAGE_TEMPLATE = `<!doctype html>
       img { width: 100%; border-radius: 12px; }
       small { display: block; color: #9d8eab; }
       .hall { color: #d2b5ff; }
-      a { padding: 14px; border-radius: 14px; background: #ff4f81; color: #1d0410; font-weight: 700; text-decoration: none; }
+      a { position: sticky; bottom: 16px; padding: 14px; border-radius: 14px; background: #ff4f81; color: #1d0410; font-weight: 700; text-decoration: none; }
       a, body > small { text-align: center; }
     </style>
   </head>
