@@ -45,7 +45,8 @@ export function TextField({
           aria-label={label}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={clsx(
-            'min-w-[72px] flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
+            'flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
+            accessory ? 'min-w-[72px]' : 'min-w-0',
             isFigure ? 'font-mono text-[17px] font-semibold' : 'font-sans text-[15px]',
             props.multiline ? 'min-h-24' : 'min-h-12',
             error ? 'border-error' : 'border-border focus:border-primary',
