@@ -143,8 +143,10 @@ export class RecordCollection<Value extends Identified> {
   }
 
   private deleteUnreferencedFiles(fileNames: string[]): void {
+    if (fileNames.length === 0) return;
+    const referencedFileNames = this.getAllFileNames();
     for (const fileName of fileNames) {
-      if (!this.getAllFileNames().has(fileName)) fileAdapter?.deleteFile(fileName);
+      if (!referencedFileNames.has(fileName)) fileAdapter?.deleteFile(fileName);
     }
   }
 

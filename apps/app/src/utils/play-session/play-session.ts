@@ -112,27 +112,16 @@ export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
 }
 
 export function getPlayCounts(session: PlayCounts): PlayCounts {
-  const {
-    games,
-    big,
-    reg,
-    koyaku,
-    startCounts,
-    pendingKoyaku,
-    koyakuStartGames,
-    unobservedBig,
-    checkpoints,
-  } = session;
   return {
-    games,
-    big,
-    reg,
-    koyaku,
-    startCounts,
-    pendingKoyaku,
-    koyakuStartGames,
-    unobservedBig,
-    checkpoints,
+    games: session.games,
+    big: session.big,
+    reg: session.reg,
+    koyaku: session.koyaku,
+    startCounts: session.startCounts,
+    pendingKoyaku: session.pendingKoyaku,
+    koyakuStartGames: session.koyakuStartGames,
+    unobservedBig: session.unobservedBig,
+    checkpoints: session.checkpoints,
   };
 }
 
