@@ -12,14 +12,14 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { MapAdapter, MapViewProps } from '@/adapters/map';
-import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/map/base-style';
-import { JAPAN_CAMERA } from '@/utils/map/camera';
+import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/halls/map/base-style';
+import { JAPAN_CAMERA } from '@/utils/halls/map/camera';
 import {
   CLUSTER_OPTIONS,
   createMarkerCollection,
   findPressedMarker,
   MARKER_LAYERS,
-} from '@/utils/map/marker-layers';
+} from '@/utils/halls/map/marker-layers';
 import archiveAssetId from '../../apps/app/assets/map/basemap.pmtiles';
 import latinGlyphsAssetId from '../../apps/app/assets/map/latin-glyphs.pbf';
 

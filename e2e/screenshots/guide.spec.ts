@@ -1,6 +1,6 @@
 import { GUIDE_TOPIC_IDS } from '../../apps/app/src/constants/guide.ts';
-import { aiReports } from '../../apps/app/src/i18n/messages/ai-reports.ts';
-import { guide } from '../../apps/app/src/i18n/messages/guide.ts';
+import { aiReports } from '../../apps/app/src/i18n/messages/moderation/ai-reports.ts';
+import { guide } from '../../apps/app/src/i18n/messages/guide/guide.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { installSpeechEngine } from '../support/speech.ts';
 

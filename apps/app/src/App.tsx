@@ -12,10 +12,10 @@ import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
 import { AdaptersContext } from '@/hooks/use-adapters';
-import { useDevice } from '@/hooks/use-device';
+import { useDevice } from '@/hooks/settings/use-device';
 import { useStartup } from '@/hooks/use-startup';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { OnboardingScreen } from '@/screens/settings/OnboardingScreen';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { MAP_FONT } from '@/utils/map/base-style';
+import { MAP_FONT } from '@/utils/halls/map/base-style';
 import archiveAssetId from '../../assets/map/basemap.pmtiles';
 import iterationMarkAssetId from '../../assets/map/iteration-mark-glyphs.pbf';
 import latinGlyphsAssetId from '../../assets/map/latin-glyphs.pbf';

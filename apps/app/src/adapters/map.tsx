@@ -10,8 +10,8 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
 import { useEffect, useEffectEvent, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/map/base-style';
-import { JAPAN_CAMERA, type MapCamera } from '@/utils/map/camera';
+import { createBaseStyle, MAX_ZOOM, MIN_ZOOM } from '@/utils/halls/map/base-style';
+import { JAPAN_CAMERA, type MapCamera } from '@/utils/halls/map/camera';
 import {
   CLUSTER_OPTIONS,
   createMarkerCollection,
@@ -19,7 +19,7 @@ import {
   MARKER_LAYERS,
   type Marker,
   type MarkerSourceId,
-} from '@/utils/map/marker-layers';
+} from '@/utils/halls/map/marker-layers';
 import { loadMapAssets, type MapAssets } from './map-assets';
 
 const MIN_PAN_DISTANCE_M = 10;

@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { getAuthToken } from '@/stores/account';
+import { getAuthToken } from './current-account';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 

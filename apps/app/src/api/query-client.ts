@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
-import { trackRequestError } from '@/stores/tracking';
+import { trackRequestError } from '@/stores/settings/tracking';
 
 const STALE_TIME_MS = 60_000;
 

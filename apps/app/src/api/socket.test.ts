@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { devicePush } from '@/adapters/push';
-import { getAuthToken, subscribeToAccount } from '@/stores/account';
+import { getAuthToken, subscribeToAccount } from './current-account';
 import { fakeSocket } from '../../test/fake-socket';
 import { maintainSocketConnection } from './socket';
 
-jest.mock('@/stores/account', () => ({
+jest.mock('./current-account', () => ({
   getAuthToken: jest.fn(),
   subscribeToAccount: jest.fn(() => jest.fn()),
 }));

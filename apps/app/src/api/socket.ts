@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
-import { getAuthToken, subscribeToAccount } from '@/stores/account';
+import { getAuthToken, subscribeToAccount } from './current-account';
 import { httpClient } from './http-client';
 
 const MIN_RECONNECTION_DELAY_MS = 1000;

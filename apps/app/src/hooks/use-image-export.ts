@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { savedImageCollection } from '@/stores/saved-images';
+import { savedImageCollection } from '@/stores/settings/saved-images';
 import { showToast } from '@/utils/toast';
 import { useAdapters } from './use-adapters';
 

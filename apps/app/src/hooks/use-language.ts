@@ -1,5 +1,5 @@
 import type { Language } from '@rokuscope/shared';
-import { useDevice } from './use-device';
+import { useDevice } from '@/hooks/settings/use-device';
 
 export function useLanguage(): Language {
   return useDevice().uiLanguage;

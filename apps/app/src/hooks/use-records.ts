@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import type { RecordCollection } from '@/stores/storage/record-collection';
+import type { RecordCollection } from '@/storage/record-collection';
 
 function skipSubscription(): () => void {
   return () => {};

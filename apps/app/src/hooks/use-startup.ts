@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { i18n } from '@/i18n/i18n';
-import { restoreAccount } from '@/stores/account-lifecycle';
-import { deviceCollection, getDevice } from '@/stores/device';
-import { setFileAdapter } from '@/stores/storage/record-collection';
+import { restoreAccount } from '@/stores/account/account-lifecycle';
+import { deviceCollection, getDevice } from '@/stores/settings/device';
+import { setFileAdapter } from '@/storage/record-collection';
 import { useAdapters } from './use-adapters';
 
 function applyDeviceLanguage(): void {

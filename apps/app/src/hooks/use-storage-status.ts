@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { retryFailedWrites, storageStatusStore } from '@/stores/storage/storage-writer';
+import { retryFailedWrites, storageStatusStore } from '@/storage/storage-writer';
 
 type StorageStatus = {
   hasFailedWrites: boolean;

@@ -8,10 +8,10 @@ import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
 import { usePushMessages } from '@/hooks/use-push-messages';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
-import { PlaySessionListScreen } from '@/screens/estimate/PlaySessionListScreen';
-import { FeedScreen } from '@/screens/feed/FeedScreen';
+import { PlaySessionListScreen } from '@/screens/play-sessions/PlaySessionListScreen';
+import { FeedScreen } from '@/screens/posts/FeedScreen';
 import { HallsScreen } from '@/screens/halls/HallsScreen';
-import { getDevice, type Device } from '@/stores/device';
+import { getDevice, type Device } from '@/stores/settings/device';
 import { MoreStack, type MoreStackParams } from './MoreStack';
 
 export type HomeTabParams = {

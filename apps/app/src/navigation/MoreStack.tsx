@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GuideScreen } from '@/screens/guide/GuideScreen';
-import { MoreScreen } from '@/screens/more/MoreScreen';
+import { MoreScreen } from '@/screens/settings/MoreScreen';
 import { renderGuideLayout } from './routes/guide-routes';
 
 export type MoreStackParams = { MoreMenu: undefined; Guide: undefined };

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { trackScreenView } from '@/stores/tracking';
+import { trackScreenView } from '@/stores/settings/tracking';
 import { advanceTime, pressButton, renderApp } from '../render-app';
 
-jest.mock('@/stores/tracking', () => ({
-  ...jest.requireActual('@/stores/tracking'),
+jest.mock('@/stores/settings/tracking', () => ({
+  ...jest.requireActual('@/stores/settings/tracking'),
   trackScreenView: jest.fn(),
 }));
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { getDevice } from '@/stores/device';
+import { getDevice } from '@/stores/settings/device';
 import { ONBOARDED_DEVICE, pressButton, renderApp } from '../render-app';
 
 it('reports unreadable records', async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandMark, Button, Card, Icon, Text } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 import { AccountSummary } from './AccountSummary';
 
 /** Leads a member to the account screen and a guest to sign-in. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui';
-import { useAccountDeletion } from '@/hooks/use-account-deletion';
+import { useAccountDeletion } from '@/hooks/account/use-account-deletion';
 
 type DeleteAccountSheetProps = { onClose: () => void };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, TextField } from '@/components/ui';
-import { useDisplayNameForm } from '@/hooks/use-display-name-form';
+import { useDisplayNameForm } from '@/hooks/account/use-display-name-form';
 
 type DisplayNameSheetProps = { currentName: string; onClose: () => void };
 

@@ -2,7 +2,7 @@ import { isValidEmail, normalizeEmail } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LegalLinks } from '@/components/legal/LegalLinks';
+import { LegalLinks } from '@/components/settings/legal/LegalLinks';
 import {
   BrandMark,
   Button,
@@ -14,7 +14,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useCodeRequest } from '@/hooks/use-sign-in';
+import { useCodeRequest } from '@/hooks/account/use-sign-in';
 import { FactRow } from './FactRow';
 import { SignInHeading } from './SignInHeading';
 

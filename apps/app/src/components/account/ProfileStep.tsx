@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalLinks } from '@/components/legal/LegalLinks';
+import { LegalLinks } from '@/components/settings/legal/LegalLinks';
 import {
   Button,
   IconBadge,
@@ -11,7 +11,7 @@ import {
   ScreenScrollView,
   TextField,
 } from '@/components/ui';
-import { useDisplayNameForm } from '@/hooks/use-display-name-form';
+import { useDisplayNameForm } from '@/hooks/account/use-display-name-form';
 import { SignInHeading } from './SignInHeading';
 
 type ProfileStepProps = { generatedName: string };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, Text } from '@/components/ui';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useSignOut } from '@/hooks/account/use-sign-out';
 
 type SignOutSheetProps = { onClose: () => void };
 

@@ -6,8 +6,8 @@ import type { Tone } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
-import { useSyncStatus } from '@/hooks/use-sync-status';
-import { requestSync } from '@/stores/sync/sync-scheduler';
+import { useSyncStatus } from '@/hooks/account/use-sync-status';
+import { requestSync } from '@/stores/account/sync-scheduler';
 import { formatDateTime } from '@/utils/format-date';
 
 type StatusSummary = { icon: IconName; tone: Tone; title: string; detail?: string };

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useAccountRefresh } from '@/hooks/use-account-refresh';
-import { startSyncScheduler } from '@/stores/sync/sync-scheduler';
+import { useAccountRefresh } from '@/hooks/account/use-account-refresh';
+import { startSyncScheduler } from '@/stores/account/sync-scheduler';
 
 /** Hosts app-wide hooks in a leaf, so that their state changes re-render no screen. */
 export function BackgroundTasks(): null {

@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
 import { i18n } from '@/i18n/i18n';
-import { clearQueryCache } from '@/stores/account-lifecycle';
-import { trackRenderError } from '@/stores/tracking';
+import { clearQueryCache } from '@/stores/account/account-lifecycle';
+import { trackRenderError } from '@/stores/settings/tracking';
 
 type ErrorBoundaryProps = { children: ReactNode };
 

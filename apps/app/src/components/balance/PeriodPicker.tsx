@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipTabs, IconButton, Text } from '@/components/ui';
-import { usePeriodLabel } from '@/hooks/use-period-label';
+import { usePeriodLabel } from '@/hooks/balance/use-period-label';
 import { getFirstDate, getMonthPeriod, PERIOD_UNITS, shiftPeriod, type Period } from '@/utils/balance/period';
 
 type PeriodPickerProps = { period: Period; today: string; onChange: (period: Period) => void };

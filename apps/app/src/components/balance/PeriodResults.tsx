@@ -6,7 +6,7 @@ import { ChipTabs } from '@/components/ui';
 import { groupSessions, type Grouping } from '@/utils/balance/groups';
 import { getMonthPeriod, type Period } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { CalendarCard } from './CalendarCard';
 import { CumulativeCard } from './CumulativeCard';
 import { GroupRow } from './GroupRow';

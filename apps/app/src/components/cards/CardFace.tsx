@@ -7,7 +7,7 @@ import { Icon, Text } from '@/components/ui';
 import { RARITY_STYLES } from '@/constants/cards';
 import { COLORS, getTranslucentColor } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCardNumber, type CollectibleCard } from '@/utils/card-collection';
+import { formatCardNumber, type CollectibleCard } from '@/utils/cards/card-collection';
 import { CardFrame } from './CardFrame';
 import { FoilShine } from './FoilShine';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Tag } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCardNumber, type CollectibleCard } from '@/utils/card-collection';
+import { formatCardNumber, type CollectibleCard } from '@/utils/cards/card-collection';
 import { joinDetails } from '@/utils/join-details';
 import { CardFace } from './CardFace';
 

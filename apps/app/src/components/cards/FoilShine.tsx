@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { getTranslucentColor } from '@/constants/theme';
-import { useAnimationProgress } from '@/hooks/use-animation-progress';
+import { useAnimationProgress } from '@/hooks/cards/use-animation-progress';
 
 const CYCLE_DURATION_MS = 3200;
 

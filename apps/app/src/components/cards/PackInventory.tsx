@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnedPack } from '@/api/generated/client';
 import { Button } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 import { PackBanner } from './PackBanner';

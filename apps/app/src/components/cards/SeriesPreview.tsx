@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { CardPack } from '@/api/generated/client';
 import { Icon, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { countOwnedCards, sortByOwnershipAndRarity } from '@/utils/card-collection';
+import { countOwnedCards, sortByOwnershipAndRarity } from '@/utils/cards/card-collection';
 import { CardGrid } from './CardGrid';
 
 const PREVIEW_CARD_COUNT = 3;

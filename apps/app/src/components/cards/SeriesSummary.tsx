@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { CardPack } from '@/api/generated/client';
 import { Card, ProgressBar, Stat } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
-import { countOwnedCards } from '@/utils/card-collection';
+import { countOwnedCards } from '@/utils/cards/card-collection';
 import { formatNumber } from '@/utils/format-number';
 
 type SeriesSummaryProps = { pack: CardPack };

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
 import { NATIVE_LANGUAGE_NAMES } from '@/i18n/languages';
-import { setGuideLanguage } from '@/stores/guide-language';
+import { setGuideLanguage } from '@/stores/guide/guide-language';
 
 /** Wraps instead of scrolling, so that a visitor who cannot read the screen still sees their language. */
 export function GuideLanguagePicker(): ReactElement {

@@ -2,7 +2,7 @@ import type { Language } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/ui';
-import type { Speech, Utterance } from '@/hooks/use-speech';
+import type { Speech, Utterance } from '@/hooks/guide/use-speech';
 
 type SpeechButtonProps = { speech: Speech; utterances: Utterance[]; language: Language; isPrimary?: boolean };
 

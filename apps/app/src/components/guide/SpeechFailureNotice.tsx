@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui';
-import type { SpeechFailure } from '@/hooks/use-speech';
+import type { SpeechFailure } from '@/hooks/guide/use-speech';
 
 type SpeechFailureNoticeProps = { failure: SpeechFailure | undefined };
 

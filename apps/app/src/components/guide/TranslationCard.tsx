@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Card, IconButton, Text } from '@/components/ui';
-import type { Speech } from '@/hooks/use-speech';
-import type { Translation } from '@/stores/translations';
+import type { Speech } from '@/hooks/guide/use-speech';
+import type { Translation } from '@/stores/guide/translations';
 import { SpeechButton } from './SpeechButton';
 
 type TranslationCardProps = { translation: Translation; speech: Speech };

@@ -5,8 +5,8 @@ import { ActivityIndicator, Keyboard, View } from 'react-native';
 import { IconButton, MessageInput, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
-import { useGuideTranslation } from '@/hooks/use-guide-translation';
+import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideTranslation } from '@/hooks/guide/use-guide-translation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { TranslationDirectionBar, type TranslationDirection } from './TranslationDirectionBar';
 

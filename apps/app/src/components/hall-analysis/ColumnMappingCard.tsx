@@ -8,7 +8,7 @@ import {
   COLUMN_FIELDS,
   type ColumnField,
   type ColumnMapping,
-} from '@/utils/hall-table/columns';
+} from '@/utils/hall-analysis/table/columns';
 import { joinDetails } from '@/utils/join-details';
 
 type ColumnMappingCardProps = {

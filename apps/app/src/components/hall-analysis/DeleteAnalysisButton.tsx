@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '@/components/ui';
-import { deleteHallAnalyses } from '@/stores/hall-analyses';
+import { deleteHallAnalyses } from '@/stores/hall-analysis/hall-analyses';
 import type { HallDay } from '@/utils/hall-analysis/hall-analysis';
 
 type DeleteAnalysisButtonProps = { hallDay: HallDay };

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Icon, ListRow, Notice, Text } from '@/components/ui';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 

@@ -1,12 +1,12 @@
 import { analyzeHallRows, type ModelStatistics, type UnitStatistics } from '@rokuscope/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnalysisSuggestionCard } from '@/components/hall-suggestions/AnalysisSuggestionCard';
+import { AnalysisSuggestionCard } from './AnalysisSuggestionCard';
 import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
 import { ChipTabs, Screen, ScreenHeader } from '@/components/ui';
-import { useHallSummary } from '@/hooks/use-hall-summary';
+import { useHallSummary } from '@/hooks/hall-analysis/use-hall-summary';
 import { useLanguage } from '@/hooks/use-language';
-import { useModels } from '@/hooks/use-models';
+import { useModels } from '@/hooks/models/use-models';
 import { formatNumber } from '@/utils/format-number';
 import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';

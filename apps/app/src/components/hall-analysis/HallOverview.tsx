@@ -1,8 +1,8 @@
 import type { HallStatistics } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { Disclaimer } from '@/components/estimate/Disclaimer';
+import { Disclaimer } from '@/components/estimates/Disclaimer';
 import { Card } from '@/components/ui';
-import { getDiffWarnings } from '@/utils/hall-table/warnings';
+import { getDiffWarnings } from '@/utils/hall-analysis/table/warnings';
 import { FindingsCard, type FindingActions } from './FindingsCard';
 import { TableWarnings } from './TableWarnings';
 import { TotalsRow } from './TotalsRow';

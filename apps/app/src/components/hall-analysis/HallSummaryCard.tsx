@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Button, Notice, Skeleton } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import type { HallSummary } from '@/hooks/use-hall-summary';
+import type { HallSummary } from '@/hooks/hall-analysis/use-hall-summary';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 type HallSummaryCardProps = { summary: HallSummary };

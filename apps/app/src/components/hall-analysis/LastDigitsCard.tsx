@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DivergingBar, Tag, Text } from '@/components/ui';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { formatPayoutRate } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 

@@ -2,7 +2,7 @@ import type { HallStatistics } from '@rokuscope/shared';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { HallSummary } from '@/hooks/use-hall-summary';
+import type { HallSummary } from '@/hooks/hall-analysis/use-hall-summary';
 import type { FindingActions } from './FindingsCard';
 import { HallOverview } from './HallOverview';
 import { HallSummaryCard } from './HallSummaryCard';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DivergingBar, Tag, Text } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { formatPercent } from '@/utils/format-number';
 import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 

@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { BottomSheet, Button, Chip, NumberField, type NumberFormValues } from '@/components/ui';
 import { parseNumberFields } from '@/utils/parse-number-fields';
 import { showToast } from '@/utils/toast';
-import { ModelNameField } from './ModelNameField';
+import { ModelNameField } from '@/components/models/ModelNameField';
 
 function createFormValues(previousRow: HallRow | undefined): NumberFormValues {
   return { unit: previousRow ? String(previousRow.unit + 1) : '', games: '', diff: '', big: '', reg: '' };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import type { SkippedLine } from '@/utils/hall-table/read-lines';
-import { isRejectedRow } from '@/utils/hall-table/warnings';
+import type { SkippedLine } from '@/utils/hall-analysis/table/read-lines';
+import { isRejectedRow } from '@/utils/hall-analysis/table/warnings';
 import { joinDetails } from '@/utils/join-details';
 
 const MAX_QUOTED_LENGTH = 20;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
-import type { HallTableWarning } from '@/utils/hall-table/warnings';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
+import type { HallTableWarning } from '@/utils/hall-analysis/table/warnings';
 
 const TONES_BY_CODE: Partial<Record<HallTableWarning['code'], Tone>> = {
   textTooLarge: 'error',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { createGridRows, type UnitGridRow } from '@/utils/hall-analysis/unit-grid';
 import { UnitCell } from './UnitCell';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Hall } from '@/api/generated/client';
 import { IconButton } from '@/components/ui';
 import { useRecord } from '@/hooks/use-records';
-import { favoriteHallCollection, saveFavoriteHall } from '@/stores/halls';
+import { favoriteHallCollection, saveFavoriteHall } from '@/stores/halls/halls';
 
 type FavoriteButtonProps = { hall: Hall };
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SuggestPrivateHallButton } from '@/components/hall-suggestions/SuggestPrivateHallButton';
+import { SuggestPrivateHallButton } from './SuggestPrivateHallButton';
 import { SelectRow } from '@/components/ui';
-import { saveRecentHall } from '@/stores/halls';
+import { saveRecentHall } from '@/stores/halls/halls';
 import { isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';
 import { HallPickerSheet } from './HallPickerSheet';
 

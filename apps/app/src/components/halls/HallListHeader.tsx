@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, IconButton, Text } from '@/components/ui';
-import type { HallScope } from '@/hooks/use-hall-directory';
+import type { HallScope } from '@/hooks/halls/use-hall-directory';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';

@@ -6,7 +6,7 @@ import { Icon, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
 import { usesLatinPlaceNames } from '@/utils/halls/place-names';
-import { MAP_ATTRIBUTION } from '@/utils/map/base-style';
+import { MAP_ATTRIBUTION } from '@/utils/halls/map/base-style';
 
 type HallMapProps = Omit<MapViewProps, 'hasLatinLabels' | 'onError'>;
 

@@ -12,9 +12,9 @@ import {
   Text,
 } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useHallList } from '@/hooks/use-hall-list';
-import { useRecentHalls } from '@/hooks/use-recent-halls';
-import { useUserPosition } from '@/hooks/use-user-position';
+import { useHallList } from '@/hooks/halls/use-hall-list';
+import { useRecentHalls } from '@/hooks/halls/use-recent-halls';
+import { useUserPosition } from '@/hooks/halls/use-user-position';
 import { formatDistance } from '@/utils/format-distance';
 import { matchesQuery } from '@/utils/halls/filter-halls';
 import { createPrivateHall, isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';

@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
 import { Icon, Tag, Text } from '@/components/ui';
 import { useRecord } from '@/hooks/use-records';
-import { favoriteHallCollection } from '@/stores/halls';
+import { favoriteHallCollection } from '@/stores/halls/halls';
 import { formatDistance } from '@/utils/format-distance';
 import { joinDetails } from '@/utils/join-details';
 import { OpenStatusTag } from './OpenStatusTag';

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
-import { useHallList } from '@/hooks/use-hall-list';
-import { useUserPosition } from '@/hooks/use-user-position';
-import { setHallModelFilter } from '@/stores/hall-model-filter';
+import { useHallList } from '@/hooks/halls/use-hall-list';
+import { useUserPosition } from '@/hooks/halls/use-user-position';
+import { setHallModelFilter } from '@/stores/halls/hall-model-filter';
 import { HallRow } from './HallRow';
 
 const SHOWN_HALL_COUNT = 3;

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { InstalledModel } from '@/api/generated/client';
 import { Icon, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { useModel } from '@/hooks/use-models';
+import { useModel } from '@/hooks/models/use-models';
 import { getModelName } from '@/i18n/catalog-labels';
 
 type InstalledModelRowProps = { installedModel: InstalledModel; onPress?: () => void };

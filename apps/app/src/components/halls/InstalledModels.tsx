@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
-import { useConfirmationLabel } from '@/hooks/use-confirmation-label';
-import { useHall } from '@/hooks/use-hall';
+import { useConfirmationLabel } from '@/hooks/halls/use-confirmation-label';
+import { useHall } from '@/hooks/halls/use-hall';
 import { InstalledModelRow } from './InstalledModelRow';
 
 const COLLAPSED_MODEL_COUNT = 5;

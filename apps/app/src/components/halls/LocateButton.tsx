@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, PermissionSheet } from '@/components/ui';
-import type { UserPosition } from '@/hooks/use-user-position';
+import type { UserPosition } from '@/hooks/halls/use-user-position';
 import { showToast } from '@/utils/toast';
 
 type LocateButtonProps = Pick<UserPosition, 'requestPosition'> & { onLocate: () => void };

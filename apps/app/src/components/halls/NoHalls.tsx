@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Notice, Text } from '@/components/ui';
-import { useOpenSuggestHall } from '@/hooks/use-open-suggest-hall';
+import { useOpenSuggestHall } from '@/hooks/halls/use-open-suggest-hall';
 
 type NoHallsProps = {
   query: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice, Skeleton } from '@/components/ui';
-import { useHall } from '@/hooks/use-hall';
+import { useHall } from '@/hooks/halls/use-hall';
 import { HallRow, type HallRowProps } from './HallRow';
 
 type SelectedHallRowProps = Pick<HallRowProps, 'origin' | 'hasMission'> & { hallId: string };

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Button, Card, Icon, Notice, Skeleton, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useExplanation } from '@/hooks/use-explanation';
+import { useExplanation } from '@/hooks/models/use-explanation';
 
 type ExplanationCardProps = { modelId: string };
 

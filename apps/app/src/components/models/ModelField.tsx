@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { useModel } from '@/hooks/use-models';
+import { useModel } from '@/hooks/models/use-models';
 import { getModelName } from '@/i18n/catalog-labels';
 import { ModelPickerSheet } from './ModelPickerSheet';
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { BottomSheet, EmptyState, ListRow, SearchField, Text } from '@/components/ui';
-import { useModels } from '@/hooks/use-models';
-import { useRecentMachines } from '@/hooks/use-recent-machines';
+import { useModels } from '@/hooks/models/use-models';
+import { useRecentMachines } from '@/hooks/play-sessions/use-recent-machines';
 import { listMachineOptions } from '@/utils/models/list-machine-options';
 import { ModelRow } from './ModelRow';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, SectionTitle, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { getHintLabelParts } from '@/i18n/catalog-labels';
-import { formatSettings } from '@/utils/estimate/describe-reasons';
+import { formatSettings } from '@/utils/estimates/describe-reasons';
 import { SettingBadge } from './SettingBadge';
 
 type SettingHintsCardProps = { model: SlotModel };

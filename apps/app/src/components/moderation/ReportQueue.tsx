@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Skeleton } from '@/components/ui';
-import { useReportQueue } from '@/hooks/use-moderation';
+import { useReportQueue } from '@/hooks/moderation/use-moderation';
 import { ReportedContentCard } from './ReportedContentCard';
 
 export function ReportQueue(): ReactElement {

@@ -5,7 +5,7 @@ import type { ReportedContent } from '@/api/generated/client';
 import { AuthorLine } from '@/components/posts/AuthorLine';
 import { PhotoGrid } from '@/components/posts/PhotoGrid';
 import { Button, Card, ConfirmSheet, Tag, Text } from '@/components/ui';
-import { useReportDecision } from '@/hooks/use-moderation';
+import { useReportDecision } from '@/hooks/moderation/use-moderation';
 
 type ReportedContentCardProps = { content: ReportedContent };
 

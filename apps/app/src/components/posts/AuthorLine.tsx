@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Post } from '@/api/generated/client';
 import { Text } from '@/components/ui';
-import { useRelativeTime } from '@/hooks/use-relative-time';
+import { useRelativeTime } from '@/hooks/posts/use-relative-time';
 
 type AuthorLineProps = { content: Pick<Post, 'authorName' | 'createdAt'>; accessory?: ReactNode };
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 
 type MemberGateProps = { children: ReactElement };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Post } from '@/api/generated/client';
 import { Icon } from '@/components/ui';
-import { usePhotoSource } from '@/hooks/use-photo-source';
+import { usePhotoSource } from '@/hooks/posts/use-photo-source';
 import { PhotoViewer } from './PhotoViewer';
 
 /** The photo indexes in each column, by photo count. */

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PlayReport } from '@/api/generated/client';
-import { SettingStrip } from '@/components/estimate/SettingStrip';
-import { VerdictTag } from '@/components/estimate/VerdictTag';
+import { SettingStrip } from '@/components/estimates/SettingStrip';
+import { VerdictTag } from '@/components/estimates/VerdictTag';
 import { Card, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { useMachine } from '@/hooks/use-machine';
-import { describeCountsOnly } from '@/utils/estimate/describe-counts-only';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { describeCountsOnly } from '@/utils/estimates/describe-counts-only';
 import { formatPercent } from '@/utils/format-number';
-import { formatTotals } from '@/utils/play-session/format-totals';
+import { formatTotals } from '@/utils/play-sessions/format-totals';
 
 type PlayReportCardProps = { modelId: string | null; report: PlayReport };
 

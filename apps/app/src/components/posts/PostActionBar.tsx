@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/api/generated/client';
-import { usePostActions } from '@/hooks/use-post-actions';
+import { usePostActions } from '@/hooks/posts/use-post-actions';
 import { formatNumber } from '@/utils/format-number';
 import { InlineAction } from './InlineAction';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Post } from '@/api/generated/client';
 import { useLanguage } from '@/hooks/use-language';
-import { useModel } from '@/hooks/use-models';
+import { useModel } from '@/hooks/models/use-models';
 import { getModelName } from '@/i18n/catalog-labels';
 import { InlineAction } from './InlineAction';
 import { PhotoGrid } from './PhotoGrid';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Button, Card, Notice, Skeleton, Tag, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useTranslatedText } from '@/hooks/use-translated-text';
+import { useTranslatedText } from '@/hooks/posts/use-translated-text';
 
 type PostTranslationCardProps = { text: string };
 

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Text } from '@/components/ui';
-import { useOpenCompose } from '@/hooks/use-open-compose';
-import { usePosts } from '@/hooks/use-posts';
+import { useOpenCompose } from '@/hooks/posts/use-open-compose';
+import { usePosts } from '@/hooks/posts/use-posts';
 import { PostRow } from './PostRow';
 import { PostSkeleton } from './PostSkeleton';
 

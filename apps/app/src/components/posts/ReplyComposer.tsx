@@ -5,7 +5,7 @@ import { View, type TextInput } from 'react-native';
 import { Button, MessageInput, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { ReplyForm } from '@/hooks/use-reply-form';
+import type { ReplyForm } from '@/hooks/posts/use-reply-form';
 import { LengthCounter } from './LengthCounter';
 
 type ReplyComposerProps = { form: ReplyForm; onSend: () => void; inputRef: Ref<TextInput> };

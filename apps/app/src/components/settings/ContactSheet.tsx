@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, QueryPlaceholder, Skeleton, Text } from '@/components/ui';
 import { APP_NAME, APP_VERSION } from '@/constants/brand';
-import { useContact } from '@/hooks/use-contact';
+import { useContact } from '@/hooks/settings/use-contact';
 import { showToast } from '@/utils/toast';
 
 type ContactDetailsProps = { email: string };

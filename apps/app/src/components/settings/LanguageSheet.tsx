@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { NATIVE_LANGUAGE_NAMES } from '@/i18n/languages';
-import { updateDevice } from '@/stores/device';
+import { updateDevice } from '@/stores/settings/device';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }));
 

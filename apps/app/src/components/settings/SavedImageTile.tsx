@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
-import type { SavedImage } from '@/stores/saved-images';
+import type { SavedImage } from '@/stores/settings/saved-images';
 import { formatDateTime } from '@/utils/format-date';
 
 type SavedImageTileProps = { image: SavedImage };

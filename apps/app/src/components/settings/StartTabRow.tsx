@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet } from '@/components/ui';
-import { useDevice } from '@/hooks/use-device';
-import { START_TABS, updateDevice } from '@/stores/device';
+import { useDevice } from '@/hooks/settings/use-device';
+import { START_TABS, updateDevice } from '@/stores/settings/device';
 
 export function StartTabRow(): ReactElement {
   const { t } = useTranslation();

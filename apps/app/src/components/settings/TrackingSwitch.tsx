@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
-import { useDevice } from '@/hooks/use-device';
-import { updateDevice } from '@/stores/device';
+import { useDevice } from '@/hooks/settings/use-device';
+import { updateDevice } from '@/stores/settings/device';
 
 export function TrackingSwitch(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ErrorCode } from '@/api/generated/client';
 import type { Message } from '../message';
-import { authErrors } from './auth-errors';
-import { cardsErrors } from './cards-errors';
-import { hallsErrors } from './halls-errors';
-import { postsErrors } from './posts-errors';
+import { authErrors } from './account/auth-errors';
+import { cardsErrors } from './cards/cards-errors';
+import { hallsErrors } from './halls/halls-errors';
+import { postsErrors } from './posts/posts-errors';
 
 export const errors = {
   ...authErrors,

@@ -1,10 +1,10 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
-import { CommunityRulesScreen } from '@/screens/legal/CommunityRulesScreen';
-import { LicensesScreen } from '@/screens/legal/LicensesScreen';
-import { PrivacyScreen } from '@/screens/legal/PrivacyScreen';
-import { SavedImageScreen } from '@/screens/more/SavedImageScreen';
-import { SavedImagesScreen } from '@/screens/more/SavedImagesScreen';
+import { CommunityRulesScreen } from '@/screens/settings/legal/CommunityRulesScreen';
+import { LicensesScreen } from '@/screens/settings/legal/LicensesScreen';
+import { PrivacyScreen } from '@/screens/settings/legal/PrivacyScreen';
+import { SavedImageScreen } from '@/screens/settings/SavedImageScreen';
+import { SavedImagesScreen } from '@/screens/settings/SavedImagesScreen';
 
 export const accountRoutes = {
   SignIn: { screen: SignInScreen },

@@ -16,8 +16,8 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { requestSync } from '@/stores/sync/sync-scheduler';
+import { useAccount } from '@/hooks/account/use-account';
+import { requestSync } from '@/stores/account/sync-scheduler';
 
 export function AccountScreen(): ReactElement | null {
   const { t } = useTranslation();

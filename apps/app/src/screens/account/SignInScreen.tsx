@@ -6,7 +6,7 @@ import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 import { ProfileStep } from '@/components/account/ProfileStep';
 import { Screen, ScreenHeader } from '@/components/ui';
-import { settleInterruptedAction } from '@/stores/interrupted-action';
+import { settleInterruptedAction } from '@/stores/account/interrupted-action';
 import { showToast } from '@/utils/toast';
 
 type SignInStep = { name: 'email' | 'code'; email: string } | { name: 'profile'; generatedName: string };

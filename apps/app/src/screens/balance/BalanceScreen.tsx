@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PeriodPicker } from '@/components/balance/PeriodPicker';
 import { PeriodResults } from '@/components/balance/PeriodResults';
-import { LossLimitSetting } from '@/components/calm/LossLimitSetting';
+import { LossLimitSetting } from '@/components/calm-chat/LossLimitSetting';
 import { EmptyState, Screen, ScreenHeader } from '@/components/ui';
 import { useRecords } from '@/hooks/use-records';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { playSessionCollection } from '@/stores/play-sessions';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import type { Grouping } from '@/utils/balance/groups';
 import { filterByPeriod, getMonthPeriod } from '@/utils/balance/period';
 

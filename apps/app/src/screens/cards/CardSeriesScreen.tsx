@@ -5,7 +5,7 @@ import { CollectionPlaceholder } from '@/components/cards/CollectionPlaceholder'
 import { OddsCard } from '@/components/cards/OddsCard';
 import { SeriesSummary } from '@/components/cards/SeriesSummary';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
-import { useCardCollection } from '@/hooks/use-card-collection';
+import { useCardCollection } from '@/hooks/cards/use-card-collection';
 import { useLanguage } from '@/hooks/use-language';
 
 export function CardSeriesScreen({ route }: StaticScreenProps<{ packId: string }>): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PackInventory } from '@/components/cards/PackInventory';
 import { SeriesPreview } from '@/components/cards/SeriesPreview';
-import { MissionList } from '@/components/missions/MissionList';
+import { MissionList } from '@/components/cards/missions/MissionList';
 import {
   QueryPlaceholder,
   RefreshControl,
@@ -12,8 +12,8 @@ import {
   Skeleton,
   TabHeader,
 } from '@/components/ui';
-import { refreshCardCollection, useCardCollection } from '@/hooks/use-card-collection';
-import { refreshMissions, useMissions } from '@/hooks/use-missions';
+import { refreshCardCollection, useCardCollection } from '@/hooks/cards/use-card-collection';
+import { refreshMissions, useMissions } from '@/hooks/cards/use-missions';
 
 export function CardsScreen(): ReactElement {
   const { t } = useTranslation();

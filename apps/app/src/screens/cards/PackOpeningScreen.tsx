@@ -1,8 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { PackOpening } from '@/components/pack-opening/PackOpening';
+import { PackOpening } from '@/components/cards/pack-opening/PackOpening';
 import { Screen } from '@/components/ui';
-import { useCardCollection } from '@/hooks/use-card-collection';
+import { useCardCollection } from '@/hooks/cards/use-card-collection';
 import { useLanguage } from '@/hooks/use-language';
 
 export function PackOpeningScreen({ route }: StaticScreenProps<{ ownedPackId: string }>): ReactElement {

@@ -6,7 +6,7 @@ import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Card, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { HALL_BUTTONS } from '@/constants/guide';
 import { COLORS } from '@/constants/theme';
-import { useSpeech } from '@/hooks/use-speech';
+import { useSpeech } from '@/hooks/guide/use-speech';
 
 export function HallButtonsScreen(): ReactElement {
   const { t } = useTranslation();

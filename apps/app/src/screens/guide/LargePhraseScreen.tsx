@@ -5,8 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Screen, ScreenFooter, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
-import { useSpeech } from '@/hooks/use-speech';
-import type { Translation } from '@/stores/translations';
+import { useSpeech } from '@/hooks/guide/use-speech';
+import type { Translation } from '@/stores/guide/translations';
 
 const MAX_SHORT_TEXT_LENGTH = 40;
 

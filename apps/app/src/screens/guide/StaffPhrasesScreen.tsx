@@ -6,8 +6,8 @@ import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Card, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { STAFF_PHRASE_IDS } from '@/constants/guide';
-import { useGuideLanguage } from '@/hooks/use-guide-language';
-import { useSpeech } from '@/hooks/use-speech';
+import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useSpeech } from '@/hooks/guide/use-speech';
 
 export function StaffPhrasesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import {
   ScreenScrollView,
 } from '@/components/ui';
 import { useRecords } from '@/hooks/use-records';
-import { useSpeech } from '@/hooks/use-speech';
-import { translationCollection, truncateTranslations } from '@/stores/translations';
+import { useSpeech } from '@/hooks/guide/use-speech';
+import { translationCollection, truncateTranslations } from '@/stores/guide/translations';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 
 export function TranslationScreen(): ReactElement {

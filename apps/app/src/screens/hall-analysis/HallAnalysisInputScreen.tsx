@@ -15,15 +15,15 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { useHallAnalyses } from '@/hooks/use-hall-analyses';
-import { useHallAnalysisLabels } from '@/hooks/use-hall-analysis-labels';
-import { useHallTableInput } from '@/hooks/use-hall-table-input';
+import { useHallAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
+import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
+import { useHallTableInput } from '@/hooks/hall-analysis/use-hall-table-input';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { saveHallAnalysis } from '@/stores/hall-analyses';
+import { saveHallAnalysis } from '@/stores/hall-analysis/hall-analyses';
 import { isSameHallDay } from '@/utils/hall-analysis/hall-analysis';
-import { findExceededLimit } from '@/utils/hall-table/warnings';
-import { getHallReference } from '@/utils/play-session/get-hall-reference';
+import { findExceededLimit } from '@/utils/hall-analysis/table/warnings';
+import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 
 type HallAnalysisInputScreenProps = StaticScreenProps<{ hallId?: string; hallName?: string } | undefined>;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HallAnalysisCard } from '@/components/hall-analysis/HallAnalysisCard';
 import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
-import { useHallAnalyses } from '@/hooks/use-hall-analyses';
+import { useHallAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
 
 export function HallAnalysisListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { HallAnalysisResult } from '@/components/hall-analysis/HallAnalysisResult';
-import { MissingRecord } from '@/components/play-session/MissingRecord';
+import { MissingRecord } from '@/components/app/MissingRecord';
 import { useRecord } from '@/hooks/use-records';
-import { hallAnalysisCollection } from '@/stores/hall-analyses';
+import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 
 type HallAnalysisScreenProps = StaticScreenProps<{ analysisId: string; shouldAskAi?: boolean }>;
 

@@ -14,10 +14,10 @@ import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
 import { StationSuggestions } from '@/components/halls/StationSuggestions';
 import { Screen } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useHallDirectory, type HallScope } from '@/hooks/use-hall-directory';
-import { useModel } from '@/hooks/use-models';
-import { useUserPosition } from '@/hooks/use-user-position';
-import { hallModelFilterStore, setHallModelFilter } from '@/stores/hall-model-filter';
+import { useHallDirectory, type HallScope } from '@/hooks/halls/use-hall-directory';
+import { useModel } from '@/hooks/models/use-models';
+import { useUserPosition } from '@/hooks/halls/use-user-position';
+import { hallModelFilterStore, setHallModelFilter } from '@/stores/halls/hall-model-filter';
 
 export function HallsScreen(): ReactElement {
   const modelFilter = useStore(hallModelFilterStore);

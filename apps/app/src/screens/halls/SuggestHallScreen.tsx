@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NewHallForm } from '@/components/hall-suggestions/NewHallForm';
+import { NewHallForm } from '@/components/halls/suggestions/NewHallForm';
 import { Screen, ScreenHeader } from '@/components/ui';
 
 export function SuggestHallScreen({

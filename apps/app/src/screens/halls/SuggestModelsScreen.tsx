@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InstalledModelsForm } from '@/components/hall-suggestions/InstalledModelsForm';
+import { InstalledModelsForm } from '@/components/halls/suggestions/InstalledModelsForm';
 import { ErrorState, Screen, ScreenHeader, Skeleton } from '@/components/ui';
-import { useHall } from '@/hooks/use-hall';
+import { useHall } from '@/hooks/halls/use-hall';
 
 export function SuggestModelsScreen({ route }: StaticScreenProps<{ hallId: string }>): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ExplanationCard } from '@/components/models/ExplanationCard';
 import { MachineBasics } from '@/components/models/MachineBasics';
 import { MissingModel } from '@/components/models/MissingModel';
 import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
-import { useModel } from '@/hooks/use-models';
+import { useModel } from '@/hooks/models/use-models';
 
 export function ModelExplainerScreen({ route }: StaticScreenProps<{ modelId: string }>): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { PachinkoFigures } from '@/components/models/PachinkoFigures';
 import { SlotFigures } from '@/components/models/SlotFigures';
 import { RecentPosts } from '@/components/posts/RecentPosts';
 import { Card, ListRow } from '@/components/ui';
-import { useModel } from '@/hooks/use-models';
+import { useModel } from '@/hooks/models/use-models';
 
 export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModelCard } from '@/components/models/ModelCard';
 import { Chip, ChipTabs, EmptyState, Screen, ScreenHeader, SearchField, SectionTitle } from '@/components/ui';
-import { useModels } from '@/hooks/use-models';
+import { useModels } from '@/hooks/models/use-models';
 import { filterModels, MODEL_CATEGORIES, type ModelFilter } from '@/utils/models/filter-models';
 
 const NO_FILTER: ModelFilter = { query: '', category: null, isNewestFirst: false };

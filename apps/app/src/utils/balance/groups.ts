@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@rokuscope/shared';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { getSessionDate } from './period';
 import { calculateTotals, type BalanceTotals } from './totals';

@@ -1,6 +1,6 @@
 import { getTokyoDate, getTokyoDayRange } from '@rokuscope/shared';
 import { shiftMonth } from '@/utils/calendar';
-import { isConflictCopy, type PlaySession } from '@/utils/play-session/play-session';
+import { isConflictCopy, type PlaySession } from '@/utils/play-sessions/play-session';
 
 export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
 

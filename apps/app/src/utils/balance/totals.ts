@@ -1,5 +1,5 @@
 import { calculateBalance, sumValues } from '@rokuscope/shared';
-import type { PlaySession } from '@/utils/play-session/play-session';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { filterByDate } from './period';
 
 const HOUR_MS = 3_600_000;

@@ -1,5 +1,5 @@
 import models from '@rokuscope/shared/data/models.json';
-import { createMachineSelection } from '@/utils/play-session/play-session';
+import { createMachineSelection } from '@/utils/play-sessions/play-session';
 import { listMachineOptions } from './list-machine-options';
 
 const juggler = createMachineSelection(models.findLast(({ nameEn }) => nameEn.includes('Juggler')));

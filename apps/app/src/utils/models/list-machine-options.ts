@@ -1,5 +1,5 @@
 import { searchModels, type MachineModel } from '@rokuscope/shared';
-import { createMachineSelection, type MachineSelection } from '@/utils/play-session/play-session';
+import { createMachineSelection, type MachineSelection } from '@/utils/play-sessions/play-session';
 
 /** `model` is undefined for a recent machine outside the catalogue. */
 export type MachineOption = { selection: MachineSelection; model: MachineModel | undefined };

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet, Button, Card, Stat, Text } from '@/components/ui';
+import { dismissBreakOffer, findBreakOffer } from '@/stores/calm-chat/loss-limit';
+import { formatSignedYen, formatYen } from '@/utils/format-number';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
+
+type BreakOfferSheetProps = { session: PlaySession };
+
+/** Checks the loss limit once per mount. It is an overlay, so the counter tiles keep their positions. */
+export function BreakOfferSheet({ session }: BreakOfferSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [offer, setOffer] = useState(() => findBreakOffer(session));
+  if (!offer) return null;
+
+  const closeSheet = (): void => {
+    dismissBreakOffer(offer);
+    setOffer(undefined);
+  };
+
+  const openBreathing = (): void => {
+    closeSheet();
+    navigation.navigate('Breathing');
+  };
+
+  const openChat = (): void => {
+    closeSheet();
+    navigation.navigate('CalmChat', { sessionId: session.id });
+  };
+
+  const footer = (
+    <>
+      <Button icon="cafe" label={t('calm.takeBreak')} onPress={openBreathing} />
+      <Button variant="secondary" icon="leaf-outline" label={t('calm.openChat')} onPress={openChat} />
+    </>
+  );
+
+  return (
+    <BottomSheet title={t('calm.limitReached')} onClose={closeSheet} footer={footer}>
+      <Card tone="warning" className="flex-row flex-wrap gap-3 p-4">
+        <Stat
+          label={t('calm.dailyTotal')}
+          value={formatSignedYen(-offer.lossYen)}
+          variant="figureMedium"
+          color="error"
+          className="grow"
+        />
+        <Stat
+          label={t('calm.yourLimit')}
+          value={formatYen(offer.limitYen)}
+          variant="figureMedium"
+          className="grow"
+        />
+      </Card>
+      <Text color="textSecondary">{t('calm.limitReachedBody')}</Text>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui';
+import { useLossLimit } from '@/hooks/calm-chat/use-loss-limit';
+import { useRecords } from '@/hooks/use-records';
+import { useTokyoDate } from '@/hooks/use-tokyo-date';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { calculateDailyLoss } from '@/utils/balance/totals';
+import { formatYen } from '@/utils/format-number';
+
+type LossLimitRowProps = { onPress: () => void };
+
+/** Shows today's loss against the limit. */
+export function LossLimitRow({ onPress }: LossLimitRowProps): ReactElement {
+  const { t } = useTranslation();
+  const limitYen = useLossLimit();
+  const lossYen = calculateDailyLoss(useRecords(playSessionCollection), useTokyoDate());
+  const isReached = limitYen !== undefined && lossYen >= limitYen;
+  return (
+    <ListRow
+      icon={isReached ? 'alert-circle' : 'shield-checkmark'}
+      tone={isReached ? 'error' : 'warning'}
+      title={t(isReached ? 'calm.limitReached' : 'calm.lossLimit')}
+      description={
+        limitYen === undefined
+          ? t('calm.noLimit')
+          : t('calm.limitUsage', { loss: formatYen(lossYen), limit: formatYen(limitYen) })
+      }
+      onPress={onPress}
+    />
+  );
+}

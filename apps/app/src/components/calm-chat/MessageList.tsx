@@ -1,0 +1,74 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
+import { Text } from '@/components/ui';
+import type { CalmChat } from '@/hooks/calm-chat/use-calm-chat';
+import { useLanguage } from '@/hooks/use-language';
+import type { CalmMessage } from '@/stores/calm-chat/calm-messages';
+import { formatDateTime } from '@/utils/format-date';
+import { ChatBubble } from './ChatBubble';
+import { ReplyStatus } from './ReplyStatus';
+import { SupportNotice } from './SupportNotice';
+
+/** A message shows its time when it follows the previous one by more than this. */
+const TIMESTAMP_GAP_MS = 30 * 60_000;
+
+type MessageListProps = { chat: CalmChat };
+
+export function MessageList({
+  chat: { messages, isPending, error, requestReply },
+}: MessageListProps): ReactElement {
+  const language = useLanguage();
+  const listRef = useRef<FlashListRef<CalmMessage>>(null);
+  const newestMessage = messages[messages.length - 1];
+
+  useEffect(() => {
+    if (newestMessage.replyText === null) void listRef.current?.scrollToEnd();
+  }, [newestMessage]);
+
+  function renderItem({ item: message, index }: { item: CalmMessage; index: number }): ReactElement {
+    const isNewest = message.id === newestMessage.id;
+    const hasTimestamp =
+      index === 0 || Date.parse(message.at) - Date.parse(messages[index - 1].at) > TIMESTAMP_GAP_MS;
+    return (
+      <View className="gap-3 px-4 pt-3">
+        {hasTimestamp && (
+          <Text variant="caption" color="textTertiary" className="text-center">
+            {formatDateTime(message.at, language)}
+          </Text>
+        )}
+        <ChatBubble sender="user">
+          <Text selectable>{message.text}</Text>
+        </ChatBubble>
+        {message.replyText !== null && (
+          <ChatBubble sender="ai">
+            <Text selectable>{message.replyText}</Text>
+            <View className="-mb-2.5 -mt-1.5">
+              <ReportAiAnswerButton task="calm" text={message.replyText} />
+            </View>
+          </ChatBubble>
+        )}
+        {message.replyText === null && isNewest && (
+          <ReplyStatus isPending={isPending} error={error} onRetry={() => requestReply(message)} />
+        )}
+        {message.needsSupport && <SupportNotice />}
+      </View>
+    );
+  }
+
+  return (
+    // The keyboard and a growing draft reduce the height; the newest message stays visible.
+    <View className="flex-1" onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        renderItem={renderItem}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: 8 }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Hall } from '@/api/generated/client';
+import { Button } from '@/components/ui';
+import { useCheckin } from '@/hooks/cards/use-checkin';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useRequireMember } from '@/hooks/account/use-require-member';
+import { CheckinOutcomeSheet } from './CheckinOutcomeSheet';
+
+type CheckinButtonProps = { hall: Hall };
+
+/** Fills the remaining width of a ScreenFooter. */
+export function CheckinButton({ hall }: CheckinButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const requireMember = useRequireMember();
+  const { checkIn, isPending, isCheckedInToday, outcome, dismissOutcome } = useCheckin(hall.id);
+  return (
+    <>
+      <Button
+        variant={isCheckedInToday ? 'secondary' : 'primary'}
+        icon={isCheckedInToday ? 'checkmark-circle' : 'location'}
+        label={t(isCheckedInToday ? 'missions.checkedInToday' : 'missions.checkIn')}
+        onPress={() => requireMember(checkIn)}
+        isLoading={isPending}
+        isDisabled={!isOnline || isCheckedInToday}
+        className="flex-1"
+      />
+      {outcome && (
+        <CheckinOutcomeSheet hall={hall} outcome={outcome} onRetry={checkIn} onClose={dismissOutcome} />
+      )}
+    </>
+  );
+}

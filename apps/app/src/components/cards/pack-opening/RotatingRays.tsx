@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { LightRays } from '@/components/cards/LightRays';
+import { useAnimationProgress } from '@/hooks/cards/use-animation-progress';
+
+const ROTATION_DURATION_MS = 40_000;
+
+type RotatingRaysProps = { size: number; color: string; entryDurationMs?: number };
+
+export function RotatingRays({ size, color, entryDurationMs = 500 }: RotatingRaysProps): ReactElement {
+  const entry = useAnimationProgress(entryDurationMs);
+  const rotation = useAnimationProgress(ROTATION_DURATION_MS, { isLooping: true });
+  const style = useAnimatedStyle(() => ({
+    opacity: entry.get(),
+    transform: [{ rotate: `${rotation.get() * 360}deg` }, { scale: 0.6 + 0.4 * entry.get() }],
+  }));
+  return (
+    <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, style]}>
+      <LightRays size={size} color={color} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BACK_AFTER_SAVE_ACTION, OptionSheet } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
+import { countRecordedValues, keepApplicableCounts } from '@/utils/play-sessions/change-machine';
+import { formatTotals } from '@/utils/play-sessions/format-totals';
+import {
+  getPlayCounts,
+  getSetup,
+  type MachineSelection,
+  type PlaySession,
+  type PlaySessionSetup,
+} from '@/utils/play-sessions/play-session';
+import { isStartChangeAmbiguous, shiftStartCounts } from '@/utils/play-sessions/start-counts';
+import { MachinePicker } from './MachinePicker';
+import { PlaySessionForm } from './PlaySessionForm';
+
+const TOTALS_CHOICES = ['keepTotals', 'shiftTotals'] as const;
+
+function applySetup(
+  session: PlaySession,
+  setup: PlaySessionSetup,
+  choice: (typeof TOTALS_CHOICES)[number],
+): PlaySession {
+  const editedSession = { ...session, ...getSetup(setup) };
+  if (choice === 'keepTotals') return editedSession;
+  return { ...editedSession, ...getPlayCounts(shiftStartCounts(session, setup.startCounts)) };
+}
+
+type PlaySessionEditorProps = { session: PlaySession };
+
+export function PlaySessionEditor({ session: storedSession }: PlaySessionEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const [machine, setMachine] = useState<MachineSelection>();
+  const [isChangingMachine, setIsChangingMachine] = useState(false);
+  const { counters, slotModel } = useMachine(machine ?? storedSession);
+  const session = machine
+    ? { ...keepApplicableCounts(storedSession, counters, slotModel), ...machine }
+    : storedSession;
+  const dropsValues = countRecordedValues(session) < countRecordedValues(storedSession);
+  const [ambiguousSetup, setAmbiguousSetup] = useState<PlaySessionSetup>();
+
+  function selectMachine(selection: MachineSelection): void {
+    setMachine(selection);
+    setIsChangingMachine(false);
+  }
+
+  function saveSession(editedSession: PlaySession): void {
+    updatePlaySession(session.id, editedSession);
+    navigation.dispatch(BACK_AFTER_SAVE_ACTION);
+  }
+
+  function submitSetup(setup: PlaySessionSetup): void {
+    if (isStartChangeAmbiguous(session, setup.startCounts)) setAmbiguousSetup(setup);
+    else saveSession(applySetup(session, setup, 'shiftTotals'));
+  }
+
+  return (
+    <>
+      <PlaySessionForm
+        initialSetup={session}
+        submitLabel={t('common.save')}
+        onSubmit={submitSetup}
+        warning={dropsValues ? t('playSessions.machineChangeWarning') : undefined}
+        isHidden={isChangingMachine}
+        onChangeMachine={() => setIsChangingMachine(true)}
+      />
+      {isChangingMachine && <MachinePicker onSelect={selectMachine} />}
+      {ambiguousSetup && (
+        <OptionSheet
+          title={t('playSessions.totalsQuestion')}
+          options={TOTALS_CHOICES.map((choice) => {
+            const value = applySetup(session, ambiguousSetup, choice);
+            return {
+              value,
+              label: formatTotals(value, counters, language),
+              description: t(`playSessions.${choice}`),
+            };
+          })}
+          onSelect={saveSession}
+          onClose={() => setAmbiguousSetup(undefined)}
+        />
+      )}
+    </>
+  );
+}

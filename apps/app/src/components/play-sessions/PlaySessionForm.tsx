@@ -1,0 +1,179 @@
+import { MAX_GAMES, MAX_UNIT_NUMBER, parseNumber } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HallTendencyField } from '@/components/estimates/HallTendencyField';
+import { HallField } from '@/components/halls/HallField';
+import {
+  Button,
+  Card,
+  DiscardInputGuard,
+  Notice,
+  NumberField,
+  ScreenFooter,
+  ScreenScrollView,
+  Text,
+  type NumberFormValues,
+} from '@/components/ui';
+import { useHallSetup } from '@/hooks/play-sessions/use-hall-setup';
+import { useLanguage } from '@/hooks/use-language';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { useTendencyLabel } from '@/hooks/estimates/use-tendency-label';
+import { getCatalogLabel } from '@/i18n/catalog-labels';
+import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
+import { formatNumber } from '@/utils/format-number';
+import type { HallReference } from '@/utils/halls/hall-reference';
+import { parseNumberFields } from '@/utils/parse-number-fields';
+import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
+import type { PlaySessionSetup } from '@/utils/play-sessions/play-session';
+import { findSnapshotError } from '@/utils/play-sessions/session-snapshot';
+import { RateFields } from './RateFields';
+
+function createFormValues({
+  unit,
+  lendingRate,
+  exchangeRate,
+  startCounts,
+}: PlaySessionSetup): NumberFormValues {
+  const numbers = { unit, lendingRate, exchangeRate, ...startCounts };
+  return Object.fromEntries(
+    Object.entries(numbers).map(([name, value]) => [name, value ? String(value) : '']),
+  );
+}
+
+type PlaySessionFormProps = {
+  initialSetup: PlaySessionSetup;
+  submitLabel: string;
+  onSubmit: (setup: PlaySessionSetup) => void;
+  /** A new session defaults to the hall's fitted distribution. */
+  isNew?: boolean;
+  /** Keeps the input, and the question on leaving, while something else fills the screen. */
+  isHidden?: boolean;
+  warning?: string;
+  onChangeMachine: () => void;
+};
+
+export function PlaySessionForm({
+  initialSetup,
+  submitLabel,
+  onSubmit,
+  isNew = false,
+  isHidden = false,
+  warning,
+  onChangeMachine,
+}: PlaySessionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { name, slotModel, counters, gamesLabel } = useMachine(initialSetup);
+  const hallSetup = useHallSetup(initialSetup, slotModel, isNew);
+  const hall = getHallReference(hallSetup.values);
+  const { hallTendency, fittedDistribution } = hallSetup.values;
+  const tendencyLabel = useTendencyLabel(
+    { hallTendency, settingDistribution: fittedDistribution?.shares },
+    fittedDistribution?.dayCount,
+  );
+  const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
+  const { dirtyFields, isDirty } = useFormState({ control: form.control });
+  const startCountFields = [
+    { name: 'games', label: gamesLabel },
+    ...counters
+      .filter(({ role }) => role !== 'koyaku')
+      .map((counter) => ({ name: counter.role, label: getCatalogLabel(counter, language) })),
+  ];
+
+  function changeHall(nextHall: HallReference | null): void {
+    if (nextHall?.id === hall?.id) return;
+    const terms = hallSetup.changeHall(nextHall);
+    for (const fieldName of ['lendingRate', 'exchangeRate'] as const) {
+      if (!dirtyFields[fieldName]) form.resetField(fieldName, { defaultValue: String(terms[fieldName]) });
+    }
+  }
+
+  function submitSetup(values: NumberFormValues): void {
+    const { games, big, reg, lendingRate, exchangeRate } = parseNumberFields(values);
+    const startCounts = { games, big, reg: counters.some(({ role }) => role === 'reg') ? reg : 0 };
+    const error = findSnapshotError(slotModel, { ...startCounts, koyaku: {} });
+    if (error) {
+      form.setError(error.field, {
+        message: t('counter.exceedsLimit', { label: gamesLabel, limit: formatNumber(games) }),
+      });
+      return;
+    }
+    const setup = {
+      ...initialSetup,
+      ...hallSetup.values,
+      unit: parseNumber(values.unit),
+      lendingRate,
+      exchangeRate,
+      startCounts,
+    };
+    saveHallTerms(setup);
+    onSubmit(setup);
+  }
+
+  return (
+    <>
+      <View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
+        <ScreenScrollView>
+          <Card tone="primary" className="min-h-16 flex-row items-center gap-3 px-4 py-2">
+            <Text variant="heading" className="flex-1">
+              {name}
+            </Text>
+            <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
+          </Card>
+          {warning !== undefined && <Notice tone="warning" icon="warning" message={warning} />}
+          {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
+          {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
+          <Card className="gap-1 p-4">
+            <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
+            {slotModel && (
+              <HallTendencyField
+                value={fittedDistribution ? 'fitted' : hallTendency}
+                valueLabel={tendencyLabel}
+                fittedDistribution={hallSetup.offeredDistribution}
+                onChange={hallSetup.changeTendency}
+              />
+            )}
+            <NumberField
+              control={form.control}
+              name="unit"
+              label={t('playSessions.unit')}
+              max={MAX_UNIT_NUMBER}
+              isOptional
+            />
+          </Card>
+          <Card className="gap-2 p-4">
+            <Text variant="label">{t('playSessions.startCounts')}</Text>
+            <View className="flex-row items-end gap-2">
+              {startCountFields.map((field) => (
+                <NumberField
+                  key={field.name}
+                  control={form.control}
+                  {...field}
+                  max={MAX_GAMES}
+                  placeholder="0"
+                  isOptional
+                  className={field.name === 'games' ? 'flex-[1.7]' : 'flex-1'}
+                />
+              ))}
+            </View>
+            {slotModel && (
+              <Text variant="caption" color="textTertiary">
+                {t('playSessions.startCountsHint')}
+              </Text>
+            )}
+          </Card>
+          <Card className="gap-2 p-4">
+            <Text variant="label">{t('playSessions.rates')}</Text>
+            <RateFields form={form} machineKind={initialSetup.machineKind} />
+          </Card>
+        </ScreenScrollView>
+        <ScreenFooter>
+          <Button label={submitLabel} onPress={form.handleSubmit(submitSetup)} className="flex-1" />
+        </ScreenFooter>
+      </View>
+      <DiscardInputGuard hasInput={isDirty || hallSetup.isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomSheet, EmptyState, ListRow, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { useModels } from '@/hooks/models/use-models';
+import { usePlaySessionList } from '@/hooks/play-sessions/use-play-session-list';
+import { formatDateTime } from '@/utils/format-date';
+import { formatGames } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { createSessionReport, type SessionReport } from '@/utils/posts/session-report';
+
+/** An older session is posted from its own menu. */
+const RECENT_SESSION_COUNT = 20;
+
+type SessionRowProps = { session: PlaySession; onPress: () => void };
+
+function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
+  const language = useLanguage();
+  const { name } = useMachine(session);
+  const description = joinDetails(
+    formatDateTime(session.startedAt, language),
+    formatGames(session.games),
+    session.hallName,
+  );
+  return (
+    <ListRow icon="stats-chart" tone="primary" title={name} description={description} onPress={onPress} />
+  );
+}
+
+type SessionReportSheetProps = { onSelect: (report: SessionReport) => void; onClose: () => void };
+
+export function SessionReportSheet({ onSelect, onClose }: SessionReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const models = useModels();
+  const rows = usePlaySessionList()
+    .slice(0, RECENT_SESSION_COUNT)
+    .flatMap(({ session }) => {
+      const report = createSessionReport(session, models);
+      return report
+        ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />]
+        : [];
+    });
+
+  return (
+    <BottomSheet title={t('compose.playReport')} onClose={onClose}>
+      <Text variant="bodySmall" color="textTertiary">
+        {t('compose.playReportBody')}
+      </Text>
+      {rows.length > 0 ? (
+        <View>{rows}</View>
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          title={t('compose.noSessionsTitle')}
+          message={t('compose.noSessionsBody')}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { revokeAuthToken } from '@/api/generated/client';
+import { getAuthToken } from '@/api/current-account';
+import { removeAccount } from '@/stores/account/account-lifecycle';
+import { countPendingChanges, requestSync } from '@/stores/account/sync-scheduler';
+import { showToast } from '@/utils/toast';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useErrorToast } from '@/hooks/use-error-toast';
+
+type SignOut = {
+  /** Uploads pending changes, and signs out only when none remains. */
+  uploadAndSignOut: () => void;
+  discardAndSignOut: () => void;
+  /** The number of changes that uploadAndSignOut could not upload. */
+  unsyncedCount: number;
+  isPending: boolean;
+};
+
+export function useSignOut(): SignOut {
+  const { t } = useTranslation();
+  const { secureStorage } = useAdapters();
+  const showError = useErrorToast();
+  const [unsyncedCount, setUnsyncedCount] = useState(0);
+
+  const upload = useMutation({ mutationFn: () => requestSync('upload') });
+  const signOut = useMutation({
+    mutationFn: async () => {
+      const headers = { Authorization: `Bearer ${getAuthToken()}` };
+      await removeAccount(secureStorage);
+      // Offline, the token is only deleted from the device, and expires on the server.
+      revokeAuthToken({ headers }).catch(() => {});
+    },
+    onSuccess: () => showToast('success', t('account.signedOut')),
+    onError: (error) => showError(error),
+  });
+
+  // A callback passed to mutate is skipped after unmounting, so closing the sheet cancels the sign-out.
+  function uploadAndSignOut(): void {
+    upload.mutate(undefined, {
+      onSuccess: () => {
+        const pendingCount = countPendingChanges();
+        setUnsyncedCount(pendingCount);
+        if (pendingCount === 0) signOut.mutate();
+      },
+    });
+  }
+
+  return {
+    uploadAndSignOut,
+    discardAndSignOut: signOut.mutate,
+    unsyncedCount,
+    isPending: upload.isPending || signOut.isPending,
+  };
+}

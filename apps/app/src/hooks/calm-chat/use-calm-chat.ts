@@ -1,0 +1,48 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
+import { requestCalmReply } from '@/api/calm-chat';
+import {
+  addCalmMessage,
+  calmMessageCollection,
+  getCalmHistory,
+  saveCalmReply,
+  sortCalmMessages,
+  type CalmMessage,
+} from '@/stores/calm-chat/calm-messages';
+import { useLanguage } from '@/hooks/use-language';
+import { useRecords } from '@/hooks/use-records';
+
+const MUTATION_KEY = ['calm-reply'];
+
+export type CalmChat = {
+  messages: CalmMessage[];
+  isPending: boolean;
+  error: Error | null;
+  sendMessage: (text: string) => void;
+  requestReply: (message: CalmMessage) => void;
+};
+
+/** A message is stored before it is sent, and its reply is stored even when the screen has closed by then. */
+export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
+  const language = useLanguage();
+  const messages = sortCalmMessages(useRecords(calmMessageCollection));
+  const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutate, error } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: ({ id, text, lang }: CalmMessage) =>
+      requestCalmReply({ id, text, lang, sessionLossYen, history: getCalmHistory(id) }),
+    onSuccess: saveCalmReply,
+  });
+
+  function requestReply(message: CalmMessage): void {
+    mutate(message, { onSuccess: ({ text }) => AccessibilityInfo.announceForAccessibility(text) });
+  }
+
+  return {
+    messages,
+    isPending,
+    error,
+    sendMessage: (text) => requestReply(addCalmMessage(text, language)),
+    requestReply,
+  };
+}

@@ -1,0 +1,32 @@
+import {
+  fitSettingDistribution,
+  isJuggler,
+  type FittedDistribution,
+  type HallRow,
+  type SlotModel,
+} from '@rokuscope/shared';
+import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
+import { useHallAnalyses } from './use-hall-analyses';
+import { useModels } from '@/hooks/models/use-models';
+
+const MAX_DAY_COUNT = 60;
+
+function* readRecentDays(analyses: HallAnalysis[]): Generator<HallRow[]> {
+  for (const { table } of analyses.slice(0, MAX_DAY_COUNT)) {
+    yield unpackRows(table);
+  }
+}
+
+/** Returns the distribution fitted to a hall's saved analyses; null unless `model` is a Juggler and they have some. */
+export function useFittedDistribution(
+  hallId: string | null,
+  model: SlotModel | undefined,
+): FittedDistribution | null {
+  const models = useModels();
+  const analyses = useHallAnalyses();
+  if (hallId === null || !model || !isJuggler(model)) return null;
+  return fitSettingDistribution(
+    readRecentDays(analyses.filter((analysis) => analysis.hallId === hallId)),
+    models,
+  );
+}

@@ -1,0 +1,35 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  approveHallSuggestion,
+  listHallSuggestions,
+  rejectHallSuggestion,
+  type HallSuggestion,
+} from '@/api/generated/client';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
+
+const DECISION_REQUESTS = { approve: approveHallSuggestion, reject: rejectHallSuggestion };
+
+type SuggestionDecision = keyof typeof DECISION_REQUESTS;
+
+export function useSuggestionQueue(): PagedListState<HallSuggestion> {
+  return usePagedList({
+    queryKey: ['halls', 'suggestions'],
+    fetchPage: (cursor) => listHallSuggestions({ cursor }),
+    // Unapproved positions must not remain in the moderator's offline cache.
+    gcTime: 0,
+  });
+}
+
+export function useSuggestionDecision(
+  suggestionId: string,
+): UseMutationResult<void, Error, SuggestionDecision> {
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (decision: SuggestionDecision) => DECISION_REQUESTS[decision](suggestionId),
+    onError: (error: Error) => showError(error),
+    // A failure also refreshes the queue: another moderator may have decided first.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['halls'] }),
+  });
+}

@@ -1,0 +1,11 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '@/utils/format-date';
+import { useLanguage } from '@/hooks/use-language';
+
+/** Returns a function that says when a hall's fact was last confirmed; undefined for an unconfirmed fact. */
+export function useConfirmationLabel(): (date: string | undefined) => string | undefined {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (date) => date && t('hallSuggestions.confirmedOn', { date: formatDate(parseISO(date), language) });
+}

@@ -1,0 +1,16 @@
+import { favoriteHallCollection, recentHallCollection } from '@/stores/halls/halls';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { removeDuplicateHalls, type HallReference } from '@/utils/halls/hall-reference';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
+import { useRecords } from '@/hooks/use-records';
+
+/** Returns the halls that the player picked or played at, latest first, and then the favourites. */
+export function useRecentHalls(): HallReference[] {
+  const pickedHalls = useRecords(recentHallCollection);
+  const favoriteHalls = useRecords(favoriteHallCollection);
+  const playedHalls = useRecords(playSessionCollection).flatMap(({ hallId, hallName, startedAt }) =>
+    hallId && hallName ? { id: hallId, name: hallName, usedAt: startedAt } : [],
+  );
+  const recentHalls = sortNewestFirst([...pickedHalls, ...playedHalls], (hall) => hall.usedAt);
+  return removeDuplicateHalls<HallReference>([...recentHalls, ...favoriteHalls]);
+}

@@ -1,0 +1,34 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  dismissReports,
+  hideReportedContent,
+  listReportedContent,
+  type ReportedContent,
+  type ReportTarget,
+} from '@/api/generated/client';
+import { POSTS_KEY } from '@/api/post-cache';
+import { useErrorToast } from '@/hooks/use-error-toast';
+import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
+
+const REPORT_QUEUE_KEY = [...POSTS_KEY, 'reported'];
+const DECISION_REQUESTS = { hide: hideReportedContent, dismiss: dismissReports };
+
+type ReportDecision = keyof typeof DECISION_REQUESTS;
+
+export function useReportQueue(): PagedListState<ReportedContent> {
+  return usePagedList({ queryKey: REPORT_QUEUE_KEY, fetchPage: (cursor) => listReportedContent({ cursor }) });
+}
+
+export function useReportDecision({
+  postId,
+  replyId,
+}: ReportTarget): UseMutationResult<void, Error, ReportDecision> {
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (decision: ReportDecision) => DECISION_REQUESTS[decision]({ postId, replyId }),
+    onError: (error: Error) => showError(error),
+    // A failure also refreshes the queue: another moderator may have decided first.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: POSTS_KEY }),
+  });
+}

@@ -1,0 +1,30 @@
+import type { Counter, SlotModel } from '@rokuscope/shared';
+import { useTranslation } from 'react-i18next';
+import { getModelName } from '@/i18n/catalog-labels';
+import { getSessionCounters } from '@/utils/play-sessions/counter-layout';
+import type { MachineSelection } from '@/utils/play-sessions/play-session';
+import { useLanguage } from '@/hooks/use-language';
+import { useModel } from '@/hooks/models/use-models';
+
+export type Machine = {
+  name: string;
+  /** Undefined for a pachinko or unlisted machine, which has no estimate. */
+  slotModel: SlotModel | undefined;
+  counters: Counter[];
+  gamesLabel: string;
+};
+
+export function useMachine({ modelId, modelName, machineKind }: MachineSelection): Machine {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const model = useModel(modelId);
+  const slotModel = model?.kind === 'slot' ? model : undefined;
+  return {
+    name: model ? getModelName(model, language) : modelName,
+    slotModel,
+    counters: getSessionCounters(machineKind, slotModel),
+    gamesLabel: t(
+      machineKind === 'pachinko' ? 'counter.spins' : `counter.${slotModel?.gameBasis ?? 'totalGames'}`,
+    ),
+  };
+}

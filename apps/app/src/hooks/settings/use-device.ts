@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { deviceCollection, getDevice, type Device } from '@/stores/settings/device';
+
+export function useDevice(): Device {
+  return useSyncExternalStore(deviceCollection.subscribe, getDevice);
+}

@@ -1,6 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import { deviceCollection, getDevice, type Device } from '@/stores/device';
-
-export function useDevice(): Device {
-  return useSyncExternalStore(deviceCollection.subscribe, getDevice);
-}

@@ -1,7 +1,0 @@
-import { LOSS_LIMIT_ID, lossLimitCollection } from '@/stores/loss-limit';
-import { useRecord } from './use-records';
-
-/** Returns the daily loss limit in yen, or undefined when none is set. */
-export function useLossLimit(): number | undefined {
-  return useRecord(lossLimitCollection, LOSS_LIMIT_ID)?.limitYen;
-}

@@ -1,0 +1,44 @@
+import type { MessageCatalog } from '../../message';
+
+export const authErrors = {
+  banned: {
+    ja: 'このアカウントは利用停止中のため、この操作はできません。',
+    en: 'This account is suspended, so it cannot do this.',
+    'zh-Hans': '此账号已被停用，无法进行此操作。',
+    'zh-Hant': '此帳號已被停權，無法進行此操作。',
+    ko: '이 계정은 이용이 정지되어 이 작업을 할 수 없습니다.',
+    es: 'Esta cuenta está suspendida y no puede hacer esto.',
+  },
+  code_invalid: {
+    ja: 'コードが違います。最新のメールを確認してください。',
+    en: 'That code is not right. Check the newest email.',
+    'zh-Hans': '验证码不正确，请查看最新的邮件。',
+    'zh-Hant': '驗證碼不正確，請查看最新的郵件。',
+    ko: '코드가 올바르지 않습니다. 가장 최근 메일을 확인하세요.',
+    es: 'El código no es correcto. Revisa el correo más reciente.',
+  },
+  code_expired: {
+    ja: 'コードの有効期限が切れました。新しいコードを送信してください。',
+    en: 'That code has expired. Send a new one.',
+    'zh-Hans': '验证码已过期，请重新发送。',
+    'zh-Hant': '驗證碼已過期，請重新傳送。',
+    ko: '코드가 만료되었습니다. 새 코드를 받으세요.',
+    es: 'El código ha caducado. Pide uno nuevo.',
+  },
+  code_locked: {
+    ja: '入力ミスが続いたため、このコードは使えません。新しいコードを送信してください。',
+    en: 'Too many wrong tries. Send a new code.',
+    'zh-Hans': '错误次数过多，请重新发送验证码。',
+    'zh-Hant': '錯誤次數過多，請重新傳送驗證碼。',
+    ko: '여러 번 잘못 입력했습니다. 새 코드를 받으세요.',
+    es: 'Demasiados intentos fallidos. Pide un código nuevo.',
+  },
+  mail_unavailable: {
+    ja: 'メールを送信できませんでした。アドレスを確認して、もう一度お試しください。',
+    en: 'The email could not be sent. Check the address and try again.',
+    'zh-Hans': '邮件发送失败，请确认地址后重试。',
+    'zh-Hant': '郵件傳送失敗，請確認地址後再試一次。',
+    ko: '메일을 보내지 못했습니다. 주소를 확인하고 다시 시도하세요.',
+    es: 'No se pudo enviar el correo. Revisa la dirección e inténtalo de nuevo.',
+  },
+} satisfies MessageCatalog;

@@ -1,3 +1,0 @@
-import { ReelPhotoScreen } from '@/screens/photo/ReelPhotoScreen';
-
-export const photoRoutes = { ReelPhoto: { screen: ReelPhotoScreen } };

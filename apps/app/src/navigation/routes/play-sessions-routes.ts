@@ -1,0 +1,16 @@
+import { EstimateResultScreen } from '@/screens/estimates/EstimateResultScreen';
+import { PlaySessionEditScreen } from '@/screens/play-sessions/PlaySessionEditScreen';
+import { PlaySessionScreen } from '@/screens/play-sessions/PlaySessionScreen';
+import { PlaySessionSetupScreen } from '@/screens/play-sessions/PlaySessionSetupScreen';
+
+export const estimateRoutes = {
+  PlaySessionSetup: { screen: PlaySessionSetupScreen, linking: 'sessions/new' },
+  PlaySession: {
+    screen: PlaySessionScreen,
+    linking: 'sessions/:sessionId',
+    // From iOS 26, a thumb that slides on a counter would start the back gesture.
+    options: { fullScreenGestureEnabled: false },
+  },
+  PlaySessionEdit: { screen: PlaySessionEditScreen, linking: 'sessions/:sessionId/edit' },
+  EstimateResult: { screen: EstimateResultScreen, linking: 'estimates/:estimateId' },
+};

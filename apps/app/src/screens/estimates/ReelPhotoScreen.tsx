@@ -1,0 +1,41 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReelCamera } from '@/components/estimates/photo/ReelCamera';
+import { ReelPhotoReview } from '@/components/estimates/photo/ReelPhotoReview';
+import { MissingRecord } from '@/components/app/MissingRecord';
+import { Screen, ScreenHeader } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { useModel } from '@/hooks/models/use-models';
+import { useRecord } from '@/hooks/use-records';
+import { getModelName } from '@/i18n/catalog-labels';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+
+/** Without `pickedUri`, the screen starts with the camera. */
+type ReelPhotoScreenProps = StaticScreenProps<{ sessionId: string; pickedUri?: string }>;
+
+export function ReelPhotoScreen({ route }: ReelPhotoScreenProps): ReactElement {
+  const { sessionId, pickedUri } = route.params;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const session = useRecord(playSessionCollection, sessionId);
+  const model = useModel(session?.modelId);
+  const [uri, setUri] = useState(pickedUri);
+  if (!session || model?.kind !== 'slot') return <MissingRecord />;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('photo.title')} subtitle={getModelName(model, language)} />
+      {uri ? (
+        <ReelPhotoReview
+          session={session}
+          model={model}
+          uri={uri}
+          onRetake={pickedUri ? undefined : () => setUri(undefined)}
+        />
+      ) : (
+        <ReelCamera onCapture={setUri} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
+import { calculateBalance } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { BreakOfferSheet } from '@/components/calm-chat/BreakOfferSheet';
+import { CounterHeader } from '@/components/play-sessions/counter/CounterHeader';
+import { CounterPanel } from '@/components/play-sessions/counter/CounterPanel';
+import { KeepAwake } from '@/components/play-sessions/counter/KeepAwake';
+import { ConflictBanner } from '@/components/play-sessions/ConflictBanner';
+import { MissingRecord } from '@/components/app/MissingRecord';
+import { OversizedNotesProvider } from '@/components/play-sessions/OversizedNotesProvider';
+import { Screen } from '@/components/ui';
+import { useConflictRedirect } from '@/hooks/play-sessions/use-conflict-redirect';
+import { useRecord } from '@/hooks/use-records';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+
+export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
+  const isFocused = useIsFocused();
+  const session = useRecord(playSessionCollection, route.params.sessionId);
+  useConflictRedirect();
+  if (!session) return <MissingRecord />;
+
+  return (
+    <Screen>
+      {isFocused && session.status === 'active' && <KeepAwake />}
+      <CounterHeader session={session} />
+      <ConflictBanner session={session} />
+      <OversizedNotesProvider>
+        <CounterPanel session={session} />
+      </OversizedNotesProvider>
+      {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
+      {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}
+    </Screen>
+  );
+}

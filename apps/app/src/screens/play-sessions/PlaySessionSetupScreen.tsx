@@ -1,0 +1,79 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MachinePicker } from '@/components/play-sessions/MachinePicker';
+import { PlaySessionForm } from '@/components/play-sessions/PlaySessionForm';
+import { Screen, ScreenHeader } from '@/components/ui';
+import { useModel } from '@/hooks/models/use-models';
+import { useRecord } from '@/hooks/use-records';
+import { getHallTerms } from '@/stores/play-sessions/hall-terms';
+import {
+  findLatestSessionOfToday,
+  playSessionCollection,
+  startPlaySession,
+} from '@/stores/play-sessions/play-sessions';
+import type { HallReference } from '@/utils/halls/hall-reference';
+import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
+import {
+  getCarriedMedals,
+  createMachineSelection,
+  type MachineSelection,
+  type PlaySessionSetup,
+} from '@/utils/play-sessions/play-session';
+
+type SetupParams = { modelId?: string; hallId?: string; hallName?: string; previousSessionId?: string };
+
+function createInitialSetup(machine: MachineSelection, selectedHall: HallReference | null): PlaySessionSetup {
+  const hall = { hallId: selectedHall?.id ?? null, hallName: selectedHall?.name ?? null };
+  return {
+    ...machine,
+    ...hall,
+    ...getHallTerms({ ...machine, ...hall }),
+    unit: null,
+    fittedDistribution: null,
+    startCounts: { games: 0, big: 0, reg: 0 },
+  };
+}
+
+export function PlaySessionSetupScreen({
+  route: { params },
+}: StaticScreenProps<SetupParams | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const initialModel = useModel(params?.modelId);
+  const [machine, setMachine] = useState(initialModel && createMachineSelection(initialModel));
+  const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
+  const [isChangingMachine, setIsChangingMachine] = useState(false);
+  const [hall] = useState(
+    () =>
+      getHallReference(params ?? {}) ?? getHallReference(previousSession ?? findLatestSessionOfToday() ?? {}),
+  );
+
+  function selectMachine(selection: MachineSelection): void {
+    setMachine(selection);
+    setIsChangingMachine(false);
+  }
+
+  function startSession(setup: PlaySessionSetup): void {
+    const { id } = startPlaySession(setup, getCarriedMedals(previousSession, setup));
+    navigation.dispatch(StackActions.replace('PlaySession', { sessionId: id }));
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('playSessions.newSession')} />
+      {machine && (
+        <PlaySessionForm
+          key={machine.machineKind}
+          initialSetup={createInitialSetup(machine, hall)}
+          isNew
+          isHidden={isChangingMachine}
+          submitLabel={t('playSessions.start')}
+          onSubmit={startSession}
+          onChangeMachine={() => setIsChangingMachine(true)}
+        />
+      )}
+      {(!machine || isChangingMachine) && <MachinePicker onSelect={selectMachine} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import type { SecureStorageAdapter } from '@/adapters/secure-storage';
+import { UserRole, type User } from '@/api/generated/client';
+import { queryClient } from '@/api/query-client';
+import { persistOptions } from '@/api/query-persistence';
+import { accountStore, getAccountUser, type Account } from '@/api/current-account';
+import { moveGuestRecords, removeOwnerRecords } from '@/storage/owner-partitions';
+import { deleteOwnerFiles, loadCollections, RecordCollection } from '@/storage/record-collection';
+
+const TOKEN_KEY = 'auth-token';
+
+/** Holds the signed-in user, if any, so that the app starts signed in while offline. */
+const userCollection = new RecordCollection<User>({
+  name: 'account',
+  scope: 'device',
+  schema: z.object({
+    id: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    role: z.enum(UserRole),
+    banned: z.boolean(),
+    createdAt: z.string(),
+  }),
+});
+
+async function activateAccount(account: Account): Promise<void> {
+  await moveGuestRecords(account.user.id);
+  await loadCollections(account.user.id, 'owner');
+  accountStore.setState(account);
+}
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries();
+  await persistOptions.persister.removeClient();
+}
+
+/** Loads device storage for the stored account, or for the guest. */
+export async function restoreAccount(secureStorage: SecureStorageAdapter): Promise<void> {
+  accountStore.setState({ user: null, token: null });
+  await loadCollections(null, 'device');
+  const [user] = userCollection.getAll();
+  // The iOS keychain outlives an uninstallation, so a token without a stored user is ignored.
+  if (!user) return loadCollections(null, 'owner');
+
+  // An unreadable keychain must not prevent the launch; the user signs in again.
+  const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
+  await (token === null ? switchToGuest(secureStorage) : activateAccount({ user, token }));
+}
+
+/** The guest's records become the account's. */
+export async function switchToAccount(secureStorage: SecureStorageAdapter, account: Account): Promise<void> {
+  await secureStorage.setItem(TOKEN_KEY, account.token);
+  await userCollection.save(account.user);
+  await activateAccount(account);
+  // A guest's cache is public data. Keeping it until the refetch keeps the interrupted screen mounted.
+  void queryClient.invalidateQueries();
+}
+
+/** Leaves the account's records in its partition, where its next sign-in finds them. */
+export async function switchToGuest(secureStorage: SecureStorageAdapter): Promise<void> {
+  accountStore.setState({ user: null, token: null });
+  await clearQueryCache();
+  await loadCollections(null, 'owner');
+  await Promise.all(userCollection.getAll().map(({ id }) => userCollection.remove(id)));
+  await secureStorage.removeItem(TOKEN_KEY);
+}
+
+/** Switches to the guest and deletes the records and files of the signed-in account, if any, from the device. */
+export async function removeAccount(secureStorage: SecureStorageAdapter): Promise<void> {
+  const user = getAccountUser();
+  if (!user) return;
+  // Clearing the token first stops a running sync from writing to the partition.
+  accountStore.setState({ user: null, token: null });
+  deleteOwnerFiles();
+  await removeOwnerRecords(user.id);
+  await switchToGuest(secureStorage);
+}
+
+/** Ignores a `user` who has signed out since the request was sent. */
+export function updateAccountUser(user: User): void {
+  if (getAccountUser()?.id !== user.id) return;
+  accountStore.setState({ user });
+  void userCollection.save(user);
+}

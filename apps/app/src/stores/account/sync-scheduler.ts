@@ -1,0 +1,110 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import { getAccountUser, subscribeToAccount } from '@/api/current-account';
+import { flushWrites } from '@/storage/storage-writer';
+import { importGuestSessions } from '@/stores/play-sessions/play-session-sync';
+import { collectionSyncs } from '@/sync/sync-registry';
+
+/** Edits are collected for this long before they are uploaded. */
+export const UPLOAD_DELAY_MS = 10_000;
+
+/** Also the retry delay after a failure. */
+export const POLL_INTERVAL_MS = 120_000;
+
+export type SyncStatus = {
+  isSyncing: boolean;
+  error: unknown;
+  pendingCount: number;
+  syncedAt: string | null;
+};
+
+/** 'upload' skips the collections that have no pending change. */
+type SyncMode = 'full' | 'upload';
+
+const INITIAL_STATUS: SyncStatus = { isSyncing: false, error: null, pendingCount: 0, syncedAt: null };
+
+export const syncStatusStore = createStore(() => INITIAL_STATUS);
+
+/** Aborted and replaced whenever the account changes. */
+let abortController = new AbortController();
+let lastRun = Promise.resolve();
+
+export function countPendingChanges(): number {
+  return collectionSyncs.reduce((count, collectionSync) => count + collectionSync.getPendingIds().length, 0);
+}
+
+async function syncCollections(mode: SyncMode, signal: AbortSignal): Promise<void> {
+  // Uploading an edit that is only in memory would make the stored record look like a newer edit after a restart.
+  await flushWrites();
+  const user = getAccountUser();
+  if (!user || signal.aborted) return;
+
+  if (!user.banned) await importGuestSessions(user.id, signal);
+  for (const collectionSync of collectionSyncs) {
+    const ids = user.banned ? [] : collectionSync.getPendingIds();
+    if (mode === 'full' || ids.length > 0) await collectionSync.exchangeChanges(ids, signal);
+  }
+}
+
+async function runSync(mode: SyncMode, signal: AbortSignal): Promise<void> {
+  if (!getAccountUser()) return;
+  for (const collectionSync of collectionSyncs) await collectionSync.cacheHashes();
+  if (signal.aborted) return;
+
+  let outcome: Partial<SyncStatus> = {};
+  if (onlineManager.isOnline()) {
+    syncStatusStore.setState({ isSyncing: true });
+    outcome = await syncCollections(mode, signal).then(
+      () => ({ error: null, syncedAt: new Date().toISOString() }),
+      (error: unknown) => ({ error }),
+    );
+  }
+  if (!signal.aborted)
+    syncStatusStore.setState({ ...outcome, isSyncing: false, pendingCount: countPendingChanges() });
+}
+
+/** Queues a run after the current one. Never rejects: a failure is reported in syncStatusStore. */
+export function requestSync(mode: SyncMode = 'full'): Promise<void> {
+  const { signal } = abortController;
+  lastRun = lastRun.then(() => runSync(mode, signal));
+  return lastRun;
+}
+
+function restartSync(): void {
+  abortController.abort();
+  abortController = new AbortController();
+  lastRun = Promise.resolve();
+  syncStatusStore.setState(INITIAL_STATUS);
+  if (!getAccountUser()) return;
+  for (const collectionSync of collectionSyncs) collectionSync.restoreMissingRecords();
+  void requestSync();
+}
+
+/** Syncs on sign-in, reconnection and foreground changes, after edits and periodically. Returns the stop function. */
+export function startSyncScheduler(): () => void {
+  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** The only sync work that a counter tap causes. */
+  function scheduleUpload(): void {
+    uploadTimer ??= setTimeout(() => {
+      uploadTimer = undefined;
+      void requestSync('upload');
+    }, UPLOAD_DELAY_MS);
+  }
+
+  const pollTimer = setInterval(() => focusManager.isFocused() && void requestSync(), POLL_INTERVAL_MS);
+  const unsubscribers = [
+    subscribeToAccount(restartSync),
+    onlineManager.subscribe(() => void requestSync()),
+    focusManager.subscribe((isFocused) => void requestSync(isFocused ? 'full' : 'upload')),
+    ...collectionSyncs.map((collectionSync) => collectionSync.subscribe(scheduleUpload)),
+  ];
+  restartSync();
+
+  return () => {
+    abortController.abort();
+    clearTimeout(uploadTimer);
+    clearInterval(pollTimer);
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  };
+}

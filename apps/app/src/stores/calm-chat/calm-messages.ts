@@ -1,0 +1,82 @@
+import { LANGUAGES, MAX_CALM_HISTORY_COUNT, type Language } from '@rokuscope/shared';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import type { CalmReply, CalmRequest } from '@/api/generated/client';
+import { shouldOfferSupport } from '@/utils/calm-chat/should-offer-support';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
+import { RecordCollection } from '@/storage/record-collection';
+
+const calmMessageSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  at: z.iso.datetime(),
+  lang: z.enum(LANGUAGES),
+  /** The AI's answer is part of the message's record, so a repeated request cannot add a second one. */
+  replyText: z.string().nullable(),
+  needsSupport: z.boolean(),
+});
+
+export type CalmMessage = z.infer<typeof calmMessageSchema>;
+
+/** Never synchronised with the server. */
+export const calmMessageCollection = new RecordCollection({
+  name: 'calm-messages',
+  scope: 'owner',
+  schema: calmMessageSchema,
+});
+
+export const CALM_DRAFT_ID = 'draft';
+
+/** Holds at most one record: the text that is typed but not yet sent. */
+export const calmDraftCollection = new RecordCollection({
+  name: 'calm-draft',
+  scope: 'owner',
+  schema: z.object({ id: z.string(), text: z.string() }),
+});
+
+export function saveCalmDraft(text: string): void {
+  void calmDraftCollection.save({ id: CALM_DRAFT_ID, text });
+}
+
+export function addCalmMessage(text: string, lang: Language): CalmMessage {
+  const message = {
+    id: randomUUID(),
+    text,
+    at: new Date().toISOString(),
+    lang,
+    replyText: null,
+    needsSupport: shouldOfferSupport(text),
+  };
+  void calmMessageCollection.save(message);
+  return message;
+}
+
+/** Discards a reply whose message was cleared, or belongs to an account that has signed out. */
+export function saveCalmReply({ messageId, text, needsSupport }: CalmReply): void {
+  const message = calmMessageCollection.get(messageId);
+  if (!message) return;
+  void calmMessageCollection.save({
+    ...message,
+    replyText: text,
+    needsSupport: message.needsSupport || needsSupport,
+  });
+}
+
+export function clearCalmMessages(): void {
+  for (const { id } of calmMessageCollection.getAll()) void calmMessageCollection.remove(id);
+}
+
+/** Returns a copy, oldest first. */
+export function sortCalmMessages(messages: CalmMessage[]): CalmMessage[] {
+  return sortNewestFirst(messages, ({ at }) => at).reverse();
+}
+
+export function getCalmHistory(excludedMessageId: string): CalmRequest['history'] {
+  return sortCalmMessages(calmMessageCollection.getAll())
+    .filter(({ id }) => id !== excludedMessageId)
+    .flatMap(({ text, replyText }) => [
+      { role: 'user' as const, text },
+      ...(replyText === null ? [] : [{ role: 'ai' as const, text: replyText }]),
+    ])
+    .slice(-MAX_CALM_HISTORY_COUNT);
+}

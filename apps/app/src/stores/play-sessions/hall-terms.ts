@@ -1,0 +1,45 @@
+import { DEFAULT_MEDAL_RATES, getTokyoDate } from '@rokuscope/shared';
+import { z } from 'zod';
+import {
+  hallTermsSchema,
+  type HallTerms,
+  type MachineKind,
+  type PlaySession,
+} from '@/utils/play-sessions/play-session';
+import { RecordCollection } from '@/storage/record-collection';
+
+type HallTermsKey = Pick<PlaySession, 'hallId' | 'machineKind'>;
+
+const DEFAULT_TERMS: Record<MachineKind, HallTerms> = {
+  slot: { hallTendency: 'uniform', ...DEFAULT_MEDAL_RATES },
+  pachinko: { hallTendency: 'uniform', lendingRate: 250, exchangeRate: 25 },
+};
+
+export const hallTermsCollection = new RecordCollection({
+  name: 'hall-terms',
+  scope: 'owner',
+  schema: hallTermsSchema.extend({ id: z.string(), savedOn: z.iso.date().optional() }),
+});
+
+function getRecordId({ hallId, machineKind }: HallTermsKey): string {
+  return `${hallId ?? 'no-hall'}:${machineKind}`;
+}
+
+/** Returns the rates and tendency last used at a hall, or `fallback` on a first visit. An event day lasts one day. */
+export function getHallTerms(key: HallTermsKey, fallback = DEFAULT_TERMS[key.machineKind]): HallTerms {
+  const record = hallTermsCollection.get(getRecordId(key));
+  const terms = hallTermsSchema.parse(record ?? fallback);
+  const isEventOver = record?.hallTendency === 'high' && record.savedOn !== getTokyoDate(new Date());
+  return isEventOver ? { ...terms, hallTendency: fallback.hallTendency } : terms;
+}
+
+/** Ignores a session of an earlier day, whose terms may be out of date. */
+export function saveHallTerms(session: HallTermsKey & HallTerms & { startedAt?: string }): void {
+  const today = getTokyoDate(new Date());
+  if (session.startedAt && getTokyoDate(new Date(session.startedAt)) !== today) return;
+  void hallTermsCollection.save({
+    id: getRecordId(session),
+    savedOn: today,
+    ...hallTermsSchema.parse(session),
+  });
+}

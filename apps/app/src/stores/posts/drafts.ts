@@ -1,0 +1,70 @@
+import { POST_TAGS } from '@rokuscope/shared';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { snapshotSchema } from '@/utils/play-sessions/play-session';
+import { RecordCollection } from '@/storage/record-collection';
+
+const probsSchema = z.array(z.number()).length(6);
+
+const draftSchema = z.object({
+  /** Becomes the post's id, so a retry cannot post twice. */
+  id: z.string(),
+  text: z.string(),
+  /** File names in the document directory. */
+  photosLocal: z.array(z.string()),
+  /** The URL of each completed upload, by file name. */
+  photoUrls: z.record(z.string(), z.string()),
+  hallId: z.string().nullable(),
+  hallName: z.string().nullable(),
+  modelId: z.string().nullable(),
+  tag: z.enum(POST_TAGS),
+  playReport: snapshotSchema
+    .pick({ games: true, big: true, reg: true })
+    .extend({ probs: probsSchema, isCountsOnly: z.boolean(), typicalHallProbs: probsSchema })
+    .nullable(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+export const draftCollection = new RecordCollection({
+  name: 'drafts',
+  scope: 'owner',
+  schema: draftSchema,
+  getFileNames: (draft) => draft.photosLocal,
+});
+
+/** The result is stored by its first saveDraft. */
+export function createDraft({
+  hallId = null,
+  hallName = null,
+  modelId = null,
+  tag = 'other',
+  playReport = null,
+}: Partial<Draft>): Draft {
+  return {
+    id: randomUUID(),
+    text: '',
+    photosLocal: [],
+    photoUrls: {},
+    hallId,
+    hallName,
+    modelId,
+    tag,
+    playReport,
+    updatedAt: new Date().toISOString(),
+  };
+}
+
+export function getCurrentDraft(draft: Draft): Draft {
+  return draftCollection.get(draft.id) ?? draft;
+}
+
+/** Resolves to false when the write to storage failed. */
+export function saveDraft(draft: Draft, changes?: Partial<Draft>): Promise<boolean> {
+  return draftCollection.save({ ...getCurrentDraft(draft), ...changes, updatedAt: new Date().toISOString() });
+}
+
+export function hasDraftContent({ text, photosLocal, playReport }: Draft): boolean {
+  return text.trim() !== '' || photosLocal.length > 0 || playReport !== null;
+}

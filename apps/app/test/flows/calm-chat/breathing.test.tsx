@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, pressButton, renderApp, setOnline } from '../../render-app';
+
+beforeEach(async () => {
+  await renderApp({ path: 'calm' });
+  await setOnline(false);
+  await pressButton(/Breathe/);
+  await pressButton('Start');
+});
+
+it.each([
+  [3, 'Breathe in'],
+  [4, 'Breathe out'],
+  [10, 'Breathe in'],
+  [59, 'Breathe out'],
+  [60, 'Well done'],
+])('after %i seconds offline shows "%s"', async (seconds, expectedText) => {
+  await advanceTime(seconds * 1000);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('resets the timer on Stop', async () => {
+  await advanceTime(5000);
+  await pressButton('Stop');
+  await advanceTime(5000);
+  expect(screen.getByText('60 s')).toBeOnTheScreen();
+});

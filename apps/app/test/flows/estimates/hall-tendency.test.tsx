@@ -1,0 +1,112 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { buildHallAnalysis } from '../../hall-analyses';
+import { buildPlaySession } from '../../play-sessions';
+import { advanceTime, pressButton, renderApp } from '../../render-app';
+
+const FITTED_LABEL = /This hall’s 2-day data/;
+const HALL = { hallId: 'sample_shinjuku', hallName: 'Shinjuku' };
+const HALL_RECORDS = {
+  'guest/hall-analyses': [
+    buildHallAnalysis(),
+    buildHallAnalysis({ date: '2027-01-06' }),
+    buildHallAnalysis({ hallId: 'other' }),
+  ],
+  'guest/recent-halls': [{ id: HALL.hallId, name: HALL.hallName, usedAt: '2027-01-07T00:00:00.000Z' }],
+  'guest/hall-terms': [
+    { id: `${HALL.hallId}:slot`, hallTendency: 'low', lendingRate: 46, exchangeRate: 5.6 },
+  ],
+};
+
+async function selectHall() {
+  await pressButton(/^Hall(?! tendency)/);
+  await pressButton(/Shinjuku/);
+}
+
+async function renderSetup(modelId) {
+  await renderApp({ path: `sessions/new?modelId=${modelId}`, records: HALL_RECORDS });
+  await selectHall();
+}
+
+function renderStoredSession(overrides, subpath = '') {
+  const session = buildPlaySession({ games: 3000, big: 12, reg: 10, ...overrides });
+  return renderApp({
+    path: `sessions/${session.id}${subpath}`,
+    records: { ...HALL_RECORDS, 'guest/play-sessions': [session] },
+  });
+}
+
+it('loads the rates remembered for the chosen hall', async () => {
+  await renderSetup('king-hanahana');
+  expect(screen.getByLabelText('Medals exchanged per ¥100')).toHaveDisplayValue('5.6');
+});
+
+it('loads the remembered tendency for a model that is not a Juggler', async () => {
+  await renderSetup('king-hanahana');
+  expect(screen.getByText('Tight hall')).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-01-08', 'high'],
+  ['2027-01-07', 'uniform'],
+])('on 2027-01-08, turns an event day saved on %s into %s', async (savedOn, expected) => {
+  jest.setSystemTime(new Date('2027-01-08T18:00:00+09:00'));
+  const terms = { id: 'no-hall:slot', hallTendency: 'high', lendingRate: 50, exchangeRate: 5, savedOn };
+  await renderApp({ path: 'sessions/new?modelId=king-hanahana', records: { 'guest/hall-terms': [terms] } });
+  await pressButton('Start counting');
+  expect(playSessionCollection.getAll()).toMatchObject([{ hallTendency: expected }]);
+});
+
+it('fits a day once when a sync conflict left two analyses of it', async () => {
+  const analyses = HALL_RECORDS['guest/hall-analyses'];
+  await renderApp({
+    path: 'sessions/new?modelId=my-juggler-v',
+    records: { ...HALL_RECORDS, 'guest/hall-analyses': [...analyses, { ...analyses[0], id: 'copy' }] },
+  });
+  await selectHall();
+  expect(screen.getByText(FITTED_LABEL)).toBeOnTheScreen();
+});
+
+it("starts a Juggler session on the hall's fitted distribution", async () => {
+  await renderSetup('my-juggler-v');
+  await pressButton('Start counting');
+  expect(screen.getByText(FITTED_LABEL)).toBeOnTheScreen();
+});
+
+it('lets a preset replace the fitted distribution', async () => {
+  await renderSetup('my-juggler-v');
+  await pressButton(/^Hall tendency/);
+  await pressButton(/^Event day/, 'radio');
+  await pressButton('Start counting');
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { ...HALL, hallTendency: 'high', fittedDistribution: null },
+  ]);
+});
+
+it('adds a hall to an existing session', async () => {
+  await renderStoredSession({}, '/edit');
+  await selectHall();
+  await pressButton('Save');
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { ...HALL, lendingRate: 46, fittedDistribution: { dayCount: 2 } },
+  ]);
+});
+
+it('keeps the distribution of an edited session whose hall stays', async () => {
+  await renderStoredSession(HALL, '/edit');
+  await pressButton('Save');
+  expect(playSessionCollection.getAll()).toMatchObject([
+    { hallTendency: 'uniform', fittedDistribution: null },
+  ]);
+});
+
+it('labels the verdict after the fitted distribution is chosen on the result', async () => {
+  await renderStoredSession(HALL);
+  fireEvent.press(screen.getByText('Setting 4+'));
+  await advanceTime();
+  await pressButton(/^Hall tendency/);
+  await pressButton(FITTED_LABEL, 'radio');
+  expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
+    FITTED_LABEL,
+  );
+});

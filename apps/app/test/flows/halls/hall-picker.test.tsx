@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeAdapters } from '../../fake-adapters';
+import { buildHall, mockListHandler } from '../../hall-directory';
+import { pressButton, renderApp, typeText } from '../../render-app';
+
+async function openPicker(adapters) {
+  const api = {
+    'GET /halls/nearby': mockListHandler(buildHall('near', 120)),
+    'GET /halls': mockListHandler(buildHall('found', 9000)),
+  };
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v', api, adapters });
+  await pressButton(/None/);
+}
+
+it('selects a nearby hall', async () => {
+  await openPicker();
+  await pressButton(/Hall near/);
+  expect(screen.queryByText('Choose a hall')).toBeNull();
+  expect(screen.getByRole('button', { name: /Hall near/ })).toBeOnTheScreen();
+});
+
+it('searches by name without asking for location permission', async () => {
+  const adapters = createFakeAdapters();
+  adapters.location.hasPermission.mockResolvedValue(false);
+  await openPicker(adapters);
+  await typeText('Hall name or address', 'found');
+  expect(await screen.findByText('Hall found')).toBeOnTheScreen();
+  expect(adapters.location.getPosition).not.toHaveBeenCalled();
+});
+
+it('offers a private hall again after it was named', async () => {
+  await openPicker();
+  await typeText('Hall name or address', '駅前ホール');
+  await pressButton(/Add “駅前ホール”/);
+  await pressButton(/駅前ホール/);
+  expect(screen.getByRole('button', { name: /Private hall/ })).toHaveTextContent(/駅前ホール/);
+});
+
+it('clears an optional hall', async () => {
+  await openPicker();
+  await pressButton(/Hall near/);
+  await pressButton(/Hall near/);
+  await pressButton(/No hall/);
+  expect(screen.queryByText('Hall near')).toBeNull();
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { buildHall } from '../../hall-directory';
+import { pressButton, renderApp } from '../../render-app';
+
+const HALL = buildHall('a', 0, {
+  openTime: '10:00',
+  closeTime: '22:45',
+  installedModels: [{ modelId: null, modelName: 'Old', units: 4 }],
+});
+const HOURS = { kind: 'hours', hallId: 'a', openTime: '09:00', closeTime: '22:45' };
+
+/** The server accepts only `decision`, which empties the queue. */
+async function renderQueue(change, decision = 'approve') {
+  let items = [{ id: '1', observedOn: '2027-01-08', hall: HALL, change }];
+  await renderApp({
+    path: 'moderation',
+    user: { role: 'moderator' },
+    api: {
+      'GET /moderation/hall-suggestions': () => ({ items, nextCursor: null }),
+      [`POST /moderation/hall-suggestions/1/${decision}`]: () => void (items = []),
+    },
+  });
+  await pressButton('Hall edits', 'tab');
+}
+
+it('shows the current value beside the suggested one', async () => {
+  await renderQueue(HOURS);
+  expect(await screen.findByLabelText('Opens: Current 10:00, Suggested 09:00')).toBeOnTheScreen();
+});
+
+it('shows the models that a suggestion would remove', async () => {
+  await renderQueue({
+    kind: 'installedModels',
+    hallId: 'a',
+    installedModels: [{ modelId: null, modelName: 'New', units: 2 }],
+  });
+  expect(await screen.findByLabelText('Old: Current ×4, Suggested Removed')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Approve', 'approve'],
+  ['Reject', 'reject'],
+])('removes a suggestion from the queue on %s', async (label, decision) => {
+  await renderQueue(HOURS, decision);
+  await pressButton(label);
+  expect(await screen.findByText('No open suggestions')).toBeOnTheScreen();
+});

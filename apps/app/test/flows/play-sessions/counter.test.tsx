@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
+import { pressButton, setOnline, typeText } from '../../render-app';
+import { renderSession } from '../../render-session';
+
+const COUNTS = { games: 3000, big: 12, reg: 10 };
+
+it('shows a rate as 1/x.x and a count of 0 as a dash', async () => {
+  await renderSession({ games: 3000, big: 12 });
+  expect(screen.getByLabelText(/^BIG 12 · 1\/250\.0/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('REG 0 · —')).toBeOnTheScreen();
+});
+
+it('shows the combined bonus rate', async () => {
+  await renderSession(COUNTS);
+  expect(screen.getByText('Combined 1/136.4')).toBeOnTheScreen();
+});
+
+it('restores "not counted" when the first tap of a koyaku is undone', async () => {
+  await renderSession(COUNTS);
+  await pressButton(/^Grape/);
+  await pressButton('Undo');
+  expect(screen.getByLabelText('Grape — · Not counted')).toBeOnTheScreen();
+});
+
+it('subtracts in subtract mode', async () => {
+  await renderSession(COUNTS);
+  await pressButton('Subtract mode');
+  await pressButton(/BIG 12/);
+  expect(screen.getByLabelText(/BIG 11/)).toBeOnTheScreen();
+});
+
+it('lets the player change the game count at which a koyaku was started', async () => {
+  await renderSession({ ...COUNTS, koyaku: { grape: 200 } });
+  fireEvent(screen.getByLabelText(/^Grape/), 'longPress');
+  await typeText('Counting since game', '1,800');
+  await pressButton('Apply');
+  expect(screen.getByLabelText(/^Grape 200 · 1\/6\.0/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Total games', '3.000', '“3.000” is not a whole number like 3000'],
+  ['Total games', '999999', 'Enter a value from 0 to 100,000'],
+  ['REG', '3001', 'This is more than Total games (3,000)'],
+  ['Solo REG', '11', 'The breakdown adds up to more than your own REG'],
+])('names the cause when %s is typed as %s', async (label, text, message) => {
+  await renderSession(COUNTS);
+  await pressButton('Enter counts');
+  await typeText(label, text);
+  await pressButton('Apply');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('asks for the game count when a bonus is tapped before any game', async () => {
+  await renderSession();
+  await pressButton(/^BIG/);
+  expect(screen.getByText('Enter the game count')).toBeOnTheScreen();
+});
+
+it('shows the typical-hall estimate beside a counts-only one', async () => {
+  await renderSession({ games: 4120, big: 17, reg: 16, koyaku: { grape: 721 } });
+  expect(screen.getByText('Counts only · In a typical hall 30% Continue')).toBeOnTheScreen();
+});
+
+it('labels an AT machine with normal-play games and first hits, without REG', async () => {
+  await renderSession({ modelId: 'tokyo-ghoul' });
+  expect(screen.getByText('Normal-play games')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^AT first hit/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^REG/)).toBeNull();
+});
+
+it('disables Ask AI under the banner when offline', async () => {
+  await renderSession(COUNTS);
+  await setOnline(false);
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Ask AI' })).toBeDisabled();
+});
+
+it('keeps counting when offline', async () => {
+  await renderSession(COUNTS);
+  await setOnline(false);
+  await pressButton(/^BIG/);
+  expect(screen.getByLabelText(/^BIG 13/)).toBeOnTheScreen();
+});
+
+it('stores a tap whose write failed when the banner is pressed', async () => {
+  const { session } = await renderSession(COUNTS);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await pressButton(/^BIG/);
+  await pressButton(/Could not save to this device/);
+  expect(JSON.parse(await AsyncStorage.getItem(`guest/play-sessions/${session.id}`)).data.big).toBe(13);
+});
+
+it.each([
+  ['a short screen', { height: 667, fontScale: 1 }],
+  ['large text', { height: 844, fontScale: 1.3 }],
+])('keeps the estimate outside the scrolling counters with %s', async (_, size) => {
+  Dimensions.set({ window: { width: 375, scale: 2, ...size } });
+  await renderSession({ games: 3000, big: 12, reg: 10 });
+  const scrolledTexts = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .flatMap((view) => within(view).queryAllByText('53%'));
+  expect(scrolledTexts).not.toContain(screen.getByText('53%'));
+});

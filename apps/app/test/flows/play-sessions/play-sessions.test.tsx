@@ -1,0 +1,248 @@
+import bundledModels from '@rokuscope/shared/data/models.json';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { buildPlaySession } from '../../play-sessions';
+import { pressButton, renderApp, typeText } from '../../render-app';
+import { renderSession } from '../../render-session';
+
+it('reaches the counter of a recent model in three taps', async () => {
+  await renderApp({
+    records: { 'guest/play-sessions': [buildPlaySession({ modelId: 'lycoris-recoil', status: 'ended' })] },
+  });
+  await pressButton('New session');
+  await pressButton(/Lycoris Recoil/);
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^Common bell/)).toBeOnTheScreen();
+});
+
+it('starts the totals at the readings on sitting down', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await typeText('Total games', '1,200');
+  await typeText('BIG', '５');
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^BIG 5 · 1\/240\.0/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['hall_a', '5.6'],
+  ['hall_b', '5'],
+])('after a rate is entered at hall_a, setup at %s offers %s', async (hallId, expected) => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v&hallId=hall_a&hallName=A' });
+  await typeText('Medals exchanged per ¥100', '5.6');
+  await pressButton('Start counting');
+  screen.unmount();
+
+  await renderApp({ path: `sessions/new?modelId=my-juggler-v&hallId=${hallId}&hallName=A` });
+  expect(screen.getByLabelText('Medals exchanged per ¥100')).toHaveDisplayValue(expected);
+});
+
+it('records an unlisted machine without an estimate', async () => {
+  await renderApp({ path: 'sessions/new' });
+  await typeText('Search by name or nickname', 'Prototype X');
+  await pressButton(/Slot$/);
+  await pressButton('Start counting');
+  expect(screen.getByLabelText(/^BIG 0/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Ask AI' })).toBeNull();
+});
+
+it('offers a model that only the refreshed catalogue has', async () => {
+  const items = [{ ...bundledModels[0], id: 'new-model', nameEn: 'New Model' }];
+  await renderApp({ path: 'sessions/new', api: { 'GET /models': () => ({ items, nextCursor: null }) } });
+  expect(await screen.findByText('New Model')).toBeOnTheScreen();
+});
+
+it('ends a session with its payout', async () => {
+  await renderSession({ investment: 9000 });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await typeText('Medals paid out', '1,190枚');
+  await pressButton('End session');
+  expect(screen.getByText('+¥14,800')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^BIG/)).toBeDisabled();
+});
+
+it('resumes an ended session', async () => {
+  await renderSession({ status: 'ended' });
+  await pressButton('Resume');
+  expect(screen.getByLabelText(/^BIG/)).toBeEnabled();
+});
+
+it('deletes a session after confirmation', async () => {
+  await renderSession();
+  await pressButton('Menu');
+  await pressButton('Delete session');
+  await pressButton('Delete');
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it("offers today's hall for the next session", async () => {
+  const session = buildPlaySession({ hallId: 'hall_a', hallName: 'Hall A' });
+  await renderApp({
+    path: 'sessions/new?modelId=my-juggler-v',
+    records: { 'guest/play-sessions': [session] },
+  });
+  expect(screen.getByRole('button', { name: /Hall A/ })).toBeOnTheScreen();
+});
+
+it("carries the payout to the next machine without changing the day's balance", async () => {
+  await renderSession({ payout: 600 });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await pressButton(/carry the payout/);
+  await pressButton(/My Juggler V(?!I)/);
+  await pressButton('Start counting');
+  expect(playSessionCollection.getAll().at(-1)).toMatchObject({
+    status: 'active',
+    investmentMedals: 600,
+    payout: 600,
+  });
+});
+
+it('moves a session to an earlier date', async () => {
+  await renderSession({ status: 'ended', startedAt: '2020-03-10T03:00:00.000Z' });
+  await pressButton('Menu');
+  await pressButton('Change date');
+  await pressButton('March 2nd, 2020');
+  expect(playSessionCollection.getAll()).toMatchObject([{ startedAt: '2020-03-02T03:00:00.000Z' }]);
+});
+
+it('keeps the typed setup when the machine is changed', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await typeText('Total games', '1200');
+  await pressButton('Change');
+  await pressButton(/Funky Juggler/);
+  expect(screen.getByLabelText('Total games')).toHaveDisplayValue('1200');
+});
+
+it('refuses an exchange rate that pays more than the lending price', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await pressButton('200');
+  await pressButton('Start counting');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'This pays more than the lending price. Enter 20 or more',
+  );
+});
+
+it('shows the net medals of the typed amounts', async () => {
+  await renderSession({ investment: 10_000, lendingRate: 46, exchangeRate: 5.6 });
+  await pressButton(/¥10,000/);
+  await typeText('Medals paid out', '1000');
+  expect(screen.getByText('+540')).toBeOnTheScreen();
+});
+
+describe("changing a stored session's machine", () => {
+  async function changeMachine(name) {
+    await renderSession({ games: 3000, big: 12, reg: 10, koyaku: { grape: 500 } });
+    for (const buttonName of ['Menu', 'Edit session details', 'Change']) await pressButton(buttonName);
+    fireEvent.changeText(screen.getByRole('searchbox'), name);
+    await pressButton(new RegExp(`^${name}`));
+  }
+
+  it('keeps the counts that the new machine has', async () => {
+    await changeMachine('Funky Juggler');
+    await pressButton('Save');
+    expect(playSessionCollection.getAll()).toMatchObject([
+      { modelId: 'funky-juggler-2', reg: 10, koyaku: { grape: 500 } },
+    ]);
+  });
+
+  it('warns when the new machine lacks a counted koyaku', async () => {
+    await changeMachine('King Hanahana');
+    expect(screen.getByText(/Saving removes the counts/)).toBeOnTheScreen();
+  });
+
+  it('removes the koyaku that the new machine lacks', async () => {
+    await changeMachine('King Hanahana');
+    await pressButton('Save');
+    expect(playSessionCollection.getAll()[0].koyaku).toEqual({});
+  });
+});
+
+it('asks which totals apply when start counts are added after play', async () => {
+  await renderSession({ games: 3000, big: 12, reg: 10 });
+  await pressButton('Menu');
+  await pressButton('Edit session details');
+  await typeText('Total games', '500');
+  await pressButton('Save');
+  await pressButton(/3,500G/, 'radio');
+  expect(screen.getByText('3,500')).toBeOnTheScreen();
+});
+
+it('confirms pending taps with the final game count when a session ends', async () => {
+  await renderSession({ games: 3000, koyaku: { grape: 530 }, pendingKoyaku: { grape: 17 } });
+  await pressButton('Menu');
+  await pressButton('End session');
+  await typeText('Total games', '3100');
+  await pressButton('End session');
+  expect(playSessionCollection.getAll()[0].pendingKoyaku).toEqual({});
+});
+
+const DISCARD_QUESTION = 'Discard what you entered?';
+
+const openSetup = () => renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+
+async function openEditor() {
+  await renderSession();
+  await pressButton('Menu');
+  await pressButton('Edit session details');
+}
+
+describe.each([
+  ['session setup', openSetup, 'Start counting'],
+  ['the session editor', openEditor, 'Save'],
+])('leaving %s', (_, openForm, submitLabel) => {
+  beforeEach(openForm);
+
+  it('asks before discarding typed input', async () => {
+    await typeText('Total games', '1200');
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a chosen tendency', async () => {
+    await pressButton(/^Hall tendency/);
+    await pressButton('Tight hall', 'radio');
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+
+  it('asks nothing without input', async () => {
+    await pressButton('Back');
+    expect(screen.queryByText(submitLabel, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('asks nothing after a save', async () => {
+    await typeText('Total games', '1200');
+    await pressButton(submitLabel);
+    expect(screen.getByRole('button', { name: 'Ask AI' })).toBeOnTheScreen();
+  });
+});
+
+it('asks before discarding the setup behind the machine picker', async () => {
+  await openSetup();
+  await typeText('Total games', '1200');
+  await pressButton('Change');
+  await pressButton('Back');
+  expect(screen.getByText(DISCARD_QUESTION)).toBeVisible();
+});
+
+describe('a note over the length limit, after a change of tab', () => {
+  const note = 'a'.repeat(501);
+
+  beforeEach(async () => {
+    await renderSession();
+    await pressButton('Notes & photo', 'tab');
+    await typeText('Machine behaviour', note);
+    await pressButton('Counters', 'tab');
+  });
+
+  it('is still in its field', async () => {
+    await pressButton('Notes & photo', 'tab');
+    expect(screen.getByLabelText('Machine behaviour')).toHaveDisplayValue(note);
+  });
+
+  it('makes Back ask first', async () => {
+    await pressButton('Back');
+    expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();
+  });
+});
