@@ -1,10 +1,10 @@
-import type { SlotModel } from './catalog/machine-model.ts';
+import type { SlotModel } from './models/machine-model.ts';
 import {
   estimateSettings,
   isCountsOnly,
   type BonusCounts,
   type PlaySessionSnapshot,
-} from './estimator/index.ts';
+} from './estimates/index.ts';
 
 export const POST_TAGS = ['lottery', 'setting', 'newMachine', 'status', 'other'] as const;
 export const REPORT_REASONS = [

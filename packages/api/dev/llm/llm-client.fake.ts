@@ -1,4 +1,4 @@
-import type { LlmClient, LlmRequest } from '../../src/llm/llm-client.ts';
+import type { LlmClient, LlmRequest } from '../../src/adapters/llm-client.ts';
 import { createFakeEstimateOutput } from './estimate.fake.ts';
 import { createFakeCalmOutput } from './calm.fake.ts';
 import { createFakeExplainOutput } from './explain.fake.ts';

@@ -1,5 +1,5 @@
-import type { LlmRequest } from '../../src/llm/llm-client.ts';
-import type { PhotoOutput } from '../../src/photo-judgements/photo.prompt.ts';
+import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import type { PhotoOutput } from '../../src/estimates/photo/photo.prompt.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakePhotoOutput(request: LlmRequest<unknown>): PhotoOutput {

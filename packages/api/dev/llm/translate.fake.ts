@@ -1,5 +1,5 @@
-import type { LlmRequest } from '../../src/llm/llm-client.ts';
-import type { TranslationOutput } from '../../src/translations/translation.prompt.ts';
+import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import type { TranslationOutput } from '../../src/guide/translation.prompt.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeTranslateOutput(request: LlmRequest<unknown>): TranslationOutput {

@@ -1,5 +1,5 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import { UsersRepository } from '../../src/accounts/users.repository.ts';
+import { UsersRepository } from '../../src/account/users.repository.ts';
 
 /** They sign in like anyone else; the fake mailer prints the code. */
 export const SAMPLE_ACCOUNTS = [

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { INestApplicationContext } from '@nestjs/common';
 import { DAY_MS, getTokyoDayRange } from '@rokuscope/shared';
-import { cardImportSchema } from '../../src/card-import/card-import.schemas.ts';
-import { importCardFile, importCards } from '../../src/card-import/import-cards.ts';
+import { cardImportSchema } from '../../src/cards/import/card-import.schemas.ts';
+import { importCardFile, importCards } from '../../src/cards/import/import-cards.ts';
 import { Database } from '../../src/database/database.ts';
 import { SAMPLE_ACCOUNTS } from './accounts.ts';
 

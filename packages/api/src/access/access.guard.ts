@@ -1,6 +1,6 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AuthTokensService } from '../auth/auth-tokens.service.ts';
+import { AuthTokensService } from './auth-tokens.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ACCESS_RULE_KEY, type AccessRule } from './access.decorator.ts';
 import { getBearerToken, type AuthenticatedRequest } from './current-user.decorator.ts';

@@ -1,6 +1,6 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
-import { LlmClient } from '../llm/llm-client.ts';
+import { LlmClient } from './llm-client.ts';
 import { Clock } from './clock.ts';
 import { Mailer } from './mailer.ts';
 

@@ -9,7 +9,7 @@ import {
   prefectureCellSchema,
   timeCellSchema,
 } from './cell.schemas.ts';
-import { HallMatcher, isDuplicateEntry } from './hall-matcher.ts';
+import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';
 import { createCellError, parseTable } from './parse-table.ts';

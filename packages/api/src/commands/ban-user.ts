@@ -1,4 +1,4 @@
-import { banUser } from '../accounts/update-user-access.ts';
+import { banUser } from '../account/update-user-access.ts';
 import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand((database) => banUser(database, process.argv.slice(2)));

@@ -1,4 +1,4 @@
-import { importCardFile } from '../card-import/import-cards.ts';
+import { importCardFile } from '../cards/import/import-cards.ts';
 import { resolveCallerPath } from './resolve-caller-path.ts';
 import { runDatabaseCommand } from './run-command.ts';
 

@@ -1,4 +1,4 @@
-import { setUserRole } from '../accounts/update-user-access.ts';
+import { setUserRole } from '../account/update-user-access.ts';
 import { runDatabaseCommand } from './run-command.ts';
 
 await runDatabaseCommand((database) => setUserRole(database, process.argv.slice(2)));

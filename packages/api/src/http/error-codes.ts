@@ -1,5 +1,5 @@
 import { AI_ERROR_STATUSES } from '../ai/ai.errors.ts';
-import { AUTH_ERROR_STATUSES } from '../auth/auth.errors.ts';
+import { AUTH_ERROR_STATUSES } from '../account/auth/auth.errors.ts';
 import { CARDS_ERROR_STATUSES } from '../cards/cards.errors.ts';
 import { HALLS_ERROR_STATUSES } from '../halls/halls.errors.ts';
 import { POSTS_ERROR_STATUSES } from '../posts/posts.errors.ts';

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { createCalmPrompt } from '../calm-chat/calm.prompt.ts';
-import type { LlmClient, LlmRequest } from '../llm/llm-client.ts';
-import { createPhotoPrompt } from '../photo-judgements/photo.prompt.ts';
-import { createTranslationPrompt } from '../translations/translation.prompt.ts';
+import type { LlmClient, LlmRequest } from '../adapters/llm-client.ts';
+import { createPhotoPrompt } from '../estimates/photo/photo.prompt.ts';
+import { createTranslationPrompt } from '../guide/translation.prompt.ts';
 
 export type CaseResult = { name: string; isPassed: boolean; answer: string };
 

@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance } from 'fastify';
-import { AccountDeletionModule } from '../accounts/account-deletion.module.ts';
+import { AccountDeletionModule } from '../account/account-deletion.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaRepository } from './media.repository.ts';

@@ -5,7 +5,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { DAILY_POST_LIMIT, DAY_MS, MAX_POST_PHOTOS } from '@rokuscope/shared';
 import type { AuthUser } from '../access/auth-user.ts';
-import { AccountDeletionService } from '../accounts/account-deletion.service.ts';
+import { AccountDeletionService } from '../account/account-deletion.service.ts';
 import { Clock } from '../adapters/clock.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { Database, type Queryable } from '../database/database.ts';

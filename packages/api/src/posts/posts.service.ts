@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { DAILY_POST_LIMIT } from '@rokuscope/shared';
-import { AccountDeletionService } from '../accounts/account-deletion.service.ts';
+import { AccountDeletionService } from '../account/account-deletion.service.ts';
 import { Clock } from '../adapters/clock.ts';
 import { Database, type Queryable } from '../database/database.ts';
 import { HallsService } from '../halls/halls.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getMediaId } from '../media/media.schemas.ts';
 import { MediaService } from '../media/media.service.ts';
-import { MissionProgressService } from '../missions/mission-progress.service.ts';
+import { MissionProgressService } from '../cards/missions/mission-progress.service.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';

@@ -7,7 +7,7 @@ import {
   type OnGatewayInit,
 } from '@nestjs/websockets';
 import type { Server } from 'socket.io';
-import { AuthTokensService } from '../auth/auth-tokens.service.ts';
+import { AuthTokensService } from '../access/auth-tokens.service.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { getUserRoom, type AppSocket, type SocketData } from './app-socket.ts';
 

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { AuthTokensModule } from '../auth/auth-tokens.module.ts';
+import { AuthTokensModule } from '../access/auth-tokens.module.ts';
 import { PushService } from './push.service.ts';
 import { RealtimeGateway } from './realtime.gateway.ts';
 import { RealtimeService } from './realtime.service.ts';

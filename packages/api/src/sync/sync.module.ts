@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { PlaySessionsController } from './play-sessions.controller.ts';
+import { PlaySessionsController } from '../play-sessions/play-sessions.controller.ts';
 import { SyncRepository } from './sync.repository.ts';
 import { SyncService } from './sync.service.ts';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getDistanceMeters, LANGUAGES } from '@rokuscope/shared';
-import { CardImportRepository } from '../../src/card-import/card-import.repository.ts';
+import { CardImportRepository } from '../../src/cards/import/card-import.repository.ts';
 import { RARITIES } from '../../src/cards/cards.schemas.ts';
 import { createMember } from './members.ts';
 

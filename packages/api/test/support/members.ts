@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { AuthTokensService } from '../../src/auth/auth-tokens.service.ts';
+import { AuthTokensService } from '../../src/access/auth-tokens.service.ts';
 
 /** Inserts a user with a valid token. Pass `headers` to supertest's `.set()`. */
 export async function createMember(app, { role = 'member', banned = false, displayName = 'Member' } = {}) {

@@ -1,0 +1,49 @@
+import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
+import { ApiNoContentResponse } from '@nestjs/swagger';
+import { Access } from '../../access/access.decorator.ts';
+import { BearerToken, CurrentUser } from '../../access/current-user.decorator.ts';
+import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import type { AuthUser } from '../../access/auth-user.ts';
+import {
+  signInCodeRequestSchema,
+  signInRequestSchema,
+  signInResponseSchema,
+  type SignInCodeRequest,
+  type SignInRequest,
+  type SignInResponse,
+} from './auth.schemas.ts';
+import { AuthService } from './auth.service.ts';
+
+@Controller('auth')
+export class AuthController {
+  constructor(private readonly authService: AuthService) {}
+
+  @Post('request-code')
+  @Access('guest')
+  @HttpCode(204)
+  @ApiNoContentResponse()
+  requestSignInCode(
+    @Body({ schema: signInCodeRequestSchema }) request: SignInCodeRequest,
+    @Ip() clientAddress: string,
+  ): Promise<void> {
+    return this.authService.requestCode(request, clientAddress);
+  }
+
+  @Post('verify')
+  @Access('guest')
+  @ResponseSchema(signInResponseSchema)
+  verifySignInCode(
+    @Body({ schema: signInRequestSchema }) request: SignInRequest,
+    @Ip() clientAddress: string,
+  ): Promise<SignInResponse> {
+    return this.authService.verifyCode(request, clientAddress);
+  }
+
+  @Post('sign-out')
+  @Access('member', { allowsBanned: true })
+  @HttpCode(204)
+  @ApiNoContentResponse()
+  revokeAuthToken(@CurrentUser() user: AuthUser, @BearerToken() token: string): Promise<void> {
+    return this.authService.signOutUser(user.id, token);
+  }
+}

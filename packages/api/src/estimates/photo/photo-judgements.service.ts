@@ -1,0 +1,27 @@
+import { Injectable } from '@nestjs/common';
+import { AiService } from '../../ai/ai.service.ts';
+import { encodeFullImage } from '../../media/encode-image.ts';
+import { ModelsService } from '../../models/models.service.ts';
+import type { PhotoJudgement, PhotoJudgementRequest } from './photo-judgements.schemas.ts';
+import { createPhotoPrompt } from './photo.prompt.ts';
+
+@Injectable()
+export class PhotoJudgementsService {
+  constructor(
+    private readonly aiService: AiService,
+    private readonly modelsService: ModelsService,
+  ) {}
+
+  /** The photo stays in memory, and reaches the LLM without its metadata. */
+  async judgePhoto(
+    { modelId, photo, lang }: PhotoJudgementRequest,
+    clientAddress: string,
+  ): Promise<PhotoJudgement> {
+    const model = await this.modelsService.getSlotModel(modelId);
+    const { areReelsLegible, judgement, reason } = await this.aiService.runTask(async () => {
+      const jpegImage = await encodeFullImage(Buffer.from(photo, 'base64'));
+      return createPhotoPrompt(model, jpegImage, lang);
+    }, clientAddress);
+    return { judgement: areReelsLegible ? judgement : 'unsure', reason };
+  }
+}

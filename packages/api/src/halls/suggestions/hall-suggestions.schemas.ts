@@ -1,0 +1,117 @@
+import {
+  JAPAN_BOUNDS,
+  MAX_HALL_ADDRESS_LENGTH,
+  MAX_HALL_MODELS,
+  MAX_HALL_NAME_LENGTH,
+  MAX_INSTALLED_MODEL_NAME_LENGTH,
+  MAX_MACHINE_COUNT,
+} from '@rokuscope/shared';
+import { z } from 'zod';
+import { hallDetailSchema, prefectureSchema } from '../halls.schemas.ts';
+import { catalogIdSchema, createTextSchema, serialIdSchema } from '../../http/common.schemas.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+
+const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
+const machineCountSchema = z.int().min(0).max(MAX_MACHINE_COUNT);
+
+const positionSchema = z.object({
+  lat: z.number().min(JAPAN_BOUNDS.minLat).max(JAPAN_BOUNDS.maxLat),
+  lng: z.number().min(JAPAN_BOUNDS.minLng).max(JAPAN_BOUNDS.maxLng),
+  accuracyM: z.number().nonnegative(),
+});
+
+const hoursChangeSchema = z
+  .object({ kind: z.literal('hours'), hallId: catalogIdSchema, openTime: timeSchema, closeTime: timeSchema })
+  .meta({ id: 'HoursChange' });
+
+const machineCountsChangeSchema = z
+  .object({
+    kind: z.literal('machineCounts'),
+    hallId: catalogIdSchema,
+    slotCount: machineCountSchema.optional(),
+    pachinkoCount: machineCountSchema.optional(),
+  })
+  .refine(
+    ({ slotCount, pachinkoCount }) => slotCount !== undefined || pachinkoCount !== undefined,
+    'slotCount or pachinkoCount is required',
+  )
+  .meta({ id: 'MachineCountsChange' });
+
+const suggestedModelSchema = z.object({
+  modelId: catalogIdSchema.nullable(),
+  modelName: createTextSchema(1, MAX_INSTALLED_MODEL_NAME_LENGTH),
+  units: machineCountSchema.min(1).nullable(),
+});
+
+const installedModelsChangeSchema = z
+  .object({
+    kind: z.literal('installedModels'),
+    hallId: catalogIdSchema,
+    installedModels: z
+      .array(suggestedModelSchema)
+      .min(1)
+      .max(MAX_HALL_MODELS)
+      .refine(
+        (models) => models.reduce((total, { units }) => total + (units ?? 0), 0) <= MAX_MACHINE_COUNT,
+        `units must total at most ${MAX_MACHINE_COUNT}`,
+      )
+      .describe("Replaces the hall's whole list."),
+    observedOn: z.iso
+      .date()
+      .refine((date) => date >= '2000-01-01', 'must be 2000-01-01 or later')
+      .optional()
+      .describe('The date of the source table; today by default.'),
+  })
+  .meta({ id: 'InstalledModelsChange' });
+
+const positionChangeSchema = positionSchema
+  .extend({ kind: z.literal('position'), hallId: catalogIdSchema })
+  .meta({ id: 'PositionChange' });
+
+const closureChangeSchema = z
+  .object({ kind: z.literal('closure'), hallId: catalogIdSchema, isClosed: z.boolean() })
+  .meta({ id: 'ClosureChange' });
+
+const newHallChangeSchema = positionSchema
+  .extend({
+    kind: z.literal('newHall'),
+    name: createTextSchema(1, MAX_HALL_NAME_LENGTH),
+    prefecture: prefectureSchema,
+    address: createTextSchema(1, MAX_HALL_ADDRESS_LENGTH),
+    accuracyM: positionSchema.shape.accuracyM
+      .nullable()
+      .describe('Null for an approximate position, such as a station.'),
+  })
+  .refine(({ address, prefecture }) => address.startsWith(prefecture), {
+    path: ['address'],
+    error: 'must start with prefecture',
+  })
+  .meta({ id: 'NewHallChange' });
+
+export const hallChangeSchema = z
+  .discriminatedUnion('kind', [
+    hoursChangeSchema,
+    machineCountsChangeSchema,
+    installedModelsChangeSchema,
+    positionChangeSchema,
+    closureChangeSchema,
+    newHallChangeSchema,
+  ])
+  .meta({ id: 'HallChange' });
+
+/** Names no member, because a position is a member's location. */
+const hallSuggestionSchema = z
+  .object({
+    id: serialIdSchema,
+    observedOn: z.iso.date(),
+    change: hallChangeSchema,
+    hall: hallDetailSchema.nullable().describe('The current values; null for a new hall.'),
+  })
+  .meta({ id: 'HallSuggestion' });
+
+export const hallSuggestionListSchema = createPageSchema(hallSuggestionSchema, 'HallSuggestionList');
+
+export type HallChange = z.infer<typeof hallChangeSchema>;
+export type NewHallChange = z.infer<typeof newHallChangeSchema>;
+export type HallSuggestion = z.infer<typeof hallSuggestionSchema>;
+export type HallSuggestionList = z.infer<typeof hallSuggestionListSchema>;

@@ -1,0 +1,53 @@
+import type { Counter } from '../models/machine-model.ts';
+import type { HallTendency } from './hall-tendency.ts';
+
+export const MAX_GAMES = 100_000;
+export const MAX_NOTE_LENGTH = 500;
+
+export type BonusCounts = { games: number; big: number; reg: number };
+
+/** `games`, `big` and `reg` are as on the hall's data counter, so they include `startCounts`. */
+export type PlaySessionSnapshot = BonusCounts & {
+  /** By counter key. An absent key was not counted. */
+  koyaku: Record<string, number>;
+  /** The data counter's readings when the player sat down. */
+  startCounts?: BonusCounts;
+  /** Games observed per counter key. Default: games - startCounts.games. */
+  koyakuGames?: Record<string, number>;
+  /** The player's own BIGs before a counter with `trialsPerBig` was first counted. Default: 0. */
+  unobservedBig?: number;
+  settingHintIds?: string[];
+  /** Default: 'uniform'. */
+  hallTendency?: HallTendency;
+  /** Six positive values fitted from hall data. Overrides `hallTendency`. */
+  settingDistribution?: number[];
+};
+
+/** Returns undefined for a koyaku that was not counted. */
+export function getCount(snapshot: PlaySessionSnapshot, counter: Counter): number | undefined {
+  return counter.role === 'koyaku' ? snapshot.koyaku[counter.key] : snapshot[counter.role];
+}
+
+/** Returns the part of `field` that accrued after the player sat down. */
+export function getOwnCount(snapshot: PlaySessionSnapshot, field: keyof BonusCounts): number {
+  return snapshot[field] - (snapshot.startCounts?.[field] ?? 0);
+}
+
+export function getOwnCounterCount(snapshot: PlaySessionSnapshot, counter: Counter): number {
+  return counter.role === 'koyaku'
+    ? (snapshot.koyaku[counter.key] ?? 0)
+    : getOwnCount(snapshot, counter.role);
+}
+
+/** Returns the number of games over which `counter` was counted. */
+export function getTrials(snapshot: PlaySessionSnapshot, counter: Counter): number {
+  if (counter.role !== 'koyaku') return snapshot.games;
+  if (counter.trialsPerBig !== undefined)
+    return counter.trialsPerBig * (getOwnCount(snapshot, 'big') - (snapshot.unobservedBig ?? 0));
+  return snapshot.koyakuGames?.[counter.key] ?? getOwnCount(snapshot, 'games');
+}
+
+/** True when the estimate assumes that every setting is equally common. */
+export function isCountsOnly(snapshot: PlaySessionSnapshot): boolean {
+  return !snapshot.settingDistribution && (snapshot.hallTendency ?? 'uniform') === 'uniform';
+}

@@ -1,0 +1,33 @@
+import { isAType, type SlotModel } from '../models/machine-model.ts';
+import { expandLogWeights, getBinomialLogLikelihood, normalizeLogWeights } from '../estimates/probability.ts';
+import type { HallRow } from './hall-rows.ts';
+
+/** A bonus total beyond this factor of setting 1's expectation, plus the margin, is a data error. */
+const MAX_BONUS_FACTOR = 3;
+const BONUS_MARGIN = 5;
+
+/** On any other machine, the hall counter's games, BB and RB are not the catalogue's. */
+export function isTotalGamesAType(model: SlotModel): boolean {
+  return model.gameBasis === 'totalGames' && isAType(model);
+}
+
+/** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
+export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
+  if (!isTotalGamesAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games)
+    return null;
+
+  const logLikelihoods = model.settings.map(() => 0);
+  let expectedCount = 0;
+  for (const { role, denominators } of model.counters) {
+    if (role === 'koyaku') continue;
+    const count = role === 'big' ? big : reg;
+    expectedCount += games / denominators[0];
+    denominators.forEach((denominator, settingIndex) => {
+      logLikelihoods[settingIndex] += getBinomialLogLikelihood(count, games, 1 / denominator);
+    });
+  }
+  const isPlausible =
+    big + reg >= expectedCount / MAX_BONUS_FACTOR - BONUS_MARGIN &&
+    big + reg <= expectedCount * MAX_BONUS_FACTOR + BONUS_MARGIN;
+  return isPlausible ? normalizeLogWeights(expandLogWeights(model.settings, logLikelihoods)) : null;
+}

@@ -1,0 +1,31 @@
+import type { SlotModel } from '../models/machine-model.ts';
+import { MIN_VERDICT_GAMES } from '../estimates/verdict.ts';
+import type { HallRow } from './hall-rows.ts';
+import { MEDALS_PER_GAME } from './play-totals.ts';
+
+const REQUIRED_CONSTANTS = [
+  'big',
+  'reg',
+  'grape',
+  'cherry',
+  'replay',
+  'cherryDenominator',
+  'replayDenominator',
+];
+
+/**
+ * Returns x in the grape rate 1/x, taking as grapes all medals paid that bonuses, replays and cherries do not
+ * explain. Returns null when `model` lacks a constant, or `row` lacks a figure or has too few games.
+ */
+export function deriveGrapeDenominator(model: SlotModel, { games, diff, big, reg }: HallRow): number | null {
+  const payouts = model.medalPayouts;
+  if (!payouts || !REQUIRED_CONSTANTS.every((key) => key in payouts)) return null;
+  if (games < MIN_VERDICT_GAMES || diff === null || big === undefined || reg === undefined) return null;
+
+  const paidMedals = games * MEDALS_PER_GAME + diff;
+  const bonusMedals = big * payouts.big + reg * payouts.reg;
+  const replayMedals = (games / payouts.replayDenominator) * payouts.replay;
+  const cherryMedals = (games / payouts.cherryDenominator) * payouts.cherry;
+  const grapeCount = (paidMedals - bonusMedals - replayMedals - cherryMedals) / payouts.grape;
+  return grapeCount >= 1 && grapeCount <= games ? games / grapeCount : null;
+}
