@@ -21,9 +21,9 @@ import { MediaModule } from './media/media.module.ts';
 import { MissionsModule } from './cards/missions/missions.module.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { PhotoJudgementsModule } from './estimates/photo/photo-judgements.module.ts';
+import { PlaySessionsModule } from './play-sessions/play-sessions.module.ts';
 import { PostsModule } from './posts/posts.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
-import { SyncModule } from './sync/sync.module.ts';
 import { TranslationsModule } from './guide/translations.module.ts';
 
 @Module({
@@ -51,7 +51,7 @@ import { TranslationsModule } from './guide/translations.module.ts';
     PostsModule,
     RealtimeModule,
     ScheduleModule.forRoot(),
-    SyncModule,
+    PlaySessionsModule,
     TranslationsModule,
   ],
 })

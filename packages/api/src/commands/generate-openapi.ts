@@ -9,6 +9,7 @@ import { CALM_CHAT_EVENT_SCHEMAS } from '../calm-chat/calm-chat.events.ts';
 import { errorResponseSchema } from '../http/api-error.ts';
 import { POSTS_EVENT_SCHEMAS } from '../posts/posts.events.ts';
 import { pushMessageSchema } from '../realtime/push.schemas.ts';
+import { syncRequestSchema, syncResponseSchema } from '../sync/sync.schemas.ts';
 
 const SOCKET_EVENT_SCHEMAS = [pushMessageSchema, ...POSTS_EVENT_SCHEMAS, ...CALM_CHAT_EVENT_SCHEMAS];
 
@@ -29,14 +30,17 @@ const document = SwaggerModule.createDocument(app, description, {
 });
 
 // Swagger emits only the components that a route refers to. A second document declares the socket payloads
-// as a response, and only its components are kept.
-const socketDescription = new DocumentBuilder()
-  .addGlobalResponse({ status: 'default', standardSchema: z.union(SOCKET_EVENT_SCHEMAS) })
+// and the generic sync messages as a response, and only its components are kept.
+const extraDescription = new DocumentBuilder()
+  .addGlobalResponse({
+    status: 'default',
+    standardSchema: z.union([...SOCKET_EVENT_SCHEMAS, syncRequestSchema, syncResponseSchema]),
+  })
   .build();
-const socketSchemas = SwaggerModule.createDocument(app, socketDescription).components?.schemas;
+const extraSchemas = SwaggerModule.createDocument(app, extraDescription).components?.schemas;
 document.components = {
   ...document.components,
-  schemas: { ...document.components?.schemas, ...socketSchemas },
+  schemas: { ...document.components?.schemas, ...extraSchemas },
 };
 
 await writeFile('openapi.json', `${JSON.stringify(document, null, 2)}\n`);

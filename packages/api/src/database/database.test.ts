@@ -35,7 +35,7 @@ it.each([
   ['a transaction', (database) => database.runTransaction(async () => {})],
 ])('discards a connection that stops responding during %s', async (_, runStatement) => {
   const proxy = await startTcpProxy(app.config.DATABASE_URL);
-  onTestFinished(proxy.close);
+  onTestFinished(() => proxy.close());
   const database = new Database({ DATABASE_URL: proxy.url }, { query_timeout: 100 });
   (await database.pool.connect()).release();
 

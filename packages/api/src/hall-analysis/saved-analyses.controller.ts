@@ -1,8 +1,11 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
+import { DocumentedBody } from '../http/documented-body.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { SYNC_TAG } from '../sync/document-sync.ts';
 import {
   syncRequestSchema,
   syncResponseSchema,
@@ -10,18 +13,19 @@ import {
   type SyncResponse,
 } from '../sync/sync.schemas.ts';
 import { SyncService } from '../sync/sync.service.ts';
-import { HALL_ANALYSIS_KIND } from './saved-analyses.schemas.ts';
+import { HALL_ANALYSIS_KIND, HALL_ANALYSIS_SYNC } from './saved-analyses.schemas.ts';
 
+@ApiTags(SYNC_TAG)
 @Controller('hall-analyses')
 export class SavedAnalysesController {
   constructor(private readonly syncService: SyncService) {}
 
   @Post('sync')
   @Access('member', { allowsBanned: true })
-  @ResponseSchema(syncResponseSchema)
+  @ResponseSchema(syncResponseSchema, 200, HALL_ANALYSIS_SYNC.response)
   syncHallAnalyses(
     @CurrentUser() user: AuthUser,
-    @Body({ schema: syncRequestSchema }) request: SyncRequest,
+    @DocumentedBody(syncRequestSchema, HALL_ANALYSIS_SYNC.request) request: SyncRequest,
   ): Promise<SyncResponse> {
     return this.syncService.syncRecords(user, HALL_ANALYSIS_KIND, request);
   }

@@ -1,10 +1,25 @@
 import { MAX_HALL_MODELS, MAX_HALL_ROWS } from '@rokuscope/shared';
 import { z } from 'zod';
+import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { bonusCountSchema, diffSchema, gamesSchema, unitSchema } from './hall-ranking.schemas.ts';
 
-/** The app stores rows as one array per field. */
+const integersSchema = z.array(z.int());
+const nullableIntegersSchema = z.array(z.int().nullable());
+
 const tableSchema = z
+  .object({
+    modelNames: z.array(z.string()),
+    unit: integersSchema,
+    modelIndex: integersSchema,
+    games: integersSchema,
+    diff: nullableIntegersSchema,
+    big: nullableIntegersSchema,
+    reg: nullableIntegersSchema,
+  })
+  .describe('The rows, as one array per field.');
+
+const boundedTableSchema = z
   .object({
     modelNames: z.array(z.string()).max(MAX_HALL_MODELS),
     unit: z.array(unitSchema).max(MAX_HALL_ROWS),
@@ -21,15 +36,22 @@ const tableSchema = z
     'columns must have equal lengths, and modelIndex must index modelNames',
   );
 
-export const HALL_ANALYSIS_KIND: RecordKind = {
-  name: 'hall_analysis',
-  maxBytes: 1_500_000,
-  schema: z.object({
+const hallAnalysisSchema = z
+  .object({
+    id: z.string(),
     hallId: z.string(),
     hallName: z.string(),
     date: z.iso.date(),
     table: tableSchema,
-    summary: z.string().nullable(),
+    summary: z.string().nullable().describe("The AI's summary; null until it has answered."),
     createdAt: z.iso.datetime(),
-  }),
+  })
+  .meta({ id: 'HallAnalysis' });
+
+export const HALL_ANALYSIS_SYNC = documentSync(hallAnalysisSchema);
+
+export const HALL_ANALYSIS_KIND: RecordKind = {
+  name: 'hall_analysis',
+  maxBytes: 1_500_000,
+  schema: hallAnalysisSchema.extend({ table: boundedTableSchema }),
 };

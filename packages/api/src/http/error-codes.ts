@@ -1,24 +1,35 @@
-import { AI_ERROR_STATUSES } from '../ai/ai.errors.ts';
-import { AUTH_ERROR_STATUSES } from '../account/auth/auth.errors.ts';
-import { CARDS_ERROR_STATUSES } from '../cards/cards.errors.ts';
-import { HALLS_ERROR_STATUSES } from '../halls/halls.errors.ts';
-import { POSTS_ERROR_STATUSES } from '../posts/posts.errors.ts';
-
-/** The HTTP status of every error code. Each domain declares its codes in `<domain>.errors.ts`. */
+/** The HTTP status of every error code. */
 export const ERROR_STATUSES = {
+  code_expired: 400,
+  code_invalid: 400,
   validation_failed: 400,
   unauthorized: 401,
+  banned: 403,
   forbidden: 403,
   not_found: 404,
+  already_checked_in: 409,
+  already_published: 409,
+  already_reported: 409,
+  hall_already_listed: 409,
+  hall_closed: 409,
+  mission_not_done: 409,
+  sold_out: 409,
   payload_too_large: 413,
+  unsupported_image: 415,
+  ai_refused: 422,
+  location_inaccurate: 422,
+  photo_unavailable: 422,
+  too_far_from_hall: 422,
+  ai_daily_limit_reached: 429,
+  code_locked: 429,
+  post_limit_reached: 429,
   rate_limited: 429,
+  suggestion_limit_reached: 429,
   internal_error: 500,
+  ai_unavailable: 502,
+  mail_unavailable: 503,
   service_unavailable: 503,
-  ...AI_ERROR_STATUSES,
-  ...AUTH_ERROR_STATUSES,
-  ...CARDS_ERROR_STATUSES,
-  ...HALLS_ERROR_STATUSES,
-  ...POSTS_ERROR_STATUSES,
+  ai_timeout: 504,
 };
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

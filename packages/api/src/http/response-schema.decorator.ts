@@ -5,11 +5,11 @@ import type { FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
 
 /** Declares a route's success response once, for serialisation and for OpenAPI. */
-export function ResponseSchema(schema: z.ZodType, status = 200): MethodDecorator {
+export function ResponseSchema(schema: z.ZodType, status = 200, documentedSchema = schema): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
     RouteSchema({ response: { [status]: schema } }),
-    ApiResponse({ status, standardSchema: schema }),
+    ApiResponse({ status, standardSchema: documentedSchema }),
   );
 }
 

@@ -54,7 +54,9 @@ describe('POST /reports', () => {
 });
 
 describe('a hidden post', () => {
-  beforeEach(async () => void (await app.createReports(target, 5)));
+  beforeEach(async () => {
+    await app.createReports(target, 5);
+  });
 
   it.each([
     ['the feed', () => ({})],

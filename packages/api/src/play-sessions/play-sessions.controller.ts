@@ -1,13 +1,18 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
+import { ESTIMATE_KIND, ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
+import { DocumentedBody } from '../http/documented-body.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { SYNC_TAG } from '../sync/document-sync.ts';
 import {
-  ESTIMATE_KIND,
   importRequestSchema,
   importResponseSchema,
+  PLAY_SESSION_IMPORT,
   PLAY_SESSION_KIND,
+  PLAY_SESSION_SYNC,
   type ImportRequest,
   type ImportResponse,
 } from './play-sessions.schemas.ts';
@@ -24,16 +29,17 @@ function assignOwner(changes: SyncChange[], ownerId: string): SyncChange[] {
   return changes.map((change) => ({ ...change, data: change.data && { ...change.data, ownerId } }));
 }
 
+@ApiTags(SYNC_TAG)
 @Controller()
 export class PlaySessionsController {
   constructor(private readonly syncService: SyncService) {}
 
   @Post('sessions/import')
   @Access('member')
-  @ResponseSchema(importResponseSchema)
+  @ResponseSchema(importResponseSchema, 200, PLAY_SESSION_IMPORT.response)
   async importPlaySessions(
     @CurrentUser() user: AuthUser,
-    @Body({ schema: importRequestSchema }) { sessions, estimates }: ImportRequest,
+    @DocumentedBody(importRequestSchema, PLAY_SESSION_IMPORT.request) { sessions, estimates }: ImportRequest,
   ): Promise<ImportResponse> {
     return {
       sessions: await this.syncService.uploadChanges(user, PLAY_SESSION_KIND, assignOwner(sessions, user.id)),
@@ -43,10 +49,10 @@ export class PlaySessionsController {
 
   @Post('sessions/sync')
   @Access('member', { allowsBanned: true })
-  @ResponseSchema(syncResponseSchema)
+  @ResponseSchema(syncResponseSchema, 200, PLAY_SESSION_SYNC.response)
   syncPlaySessions(
     @CurrentUser() user: AuthUser,
-    @Body({ schema: syncRequestSchema }) { cursor, changes }: SyncRequest,
+    @DocumentedBody(syncRequestSchema, PLAY_SESSION_SYNC.request) { cursor, changes }: SyncRequest,
   ): Promise<SyncResponse> {
     return this.syncService.syncRecords(user, PLAY_SESSION_KIND, {
       cursor,
@@ -56,10 +62,10 @@ export class PlaySessionsController {
 
   @Post('estimates/sync')
   @Access('member', { allowsBanned: true })
-  @ResponseSchema(syncResponseSchema)
+  @ResponseSchema(syncResponseSchema, 200, ESTIMATE_SYNC.response)
   syncEstimates(
     @CurrentUser() user: AuthUser,
-    @Body({ schema: syncRequestSchema }) request: SyncRequest,
+    @DocumentedBody(syncRequestSchema, ESTIMATE_SYNC.request) request: SyncRequest,
   ): Promise<SyncResponse> {
     return this.syncService.syncRecords(user, ESTIMATE_KIND, request);
   }

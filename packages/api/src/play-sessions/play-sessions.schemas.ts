@@ -1,50 +1,93 @@
-import { REACH_JUDGEMENTS } from '@rokuscope/shared';
+import { HALL_TENDENCIES } from '@rokuscope/shared';
 import { z } from 'zod';
-import { probsSchema, verdictSchema } from '../estimates/estimates.schemas.ts';
+import { ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
+import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { syncChangesSchema, uploadResultSchema } from '../sync/sync.schemas.ts';
 
 const countSchema = z.int().min(0);
+const countsByKeySchema = z.record(z.string(), countSchema);
+const bonusCountsSchema = z.object({ games: countSchema, big: countSchema, reg: countSchema });
+const checkpointSchema = bonusCountsSchema.extend({ koyaku: countsByKeySchema });
+
+const playSessionSchema = z
+  .object({
+    id: z.string(),
+    ownerId: z.string().nullable(),
+    status: z.enum(['active', 'ended']),
+    startedAt: z.iso.datetime(),
+    endedAt: z.iso.datetime().nullable(),
+    updatedAt: z.iso.datetime(),
+
+    modelId: z.string().nullable().describe('Null for a machine outside the catalogue.'),
+    modelName: z.string(),
+    machineKind: z.enum(['slot', 'pachinko']),
+    hallId: z.string().nullable(),
+    hallName: z.string().nullable(),
+    unit: countSchema.nullable(),
+    hallTendency: z.enum(HALL_TENDENCIES),
+    fittedDistribution: z
+      .object({ shares: z.array(z.number().positive()).length(6), dayCount: countSchema })
+      .nullable()
+      .describe("A setting distribution fitted from the hall's data. It overrides hallTendency."),
+
+    ...checkpointSchema.shape,
+    startCounts: bonusCountsSchema,
+    pendingKoyaku: countsByKeySchema.describe(
+      'The part of koyaku that was tapped after the last game count.',
+    ),
+    koyakuStartGames: countsByKeySchema.describe('Where counting began. Default: startCounts.games.'),
+    unobservedBig: countSchema.optional(),
+    checkpoints: z.array(checkpointSchema).describe('The counts at earlier game counts, ascending.'),
+    settingHintIds: z.array(z.string()),
+
+    lendingRate: z.number().positive().describe('Medals lent per 1,000 yen.'),
+    exchangeRate: z.number().positive().describe('Medals exchanged per 100 yen.'),
+    investment: countSchema.describe('Cash spent, in yen.'),
+    investmentMedals: countSchema,
+    payout: countSchema.describe('Medals held at the end.'),
+
+    machineNotes: z.string(),
+    hallNotes: z.string(),
+    conflictOriginId: z
+      .string()
+      .optional()
+      .describe('Marks an unresolved conflict copy that app version 1.0 made. It counts in no total.'),
+  })
+  .meta({ id: 'PlaySession' });
+
+export const PLAY_SESSION_SYNC = documentSync(playSessionSchema);
 
 export const PLAY_SESSION_KIND: RecordKind = {
   name: 'play_session',
   maxBytes: 500_000,
-  schema: z.object({
-    modelId: z.string().nullable(),
-    hallId: z.string().nullable(),
-    status: z.enum(['active', 'ended']),
-    startedAt: z.iso.datetime(),
-    updatedAt: z.iso.datetime(),
-    games: countSchema,
-    big: countSchema,
-    reg: countSchema,
-    koyaku: z.record(z.string(), countSchema),
-    investment: countSchema,
-    payout: countSchema,
+  schema: playSessionSchema.pick({
+    modelId: true,
+    hallId: true,
+    status: true,
+    startedAt: true,
+    updatedAt: true,
+    games: true,
+    big: true,
+    reg: true,
+    koyaku: true,
+    investment: true,
+    payout: true,
   }),
 };
 
-export const ESTIMATE_KIND: RecordKind = {
-  name: 'estimate',
-  maxBytes: 50_000,
-  schema: z.object({
-    sessionId: z.uuid(),
-    createdAt: z.iso.datetime(),
-    probs: probsSchema,
-    verdict: verdictSchema,
-    reasons: z.array(z.string()),
-    reachJudgement: z.enum(REACH_JUDGEMENTS).nullable(),
-    reachReason: z.string().nullish(),
-  }),
+export const importRequestSchema = z.object({ sessions: syncChangesSchema, estimates: syncChangesSchema });
+
+export const importResponseSchema = z.object({ sessions: uploadResultSchema, estimates: uploadResultSchema });
+
+export const PLAY_SESSION_IMPORT = {
+  request: z
+    .object({ sessions: PLAY_SESSION_SYNC.changes, estimates: ESTIMATE_SYNC.changes })
+    .meta({ id: 'PlaySessionImportRequest' }),
+  response: z
+    .object({ sessions: PLAY_SESSION_SYNC.upload, estimates: ESTIMATE_SYNC.upload })
+    .meta({ id: 'PlaySessionImportResponse' }),
 };
-
-export const importRequestSchema = z
-  .object({ sessions: syncChangesSchema, estimates: syncChangesSchema })
-  .meta({ id: 'PlaySessionImportRequest' });
-
-export const importResponseSchema = z
-  .object({ sessions: uploadResultSchema, estimates: uploadResultSchema })
-  .meta({ id: 'PlaySessionImportResponse' });
 
 export type ImportRequest = z.infer<typeof importRequestSchema>;
 export type ImportResponse = z.infer<typeof importResponseSchema>;

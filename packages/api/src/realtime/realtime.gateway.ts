@@ -27,16 +27,18 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   }
 
   afterInit(server: Server): void {
-    server.use(async (socket, next) => {
-      try {
-        socket.data = await this.identifyClient(socket);
-        next();
-      } catch (error) {
-        this.logger.warn(`Handshake failed: ${(error as Error).message}`);
-        // A client retries after a closed transport, but not after next(error).
-        socket.conn.close();
-      }
-    });
+    server.use((socket, next) => void this.completeHandshake(socket, next));
+  }
+
+  private async completeHandshake(socket: AppSocket, next: () => void): Promise<void> {
+    try {
+      socket.data = await this.identifyClient(socket);
+      next();
+    } catch (error) {
+      this.logger.warn(`Handshake failed: ${(error as Error).message}`);
+      // A client retries after a closed transport, but not after next(error).
+      socket.conn.close();
+    }
   }
 
   async handleConnection(socket: AppSocket): Promise<void> {

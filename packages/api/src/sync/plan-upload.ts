@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { z } from 'zod';
-import type { RecordRow, SyncCounters } from './sync.repository.ts';
+import type { RecordRow, StoredChange, SyncCounters } from './sync.repository.ts';
 import type { SyncChange, SyncRecord, UploadResult } from './sync.schemas.ts';
 
 export type RecordKind = {
   name: string;
-  /** Validates a record. Fields outside it are stored too, so a newer app loses nothing. */
+  /** Validates the fields that every format version has. Other fields are stored unchanged. */
   schema: z.ZodType;
   maxBytes: number;
 };
@@ -16,6 +16,9 @@ export const USER_QUOTA_BYTES = 200_000_000;
 
 /** Makes tombstones count towards the quota. */
 const ROW_OVERHEAD_BYTES = 100;
+
+/** The app uses one changeId per launch. */
+const MAX_REPLACED_CHANGE_COUNT = 20;
 
 export function convertToSyncRecord({ id, revision, formatVersion, document }: RecordRow): SyncRecord {
   return { id, revision, formatVersion, data: document === null ? null : JSON.parse(document) };
@@ -33,6 +36,20 @@ function isBasedOn(change: SyncChange, stored: RecordRow): boolean {
   );
 }
 
+/** True when the server stored `change` earlier, although its device may not have received the response. */
+function isSuperseded(change: SyncChange, stored: RecordRow): boolean {
+  return stored.replacedChanges.some(
+    ({ changeId, attempt }) => changeId === change.changeId && attempt === change.attempt,
+  );
+}
+
+function listReplacedChanges(change: SyncChange, stored: RecordRow | undefined): StoredChange[] {
+  if (!stored) return [];
+  return [{ changeId: stored.changeId, attempt: stored.attempt }, ...stored.replacedChanges]
+    .filter(({ changeId }) => changeId !== change.changeId)
+    .slice(0, MAX_REPLACED_CHANGE_COUNT);
+}
+
 function isValidChange(kind: RecordKind, { id, data }: SyncChange, document: string | null): boolean {
   if (data === null) return true;
   return getRowBytes(document) <= kind.maxBytes && data.id === id && kind.schema.safeParse(data).success;
@@ -46,7 +63,7 @@ export function planUpload(
   { revision, byteCount }: SyncCounters,
 ): UploadPlan {
   const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
-  const result: UploadResult = { accepted: [], conflicts: [], rejectedIds: [] };
+  const result: UploadResult = { accepted: [], conflicts: [], supersededIds: [], rejectedIds: [] };
   const rows: RecordRow[] = [];
 
   for (const change of changes) {
@@ -55,8 +72,12 @@ export function planUpload(
 
     if (stored && !isBasedOn(change, stored)) {
       const record = convertToSyncRecord(stored);
-      if (isDeepStrictEqual(record.data, data)) result.accepted.push({ id, revision: stored.revision });
-      else result.conflicts.push(record);
+      if (isDeepStrictEqual(record.data, data)) {
+        result.accepted.push({ id, revision: stored.revision });
+      } else {
+        result.conflicts.push(record);
+        if (isSuperseded(change, stored)) result.supersededIds.push(id);
+      }
       continue;
     }
 
@@ -69,7 +90,8 @@ export function planUpload(
 
     revision += 1;
     byteCount += addedBytes;
-    rows.push({ id, revision, changeId, attempt, formatVersion, document });
+    const replacedChanges = listReplacedChanges(change, stored);
+    rows.push({ id, revision, changeId, attempt, replacedChanges, formatVersion, document });
     result.accepted.push({ id, revision });
   }
   return { result, rows, counters: { revision, byteCount } };

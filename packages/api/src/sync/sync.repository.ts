@@ -5,11 +5,13 @@ export type RecordScope = { userId: string; kind: string };
 
 export type SyncCounters = { revision: number; byteCount: number };
 
-export type RecordRow = {
+export type StoredChange = { changeId: string; attempt: number };
+
+export type RecordRow = StoredChange & {
   id: string;
   revision: number;
-  changeId: string;
-  attempt: number;
+  /** Earlier changes of this record, newest first, one per changeId. */
+  replacedChanges: StoredChange[];
   formatVersion: number;
   document: string | null;
 };
@@ -17,8 +19,8 @@ export type RecordRow = {
 const PAGE_ROW_COUNT = 500;
 const PAGE_BYTES = 1_000_000;
 
-const RECORD_COLUMNS =
-  'id, revision, change_id AS "changeId", attempt, format_version AS "formatVersion", document';
+const RECORD_COLUMNS = `id, revision, change_id AS "changeId", attempt, replaced_changes AS "replacedChanges",
+  format_version AS "formatVersion", document`;
 
 @Injectable()
 export class SyncRepository {
@@ -64,13 +66,16 @@ export class SyncRepository {
     records: RecordRow[],
   ): Promise<void> {
     await transaction.query(
-      `INSERT INTO synced_records (user_id, kind, id, revision, change_id, attempt, format_version, document)
-       SELECT $1, $2, id, revision, "changeId", attempt, "formatVersion", document
+      `INSERT INTO synced_records
+              (user_id, kind, id, revision, change_id, attempt, replaced_changes, format_version, document)
+       SELECT $1, $2, id, revision, "changeId", attempt, "replacedChanges", "formatVersion", document
          FROM json_to_recordset($3)
-           AS record(id uuid, revision integer, "changeId" uuid, attempt integer, "formatVersion" integer, document text)
+           AS record(id uuid, revision integer, "changeId" uuid, attempt integer, "replacedChanges" jsonb,
+                     "formatVersion" integer, document text)
            ON CONFLICT (user_id, kind, id) DO UPDATE
           SET revision = excluded.revision, change_id = excluded.change_id, attempt = excluded.attempt,
-              format_version = excluded.format_version, document = excluded.document`,
+              replaced_changes = excluded.replaced_changes, format_version = excluded.format_version,
+              document = excluded.document`,
       [userId, kind, JSON.stringify(records)],
     );
   }
@@ -82,7 +87,7 @@ export class SyncRepository {
   ): Promise<{ rows: RecordRow[]; hasMore: boolean }> {
     const { rows } = await this.database.query<RecordRow & { hasNext: boolean }>(
       `SELECT ${RECORD_COLUMNS}, has_next AS "hasNext"
-         FROM (SELECT id, revision, change_id, attempt, format_version, document,
+         FROM (SELECT id, revision, change_id, attempt, replaced_changes, format_version, document,
                       lead(revision) OVER by_revision IS NOT NULL AS has_next,
                       sum(octet_length(document))
                         OVER (by_revision ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS preceding_bytes

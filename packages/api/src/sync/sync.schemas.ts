@@ -24,7 +24,7 @@ const contentShape = {
     .describe('The record as the device stores it; null when it is deleted.'),
 };
 
-const syncChangeSchema = z
+export const syncChangeSchema = z
   .object({
     ...contentShape,
     baseRevision: counterSchema.describe('The revision that the device edited; 0 for a new record.'),
@@ -32,11 +32,13 @@ const syncChangeSchema = z
       .uuid()
       .lowercase()
       .describe('Stays the same until the device has received a result for the record.'),
-    attempt: counterSchema.describe('Increases with every request that carries changeId.'),
+    attempt: counterSchema.describe('Increases whenever the data of changeId changes. A retry repeats it.'),
   })
   .meta({ id: 'SyncChange' });
 
-const syncRecordSchema = z.object({ ...contentShape, revision: counterSchema }).meta({ id: 'SyncRecord' });
+export const syncRecordSchema = z
+  .object({ ...contentShape, revision: counterSchema })
+  .meta({ id: 'SyncRecord' });
 
 export const syncChangesSchema = z
   .array(syncChangeSchema)
@@ -49,6 +51,11 @@ export const uploadResultSchema = z
     conflicts: z
       .array(syncRecordSchema)
       .describe('The stored version of each record whose change was stale.'),
+    supersededIds: z
+      .array(z.uuid())
+      .describe(
+        'The conflicts whose change was stored by an earlier request, before another device replaced it.',
+      ),
     rejectedIds: z
       .array(z.uuid())
       .describe('Invalid or oversized records, and those beyond the storage quota.'),

@@ -36,7 +36,7 @@ export class SyncService {
   }
 
   async uploadChanges(user: AuthUser, kind: RecordKind, changes: SyncChange[]): Promise<UploadResult> {
-    if (changes.length === 0) return { accepted: [], conflicts: [], rejectedIds: [] };
+    if (changes.length === 0) return { accepted: [], conflicts: [], supersededIds: [], rejectedIds: [] };
     if (user.banned) throw new ApiError('banned', `User (${user.id}) is banned`);
 
     const scope = { userId: user.id, kind: kind.name };

@@ -115,6 +115,26 @@ describe('POST /sessions/sync with a session at revision 1', () => {
     },
   );
 
+  describe('after another device has edited a stored change twice', () => {
+    let change;
+
+    beforeEach(async () => {
+      change = buildEdit({ big: 13 }, 1);
+      for (const edit of [change, buildEdit({ big: 14 }, 2), buildEdit({ big: 15 }, 3)])
+        await syncChanges([edit]);
+    });
+
+    it('reports a retry of that change as superseded', async () => {
+      const { upload } = await syncChanges([change]);
+      expect(upload).toMatchObject({ supersededIds: [session.id], conflicts: [{ data: { big: 15 } }] });
+    });
+
+    it('reports a later attempt of that change as a conflict', async () => {
+      const { upload } = await syncChanges([{ ...change, attempt: 2 }]);
+      expect(upload).toMatchObject({ supersededIds: [], conflicts: [{ data: { big: 15 } }] });
+    });
+  });
+
   it('does not reveal the session to another member who sends its id', async () => {
     const response = await syncChanges([buildEdit({ big: 99 }, 0)], { caller: await createMember(app) });
     expect(response).toMatchObject({ items: [], upload: { conflicts: [] } });

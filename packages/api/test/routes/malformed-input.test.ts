@@ -70,7 +70,10 @@ describe.each(ROUTE_VARIANTS.filter(({ parameters, bodySchema }) => parameters.l
     });
 
     it('returns 4xx for invalid values', async () => {
-      const requests = mutateRequest(route, createExampleRequest(route, recordIds), listInvalidValues);
+      // An invalid synced record does not fail its request: the response lists it in rejectedIds.
+      const requests = mutateRequest(route, createExampleRequest(route, recordIds), listInvalidValues).filter(
+        ({ description }) => !/^body\.\w+\.0\.data\./.test(description),
+      );
 
       expect(await listUnexpectedResponses(route, requests, isClientError)).toEqual([]);
     });

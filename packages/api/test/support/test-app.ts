@@ -29,13 +29,16 @@ function createFixedClock() {
  * The clock, the LLM mock, the SMTP server and the rate limits are reset before each test; other rows are kept.
  * `dependencyTimeoutMs` replaces the timeouts of the LLM client and the mailer.
  */
-export function useTestApp(environment = {}, { dependencyTimeoutMs } = {}) {
+export function useTestApp(
+  environment = {},
+  { dependencyTimeoutMs, createDatabase = createTestDatabase } = {},
+) {
   const app = { clock: createFixedClock() };
   let testDatabase;
 
   beforeAll(async () => {
     Logger.overrideLogger(['error']);
-    testDatabase = await createTestDatabase();
+    testDatabase = await createDatabase();
     app.llm = await startLlmServer();
     app.smtp = await startSmtpServer();
     app.config = parseConfig(serverConfigSchema, {
