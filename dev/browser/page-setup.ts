@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
-import { Dimensions } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 import { i18n } from '@/i18n/i18n';
 
 declare global {
@@ -45,3 +45,16 @@ i18n.on('languageChanged', (language) => (document.documentElement.lang = langua
 // In Chromium, NetInfo listens only to navigator.connection, which can miss these transitions.
 addEventListener('online', () => onlineManager.setOnline(true));
 addEventListener('offline', () => onlineManager.setOnline(false));
+
+// The sheet library calls this function, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+// The Escape key stands in for Android's back button.
+const backListeners: (() => unknown)[] = [];
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, listener: () => unknown) {
+    backListeners.push(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  },
+});
+addEventListener('keyup', ({ key }) => key === 'Escape' && backListeners.at(-1)?.());

@@ -32,7 +32,7 @@ test('check 2: a guest gets six probabilities that sum to 1 and a verdict', asyn
   await openApp();
   await expect(page.getByText('No sessions yet')).toBeVisible();
   await startSession({ page, t, tapButton }, 'まいじゃぐ', 'My Juggler V');
-  await enterCounts({ page, tapButton }, { 'Total games': '３，０００', BIG: '12', REG: '10' });
+  await enterCounts({ page, tapButton }, { 'Total games': '3000', BIG: '12', REG: '10' });
   await tapButton('estimate.askAi');
 
   await expect(page.getByText('[Sample output]')).toBeVisible();

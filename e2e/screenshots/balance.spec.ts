@@ -33,7 +33,7 @@ test('balance book', async ({ page, openApp, t, tapButton, captureScreen }) => {
   await page.clock.install({ time: new Date('2026-12-23T18:00:00+09:00') });
   await openApp('/', {
     'guest/play-sessions': SESSIONS,
-    'device/loss-limit': [{ id: 'daily', limitYen: 20_000 }],
+    'device/loss-limit': { limitYen: 20_000 },
   });
   const summaryCard = page.getByRole('button', { name: '-¥20,200' });
   await summaryCard.waitFor();

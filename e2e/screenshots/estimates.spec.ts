@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
-import { buildPlaySession, openSession } from '../support/play-sessions.ts';
+import { buildPlaySession, openSession, typeNumber } from '../support/play-sessions.ts';
 
 function getPastTime(hours) {
   return new Date(Date.now() - hours * 3_600_000).toISOString();
@@ -78,7 +78,7 @@ test('counter', async ({ page, context, t, tapButton, openApp, captureScreen }) 
   await expect(page.getByText('721')).toBeVisible();
   await captureScreen('estimate-counter');
   await tapButton('counter.enterCounts');
-  await page.getByRole('textbox', { name: 'BIG', exact: true }).fill('9999');
+  await typeNumber(page, 'BIG', '9999');
   await tapButton('counter.apply');
   await captureScreen('estimate-count-entry');
   await tapButton('common.close');
@@ -110,7 +110,8 @@ test('ending and editing a session', async ({ page, t, tapButton, openApp, captu
   await page.getByRole('searchbox').fill('キングハナハナ');
   await page.getByRole('button', { name: 'キングハナハナ' }).first().click();
   await captureScreen('estimate-edit-machine');
-  await page.getByRole('textbox', { name: t('counter.totalGames') }).fill('500');
+  await typeNumber(page, t('counter.totalGames'), '500');
+  await tapButton('common.confirmNumber');
   await tapButton('common.save');
   await captureScreen('estimate-edit-totals');
 });

@@ -50,7 +50,12 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await captureScreen('hall-analysis-date');
   await tapButton('common.close');
   await tapButton('hallAnalysis.addRow');
-  await page.getByRole('textbox', { name: t('hallAnalysis.modelName'), exact: true }).fill('マイジャグ');
+  await tapButton('hallAnalysis.modelName');
+  await page.getByRole('searchbox').fill('マイジャグ');
+  await page
+    .getByRole('button', { name: /マイジャグラーV|My Juggler V/ })
+    .first()
+    .click();
   await tapButton('hallAnalysis.minus');
   await captureScreen('hall-analysis-row-form');
   await tapButton('common.close');

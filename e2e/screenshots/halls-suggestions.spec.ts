@@ -52,7 +52,12 @@ test('installed models', async ({ page, t, signIn, openApp, analyzeTable, tapBut
   await expect(page.getByText(t('hallSuggestions.modelsHint'))).toBeVisible();
   await captureScreen('suggestions-models');
   await tapButton('hallSuggestions.addModel');
-  await page.getByRole('textbox', { name: t('hallAnalysis.modelName') }).fill('ジャグ');
+  await tapButton('hallAnalysis.modelName');
+  await page.getByRole('searchbox').fill('マイジャグ');
+  await page
+    .getByRole('button', { name: /マイジャグラーV|My Juggler V/ })
+    .first()
+    .click();
   await captureScreen('suggestions-add-model');
   await tapButton('common.save');
   await tapButton('hallSuggestions.send');

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import * as catalogs from '../../apps/app/src/i18n/messages/index.ts';
+import { createStorageEntries } from '../../apps/app/test/storage-entries.ts';
 import { API_URL } from './environment.ts';
 import { emulateFontScale } from './font-scale.ts';
 import { findLayoutFaults } from './layout-faults.ts';
@@ -44,7 +45,7 @@ export const test = base.extend({
     );
   },
 
-  /** Writes device records, by storage prefix, before the app starts; then opens `path` as an onboarded guest. */
+  /** Replaces stored records (see createStorageEntries) before the app starts; then opens `path` as an onboarded guest. */
   openApp: async ({ page, locale }, use) => {
     await use(async (path = '/', recordsByPrefix = {}) => {
       const device = {
@@ -54,14 +55,16 @@ export const test = base.extend({
         uiLanguage: locale,
         trackingAllowed: false,
       };
-      const entries = Object.entries({ 'device/preferences': [device], ...recordsByPrefix }).flatMap(
-        ([prefix, records]) =>
-          records.map((data) => [`${prefix}/${data.id}`, JSON.stringify({ version: 1, data })]),
-      );
+      const entries = createStorageEntries({ 'device/preferences': device, ...recordsByPrefix });
       await page.goto('/metadata.json');
       await page.evaluate(
-        (items) => items.forEach(([key, value]) => localStorage.setItem(key, value)),
-        entries,
+        ({ items, storeKeys }) => {
+          for (const key of Object.keys(localStorage)) {
+            if (storeKeys.includes(key.split('#')[0])) localStorage.removeItem(key);
+          }
+          for (const [key, value] of items) localStorage.setItem(key, value);
+        },
+        { items: entries, storeKeys: Object.keys(recordsByPrefix) },
       );
       await page.goto(path);
       await page.evaluate(() => document.fonts.ready);
@@ -74,10 +77,8 @@ export const test = base.extend({
       const member = await createMember(request, options);
       await page.goto('/metadata.json');
       await page.evaluate(({ user, token }) => {
-        for (const key of Object.keys(localStorage)) {
-          if (key.startsWith('device/account/') || key === 'query-cache') localStorage.removeItem(key);
-        }
-        localStorage.setItem(`device/account/${user.id}`, JSON.stringify({ version: 1, data: user }));
+        localStorage.removeItem('query-cache');
+        localStorage.setItem('device/account', JSON.stringify({ version: 1, data: user }));
         localStorage.setItem('preview-secure/auth-token', token);
       }, member);
       return member;

@@ -9,11 +9,17 @@ export async function startSession({ page, t, tapButton }, query, modelName) {
   await tapButton('playSessions.start');
 }
 
+/** Selects a keypad field and presses its digits. */
+export async function typeNumber(page, label, digits) {
+  await page.getByRole('button', { name: label, exact: true }).last().click();
+  for (const name of digits)
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).last().click();
+}
+
 /** `textsByLabel` maps a field's label to the text to type. */
 export async function enterCounts({ page, tapButton }, textsByLabel) {
   await tapButton('counter.enterCounts');
-  for (const [name, text] of Object.entries(textsByLabel))
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  for (const [name, text] of Object.entries(textsByLabel)) await typeNumber(page, name, text);
   await tapButton('counter.apply');
 }
 

@@ -47,7 +47,7 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { ...usageDescriptions.en },
+    infoPlist: { ...usageDescriptions.en, RCTAsyncStorageExcludeFromBackup: false },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -65,6 +65,7 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     require.resolve('./with-async-storage-size'),
+    require.resolve('./with-backup-rules'),
     [
       'expo-font',
       {
@@ -83,7 +84,7 @@ module.exports = {
       },
     ],
     ['expo-media-library', { granularPermissions: [] }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from '@/adapters/adapters';
@@ -10,7 +11,7 @@ import { queryClient } from '@/api/query-client';
 import { persistOptions } from '@/api/query-persistence';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
-import { ToastHost } from '@/components/ui';
+import { SheetProvider, ToastHost } from '@/components/ui';
 import { AdaptersContext } from '@/hooks/use-adapters';
 import { useDevice } from '@/hooks/settings/use-device';
 import { useStartup } from '@/hooks/use-startup';
@@ -27,7 +28,7 @@ function AppContent(): ReactElement | null {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <BackgroundTasks />
-      {onboarded ? <RootNavigator /> : <OnboardingScreen />}
+      <SheetProvider>{onboarded ? <RootNavigator /> : <OnboardingScreen />}</SheetProvider>
     </PersistQueryClientProvider>
   );
 }
@@ -37,15 +38,17 @@ type AppProps = { adapters: Adapters };
 export function App({ adapters }: AppProps): ReactElement {
   return (
     <AdaptersContext value={adapters}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="light" />
-          <ErrorBoundary>
-            <AppContent />
-          </ErrorBoundary>
-          <ToastHost />
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            <ErrorBoundary>
+              <AppContent />
+            </ErrorBoundary>
+            <ToastHost />
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </AdaptersContext>
   );
 }

@@ -1,15 +1,16 @@
 import { createApiError } from './fake-api';
 import { createFakeSyncServer } from './fake-sync-server';
-import { advanceTime, pressButton, typeText } from './render-app';
+import { advanceTime, pressButton, typeText } from './interactions';
+import { FORMAT_VERSIONS } from './storage-entries';
 import { AUTH_TOKEN, buildUser } from './users';
 
 export const SIGN_IN_CODE = '123456';
 
 /** Returns the handlers of one account's routes, and its synced sessions and estimates. */
 export function createAccountApi({ user = buildUser(), isNewUser = false } = {}) {
-  const sessions = createFakeSyncServer();
-  const estimates = createFakeSyncServer();
-  const hallAnalyses = createFakeSyncServer();
+  const sessions = createFakeSyncServer([], FORMAT_VERSIONS['play-sessions']);
+  const estimates = createFakeSyncServer([], FORMAT_VERSIONS.estimates);
+  const hallAnalyses = createFakeSyncServer([], FORMAT_VERSIONS['hall-analyses']);
   const api = {
     'POST /auth/request-code': jest.fn(),
     'POST /auth/verify': jest.fn(({ body }) => {
@@ -28,7 +29,7 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
     'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),
     'POST /hall-analyses/sync': ({ body }) => hallAnalyses.syncRecords(body),
   };
-  return { api, sessions, estimates, user };
+  return { api, sessions, estimates, hallAnalyses, user };
 }
 
 export async function submitEmail(email = 'member@example.com') {

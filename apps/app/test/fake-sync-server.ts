@@ -4,13 +4,18 @@ import { convertToSyncRecord, planUpload } from '../../../packages/api/src/sync/
 const PAGE_SIZE = 100;
 
 /** One member's records of one kind, in memory. Uploads go through the server's own rules. */
-export function createFakeSyncServer() {
+export function createFakeSyncServer(initialRows = [], defaultFormatVersion = 1) {
   const kind = { name: 'record', schema: z.unknown(), maxBytes: 500_000 };
-  const rows = new Map();
-  let counters = { revision: 0, byteCount: 0 };
+  const rows = new Map(initialRows.map((row) => [row.id, row]));
+  let counters = { revision: Math.max(0, ...initialRows.map(({ revision }) => revision)), byteCount: 0 };
 
   function uploadChanges(changes) {
-    const plan = planUpload(kind, JSON.parse(JSON.stringify(changes)), [...rows.values()], counters);
+    const plan = planUpload(
+      kind,
+      JSON.parse(JSON.stringify(changes)),
+      changes.flatMap(({ id }) => rows.get(id) ?? []),
+      counters,
+    );
     for (const row of plan.rows) rows.set(row.id, row);
     counters = plan.counters;
     return plan.result;
@@ -32,7 +37,7 @@ export function createFakeSyncServer() {
       };
     },
     /** Writes as another, up-to-date device; null `data` deletes. */
-    writeRecord(id, data, formatVersion = 1) {
+    writeRecord(id, data, formatVersion = defaultFormatVersion) {
       uploadChanges([
         { id, data, formatVersion, baseRevision: rows.get(id)?.revision ?? 0, changeId: 'other', attempt: 1 },
       ]);

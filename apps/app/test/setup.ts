@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Dimensions } from 'react-native';
+import { settleWrites } from '@/storage/storage-writer';
 import { fakeSocket } from './fake-socket';
 
 jest.mock('../global.css', () => ({}));
@@ -14,6 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet.fake'));
 jest.mock('socket.io-client', () => ({ io: require('./fake-socket').createFakeSocket }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
@@ -26,5 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  await settleWrites('');
+  await AsyncStorage.clear();
+});
 beforeEach(() => fakeSocket.reset());

@@ -1,8 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
-import { trackRequestError } from '@/stores/settings/tracking';
 
 const STALE_TIME_MS = 60_000;
 
@@ -24,8 +23,6 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: trackRequestError }),
-  mutationCache: new MutationCache({ onError: trackRequestError }),
   defaultOptions: {
     // Queries are kept for offline use; query-persistence.ts bounds what is stored.
     queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery },
@@ -33,3 +30,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+/** Calls `listener` for each query or mutation that has failed, after its retries. */
+export function subscribeToRequestErrors(listener: (error: unknown) => void): void {
+  for (const cache of [queryClient.getQueryCache(), queryClient.getMutationCache()]) {
+    cache.subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'error') listener(event.action.error);
+    });
+  }
+}

@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { i18n } from '@/i18n/i18n';
 import { restoreAccount } from '@/stores/account/account-lifecycle';
-import { deviceCollection, getDevice } from '@/stores/settings/device';
+import { deviceValue, getDevice } from '@/stores/settings/device';
 import { setFileAdapter } from '@/storage/record-collection';
 import { useAdapters } from './use-adapters';
 
@@ -24,7 +24,7 @@ export function useStartup(): { isReady: boolean } {
         (error: unknown) => setState({ isReady: false, error }),
       )
       .finally(SplashScreen.hide);
-    return deviceCollection.subscribe(applyDeviceLanguage);
+    return deviceValue.subscribe(applyDeviceLanguage);
   }, [files, secureStorage]);
 
   if (state.error) throw state.error;

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { retryFailedWrites, storageStatusStore } from '@/storage/storage-writer';
+import { requestFlush, storageStatusStore } from '@/storage/storage-writer';
 
 type StorageStatus = {
   hasFailedWrites: boolean;
@@ -15,5 +15,10 @@ function dismissUnreadableRecords(): void {
 export function useStorageStatus(): StorageStatus {
   const hasFailedWrites = useStore(storageStatusStore, (status) => status.hasFailedWrites);
   const unreadableRecordCount = useStore(storageStatusStore, (status) => status.unreadableRecordCount);
-  return { hasFailedWrites, unreadableRecordCount, retryFailedWrites, dismissUnreadableRecords };
+  return {
+    hasFailedWrites,
+    unreadableRecordCount,
+    retryFailedWrites: requestFlush,
+    dismissUnreadableRecords,
+  };
 }

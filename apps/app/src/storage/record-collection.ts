@@ -1,25 +1,26 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import type { FileAdapter } from '@/adapters/files';
-import { getOwnerPrefix } from './owner-partitions';
-import { decodeRecord, encodeRecord, type RecordFormat } from './record-format';
-import { storageStatusStore, writeValue } from './storage-writer';
+import { convertLegacyRecords } from './convert-legacy-records';
+import { PageStore, type PageFormat } from './page-store';
+import { createLocalChange, encodeEntry, type RecordEntry } from './record-entry';
+import { getStorageKey, type StorageScope } from './storage-keys';
+import { flushWrites, settleWrites } from './storage-writer';
 
-/** 'owner' records belong to the guest or to one account; 'device' records are shared by all. */
-type CollectionScope = 'device' | 'owner';
+export type Identified = { id: string };
 
-export type CollectionOptions<Value> = RecordFormat<Value> & {
+type CollectionOptions<Value> = PageFormat<Value> & {
   name: string;
-  scope: CollectionScope;
+  scope: StorageScope;
+  /** Tracks local changes for a CollectionSync. The ids must be UUIDs. */
+  isSynced?: boolean;
+  /** Fields of a synced record that stay on this device, with the values that other devices get. */
+  deviceOnlyFields?: Partial<Value>;
   /** The stored files of `record`. A file is deleted with the last record that names it, or with its account. */
   getFileNames?: (record: Value) => string[];
-  /** Selects the records of a partial index, which findIndexed searches. */
-  isIndexed?: (record: Value) => boolean;
 };
 
-type Identified = { id: string };
-
-const collections: Pick<RecordCollection<Identified>, 'scope' | 'load' | 'deleteAllFiles'>[] = [];
+/** 'changed' selects the records whose edit or deletion the server has not confirmed. */
+export type RecordQuery = 'all' | 'changed' | { ids: readonly string[] } | { groups: readonly string[] };
 
 let fileAdapter: FileAdapter | undefined;
 
@@ -27,131 +28,149 @@ export function setFileAdapter(adapter: FileAdapter): void {
   fileAdapter = adapter;
 }
 
-/** Loads the collections of `scope`, by default all, for `ownerId`; null is the guest. */
-export async function loadCollections(ownerId: string | null, scope?: CollectionScope): Promise<void> {
-  const storageKeys = await AsyncStorage.getAllKeys();
-  storageStatusStore.setState({ unreadableRecordCount: 0 });
-  const selected = collections.filter((collection) => scope === undefined || collection.scope === scope);
-  await Promise.all(selected.map((collection) => collection.load(ownerId, storageKeys)));
-}
-
-/** Deletes the files of every loaded 'owner' record. */
-export function deleteOwnerFiles(): void {
-  for (const collection of collections) {
-    if (collection.scope === 'owner') collection.deleteAllFiles();
-  }
-}
-
 /**
- * Records held in memory and written through to AsyncStorage, one key each. The map is mutated instead of
- * copied, so the cost of a save does not depend on the record count.
+ * Records that are read and changed synchronously in memory, and written through to pages in AsyncStorage.
+ * With the getGroups option, a stored record can be read or changed only after a `load` that selects it.
  */
 export class RecordCollection<Value extends Identified> {
   private readonly revisionStore = createStore(() => 0);
-  private readonly removalListeners: ((id: string) => void)[] = [];
-  private records = new Map<string, Value>();
-  private readonly indexedRecords = new Map<string, Value>();
-  private cachedList: Value[] | undefined;
-  private keyPrefix = '';
+  private pages: PageStore<Value>;
+  private isGuest = true;
+  private cachedRecords: Value[] | undefined;
+  private cachedGroups: string[] | undefined;
 
-  constructor(private readonly options: CollectionOptions<Value>) {
-    collections.push(this);
+  constructor(readonly options: CollectionOptions<Value>) {
+    this.pages = new PageStore(getStorageKey(options.scope, options.name, null), options, () =>
+      this.notifyListeners(),
+    );
   }
 
-  get name(): string {
-    return this.options.name;
+  /** Switches to the records of `ownerId`; null is the guest. `storageKeys` includes all of its keys. */
+  async open(ownerId: string | null, storageKeys: readonly string[]): Promise<void> {
+    this.pages = await this.openPages(ownerId, storageKeys);
+    this.isGuest = ownerId === null;
+    this.notifyListeners();
   }
 
-  get format(): RecordFormat<Value> {
-    return this.options;
+  isLoaded(query: RecordQuery): boolean {
+    return this.findUnloadedPages(query).length === 0;
   }
 
-  get scope(): CollectionScope {
-    return this.options.scope;
-  }
-
-  /** `listener` runs before the removal is written, so its own writes reach storage first. */
-  addRemovalListener(listener: (id: string) => void): void {
-    this.removalListeners.push(listener);
+  load(query: RecordQuery): Promise<void> {
+    return this.pages.readPages(this.findUnloadedPages(query));
   }
 
   readonly subscribe = (listener: () => void): (() => void) => this.revisionStore.subscribe(listener);
 
   /** The result keeps its identity until the collection changes. */
-  readonly getAll = (): Value[] => (this.cachedList ??= [...this.records.values()]);
+  readonly listLoaded = (): Value[] =>
+    (this.cachedRecords ??= this.pages.listRows().flatMap(([, { entry }]) => entry?.data ?? []));
+
+  /** Returns the groups of all records, loaded or not, in descending order. */
+  readonly listGroups = (): string[] => {
+    this.cachedGroups ??= [
+      ...new Set([
+        ...this.pages.listUnloadedPages().flatMap(([, { groups }]) => groups),
+        ...this.listLoaded().flatMap((record) => this.options.getGroups?.(record) ?? []),
+      ]),
+    ]
+      .sort()
+      .reverse();
+    return this.cachedGroups;
+  };
 
   get(id: string): Value | undefined {
-    return this.records.get(id);
-  }
-
-  /** The cost depends only on the number of records that `isIndexed` selects. */
-  findIndexed(isMatch: (record: Value) => boolean): Value | undefined {
-    return [...this.indexedRecords.values()].find(isMatch);
+    return this.getEntry(id)?.data ?? undefined;
   }
 
   /** Takes effect in memory at once. Resolves to false when the write to storage failed. */
   save(record: Value): Promise<boolean> {
-    this.records.set(record.id, record);
-    this.updateIndex(record);
-    this.notifyListeners();
-    return writeValue(this.keyPrefix + record.id, encodeRecord(this.options, record));
+    const entry = this.getEntry(record.id);
+    const change = this.options.isSynced ? createLocalChange(entry?.change) : undefined;
+    return this.setEntry(record.id, { ...entry, data: record, change });
   }
 
   remove(id: string): Promise<boolean> {
-    const record = this.records.get(id);
-    for (const listener of this.removalListeners) listener(id);
-    this.records.delete(id);
-    this.indexedRecords.delete(id);
-    if (record) this.deleteUnreferencedFiles(this.getFileNames(record));
-    this.notifyListeners();
-    return writeValue(this.keyPrefix + id, null);
+    const entry = this.getEntry(id);
+    if (!entry || !this.options.isSynced || this.isGuest) return this.setEntry(id, undefined);
+    return this.setEntry(id, {
+      data: null,
+      revision: entry.revision,
+      change: createLocalChange(entry.change),
+    });
   }
 
-  deleteAllFiles(): void {
-    for (const fileName of this.getAllFileNames()) fileAdapter?.deleteFile(fileName);
+  getEntry(id: string): RecordEntry<Value> | undefined {
+    return this.pages.getRow(id)?.entry;
   }
 
-  /** An unreadable record is counted, skipped and left in storage. */
-  async load(ownerId: string | null, storageKeys: readonly string[]): Promise<void> {
-    const { scope, name } = this.options;
-    const keyPrefix = `${scope === 'device' ? 'device/' : getOwnerPrefix(ownerId)}${name}/`;
-    const keys = storageKeys.filter((key) => key.startsWith(keyPrefix));
-    const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    const records = entries.flatMap(([, text]) => decodeRecord(this.options, text ?? '') ?? []);
-
-    storageStatusStore.setState((status) => ({
-      unreadableRecordCount: status.unreadableRecordCount + entries.length - records.length,
-    }));
-    this.keyPrefix = keyPrefix;
-    this.records = new Map(records.map((record) => [record.id, record]));
-    this.indexedRecords.clear();
-    for (const record of records) this.updateIndex(record);
-    this.notifyListeners();
+  /** Returns the loaded ids that `isMatch` selects. It receives undefined for an unreadable record. */
+  findIds(isMatch: (entry: RecordEntry<Value> | undefined) => boolean): string[] {
+    return this.pages.listRows().flatMap(([id, { entry }]) => (isMatch(entry) ? id : []));
   }
 
-  private updateIndex(record: Value): void {
-    if (this.options.isIndexed?.(record)) this.indexedRecords.set(record.id, record);
-    else this.indexedRecords.delete(record.id);
+  /** Unlike `save` and `remove`, this records no local change. */
+  setEntry(id: string, entry: RecordEntry<Value> | undefined): Promise<boolean> {
+    const removedRecord = entry?.data ? undefined : this.get(id);
+    const write = this.pages.setRow(id, entry && { entry, text: encodeEntry(this.options, entry) });
+    if (removedRecord) void this.deleteUnreferencedFiles(removedRecord);
+    return write;
   }
 
-  private getFileNames(record: Value): string[] {
-    return this.options.getFileNames?.(record) ?? [];
+  /** Copies before it removes, so repeating an interrupted move loses nothing. */
+  async moveGuestData(storageKeys: readonly string[]): Promise<void> {
+    const guestPages = await this.openPages(null, storageKeys);
+    await guestPages.readPages(guestPages.listUnloadedPages().map(([pageNumber]) => pageNumber));
+    const rows = guestPages.listRows();
+    await this.pages.importRows(rows);
+    await flushWrites();
+    for (const [id] of rows) void guestPages.setRow(id, undefined);
+    await flushWrites();
   }
 
-  private getAllFileNames(): Set<string> {
-    return new Set([...this.records.values()].flatMap((record) => this.getFileNames(record)));
+  async deleteFiles(): Promise<void> {
+    for (const fileName of await this.listFileNames()) fileAdapter?.deleteFile(fileName);
   }
 
-  private deleteUnreferencedFiles(fileNames: string[]): void {
+  private async openPages(ownerId: string | null, storageKeys: readonly string[]): Promise<PageStore<Value>> {
+    const key = getStorageKey(this.options.scope, this.options.name, ownerId);
+    await settleWrites(key);
+    const pages = new PageStore(key, this.options, () => this.notifyListeners());
+    await pages.open(storageKeys);
+    await convertLegacyRecords(pages, this.options, key, storageKeys);
+    return pages;
+  }
+
+  private findUnloadedPages(query: RecordQuery): number[] {
+    if (typeof query === 'object' && 'ids' in query) return this.pages.findUnloadedPages(query.ids);
+    return this.pages
+      .listUnloadedPages()
+      .filter(([, { groups, hasChanges }]) => {
+        if (typeof query === 'object') return query.groups.some((group) => groups.includes(group));
+        return query === 'all' || hasChanges;
+      })
+      .map(([pageNumber]) => pageNumber);
+  }
+
+  private async listFileNames(): Promise<Set<string>> {
+    const { getFileNames } = this.options;
+    if (!getFileNames) return new Set();
+    await this.load('all');
+    return new Set(this.listLoaded().flatMap(getFileNames));
+  }
+
+  private async deleteUnreferencedFiles(removedRecord: Value): Promise<void> {
+    const fileNames = this.options.getFileNames?.(removedRecord) ?? [];
     if (fileNames.length === 0) return;
-    const referencedFileNames = this.getAllFileNames();
+    const referencedFileNames = await this.listFileNames();
     for (const fileName of fileNames) {
       if (!referencedFileNames.has(fileName)) fileAdapter?.deleteFile(fileName);
     }
   }
 
   private notifyListeners(): void {
-    this.cachedList = undefined;
+    this.cachedRecords = undefined;
+    this.cachedGroups = undefined;
     this.revisionStore.setState((revision) => revision + 1);
   }
 }

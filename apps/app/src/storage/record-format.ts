@@ -1,17 +1,14 @@
 import type { z } from 'zod';
 
 export type RecordFormat<Value> = {
-  schema: z.ZodType<Value>;
-  /** migrations[n] converts format version n + 1 to n + 2. Append one whenever `schema` changes incompatibly. */
-  migrations?: ((data: unknown) => unknown)[];
+  /** Only validates: a record keeps the fields that the schema does not know, and gets no defaults. */
+  schema: z.ZodType<Value, Value>;
+  /** migrations[n] converts format version n + 1 to n + 2. A new optional field needs none. */
+  migrations?: ((data: never) => unknown)[];
 };
 
-export function getFormatVersion({ migrations = [] }: RecordFormat<unknown>): number {
+export function getFormatVersion({ migrations = [] }: Pick<RecordFormat<never>, 'migrations'>): number {
   return migrations.length + 1;
-}
-
-export function encodeRecord<Value>(format: RecordFormat<Value>, value: Value): string {
-  return JSON.stringify({ version: getFormatVersion(format), data: value });
 }
 
 /** Returns undefined when `data` is invalid or `version` is newer than `format`. */
@@ -22,15 +19,21 @@ export function parseRecord<Value>(
 ): Value | undefined {
   if (!(version >= 1 && version <= getFormatVersion(format))) return undefined;
   const { schema, migrations = [] } = format;
-  return schema.safeParse(migrations.slice(version - 1).reduce((value, migrate) => migrate(value), data))
-    .data;
+  try {
+    const record = migrations.slice(version - 1).reduce((value, migrate) => migrate(value as never), data);
+    return schema.safeParse(record).success ? (record as Value) : undefined;
+  } catch {
+    // A migration throws on data that does not have its input format.
+    return undefined;
+  }
 }
 
-/** Returns undefined when `text` is corrupt or was written by a newer format version. */
-export function decodeRecord<Value>(format: RecordFormat<Value>, text: string): Value | undefined {
+type Envelope = { version: number; data: unknown };
+
+/** Returns undefined when `text` is not JSON. */
+export function parseEnvelope<Fields>(text: string): (Envelope & Fields) | undefined {
   try {
-    const { version, data } = JSON.parse(text) as { version: number; data: unknown };
-    return parseRecord(format, version, data);
+    return JSON.parse(text) ?? undefined;
   } catch {
     return undefined;
   }

@@ -1,43 +1,59 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
 export const storageStatusStore = createStore(() => ({ hasFailedWrites: false, unreadableRecordCount: 0 }));
 
-/** The newest value of each key that storage has not confirmed; null is a removal. */
-const unconfirmedValues = new Map<string, string | null>();
+/** By storage key, the function that writes a store's current state. */
+const pendingWrites = new Map<string, () => Promise<void>>();
 
-async function flushValue(key: string, value: string | null): Promise<boolean> {
-  try {
-    await (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value));
-  } catch {
-    storageStatusStore.setState({ hasFailedWrites: true });
-    return false;
+let lastFlush = Promise.resolve(true);
+let isFlushQueued = false;
+
+async function runPendingWrites(): Promise<boolean> {
+  isFlushQueued = false;
+  let hasFailedWrites = false;
+  for (const [key, writeState] of Array.from(pendingWrites)) {
+    pendingWrites.delete(key);
+    try {
+      await writeState();
+    } catch {
+      hasFailedWrites = true;
+      if (!pendingWrites.has(key)) pendingWrites.set(key, writeState);
+    }
   }
-  if (unconfirmedValues.get(key) === value) unconfirmedValues.delete(key);
-  if (unconfirmedValues.size === 0) storageStatusStore.setState({ hasFailedWrites: false });
-  return true;
+  storageStatusStore.setState({ hasFailedWrites });
+  return !hasFailedWrites;
 }
 
-/** Resolves to false on failure, which is also reported in storageStatusStore and kept for a retry. */
-export function writeValue(key: string, value: string | null): Promise<boolean> {
-  unconfirmedValues.set(key, value);
-  return flushValue(key, value);
+/** Runs every pending write, failed ones included. Resolves to false when one fails. */
+export function requestFlush(): Promise<boolean> {
+  if (!isFlushQueued) lastFlush = lastFlush.then(runPendingWrites);
+  isFlushQueued = true;
+  return lastFlush;
 }
 
-/** Resolves to false when a write failed again. */
-export async function retryFailedWrites(): Promise<boolean> {
-  const results = await Promise.all([...unconfirmedValues].map(([key, value]) => flushValue(key, value)));
-  return results.every(Boolean);
+/**
+ * Calls that are made in one task, or while an earlier write is running, share one write per `key`.
+ * Resolves to false on failure, which is also reported in storageStatusStore and kept for a retry.
+ */
+export function scheduleWrite(key: string, writeState: () => Promise<void>): Promise<boolean> {
+  pendingWrites.set(key, writeState);
+  return requestFlush();
 }
 
-/** Resolves when storage holds every value written so far. */
+/** Resolves when storage holds every change made so far. */
 export async function flushWrites(): Promise<void> {
-  if (!(await retryFailedWrites())) throw new Error('Device storage rejected a write');
+  if (!(await requestFlush())) throw new Error('Device storage rejected a write');
 }
 
-export function discardFailedWrites(keyPrefix: string): void {
-  for (const key of unconfirmedValues.keys()) {
-    if (key.startsWith(keyPrefix)) unconfirmedValues.delete(key);
+/** Retries the pending writes, then drops those under `keyPrefix` that failed again. */
+export async function settleWrites(keyPrefix: string): Promise<void> {
+  await requestFlush();
+  for (const key of pendingWrites.keys()) {
+    if (key.startsWith(keyPrefix)) pendingWrites.delete(key);
   }
-  if (unconfirmedValues.size === 0) storageStatusStore.setState({ hasFailedWrites: false });
+  if (pendingWrites.size === 0) storageStatusStore.setState({ hasFailedWrites: false });
+}
+
+export function reportUnreadableRecord(): void {
+  storageStatusStore.setState((status) => ({ unreadableRecordCount: status.unreadableRecordCount + 1 }));
 }

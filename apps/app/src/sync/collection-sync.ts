@@ -1,282 +1,218 @@
 import { SYNC_BATCH_SIZE } from '@rokuscope/shared';
-import { randomUUID } from 'expo-crypto';
-import type { SyncChange, SyncRecord, SyncRequest, SyncResponse, UploadResult } from '@/api/generated/client';
-import { hashValue } from '@/utils/hash-value';
-import type { RecordCollection } from '@/storage/record-collection';
+import { z } from 'zod';
+import type { SyncChange, SyncRecord, UploadResult } from '@/api/generated/client';
+import type { Identified, RecordCollection } from '@/storage/record-collection';
+import { createLocalChange } from '@/storage/record-entry';
 import { getFormatVersion, parseRecord } from '@/storage/record-format';
-import {
-  createSyncStateCollection,
-  syncCursorCollection,
-  type SyncCursor,
-  type SyncState,
-} from './sync-state';
+import { flushWrites } from '@/storage/storage-writer';
+import { StoredValue } from '@/storage/stored-value';
+import { mergeRemoteRecord } from './merge-remote-record';
+import { resolveConflict, type Resolution } from './resolve-conflict';
+
+type RecordChange<Value> = Omit<SyncChange, 'data'> & { data: Value | null };
+
+/** `data` may have an older or newer format version than this app. */
+type RemoteRecord = Omit<SyncRecord, 'data'> & { data: unknown };
+
+type RemoteUploadResult = Omit<UploadResult, 'conflicts'> & { conflicts: RemoteRecord[] };
+
+type SyncOptions<Value extends Identified> = {
+  /** An 'owner' collection with the isSynced option. */
+  collection: RecordCollection<Value>;
+  sendRequest: (
+    request: { cursor: number; changes: RecordChange<Value>[] },
+    options: { signal: AbortSignal },
+  ) => Promise<{ upload: RemoteUploadResult; items: RemoteRecord[]; nextCursor: number; hasMore: boolean }>;
+  /**
+   * Decides between a local edit and another device's version, which is null for a deletion. With 'ask', the entry
+   * holds both until resolveConflict is called. By default a deletion wins, and of two edits both are kept.
+   */
+  chooseResolution?: (local: Value, remote: Value | null) => Resolution | 'ask';
+  /** Called once for each new conflict. */
+  onConflict?: (remote: Value | null) => void;
+  /** Given records that another device deleted, returns those that this device keeps and uploads again. */
+  selectRetainedRecords?: (records: Value[]) => Promise<Value[]>;
+  /** Called with the ids of records whose deletion both this device and the server have stored. */
+  onDeleted?: (ids: string[]) => Promise<void>;
+};
 
 /** At up to 3 UTF-8 bytes per character, two batches fit in the server's 4 MB body limit. */
 const MAX_BATCH_LENGTH = 600_000;
 
-const HASHES_PER_TASK = 20;
+const cursorSchema = z.object({ cursor: z.int(), hasUnreadableRecords: z.boolean() });
 
-/** `conflictOriginId` marks an unresolved conflict copy. It is merged separately from the content. */
-export type SyncedRecord = { id: string; conflictOriginId?: string };
-
-/** What the other device did. */
-type ConflictCause = 'edit' | 'deletion';
-
-export type SyncOptions<Value extends SyncedRecord> = {
-  /** An 'owner' collection whose ids are random UUIDs. */
-  collection: RecordCollection<Value>;
-  sendRequest: (request: SyncRequest, options: { signal: AbortSignal }) => Promise<SyncResponse>;
-  /** Fields that stay on this device, with the values that other devices get. */
-  deviceOnlyFields?: Partial<Value>;
-  /**
-   * Called when the local version of `sourceId` has been saved as `copy`, before the server's version replaces it.
-   * With this option, a copy gets a `conflictOriginId`, and an edit of a deleted record is copied too.
-   */
-  onConflictCopy?: (sourceId: string, copy: Value, cause: ConflictCause) => void;
-};
+const INITIAL_CURSOR = { cursor: 0, hasUnreadableRecords: false };
 
 /** `signal` aborts when the account changes; the collections then belong to another owner. */
-function throwIfAborted(signal: AbortSignal): void {
+export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The account changed during sync');
 }
 
-async function confirmWrites(writes: Promise<boolean>[], signal: AbortSignal): Promise<void> {
-  if ((await Promise.all(writes)).includes(false))
-    throw new Error('Device storage rejected a write during sync');
-  throwIfAborted(signal);
-}
-
 /** Syncs one collection. Each step can be repeated, so the app may be killed between any two writes. */
-export class CollectionSync<Value extends SyncedRecord> {
-  private readonly records: RecordCollection<Value>;
-  private readonly states: RecordCollection<SyncState>;
-  /** Records are immutable, so each version is hashed once. */
-  private readonly hashes = new WeakMap<Value, number>();
+export class CollectionSync<Value extends Identified> {
+  readonly collection: RecordCollection<Value>;
+  /** The download position. */
+  readonly cursorValue: StoredValue<z.infer<typeof cursorSchema>>;
+  /** Unreadable records restart the download at most once per launch or sign-in. */
+  private canRestartDownload = true;
 
   constructor(private readonly options: SyncOptions<Value>) {
-    this.records = options.collection;
-    this.states = createSyncStateCollection(this.records.name);
-    this.records.addRemovalListener((id) => {
-      const state = this.states.get(id);
-      if (state) void this.states.save({ ...state, isDeleted: true });
-    });
+    this.collection = options.collection;
+    const name = `sync-cursors/${this.collection.options.name}`;
+    this.cursorValue = new StoredValue({ name, scope: 'owner', schema: cursorSchema });
   }
 
-  subscribe(listener: () => void): () => void {
-    return this.records.subscribe(listener);
+  allowDownloadRestart(): void {
+    this.canRestartDownload = true;
   }
 
-  /** Fills the hash cache in short tasks, so that the first getPendingIds after a launch does not block input. */
-  async cacheHashes(): Promise<void> {
-    const unhashedRecords = this.records.getAll().filter((record) => !this.hashes.has(record));
-    for (const [index, record] of unhashedRecords.entries()) {
-      this.getHash(record);
-      if ((index + 1) % HASHES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
-    }
+  /** Counts the edits and deletions that the server has not confirmed, open conflicts included. */
+  async countPendingChanges(): Promise<number> {
+    await this.collection.load('changed');
+    return this.collection.findIds((entry) => entry?.change !== undefined).length;
   }
 
-  /** Returns the ids whose edit or deletion the server has not confirmed. */
-  getPendingIds(): string[] {
-    const edits = this.records.getAll().filter((record) => this.isEdited(record));
-    const deletions = this.states.getAll().filter(({ id, isDeleted }) => isDeleted && !this.records.get(id));
-    return [...edits, ...deletions].map(({ id }) => id);
-  }
-
-  /** True when the server has confirmed any version of the record. */
-  isUploaded(id: string): boolean {
-    return (this.states.get(id)?.revision ?? 0) > 0;
-  }
-
-  /** Reopens the conflict if the server refuses the deletion of `originId`, so that the two never both count. */
-  markReplaced(originId: string, replacementId: string): void {
-    const state = this.states.get(originId);
-    if (state) void this.states.save({ ...state, replacementId });
-  }
-
-  /** Restarts the download when a synced record is missing from storage, or a newer app version wrote it. */
-  restoreMissingRecords(): void {
-    const missing = this.states.getAll().filter(({ id, isDeleted }) => !isDeleted && !this.records.get(id));
-    if (missing.length > 0 || this.getCursor().hasUnreadableRecords)
-      void syncCursorCollection.remove(this.records.name);
-    for (const { id } of missing) void this.states.remove(id);
+  /** A record with an open conflict is not uploaded, so the other device keeps its version. */
+  async listUploadIds(): Promise<string[]> {
+    await this.collection.load('changed');
+    return this.collection.findIds((entry) => entry?.change !== undefined && !entry.conflict);
   }
 
   /** Uploads the changes of `ids` and downloads everything after the stored cursor. */
   async exchangeChanges(ids: string[], signal: AbortSignal): Promise<void> {
-    let remainingIds = ids;
+    throwIfAborted(signal);
+    this.restartDownloadIfUnreadable();
+    const queuedIds = [...ids];
     let hasMore = true;
-    while (hasMore || remainingIds.length > 0) {
-      const changes = await this.prepareBatch(remainingIds, signal);
+    while (hasMore || queuedIds.length > 0) {
+      const changes = await this.dequeueBatch(queuedIds, signal);
       const { cursor } = this.getCursor();
       const response = await this.options.sendRequest({ cursor, changes }, { signal });
       await this.applyUploadResult(changes, response.upload, signal);
-      // A record with a pending upload gets the server's version in the result of that upload.
-      await this.applyRemoteRecords(
-        response.items.filter(({ id, revision }) => {
-          const state = this.states.get(id);
-          return !state || (state.pendingUpload === null && state.revision < revision);
-        }),
-        signal,
-      );
+      await this.applyRemoteRecords(response.items, signal, (item) => this.isDownloadApplicable(item));
       if (response.nextCursor !== cursor)
-        await confirmWrites([this.saveCursor({ cursor: response.nextCursor })], signal);
-      remainingIds = remainingIds.slice(changes.length);
+        await this.cursorValue.set({ ...this.getCursor(), cursor: response.nextCursor });
       hasMore = response.hasMore;
     }
+    await this.resolveConflicts(signal);
   }
 
-  /** Returns the changes of as many leading `ids` as fit in one request, after marking them as pending. */
-  async prepareBatch(ids: string[], signal: AbortSignal): Promise<SyncChange[]> {
-    throwIfAborted(signal);
-    const formatVersion = getFormatVersion(this.records.format);
-    const changes: SyncChange[] = [];
-    const writes: Promise<boolean>[] = [];
+  /** Removes as many leading ids from `queuedIds` as fit in one request, and returns their changes. */
+  async dequeueBatch(queuedIds: string[], signal: AbortSignal): Promise<RecordChange<Value>[]> {
+    const formatVersion = getFormatVersion(this.collection.options);
+    const changes: RecordChange<Value>[] = [];
     let batchLength = 0;
-    for (const id of ids.slice(0, SYNC_BATCH_SIZE)) {
-      const record = this.records.get(id);
-      const data = record ? this.getSyncedData(record) : null;
-      batchLength += JSON.stringify(data).length;
-      if (batchLength > MAX_BATCH_LENGTH && changes.length > 0) break;
-
-      const state = this.states.get(id) ?? { id, revision: 0, hash: null, pendingUpload: null };
-      const pendingUpload = {
-        changeId: state.pendingUpload?.changeId ?? randomUUID(),
-        attempt: (state.pendingUpload?.attempt ?? 0) + 1,
-      };
-      writes.push(this.states.save({ ...state, isDeleted: !record, pendingUpload }));
-      changes.push({ id, data, formatVersion, baseRevision: state.revision, ...pendingUpload });
+    let idCount = 0;
+    for (const id of queuedIds.slice(0, SYNC_BATCH_SIZE)) {
+      const entry = this.collection.getEntry(id);
+      if (entry?.change && !entry.conflict) {
+        const data = entry.data && { ...entry.data, ...this.collection.options.deviceOnlyFields };
+        batchLength += JSON.stringify(data).length;
+        if (batchLength > MAX_BATCH_LENGTH && changes.length > 0) break;
+        changes.push({ id, data, formatVersion, baseRevision: entry.revision ?? 0, ...entry.change });
+      }
+      idCount += 1;
     }
-    await confirmWrites(writes, signal);
+    queuedIds.splice(0, idCount);
+    // An attempt number that is only in memory could identify different data after a restart.
+    await flushWrites();
+    throwIfAborted(signal);
     return changes;
   }
 
-  /** A rejected change stays pending. */
-  async applyUploadResult(changes: SyncChange[], result: UploadResult, signal: AbortSignal): Promise<void> {
+  /** A rejected change stays pending, and so does a record that was edited while the request was in flight. */
+  async applyUploadResult(
+    changes: RecordChange<Value>[],
+    { accepted, conflicts, supersededIds }: RemoteUploadResult,
+    signal: AbortSignal,
+  ): Promise<void> {
     throwIfAborted(signal);
-    const sentData = new Map(changes.map(({ id, data }) => [id, data]));
-    const writes = result.accepted.map(({ id, revision }) => {
-      const data = sentData.get(id);
-      return data ? this.saveState(data as Value, revision) : this.states.remove(id);
-    });
-    await confirmWrites(writes, signal);
-    await this.applyRemoteRecords(result.conflicts, signal);
-  }
-
-  /** Writes records before states: a state that is newer than its record would upload the old record. */
-  private async applyRemoteRecords(items: SyncRecord[], signal: AbortSignal): Promise<void> {
-    const recordWrites: Promise<boolean>[] = [];
-    const stateWriters: (() => Promise<boolean>)[] = [];
-    for (const { id, revision, formatVersion, data } of items) {
-      const remote = data && parseRecord(this.records.format, formatVersion, data);
-      if (remote) {
-        recordWrites.push(...this.replaceRecord(remote));
-        stateWriters.push(() => this.saveState(remote, revision));
-      } else if (data === null) {
-        recordWrites.push(...this.removeRecord(id));
-        stateWriters.push(() => this.states.remove(id));
-      } else {
-        recordWrites.push(this.saveCursor({ hasUnreadableRecords: true }));
-      }
+    const acceptedRevisions = new Map(accepted.map(({ id, revision }) => [id, revision]));
+    const deletedIds: string[] = [];
+    for (const { id, attempt } of changes) {
+      const entry = this.collection.getEntry(id);
+      if (!entry || !(acceptedRevisions.has(id) || supersededIds.includes(id))) continue;
+      const revision = acceptedRevisions.get(id) ?? entry.revision;
+      const change = entry.change?.attempt === attempt ? undefined : entry.change;
+      const isDeleted = !entry.data && !change;
+      void this.collection.setEntry(id, isDeleted ? undefined : { ...entry, revision, change });
+      if (isDeleted && acceptedRevisions.has(id)) deletedIds.push(id);
     }
-    await confirmWrites(recordWrites, signal);
-    await confirmWrites(
-      stateWriters.map((writeState) => writeState()),
-      signal,
+    await this.options.onDeleted?.(deletedIds);
+    await this.applyRemoteRecords(conflicts, signal);
+  }
+
+  /** A record that awaits its upload gets the server's version in the result of that upload. */
+  private isDownloadApplicable({ id, revision }: RemoteRecord): boolean {
+    const entry = this.collection.getEntry(id);
+    const awaitsUpload = entry?.change !== undefined && !entry.conflict;
+    return !awaitsUpload && revision > (entry?.revision ?? 0);
+  }
+
+  private async applyRemoteRecords(
+    items: RemoteRecord[],
+    signal: AbortSignal,
+    isApplicable: (item: RemoteRecord) => boolean = () => true,
+  ): Promise<void> {
+    await this.collection.load({ ids: items.map(({ id }) => id) });
+    const deletedIds = items.flatMap(({ id, data }) =>
+      data === null && this.collection.getEntry(id) ? id : [],
     );
+    const deletedRecords = deletedIds.flatMap((id) => this.collection.get(id) ?? []);
+    const retainedIds = new Set(
+      (await this.options.selectRetainedRecords?.(deletedRecords))?.map(({ id }) => id),
+    );
+    throwIfAborted(signal);
+
+    for (const item of items.filter(isApplicable)) {
+      if (retainedIds.has(item.id)) this.retainRecord(item);
+      else this.applyRemoteRecord(item);
+    }
+    await this.options.onDeleted?.(deletedIds.filter((id) => !this.collection.getEntry(id)));
+    await flushWrites();
+    throwIfAborted(signal);
   }
 
-  /** Keeps the local version as a new record when both devices edited the content. Resolving is no such edit. */
-  private replaceRecord(remote: Value): Promise<boolean>[] {
-    const local = this.records.get(remote.id);
-    if (!local) return [...this.reopenConflict(remote.id), this.records.save(remote)];
-    if (this.getHash(local) === this.getHash(remote)) return [];
-
-    const state = this.states.get(local.id);
-    const baseHash = state?.contentHash ?? state?.hash;
-    const localHash = this.getContentHash(local);
-    const remoteHash = this.getContentHash(remote);
-    const wasUnresolved = baseHash !== state?.hash;
-    const conflictOriginId = wasUnresolved
-      ? local.conflictOriginId && remote.conflictOriginId
-      : (local.conflictOriginId ?? remote.conflictOriginId);
-
-    if (localHash === baseHash || localHash === remoteHash)
-      return [this.records.save({ ...remote, ...this.getDeviceOnlyData(local), conflictOriginId })];
-    if (remoteHash === baseHash) return [this.records.save({ ...local, conflictOriginId })];
-    return [
-      this.saveCopy({ ...local, conflictOriginId }, 'edit'),
-      this.records.save({ ...remote, conflictOriginId }),
-    ];
+  private retainRecord({ id, revision }: RemoteRecord): void {
+    const entry = this.collection.getEntry(id);
+    if (entry)
+      void this.collection.setEntry(id, { ...entry, revision, change: createLocalChange(entry.change) });
   }
 
-  private reopenConflict(originId: string): Promise<boolean>[] {
-    const replacementId = this.states.get(originId)?.replacementId;
-    const replacement = replacementId && this.records.get(replacementId);
-    return replacement ? [this.records.save({ ...replacement, conflictOriginId: originId })] : [];
+  private applyRemoteRecord({ id, revision, formatVersion, data }: RemoteRecord): void {
+    const { options } = this.collection;
+    const remote = data === null ? null : parseRecord(options, formatVersion, data);
+    if (remote === undefined) {
+      this.canRestartDownload = false;
+      void this.cursorValue.set({ ...this.getCursor(), hasUnreadableRecords: true });
+      return;
+    }
+    const local = this.collection.getEntry(id);
+    const merged = mergeRemoteRecord(local, remote, revision, options.deviceOnlyFields);
+    void this.collection.setEntry(id, merged);
+    if (merged?.conflict && !local?.conflict) this.options.onConflict?.(remote);
   }
 
-  private removeRecord(id: string): Promise<boolean>[] {
-    const local = this.records.get(id);
-    if (!local) return [];
-    if (this.options.onConflictCopy && this.getHash(local) !== this.states.get(id)?.hash)
-      return [this.saveCopy(local, 'deletion'), this.records.remove(id)];
-    return [this.records.remove(id)];
+  private async resolveConflicts(signal: AbortSignal): Promise<void> {
+    for (const id of this.collection.findIds((entry) => entry?.conflict !== undefined)) {
+      throwIfAborted(signal);
+      const { data, conflict } = this.collection.getEntry(id) ?? {};
+      if (!data || !conflict) continue;
+      const defaultResolution = conflict.data ? 'both' : 'remote';
+      const resolution = this.options.chooseResolution?.(data, conflict.data) ?? defaultResolution;
+      if (resolution !== 'ask') await resolveConflict(this.collection, id, resolution);
+    }
   }
 
-  /** A copy of an unresolved copy refers to the same origin. */
-  private saveCopy(local: Value, cause: ConflictCause): Promise<boolean> {
-    const { onConflictCopy } = this.options;
-    if (!onConflictCopy) return this.records.save({ ...local, id: randomUUID() });
-
-    const copy = { ...local, id: randomUUID(), conflictOriginId: local.conflictOriginId ?? local.id };
-    const write = this.records.save(copy);
-    onConflictCopy(local.id, copy, cause);
-    return write;
+  /** The server's copy replaces a corrupt record, and an updated app can read a record of a newer format. */
+  private restartDownloadIfUnreadable(): void {
+    const hasCorruptRecords = this.collection.findIds((entry) => entry === undefined).length > 0;
+    if (!this.canRestartDownload || !(hasCorruptRecords || this.getCursor().hasUnreadableRecords)) return;
+    this.canRestartDownload = false;
+    void this.cursorValue.set(INITIAL_CURSOR);
   }
 
-  private getCursor(): SyncCursor {
-    const id = this.records.name;
-    return syncCursorCollection.get(id) ?? { id, cursor: 0, hasUnreadableRecords: false };
-  }
-
-  private saveCursor(changes: Partial<SyncCursor>): Promise<boolean> {
-    return syncCursorCollection.save({ ...this.getCursor(), ...changes });
-  }
-
-  /** The user may have deleted the record while the request was in flight. */
-  private saveState(serverRecord: Value, revision: number): Promise<boolean> {
-    const { id } = serverRecord;
-    return this.states.save({
-      id,
-      revision,
-      hash: this.getHash(serverRecord),
-      contentHash: this.getContentHash(serverRecord),
-      isDeleted: !this.records.get(id),
-      pendingUpload: null,
-    });
-  }
-
-  private isEdited(record: Value): boolean {
-    const state = this.states.get(record.id);
-    return !state || state.pendingUpload !== null || state.hash !== this.getHash(record);
-  }
-
-  private getHash(record: Value): number {
-    const hash = this.hashes.get(record) ?? hashValue(this.getSyncedData(record));
-    this.hashes.set(record, hash);
-    return hash;
-  }
-
-  private getContentHash(record: Value): number {
-    return this.getHash(record.conflictOriginId ? { ...record, conflictOriginId: undefined } : record);
-  }
-
-  private getSyncedData(record: Value): Value {
-    return { ...record, ...this.options.deviceOnlyFields };
-  }
-
-  private getDeviceOnlyData(record: Value): object {
-    const { deviceOnlyFields = {} } = this.options;
-    return Object.fromEntries(Object.entries(record).filter(([key]) => key in deviceOnlyFields));
+  private getCursor(): z.infer<typeof cursorSchema> {
+    return this.cursorValue.get() ?? INITIAL_CURSOR;
   }
 }

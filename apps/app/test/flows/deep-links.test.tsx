@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { trackScreenView } from '@/stores/settings/tracking';
-import { advanceTime, pressButton, renderApp } from '../render-app';
+import { advanceTime, pressButton } from '../interactions';
+import { renderApp } from '../render-app';
 
 jest.mock('@/stores/settings/tracking', () => ({
   ...jest.requireActual('@/stores/settings/tracking'),

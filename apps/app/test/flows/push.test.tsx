@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMission, renderCards } from '../cards';
+import { advanceTime } from '../interactions';
 import { buildPage, buildPost, buildReply, renderPost } from '../posts';
-import { advanceTime } from '../render-app';
 import { AUTH_TOKEN } from '../users';
 
 async function pressPushToast(message, text, api) {

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { getDevice } from '@/stores/settings/device';
-import { ONBOARDED_DEVICE, pressButton, renderApp } from '../render-app';
+import { pressButton } from '../interactions';
+import { ONBOARDED_DEVICE } from '../prepare-device';
+import { renderApp } from '../render-app';
 
 it('reports unreadable records', async () => {
   await AsyncStorage.setItem('guest/play-sessions/corrupt', '{');
@@ -20,7 +22,7 @@ it('recovers through the error boundary when storage fails to load once', async 
 });
 
 it('does not reopen the start guide on a later press of the More tab', async () => {
-  await renderApp({ records: { 'device/preferences': [{ ...ONBOARDED_DEVICE, startTab: 'guide' }] } });
+  await renderApp({ records: { 'device/preferences': { ...ONBOARDED_DEVICE, startTab: 'guide' } } });
   for (const buttonName of ['Back', 'Estimate', 'More']) await pressButton(buttonName);
   expect(screen.getByRole('button', { name: /Start screen/ })).toBeOnTheScreen();
 });

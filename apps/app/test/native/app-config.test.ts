@@ -1,8 +1,7 @@
-import { LANGUAGES } from '@rokuscope/shared';
+import { DEEP_LINK_PREFIX, LANGUAGES } from '@rokuscope/shared';
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { DEEP_LINK_PREFIX } from '@rokuscope/shared';
 import { dependencies } from '../../package.json';
 import { APP_DIRECTORY } from './source-files';
 
@@ -83,6 +82,18 @@ describe('the introspected release config', () => {
 
   it("falls back to the English usage strings, not to a plugin's defaults", () => {
     expect(infoPlist).toMatchObject(config.locales.en.ios);
+  });
+
+  it('includes AsyncStorage in iOS backups', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  it("uses the app's own Android backup rules", () => {
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'true',
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
   });
 
   it('registers the deep link scheme on iOS', () => {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText } from '@/components/ui/BalanceText';
-import { Card, DivergingBar, Icon, Text } from '@/components/ui';
+import { BalanceText, Card, DivergingBar, Icon, Text } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { usePeriodLabel } from '@/hooks/balance/use-period-label';
 import type { BalanceGroup, Grouping } from '@/utils/balance/groups';

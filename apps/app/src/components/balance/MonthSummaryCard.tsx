@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, LineChart, Text } from '@/components/ui';
+import { BalanceText, Card, Icon, LineChart, Skeleton, Text } from '@/components/ui';
+import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useLanguage } from '@/hooks/use-language';
-import { useRecords } from '@/hooks/use-records';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { accumulateBalance, groupSessions } from '@/utils/balance/groups';
-import { filterByPeriod, getMonthPeriod } from '@/utils/balance/period';
+import { getMonthPeriod } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import { formatMonthName } from '@/utils/format-date';
-import { BalanceText } from '@/components/ui/BalanceText';
 
 export function MonthSummaryCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const period = getMonthPeriod(useTokyoDate());
-  const sessions = filterByPeriod(useRecords(playSessionCollection), period);
+  const sessions = usePeriodSessions(period);
+  if (!sessions) return <Skeleton className="h-28" />;
+
   const totals = calculateTotals(sessions);
   const cumulativeYen = accumulateBalance(groupSessions(sessions, 'day'));
   const title = t('playSessions.monthBalance', { month: formatMonthName(period.yearMonth, language) });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText } from '@/components/ui/BalanceText';
-import { Card, Stat, Text } from '@/components/ui';
+import { BalanceText, Card, Stat, Text } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import type { BalanceTotals } from '@/utils/balance/totals';
 import { formatSignedYen, formatYen } from '@/utils/format-number';

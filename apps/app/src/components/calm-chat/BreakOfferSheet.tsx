@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, Card, Stat, Text } from '@/components/ui';
-import { dismissBreakOffer, findBreakOffer } from '@/stores/calm-chat/loss-limit';
+import { dismissBreakOffer, findBreakOffer, type BreakOffer } from '@/stores/calm-chat/loss-limit';
 import { formatSignedYen, formatYen } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
@@ -12,7 +12,9 @@ type BreakOfferSheetProps = { session: PlaySession };
 export function BreakOfferSheet({ session }: BreakOfferSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [offer, setOffer] = useState(() => findBreakOffer(session));
+  const [offer, setOffer] = useState<BreakOffer>();
+  const checkLossLimit = useEffectEvent(() => findBreakOffer(session).then(setOffer));
+  useEffect(() => void checkLossLimit(), []);
   if (!offer) return null;
 
   const closeSheet = (): void => {

@@ -2,8 +2,7 @@ import { calculateBalance } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText } from '@/components/ui/BalanceText';
-import { Card, Text } from '@/components/ui';
+import { BalanceText, Card, Text } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 

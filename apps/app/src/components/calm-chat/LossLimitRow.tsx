@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '@/components/ui';
+import { ListRow, Skeleton } from '@/components/ui';
 import { useLossLimit } from '@/hooks/calm-chat/use-loss-limit';
-import { useRecords } from '@/hooks/use-records';
+import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { getMonthPeriod } from '@/utils/balance/period';
 import { calculateDailyLoss } from '@/utils/balance/totals';
 import { formatYen } from '@/utils/format-number';
 
@@ -14,7 +14,11 @@ type LossLimitRowProps = { onPress: () => void };
 export function LossLimitRow({ onPress }: LossLimitRowProps): ReactElement {
   const { t } = useTranslation();
   const limitYen = useLossLimit();
-  const lossYen = calculateDailyLoss(useRecords(playSessionCollection), useTokyoDate());
+  const today = useTokyoDate();
+  const sessions = usePeriodSessions(getMonthPeriod(today));
+  if (!sessions) return <Skeleton className="h-14" />;
+
+  const lossYen = calculateDailyLoss(sessions, today);
   const isReached = limitYen !== undefined && lossYen >= limitYen;
   return (
     <ListRow

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, Button, Chip, NumberField, Text, type NumberFormValues } from '@/components/ui';
+import { KeypadSheet, Button, Chip, KeypadField, Text, type NumberFormValues } from '@/components/ui';
 import { useLossLimit } from '@/hooks/calm-chat/use-loss-limit';
 import { removeLossLimit, setLossLimit } from '@/stores/calm-chat/loss-limit';
 import { formatYen } from '@/utils/format-number';
@@ -40,11 +40,18 @@ export function LossLimitSheet({ onClose }: LossLimitSheetProps): ReactElement {
   );
 
   return (
-    <BottomSheet title={t('calm.lossLimit')} onClose={onClose} hasUnsavedInput={isDirty} footer={footer}>
+    <KeypadSheet
+      form={form}
+      initialField={{ name: 'limitYen' }}
+      title={t('calm.lossLimit')}
+      onClose={onClose}
+      hasUnsavedInput={isDirty}
+      footer={footer}
+    >
       <Text variant="bodySmall" color="textSecondary">
         {t('calm.lossLimitBody')}
       </Text>
-      <NumberField
+      <KeypadField
         control={form.control}
         name="limitYen"
         label={t('calm.limitAmount')}
@@ -62,6 +69,6 @@ export function LossLimitSheet({ onClose }: LossLimitSheetProps): ReactElement {
           />
         ))}
       </View>
-    </BottomSheet>
+    </KeypadSheet>
   );
 }

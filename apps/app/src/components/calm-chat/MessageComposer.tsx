@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, MessageInput, Text } from '@/components/ui';
-import { useRecord } from '@/hooks/use-records';
-import { CALM_DRAFT_ID, calmDraftCollection, saveCalmDraft } from '@/stores/calm-chat/calm-messages';
+import { useStoredValue } from '@/hooks/use-records';
+import { calmDraftValue, saveCalmDraft } from '@/stores/calm-chat/calm-messages';
 
 type MessageComposerProps = { isPending: boolean; onSend: (text: string) => void };
 
 export function MessageComposer({ isPending, onSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
-  const draft = useRecord(calmDraftCollection, CALM_DRAFT_ID)?.text ?? '';
+  const draft = useStoredValue(calmDraftValue)?.text ?? '';
   const text = draft.trim();
   const length = countCharacters(text);
   const isTooLong = length > MAX_CALM_MESSAGE_LENGTH;

@@ -17,7 +17,7 @@ const TIMESTAMP_GAP_MS = 30 * 60_000;
 type MessageListProps = { chat: CalmChat };
 
 export function MessageList({
-  chat: { messages, isPending, error, requestReply },
+  chat: { messages, isPending, error, requestReply, loadEarlierMessages },
 }: MessageListProps): ReactElement {
   const language = useLanguage();
   const listRef = useRef<FlashListRef<CalmMessage>>(null);
@@ -63,6 +63,7 @@ export function MessageList({
       <FlashList
         ref={listRef}
         data={messages}
+        onStartReached={loadEarlierMessages}
         renderItem={renderItem}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.5 }}

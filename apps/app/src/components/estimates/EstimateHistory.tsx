@@ -7,15 +7,13 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionTitle } from '@/components/ui';
+import { useSessionEstimates } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
-import { useRecords } from '@/hooks/use-records';
-import { estimateCollection } from '@/stores/estimates/estimates';
 import { describeCountsOnly } from '@/utils/estimates/describe-counts-only';
 import { formatDateTime } from '@/utils/format-date';
 import { formatGames, formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import { estimateIfValid } from '@/utils/play-sessions/session-snapshot';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { VerdictTag } from './VerdictTag';
 
 type EstimateHistoryProps = {
@@ -33,9 +31,7 @@ export function EstimateHistory({
 }: EstimateHistoryProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const estimates = useRecords(estimateCollection).filter(
-    (estimate) => estimate.sessionId === sessionId && estimate.id !== excludedEstimateId,
-  );
+  const estimates = (useSessionEstimates(sessionId) ?? []).filter(({ id }) => id !== excludedEstimateId);
   if (estimates.length === 0) return null;
 
   function describeBasis(snapshot: PlaySessionSnapshot): string | undefined {
@@ -47,24 +43,22 @@ export function EstimateHistory({
     <>
       <SectionTitle title={t('estimate.history')} />
       <Card className="px-4 py-1">
-        {sortNewestFirst(estimates, ({ createdAt }) => createdAt).map(
-          ({ id, createdAt, snapshot, probs, verdict, reachJudgement }) => (
-            <ListRow
-              key={id}
-              title={joinDetails(
-                formatGames(snapshot.games),
-                `${t('estimate.highProbability')} ${formatPercent(getHighProbability(probs))}`,
-              )}
-              description={joinDetails(
-                formatDateTime(createdAt, language),
-                describeBasis(snapshot),
-                reachJudgement && t(`photo.${reachJudgement}`),
-              )}
-              accessory={<VerdictTag verdict={verdict} />}
-              onPress={() => onOpen(id)}
-            />
-          ),
-        )}
+        {estimates.map(({ id, createdAt, snapshot, probs, verdict, reachJudgement }) => (
+          <ListRow
+            key={id}
+            title={joinDetails(
+              formatGames(snapshot.games),
+              `${t('estimate.highProbability')} ${formatPercent(getHighProbability(probs))}`,
+            )}
+            description={joinDetails(
+              formatDateTime(createdAt, language),
+              describeBasis(snapshot),
+              reachJudgement && t(`photo.${reachJudgement}`),
+            )}
+            accessory={<VerdictTag verdict={verdict} />}
+            onPress={() => onOpen(id)}
+          />
+        ))}
       </Card>
     </>
   );

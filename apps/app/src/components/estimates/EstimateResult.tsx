@@ -3,6 +3,7 @@ import type { SettingEstimate, SlotModel } from '@rokuscope/shared';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
 import { ReachJudgementCard } from '@/components/estimates/photo/ReachJudgementCard';
 import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
 import { Card, Notice, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
@@ -14,7 +15,6 @@ import { formatDateTime } from '@/utils/format-date';
 import { formatNumber } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { AiCommentCard } from './AiCommentCard';
 import { Disclaimer } from './Disclaimer';
 import { EstimateHistory } from './EstimateHistory';
 import { EstimateTendencyField } from './EstimateTendencyField';
@@ -51,7 +51,16 @@ export function EstimateResult({
   const gamesText = t('estimate.atGames', { games: formatNumber(snapshot.games) });
   const verdictCard = <VerdictCard model={model} estimate={estimate} deviceEstimate={deviceEstimate} />;
   const aiCommentCard = (
-    <AiCommentCard reasons={estimate.reasons} isPending={isPending} error={error} onAsk={askAi} />
+    <AiAnswerCard
+      task="estimate"
+      title={t(estimate.reasons.length > 0 || isPending ? 'estimate.aiComment' : 'estimate.deviceEstimate')}
+      answer={estimate.reasons.length > 0 ? { points: estimate.reasons } : undefined}
+      idleMessage={t('counter.notesDisclosure')}
+      pendingMessage={t('estimate.aiPending')}
+      isPending={isPending}
+      error={error}
+      onAsk={askAi}
+    />
   );
 
   useEffect(() => {

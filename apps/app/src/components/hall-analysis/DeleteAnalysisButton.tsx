@@ -14,7 +14,7 @@ export function DeleteAnalysisButton({ hallDay }: DeleteAnalysisButtonProps): Re
 
   function deleteAnalysis(): void {
     navigation.goBack();
-    deleteHallAnalyses(hallDay);
+    void deleteHallAnalyses(hallDay);
   }
 
   return (

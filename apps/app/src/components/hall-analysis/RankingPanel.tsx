@@ -1,11 +1,12 @@
 import type { HallStatistics } from '@rokuscope/shared';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
 import type { HallSummary } from '@/hooks/hall-analysis/use-hall-summary';
 import type { FindingActions } from './FindingsCard';
 import { HallOverview } from './HallOverview';
-import { HallSummaryCard } from './HallSummaryCard';
 import { RankingHeading } from './RankingHeading';
 import { getScoreScale, RankingRow } from './RankingRow';
 
@@ -17,6 +18,7 @@ type RankingPanelProps = {
 };
 
 export function RankingPanel({ statistics, summary, actions, footer }: RankingPanelProps): ReactElement {
+  const { t } = useTranslation();
   const fullScale = getScoreScale(statistics.ranking);
   return (
     <FlashList
@@ -34,7 +36,16 @@ export function RankingPanel({ statistics, summary, actions, footer }: RankingPa
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-1">
           <HallOverview statistics={statistics} actions={actions} />
-          <HallSummaryCard summary={summary} />
+          <AiAnswerCard
+            task="hall_analysis"
+            title={t('hallAnalysis.aiSummary')}
+            answer={summary.text === null ? undefined : { summary: summary.text }}
+            idleMessage={t('hallAnalysis.aiDisclosure')}
+            pendingMessage={t('hallAnalysis.aiPending')}
+            isPending={summary.isPending}
+            error={summary.error}
+            onAsk={summary.requestSummary}
+          />
           <RankingHeading hasScores={statistics.diffs.isUsable} />
         </View>
       }

@@ -10,10 +10,10 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ModelField } from '@/components/models/ModelField';
 import { BottomSheet, Button, Chip, NumberField, type NumberFormValues } from '@/components/ui';
 import { parseNumberFields } from '@/utils/parse-number-fields';
 import { showToast } from '@/utils/toast';
-import { ModelNameField } from '@/components/models/ModelNameField';
 
 function createFormValues(previousRow: HallRow | undefined): NumberFormValues {
   return { unit: previousRow ? String(previousRow.unit + 1) : '', games: '', diff: '', big: '', reg: '' };
@@ -64,7 +64,14 @@ export function RowFormSheet({ previousRow, onAdd, onClose }: RowFormSheetProps)
       hasUnsavedInput={isDirty}
       footer={<Button icon="add" label={t('hallAnalysis.add')} onPress={handleSubmit(addRow)} />}
     >
-      <ModelNameField label={t('hallAnalysis.modelName')} value={modelName} onChange={setModelName} />
+      <ModelField
+        label={t('hallAnalysis.modelName')}
+        modelName={modelName}
+        kinds={['slot']}
+        allowsUnlisted
+        onSelect={(selection) => setModelName(selection.modelName)}
+        onClear={() => setModelName('')}
+      />
       <View className="flex-row gap-2">
         <NumberField
           control={control}

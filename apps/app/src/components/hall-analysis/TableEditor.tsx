@@ -3,13 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ModelField } from '@/components/models/ModelField';
 import { Card, ChipTabs, FormScrollView } from '@/components/ui';
 import type { HallTableInput } from '@/hooks/hall-analysis/use-hall-table-input';
 import { formatNumber } from '@/utils/format-number';
 import type { SkippedLine } from '@/utils/hall-analysis/table/read-lines';
 import { isRejectedRow } from '@/utils/hall-analysis/table/warnings';
 import { ColumnMappingCard } from './ColumnMappingCard';
-import { ModelNameField } from '@/components/models/ModelNameField';
 import { PreviewRow } from './PreviewRow';
 import { RowFormSheet } from './RowFormSheet';
 import { SkippedLineRow } from './SkippedLineRow';
@@ -56,10 +56,13 @@ export function TableEditor({ input, header }: TableEditorProps): ReactElement {
         <TableWarnings warnings={warnings} />
         {needsModelName && (
           <Card>
-            <ModelNameField
+            <ModelField
               label={t('hallAnalysis.defaultModel')}
-              value={input.modelName}
-              onChange={input.changeModelName}
+              modelName={input.modelName}
+              kinds={['slot']}
+              allowsUnlisted
+              onSelect={({ modelName }) => input.changeModelName(modelName)}
+              onClear={() => input.changeModelName('')}
             />
           </Card>
         )}

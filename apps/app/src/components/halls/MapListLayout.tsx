@@ -1,75 +1,58 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import Panel from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { IsInSheetContext, SheetBackground } from '@/components/ui';
 
-const MAP_HEIGHT_FRACTION = 0.42;
 /** Leaves the search bar visible above the expanded list. */
-const EXPANDED_OFFSET = 64;
-const MIN_DRAG_DISTANCE = 8;
+const TOP_INSET = 64;
+const SNAP_POINTS = ['57%', '100%'];
+const DRAG_THRESHOLDS = [-8, 8] satisfies [number, number];
 
 type MapListLayoutProps = { map: ReactNode; header: ReactNode; children: ReactNode };
 
-/** A map above a list. The list covers the map when its header is dragged up, and while the keyboard is open. */
+/** A map above a list. The list covers the map when it is dragged up, and while the keyboard is open. */
 export function MapListLayout({ map, header, children }: MapListLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const [isExpandedByUser, setIsExpandedByUser] = useState(false);
-  const isExpanded = useKeyboardState((keyboard) => keyboard.isVisible) || isExpandedByUser;
-  const restingOffset = isExpanded ? EXPANDED_OFFSET : mapHeight;
-  const offset = useSharedValue(restingOffset);
-  const panelStyle = useAnimatedStyle(() => ({ marginTop: offset.get() }));
-  const dragStartY = useRef(0);
-
-  useEffect(() => offset.set(withTiming(restingOffset)), [offset, restingOffset]);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isExpanded = isKeyboardVisible || isExpandedByUser;
 
   function setExpanded(shouldExpand: boolean): void {
+    if (shouldExpand === isExpanded) return;
     Keyboard.dismiss();
     setIsExpandedByUser(shouldExpand);
-    offset.set(withTiming(shouldExpand ? EXPANDED_OFFSET : mapHeight));
-  }
-
-  /** Returns false, which leaves a tap to the header's buttons. */
-  function recordDragStart(event: GestureResponderEvent): boolean {
-    dragStartY.current = event.nativeEvent.pageY;
-    return false;
-  }
-
-  function getDragDistance(event: GestureResponderEvent): number {
-    return event.nativeEvent.pageY - dragStartY.current;
   }
 
   return (
     <>
-      <View className="absolute inset-x-0 top-0" style={{ height: mapHeight }}>
-        {map}
-      </View>
-      <Animated.View style={[{ flex: 1 }, panelStyle]}>
-        <View className="flex-1 rounded-t-2xl border-t border-border bg-surface">
-          <View
-            onStartShouldSetResponderCapture={recordDragStart}
-            onMoveShouldSetResponderCapture={(event) => Math.abs(getDragDistance(event)) > MIN_DRAG_DISTANCE}
-            onResponderMove={(event) =>
-              offset.set(clamp(restingOffset + getDragDistance(event), EXPANDED_OFFSET, mapHeight))
-            }
-            onResponderRelease={(event) => setExpanded(getDragDistance(event) < 0)}
-            onResponderTerminationRequest={() => false}
-            onResponderTerminate={() => setExpanded(isExpanded)}
-          >
-            <Pressable
-              role="button"
-              aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
-              onPress={() => setExpanded(!isExpanded)}
-              className="z-10 -my-3 h-11 w-14 items-center justify-center self-center active:opacity-60"
-            >
-              <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
-            </Pressable>
-            {header}
-          </View>
-          {children}
-        </View>
-      </Animated.View>
+      <View className="h-1/2">{map}</View>
+      <Panel
+        index={isExpanded ? 1 : 0}
+        snapPoints={SNAP_POINTS}
+        topInset={TOP_INSET}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        activeOffsetY={DRAG_THRESHOLDS}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={SheetBackground}
+        onChange={(index) => setExpanded(index === 1)}
+      >
+        <Pressable
+          role="button"
+          aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
+          onPress={() => setExpanded(!isExpanded)}
+          className="z-10 -mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
+        >
+          <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
+        </Pressable>
+        {header}
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </Panel>
     </>
   );
 }

@@ -18,11 +18,6 @@ export function ModelFilterChip({ model, onChange }: ModelFilterChipProps): Reac
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectModel(modelId: string | null): void {
-    setIsOpen(false);
-    onChange(modelId ?? undefined);
-  }
-
   return (
     <View className="absolute left-4 top-14 max-w-[70%]">
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-surface" />
@@ -34,8 +29,8 @@ export function ModelFilterChip({ model, onChange }: ModelFilterChipProps): Reac
       />
       {isOpen && (
         <ModelPickerSheet
-          hasSelection={model !== undefined}
-          onSelect={selectModel}
+          onClear={model && (() => onChange(undefined))}
+          onSelect={({ modelId }) => onChange(modelId ?? undefined)}
           onClose={() => setIsOpen(false)}
         />
       )}

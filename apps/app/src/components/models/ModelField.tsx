@@ -1,38 +1,48 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectRow } from '@/components/ui';
+import { SelectRow, Text } from '@/components/ui';
+import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { useModel } from '@/hooks/models/use-models';
 import { getModelName } from '@/i18n/catalog-labels';
-import { ModelPickerSheet } from './ModelPickerSheet';
+import { ModelPickerSheet, type ModelPickerSheetProps } from './ModelPickerSheet';
 
-type ModelFieldProps = { value: string | null; onChange: (modelId: string | null) => void };
+type ModelFieldProps = Omit<ModelPickerSheetProps, 'onClose'> & {
+  modelId?: string | null;
+  /** Identifies the model in place of `modelId`. It may name a machine outside the catalogue. */
+  modelName?: string;
+  label?: string;
+  error?: string;
+};
 
-/** An optional choice of one catalogued model. */
-export function ModelField({ value, onChange }: ModelFieldProps): ReactElement {
+/** Shows the chosen model and opens the picker. */
+export function ModelField({
+  modelId,
+  modelName,
+  label,
+  error,
+  onClear,
+  ...props
+}: ModelFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const model = useModel(value);
+  const model = useModels().find(({ id, name }) => id === modelId || name === modelName);
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectModelId(modelId: string | null): void {
-    setIsOpen(false);
-    onChange(modelId);
-  }
+  const name = model ? getModelName(model, language) : modelName;
 
   return (
     <>
       <SelectRow
-        label={t('models.field')}
-        value={model ? getModelName(model, language) : t('models.noSelection')}
+        label={label ?? t('models.field')}
+        value={name || t('models.noSelection')}
         onPress={() => setIsOpen(true)}
       />
+      {error !== undefined && (
+        <Text role="alert" variant="caption" color="error">
+          {error}
+        </Text>
+      )}
       {isOpen && (
-        <ModelPickerSheet
-          hasSelection={value !== null}
-          onSelect={selectModelId}
-          onClose={() => setIsOpen(false)}
-        />
+        <ModelPickerSheet {...props} onClear={name ? onClear : undefined} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -1,21 +1,34 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ModelRow } from '@/components/models/ModelRow';
-import { EmptyState, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
+import { EmptyState, List, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
-import { useRecentMachines } from '@/hooks/play-sessions/use-recent-machines';
+import { useRecentMachines } from '@/hooks/play-sessions/use-play-sessions';
 import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
-import type { MachineSelection } from '@/utils/play-sessions/play-session';
+import type { MachineKind, MachineSelection } from '@/utils/play-sessions/play-session';
+import { ModelRow } from './ModelRow';
 
-type MachinePickerProps = { onSelect: (selection: MachineSelection) => void };
+const MACHINE_KINDS: MachineKind[] = ['slot', 'pachinko'];
 
-export function MachinePicker({ onSelect }: MachinePickerProps): ReactElement {
+export type ModelPickerProps = {
+  onSelect: (selection: MachineSelection) => void;
+  /** Default: slots and pachinko machines. */
+  kinds?: MachineKind[];
+  /** Also offers the typed name, for a machine outside the catalogue. */
+  allowsUnlisted?: boolean;
+};
+
+export function ModelPicker({
+  onSelect,
+  kinds = MACHINE_KINDS,
+  allowsUnlisted = false,
+}: ModelPickerProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const models = useModels();
-  const recentMachines = useRecentMachines();
+  const models = useModels().filter(({ kind }) => kinds.includes(kind));
+  const recentMachines = useRecentMachines().filter(
+    ({ modelId, machineKind }) => kinds.includes(machineKind) && (allowsUnlisted || modelId !== null),
+  );
   const query = text.trim();
 
   function renderOption({
@@ -44,7 +57,7 @@ export function MachinePicker({ onSelect }: MachinePickerProps): ReactElement {
     );
   }
 
-  const unlistedOptions = (['slot', 'pachinko'] as const).map((machineKind) => (
+  const unlistedOptions = kinds.map((machineKind) => (
     <ListRow
       key={machineKind}
       icon="create-outline"
@@ -67,22 +80,22 @@ export function MachinePicker({ onSelect }: MachinePickerProps): ReactElement {
         placeholder={t('playSessions.searchModels')}
         className="mx-4 mb-1"
       />
-      <FlashList
+      <List
         data={listMachineOptions(models, recentMachines, query)}
         renderItem={renderOption}
         keyExtractor={({ selection }) =>
           selection.modelId ?? `${selection.machineKind}:${selection.modelName}`
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="search"
             title={t('playSessions.noModelTitle')}
-            message={t('playSessions.noModelBody')}
+            message={t(allowsUnlisted ? 'playSessions.noModelBody' : 'models.noMatchBody')}
           />
         }
-        ListFooterComponent={<View className="p-4">{query === '' ? unlistedHint : unlistedOptions}</View>}
+        ListFooterComponent={
+          <View className="p-4">{allowsUnlisted && (query === '' ? unlistedHint : unlistedOptions)}</View>
+        }
       />
     </>
   );

@@ -2,23 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
-import type { ConflictStatus } from '@/utils/play-sessions/conflict-status';
+import type { SessionConflict } from '@/hooks/play-sessions/use-play-sessions';
 
-type ConflictLabelProps = { status: ConflictStatus };
+type ConflictLabelProps = { conflict: SessionConflict };
 
-export function ConflictLabel({ status }: ConflictLabelProps): ReactElement {
+export function ConflictLabel({ conflict: { cause } }: ConflictLabelProps): ReactElement {
   const { t } = useTranslation();
-  const isCounted = status === 'origin';
-  const color = isCounted ? 'info' : 'warning';
   return (
     <View className="shrink flex-row items-center gap-2">
-      <Icon name={isCounted ? 'copy-outline' : 'alert-circle'} size={19} color={color} />
+      <Icon name="alert-circle" size={19} color="warning" />
       <View className="shrink">
-        <Text variant="labelSmall" color={color}>
-          {t(`syncConflicts.${status}Label`)}
+        <Text variant="labelSmall" color="warning">
+          {t(`syncConflicts.${cause}Label`)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t(isCounted ? 'syncConflicts.counted' : 'syncConflicts.notCounted')}
+          {t(cause === 'copy' ? 'syncConflicts.notCounted' : 'syncConflicts.counted')}
         </Text>
       </View>
     </View>

@@ -1,55 +1,47 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, ConfirmSheet, Text } from '@/components/ui';
+import { BACK_AFTER_SAVE_ACTION, BottomSheet, Button, ConfirmSheet, Text } from '@/components/ui';
+import type { SessionConflict } from '@/hooks/play-sessions/use-play-sessions';
 import { deletePlaySession } from '@/stores/play-sessions/play-sessions';
-import { keepOnlyVersion, keepVersion } from '@/stores/play-sessions/session-conflicts';
+import {
+  keepBothVersions,
+  keepOtherVersion,
+  keepThisVersion,
+} from '@/stores/play-sessions/session-conflicts';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { VersionCard } from './VersionCard';
 
-type ConflictSheetProps = {
-  session: PlaySession;
-  /** Undefined when `session` is the copy of a deleted session. */
-  otherVersion: PlaySession | undefined;
-  onClose: () => void;
-};
+type ConflictSheetProps = { session: PlaySession; conflict: SessionConflict; onClose: () => void };
 
-export function ConflictSheet({ session, otherVersion, onClose }: ConflictSheetProps): ReactElement {
+export function ConflictSheet({
+  session,
+  conflict: { cause, otherVersion },
+  onClose,
+}: ConflictSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [discardedId, setDiscardedId] = useState<string>();
+  const [discardedVersion, setDiscardedVersion] = useState<'This' | 'Other'>();
 
-  function keepAllVersions(): void {
+  function applyChoice(keepVersion: (session: PlaySession) => void): void {
     onClose();
-    keepVersion(session.id);
-    if (otherVersion) keepVersion(otherVersion.id);
+    keepVersion(session);
   }
 
-  function discardThisVersion(): void {
-    onClose();
-    if (otherVersion) {
-      navigation.dispatch(StackActions.replace('PlaySession', { sessionId: otherVersion.id }));
-      keepOnlyVersion(otherVersion, session.id);
-    } else {
-      navigation.goBack();
-      deletePlaySession(session.id);
-    }
+  function deleteSession(): void {
+    navigation.dispatch(BACK_AFTER_SAVE_ACTION);
+    deletePlaySession(session.id);
   }
 
-  function discardOtherVersion(): void {
-    onClose();
-    if (otherVersion) keepOnlyVersion(session, otherVersion.id);
-  }
-
-  const isDiscardingThis = discardedId === session.id;
-  if (isDiscardingThis || (otherVersion && discardedId === otherVersion.id)) {
+  if (discardedVersion) {
+    const discardThisVersion = otherVersion ? keepOtherVersion : deleteSession;
     return (
       <ConfirmSheet
-        title={t(isDiscardingThis ? 'syncConflicts.deleteThisTitle' : 'syncConflicts.deleteOtherTitle')}
-        message={t('playSessions.deleteBody')}
+        title={t(`syncConflicts.delete${discardedVersion}Title`)}
+        message={t(otherVersion ? 'syncConflicts.deleteVersionBody' : 'playSessions.deleteBody')}
         confirmLabel={t('common.delete')}
-        onConfirm={isDiscardingThis ? discardThisVersion : discardOtherVersion}
-        onClose={() => setDiscardedId(undefined)}
+        onConfirm={() => applyChoice(discardedVersion === 'This' ? discardThisVersion : keepThisVersion)}
+        onClose={() => setDiscardedVersion(undefined)}
       />
     );
   }
@@ -57,18 +49,18 @@ export function ConflictSheet({ session, otherVersion, onClose }: ConflictSheetP
   if (!otherVersion) {
     const footer = (
       <>
-        <Button label={t('syncConflicts.keepOrphan')} onPress={keepAllVersions} />
+        <Button label={t('syncConflicts.keepSession')} onPress={() => applyChoice(keepThisVersion)} />
         <Button
           variant="danger"
           label={t('playSessions.delete')}
-          onPress={() => setDiscardedId(session.id)}
+          onPress={() => setDiscardedVersion('This')}
         />
       </>
     );
     return (
-      <BottomSheet title={t('syncConflicts.orphanTitle')} onClose={onClose} footer={footer}>
+      <BottomSheet title={t('syncConflicts.keepTitle')} onClose={onClose} footer={footer}>
         <Text variant="bodySmall" color="textSecondary">
-          {t('syncConflicts.orphanBody')}
+          {t(cause === 'copy' ? 'syncConflicts.body' : 'syncConflicts.deletionBody')}
         </Text>
         <VersionCard title={t('syncConflicts.thisVersion')} session={session} />
       </BottomSheet>
@@ -79,7 +71,13 @@ export function ConflictSheet({ session, otherVersion, onClose }: ConflictSheetP
     <BottomSheet
       title={t('syncConflicts.title')}
       onClose={onClose}
-      footer={<Button variant="secondary" label={t('syncConflicts.keepBoth')} onPress={keepAllVersions} />}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('syncConflicts.keepBoth')}
+          onPress={() => applyChoice(keepBothVersions)}
+        />
+      }
     >
       <Text variant="bodySmall" color="textSecondary">
         {t('syncConflicts.body')}
@@ -89,7 +87,7 @@ export function ConflictSheet({ session, otherVersion, onClose }: ConflictSheetP
           variant="secondary"
           size="small"
           label={t('syncConflicts.keepThis')}
-          onPress={() => setDiscardedId(otherVersion.id)}
+          onPress={() => setDiscardedVersion('Other')}
         />
       </VersionCard>
       <VersionCard title={t('syncConflicts.otherVersion')} session={otherVersion} otherVersion={session}>
@@ -97,7 +95,7 @@ export function ConflictSheet({ session, otherVersion, onClose }: ConflictSheetP
           variant="secondary"
           size="small"
           label={t('syncConflicts.keepOther')}
-          onPress={() => setDiscardedId(session.id)}
+          onPress={() => setDiscardedVersion('This')}
         />
       </VersionCard>
     </BottomSheet>

@@ -3,7 +3,7 @@ import { MAX_GAMES, parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, NumberField, type NumberFormValues } from '@/components/ui';
+import { KeypadSheet, Button, KeypadField, type NumberFormValues } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
 import { endPlaySession, updatePlaySession } from '@/stores/play-sessions/play-sessions';
@@ -67,7 +67,9 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
   }
 
   return (
-    <BottomSheet
+    <KeypadSheet
+      form={form}
+      initialField={{ name: endsSession ? 'payout' : 'investment' }}
       title={t('playSessions.money')}
       onClose={onClose}
       hasUnsavedInput={isDirty}
@@ -89,24 +91,24 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
         </>
       }
     >
-      <NumberField
+      <KeypadField
         {...amountProps}
         name="investment"
         label={t('playSessions.cashInvestment')}
         accessory={renderAddButton('investment', CASH_STEP_YEN)}
       />
-      <NumberField
+      <KeypadField
         {...amountProps}
         name="investmentMedals"
         label={t(`playSessions.${session.machineKind}Banked`)}
         accessory={renderAddButton('investmentMedals', Math.round(session.lendingRate))}
       />
-      <NumberField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
+      <KeypadField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
       <BalancePreview session={session} control={form.control} />
       {endsSession && (
-        <NumberField {...amountProps} name="games" label={gamesLabel} min={session.games} max={MAX_GAMES} />
+        <KeypadField {...amountProps} name="games" label={gamesLabel} min={session.games} max={MAX_GAMES} />
       )}
       <RateFields form={form} machineKind={session.machineKind} />
-    </BottomSheet>
+    </KeypadSheet>
   );
 }

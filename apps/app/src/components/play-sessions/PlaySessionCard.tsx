@@ -5,41 +5,34 @@ import { View } from 'react-native';
 import { EstimateBasis } from '@/components/estimates/EstimateBasis';
 import { SettingStrip } from '@/components/estimates/SettingStrip';
 import { VerdictTag } from '@/components/estimates/VerdictTag';
-import { Card, Text } from '@/components/ui';
+import { BalanceText, Card, Text } from '@/components/ui';
+import { useSessionEstimates } from '@/hooks/estimates/use-estimates';
+import { useSessionConflict } from '@/hooks/play-sessions/use-play-sessions';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
-import type { Estimate } from '@/stores/estimates/estimates';
 import { formatDateTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/join-details';
-import type { ConflictStatus } from '@/utils/play-sessions/conflict-status';
 import { formatTotals } from '@/utils/play-sessions/format-totals';
-import { isConflictCopy, type PlaySession } from '@/utils/play-sessions/play-session';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import {
   createSessionSnapshot,
   estimateIfValid,
   isSameSnapshot,
 } from '@/utils/play-sessions/session-snapshot';
-import { BalanceText } from '@/components/ui/BalanceText';
 import { ConflictLabel } from './ConflictLabel';
 
 type PlaySessionCardProps = {
   session: PlaySession;
-  latestEstimate?: Estimate;
-  conflictStatus?: ConflictStatus;
   onPress: () => void;
   onLongPress?: () => void;
 };
 
-export function PlaySessionCard({
-  session,
-  latestEstimate,
-  conflictStatus,
-  onPress,
-  onLongPress,
-}: PlaySessionCardProps): ReactElement {
+export function PlaySessionCard({ session, onPress, onLongPress }: PlaySessionCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, slotModel, counters } = useMachine(session);
+  const latestEstimate = useSessionEstimates(session.id)?.[0];
+  const conflict = useSessionConflict(session);
   const snapshot = createSessionSnapshot(session);
   const deviceEstimate = slotModel && estimateIfValid(slotModel, snapshot);
   // The AI's adjustment holds only until the counts change.
@@ -49,14 +42,14 @@ export function PlaySessionCard({
 
   return (
     <Card
-      tone={isConflictCopy(session) ? 'warning' : statusTone}
+      tone={conflict ? 'warning' : statusTone}
       onPress={onPress}
       onLongPress={onLongPress}
       className="gap-2.5 p-4"
     >
-      {conflictStatus && (
+      {conflict && (
         <View className="border-b border-border pb-2.5">
-          <ConflictLabel status={conflictStatus} />
+          <ConflictLabel conflict={conflict} />
         </View>
       )}
       <View className="flex-row items-start gap-2">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ModelPicker } from '@/components/models/ModelPicker';
 import { BACK_AFTER_SAVE_ACTION, OptionSheet } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
@@ -15,7 +16,6 @@ import {
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
 import { isStartChangeAmbiguous, shiftStartCounts } from '@/utils/play-sessions/start-counts';
-import { MachinePicker } from './MachinePicker';
 import { PlaySessionForm } from './PlaySessionForm';
 
 const TOTALS_CHOICES = ['keepTotals', 'shiftTotals'] as const;
@@ -70,7 +70,7 @@ export function PlaySessionEditor({ session: storedSession }: PlaySessionEditorP
         isHidden={isChangingMachine}
         onChangeMachine={() => setIsChangingMachine(true)}
       />
-      {isChangingMachine && <MachinePicker onSelect={selectMachine} />}
+      {isChangingMachine && <ModelPicker allowsUnlisted onSelect={selectMachine} />}
       {ambiguousSetup && (
         <OptionSheet
           title={t('playSessions.totalsQuestion')}

@@ -9,8 +9,9 @@ import {
   Button,
   Card,
   DiscardInputGuard,
+  KeypadField,
+  KeypadFieldGroup,
   Notice,
-  NumberField,
   ScreenFooter,
   ScreenScrollView,
   Text,
@@ -135,29 +136,33 @@ export function PlaySessionForm({
                 onChange={hallSetup.changeTendency}
               />
             )}
-            <NumberField
-              control={form.control}
-              name="unit"
-              label={t('playSessions.unit')}
-              max={MAX_UNIT_NUMBER}
-              isOptional
-            />
+            <KeypadFieldGroup form={form} title={t('playSessions.unit')}>
+              <KeypadField
+                control={form.control}
+                name="unit"
+                label={t('playSessions.unit')}
+                max={MAX_UNIT_NUMBER}
+                isOptional
+              />
+            </KeypadFieldGroup>
           </Card>
           <Card className="gap-2 p-4">
             <Text variant="label">{t('playSessions.startCounts')}</Text>
-            <View className="flex-row items-end gap-2">
-              {startCountFields.map((field) => (
-                <NumberField
-                  key={field.name}
-                  control={form.control}
-                  {...field}
-                  max={MAX_GAMES}
-                  placeholder="0"
-                  isOptional
-                  className={field.name === 'games' ? 'flex-[1.7]' : 'flex-1'}
-                />
-              ))}
-            </View>
+            <KeypadFieldGroup form={form} title={t('playSessions.startCounts')}>
+              <View className="flex-row gap-2">
+                {startCountFields.map((field) => (
+                  <KeypadField
+                    key={field.name}
+                    control={form.control}
+                    {...field}
+                    max={MAX_GAMES}
+                    placeholder="0"
+                    isOptional
+                    className={field.name === 'games' ? 'flex-[1.7]' : 'flex-1'}
+                  />
+                ))}
+              </View>
+            </KeypadFieldGroup>
             {slotModel && (
               <Text variant="caption" color="textTertiary">
                 {t('playSessions.startCountsHint')}
@@ -166,7 +171,9 @@ export function PlaySessionForm({
           </Card>
           <Card className="gap-2 p-4">
             <Text variant="label">{t('playSessions.rates')}</Text>
-            <RateFields form={form} machineKind={initialSetup.machineKind} />
+            <KeypadFieldGroup form={form} title={t('playSessions.rates')}>
+              <RateFields form={form} machineKind={initialSetup.machineKind} />
+            </KeypadFieldGroup>
           </Card>
         </ScreenScrollView>
         <ScreenFooter>

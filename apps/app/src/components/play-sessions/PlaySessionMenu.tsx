@@ -11,9 +11,8 @@ import {
   resumePlaySession,
   updatePlaySession,
 } from '@/stores/play-sessions/play-sessions';
-import { getSessionDate } from '@/utils/balance/period';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { moveToDate } from '@/utils/play-sessions/session-times';
+import { getSessionDate, moveToDate } from '@/utils/play-sessions/session-times';
 import { createSessionReport } from '@/utils/posts/session-report';
 import { MoneySheet } from './MoneySheet';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, NumberField, type NumberFormValues } from '@/components/ui';
+import { Chip, KeypadField, type NumberFormValues } from '@/components/ui';
 import type { MachineKind } from '@/utils/play-sessions/play-session';
 
 const MAX_RATE = 10_000;
@@ -39,7 +39,7 @@ export function RateFields({ form: { control, setValue }, machineKind }: RateFie
 
   return (
     <>
-      <NumberField
+      <KeypadField
         control={control}
         name="lendingRate"
         label={t(`playSessions.${machineKind}LendingRate`)}
@@ -48,7 +48,7 @@ export function RateFields({ form: { control, setValue }, machineKind }: RateFie
         isDecimal
         accessory={renderPresets('lendingRate')}
       />
-      <NumberField
+      <KeypadField
         control={control}
         name="exchangeRate"
         label={t(`playSessions.${machineKind}ExchangeRate`)}

@@ -2,7 +2,7 @@ import { calculateBalance } from '@rokuscope/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text } from '@/components/ui';
+import { BalanceText, Card, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
@@ -10,8 +10,7 @@ import { formatDateTime } from '@/utils/format-date';
 import { formatNumber } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import { formatTotals } from '@/utils/play-sessions/format-totals';
-import { isConflictCopy, type PlaySession } from '@/utils/play-sessions/play-session';
-import { BalanceText } from '@/components/ui/BalanceText';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 type VersionCardProps = {
   title: string;
@@ -37,7 +36,7 @@ export function VersionCard({ title, session, otherVersion, children }: VersionC
   );
 
   return (
-    <Card tone={isConflictCopy(session) ? 'warning' : 'info'} className="gap-2 p-3">
+    <Card tone="info" className="gap-2 p-3">
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label">{title}</Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextVariant } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import { formatSignedYen } from '@/utils/format-number';
+import { Text, type TextVariant } from './Text';
 
 type BalanceTextProps = { yen: number; variant?: TextVariant };
 

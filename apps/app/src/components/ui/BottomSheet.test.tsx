@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { i18n } from '@/i18n/i18n';
 import { BottomSheet } from './BottomSheet';
+import { SheetProvider } from './SheetProvider';
 
 jest.useFakeTimers();
 
@@ -17,6 +18,7 @@ function renderSheet(hasUnsavedInput) {
     >
       <Text>Content</Text>
     </BottomSheet>,
+    { wrapper: SheetProvider },
   );
   return onClose;
 }

@@ -1,6 +1,8 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { use, useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, type FocusEvent, type HostInstance, type ScrollViewProps } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { IsInSheetContext } from './SheetProvider';
 
 /** Leaves room for a field's error message. */
 const FIELD_MARGIN = 32;
@@ -18,10 +20,11 @@ function scrollToField(scrollView: ScrollView, { field, viewport }: Focus): void
 }
 
 /**
- * Scrolls the focused field into view after a KeyboardAvoidingView above it has shrunk the viewport.
+ * Scrolls the focused field into view after its screen or sheet has shrunk the viewport.
  * KeyboardAwareScrollView would add the keyboard's height a second time.
  */
-export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactElement {
+export function FormScrollView({ ref, children, ...props }: FormScrollViewProps): ReactElement {
+  const isInSheet = use(IsInSheetContext);
   const scrollViewRef = useRef<ScrollView>(null);
   const focusRef = useRef<Focus>(undefined);
   useImperativeHandle(ref, () => scrollViewRef.current as ScrollView, []);
@@ -34,8 +37,6 @@ export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactEle
   }, []);
 
   function recordFocus(event: FocusEvent): void {
-    // A sheet's events also bubble to the scroll view of the screen that renders it.
-    event.stopPropagation();
     focusRef.current = { field: event.target, viewport: event.currentTarget };
   }
 
@@ -43,13 +44,16 @@ export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactEle
     focusRef.current = undefined;
   }
 
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      onFocus={recordFocus}
-      onBlur={clearFocus}
-      {...props}
-    />
+  const scrollProps = {
+    ref: scrollViewRef,
+    keyboardShouldPersistTaps: 'handled' as const,
+    onFocus: recordFocus,
+    onBlur: clearFocus,
+    ...props,
+  };
+  return isInSheet ? (
+    <BottomSheetScrollView {...scrollProps}>{children}</BottomSheetScrollView>
+  ) : (
+    <ScrollView {...scrollProps}>{children}</ScrollView>
   );
 }

@@ -1,15 +1,13 @@
 import { clsx } from 'clsx';
-import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { TEXT_INPUT_DEFAULTS } from './TextField';
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from './TextInput';
 
-type MessageInputProps = TextInputProps & { hasError?: boolean; ref?: Ref<TextInput> };
+type MessageInputProps = TextInputProps & { hasError?: boolean };
 
 /** The growing input beside a send button. Its accessible name defaults to `placeholder`. */
 export function MessageInput({ hasError = false, ...props }: MessageInputProps): ReactElement {
   return (
     <TextInput
-      {...TEXT_INPUT_DEFAULTS}
       multiline
       aria-label={props.placeholder}
       className={clsx(

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +6,7 @@ import { COLORS } from '@/constants/theme';
 import type { PagedListState } from '@/hooks/use-paged-list';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
+import { List } from './List';
 import { RefreshControl } from './RefreshControl';
 
 type PagedListProps<Item> = {
@@ -49,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <List
       ref={ref}
       data={list.items ?? []}
       keyExtractor={({ id }) => id}
@@ -60,9 +61,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl refreshing={list.isRefreshing} onRefresh={list.refreshList} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomPadding }}
     />
   );

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { TEXT_INPUT_DEFAULTS } from './TextField';
+import { TextInput } from './TextInput';
 
 const MAX_QUERY_LENGTH = 60;
 
@@ -28,7 +28,6 @@ export function SearchField({
     <View className={clsx('flex-row items-center rounded-control bg-surfaceRaised pl-3', className)}>
       <Icon name="search" size={18} color="textTertiary" />
       <TextInput
-        {...TEXT_INPUT_DEFAULTS}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

@@ -1,16 +1,8 @@
 import { clsx } from 'clsx';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { COLORS } from '@/constants/theme';
-import { useAutoFocus } from '@/hooks/use-auto-focus';
-import { MAX_FONT_SCALE, Text } from './Text';
-
-export const TEXT_INPUT_DEFAULTS: TextInputProps = {
-  placeholderTextColor: COLORS.textTertiary,
-  selectionColor: COLORS.primary,
-  keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
-};
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -18,7 +10,6 @@ export type TextFieldProps = TextInputProps & {
   isFigure?: boolean;
   /** Controls shown beside the input. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 };
 
 export function TextField({
@@ -27,12 +18,8 @@ export function TextField({
   isFigure = false,
   accessory,
   className,
-  ref,
   ...props
 }: TextFieldProps): ReactElement {
-  const inputRef = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
-  useAutoFocus(inputRef, props);
   return (
     <View className={clsx('gap-1.5', className)}>
       <Text variant="bodySmall" color="textSecondary">
@@ -40,8 +27,6 @@ export function TextField({
       </Text>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <TextInput
-          {...TEXT_INPUT_DEFAULTS}
-          ref={inputRef}
           aria-label={label}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={clsx(

@@ -1,9 +1,8 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { createStore, useStore } from 'zustand';
-import { moveUnreadToast, type ToastType } from '@/utils/toast';
+import type { ToastType } from '@/utils/toast';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -42,25 +41,7 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast, info: renderToast };
 
-const hostIdsStore = createStore<string[]>(() => []);
-
-/**
- * The app and each sheet mount a host, and only the newest renders a Toast: of several, the library uses whichever
- * rendered last, which can be the one behind a sheet.
- */
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const hostId = useId();
-  const isTopmost = useStore(hostIdsStore, (hostIds) => hostIds.at(-1) === hostId);
-
-  useEffect(() => {
-    hostIdsStore.setState((hostIds) => [...hostIds, hostId], true);
-    return () => hostIdsStore.setState((hostIds) => hostIds.filter((id) => id !== hostId), true);
-  }, [hostId]);
-
-  useEffect(() => {
-    if (isTopmost) moveUnreadToast();
-  }, [isTopmost]);
-
-  return isTopmost ? <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} /> : null;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
 }

@@ -7,16 +7,16 @@ import {
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import { updateProfile, type ProfileUpdate } from '@/api/generated/client';
 import { POSTS_KEY } from '@/api/post-cache';
-import type { TextFieldProps } from '@/components/ui';
 import { updateAccountUser } from '@/stores/account/account-lifecycle';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 const LENGTH_RANGE = { min: DISPLAY_NAME_MIN_LENGTH, max: DISPLAY_NAME_MAX_LENGTH };
 
 type DisplayNameForm = {
-  fieldProps: TextFieldProps;
+  fieldProps: TextInputProps & { label: string; error?: string };
   submitForm: () => void;
   isDirty: boolean;
   isSaving: boolean;

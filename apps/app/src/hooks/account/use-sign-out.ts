@@ -24,7 +24,7 @@ export function useSignOut(): SignOut {
   const showError = useErrorToast();
   const [unsyncedCount, setUnsyncedCount] = useState(0);
 
-  const upload = useMutation({ mutationFn: () => requestSync('upload') });
+  const upload = useMutation({ mutationFn: () => requestSync('upload').then(countPendingChanges) });
   const signOut = useMutation({
     mutationFn: async () => {
       const headers = { Authorization: `Bearer ${getAuthToken()}` };
@@ -39,8 +39,7 @@ export function useSignOut(): SignOut {
   // A callback passed to mutate is skipped after unmounting, so closing the sheet cancels the sign-out.
   function uploadAndSignOut(): void {
     upload.mutate(undefined, {
-      onSuccess: () => {
-        const pendingCount = countPendingChanges();
+      onSuccess: (pendingCount) => {
         setUnsyncedCount(pendingCount);
         if (pendingCount === 0) signOut.mutate();
       },

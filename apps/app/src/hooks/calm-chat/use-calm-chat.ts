@@ -10,12 +10,15 @@ import {
   type CalmMessage,
 } from '@/stores/calm-chat/calm-messages';
 import { useLanguage } from '@/hooks/use-language';
-import { useRecords } from '@/hooks/use-records';
+import { useNewestRecords } from '@/hooks/use-records';
 
 const MUTATION_KEY = ['calm-reply'];
+const MONTHS_PER_STEP = 3;
 
 export type CalmChat = {
   messages: CalmMessage[];
+  isLoading: boolean;
+  loadEarlierMessages: () => void;
   isPending: boolean;
   error: Error | null;
   sendMessage: (text: string) => void;
@@ -25,7 +28,7 @@ export type CalmChat = {
 /** A message is stored before it is sent, and its reply is stored even when the screen has closed by then. */
 export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   const language = useLanguage();
-  const messages = sortCalmMessages(useRecords(calmMessageCollection));
+  const { records, loadMore } = useNewestRecords(calmMessageCollection, MONTHS_PER_STEP);
   const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   const { mutate, error } = useMutation({
     mutationKey: MUTATION_KEY,
@@ -39,7 +42,9 @@ export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   }
 
   return {
-    messages,
+    messages: sortCalmMessages(records ?? []),
+    isLoading: !records,
+    loadEarlierMessages: loadMore,
     isPending,
     error,
     sendMessage: (text) => requestReply(addCalmMessage(text, language)),

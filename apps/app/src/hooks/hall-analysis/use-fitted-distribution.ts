@@ -12,7 +12,7 @@ import { useModels } from '@/hooks/models/use-models';
 const MAX_DAY_COUNT = 60;
 
 function* readRecentDays(analyses: HallAnalysis[]): Generator<HallRow[]> {
-  for (const { table } of analyses.slice(0, MAX_DAY_COUNT)) {
+  for (const { table } of analyses) {
     yield unpackRows(table);
   }
 }
@@ -23,10 +23,6 @@ export function useFittedDistribution(
   model: SlotModel | undefined,
 ): FittedDistribution | null {
   const models = useModels();
-  const analyses = useHallAnalyses();
-  if (hallId === null || !model || !isJuggler(model)) return null;
-  return fitSettingDistribution(
-    readRecentDays(analyses.filter((analysis) => analysis.hallId === hallId)),
-    models,
-  );
+  const analyses = useHallAnalyses(model && isJuggler(model) ? hallId : null, MAX_DAY_COUNT);
+  return analyses?.length ? fitSettingDistribution(readRecentDays(analyses), models) : null;
 }

@@ -1,5 +1,5 @@
+import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { favoriteHallCollection, recentHallCollection } from '@/stores/halls/halls';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { removeDuplicateHalls, type HallReference } from '@/utils/halls/hall-reference';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { useRecords } from '@/hooks/use-records';
@@ -8,7 +8,7 @@ import { useRecords } from '@/hooks/use-records';
 export function useRecentHalls(): HallReference[] {
   const pickedHalls = useRecords(recentHallCollection);
   const favoriteHalls = useRecords(favoriteHallCollection);
-  const playedHalls = useRecords(playSessionCollection).flatMap(({ hallId, hallName, startedAt }) =>
+  const playedHalls = (useRecentSessions() ?? []).flatMap(({ hallId, hallName, startedAt }) =>
     hallId && hallName ? { id: hallId, name: hallName, usedAt: startedAt } : [],
   );
   const recentHalls = sortNewestFirst([...pickedHalls, ...playedHalls], (hall) => hall.usedAt);

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { deviceCollection, getDevice, type Device } from '@/stores/settings/device';
+import { deviceValue, getDevice, type Device } from '@/stores/settings/device';
 
 export function useDevice(): Device {
-  return useSyncExternalStore(deviceCollection.subscribe, getDevice);
+  return useSyncExternalStore(deviceValue.subscribe, getDevice);
 }

@@ -242,4 +242,13 @@ export const common = {
     ko: '이 화면을 나가면 입력한 내용이 사라집니다.',
     es: 'Si sales de esta pantalla, se perderá lo que escribiste.',
   },
+  deleteDigit: {
+    ja: '1桁消す',
+    en: 'Delete a digit',
+    'zh-Hans': '删除一位',
+    'zh-Hant': '刪除一位',
+    ko: '한 자리 지우기',
+    es: 'Borrar un dígito',
+  },
+  confirmNumber: { ja: '決定', en: 'OK', 'zh-Hans': '确定', 'zh-Hant': '確定', ko: '확인', es: 'Aceptar' },
 } satisfies MessageCatalog;

@@ -4,24 +4,25 @@ import { View } from 'react-native';
 import { PeriodPicker } from '@/components/balance/PeriodPicker';
 import { PeriodResults } from '@/components/balance/PeriodResults';
 import { LossLimitSetting } from '@/components/calm-chat/LossLimitSetting';
-import { EmptyState, Screen, ScreenHeader } from '@/components/ui';
-import { useRecords } from '@/hooks/use-records';
+import { CardListSkeleton, EmptyState, Screen, ScreenHeader } from '@/components/ui';
+import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import type { Grouping } from '@/utils/balance/groups';
-import { filterByPeriod, getMonthPeriod } from '@/utils/balance/period';
+import { getMonthPeriod } from '@/utils/balance/period';
 
 export function BalanceScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useTokyoDate();
   const [period, setPeriod] = useState(getMonthPeriod(today));
   const [grouping, setGrouping] = useState<Grouping>('month');
-  const sessions = filterByPeriod(useRecords(playSessionCollection), period);
+  const sessions = usePeriodSessions(period);
   return (
     <Screen>
       <ScreenHeader title={t('balance.title')} />
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
-      {sessions.length === 0 ? (
+      {!sessions ? (
+        <CardListSkeleton />
+      ) : sessions.length === 0 ? (
         <EmptyState icon="calendar" title={t('balance.emptyTitle')} message={t('balance.emptyBody')} />
       ) : (
         <PeriodResults

@@ -7,7 +7,7 @@ import { LinkedSessionCard } from '@/components/calm-chat/LinkedSessionCard';
 import { MessageComposer } from '@/components/calm-chat/MessageComposer';
 import { MessageList } from '@/components/calm-chat/MessageList';
 import { QuickPrompts } from '@/components/calm-chat/QuickPrompts';
-import { Screen } from '@/components/ui';
+import { CardListSkeleton, Screen } from '@/components/ui';
 import { useCalmChat } from '@/hooks/calm-chat/use-calm-chat';
 import { useRecord } from '@/hooks/use-records';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
@@ -23,7 +23,7 @@ export function CalmChatScreen({
     <Screen>
       <CalmChatHeader hasMessages={hasMessages} />
       {session && <LinkedSessionCard session={session} />}
-      {hasMessages ? <MessageList chat={chat} /> : <CalmChatIntro />}
+      {hasMessages ? <MessageList chat={chat} /> : chat.isLoading ? <CardListSkeleton /> : <CalmChatIntro />}
       <QuickPrompts isPending={chat.isPending} onSend={chat.sendMessage} />
       <MessageComposer isPending={chat.isPending} onSend={chat.sendMessage} />
     </Screen>

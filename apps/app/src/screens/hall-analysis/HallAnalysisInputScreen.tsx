@@ -15,13 +15,12 @@ import {
   ScreenHeader,
   Text,
 } from '@/components/ui';
-import { useHallAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
+import { useIsDaySaved } from '@/hooks/hall-analysis/use-hall-analyses';
 import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { useHallTableInput } from '@/hooks/hall-analysis/use-hall-table-input';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTokyoDate } from '@/hooks/use-tokyo-date';
 import { saveHallAnalysis } from '@/stores/hall-analysis/hall-analyses';
-import { isSameHallDay } from '@/utils/hall-analysis/hall-analysis';
 import { findExceededLimit } from '@/utils/hall-analysis/table/warnings';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 
@@ -36,9 +35,7 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
   const [hall, setHall] = useState(getHallReference(route.params ?? {}));
   const [date, setDate] = useState(useTokyoDate());
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isReplacement = useHallAnalyses().some(
-    (analysis) => hall && isSameHallDay(analysis, { hallId: hall.id, date }),
-  );
+  const isReplacement = useIsDaySaved(hall && { hallId: hall.id, date });
   const { rows } = input.table;
 
   function findInputError(): string | undefined {

@@ -3,21 +3,24 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HallAnalysisCard } from '@/components/hall-analysis/HallAnalysisCard';
-import { Button, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
-import { useHallAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
+import { Button, CardListSkeleton, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
+import { useHallAnalysisList } from '@/hooks/hall-analysis/use-hall-analyses';
 
 export function HallAnalysisListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const analyses = useHallAnalyses();
+  const { records: analyses, loadMore } = useHallAnalysisList();
   return (
     <Screen hasGlow>
       <ScreenHeader title={t('hallAnalysis.title')} />
-      {analyses.length === 0 ? (
+      {!analyses ? (
+        <CardListSkeleton />
+      ) : analyses.length === 0 ? (
         <EmptyState icon="grid" title={t('hallAnalysis.emptyTitle')} message={t('hallAnalysis.emptyBody')} />
       ) : (
         <FlashList
           data={analyses}
+          onEndReached={loadMore}
           renderItem={({ item }) => (
             <HallAnalysisCard
               analysis={item}

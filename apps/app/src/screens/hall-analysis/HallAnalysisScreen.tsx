@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { HallAnalysisResult } from '@/components/hall-analysis/HallAnalysisResult';
 import { MissingRecord } from '@/components/app/MissingRecord';
-import { useRecord } from '@/hooks/use-records';
+import { useIsLoaded, useRecord } from '@/hooks/use-records';
 import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 
 type HallAnalysisScreenProps = StaticScreenProps<{ analysisId: string; shouldAskAi?: boolean }>;
@@ -10,6 +10,7 @@ type HallAnalysisScreenProps = StaticScreenProps<{ analysisId: string; shouldAsk
 export function HallAnalysisScreen({ route }: HallAnalysisScreenProps): ReactElement {
   const { analysisId, shouldAskAi = false } = route.params;
   const analysis = useRecord(hallAnalysisCollection, analysisId);
-  if (!analysis) return <MissingRecord />;
+  const isLoaded = useIsLoaded(hallAnalysisCollection, { ids: [analysisId] });
+  if (!analysis) return <MissingRecord isLoading={!isLoaded} />;
   return <HallAnalysisResult analysis={analysis} shouldAskAi={shouldAskAi && analysis.summary === null} />;
 }

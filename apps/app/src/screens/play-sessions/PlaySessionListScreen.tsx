@@ -8,14 +8,22 @@ import { CalmChatButton } from '@/components/calm-chat/CalmChatButton';
 import { MonthSummaryCard } from '@/components/balance/MonthSummaryCard';
 import { PlaySessionCard } from '@/components/play-sessions/PlaySessionCard';
 import { PlaySessionMenu } from '@/components/play-sessions/PlaySessionMenu';
-import { Button, EmptyState, IconButton, Screen, SectionTitle, TabHeader } from '@/components/ui';
-import { usePlaySessionList, type PlaySessionListItem } from '@/hooks/play-sessions/use-play-session-list';
+import {
+  Button,
+  CardListSkeleton,
+  EmptyState,
+  IconButton,
+  Screen,
+  SectionTitle,
+  TabHeader,
+} from '@/components/ui';
+import { usePlaySessionList } from '@/hooks/play-sessions/use-play-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 export function PlaySessionListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = usePlaySessionList();
+  const { records: sessions, loadMore } = usePlaySessionList();
   const [menuSession, setMenuSession] = useState<PlaySession>();
   const [editedSession, setEditedSession] = useState<PlaySession>();
   const isFocused = useIsFocused();
@@ -25,18 +33,13 @@ export function PlaySessionListScreen(): ReactElement {
     setMenuSession(undefined);
   }
 
-  function renderItem({
-    item: { session, latestEstimate, conflictStatus, isFirstOfStatus },
-  }: {
-    item: PlaySessionListItem;
-  }): ReactElement {
+  function renderItem({ item: session, index }: { item: PlaySession; index: number }): ReactElement {
+    const isFirstOfStatus = sessions?.[index - 1]?.status !== session.status;
     return (
       <View className="gap-2 pt-3">
         {isFirstOfStatus && <SectionTitle title={t(`playSessions.${session.status}`)} />}
         <PlaySessionCard
           session={session}
-          latestEstimate={latestEstimate}
-          conflictStatus={conflictStatus}
           onPress={() => navigation.navigate('PlaySession', { sessionId: session.id })}
           onLongPress={() => setMenuSession(session)}
         />
@@ -63,7 +66,9 @@ export function PlaySessionListScreen(): ReactElement {
   return (
     <Screen hasGlow>
       <TabHeader title={t('playSessions.title')} actions={headerActions} />
-      {items.length === 0 ? (
+      {!sessions ? (
+        <CardListSkeleton />
+      ) : sessions.length === 0 ? (
         <EmptyState
           icon="stats-chart"
           tone="primary"
@@ -72,9 +77,10 @@ export function PlaySessionListScreen(): ReactElement {
         />
       ) : (
         <FlashList
-          data={items}
+          data={sessions}
+          onEndReached={loadMore}
           renderItem={renderItem}
-          keyExtractor={({ session }) => session.id}
+          keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={MonthSummaryCard}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 88 }}

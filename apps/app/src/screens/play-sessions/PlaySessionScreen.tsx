@@ -9,15 +9,12 @@ import { ConflictBanner } from '@/components/play-sessions/ConflictBanner';
 import { MissingRecord } from '@/components/app/MissingRecord';
 import { OversizedNotesProvider } from '@/components/play-sessions/OversizedNotesProvider';
 import { Screen } from '@/components/ui';
-import { useConflictRedirect } from '@/hooks/play-sessions/use-conflict-redirect';
-import { useRecord } from '@/hooks/use-records';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { usePlaySession } from '@/hooks/play-sessions/use-play-sessions';
 
 export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: string }>): ReactElement {
   const isFocused = useIsFocused();
-  const session = useRecord(playSessionCollection, route.params.sessionId);
-  useConflictRedirect();
-  if (!session) return <MissingRecord />;
+  const { session, isLoading } = usePlaySession(route.params.sessionId);
+  if (!session) return <MissingRecord isLoading={isLoading} />;
 
   return (
     <Screen>

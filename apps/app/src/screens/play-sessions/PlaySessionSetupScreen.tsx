@@ -1,17 +1,15 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MachinePicker } from '@/components/play-sessions/MachinePicker';
+import { ModelPicker } from '@/components/models/ModelPicker';
 import { PlaySessionForm } from '@/components/play-sessions/PlaySessionForm';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/models/use-models';
+import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useRecord } from '@/hooks/use-records';
+import { useTokyoDate } from '@/hooks/use-tokyo-date';
 import { getHallTerms } from '@/stores/play-sessions/hall-terms';
-import {
-  findLatestSessionOfToday,
-  playSessionCollection,
-  startPlaySession,
-} from '@/stores/play-sessions/play-sessions';
+import { playSessionCollection, startPlaySession } from '@/stores/play-sessions/play-sessions';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 import {
@@ -20,6 +18,7 @@ import {
   type MachineSelection,
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
+import { getSessionDate } from '@/utils/play-sessions/session-times';
 
 type SetupParams = { modelId?: string; hallId?: string; hallName?: string; previousSessionId?: string };
 
@@ -44,10 +43,10 @@ export function PlaySessionSetupScreen({
   const [machine, setMachine] = useState(initialModel && createMachineSelection(initialModel));
   const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
   const [isChangingMachine, setIsChangingMachine] = useState(false);
-  const [hall] = useState(
-    () =>
-      getHallReference(params ?? {}) ?? getHallReference(previousSession ?? findLatestSessionOfToday() ?? {}),
-  );
+  const today = useTokyoDate();
+  const recentSessions = useRecentSessions();
+  const latestOfToday = recentSessions?.find((session) => getSessionDate(session) === today);
+  const hall = getHallReference(params ?? {}) ?? getHallReference(previousSession ?? latestOfToday ?? {});
 
   function selectMachine(selection: MachineSelection): void {
     setMachine(selection);
@@ -62,7 +61,7 @@ export function PlaySessionSetupScreen({
   return (
     <Screen>
       <ScreenHeader title={t('playSessions.newSession')} />
-      {machine && (
+      {machine && recentSessions && (
         <PlaySessionForm
           key={machine.machineKind}
           initialSetup={createInitialSetup(machine, hall)}
@@ -73,7 +72,7 @@ export function PlaySessionSetupScreen({
           onChangeMachine={() => setIsChangingMachine(true)}
         />
       )}
-      {(!machine || isChangingMachine) && <MachinePicker onSelect={selectMachine} />}
+      {(!machine || isChangingMachine) && <ModelPicker allowsUnlisted onSelect={selectMachine} />}
     </Screen>
   );
 }

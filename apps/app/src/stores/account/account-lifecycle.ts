@@ -1,31 +1,18 @@
-import { z } from 'zod';
 import type { SecureStorageAdapter } from '@/adapters/secure-storage';
-import { UserRole, type User } from '@/api/generated/client';
+import type { User } from '@/api/generated/client';
 import { queryClient } from '@/api/query-client';
 import { persistOptions } from '@/api/query-persistence';
 import { accountStore, getAccountUser, type Account } from '@/api/current-account';
-import { moveGuestRecords, removeOwnerRecords } from '@/storage/owner-partitions';
-import { deleteOwnerFiles, loadCollections, RecordCollection } from '@/storage/record-collection';
+import { flushWrites } from '@/storage/storage-writer';
+import { moveGuestData, openDeviceStores, openOwnerStores, removeOwnerData } from '@/stores/registry';
+import { userValue } from './stored-user';
 
 const TOKEN_KEY = 'auth-token';
 
-/** Holds the signed-in user, if any, so that the app starts signed in while offline. */
-const userCollection = new RecordCollection<User>({
-  name: 'account',
-  scope: 'device',
-  schema: z.object({
-    id: z.string(),
-    email: z.string(),
-    displayName: z.string(),
-    role: z.enum(UserRole),
-    banned: z.boolean(),
-    createdAt: z.string(),
-  }),
-});
-
 async function activateAccount(account: Account): Promise<void> {
-  await moveGuestRecords(account.user.id);
-  await loadCollections(account.user.id, 'owner');
+  await flushWrites();
+  await openOwnerStores(account.user.id);
+  await moveGuestData();
   accountStore.setState(account);
 }
 
@@ -38,10 +25,10 @@ export async function clearQueryCache(): Promise<void> {
 /** Loads device storage for the stored account, or for the guest. */
 export async function restoreAccount(secureStorage: SecureStorageAdapter): Promise<void> {
   accountStore.setState({ user: null, token: null });
-  await loadCollections(null, 'device');
-  const [user] = userCollection.getAll();
+  await openDeviceStores();
+  const user = userValue.get();
   // The iOS keychain outlives an uninstallation, so a token without a stored user is ignored.
-  if (!user) return loadCollections(null, 'owner');
+  if (!user) return openOwnerStores(null);
 
   // An unreadable keychain must not prevent the launch; the user signs in again.
   const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
@@ -51,7 +38,7 @@ export async function restoreAccount(secureStorage: SecureStorageAdapter): Promi
 /** The guest's records become the account's. */
 export async function switchToAccount(secureStorage: SecureStorageAdapter, account: Account): Promise<void> {
   await secureStorage.setItem(TOKEN_KEY, account.token);
-  await userCollection.save(account.user);
+  await userValue.set(account.user);
   await activateAccount(account);
   // A guest's cache is public data. Keeping it until the refetch keeps the interrupted screen mounted.
   void queryClient.invalidateQueries();
@@ -61,8 +48,8 @@ export async function switchToAccount(secureStorage: SecureStorageAdapter, accou
 export async function switchToGuest(secureStorage: SecureStorageAdapter): Promise<void> {
   accountStore.setState({ user: null, token: null });
   await clearQueryCache();
-  await loadCollections(null, 'owner');
-  await Promise.all(userCollection.getAll().map(({ id }) => userCollection.remove(id)));
+  await openOwnerStores(null);
+  await userValue.set(undefined);
   await secureStorage.removeItem(TOKEN_KEY);
 }
 
@@ -72,8 +59,7 @@ export async function removeAccount(secureStorage: SecureStorageAdapter): Promis
   if (!user) return;
   // Clearing the token first stops a running sync from writing to the partition.
   accountStore.setState({ user: null, token: null });
-  deleteOwnerFiles();
-  await removeOwnerRecords(user.id);
+  await removeOwnerData(user.id);
   await switchToGuest(secureStorage);
 }
 
@@ -81,5 +67,5 @@ export async function removeAccount(secureStorage: SecureStorageAdapter): Promis
 export function updateAccountUser(user: User): void {
   if (getAccountUser()?.id !== user.id) return;
   accountStore.setState({ user });
-  void userCollection.save(user);
+  void userValue.set(user);
 }

@@ -1,9 +1,9 @@
+import { sumValues } from '@rokuscope/shared';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { getAccountUser, subscribeToAccount } from '@/api/current-account';
-import { flushWrites } from '@/storage/storage-writer';
 import { importGuestSessions } from '@/stores/play-sessions/play-session-sync';
-import { collectionSyncs } from '@/sync/sync-registry';
+import { COLLECTION_SYNCS } from '@/stores/registry';
 
 /** Edits are collected for this long before they are uploaded. */
 export const UPLOAD_DELAY_MS = 10_000;
@@ -29,27 +29,25 @@ export const syncStatusStore = createStore(() => INITIAL_STATUS);
 let abortController = new AbortController();
 let lastRun = Promise.resolve();
 
-export function countPendingChanges(): number {
-  return collectionSyncs.reduce((count, collectionSync) => count + collectionSync.getPendingIds().length, 0);
+export async function countPendingChanges(): Promise<number> {
+  return sumValues(
+    await Promise.all(COLLECTION_SYNCS.map((collectionSync) => collectionSync.countPendingChanges())),
+  );
 }
 
 async function syncCollections(mode: SyncMode, signal: AbortSignal): Promise<void> {
-  // Uploading an edit that is only in memory would make the stored record look like a newer edit after a restart.
-  await flushWrites();
   const user = getAccountUser();
   if (!user || signal.aborted) return;
 
   if (!user.banned) await importGuestSessions(user.id, signal);
-  for (const collectionSync of collectionSyncs) {
-    const ids = user.banned ? [] : collectionSync.getPendingIds();
+  for (const collectionSync of COLLECTION_SYNCS) {
+    const ids = user.banned ? [] : await collectionSync.listUploadIds();
     if (mode === 'full' || ids.length > 0) await collectionSync.exchangeChanges(ids, signal);
   }
 }
 
 async function runSync(mode: SyncMode, signal: AbortSignal): Promise<void> {
-  if (!getAccountUser()) return;
-  for (const collectionSync of collectionSyncs) await collectionSync.cacheHashes();
-  if (signal.aborted) return;
+  if (!getAccountUser() || signal.aborted) return;
 
   let outcome: Partial<SyncStatus> = {};
   if (onlineManager.isOnline()) {
@@ -59,8 +57,8 @@ async function runSync(mode: SyncMode, signal: AbortSignal): Promise<void> {
       (error: unknown) => ({ error }),
     );
   }
-  if (!signal.aborted)
-    syncStatusStore.setState({ ...outcome, isSyncing: false, pendingCount: countPendingChanges() });
+  const pendingCount = await countPendingChanges().catch(() => syncStatusStore.getState().pendingCount);
+  if (!signal.aborted) syncStatusStore.setState({ ...outcome, isSyncing: false, pendingCount });
 }
 
 /** Queues a run after the current one. Never rejects: a failure is reported in syncStatusStore. */
@@ -76,7 +74,7 @@ function restartSync(): void {
   lastRun = Promise.resolve();
   syncStatusStore.setState(INITIAL_STATUS);
   if (!getAccountUser()) return;
-  for (const collectionSync of collectionSyncs) collectionSync.restoreMissingRecords();
+  for (const collectionSync of COLLECTION_SYNCS) collectionSync.allowDownloadRestart();
   void requestSync();
 }
 
@@ -97,7 +95,7 @@ export function startSyncScheduler(): () => void {
     subscribeToAccount(restartSync),
     onlineManager.subscribe(() => void requestSync()),
     focusManager.subscribe((isFocused) => void requestSync(isFocused ? 'full' : 'upload')),
-    ...collectionSyncs.map((collectionSync) => collectionSync.subscribe(scheduleUpload)),
+    ...COLLECTION_SYNCS.map(({ collection }) => collection.subscribe(scheduleUpload)),
   ];
   restartSync();
 

@@ -2,6 +2,7 @@ import { LANGUAGES, MAX_CALM_HISTORY_COUNT, type Language } from '@rokuscope/sha
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { CalmReply, CalmRequest } from '@/api/generated/client';
+import { StoredValue } from '@/storage/stored-value';
 import { shouldOfferSupport } from '@/utils/calm-chat/should-offer-support';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { RecordCollection } from '@/storage/record-collection';
@@ -23,19 +24,18 @@ export const calmMessageCollection = new RecordCollection({
   name: 'calm-messages',
   scope: 'owner',
   schema: calmMessageSchema,
+  getGroups: ({ at }) => [at.slice(0, 7)],
 });
 
-export const CALM_DRAFT_ID = 'draft';
-
-/** Holds at most one record: the text that is typed but not yet sent. */
-export const calmDraftCollection = new RecordCollection({
+/** The text that is typed but not yet sent. */
+export const calmDraftValue = new StoredValue({
   name: 'calm-draft',
   scope: 'owner',
-  schema: z.object({ id: z.string(), text: z.string() }),
+  schema: z.object({ text: z.string() }),
 });
 
 export function saveCalmDraft(text: string): void {
-  void calmDraftCollection.save({ id: CALM_DRAFT_ID, text });
+  void calmDraftValue.set({ text });
 }
 
 export function addCalmMessage(text: string, lang: Language): CalmMessage {
@@ -62,8 +62,9 @@ export function saveCalmReply({ messageId, text, needsSupport }: CalmReply): voi
   });
 }
 
-export function clearCalmMessages(): void {
-  for (const { id } of calmMessageCollection.getAll()) void calmMessageCollection.remove(id);
+export async function clearCalmMessages(): Promise<void> {
+  await calmMessageCollection.load('all');
+  for (const { id } of calmMessageCollection.listLoaded()) void calmMessageCollection.remove(id);
 }
 
 /** Returns a copy, oldest first. */
@@ -72,7 +73,7 @@ export function sortCalmMessages(messages: CalmMessage[]): CalmMessage[] {
 }
 
 export function getCalmHistory(excludedMessageId: string): CalmRequest['history'] {
-  return sortCalmMessages(calmMessageCollection.getAll())
+  return sortCalmMessages(calmMessageCollection.listLoaded())
     .filter(({ id }) => id !== excludedMessageId)
     .flatMap(({ text, replyText }) => [
       { role: 'user' as const, text },

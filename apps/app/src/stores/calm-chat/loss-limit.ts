@@ -1,47 +1,45 @@
 import { getTokyoDate } from '@rokuscope/shared';
 import { z } from 'zod';
-import { getSessionDate } from '@/utils/balance/period';
+import { StoredValue } from '@/storage/stored-value';
 import { calculateDailyLoss } from '@/utils/balance/totals';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
-import { RecordCollection } from '@/storage/record-collection';
-
-export const LOSS_LIMIT_ID = 'daily';
+import { getMonthGroup, playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { getSessionDate } from '@/utils/play-sessions/session-times';
 
 export type BreakOffer = { date: string; lossYen: number; limitYen: number };
 
-/** Holds at most one record. Its scope is the device, so signing in or out does not remove the limit. */
-export const lossLimitCollection = new RecordCollection({
+/** Its scope is the device, so signing in or out does not remove the limit. */
+export const lossLimitValue = new StoredValue({
   name: 'loss-limit',
   scope: 'device',
   schema: z.object({
-    id: z.string(),
     limitYen: z.int().positive(),
     lastDismissal: z.object({ date: z.iso.date(), lossYen: z.int(), at: z.iso.datetime() }).optional(),
   }),
 });
 
 export function setLossLimit(limitYen: number): void {
-  void lossLimitCollection.save({ id: LOSS_LIMIT_ID, limitYen });
+  void lossLimitValue.set({ limitYen });
 }
 
 export function removeLossLimit(): void {
-  void lossLimitCollection.remove(LOSS_LIMIT_ID);
+  void lossLimitValue.set(undefined);
 }
 
 /**
  * Returns an offer when the day of `session` has reached the limit. A dismissed offer returns when the loss grows
- * or a later session starts. It scans every stored session, so it must not run on a counter tap.
+ * or a later session starts. It scans every loaded session, so it must not run on a counter tap.
  */
-export function findBreakOffer(session: PlaySession): BreakOffer | undefined {
-  const limit = lossLimitCollection.get(LOSS_LIMIT_ID);
+export async function findBreakOffer(session: PlaySession): Promise<BreakOffer | undefined> {
+  const limit = lossLimitValue.get();
   const date = getSessionDate(session);
   if (!limit || (session.status === 'ended' && date !== getTokyoDate(new Date()))) return undefined;
 
   const { limitYen, lastDismissal } = limit;
+  await playSessionCollection.load({ groups: [getMonthGroup(date)] });
   // On a conflict copy, the player's current amounts count in place of its origin's.
   const otherSessions = playSessionCollection
-    .getAll()
+    .listLoaded()
     .filter(({ id }) => id !== session.id && id !== session.conflictOriginId);
   const lossYen = calculateDailyLoss([...otherSessions, { ...session, conflictOriginId: undefined }], date);
   const isDismissed =
@@ -51,5 +49,5 @@ export function findBreakOffer(session: PlaySession): BreakOffer | undefined {
 
 export function dismissBreakOffer({ date, lossYen, limitYen }: BreakOffer): void {
   const lastDismissal = { date, lossYen, at: new Date().toISOString() };
-  void lossLimitCollection.save({ id: LOSS_LIMIT_ID, limitYen, lastDismissal });
+  void lossLimitValue.set({ limitYen, lastDismissal });
 }

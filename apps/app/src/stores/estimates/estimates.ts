@@ -1,43 +1,39 @@
-import { estimateSettings, REACH_JUDGEMENTS, VERDICTS, type SlotModel } from '@rokuscope/shared';
+import { estimateSettings, type SlotModel } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
-import { snapshotSchema, type LabelledSnapshot } from '@/utils/play-sessions/play-session';
+import type { Estimate } from '@/api/generated/client';
+import { Estimate as estimateSchema } from '@/api/generated/schemas';
+import type { LabelledSnapshot } from '@/utils/play-sessions/play-session';
 import { isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { RecordCollection } from '@/storage/record-collection';
 
-const estimateSchema = z.object({
-  id: z.string(),
-  sessionId: z.string(),
-  createdAt: z.iso.datetime(),
-  snapshot: snapshotSchema,
-  probs: z.array(z.number()).length(6),
-  verdict: z.enum(VERDICTS),
-  /** The AI's reasons; empty until it has answered. */
-  reasons: z.array(z.string()),
-  isAdjusted: z.boolean(),
-  /** A file name of the files adapter. The file exists only on the device that attached it. */
-  photoUrl: z.string().nullable(),
-  reachJudgement: z.enum(REACH_JUDGEMENTS).nullable(),
-  reachReason: z.string().nullable(),
-});
+export type { Estimate };
 
-export type Estimate = z.infer<typeof estimateSchema>;
+/** A prefix of the id keeps the index small. Two sessions can therefore share a group. */
+export function getEstimateGroup(sessionId: string): string {
+  return sessionId.slice(0, 6);
+}
 
-export const estimateCollection = new RecordCollection({
+export const estimateCollection = new RecordCollection<Estimate>({
   name: 'estimates',
   scope: 'owner',
   schema: estimateSchema,
+  isSynced: true,
+  deviceOnlyFields: { photoUrl: null },
+  getGroups: ({ sessionId }) => [getEstimateGroup(sessionId)],
   getFileNames: ({ photoUrl }) => (photoUrl ? [photoUrl] : []),
 });
 
-/** Returns the stored estimate of a valid `snapshot`, or stores the on-device one. The AI's answer updates it. */
+/**
+ * Returns the loaded estimate of a valid `snapshot`, or stores the on-device one. The AI's answer updates it.
+ * usePlaySession loads a session's estimates.
+ */
 export function getOrCreateEstimate(
   sessionId: string,
   model: SlotModel,
   snapshot: LabelledSnapshot,
 ): Estimate {
   const stored = estimateCollection
-    .getAll()
+    .listLoaded()
     .find((estimate) => estimate.sessionId === sessionId && isSameSnapshot(estimate.snapshot, snapshot));
   if (stored) return stored;
 
@@ -76,8 +72,12 @@ export function attachReelPhoto(
   return id;
 }
 
-export function removeSessionEstimates(sessionId: string): void {
-  for (const estimate of estimateCollection.getAll()) {
-    if (estimate.sessionId === sessionId) void estimateCollection.remove(estimate.id);
-  }
+export async function loadSessionEstimates(sessionIds: string[]): Promise<Estimate[]> {
+  await estimateCollection.load({ groups: sessionIds.map(getEstimateGroup) });
+  const selectedIds = new Set(sessionIds);
+  return estimateCollection.listLoaded().filter(({ sessionId }) => selectedIds.has(sessionId));
+}
+
+export async function removeSessionEstimates(sessionIds: string[]): Promise<void> {
+  for (const { id } of await loadSessionEstimates(sessionIds)) void estimateCollection.remove(id);
 }

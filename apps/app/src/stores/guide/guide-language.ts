@@ -1,18 +1,15 @@
 import { LANGUAGES, type Language } from '@rokuscope/shared';
 import { z } from 'zod';
+import { StoredValue } from '@/storage/stored-value';
 import { getDevice } from '@/stores/settings/device';
-import { RecordCollection } from '@/storage/record-collection';
 
-export const GUIDE_LANGUAGE_ID = 'selected';
-
-/** Holds a record only while the guide's language differs from the app's. */
-export const guideLanguageCollection = new RecordCollection({
+/** Set only while the guide's language differs from the app's. */
+export const guideLanguageValue = new StoredValue({
   name: 'guide-language',
   scope: 'device',
-  schema: z.object({ id: z.string(), language: z.enum(LANGUAGES) }),
+  schema: z.object({ language: z.enum(LANGUAGES) }),
 });
 
 export function setGuideLanguage(language: Language): void {
-  if (language === getDevice().uiLanguage) void guideLanguageCollection.remove(GUIDE_LANGUAGE_ID);
-  else void guideLanguageCollection.save({ id: GUIDE_LANGUAGE_ID, language });
+  void guideLanguageValue.set(language === getDevice().uiLanguage ? undefined : { language });
 }

@@ -25,7 +25,7 @@ export const translationCollection = new RecordCollection({
 
 /** Keeps the newest `length` translations. */
 export function truncateTranslations(length: number): void {
-  const translations = sortNewestFirst(translationCollection.getAll(), ({ createdAt }) => createdAt);
+  const translations = sortNewestFirst(translationCollection.listLoaded(), ({ createdAt }) => createdAt);
   for (const { id } of translations.slice(length)) void translationCollection.remove(id);
 }
 

@@ -1,8 +1,9 @@
 import type { HallRow } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { syncHallAnalyses } from '@/api/generated/client';
+import { HallAnalysis as hallAnalysisSchema } from '@/api/generated/schemas';
+import { CollectionSync } from '@/sync/collection-sync';
 import {
-  hallAnalysisSchema,
   isSameHallDay,
   packRows,
   type HallAnalysis,
@@ -10,18 +11,28 @@ import {
 } from '@/utils/hall-analysis/hall-analysis';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { RecordCollection } from '@/storage/record-collection';
-import { registerSyncedCollection } from '@/sync/sync-registry';
 
-export const hallAnalysisCollection = new RecordCollection({
+/** The groups sort by date, and list the saved days without loading their tables. */
+export function getHallDayGroup({ hallId, date }: HallDay): string {
+  return `${date}/${hallId}`;
+}
+
+export const hallAnalysisCollection = new RecordCollection<HallAnalysis>({
   name: 'hall-analyses',
   scope: 'owner',
   schema: hallAnalysisSchema,
+  isSynced: true,
+  getGroups: (analysis) => [getHallDayGroup(analysis)],
 });
 
-registerSyncedCollection({ collection: hallAnalysisCollection, sendRequest: syncHallAnalyses });
+export const hallAnalysisSync = new CollectionSync({
+  collection: hallAnalysisCollection,
+  sendRequest: syncHallAnalyses,
+});
 
-export function deleteHallAnalyses(hallDay: HallDay, retainedId?: string): void {
-  for (const analysis of hallAnalysisCollection.getAll()) {
+export async function deleteHallAnalyses(hallDay: HallDay, retainedId?: string): Promise<void> {
+  await hallAnalysisCollection.load({ groups: [getHallDayGroup(hallDay)] });
+  for (const analysis of hallAnalysisCollection.listLoaded()) {
     if (isSameHallDay(analysis, hallDay) && analysis.id !== retainedId)
       void hallAnalysisCollection.remove(analysis.id);
   }
@@ -39,7 +50,7 @@ export function saveHallAnalysis(hall: HallReference, date: string, rows: HallRo
     createdAt: new Date().toISOString(),
   };
   void hallAnalysisCollection.save(analysis).then((isStored) => {
-    if (isStored) deleteHallAnalyses(analysis, analysis.id);
+    if (isStored) void deleteHallAnalyses(analysis, analysis.id);
   });
   return analysis;
 }

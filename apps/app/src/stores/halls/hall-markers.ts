@@ -29,7 +29,7 @@ export async function syncMarkerPages(signal: AbortSignal): Promise<string> {
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
 
-  for (const page of markerPageCollection.getAll()) {
+  for (const page of markerPageCollection.listLoaded()) {
     if (page.version !== version) void markerPageCollection.remove(page.id);
   }
   return version;

@@ -4,7 +4,7 @@ import type { Hall } from '@/api/generated/client';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { RecordCollection } from '@/storage/record-collection';
 
-const favoriteHallSchema: z.ZodType<Hall> = z.object({
+const favoriteHallSchema: z.ZodType<Hall, Hall> = z.object({
   id: z.string(),
   name: z.string(),
   prefecture: z.enum(PREFECTURES),

@@ -1,32 +1,33 @@
-import { getTokyoDate } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
-import { getSessionDate } from '@/utils/balance/period';
+import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
 import {
   createPlaySession,
-  isConflictCopy,
-  playSessionSchema,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
-import { getEndTime } from '@/utils/play-sessions/session-times';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
+import { getEndTime, getSessionDate } from '@/utils/play-sessions/session-times';
 import { getAccountUser } from '@/api/current-account';
 import { removeSessionEstimates } from '@/stores/estimates/estimates';
 import { RecordCollection } from '@/storage/record-collection';
 
-export const playSessionCollection = new RecordCollection({
+/** Holds the active sessions. It sorts before every month in listGroups. */
+export const ACTIVE_GROUP = 'active';
+
+/** `date` is YYYY-MM-DD. */
+export function getMonthGroup(date: string): string {
+  return date.slice(0, 7);
+}
+
+export const playSessionCollection = new RecordCollection<PlaySession>({
   name: 'play-sessions',
   scope: 'owner',
   schema: playSessionSchema,
-  isIndexed: isConflictCopy,
+  isSynced: true,
+  getGroups: (session) => [
+    getMonthGroup(getSessionDate(session)),
+    ...(session.status === 'active' ? [ACTIVE_GROUP] : []),
+  ],
 });
-
-playSessionCollection.addRemovalListener(removeSessionEstimates);
-
-export function findLatestSessionOfToday(): PlaySession | undefined {
-  const [latest] = sortNewestFirst(playSessionCollection.getAll(), ({ startedAt }) => startedAt);
-  return latest && getSessionDate(latest) === getTokyoDate(new Date()) ? latest : undefined;
-}
 
 /** The player still holds `carriedMedals`, so they are both spent and paid out, and the balance starts at 0. */
 export function startPlaySession(setup: PlaySessionSetup, carriedMedals = 0): PlaySession {
@@ -54,6 +55,8 @@ export function resumePlaySession(sessionId: string): void {
   updatePlaySession(sessionId, { status: 'active' });
 }
 
+/** A member's estimates are deleted by sync, because an edit on another device can still restore the session. */
 export function deletePlaySession(sessionId: string): void {
   void playSessionCollection.remove(sessionId);
+  if (!getAccountUser()) void removeSessionEstimates([sessionId]);
 }

@@ -1,24 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+import { estimateCollection, loadSessionEstimates } from '@/stores/estimates/estimates';
+import { resolveConflict } from '@/sync/resolve-conflict';
 import { isConflictCopy, type PlaySession } from '@/utils/play-sessions/play-session';
-import { deletePlaySession, playSessionCollection } from './play-sessions';
-import { playSessionSync } from './play-session-sync';
+import { playSessionCollection } from './play-sessions';
 
-/** Returns the origin of a conflict copy, or a copy of an origin. It runs on a counter tap, so it uses the index. */
-export function findOtherVersion(sessionId: string): PlaySession | undefined {
-  const originId = playSessionCollection.get(sessionId)?.conflictOriginId;
-  return originId
-    ? playSessionCollection.get(originId)
-    : playSessionCollection.findIndexed(({ conflictOriginId }) => conflictOriginId === sessionId);
+export function keepThisVersion(session: PlaySession): void {
+  if (isConflictCopy(session)) void playSessionCollection.save({ ...session, conflictOriginId: undefined });
+  void resolveConflict(playSessionCollection, session.id, 'local');
 }
 
-/** Makes a conflict copy an ordinary session. updatedAt stays, so that sync merges this with another device's edit. */
-export function keepVersion(sessionId: string): void {
-  const session = playSessionCollection.get(sessionId);
-  if (session && isConflictCopy(session))
-    void playSessionCollection.save({ ...session, conflictOriginId: undefined });
+export function keepOtherVersion(session: PlaySession): void {
+  void resolveConflict(playSessionCollection, session.id, 'remote');
 }
 
-export function keepOnlyVersion(keptVersion: PlaySession, discardedId: string): void {
-  if (isConflictCopy(keptVersion)) playSessionSync.markReplaced(discardedId, keptVersion.id);
-  deletePlaySession(discardedId);
-  keepVersion(keptVersion.id);
+/** The other version becomes a session of its own, with a copy of each estimate. */
+export async function keepBothVersions({ id }: PlaySession): Promise<void> {
+  const sessionId = playSessionCollection.getEntry(id)?.conflict?.copyId;
+  if (!sessionId) return;
+  await resolveConflict(playSessionCollection, id, 'both');
+  for (const estimate of await loadSessionEstimates([id]))
+    void estimateCollection.save({ ...estimate, id: randomUUID(), sessionId });
 }

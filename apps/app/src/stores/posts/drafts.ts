@@ -1,7 +1,7 @@
 import { POST_TAGS } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { snapshotSchema } from '@/utils/play-sessions/play-session';
+import { LabelledSnapshot as snapshotSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
 
 const probsSchema = z.array(z.number()).length(6);

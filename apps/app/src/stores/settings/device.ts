@@ -2,7 +2,7 @@ import { LANGUAGES } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { getDeviceLanguage } from '@/i18n/languages';
-import { RecordCollection } from '@/storage/record-collection';
+import { StoredValue } from '@/storage/stored-value';
 
 export const START_TABS = ['estimate', 'feed', 'halls', 'guide'] as const;
 
@@ -16,8 +16,7 @@ const deviceSchema = z.object({
 
 export type Device = z.infer<typeof deviceSchema>;
 
-/** Holds at most one record. */
-export const deviceCollection = new RecordCollection({
+export const deviceValue = new StoredValue({
   name: 'preferences',
   scope: 'device',
   schema: deviceSchema,
@@ -32,9 +31,9 @@ const defaultDevice: Device = {
 };
 
 export function getDevice(): Device {
-  return deviceCollection.getAll()[0] ?? defaultDevice;
+  return deviceValue.get() ?? defaultDevice;
 }
 
 export function updateDevice(changes: Partial<Device>): void {
-  void deviceCollection.save({ ...getDevice(), ...changes });
+  void deviceValue.set({ ...getDevice(), ...changes });
 }

@@ -2,8 +2,9 @@ import { USAGE_EVENT_BATCH_SIZE, USAGE_EVENT_STACK_MAX_LENGTH } from '@rokuscope
 import { Platform } from 'react-native';
 import { getErrorMessageKey } from '@/api/api-error';
 import { recordUsageEvents, type UsageEvent } from '@/api/generated/client';
+import { subscribeToRequestErrors } from '@/api/query-client';
 import { APP_VERSION } from '@/constants/brand';
-import { deviceCollection, getDevice } from './device';
+import { deviceValue, getDevice } from './device';
 
 export const FLUSH_DELAY_MS = 30_000;
 
@@ -36,7 +37,7 @@ function trackEvent(event: Omit<UsageEvent, 'occurredAt'>): void {
   else flushTimer ??= setTimeout(flushEvents, FLUSH_DELAY_MS);
 }
 
-deviceCollection.subscribe(() => {
+deviceValue.subscribe(() => {
   if (!getDevice().trackingAllowed) clearQueue();
 });
 
@@ -44,9 +45,7 @@ export function trackScreenView(routeName: string): void {
   trackEvent({ type: 'screen_view', name: routeName });
 }
 
-export function trackRequestError(error: unknown): void {
-  trackEvent({ type: 'request_error', name: getErrorMessageKey(error) });
-}
+subscribeToRequestErrors((error) => trackEvent({ type: 'request_error', name: getErrorMessageKey(error) }));
 
 /** Sends the stack frames without the message, which may quote the user's input. */
 export function trackRenderError({ name, message, stack = '' }: Error): void {

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@rokuscope/shared';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { getSessionDate } from '@/utils/play-sessions/session-times';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
-import { getSessionDate } from './period';
 import { calculateTotals, type BalanceTotals } from './totals';
 
 export type Grouping = 'month' | 'model' | 'hall';

@@ -1,4 +1,4 @@
-import { getTokyoDate, getTokyoDayRange } from '@rokuscope/shared';
+import { getTokyoDayRange } from '@rokuscope/shared';
 import { shiftMonth } from '@/utils/calendar';
 import { isConflictCopy, type PlaySession } from '@/utils/play-sessions/play-session';
 
@@ -6,11 +6,6 @@ export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
 
 /** The month or year in Asia/Tokyo that contains `yearMonth` (YYYY-MM), or all time. */
 export type Period = { unit: (typeof PERIOD_UNITS)[number]; yearMonth: string };
-
-/** A session belongs to the Asia/Tokyo date on which it started. Returns YYYY-MM-DD. */
-export function getSessionDate({ startedAt }: Pick<PlaySession, 'startedAt'>): string {
-  return getTokyoDate(new Date(startedAt));
-}
 
 export function getMonthPeriod(date: string): Period {
   return { unit: 'month', yearMonth: date.slice(0, 7) };

@@ -1,32 +1,8 @@
 import type { HallRow } from '@rokuscope/shared';
-import { z } from 'zod';
-
-const optionalIntegerSchema = z.int().nullable();
-
-/** One array per field, so that MAX_HALL_ROWS rows fit a single device record. */
-const rowColumnsSchema = z.object({
-  modelNames: z.array(z.string()),
-  unit: z.array(z.int()),
-  modelIndex: z.array(z.int()),
-  games: z.array(z.int()),
-  diff: z.array(optionalIntegerSchema),
-  big: z.array(optionalIntegerSchema),
-  reg: z.array(optionalIntegerSchema),
-});
+import type { HallAnalysis } from '@/api/generated/client';
 
 /** The statistics are not stored: analyzeHallRows recomputes them under the current catalogue. */
-export const hallAnalysisSchema = z.object({
-  id: z.string(),
-  hallId: z.string(),
-  hallName: z.string(),
-  date: z.iso.date(),
-  table: rowColumnsSchema,
-  /** The AI's summary; null until it has answered. */
-  summary: z.string().nullable(),
-  createdAt: z.iso.datetime(),
-});
-
-export type HallAnalysis = z.infer<typeof hallAnalysisSchema>;
+export type { HallAnalysis };
 
 type RowColumns = HallAnalysis['table'];
 

@@ -1,6 +1,10 @@
 import { getTokyoDate } from '@rokuscope/shared';
-import { getSessionDate } from '@/utils/balance/period';
 import type { PlaySession } from './play-session';
+
+/** A session belongs to the Asia/Tokyo date on which it started. Returns YYYY-MM-DD. */
+export function getSessionDate({ startedAt }: Pick<PlaySession, 'startedAt'>): string {
+  return getTokyoDate(new Date(startedAt));
+}
 
 /** A session left open overnight or resumed on a later day ends at its last known time on its own day. */
 export function getEndTime({ startedAt, endedAt, updatedAt }: PlaySession, now: Date): string {

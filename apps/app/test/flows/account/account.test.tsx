@@ -5,8 +5,9 @@ import { playSessionCollection, updatePlaySession } from '@/stores/play-sessions
 import { POLL_INTERVAL_MS, UPLOAD_DELAY_MS } from '@/stores/account/sync-scheduler';
 import { createAccountApi, signIn } from '../../account-api';
 import { createApiError, installFakeApi } from '../../fake-api';
+import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
-import { advanceTime, pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { renderApp } from '../../render-app';
 import { AUTH_TOKEN, buildUser } from '../../users';
 
 const USER_ID = buildUser().id;
@@ -46,7 +47,7 @@ describe('sync', () => {
     });
     await signIn();
     expect(api['POST /sessions/import'].mock.lastCall[0].body.sessions).toMatchObject([{ data: session }]);
-    expect(playSessionCollection.getAll()).toEqual([session]);
+    expect(playSessionCollection.listLoaded()).toEqual([session]);
   });
 
   it('uploads several edits in one request', async () => {
@@ -97,7 +98,7 @@ describe('after a 401', () => {
 
   it("is a guest without the account's records", () => {
     expect(screen.getByText('You are a guest')).toBeOnTheScreen();
-    expect(playSessionCollection.getAll()).toEqual([]);
+    expect(playSessionCollection.listLoaded()).toEqual([]);
   });
 
   it('uploads the unsynced records when the same account signs in', async () => {
@@ -107,7 +108,7 @@ describe('after a 401', () => {
   it('neither shows nor uploads them for another account', async () => {
     const sessions = await signInAs(buildUser({ id: 'other-user', displayName: 'Ren' }));
     expect(screen.getByText('Ren')).toBeOnTheScreen();
-    expect([...playSessionCollection.getAll(), ...sessions.getRecords()]).toEqual([]);
+    expect([...playSessionCollection.listLoaded(), ...sessions.getRecords()]).toEqual([]);
   });
 });
 

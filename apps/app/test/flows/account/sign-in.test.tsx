@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createAccountApi, signIn, submitCode, submitEmail } from '../../account-api';
 import { createFakeAdapters } from '../../fake-adapters';
 import { createApiError } from '../../fake-api';
-import { advanceTime, pressButton, renderApp, typeText } from '../../render-app';
+import { advanceTime, pressButton, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 import { AUTH_TOKEN, buildUser } from '../../users';
 
 async function renderMore(options) {
@@ -94,7 +95,7 @@ it('ignores a token that an earlier installation left in the keychain', async ()
 });
 
 it('starts as a guest when the stored user has no token', async () => {
-  await renderApp({ path: 'more', records: { 'device/account': [buildUser()] } });
+  await renderApp({ path: 'more', records: { 'device/account': buildUser() } });
   expect(screen.getByText('You are a guest')).toBeOnTheScreen();
 });
 

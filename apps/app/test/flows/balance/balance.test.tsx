@@ -1,6 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
+import { BalanceScreen } from '@/screens/balance/BalanceScreen';
+import { pressButton } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
-import { pressButton, renderApp } from '../../render-app';
+import { renderApp } from '../../render-app';
+import { renderScreen } from '../../render-screen';
 
 const records = {
   'guest/play-sessions': [
@@ -36,18 +39,18 @@ it('opens the monthly total from the summary card', async () => {
 });
 
 it('shows the previous month', async () => {
-  await renderApp({ path: 'balance', records });
+  await renderScreen(BalanceScreen, { records });
   await pressButton('Previous period');
   expect(getTotal('-¥5,000')).toBeOnTheScreen();
 });
 
 it('does not advance to a future month', async () => {
-  await renderApp({ path: 'balance', records });
+  await renderScreen(BalanceScreen, { records });
   expect(screen.getByLabelText('Next period')).toBeDisabled();
 });
 
 it('shows the empty state for a period without sessions', async () => {
-  await renderApp({ path: 'balance' });
+  await renderScreen(BalanceScreen);
   expect(screen.getByText('No sessions in this period')).toBeOnTheScreen();
 });
 
@@ -62,7 +65,7 @@ it.each([
   ['By machine', /Lycoris Recoil.*\+¥14,800/, /My Juggler V.*-¥1,786/],
   ['By hall', /Hall A.*\+¥14,800/, /No hall set.*-¥1,786/],
 ])('lists the results "%s"', async (tabName, firstText, secondText) => {
-  await renderApp({ path: 'balance', records });
+  await renderScreen(BalanceScreen, { records });
   await pressButton(tabName, 'tab');
   const [firstRow, secondRow] = screen.getAllByTestId('balance-group');
   expect(firstRow).toHaveTextContent(firstText);
@@ -70,13 +73,13 @@ it.each([
 });
 
 it('totals the year', async () => {
-  await renderApp({ path: 'balance', records });
+  await renderScreen(BalanceScreen, { records });
   await pressButton('Year', 'tab');
   expect(getTotal('+¥8,014')).toBeOnTheScreen();
 });
 
 it('opens a month from the year', async () => {
-  await renderApp({ path: 'balance', records });
+  await renderScreen(BalanceScreen, { records });
   await pressButton('Year', 'tab');
   await pressButton(/January 2027/);
   expect(screen.getByLabelText('January 31st, 2027 · -¥5,000')).toBeOnTheScreen();

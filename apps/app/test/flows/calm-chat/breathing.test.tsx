@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp, setOnline } from '../../render-app';
+import { advanceTime, pressButton, setOnline } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 beforeEach(async () => {
   await renderApp({ path: 'calm' });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createApiError } from '../../fake-api';
 import { fakeSocket } from '../../fake-socket';
-import { advanceTime, pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 import { renderSession } from '../../render-session';
 
 const NOTICE_TITLE = 'You don’t have to face this alone';

@@ -1,8 +1,11 @@
 import { LANGUAGES } from '@rokuscope/shared';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { HelpLinesScreen } from '@/screens/calm-chat/HelpLinesScreen';
 import { updateDevice } from '@/stores/settings/device';
-import { advanceTime, pressButton, renderApp } from '../../render-app';
+import { advanceTime, pressButton } from '../../interactions';
+import { renderApp } from '../../render-app';
+import { renderScreen } from '../../render-screen';
 
 it('dials a help line from a chat without messages', async () => {
   await renderApp({ path: 'calm' });
@@ -12,14 +15,14 @@ it('dials a help line from a chat without messages', async () => {
 });
 
 it('shows the number when the device cannot place a call', async () => {
-  await renderApp({ path: 'help-lines' });
+  await renderScreen(HelpLinesScreen);
   Linking.openURL.mockRejectedValueOnce(new Error('No handler for the tel scheme'));
   await pressButton('Call 050-3541-6420');
   expect(screen.getByText(/You can dial 050-3541-6420/)).toBeOnTheScreen();
 });
 
 it.each(LANGUAGES)('lists the three Japanese lines in %s', async (uiLanguage) => {
-  await renderApp({ path: 'help-lines' });
+  await renderScreen(HelpLinesScreen);
   act(() => updateDevice({ uiLanguage }));
   await advanceTime();
   expect(screen.getAllByText(/^(0120-683-705|050-3541-6420|0120-279-338)$/)).toHaveLength(3);

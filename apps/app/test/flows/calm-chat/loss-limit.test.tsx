@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { advanceTime, pressButton, typeNumber } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
-import { advanceTime, pressButton, renderApp, typeText } from '../../render-app';
+import { renderApp } from '../../render-app';
 
 const OFFER_TITLE = 'Daily loss limit reached';
 
@@ -10,7 +11,7 @@ async function renderWithLimit(overrides, earlierSessions = []) {
   await renderApp({
     path: `sessions/${session.id}`,
     records: {
-      'device/loss-limit': [{ id: 'daily', limitYen: 10_000 }],
+      'device/loss-limit': { limitYen: 10_000 },
       'guest/play-sessions': [
         session,
         ...earlierSessions.map((values) => buildPlaySession({ status: 'ended', ...values })),
@@ -22,19 +23,19 @@ async function renderWithLimit(overrides, earlierSessions = []) {
 
 async function enterInvestment(text) {
   fireEvent.press(screen.getByHintText('Money in and out'));
-  await typeText('Cash spent (¥)', text);
+  await typeNumber('Cash spent (¥)', text);
   await pressButton('Save');
 }
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-08T18:00:00+09:00')));
 
-it('saves a limit typed in full-width digits', async () => {
+it('saves a typed limit', async () => {
   await renderApp({
     path: 'balance',
     records: { 'guest/play-sessions': [buildPlaySession({ investment: 3000 })] },
   });
   await pressButton(/Daily loss limit/);
-  await typeText('Limit (¥)', '２０，０００円');
+  await typeNumber('Limit (¥)', '20000');
   await pressButton('Save');
   expect(screen.getByText('Lost today: ¥3,000 of ¥20,000')).toBeOnTheScreen();
 });
@@ -42,13 +43,13 @@ it('saves a limit typed in full-width digits', async () => {
 it('rejects a limit of 0', async () => {
   await renderApp({ path: 'calm' });
   await pressButton(/Daily loss limit/);
-  await typeText('Limit (¥)', '0');
+  await typeNumber('Limit (¥)', '0');
   await pressButton('Save');
   expect(screen.getByText('Enter a value from 100 to 1,000,000')).toBeOnTheScreen();
 });
 
 it('removes the limit', async () => {
-  await renderApp({ path: 'calm', records: { 'device/loss-limit': [{ id: 'daily', limitYen: 10_000 }] } });
+  await renderApp({ path: 'calm', records: { 'device/loss-limit': { limitYen: 10_000 } } });
   await pressButton(/Daily loss limit/);
   await pressButton('Remove limit');
   expect(screen.getByText('Not set')).toBeOnTheScreen();
@@ -119,9 +120,9 @@ describe('a dismissed offer', () => {
 
 it('does not list the stored sessions on a counter tap', async () => {
   await renderWithLimit({ games: 1000, investment: 3000 });
-  const getAll = jest.spyOn(playSessionCollection, 'getAll');
+  const listLoaded = jest.spyOn(playSessionCollection, 'listLoaded');
   fireEvent.press(screen.getByLabelText(/^Grape/));
   await advanceTime();
   expect(screen.getByLabelText(/^Grape 1/)).toBeOnTheScreen();
-  expect(getAll).not.toHaveBeenCalled();
+  expect(listLoaded).not.toHaveBeenCalled();
 });

@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildMission, OWNED_PACK, renderCards } from '../../cards';
 import { createApiError } from '../../fake-api';
-import { ONBOARDED_DEVICE, pressButton, setOnline } from '../../render-app';
+import { pressButton, setOnline } from '../../interactions';
+import { ONBOARDED_DEVICE } from '../../prepare-device';
 
 const DONE_MISSIONS = [buildMission({ count: 3, state: 'done' })];
 
@@ -28,7 +29,7 @@ describe('missions', () => {
   });
 
   it("shows titles in the app's language", async () => {
-    await renderCards({ records: { 'device/preferences': [{ ...ONBOARDED_DEVICE, uiLanguage: 'ja' }] } });
+    await renderCards({ records: { 'device/preferences': { ...ONBOARDED_DEVICE, uiLanguage: 'ja' } } });
     expect(await screen.findByText('3つのホールを訪問')).toBeOnTheScreen();
   });
 

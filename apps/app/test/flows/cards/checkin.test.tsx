@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { buildMission, renderCards } from '../../cards';
 import { createApiError } from '../../fake-api';
-import { pressButton, setOnline } from '../../render-app';
+import { pressButton, setOnline } from '../../interactions';
 
 const HALL = {
   id: 'hall',

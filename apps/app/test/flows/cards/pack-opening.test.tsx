@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { FLIP_DELAY_MS, TEAR_DURATION_MS } from '@/constants/cards';
 import { CARDS, OWNED_PACK, renderCards } from '../../cards';
 import { createApiError } from '../../fake-api';
-import { advanceTime, pressButton } from '../../render-app';
+import { advanceTime, pressButton } from '../../interactions';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 jest.mock('react-native-reanimated', () => ({

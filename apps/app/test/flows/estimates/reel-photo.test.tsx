@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { estimateCollection } from '@/stores/estimates/estimates';
 import { createFakeAdapters } from '../../fake-adapters';
 import { createApiError } from '../../fake-api';
-import { pressButton, setOnline } from '../../render-app';
+import { pressButton, setOnline } from '../../interactions';
 import { renderSession } from '../../render-session';
 
 jest.mock('expo-image-manipulator', () => require('../../fake-image-manipulator'));
@@ -56,10 +56,10 @@ it('says that the photo goes to the AI before sending it', async () => {
 it('leaves the setting probabilities unchanged', async () => {
   await openPhotoTab();
   await pressButton('Ask AI');
-  const [{ id, probs }] = estimateCollection.getAll();
+  const [{ id, probs }] = estimateCollection.listLoaded();
   await pressButton('Back');
   await attachLibraryPhoto();
-  expect(estimateCollection.getAll()).toMatchObject([{ id, probs, reachJudgement: 'yes' }]);
+  expect(estimateCollection.listLoaded()).toMatchObject([{ id, probs, reachJudgement: 'yes' }]);
 });
 
 it('keeps an earlier photo that was taken at the same counts', async () => {
@@ -67,7 +67,7 @@ it('keeps an earlier photo that was taken at the same counts', async () => {
   await attachLibraryPhoto();
   await pressButton('Back');
   await attachLibraryPhoto();
-  expect(new Set(estimateCollection.getAll().map(({ photoUrl }) => photoUrl)).size).toBe(2);
+  expect(new Set(estimateCollection.listLoaded().map(({ photoUrl }) => photoUrl)).size).toBe(2);
 });
 
 it('deletes the stored file with its session', async () => {

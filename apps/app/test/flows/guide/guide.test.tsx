@@ -3,7 +3,8 @@ import { GUIDE_TOPIC_IDS, GUIDE_TOPICS } from '@/constants/guide';
 import { guide } from '@/i18n/messages';
 import { getDevice } from '@/stores/settings/device';
 import { UTTERANCE_DURATION_MS } from '../../adapters/speech.fake';
-import { advanceTime, pressButton, renderApp, setOnline } from '../../render-app';
+import { advanceTime, pressButton, setOnline } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 const TOPIC_DURATION_MS = 5 * UTTERANCE_DURATION_MS;
 

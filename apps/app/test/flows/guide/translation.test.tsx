@@ -3,7 +3,8 @@ import { aiReports } from '@/i18n/messages';
 import { setGuideLanguage } from '@/stores/guide/guide-language';
 import { translationCollection } from '@/stores/guide/translations';
 import { createApiError } from '../../fake-api';
-import { pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { pressButton, setOnline, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 let handleRequest;
 
@@ -83,7 +84,7 @@ it('plays a stored translation in its own language', async () => {
 it('removes the oldest translation beyond 100', async () => {
   await renderTranslation(100);
   await submitText('Hello');
-  expect(translationCollection.getAll()).toHaveLength(100);
+  expect(translationCollection.listLoaded()).toHaveLength(100);
   expect(translationCollection.get('translation-0')).toBeUndefined();
 });
 
@@ -91,5 +92,5 @@ it('clears the history after confirmation', async () => {
   await renderTranslation(2);
   await pressButton('Clear history');
   await pressButton('Delete');
-  expect(translationCollection.getAll()).toEqual([]);
+  expect(translationCollection.listLoaded()).toEqual([]);
 });

@@ -4,7 +4,8 @@ import { getStringAsync } from 'expo-clipboard';
 import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 import { createApiError } from '../../fake-api';
 import { buildHallAnalysis, PATTERNED_ROWS, STRONG_ROWS } from '../../hall-analyses';
-import { pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { pickModel, pressButton, setOnline, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
@@ -49,8 +50,7 @@ describe('input', () => {
   it('names the model of rows that have none', async () => {
     await renderApp({ path: INPUT_PATH });
     await typeText('Machine data', '台番,G数,差枚\n101,5000,-300');
-    await typeText('Model of the unnamed rows', 'マイジャグ5');
-    await pressButton('My Juggler V');
+    await pickModel('Model of the unnamed rows', 'マイジャグ5', 'My Juggler V');
     expect(screen.queryByText('Unknown model')).toBeNull();
     expect(screen.getByText('My Juggler V')).toBeOnTheScreen();
   });
@@ -87,14 +87,14 @@ describe('input', () => {
     await pressButton('Previous month');
     await pressButton(/ 15th, /);
     await analyzeTypedRows();
-    expect(hallAnalysisCollection.getAll()).toMatchObject([{ date: expect.stringMatching(/-15$/) }]);
+    expect(hallAnalysisCollection.listLoaded()).toMatchObject([{ date: expect.stringMatching(/-15$/) }]);
   });
 
   it('replaces the analysis of the same hall and date', async () => {
     const saved = buildHallAnalysis({ date: getTokyoDate(new Date()) });
     await renderApp({ path: INPUT_PATH, records: { 'guest/hall-analyses': [saved] } });
     await analyzeTypedRows();
-    expect(hallAnalysisCollection.getAll()).toMatchObject([{ table: { diff: [2400, -600, 500] } }]);
+    expect(hallAnalysisCollection.listLoaded()).toMatchObject([{ table: { diff: [2400, -600, 500] } }]);
   });
 });
 
@@ -170,7 +170,7 @@ describe('result', () => {
     await renderAnalysis();
     await pressButton('Delete analysis');
     await pressButton('Delete');
-    expect(hallAnalysisCollection.getAll()).toEqual([]);
+    expect(hallAnalysisCollection.listLoaded()).toEqual([]);
   });
 });
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApiError } from '../../fake-api';
 import { buildHall } from '../../hall-directory';
-import { pressButton, renderApp } from '../../render-app';
+import { pressButton } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 const INSTALLED_MODELS = [
   { modelId: 'my-juggler-v', modelName: 'マイジャグラーV', units: 24 },

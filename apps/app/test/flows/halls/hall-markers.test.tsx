@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { mockListHandler } from '../../hall-directory';
-import { advanceTime, renderApp } from '../../render-app';
+import { advanceTime } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 const FIRST_PAGE = { items: [{ id: 'a', lat: 35, lng: 139 }], nextCursor: 'a' };
 const LAST_PAGE = { items: [{ id: 'b', lat: 36, lng: 140 }], nextCursor: null };

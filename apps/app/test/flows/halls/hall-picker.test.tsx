@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../fake-adapters';
 import { buildHall, mockListHandler } from '../../hall-directory';
-import { pressButton, renderApp, typeText } from '../../render-app';
+import { pressButton, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 async function openPicker(adapters) {
   const api = {

@@ -3,7 +3,8 @@ import { FAKE_POSITION } from '../../adapters/location.fake';
 import { createApiError } from '../../fake-api';
 import { buildHallAnalysis, STRONG_ROWS } from '../../hall-analyses';
 import { buildHall, mockListHandler } from '../../hall-directory';
-import { advanceTime, pressButton, renderApp, typeText } from '../../render-app';
+import { advanceTime, pickModel, pressButton, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 import { buildUser } from '../../users';
 
 const JUGGLER = { modelId: 'my-juggler-v', modelName: 'マイジャグラーV', units: 3 };
@@ -102,7 +103,7 @@ describe('Hall detail', () => {
 describe('installed models', () => {
   async function addModel(name, units) {
     await pressButton('Add a machine');
-    await typeText(/^(Machine|Model)( name)?$/, name);
+    await pickModel(/^(Machine|Model)( name)?$/, name, 'My Juggler V');
     await typeText('Units', units);
     await pressButton('Save');
   }

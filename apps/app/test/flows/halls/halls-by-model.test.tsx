@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setHallModelFilter } from '@/stores/halls/hall-model-filter';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { buildHall, getLastParams, mockListHandler } from '../../hall-directory';
-import { pressButton, renderApp, setOnline } from '../../render-app';
+import { pressButton, setOnline } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 beforeEach(() => setHallModelFilter(undefined));
 

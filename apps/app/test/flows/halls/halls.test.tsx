@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { createFakeAdapters } from '../../fake-adapters';
 import { buildHall, getLastParams, mockListHandler } from '../../hall-directory';
-import { advanceTime, pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 const NEAR_HALL = buildHall('near', 120);
 const FAR_HALL = buildHall('far', 1500);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { buildHall } from '../../hall-directory';
-import { pressButton, renderApp } from '../../render-app';
+import { pressButton } from '../../interactions';
+import { renderScreen } from '../../render-screen';
 
 const HALL = buildHall('a', 0, {
   openTime: '10:00',
@@ -12,8 +14,7 @@ const HOURS = { kind: 'hours', hallId: 'a', openTime: '09:00', closeTime: '22:45
 /** The server accepts only `decision`, which empties the queue. */
 async function renderQueue(change, decision = 'approve') {
   let items = [{ id: '1', observedOn: '2027-01-08', hall: HALL, change }];
-  await renderApp({
-    path: 'moderation',
+  await renderScreen(ModerationScreen, {
     user: { role: 'moderator' },
     api: {
       'GET /moderation/hall-suggestions': () => ({ items, nextCursor: null }),

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createApiError } from '../../fake-api';
-import { advanceTime, pressButton, renderApp, setOnline } from '../../render-app';
+import { advanceTime, pressButton, setOnline } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 const EXPLANATION = { summary: 'A simple A-type machine.', keyPoints: ['Watch REG.'] };
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, typeText } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
 import { buildPage, buildPost, MEMBER } from '../../posts';
-import { pressButton, renderApp, typeText } from '../../render-app';
+import { renderApp } from '../../render-app';
 
 const SEARCH_LABEL = 'Search by name or nickname';
 

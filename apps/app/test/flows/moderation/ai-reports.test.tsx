@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../render-app';
+import { pressButton } from '../../interactions';
 import { renderSession } from '../../render-session';
 
 const COUNTS = { games: 3000, big: 12, reg: 10 };

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { BlockedUsersScreen } from '@/screens/moderation/BlockedUsersScreen';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { pressButton } from '../../interactions';
 import { buildPage, buildReply, MEMBER } from '../../posts';
-import { pressButton, renderApp } from '../../render-app';
+import { renderScreen } from '../../render-screen';
 
 const TARGET = { postId: 'post', replyId: 'reply' };
 
@@ -11,7 +14,7 @@ async function renderQueue(role = 'moderator') {
     'POST /moderation/hide': jest.fn(() => queue.pop()),
     'POST /moderation/dismiss': jest.fn(() => queue.pop()),
   };
-  await renderApp({ path: 'moderation', user: { ...MEMBER, role }, api });
+  await renderScreen(ModerationScreen, { user: { ...MEMBER, role }, api });
   return api;
 }
 
@@ -37,8 +40,7 @@ it('shows a member no queue', async () => {
 
 it('unblocks a user', async () => {
   const users = [{ id: 'author', displayName: 'Author' }];
-  await renderApp({
-    path: 'blocked-users',
+  await renderScreen(BlockedUsersScreen, {
     user: MEMBER,
     api: { 'GET /me/blocks': () => buildPage(users), 'DELETE /me/blocks/author': () => users.pop() },
   });

@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { draftCollection } from '@/stores/posts/drafts';
 import { createApiError } from '../../fake-api';
+import { pressButton, setOnline, typeText } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
 import { buildPost, MEMBER } from '../../posts';
-import { pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { renderApp } from '../../render-app';
 
 jest.mock('expo-image-manipulator', () => require('../../fake-image-manipulator'));
 
@@ -44,7 +45,7 @@ it('stores a shrunk JPEG copy of a picked photo', async () => {
   await writePost(1);
   expect(files.storeFile).toHaveBeenCalledWith(
     'file:///cache/shrunk.jpeg',
-    draftCollection.getAll()[0].photosLocal[0],
+    draftCollection.listLoaded()[0].photosLocal[0],
   );
 });
 
@@ -52,7 +53,7 @@ it('removes the draft and its files after publishing', async () => {
   const { files } = await renderCompose();
   await writePost(1);
   await pressButton('Publish');
-  expect(draftCollection.getAll()).toEqual([]);
+  expect(draftCollection.listLoaded()).toEqual([]);
   expect(files.deleteFile).toHaveBeenCalledWith(files.storeFile.mock.lastCall[1]);
 });
 
@@ -112,7 +113,7 @@ it('keeps no draft that was emptied', async () => {
   await writePost();
   await typeText('Your post', '');
   await pressButton('Back');
-  expect(draftCollection.getAll()).toEqual([]);
+  expect(draftCollection.listLoaded()).toEqual([]);
 });
 
 it('resumes after a failed upload without repeating a finished one', async () => {

@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createApiError } from '../../fake-api';
 import { fakeSocket } from '../../fake-socket';
+import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';
 import { buildPage, buildPost, MEMBER } from '../../posts';
-import { advanceTime, pressButton, renderApp, setOnline, typeText } from '../../render-app';
+import { renderApp } from '../../render-app';
 
 const NEWER_POST = buildPost({ id: 'newer', text: 'Newer post', createdAt: '2026-01-08T04:00:00.000Z' });
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createAccountApi, submitCode, submitEmail } from '../../account-api';
 import { createApiError } from '../../fake-api';
+import { advanceTime, pressButton, typeText } from '../../interactions';
 import { buildPage, buildPost, buildReply, createFailingHandler, MEMBER, renderPost } from '../../posts';
-import { advanceTime, pressButton, typeText } from '../../render-app';
 import { AUTH_TOKEN } from '../../users';
 
 const SERVER_ERROR = createApiError(500, 'internal_error');

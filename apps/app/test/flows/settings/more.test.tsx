@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { FLUSH_DELAY_MS, trackRenderError } from '@/stores/settings/tracking';
-import { advanceTime, pressButton, renderApp } from '../../render-app';
+import { advanceTime, pressButton } from '../../interactions';
+import { renderApp } from '../../render-app';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 

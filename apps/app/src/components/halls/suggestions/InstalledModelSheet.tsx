@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { InstalledModel } from '@/api/generated/client';
-import { ModelNameField } from '@/components/models/ModelNameField';
+import { ModelField } from '@/components/models/ModelField';
 import { BottomSheet, Button, NumberField, type NumberFormValues } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 
@@ -62,12 +62,12 @@ export function InstalledModelSheet({
       hasUnsavedInput={isDirty}
       footer={<Button label={t('common.save')} onPress={saveEntry} />}
     >
-      <ModelNameField
+      <ModelField
         label={t('hallAnalysis.modelName')}
-        value={field.value}
+        modelName={field.value}
         error={fieldState.error?.message}
-        includesPachinko
-        onChange={field.onChange}
+        allowsUnlisted
+        onSelect={({ modelName }) => field.onChange(modelName)}
       />
       <NumberField
         control={control}

@@ -1,7 +1,7 @@
 import { MAX_GAMES } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField, Text } from '@/components/ui';
+import { KeypadField, Text } from '@/components/ui';
 import { parseNumberFields } from '@/utils/parse-number-fields';
 import { setGames } from '@/utils/play-sessions/counting';
 import { CountFormSheet, type CountSheetProps } from './CountFormSheet';
@@ -21,7 +21,7 @@ export function ConfirmGamesSheet({ counts, ...props }: CountSheetProps): ReactE
           <Text variant="bodySmall" color="textSecondary">
             {t('counter.confirmGamesHint')}
           </Text>
-          <NumberField control={control} name="games" label={gamesLabel} max={MAX_GAMES} autoFocus />
+          <KeypadField control={control} name="games" label={gamesLabel} max={MAX_GAMES} />
         </>
       )}
     />

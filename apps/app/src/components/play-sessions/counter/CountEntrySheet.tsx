@@ -2,7 +2,7 @@ import { MAX_GAMES } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NumberField, Text } from '@/components/ui';
+import { KeypadField, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { NO_VALUE } from '@/utils/format-number';
@@ -22,10 +22,10 @@ export function CountEntrySheet({ counts, ...props }: CountSheetProps): ReactEle
       applyValues={(entry) => applyCountEntry(counts, counters, entry)}
       renderFields={({ control }) => (
         <>
-          <NumberField control={control} name="games" label={gamesLabel} max={MAX_GAMES} autoFocus />
+          <KeypadField control={control} name="games" label={gamesLabel} max={MAX_GAMES} />
           <View className="flex-row flex-wrap justify-between gap-y-3">
             {counters.map((counter) => (
-              <NumberField
+              <KeypadField
                 key={counter.key}
                 control={control}
                 name={getCountFieldName(counter)}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
-import { BottomSheet, Button, type NumberFormValues } from '@/components/ui';
+import { KeypadSheet, Button, type NumberFormValues } from '@/components/ui';
 import { useCountValidation } from '@/hooks/play-sessions/use-count-validation';
 import type { Machine } from '@/hooks/play-sessions/use-machine';
 import type { PlayCounts } from '@/utils/play-sessions/play-session';
@@ -40,7 +40,7 @@ export function CountFormSheet({
     const error = findCountError(counts);
     if (error) {
       const fieldName = error.fieldName in values ? error.fieldName : Object.keys(values)[0];
-      form.setError(fieldName, { message: error.message }, { shouldFocus: true });
+      form.setError(fieldName, { message: error.message });
       return;
     }
     onClose();
@@ -48,13 +48,15 @@ export function CountFormSheet({
   }
 
   return (
-    <BottomSheet
+    <KeypadSheet
+      form={form}
+      initialField={{ name: Object.keys(defaultValues)[0] }}
       title={title}
       onClose={onClose}
       hasUnsavedInput={isDirty}
       footer={<Button label={submitLabel} onPress={form.handleSubmit(submitValues)} />}
     >
       {renderFields(form)}
-    </BottomSheet>
+    </KeypadSheet>
   );
 }

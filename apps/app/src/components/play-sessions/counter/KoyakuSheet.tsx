@@ -1,7 +1,7 @@
 import { getOwnCount, MAX_GAMES, type Counter } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, NumberField, type NumberFormValues } from '@/components/ui';
+import { Button, KeypadField, type NumberFormValues } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { parseNumberFields } from '@/utils/parse-number-fields';
@@ -45,22 +45,16 @@ export function KoyakuSheet({ counts, counter, ...props }: KoyakuSheetProps): Re
       applyValues={applyValues}
       renderFields={({ control }) => (
         <>
-          <NumberField
-            control={control}
-            name={key}
-            label={t('counter.koyakuCount')}
-            max={MAX_GAMES}
-            autoFocus
-          />
+          <KeypadField control={control} name={key} label={t('counter.koyakuCount')} max={MAX_GAMES} />
           {isCountedInBig ? (
-            <NumberField
+            <KeypadField
               control={control}
               name="unobservedBig"
               label={t('counter.unobservedBig')}
               max={getOwnCount(counts, 'big')}
             />
           ) : (
-            <NumberField
+            <KeypadField
               control={control}
               name="startGames"
               label={t('counter.koyakuStartGames')}

@@ -32,10 +32,14 @@ export function DraftAttachmentFields({ draft, onChange }: DraftAttachmentFields
         />
         <View className="h-px bg-border" />
         <ModelField
-          value={modelId}
-          onChange={(newModelId) =>
-            onChange({ modelId: newModelId, playReport: newModelId === modelId ? playReport : null })
+          modelId={modelId}
+          onSelect={(selection) =>
+            onChange({
+              modelId: selection.modelId,
+              playReport: selection.modelId === modelId ? playReport : null,
+            })
           }
+          onClear={() => onChange({ modelId: null, playReport: null })}
         />
       </Card>
       {playReport ? (

@@ -5,7 +5,7 @@ import { BottomSheet, EmptyState, ListRow, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useModels } from '@/hooks/models/use-models';
-import { usePlaySessionList } from '@/hooks/play-sessions/use-play-session-list';
+import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { formatDateTime } from '@/utils/format-date';
 import { formatGames } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
@@ -35,14 +35,10 @@ type SessionReportSheetProps = { onSelect: (report: SessionReport) => void; onCl
 export function SessionReportSheet({ onSelect, onClose }: SessionReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const models = useModels();
-  const rows = usePlaySessionList()
-    .slice(0, RECENT_SESSION_COUNT)
-    .flatMap(({ session }) => {
-      const report = createSessionReport(session, models);
-      return report
-        ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />]
-        : [];
-    });
+  const rows = (useRecentSessions() ?? []).slice(0, RECENT_SESSION_COUNT).flatMap((session) => {
+    const report = createSessionReport(session, models);
+    return report ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />] : [];
+  });
 
   return (
     <BottomSheet title={t('compose.playReport')} onClose={onClose}>

@@ -2,12 +2,12 @@ import type { MessageCatalog } from '../../message';
 
 export const syncConflicts = {
   editToast: {
-    ja: '実戦が別の端末でも変更されました。この端末のカウントは「2つ目の記録」に残っています。',
-    en: 'A session also changed on another phone. Your counts are kept as a second version.',
-    'zh-Hans': '一次实战在其他设备上也被修改。本机的计数已保留为第二个版本。',
-    'zh-Hant': '一次實戰在其他裝置上也被修改。本機的計數已保留為第二個版本。',
-    ko: '실전이 다른 기기에서도 변경되었습니다. 이 기기의 카운트는 두 번째 기록으로 남겼습니다.',
-    es: 'Una sesión también cambió en otro móvil. Tus conteos quedan como segunda versión.',
+    ja: '実戦が別の端末でも変更されました。どちらの記録も残っています。',
+    en: 'A session also changed on another phone. Both versions are kept.',
+    'zh-Hans': '一次实战在其他设备上也被修改。两个版本都已保留。',
+    'zh-Hant': '一次實戰在其他裝置上也被修改。兩個版本都已保留。',
+    ko: '실전이 다른 기기에서도 변경되었습니다. 두 기록 모두 남아 있습니다.',
+    es: 'Una sesión también cambió en otro móvil. Se conservan ambas versiones.',
   },
   deletionToast: {
     ja: '実戦が別の端末で削除されました。この端末のカウントは残してあります。',
@@ -17,7 +17,7 @@ export const syncConflicts = {
     ko: '실전이 다른 기기에서 삭제되었습니다. 이 기기의 카운트는 남겨 두었습니다.',
     es: 'Una sesión se eliminó en otro móvil. Tus conteos se conservan.',
   },
-  originLabel: {
+  editLabel: {
     ja: 'この実戦には記録が2つあります',
     en: 'This session has two versions',
     'zh-Hans': '这次实战有两个版本',
@@ -33,13 +33,13 @@ export const syncConflicts = {
     ko: '두 번째 기록',
     es: 'Segunda versión',
   },
-  orphanLabel: {
-    ja: '削除された実戦の控え',
-    en: 'Copy of a deleted session',
-    'zh-Hans': '已删除实战的副本',
-    'zh-Hant': '已刪除實戰的副本',
-    ko: '삭제된 실전의 사본',
-    es: 'Copia de sesión eliminada',
+  deletionLabel: {
+    ja: '別の端末で削除されました',
+    en: 'Deleted on another phone',
+    'zh-Hans': '已在其他设备上删除',
+    'zh-Hant': '已在其他裝置上刪除',
+    ko: '다른 기기에서 삭제됨',
+    es: 'Eliminada en otro móvil',
   },
   counted: {
     ja: '収支に入るのはこちらです',
@@ -138,7 +138,15 @@ export const syncConflicts = {
     ko: '다른 기록을 삭제할까요?',
     es: '¿Eliminar la otra versión?',
   },
-  orphanTitle: {
+  deleteVersionBody: {
+    ja: 'その記録のカウントと金額は元に戻せません。',
+    en: 'Its counts and amounts cannot be restored.',
+    'zh-Hans': '该版本的计数和金额将无法恢复。',
+    'zh-Hant': '該版本的計數和金額將無法復原。',
+    ko: '그 기록의 카운트와 금액은 되돌릴 수 없습니다.',
+    es: 'Sus conteos e importes no se podrán recuperar.',
+  },
+  keepTitle: {
     ja: 'このカウントを残しますか？',
     en: 'Keep these counts?',
     'zh-Hans': '要保留这些计数吗？',
@@ -146,7 +154,7 @@ export const syncConflicts = {
     ko: '이 카운트를 남길까요?',
     es: '¿Conservas estos conteos?',
   },
-  orphanBody: {
+  deletionBody: {
     ja: '元の実戦は削除されましたが、そこに入っていない変更がありました。残すと収支に入ります。',
     en: 'The session was deleted without these changes. If you keep them, they count in your balance.',
     'zh-Hans': '原实战已被删除，但其中不含这些修改。保留后将计入收支。',
@@ -154,7 +162,7 @@ export const syncConflicts = {
     ko: '원래 실전은 삭제되었지만 반영되지 않은 변경이 있었습니다. 남기면 수지에 반영됩니다.',
     es: 'La sesión se eliminó sin estos cambios. Si los conservas, contarán en tu saldo.',
   },
-  keepOrphan: {
+  keepSession: {
     ja: '実戦として残す',
     en: 'Keep as a session',
     'zh-Hans': '保留为实战记录',

@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { formatNumber } from '@/utils/format-number';
+import { Text } from './Text';
+
+export type NumberTileProps = {
+  label: string;
+  /** The digits as typed. */
+  text: string;
+  isSelected: boolean;
+  onPress: () => void;
+  placeholder?: string;
+  error?: string;
+  /** Controls shown beside the tile. */
+  accessory?: ReactNode;
+  className?: string;
+};
+
+/** Shows a number that the NumberKeypad edits while the tile is selected. */
+export function NumberTile({
+  label,
+  text,
+  isSelected,
+  onPress,
+  placeholder = ' ',
+  error,
+  accessory,
+  className,
+}: NumberTileProps): ReactElement {
+  const selectionClassName = isSelected ? 'border-primary' : 'border-border';
+  return (
+    <View className={clsx('gap-1', className)}>
+      <View className="grow flex-row flex-wrap items-center gap-x-2">
+        <Pressable
+          role="button"
+          aria-label={label}
+          aria-valuetext={text}
+          aria-selected={isSelected}
+          onPress={() => onPress()}
+          className={clsx(
+            'flex-1 justify-between self-stretch rounded-control border bg-background px-3 py-1.5 active:opacity-70',
+            accessory ? 'min-w-32' : 'min-w-0',
+            error ? 'border-error' : selectionClassName,
+          )}
+        >
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+          <Text
+            variant="figureMedium"
+            color={text === '' ? 'textTertiary' : 'textPrimary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {text.replace(/^\d+/, (digits) => formatNumber(Number(digits))) || placeholder}
+          </Text>
+        </Pressable>
+        {accessory}
+      </View>
+      {error !== undefined && (
+        <Text role="alert" variant="caption" color="error">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getOwnerPrefix, removeKeys, type StorageScope } from '@/storage/storage-keys';
+import { flushWrites, settleWrites, storageStatusStore } from '@/storage/storage-writer';
+import { userValue } from './account/stored-user';
+import { calmDraftValue, calmMessageCollection } from './calm-chat/calm-messages';
+import { lossLimitValue } from './calm-chat/loss-limit';
+import { estimateCollection } from './estimates/estimates';
+import { guideLanguageValue } from './guide/guide-language';
+import { translationCollection } from './guide/translations';
+import { hallAnalysisCollection, hallAnalysisSync } from './hall-analysis/hall-analyses';
+import { markerPageCollection } from './halls/hall-markers';
+import { favoriteHallCollection, recentHallCollection } from './halls/halls';
+import { hallTermsCollection } from './play-sessions/hall-terms';
+import { estimateSync, playSessionSync } from './play-sessions/play-session-sync';
+import { playSessionCollection } from './play-sessions/play-sessions';
+import { draftCollection } from './posts/drafts';
+import { deviceValue } from './settings/device';
+import { savedImageCollection } from './settings/saved-images';
+
+/** In the order in which they run. Sessions come before their estimates. */
+export const COLLECTION_SYNCS = [playSessionSync, estimateSync, hallAnalysisSync];
+
+const COLLECTIONS = [
+  calmMessageCollection,
+  draftCollection,
+  estimateCollection,
+  favoriteHallCollection,
+  hallAnalysisCollection,
+  hallTermsCollection,
+  markerPageCollection,
+  playSessionCollection,
+  recentHallCollection,
+  savedImageCollection,
+  translationCollection,
+];
+
+const VALUES = [
+  calmDraftValue,
+  deviceValue,
+  guideLanguageValue,
+  lossLimitValue,
+  userValue,
+  ...COLLECTION_SYNCS.map(({ cursorValue }) => cursorValue),
+];
+
+export const STORES = [...COLLECTIONS, ...VALUES];
+
+function listStores(scope: StorageScope): typeof STORES {
+  return STORES.filter(({ options }) => options.scope === scope);
+}
+
+async function openStores(
+  scope: StorageScope,
+  ownerId: string | null,
+  storageKeys: readonly string[],
+): Promise<void> {
+  const openings = listStores(scope).map((store) => store.open(ownerId, storageKeys));
+  // A retry after a failure must not overlap with a store that is still opening.
+  await Promise.allSettled(openings);
+  await Promise.all(openings);
+}
+
+export async function openDeviceStores(): Promise<void> {
+  storageStatusStore.setState({ unreadableRecordCount: 0 });
+  const storageKeys = await AsyncStorage.getAllKeys();
+  await openStores('device', null, storageKeys);
+}
+
+async function listOwnerKeys(ownerId: string | null): Promise<string[]> {
+  const prefix = getOwnerPrefix(ownerId);
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Null is the guest. */
+export async function openOwnerStores(ownerId: string | null): Promise<void> {
+  await openStores('owner', ownerId, await listOwnerKeys(ownerId));
+}
+
+/** Moves the guest's data into the stores of the account that is open. */
+export async function moveGuestData(): Promise<void> {
+  await flushWrites();
+  const storageKeys = await listOwnerKeys(null);
+  if (storageKeys.length === 0) return;
+  for (const store of listStores('owner')) await store.moveGuestData(storageKeys);
+}
+
+/** Deletes the records and files of `ownerId`, whose stores are open. */
+export async function removeOwnerData(ownerId: string): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    if (collection.options.scope === 'owner') await collection.deleteFiles();
+  }
+  await settleWrites(getOwnerPrefix(ownerId));
+  await removeKeys(await listOwnerKeys(ownerId));
+}
