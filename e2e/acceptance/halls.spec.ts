@@ -48,7 +48,7 @@ test.describe('with location granted', () => {
 
     await page.getByRole('heading', { name: t('halls.nearby') }).hover({ position: { x: 20, y: 10 } });
     await page.mouse.down();
-    await page.mouse.move(40, 340, { steps: 20 });
+    await page.mouse.move(40, 160, { steps: 20 });
     await page.mouse.up();
 
     await expect(page.getByRole('button', { name: t('halls.collapseList') })).toBeVisible();

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { convertToSyncRecord, planUpload } from '../../../packages/api/src/sync/plan-upload';
 
-const PAGE_SIZE = 100;
+// The page limits of the server's SyncRepository.
+const PAGE_ROW_COUNT = 500;
+const PAGE_LENGTH = 1_000_000;
 
 /** One member's records of one kind, in memory. Uploads go through the server's own rules. */
 export function createFakeSyncServer(initialRows = [], defaultFormatVersion = 1) {
@@ -28,12 +30,17 @@ export function createFakeSyncServer(initialRows = [], defaultFormatVersion = 1)
       const newRows = [...rows.values()]
         .filter(({ revision }) => revision > cursor)
         .sort((left, right) => left.revision - right.revision);
-      const items = newRows.slice(0, PAGE_SIZE).map(convertToSyncRecord);
+      const items = [];
+      let pageLength = 0;
+      for (const row of newRows.slice(0, PAGE_ROW_COUNT)) {
+        if (pageLength < PAGE_LENGTH) items.push(convertToSyncRecord(row));
+        pageLength += row.document?.length ?? 0;
+      }
       return {
         upload,
         items,
         nextCursor: items.at(-1)?.revision ?? cursor,
-        hasMore: newRows.length > PAGE_SIZE,
+        hasMore: newRows.length > items.length,
       };
     },
     /** Writes as another, up-to-date device; null `data` deletes. */

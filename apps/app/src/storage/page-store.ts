@@ -4,6 +4,7 @@ import {
   encodePage,
   getIdSuffix,
   getPageLength,
+  isSummaryValid,
   summarizePage,
   type Page,
   type PageSummary,
@@ -37,6 +38,7 @@ export class PageStore<Value> {
   private readonly dirtyPageNumbers = new Set<number>();
   /** The index as it is in storage. */
   private summaries = new Map<number, PageSummary>();
+  private isRefreshRequested = false;
   private lastPageNumber = 0;
   private lastChangedPageNumber: number | undefined;
 
@@ -123,6 +125,12 @@ export class PageStore<Value> {
     for (const [id, row] of rows) void this.setRow(id, row);
   }
 
+  /** Rewrites the summaries of loaded pages that no longer have changes. Sync calls it once, after all its batches. */
+  refreshIndex(): Promise<boolean> {
+    this.isRefreshRequested = true;
+    return this.scheduleWrite();
+  }
+
   private addPage(pageNumber: number, pageText: string): void {
     const page = decodePage(this.format, pageText);
     this.loadedPages.set(pageNumber, page);
@@ -145,16 +153,20 @@ export class PageStore<Value> {
     });
   }
 
-  /** A page leaves the index before it changes, so that an interrupted write leaves no outdated summary. */
+  /** Removes a summary before its page invalidates it, so that an interrupted write hides no record. */
   private async writeDirtyPages(): Promise<void> {
     const pageNumbers = new Set(this.dirtyPageNumbers);
     const entries = Array.from(pageNumbers, (pageNumber): [string, string | null] => {
       const page = this.loadedPages.get(pageNumber);
       return [`${this.key}#${pageNumber}`, page?.size ? encodePage(page) : null];
     });
+    const validSummaries = [...this.summaries].filter(([pageNumber, summary]) => {
+      const page = pageNumbers.has(pageNumber) && this.loadedPages.get(pageNumber);
+      return !page || isSummaryValid(summary, summarizePage(page, this.format.getGroups));
+    });
     this.dirtyPageNumbers.clear();
     try {
-      await this.writeIndex([...this.summaries].filter(([pageNumber]) => !pageNumbers.has(pageNumber)));
+      if (validSummaries.length < this.summaries.size) await this.writeIndex(validSummaries);
       await writeEntries(entries);
     } catch (error) {
       for (const pageNumber of pageNumbers) this.dirtyPageNumbers.add(pageNumber);
@@ -171,16 +183,22 @@ export class PageStore<Value> {
       this.lastChangedPageNumber,
       ...this.dirtyPageNumbers,
     ]);
-    const newSummaries = [...this.loadedPages]
-      .filter(([pageNumber]) => !this.summaries.has(pageNumber) && !hotPageNumbers.has(pageNumber))
-      .filter(([, page]) => page.size > 0)
-      .map(([pageNumber, page]): [number, PageSummary] => [pageNumber, summarizePage(page, getGroups)]);
-    await this.writeIndex([...this.summaries, ...newSummaries]);
+    const { isRefreshRequested } = this;
+    this.isRefreshRequested = false;
+
+    const newSummaries: [number, PageSummary][] = [];
+    for (const [pageNumber, page] of this.loadedPages) {
+      const stored = this.summaries.get(pageNumber);
+      const isDue = stored
+        ? isRefreshRequested && stored.hasChanges
+        : page.size > 0 && !hotPageNumbers.has(pageNumber);
+      const summary = isDue && summarizePage(page, getGroups);
+      if (summary && summary.hasChanges !== stored?.hasChanges) newSummaries.push([pageNumber, summary]);
+    }
+    if (newSummaries.length > 0) await this.writeIndex([...new Map([...this.summaries, ...newSummaries])]);
   }
 
-  /** `summaries` is a subset or a superset of the stored index, so an equal length means no change. */
   private async writeIndex(summaries: [number, PageSummary][]): Promise<void> {
-    if (summaries.length === this.summaries.size) return;
     const text = JSON.stringify({ version: getFormatVersion(this.format), data: summaries });
     await writeEntries([[`${this.key}#index`, summaries.length > 0 ? text : null]]);
     this.summaries = new Map(summaries);

@@ -44,11 +44,24 @@ export function getPageLength<Value>(page: Page<Value>): number {
   return length;
 }
 
-export function summarizePage<Value>(page: Page<Value>, getGroups: (record: Value) => string[]): PageSummary {
+export function summarizePage<Value>(
+  page: Page<Value>,
+  getGroups?: (record: Value) => string[],
+): PageSummary {
   const entries = [...page.values()].flatMap(({ entry }) => entry ?? []);
   return {
     idSuffixes: Array.from(page.keys(), getIdSuffix).join('\n'),
-    groups: [...new Set(entries.flatMap(({ data }) => (data ? getGroups(data) : [])))],
+    groups: [...new Set(entries.flatMap(({ data }) => (data && getGroups?.(data)) ?? []))],
     hasChanges: entries.some(({ change }) => change !== undefined),
   };
+}
+
+/** True when every query that needs a page with the summary `actual` also selects it by the summary `stored`. */
+export function isSummaryValid(stored: PageSummary, actual: PageSummary): boolean {
+  const storedSuffixes = new Set(stored.idSuffixes.split('\n'));
+  return (
+    (stored.hasChanges || !actual.hasChanges) &&
+    String(stored.groups) === String(actual.groups) &&
+    actual.idSuffixes.split('\n').every((suffix) => storedSuffixes.has(suffix))
+  );
 }

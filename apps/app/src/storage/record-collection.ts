@@ -117,6 +117,10 @@ export class RecordCollection<Value extends Identified> {
     return write;
   }
 
+  refreshIndex(): Promise<boolean> {
+    return this.pages.refreshIndex();
+  }
+
   /** Copies before it removes, so repeating an interrupted move loses nothing. */
   async moveGuestData(storageKeys: readonly string[]): Promise<void> {
     const guestPages = await this.openPages(null, storageKeys);

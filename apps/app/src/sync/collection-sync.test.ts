@@ -266,10 +266,10 @@ it.each([
 });
 
 it('downloads every page', async () => {
-  for (let index = 0; index < 250; index += 1)
+  for (let index = 0; index < 600; index += 1)
     server.writeRecord(`id-${index}`, buildNote('remote', `id-${index}`));
   await syncNotes();
-  expect(notes.listLoaded()).toHaveLength(251);
+  expect(notes.listLoaded()).toHaveLength(601);
 });
 
 it('discards a response that arrives after the account changed', async () => {

@@ -95,6 +95,7 @@ export class CollectionSync<Value extends Identified> {
       hasMore = response.hasMore;
     }
     await this.resolveConflicts(signal);
+    await this.collection.refreshIndex();
   }
 
   /** Removes as many leading ids from `queuedIds` as fit in one request, and returns their changes. */
@@ -138,7 +139,7 @@ export class CollectionSync<Value extends Identified> {
       void this.collection.setEntry(id, isDeleted ? undefined : { ...entry, revision, change });
       if (isDeleted && acceptedRevisions.has(id)) deletedIds.push(id);
     }
-    await this.options.onDeleted?.(deletedIds);
+    if (deletedIds.length > 0) await this.options.onDeleted?.(deletedIds);
     await this.applyRemoteRecords(conflicts, signal);
   }
 
@@ -168,7 +169,8 @@ export class CollectionSync<Value extends Identified> {
       if (retainedIds.has(item.id)) this.retainRecord(item);
       else this.applyRemoteRecord(item);
     }
-    await this.options.onDeleted?.(deletedIds.filter((id) => !this.collection.getEntry(id)));
+    if (deletedIds.length > 0)
+      await this.options.onDeleted?.(deletedIds.filter((id) => !this.collection.getEntry(id)));
     await flushWrites();
     throwIfAborted(signal);
   }

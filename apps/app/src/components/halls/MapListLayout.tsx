@@ -27,7 +27,7 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
 
   return (
     <>
-      <View className="h-1/2">{map}</View>
+      <View className="h-[47%]">{map}</View>
       <Panel
         index={isExpanded ? 1 : 0}
         snapPoints={SNAP_POINTS}
@@ -42,16 +42,18 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
         backgroundComponent={SheetBackground}
         onChange={(index) => setExpanded(index === 1)}
       >
-        <Pressable
-          role="button"
-          aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
-          onPress={() => setExpanded(!isExpanded)}
-          className="z-10 -mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
-        >
-          <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
-        </Pressable>
-        {header}
-        <IsInSheetContext value>{children}</IsInSheetContext>
+        <View className="mt-px flex-1 rounded-t-3xl bg-surface">
+          <Pressable
+            role="button"
+            aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
+            onPress={() => setExpanded(!isExpanded)}
+            className="z-10 -mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
+          >
+            <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
+          </Pressable>
+          {header}
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
       </Panel>
     </>
   );

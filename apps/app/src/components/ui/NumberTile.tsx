@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatNumber } from '@/utils/format-number';
+import { formatNumber, NO_VALUE } from '@/utils/format-number';
 import { Text } from './Text';
 
 export type NumberTileProps = {
@@ -23,7 +23,7 @@ export function NumberTile({
   text,
   isSelected,
   onPress,
-  placeholder = ' ',
+  placeholder = NO_VALUE,
   error,
   accessory,
   className,
