@@ -5,6 +5,7 @@ import {
   getIdSuffix,
   getPageLength,
   isSummaryValid,
+  mapGroupsToPages,
   summarizePage,
   type Page,
   type PageSummary,
@@ -38,6 +39,8 @@ export class PageStore<Value> {
   private readonly dirtyPageNumbers = new Set<number>();
   /** The index as it is in storage. */
   private summaries = new Map<number, PageSummary>();
+  /** Built once. It stays valid for the unloaded pages, which cannot change. */
+  private pageNumbersByGroup: Map<string, number[]> | undefined;
   private isRefreshRequested = false;
   private lastPageNumber = 0;
   private lastChangedPageNumber: number | undefined;
@@ -88,6 +91,13 @@ export class PageStore<Value> {
     return this.listUnloadedPages().flatMap(([pageNumber, { idSuffixes }]) =>
       idSuffixes.split('\n').some((suffix) => suffixes.has(suffix)) ? pageNumber : [],
     );
+  }
+
+  /** Returns the numbers of the unloaded pages that hold a record of `groups`. */
+  findUnloadedGroupPages(groups: readonly string[]): number[] {
+    this.pageNumbersByGroup ??= mapGroupsToPages(this.summaries);
+    const pageNumbers = new Set(groups.flatMap((group) => this.pageNumbersByGroup?.get(group) ?? []));
+    return [...pageNumbers].filter((pageNumber) => !this.loadedPages.has(pageNumber));
   }
 
   async readPages(pageNumbers: number[]): Promise<void> {

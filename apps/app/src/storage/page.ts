@@ -65,3 +65,12 @@ export function isSummaryValid(stored: PageSummary, actual: PageSummary): boolea
     actual.idSuffixes.split('\n').every((suffix) => storedSuffixes.has(suffix))
   );
 }
+
+export function mapGroupsToPages(summaries: Map<number, PageSummary>): Map<string, number[]> {
+  const pageNumbersByGroup = new Map<string, number[]>();
+  for (const [pageNumber, { groups }] of summaries) {
+    for (const group of groups)
+      pageNumbersByGroup.set(group, (pageNumbersByGroup.get(group) ?? []).concat(pageNumber));
+  }
+  return pageNumbersByGroup;
+}

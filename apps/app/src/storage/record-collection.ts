@@ -146,14 +146,13 @@ export class RecordCollection<Value extends Identified> {
   }
 
   private findUnloadedPages(query: RecordQuery): number[] {
-    if (typeof query === 'object' && 'ids' in query) return this.pages.findUnloadedPages(query.ids);
+    if (typeof query === 'object')
+      return 'ids' in query
+        ? this.pages.findUnloadedPages(query.ids)
+        : this.pages.findUnloadedGroupPages(query.groups);
     return this.pages
       .listUnloadedPages()
-      .filter(([, { groups, hasChanges }]) => {
-        if (typeof query === 'object') return query.groups.some((group) => groups.includes(group));
-        return query === 'all' || hasChanges;
-      })
-      .map(([pageNumber]) => pageNumber);
+      .flatMap(([pageNumber, { hasChanges }]) => (query === 'all' || hasChanges ? pageNumber : []));
   }
 
   private async listFileNames(): Promise<Set<string>> {

@@ -1,7 +1,7 @@
 import type { Language, PlayTotals } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createInstructions } from '../llm/create-instructions.ts';
 import type { LlmRequest } from '../adapters/llm-client.ts';
+import { createInstructions } from '../llm/create-instructions.ts';
 import type { HallFindings } from './hall-ranking.schemas.ts';
 
 const MAX_SUMMARY_LENGTH = 1500;

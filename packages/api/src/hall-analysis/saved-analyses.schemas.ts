@@ -4,18 +4,19 @@ import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { bonusCountSchema, diffSchema, gamesSchema, unitSchema } from './hall-ranking.schemas.ts';
 
-const integersSchema = z.array(z.int());
-const nullableIntegersSchema = z.array(z.int().nullable());
+// The app validates every cell of a loaded table, and integer bounds would multiply that time.
+const numbersSchema = z.array(z.number());
+const nullableNumbersSchema = z.array(z.number().nullable());
 
 const tableSchema = z
   .object({
     modelNames: z.array(z.string()),
-    unit: integersSchema,
-    modelIndex: integersSchema,
-    games: integersSchema,
-    diff: nullableIntegersSchema,
-    big: nullableIntegersSchema,
-    reg: nullableIntegersSchema,
+    unit: numbersSchema,
+    modelIndex: numbersSchema,
+    games: numbersSchema,
+    diff: nullableNumbersSchema,
+    big: nullableNumbersSchema,
+    reg: nullableNumbersSchema,
   })
   .describe('The rows, as one array per field.');
 
