@@ -1,10 +1,10 @@
-import type { SlotModel } from './models/machine-model.ts';
 import {
   estimateSettings,
   isCountsOnly,
   type BonusCounts,
   type PlaySessionSnapshot,
 } from './estimates/index.ts';
+import type { SlotModel } from './models/machine-model.ts';
 
 export const POST_TAGS = ['lottery', 'setting', 'newMachine', 'status', 'other'] as const;
 export const REPORT_REASONS = [

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { devicePush } from '@/adapters/push';
-import { getAuthToken, subscribeToAccount } from './current-account';
 import { fakeSocket } from '../../test/fake-socket';
+import { getAuthToken, subscribeToAccount } from './current-account';
 import { maintainSocketConnection } from './socket';
 
 jest.mock('./current-account', () => ({

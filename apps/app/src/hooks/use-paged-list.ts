@@ -9,7 +9,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useErrorToast } from './use-error-toast';
+import { useErrorToast } from './use-error-message';
 
 type PagedListOptions<Item> = {
   queryKey: QueryKey;

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { PushMessage } from '@/api/generated/client';
 import { accountStore } from '@/api/current-account';
+import type { PushMessage } from '@/api/generated/client';
+import { refreshMissions } from '@/hooks/cards/use-missions';
+import { refreshPost } from '@/hooks/posts/use-posts';
 import { showToast } from '@/utils/toast';
 import { useAdapters } from './use-adapters';
 import { useLanguage } from './use-language';
-import { refreshMissions } from '@/hooks/cards/use-missions';
-import { refreshPost } from '@/hooks/posts/use-posts';
 
 /** Registers the account for push messages, and shows each as a toast that opens the related screen. */
 export function usePushMessages(): void {

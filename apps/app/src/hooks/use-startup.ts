@@ -1,9 +1,9 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { i18n } from '@/i18n/i18n';
+import { setFileAdapter } from '@/storage/record-collection';
 import { restoreAccount } from '@/stores/account/account-lifecycle';
 import { deviceValue, getDevice } from '@/stores/settings/device';
-import { setFileAdapter } from '@/storage/record-collection';
 import { useAdapters } from './use-adapters';
 
 function applyDeviceLanguage(): void {

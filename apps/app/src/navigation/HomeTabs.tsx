@@ -8,9 +8,9 @@ import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
 import { usePushMessages } from '@/hooks/use-push-messages';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
+import { HallsScreen } from '@/screens/halls/HallsScreen';
 import { PlaySessionListScreen } from '@/screens/play-sessions/PlaySessionListScreen';
 import { FeedScreen } from '@/screens/posts/FeedScreen';
-import { HallsScreen } from '@/screens/halls/HallsScreen';
 import { getDevice, type Device } from '@/stores/settings/device';
 import { MoreStack, type MoreStackParams } from './MoreStack';
 

@@ -12,19 +12,19 @@ import { DEEP_LINK_PREFIX } from '@rokuscope/shared';
 import { useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { COLORS } from '@/constants/theme';
-import { trackScreenView } from '@/stores/settings/tracking';
-import { HomeTabs, type HomeTabParams } from './HomeTabs';
-import { estimateRoutes } from '@/navigation/routes/play-sessions-routes';
-import { accountRoutes } from './routes/account-routes';
-import { balanceRoutes } from './routes/balance-routes';
 import { calmRoutes } from '@/navigation/routes/calm-chat-routes';
 import { cardRoutes } from '@/navigation/routes/cards-routes';
-import { feedRoutes } from '@/navigation/routes/posts-routes';
-import { guideRoutes } from './routes/guide-routes';
-import { hallRoutes } from '@/navigation/routes/halls-routes';
-import { hallAnalysisRoutes } from './routes/hall-analysis-routes';
-import { modelRoutes } from '@/navigation/routes/models-routes';
 import { photoRoutes } from '@/navigation/routes/estimates-routes';
+import { hallRoutes } from '@/navigation/routes/halls-routes';
+import { modelRoutes } from '@/navigation/routes/models-routes';
+import { estimateRoutes } from '@/navigation/routes/play-sessions-routes';
+import { feedRoutes } from '@/navigation/routes/posts-routes';
+import { trackScreenView } from '@/stores/settings/tracking';
+import { HomeTabs, type HomeTabParams } from './HomeTabs';
+import { accountRoutes } from './routes/account-routes';
+import { balanceRoutes } from './routes/balance-routes';
+import { guideRoutes } from './routes/guide-routes';
+import { hallAnalysisRoutes } from './routes/hall-analysis-routes';
 
 const HOME_LINKING: PathConfig<HomeTabParams> = {
   screens: {

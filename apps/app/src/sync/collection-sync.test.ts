@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
+import { RecordCollection } from '@/storage/record-collection';
 import { settleWrites } from '@/storage/storage-writer';
 import { createFakeSyncServer } from '../../test/fake-sync-server';
-import { RecordCollection } from '@/storage/record-collection';
 import { installIosStorage, iosStorage } from '../../test/ios-async-storage';
 import { CollectionSync } from './collection-sync';
 

@@ -1,5 +1,5 @@
-import type { CalmOutput } from '../../src/calm-chat/calm.prompt.ts';
 import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import type { CalmOutput } from '../../src/calm-chat/calm.prompt.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeCalmOutput(request: LlmRequest<unknown>): CalmOutput {

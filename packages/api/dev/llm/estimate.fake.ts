@@ -1,5 +1,5 @@
-import type { EstimateInput, EstimateOutput } from '../../src/estimates/estimate.prompt.ts';
 import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import type { EstimateInput, EstimateOutput } from '../../src/estimates/estimate.prompt.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeEstimateOutput(request: LlmRequest<unknown>): EstimateOutput {

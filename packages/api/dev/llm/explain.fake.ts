@@ -1,6 +1,6 @@
+import type { LlmRequest } from '../../src/adapters/llm-client.ts';
 import type { ExplainInput } from '../../src/models/explanations/explain.prompt.ts';
 import type { Explanation } from '../../src/models/explanations/explanations.schemas.ts';
-import type { LlmRequest } from '../../src/adapters/llm-client.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeExplainOutput(request: LlmRequest<unknown>): Explanation {

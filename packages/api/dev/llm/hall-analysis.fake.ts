@@ -1,5 +1,5 @@
-import type { HallSummaryInput, HallSummaryOutput } from '../../src/hall-analysis/hall-ranking.prompt.ts';
 import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import type { HallSummaryInput, HallSummaryOutput } from '../../src/hall-analysis/hall-ranking.prompt.ts';
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeHallAnalysisOutput(request: LlmRequest<unknown>): HallSummaryOutput {

@@ -1,6 +1,6 @@
 import type { LlmClient, LlmRequest } from '../../src/adapters/llm-client.ts';
-import { createFakeEstimateOutput } from './estimate.fake.ts';
 import { createFakeCalmOutput } from './calm.fake.ts';
+import { createFakeEstimateOutput } from './estimate.fake.ts';
 import { createFakeExplainOutput } from './explain.fake.ts';
 import { createFakeHallAnalysisOutput } from './hall-analysis.fake.ts';
 import { createFakePhotoOutput } from './photo.fake.ts';

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@rokuscope/shared';
-import { LANGUAGE_NAMES } from '../../src/llm/create-instructions.ts';
 import type { LlmRequest } from '../../src/adapters/llm-client.ts';
+import { LANGUAGE_NAMES } from '../../src/llm/create-instructions.ts';
 
 const SAMPLE_LABELS: Record<Language, string> = {
   ja: '【サンプル出力】',

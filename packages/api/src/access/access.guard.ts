@@ -1,8 +1,8 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { AuthTokensService } from './auth-tokens.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ACCESS_RULE_KEY, type AccessRule } from './access.decorator.ts';
+import { AuthTokensService } from './auth-tokens.service.ts';
 import { getBearerToken, type AuthenticatedRequest } from './current-user.decorator.ts';
 
 const READ_METHODS = ['GET', 'HEAD'];

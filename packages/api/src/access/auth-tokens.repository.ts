@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { AuthUser } from './auth-user.ts';
 import { Database } from '../database/database.ts';
+import type { AuthUser } from './auth-user.ts';
 
 @Injectable()
 export class AuthTokensRepository {

@@ -1,9 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DAY_MS } from '@rokuscope/shared';
-import type { AuthUser } from './auth-user.ts';
 import { Clock } from '../adapters/clock.ts';
 import { AuthTokensRepository } from './auth-tokens.repository.ts';
+import type { AuthUser } from './auth-user.ts';
 
 const TOKEN_BYTES = 32;
 export const TOKEN_LIFETIME_MS = 90 * DAY_MS;

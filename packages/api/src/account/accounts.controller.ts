@@ -1,9 +1,9 @@
 import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiNoContentResponse } from '@nestjs/swagger';
 import { Access } from '../access/access.decorator.ts';
+import { AuthTokensService } from '../access/auth-tokens.service.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { BearerToken, CurrentUser } from '../access/current-user.decorator.ts';
-import { AuthTokensService } from '../access/auth-tokens.service.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { profileUpdateSchema, userSchema, type ProfileUpdate, type User } from './accounts.schemas.ts';

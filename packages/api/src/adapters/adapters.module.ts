@@ -1,7 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
-import { LlmClient } from './llm-client.ts';
 import { Clock } from './clock.ts';
+import { LlmClient } from './llm-client.ts';
 import { Mailer } from './mailer.ts';
 
 /** What an entry point hands to the application. */

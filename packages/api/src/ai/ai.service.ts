@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { LlmClient, type LlmRequest } from '../adapters/llm-client.ts';
+import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.ts';
 
 /** The only path to the LLM, so that the same limits apply to every task and transport. */

@@ -1,8 +1,8 @@
 import { MAX_CALM_REPLY_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
+import type { LlmRequest } from '../adapters/llm-client.ts';
 import { createTextSchema } from '../http/common.schemas.ts';
 import { createInstructions } from '../llm/create-instructions.ts';
-import type { LlmRequest } from '../adapters/llm-client.ts';
 import type { CalmRequest } from './calm-chat.schemas.ts';
 
 const INSTRUCTIONS = `Help a player whose emotions run high during play to regain composure.

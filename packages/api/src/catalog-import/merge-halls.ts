@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { HallRecord, ListedHall } from '../halls/halls.repository.ts';
 import { HallMatcher, hasSameName, hasSimilarName, isDuplicateEntry } from '../halls/hall-matcher.ts';
+import type { HallRecord, ListedHall } from '../halls/halls.repository.ts';
 
 export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
 

@@ -1,5 +1,6 @@
 import { MAX_HALL_ADDRESS_LENGTH, MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
 import { z } from 'zod';
+import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
 import {
   booleanCellSchema,
@@ -9,7 +10,6 @@ import {
   prefectureCellSchema,
   timeCellSchema,
 } from './cell.schemas.ts';
-import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';
 import { createCellError, parseTable } from './parse-table.ts';

@@ -1,8 +1,8 @@
 import { MAX_HALL_NAME_LENGTH, parseTime, type Prefecture } from '@rokuscope/shared';
 import { z } from 'zod';
+import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import { createTextSchema } from '../http/common.schemas.ts';
 import { latitudeCellSchema, longitudeCellSchema, parsePrefecture } from './cell.schemas.ts';
-import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import type { ImportFile } from './import-file.ts';
 import type { ImportedHall } from './merge-halls.ts';
 

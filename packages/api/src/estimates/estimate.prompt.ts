@@ -8,8 +8,8 @@ import {
   type SlotModel,
 } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createInstructions } from '../llm/create-instructions.ts';
 import type { LlmRequest } from '../adapters/llm-client.ts';
+import { createInstructions } from '../llm/create-instructions.ts';
 import type { EstimateRequest } from './estimates.schemas.ts';
 
 const INSTRUCTIONS = `Explain a computed estimate of a pachislot machine's setting.

@@ -1,7 +1,7 @@
 import { MAX_TRANSLATION_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createInstructions, LANGUAGE_NAMES } from '../llm/create-instructions.ts';
 import type { LlmRequest } from '../adapters/llm-client.ts';
+import { createInstructions, LANGUAGE_NAMES } from '../llm/create-instructions.ts';
 import type { TranslationRequest } from './translations.schemas.ts';
 
 /** Spanish needs several times the characters of Chinese. */

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { createCalmPrompt } from '../calm-chat/calm.prompt.ts';
 import type { LlmClient, LlmRequest } from '../adapters/llm-client.ts';
+import { createCalmPrompt } from '../calm-chat/calm.prompt.ts';
 import { createPhotoPrompt } from '../estimates/photo/photo.prompt.ts';
 import { createTranslationPrompt } from '../guide/translation.prompt.ts';
 

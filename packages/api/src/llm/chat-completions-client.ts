@@ -1,9 +1,9 @@
 import { Logger } from '@nestjs/common';
 import OpenAI from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
+import type { LlmClient, LlmRequest } from '../adapters/llm-client.ts';
 import type { LlmConfig } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
-import type { LlmClient, LlmRequest } from '../adapters/llm-client.ts';
 
 /** Covers headers and body. It is shorter than the app's 30 s timeout so that the app receives ai_timeout. */
 const DEFAULT_TIMEOUT_MS = 27_000;

@@ -2,8 +2,8 @@ import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
-import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../http/pagination.ts';
+import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import {
   reportQueueSchema,
   reportRequestSchema,

@@ -8,6 +8,14 @@ import { DocumentedBody } from '../http/documented-body.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { SYNC_TAG } from '../sync/document-sync.ts';
 import {
+  syncRequestSchema,
+  syncResponseSchema,
+  type SyncChange,
+  type SyncRequest,
+  type SyncResponse,
+} from '../sync/sync.schemas.ts';
+import { SyncService } from '../sync/sync.service.ts';
+import {
   importRequestSchema,
   importResponseSchema,
   PLAY_SESSION_IMPORT,
@@ -16,14 +24,6 @@ import {
   type ImportRequest,
   type ImportResponse,
 } from './play-sessions.schemas.ts';
-import {
-  syncRequestSchema,
-  syncResponseSchema,
-  type SyncChange,
-  type SyncRequest,
-  type SyncResponse,
-} from '../sync/sync.schemas.ts';
-import { SyncService } from '../sync/sync.service.ts';
 
 function assignOwner(changes: SyncChange[], ownerId: string): SyncChange[] {
   return changes.map((change) => ({ ...change, data: change.data && { ...change.data, ownerId } }));

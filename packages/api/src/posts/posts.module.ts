@@ -1,8 +1,8 @@
 import { Module } from '@nestjs/common';
 import { AccountDeletionModule } from '../account/account-deletion.module.ts';
+import { MissionsModule } from '../cards/missions/missions.module.ts';
 import { HallsModule } from '../halls/halls.module.ts';
 import { MediaModule } from '../media/media.module.ts';
-import { MissionsModule } from '../cards/missions/missions.module.ts';
 import { ModelsModule } from '../models/models.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDistanceMeters, LANGUAGES } from '@rokuscope/shared';
-import { CardImportRepository } from '../../src/cards/import/card-import.repository.ts';
 import { RARITIES } from '../../src/cards/cards.schemas.ts';
+import { CardImportRepository } from '../../src/cards/import/card-import.repository.ts';
 import { createMember } from './members.ts';
 
 const METERS_PER_DEGREE = getDistanceMeters({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });

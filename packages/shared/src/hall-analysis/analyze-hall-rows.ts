@@ -1,5 +1,5 @@
-import type { MachineModel } from '../models/machine-model.ts';
 import { getHighProbability } from '../estimates/probability.ts';
+import type { MachineModel } from '../models/machine-model.ts';
 import { assessDiffs, removeUnusableDiffs, type DiffAssessment } from './diff-quality.ts';
 import { groupRowsByModel } from './group-rows.ts';
 import type { HallRow } from './hall-rows.ts';

@@ -1,5 +1,5 @@
-import { isAType, type SlotModel } from '../models/machine-model.ts';
 import { expandLogWeights, getBinomialLogLikelihood, normalizeLogWeights } from '../estimates/probability.ts';
+import { isAType, type SlotModel } from '../models/machine-model.ts';
 import type { HallRow } from './hall-rows.ts';
 
 /** A bonus total beyond this factor of setting 1's expectation, plus the margin, is a data error. */

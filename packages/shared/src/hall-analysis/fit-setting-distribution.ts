@@ -1,6 +1,6 @@
-import type { MachineModel } from '../models/machine-model.ts';
 import { SETTING_DISTRIBUTIONS } from '../estimates/hall-tendency.ts';
 import { normalizeWeights } from '../estimates/probability.ts';
+import type { MachineModel } from '../models/machine-model.ts';
 import { getBonusLikelihoods } from './bonus-likelihoods.ts';
 import { groupRowsByModel } from './group-rows.ts';
 import type { HallRow } from './hall-rows.ts';

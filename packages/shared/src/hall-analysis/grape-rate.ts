@@ -1,5 +1,5 @@
-import type { SlotModel } from '../models/machine-model.ts';
 import { MIN_VERDICT_GAMES } from '../estimates/verdict.ts';
+import type { SlotModel } from '../models/machine-model.ts';
 import type { HallRow } from './hall-rows.ts';
 import { MEDALS_PER_GAME } from './play-totals.ts';
 

@@ -1,5 +1,5 @@
-import type { SlotModel } from '../models/machine-model.ts';
 import { getHighProbability, sumValues } from '../estimates/probability.ts';
+import type { SlotModel } from '../models/machine-model.ts';
 import { isTotalGamesAType } from './bonus-likelihoods.ts';
 import type { ModelGroup } from './group-rows.ts';
 import { isPlayed, type HallRow } from './hall-rows.ts';

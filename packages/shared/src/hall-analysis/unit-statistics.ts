@@ -1,7 +1,7 @@
-import type { SlotModel } from '../models/machine-model.ts';
 import { SETTING_DISTRIBUTIONS } from '../estimates/hall-tendency.ts';
 import { normalizeWeights } from '../estimates/probability.ts';
 import { getVerdict } from '../estimates/verdict.ts';
+import type { SlotModel } from '../models/machine-model.ts';
 import { getBonusLikelihoods } from './bonus-likelihoods.ts';
 import { deriveGrapeDenominator } from './grape-rate.ts';
 import type { HallRow } from './hall-rows.ts';

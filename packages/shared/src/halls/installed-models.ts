@@ -1,5 +1,5 @@
-import type { MachineModel } from '../models/machine-model.ts';
 import { createModelMatcher, normalizeModelName } from '../hall-analysis/match-model-name.ts';
+import type { MachineModel } from '../models/machine-model.ts';
 
 export type ModelUnits = { modelId: string | null; modelName: string; units: number | null };
 

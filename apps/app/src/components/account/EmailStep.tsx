@@ -13,8 +13,8 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useCodeRequest } from '@/hooks/account/use-sign-in';
+import { useErrorMessage } from '@/hooks/use-error-message';
 import { FactRow } from './FactRow';
 import { SignInHeading } from './SignInHeading';
 

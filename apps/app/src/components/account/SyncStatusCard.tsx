@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, IconBadge, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useSyncStatus } from '@/hooks/account/use-account';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
-import { useSyncStatus } from '@/hooks/account/use-sync-status';
 import { requestSync } from '@/stores/account/sync-scheduler';
 import { formatDateTime } from '@/utils/format-date';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AiReportReason, type AiTask } from '@/api/generated/client';
 import { BottomSheet, Button, OptionRow, Text } from '@/components/ui';
-import { useReportAiAnswer } from '@/hooks/moderation/use-report-ai-answer';
+import { useReportAiAnswer } from '@/hooks/moderation/use-ai-reports';
 
 type ReportAiAnswerSheetProps = { task: AiTask; text: string; onSent: () => void; onClose: () => void };
 

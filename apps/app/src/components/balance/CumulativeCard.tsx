@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, LineChart, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCalendarDate } from '@/utils/calendar';
 import { accumulateBalance, type BalanceGroup } from '@/utils/balance/groups';
+import { formatCalendarDate } from '@/utils/calendar';
 import { formatSignedYen } from '@/utils/format-number';
 
 type CumulativeCardProps = {

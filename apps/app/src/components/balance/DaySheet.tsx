@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText, BottomSheet, Text } from '@/components/ui';
 import { PlaySessionCard } from '@/components/play-sessions/PlaySessionCard';
+import { BalanceText, BottomSheet, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { formatCalendarDate } from '@/utils/calendar';
 import type { BalanceGroup } from '@/utils/balance/groups';
+import { formatCalendarDate } from '@/utils/calendar';
 
 type DaySheetProps = { day: BalanceGroup; onClose: () => void };
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BalanceText, Card, DivergingBar, Icon, Text } from '@/components/ui';
-import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { usePeriodLabel } from '@/hooks/balance/use-period-label';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
 import type { BalanceGroup, Grouping } from '@/utils/balance/groups';
 import { getMonthPeriod } from '@/utils/balance/period';
 

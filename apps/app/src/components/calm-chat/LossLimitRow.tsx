@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Skeleton } from '@/components/ui';
 import { useLossLimit } from '@/hooks/calm-chat/use-loss-limit';
 import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
-import { useTokyoDate } from '@/hooks/use-tokyo-date';
+import { useTokyoDate } from '@/hooks/use-current-time';
 import { getMonthPeriod } from '@/utils/balance/period';
 import { calculateDailyLoss } from '@/utils/balance/totals';
 import { formatYen } from '@/utils/format-number';

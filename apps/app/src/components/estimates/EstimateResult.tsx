@@ -7,7 +7,7 @@ import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
 import { ReachJudgementCard } from '@/components/estimates/photo/ReachJudgementCard';
 import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
 import { Card, Notice, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
-import { useAiEstimate } from '@/hooks/estimates/use-ai-estimate';
+import { useAiEstimate } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates/estimates';

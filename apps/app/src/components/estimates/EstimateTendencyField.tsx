@@ -1,7 +1,7 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
 import { useTendencyLabel } from '@/hooks/estimates/use-tendency-label';
+import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
 import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
 import { updatePlaySession } from '@/stores/play-sessions/play-sessions';

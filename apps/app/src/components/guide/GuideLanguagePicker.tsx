@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide';
 import { NATIVE_LANGUAGE_NAMES } from '@/i18n/languages';
 import { setGuideLanguage } from '@/stores/guide/guide-language';
 

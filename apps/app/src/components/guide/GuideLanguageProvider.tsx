@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide';
 import { i18n } from '@/i18n/i18n';
 
 type GuideLanguageProviderProps = { children: ReactNode };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import type { GuideStepId } from '@/constants/guide';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide';
 import { StepIllustration } from './StepIllustration';
 
 type StepCardProps = { stepId: GuideStepId; stepNumber: number; isSpeaking: boolean };

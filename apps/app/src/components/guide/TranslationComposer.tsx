@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 import { IconButton, MessageInput, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
+import { useGuideLanguage, useGuideTranslation } from '@/hooks/guide/use-guide';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
-import { useGuideTranslation } from '@/hooks/guide/use-guide-translation';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { TranslationDirectionBar, type TranslationDirection } from './TranslationDirectionBar';
 

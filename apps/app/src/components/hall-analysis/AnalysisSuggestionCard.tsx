@@ -2,15 +2,15 @@ import { normalizeModelName, resolveInstalledModels } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SuggestPrivateHallButton } from '@/components/halls/SuggestPrivateHallButton';
+import { SendError } from '@/components/halls/suggestions/SendError';
 import { Button, Card, IconBadge, Notice, Text } from '@/components/ui';
+import { useRequireMember } from '@/hooks/account/use-account';
+import { useSlotModelsSuggestion } from '@/hooks/halls/suggestions/use-hall-suggestion';
 import { useModels } from '@/hooks/models/use-models';
-import { useRequireMember } from '@/hooks/account/use-require-member';
-import { useSlotModelsSuggestion } from '@/hooks/halls/suggestions/use-slot-models-suggestion';
 import { formatNumber } from '@/utils/format-number';
 import { countUnitsByModelName, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { isPrivateHallId } from '@/utils/halls/hall-reference';
-import { SendError } from '@/components/halls/suggestions/SendError';
-import { SuggestPrivateHallButton } from '@/components/halls/SuggestPrivateHallButton';
 
 type AnalysisSuggestionCardProps = { analysis: HallAnalysis };
 

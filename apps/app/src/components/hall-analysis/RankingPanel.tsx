@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
-import type { HallSummary } from '@/hooks/hall-analysis/use-hall-summary';
+import type { HallSummary } from '@/hooks/hall-analysis/use-hall-analyses';
 import type { FindingActions } from './FindingsCard';
 import { HallOverview } from './HallOverview';
 import { RankingHeading } from './RankingHeading';

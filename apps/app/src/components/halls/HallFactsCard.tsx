@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ConfirmationDates, Hall } from '@/api/generated/client';
 import { Button, Card, ListRow, Tag, Text } from '@/components/ui';
+import type { SuggestionTopic } from '@/hooks/halls/suggestions/use-hall-suggestion';
 import { useConfirmationLabel } from '@/hooks/halls/use-confirmation-label';
-import type { SuggestionTopic } from '@/hooks/halls/suggestions/use-suggestion-topic';
 import { formatNumber } from '@/utils/format-number';
 
 type HallFactsCardProps = {

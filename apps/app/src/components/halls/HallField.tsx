@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SuggestPrivateHallButton } from './SuggestPrivateHallButton';
 import { SelectRow } from '@/components/ui';
 import { saveRecentHall } from '@/stores/halls/halls';
 import { isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';
 import { HallPickerSheet } from './HallPickerSheet';
+import { SuggestPrivateHallButton } from './SuggestPrivateHallButton';
 
 type HallFieldProps = {
   value: HallReference | null;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
 import { Notice, PagedList } from '@/components/ui';
-import { useMissionHallIds } from '@/hooks/cards/use-mission-hall-ids';
+import { useMissionHallIds } from '@/hooks/cards/use-missions';
 import type { PagedListState } from '@/hooks/use-paged-list';
 import { HallListSkeleton } from './HallListSkeleton';
 import { HallRow } from './HallRow';

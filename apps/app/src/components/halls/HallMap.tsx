@@ -5,8 +5,8 @@ import type { MapViewProps } from '@/adapters/map';
 import { Icon, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
-import { usesLatinPlaceNames } from '@/utils/halls/place-names';
 import { MAP_ATTRIBUTION } from '@/utils/halls/map/base-style';
+import { usesLatinPlaceNames } from '@/utils/halls/place-names';
 
 type HallMapProps = Omit<MapViewProps, 'hasLatinLabels' | 'onError'>;
 

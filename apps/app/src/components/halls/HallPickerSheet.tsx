@@ -11,10 +11,10 @@ import {
   SectionTitle,
   Text,
 } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHallList } from '@/hooks/halls/use-hall-list';
 import { useRecentHalls } from '@/hooks/halls/use-recent-halls';
 import { useUserPosition } from '@/hooks/halls/use-user-position';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatDistance } from '@/utils/format-distance';
 import { matchesQuery } from '@/utils/halls/filter-halls';
 import { createPrivateHall, isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { InstalledModel } from '@/api/generated/client';
 import { Icon, Text } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
 import { useModel } from '@/hooks/models/use-models';
+import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 
 type InstalledModelRowProps = { installedModel: InstalledModel; onPress?: () => void };

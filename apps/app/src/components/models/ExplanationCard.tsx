@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
-import { useExplanation } from '@/hooks/models/use-explanation';
+import { useExplanation } from '@/hooks/models/use-models';
 
 type ExplanationCardProps = { modelId: string };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AuthorAvatar } from '@/components/posts/AuthorAvatar';
 import { Button, EmptyState, PagedList, Skeleton, Text } from '@/components/ui';
-import { useBlockedUsers, useUnblockUser } from '@/hooks/moderation/use-blocked-users';
+import { useBlockedUsers, useUnblockUser } from '@/hooks/moderation/use-moderation';
 
 export function BlockedUserList(): ReactElement {
   const { t } = useTranslation();

@@ -17,10 +17,10 @@ import {
   Text,
   type NumberFormValues,
 } from '@/components/ui';
-import { useHallSetup } from '@/hooks/play-sessions/use-hall-setup';
-import { useLanguage } from '@/hooks/use-language';
-import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useTendencyLabel } from '@/hooks/estimates/use-tendency-label';
+import { useHallSetup } from '@/hooks/play-sessions/use-hall-setup';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
 import { formatNumber } from '@/utils/format-number';

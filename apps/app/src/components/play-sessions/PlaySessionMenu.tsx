@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, CalendarSheet, ConfirmSheet, ListRow } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
-import { useOpenCompose } from '@/hooks/posts/use-open-compose';
-import { useTokyoDate } from '@/hooks/use-tokyo-date';
+import { useOpenCompose } from '@/hooks/posts/use-drafts';
+import { useTokyoDate } from '@/hooks/use-current-time';
 import {
   deletePlaySession,
   resumePlaySession,

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post, Reply } from '@/api/generated/client';
-import { ReportSheet } from './ReportSheet';
 import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useRequireMember } from '@/hooks/account/use-account';
 import { useContentActions } from '@/hooks/posts/use-content-actions';
-import { useRequireMember } from '@/hooks/account/use-require-member';
+import { ReportSheet } from './ReportSheet';
 
 export type ContentMenuState = { content: Post | Reply; step: 'menu' | 'report' | 'block' | 'delete' };
 

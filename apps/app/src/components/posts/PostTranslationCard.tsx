@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Button, Card, Notice, Skeleton, Tag, Text } from '@/components/ui';
+import { useTranslatedText } from '@/hooks/posts/use-post-actions';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useTranslatedText } from '@/hooks/posts/use-translated-text';
 
 type PostTranslationCardProps = { text: string };
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Text } from '@/components/ui';
-import { useOpenCompose } from '@/hooks/posts/use-open-compose';
+import { useOpenCompose } from '@/hooks/posts/use-drafts';
 import { usePosts } from '@/hooks/posts/use-posts';
 import { PostRow } from './PostRow';
 import { PostSkeleton } from './PostSkeleton';

@@ -3,9 +3,9 @@ import { type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button, MessageInput, Text } from '@/components/ui';
+import type { ReplyForm } from '@/hooks/posts/use-reply-form';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { ReplyForm } from '@/hooks/posts/use-reply-form';
 import { LengthCounter } from './LengthCounter';
 
 type ReplyComposerProps = { form: ReplyForm; onSend: () => void; inputRef: Ref<TextInput> };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTokyoDate } from '@/hooks/use-current-time';
 import { useLanguage } from '@/hooks/use-language';
-import { useTokyoDate } from '@/hooks/use-tokyo-date';
 import { formatCalendarDate } from '@/utils/calendar';
 import { CalendarSheet } from './CalendarSheet';
 import { SelectRow } from './SelectRow';

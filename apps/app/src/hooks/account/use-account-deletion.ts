@@ -3,10 +3,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorResponse } from '@/api/api-error';
 import { deleteAccount } from '@/api/generated/client';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { removeAccount } from '@/stores/account/account-lifecycle';
 import { showToast } from '@/utils/toast';
-import { useAdapters } from '@/hooks/use-adapters';
-import { useErrorToast } from '@/hooks/use-error-toast';
 
 export const ACCOUNT_DELETION_KEY = ['account-deletion'];
 

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { getCurrentUser } from '@/api/generated/client';
 import { subscribeToTokenRejection } from '@/api/http-client';
 import { queryClient } from '@/api/query-client';
+import { useAdapters } from '@/hooks/use-adapters';
 import { i18n } from '@/i18n/i18n';
 import { switchToGuest, updateAccountUser } from '@/stores/account/account-lifecycle';
 import { showToast } from '@/utils/toast';
 import { useAccount } from './use-account';
 import { ACCOUNT_DELETION_KEY } from './use-account-deletion';
-import { useAdapters } from '@/hooks/use-adapters';
 
 /** Keeps the name, role and ban state current, and returns to guest mode when the server rejects the token. */
 export function useAccountRefresh(): void {

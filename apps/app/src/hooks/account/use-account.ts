@@ -1,9 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { accountStore, getAccountUser } from '@/api/current-account';
 import type { User } from '@/api/generated/client';
-import { accountStore } from '@/api/current-account';
+import { setInterruptedAction } from '@/stores/account/interrupted-action';
+import { syncStatusStore, type SyncStatus } from '@/stores/account/sync-scheduler';
 
 /** `user` is null for a guest. */
 export function useAccount(): { user: User | null } {
   const user = useStore(accountStore, (account) => account.user);
   return { user };
+}
+
+/** Returns a function that runs `action` at once for a member, and after sign-in for a guest. */
+export function useRequireMember(): (action: () => void) => void {
+  const navigation = useNavigation();
+  return (action) => {
+    if (getAccountUser()) return action();
+    setInterruptedAction(action);
+    navigation.navigate('SignIn');
+  };
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(syncStatusStore);
 }

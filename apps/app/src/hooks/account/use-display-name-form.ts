@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { updateProfile, type ProfileUpdate } from '@/api/generated/client';
 import { POSTS_KEY } from '@/api/post-cache';
-import { updateAccountUser } from '@/stores/account/account-lifecycle';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { updateAccountUser } from '@/stores/account/account-lifecycle';
 
 const LENGTH_RANGE = { min: DISPLAY_NAME_MIN_LENGTH, max: DISPLAY_NAME_MAX_LENGTH };
 

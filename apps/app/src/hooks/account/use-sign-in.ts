@@ -1,8 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { requestSignInCode, verifySignInCode, type SignInResponse } from '@/api/generated/client';
-import { switchToAccount } from '@/stores/account/account-lifecycle';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
+import { switchToAccount } from '@/stores/account/account-lifecycle';
 
 /** The mutation takes the email address. */
 export function useCodeRequest(): UseMutationResult<void, Error, string> {
@@ -20,4 +21,31 @@ export function useCodeVerification(email: string): UseMutationResult<SignInResp
       return response;
     },
   });
+}
+
+const RESEND_DELAY_SECONDS = 30;
+
+function getDeadline(): number {
+  return Date.now() + RESEND_DELAY_SECONDS * 1000;
+}
+
+/** Counts against a deadline, because timers stop while the user is in the mail app. */
+export function useResendCountdown(): { remainingSeconds: number; restartCountdown: () => void } {
+  const [deadline, setDeadline] = useState(getDeadline);
+  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+
+  useEffect(() => {
+    const interval = setInterval(
+      () => setRemainingSeconds(Math.max(0, Math.round((deadline - Date.now()) / 1000))),
+      1000,
+    );
+    return () => clearInterval(interval);
+  }, [deadline]);
+
+  function restartCountdown(): void {
+    setDeadline(getDeadline());
+    setRemainingSeconds(RESEND_DELAY_SECONDS);
+  }
+
+  return { remainingSeconds, restartCountdown };
 }

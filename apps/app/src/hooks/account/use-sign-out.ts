@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { revokeAuthToken } from '@/api/generated/client';
 import { getAuthToken } from '@/api/current-account';
+import { revokeAuthToken } from '@/api/generated/client';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { removeAccount } from '@/stores/account/account-lifecycle';
 import { countPendingChanges, requestSync } from '@/stores/account/sync-scheduler';
 import { showToast } from '@/utils/toast';
-import { useAdapters } from '@/hooks/use-adapters';
-import { useErrorToast } from '@/hooks/use-error-toast';
 
 type SignOut = {
   /** Uploads pending changes, and signs out only when none remains. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/hooks/use-language';
 import type { Period } from '@/utils/balance/period';
 import { formatMonthName } from '@/utils/format-date';
-import { useLanguage } from '@/hooks/use-language';
 
 /** Returns a function that names a period in the user's language. */
 export function usePeriodLabel(): (period: Period) => string {

@@ -1,6 +1,8 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { requestCalmReply } from '@/api/calm-chat';
+import { useLanguage } from '@/hooks/use-language';
+import { useNewestRecords } from '@/hooks/use-records';
 import {
   addCalmMessage,
   calmMessageCollection,
@@ -9,8 +11,6 @@ import {
   sortCalmMessages,
   type CalmMessage,
 } from '@/stores/calm-chat/calm-messages';
-import { useLanguage } from '@/hooks/use-language';
-import { useNewestRecords } from '@/hooks/use-records';
 
 const MUTATION_KEY = ['calm-reply'];
 const MONTHS_PER_STEP = 3;

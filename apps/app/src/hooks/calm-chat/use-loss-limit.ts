@@ -1,5 +1,5 @@
-import { lossLimitValue } from '@/stores/calm-chat/loss-limit';
 import { useStoredValue } from '@/hooks/use-records';
+import { lossLimitValue } from '@/stores/calm-chat/loss-limit';
 
 /** Returns the daily loss limit in yen, or undefined when none is set. */
 export function useLossLimit(): number | undefined {

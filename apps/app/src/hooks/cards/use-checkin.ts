@@ -1,13 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { getErrorResponse } from '@/api/api-error';
 import type { LocationAdapter, LocationFailure, Position } from '@/adapters/location';
+import { getErrorResponse } from '@/api/api-error';
 import { createCheckin, listTodaysCheckins } from '@/api/generated/client';
 import { useAccount } from '@/hooks/account/use-account';
 import { useAdapters } from '@/hooks/use-adapters';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useTokyoDate } from '@/hooks/use-current-time';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { refreshMissions } from './use-missions';
-import { useTokyoDate } from '@/hooks/use-tokyo-date';
 
 export type CheckinOutcome =
   | { type: 'checkedIn' }

@@ -1,7 +1,17 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listMissions, type Mission, type MissionList } from '@/api/generated/client';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getErrorResponse } from '@/api/api-error';
+import {
+  claimMissionReward,
+  listMissions,
+  type Mission,
+  type MissionList,
+  type OwnedPack,
+} from '@/api/generated/client';
 import { queryClient } from '@/api/query-client';
+import { useErrorToast } from '@/hooks/use-error-message';
+import { refreshCardCollection } from './use-card-collection';
 
 const QUERY_KEY = ['missions'];
 
@@ -36,4 +46,38 @@ export function useMissions(hallId?: string): UseQueryResult<Mission[]> {
     staleTime: 0,
     select: ({ items }) => items.filter((mission) => !hallId || !mission.hallId || mission.hallId === hallId),
   });
+}
+
+/** Returns the ids of the halls that have a mission of their own whose reward is still available. */
+export function useMissionHallIds(): Set<string> {
+  const { data: missions = [] } = useMissions();
+  return new Set(
+    missions
+      .filter((mission) => mission.state !== 'claimed' && mission.stockLeft > 0)
+      .flatMap((mission) => mission.hallId ?? []),
+  );
+}
+
+type RewardClaim = { claimReward: () => void; isClaiming: boolean; isSoldOut: boolean };
+
+function isSoldOutError(error: unknown): boolean {
+  return getErrorResponse(error)?.code === 'sold_out';
+}
+
+export function useClaimReward(missionId: string, onClaimed: (pack: OwnedPack) => void): RewardClaim {
+  const showError = useErrorToast();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => claimMissionReward(missionId),
+    onSuccess: (pack) => {
+      void notificationAsync(NotificationFeedbackType.Success);
+      onClaimed(pack);
+    },
+    onError: (claimError) => {
+      if (isSoldOutError(claimError)) markMissionSoldOut(missionId);
+      else showError(claimError);
+    },
+    // A claim whose response was lost may still have succeeded.
+    onSettled: () => void Promise.all([refreshMissions(), refreshCardCollection()]),
+  });
+  return { claimReward: () => mutate(), isClaiming: isPending, isSoldOut: isSoldOutError(error) };
 }

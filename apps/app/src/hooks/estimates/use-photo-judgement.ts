@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { MAX_AI_PHOTO_DIMENSION, type SlotModel } from '@rokuscope/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
 import { judgeReelPhoto } from '@/api/generated/client';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useLanguage } from '@/hooks/use-language';
 import { attachReelPhoto, getOrCreateEstimate } from '@/stores/estimates/estimates';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { shrinkPhoto } from '@/utils/shrink-photo';
-import { useAdapters } from '@/hooks/use-adapters';
-import { useLanguage } from '@/hooks/use-language';
+import { showToast } from '@/utils/toast';
 
 /**
  * Takes a photo's URI, has it judged and resolves to the id of the estimate that holds the photo and the judgement.
@@ -38,4 +41,41 @@ export function usePhotoJudgement(
       return attachReelPhoto(estimate, { photoUrl, reachJudgement: judgement, reachReason: reason });
     },
   });
+}
+
+type PhotoSource = 'camera' | 'library';
+
+type ReelPhotoSources = {
+  openSource: (source: PhotoSource) => void;
+  deniedSource?: PhotoSource;
+  dismissDenial: () => void;
+};
+
+/** Asks for a source's permission, then opens the reel photo screen with the camera or the picked photo. */
+export function useReelPhotoSources(sessionId: string): ReelPhotoSources {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { camera, photoLibrary } = useAdapters();
+
+  async function openCamera(): Promise<'denied' | void> {
+    if ((await camera.requestPermission()) === 'denied') return 'denied';
+    navigation.navigate('ReelPhoto', { sessionId });
+  }
+
+  async function openLibrary(): Promise<'denied' | void> {
+    const photos = await photoLibrary.pickImages(1);
+    if (photos === 'denied') return 'denied';
+    if (photos.length > 0) navigation.navigate('ReelPhoto', { sessionId, pickedUri: photos[0].uri });
+  }
+
+  const { mutate, data, variables, reset } = useMutation({
+    mutationFn: (source: PhotoSource) => (source === 'camera' ? openCamera() : openLibrary()),
+    onError: (_, source) =>
+      showToast('error', t(source === 'camera' ? 'photo.cameraFailedTitle' : 'photo.unreadable')),
+  });
+  return {
+    openSource: mutate,
+    deniedSource: data === 'denied' ? variables : undefined,
+    dismissDenial: reset,
+  };
 }

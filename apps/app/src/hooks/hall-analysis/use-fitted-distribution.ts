@@ -5,9 +5,9 @@ import {
   type HallRow,
   type SlotModel,
 } from '@rokuscope/shared';
+import { useModels } from '@/hooks/models/use-models';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { useHallAnalyses } from './use-hall-analyses';
-import { useModels } from '@/hooks/models/use-models';
 
 const MAX_DAY_COUNT = 60;
 

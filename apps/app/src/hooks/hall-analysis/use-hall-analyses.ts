@@ -1,5 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
+import { analyzeHall } from '@/api/generated/client';
+import { useModels } from '@/hooks/models/use-models';
+import { useLanguage } from '@/hooks/use-language';
 import { useGroupRecords, useGroups, useNewestRecords, type NewestRecords } from '@/hooks/use-records';
-import { getHallDayGroup, hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
+import {
+  getHallDayGroup,
+  hallAnalysisCollection,
+  saveHallSummary,
+} from '@/stores/hall-analysis/hall-analyses';
+import { createAnalysisRequest } from '@/utils/hall-analysis/create-analysis-request';
 import { isSameHallDay, type HallAnalysis, type HallDay } from '@/utils/hall-analysis/hall-analysis';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 
@@ -32,4 +41,23 @@ export function useHallAnalyses(hallId: string | null, maxDayCount: number): Hal
 export function useIsDaySaved(hallDay: HallDay | null): boolean {
   const groups = useGroups(hallAnalysisCollection);
   return hallDay !== null && groups.includes(getHallDayGroup(hallDay));
+}
+
+export type HallSummary = {
+  text: string | null;
+  requestSummary: () => void;
+  isPending: boolean;
+  error: Error | null;
+};
+
+export function useHallSummary(analysis: HallAnalysis): HallSummary {
+  const language = useLanguage();
+  const models = useModels();
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async () => {
+      const { summary } = await analyzeHall(createAnalysisRequest(analysis, models, language));
+      saveHallSummary(analysis.id, summary);
+    },
+  });
+  return { text: analysis.summary, requestSummary: mutate, isPending, error };
 }

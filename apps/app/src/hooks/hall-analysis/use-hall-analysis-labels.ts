@@ -1,13 +1,13 @@
 import { MAX_HALL_MODELS, MAX_HALL_ROWS, type PlayTotals, type UnitStatistics } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
+import { useModels } from '@/hooks/models/use-models';
+import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import { formatNumber, formatPayoutRate } from '@/utils/format-number';
 import { formatAverageGames } from '@/utils/hall-analysis/format-statistics';
 import { MAX_TABLE_MEGABYTES } from '@/utils/hall-analysis/table/parse-hall-table';
 import type { HallTableWarning } from '@/utils/hall-analysis/table/warnings';
 import { joinDetails } from '@/utils/join-details';
-import { useLanguage } from '@/hooks/use-language';
-import { useModels } from '@/hooks/models/use-models';
 
 type HallAnalysisLabels = {
   getModelLabel: (subject: { modelId: string | null; modelName: string }) => string;

@@ -1,9 +1,9 @@
 import { createModelMatcher, type HallRow } from '@rokuscope/shared';
 import { useState } from 'react';
+import { useModels } from '@/hooks/models/use-models';
 import { amendHallTable } from '@/utils/hall-analysis/table/amend-hall-table';
 import type { ColumnMapping } from '@/utils/hall-analysis/table/columns';
 import { parseHallTable, type HallTable } from '@/utils/hall-analysis/table/parse-hall-table';
-import { useModels } from '@/hooks/models/use-models';
 
 export type HallTableInput = {
   text: string;

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '@/utils/format-date';
 import { useLanguage } from '@/hooks/use-language';
+import { formatDate } from '@/utils/format-date';
 
 /** Returns a function that says when a hall's fact was last confirmed; undefined for an unconfirmed fact. */
 export function useConfirmationLabel(): (date: string | undefined) => string | undefined {

@@ -1,14 +1,12 @@
 import type { Coordinates, Prefecture } from '@rokuscope/shared';
 import type { Hall, HallMarker, Station } from '@/api/generated/client';
+import type { PagedListState } from '@/hooks/use-paged-list';
+import { useRecords } from '@/hooks/use-records';
 import { favoriteHallCollection } from '@/stores/halls/halls';
 import { filterHalls } from '@/utils/halls/filter-halls';
 import { removeDuplicateHalls } from '@/utils/halls/hall-reference';
 import { frameHalls, JAPAN_CAMERA, type MapCamera } from '@/utils/halls/map/camera';
-import { useHallList } from './use-hall-list';
-import { useHallMarkers } from './use-hall-markers';
-import type { PagedListState } from '@/hooks/use-paged-list';
-import { useRecords } from '@/hooks/use-records';
-import { useStations } from './use-stations';
+import { useHallList, useHallMarkers, useStations } from './use-hall-list';
 
 /** The halls that a search applies to. 'user' covers all of Japan when the position is unknown. */
 export type HallScope =

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { getErrorResponse } from '@/api/api-error';
 import { getHall, type Hall, type HallDetail } from '@/api/generated/client';
+import { useRecord } from '@/hooks/use-records';
 import { favoriteHallCollection, saveFavoriteHall } from '@/stores/halls/halls';
 import { getVisitedHalls } from './use-hall-list';
-import { useRecord } from '@/hooks/use-records';
 
 type HallState = {
   /** Comes from a list or the favourites until `detail` has loaded. */
@@ -36,4 +36,17 @@ export function useHall(hallId: string): HallState {
     error,
     refetch,
   };
+}
+
+/** Refetches what a hall's screen shows: the queries with `hallId` in their key, missions and check-ins. */
+export function useHallRefresh(hallId: string): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      queryClient.refetchQueries({
+        predicate: ({ queryHash, queryKey: [scope] }) =>
+          queryHash.includes(hallId) || scope === 'missions' || scope === 'checkins',
+        type: 'active',
+      }),
+  });
 }

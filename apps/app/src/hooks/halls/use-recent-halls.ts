@@ -1,8 +1,8 @@
 import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
+import { useRecords } from '@/hooks/use-records';
 import { favoriteHallCollection, recentHallCollection } from '@/stores/halls/halls';
 import { removeDuplicateHalls, type HallReference } from '@/utils/halls/hall-reference';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
-import { useRecords } from '@/hooks/use-records';
 
 /** Returns the halls that the player picked or played at, latest first, and then the favourites. */
 export function useRecentHalls(): HallReference[] {

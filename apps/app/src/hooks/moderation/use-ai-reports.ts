@@ -1,6 +1,15 @@
+import { MAX_REPORTED_ANSWER_LENGTH } from '@rokuscope/shared';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { closeAiReport, listAiReports, type AiReport } from '@/api/generated/client';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import {
+  closeAiReport,
+  listAiReports,
+  reportAiAnswer,
+  type AiReport,
+  type AiReportRequest,
+} from '@/api/generated/client';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
 const QUERY_KEY = ['ai-reports'];
@@ -18,4 +27,21 @@ export function useCloseAiReport(): { closeReport: (reportId: string) => void; c
     onError: (error) => showError(error),
   });
   return { closeReport: mutate, closingReportId: isPending ? variables : undefined };
+}
+
+type AiAnswerReport = { sendReport: (report: AiReportRequest) => void; isPending: boolean };
+
+export function useReportAiAnswer(onSent: () => void): AiAnswerReport {
+  const { t } = useTranslation();
+  const showError = useErrorToast();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (report: AiReportRequest) =>
+      reportAiAnswer({ ...report, text: [...report.text].slice(0, MAX_REPORTED_ANSWER_LENGTH).join('') }),
+    onSuccess: () => {
+      onSent();
+      AccessibilityInfo.announceForAccessibility(t('aiReports.sent'));
+    },
+    onError: (error) => showError(error),
+  });
+  return { sendReport: mutate, isPending };
 }

@@ -2,12 +2,15 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import {
   dismissReports,
   hideReportedContent,
+  listBlockedUsers,
   listReportedContent,
+  unblockUser,
+  type BlockedUser,
   type ReportedContent,
   type ReportTarget,
 } from '@/api/generated/client';
 import { POSTS_KEY } from '@/api/post-cache';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
 const REPORT_QUEUE_KEY = [...POSTS_KEY, 'reported'];
@@ -30,5 +33,19 @@ export function useReportDecision({
     onError: (error: Error) => showError(error),
     // A failure also refreshes the queue: another moderator may have decided first.
     onSettled: () => queryClient.invalidateQueries({ queryKey: POSTS_KEY }),
+  });
+}
+
+export function useBlockedUsers(): PagedListState<BlockedUser> {
+  return usePagedList({ queryKey: [...POSTS_KEY, 'blocked-users'], fetchPage: () => listBlockedUsers() });
+}
+
+export function useUnblockUser(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (userId: string) => unblockUser(userId),
+    onError: (error: Error) => showError(error),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: POSTS_KEY }),
   });
 }

@@ -1,10 +1,10 @@
 import { getCounter, type BonusCounts } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { formatNumber } from '@/utils/format-number';
 import type { PlayCounts } from '@/utils/play-sessions/play-session';
 import { createCountsSnapshot, findSnapshotError } from '@/utils/play-sessions/session-snapshot';
-import { useLanguage } from '@/hooks/use-language';
 import type { Machine } from './use-machine';
 
 type CountError = { fieldName: string; message: string };

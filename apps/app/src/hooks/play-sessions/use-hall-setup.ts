@@ -1,9 +1,9 @@
 import type { FittedDistribution, HallTendency, SlotModel } from '@rokuscope/shared';
 import { useState } from 'react';
+import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
 import { getHallTerms } from '@/stores/play-sessions/hall-terms';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import type { HallTerms, PlaySessionSetup } from '@/utils/play-sessions/play-session';
-import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
 
 type HallSetup = {
   values: Pick<PlaySessionSetup, 'hallId' | 'hallName' | 'hallTendency' | 'fittedDistribution'>;

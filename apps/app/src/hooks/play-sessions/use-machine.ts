@@ -1,10 +1,10 @@
 import type { Counter, SlotModel } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
+import { useModel } from '@/hooks/models/use-models';
+import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import { getSessionCounters } from '@/utils/play-sessions/counter-layout';
 import type { MachineSelection } from '@/utils/play-sessions/play-session';
-import { useLanguage } from '@/hooks/use-language';
-import { useModel } from '@/hooks/models/use-models';
 
 export type Machine = {
   name: string;

@@ -10,9 +10,9 @@ import {
   type ReportReason,
 } from '@/api/generated/client';
 import { invalidatePostThread, removeCachedPosts, REPLY_LISTS_KEY } from '@/api/post-cache';
+import { useErrorToast } from '@/hooks/use-error-message';
 import type { MessageKey } from '@/i18n/i18n';
 import { showToast } from '@/utils/toast';
-import { useErrorToast } from '@/hooks/use-error-toast';
 
 type ContentActions = {
   reportContent: (reason: ReportReason) => void;

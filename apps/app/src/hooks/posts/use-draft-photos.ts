@@ -2,10 +2,10 @@ import { MAX_POST_PHOTOS } from '@rokuscope/shared';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { useAdapters } from '@/hooks/use-adapters';
 import { getCurrentDraft, saveDraft, type Draft } from '@/stores/posts/drafts';
 import { shrinkPhoto } from '@/utils/shrink-photo';
 import { showToast } from '@/utils/toast';
-import { useAdapters } from '@/hooks/use-adapters';
 
 export type DraftPhotos = {
   photos: { fileName: string; uri: string }[];

@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createDraft, draftCollection, hasDraftContent, type Draft } from '@/stores/posts/drafts';
+import { useRequireMember } from '@/hooks/account/use-account';
+import { useModels } from '@/hooks/models/use-models';
+import { useRecord, useRecords } from '@/hooks/use-records';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { createDraft, draftCollection, hasDraftContent, type Draft } from '@/stores/posts/drafts';
 import { createSessionReport } from '@/utils/posts/session-report';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { showToast } from '@/utils/toast';
-import { useModels } from '@/hooks/models/use-models';
-import { useRecord, useRecords } from '@/hooks/use-records';
 
 /** Either a stored draft, or the initial attachments of a new one. */
 export type DraftSource = {
@@ -41,4 +43,11 @@ export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSour
   useEffect(() => () => void closeDraft(), []);
 
   return useRecord(draftCollection, initialDraft.id) ?? initialDraft;
+}
+
+/** Returns a function that opens Compose, after sign-in for a guest. */
+export function useOpenCompose(source?: DraftSource): () => void {
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  return () => requireMember(() => navigation.navigate('Compose', source));
 }

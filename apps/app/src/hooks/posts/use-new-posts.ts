@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { listPosts, type NewPostEvent, type Post } from '@/api/generated/client';
-import type { PostFilter } from './use-posts';
 import { useSocketEvent } from '@/hooks/use-socket-event';
+import type { PostFilter } from './use-posts';
 
 type NewPosts = { hasNewPosts: boolean; dismissNewPosts: () => void };
 

@@ -1,11 +1,12 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { selectionAsync } from 'expo-haptics';
-import type { Post } from '@/api/generated/client';
+import { translateText, type Post, type TranslationResponse } from '@/api/generated/client';
 import { httpClient } from '@/api/http-client';
 import { togglePostLike } from '@/api/post-likes';
+import { useRequireMember } from '@/hooks/account/use-account';
 import { useAdapters } from '@/hooks/use-adapters';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { useLanguage } from '@/hooks/use-language';
-import { useRequireMember } from '@/hooks/account/use-require-member';
 
 type PostActions = { toggleLike: () => void; sharePost: () => void };
 
@@ -28,4 +29,16 @@ export function usePostActions(post: Post): PostActions {
       }),
     sharePost,
   };
+}
+
+/** Translates `text` into the app's language once. Each attempt uses the AI allowance, so none is automatic. */
+export function useTranslatedText(text: string): UseQueryResult<TranslationResponse> {
+  const lang = useLanguage();
+  return useQuery({
+    queryKey: ['translated-text', lang, text],
+    queryFn: () => translateText({ text, lang }),
+    staleTime: 'static',
+    networkMode: 'always',
+    retry: false,
+  });
 }

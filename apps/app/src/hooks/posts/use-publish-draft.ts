@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getErrorResponse } from '@/api/api-error';
 import { createPost, uploadMedia } from '@/api/generated/client';
 import { POST_LISTS_KEY } from '@/api/post-cache';
+import { useAdapters } from '@/hooks/use-adapters';
 import { draftCollection, saveDraft, type Draft } from '@/stores/posts/drafts';
 import { showToast } from '@/utils/toast';
-import { useAdapters } from '@/hooks/use-adapters';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 

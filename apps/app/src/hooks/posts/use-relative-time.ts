@@ -1,9 +1,9 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '@/utils/format-date';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLanguage } from '@/hooks/use-language';
+import { formatDate } from '@/utils/format-date';
 
 /** Returns a short age such as "3m" during the first day, and the date after that. */
 export function useRelativeTime(time: string): string {

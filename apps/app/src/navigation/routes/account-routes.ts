@@ -1,10 +1,10 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { SavedImageScreen } from '@/screens/settings/SavedImageScreen';
+import { SavedImagesScreen } from '@/screens/settings/SavedImagesScreen';
 import { CommunityRulesScreen } from '@/screens/settings/legal/CommunityRulesScreen';
 import { LicensesScreen } from '@/screens/settings/legal/LicensesScreen';
 import { PrivacyScreen } from '@/screens/settings/legal/PrivacyScreen';
-import { SavedImageScreen } from '@/screens/settings/SavedImageScreen';
-import { SavedImagesScreen } from '@/screens/settings/SavedImagesScreen';
 
 export const accountRoutes = {
   SignIn: { screen: SignInScreen },

@@ -1,7 +1,7 @@
 import { BlockedUsersScreen } from '@/screens/moderation/BlockedUsersScreen';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { ComposeScreen } from '@/screens/posts/ComposeScreen';
 import { DraftsScreen } from '@/screens/posts/DraftsScreen';
-import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { MyPostsScreen } from '@/screens/posts/MyPostsScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { RelatedPostsScreen } from '@/screens/posts/RelatedPostsScreen';

@@ -6,7 +6,7 @@ import { PeriodResults } from '@/components/balance/PeriodResults';
 import { LossLimitSetting } from '@/components/calm-chat/LossLimitSetting';
 import { CardListSkeleton, EmptyState, Screen, ScreenHeader } from '@/components/ui';
 import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
-import { useTokyoDate } from '@/hooks/use-tokyo-date';
+import { useTokyoDate } from '@/hooks/use-current-time';
 import type { Grouping } from '@/utils/balance/groups';
 import { getMonthPeriod } from '@/utils/balance/period';
 

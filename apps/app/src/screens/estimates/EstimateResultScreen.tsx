@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { EstimateResult } from '@/components/estimates/EstimateResult';
 import { MissingRecord } from '@/components/app/MissingRecord';
+import { EstimateResult } from '@/components/estimates/EstimateResult';
 import { useModel } from '@/hooks/models/use-models';
 import { usePlaySession } from '@/hooks/play-sessions/use-play-sessions';
 import { useIsLoaded, useRecord } from '@/hooks/use-records';

@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '@/components/app/MissingRecord';
 import { ReelCamera } from '@/components/estimates/photo/ReelCamera';
 import { ReelPhotoReview } from '@/components/estimates/photo/ReelPhotoReview';
-import { MissingRecord } from '@/components/app/MissingRecord';
 import { Screen, ScreenHeader } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
 import { useModel } from '@/hooks/models/use-models';
+import { useLanguage } from '@/hooks/use-language';
 import { useRecord } from '@/hooks/use-records';
 import { getModelName } from '@/i18n/catalog-labels';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';

@@ -8,7 +8,7 @@ import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { StepCard } from '@/components/guide/StepCard';
 import { Notice, Screen, ScreenFooter, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { GUIDE_TOPIC_IDS, GUIDE_TOPICS } from '@/constants/guide';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide';
 import { useSpeech } from '@/hooks/guide/use-speech';
 
 export function GuideTopicScreen({ route }: StaticScreenProps<{ topicId: string }>): ReactElement {

@@ -6,7 +6,7 @@ import { SpeechButton } from '@/components/guide/SpeechButton';
 import { SpeechFailureNotice } from '@/components/guide/SpeechFailureNotice';
 import { Card, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { STAFF_PHRASE_IDS } from '@/constants/guide';
-import { useGuideLanguage } from '@/hooks/guide/use-guide-language';
+import { useGuideLanguage } from '@/hooks/guide/use-guide';
 import { useSpeech } from '@/hooks/guide/use-speech';
 
 export function StaffPhrasesScreen(): ReactElement {

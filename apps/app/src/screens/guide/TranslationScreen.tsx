@@ -12,8 +12,8 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '@/components/ui';
-import { useRecords } from '@/hooks/use-records';
 import { useSpeech } from '@/hooks/guide/use-speech';
+import { useRecords } from '@/hooks/use-records';
 import { translationCollection, truncateTranslations } from '@/stores/guide/translations';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 

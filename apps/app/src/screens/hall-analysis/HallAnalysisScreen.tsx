@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { HallAnalysisResult } from '@/components/hall-analysis/HallAnalysisResult';
 import { MissingRecord } from '@/components/app/MissingRecord';
+import { HallAnalysisResult } from '@/components/hall-analysis/HallAnalysisResult';
 import { useIsLoaded, useRecord } from '@/hooks/use-records';
 import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 

@@ -1,15 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SuggestionTopicSheet } from '@/components/halls/suggestions/SuggestionTopicSheet';
+import { CheckinButton } from '@/components/cards/missions/CheckinButton';
+import { HallMissions } from '@/components/cards/missions/HallMissions';
 import { ClosedHallNotice } from '@/components/halls/ClosedHallNotice';
 import { FavoriteButton } from '@/components/halls/FavoriteButton';
 import { HallActions } from '@/components/halls/HallActions';
 import { HallFactsCard } from '@/components/halls/HallFactsCard';
 import { HallLocationCard } from '@/components/halls/HallLocationCard';
 import { InstalledModels } from '@/components/halls/InstalledModels';
-import { CheckinButton } from '@/components/cards/missions/CheckinButton';
-import { HallMissions } from '@/components/cards/missions/HallMissions';
+import { SuggestionTopicSheet } from '@/components/halls/suggestions/SuggestionTopicSheet';
 import { RecentPosts } from '@/components/posts/RecentPosts';
 import {
   EmptyState,
@@ -21,9 +21,8 @@ import {
   ScreenScrollView,
   Skeleton,
 } from '@/components/ui';
-import { useHall } from '@/hooks/halls/use-hall';
-import { useHallRefresh } from '@/hooks/halls/use-hall-refresh';
-import { useSuggestionTopic } from '@/hooks/halls/suggestions/use-suggestion-topic';
+import { useSuggestionTopic } from '@/hooks/halls/suggestions/use-hall-suggestion';
+import { useHall, useHallRefresh } from '@/hooks/halls/use-hall';
 
 export function HallScreen({ route }: StaticScreenProps<{ hallId: string }>): ReactElement {
   const { t } = useTranslation();

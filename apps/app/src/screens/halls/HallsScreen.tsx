@@ -13,10 +13,10 @@ import { NoHalls } from '@/components/halls/NoHalls';
 import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
 import { StationSuggestions } from '@/components/halls/StationSuggestions';
 import { Screen } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHallDirectory, type HallScope } from '@/hooks/halls/use-hall-directory';
-import { useModel } from '@/hooks/models/use-models';
 import { useUserPosition } from '@/hooks/halls/use-user-position';
+import { useModel } from '@/hooks/models/use-models';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { hallModelFilterStore, setHallModelFilter } from '@/stores/halls/hall-model-filter';
 
 export function HallsScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AiReportQueue } from '@/components/moderation/AiReportQueue';
 import { SuggestionQueue } from '@/components/halls/suggestions/SuggestionQueue';
+import { AiReportQueue } from '@/components/moderation/AiReportQueue';
 import { ReportQueue } from '@/components/moderation/ReportQueue';
 import { ChipTabs, EmptyState, Screen, ScreenHeader } from '@/components/ui';
 import { useAccount } from '@/hooks/account/use-account';

@@ -3,9 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MonthSummaryCard } from '@/components/balance/MonthSummaryCard';
 import { BreakOfferSheet } from '@/components/calm-chat/BreakOfferSheet';
 import { CalmChatButton } from '@/components/calm-chat/CalmChatButton';
-import { MonthSummaryCard } from '@/components/balance/MonthSummaryCard';
 import { PlaySessionCard } from '@/components/play-sessions/PlaySessionCard';
 import { PlaySessionMenu } from '@/components/play-sessions/PlaySessionMenu';
 import {

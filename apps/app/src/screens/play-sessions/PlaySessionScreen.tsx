@@ -1,13 +1,13 @@
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { calculateBalance } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { MissingRecord } from '@/components/app/MissingRecord';
 import { BreakOfferSheet } from '@/components/calm-chat/BreakOfferSheet';
+import { ConflictBanner } from '@/components/play-sessions/ConflictBanner';
+import { OversizedNotesProvider } from '@/components/play-sessions/OversizedNotesProvider';
 import { CounterHeader } from '@/components/play-sessions/counter/CounterHeader';
 import { CounterPanel } from '@/components/play-sessions/counter/CounterPanel';
 import { KeepAwake } from '@/components/play-sessions/counter/KeepAwake';
-import { ConflictBanner } from '@/components/play-sessions/ConflictBanner';
-import { MissingRecord } from '@/components/app/MissingRecord';
-import { OversizedNotesProvider } from '@/components/play-sessions/OversizedNotesProvider';
 import { Screen } from '@/components/ui';
 import { usePlaySession } from '@/hooks/play-sessions/use-play-sessions';
 

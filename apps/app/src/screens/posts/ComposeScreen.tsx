@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ComposeForm } from '@/components/posts/compose/ComposeForm';
 import { MemberGate } from '@/components/posts/MemberGate';
+import { ComposeForm } from '@/components/posts/compose/ComposeForm';
 import { Screen, ScreenHeader } from '@/components/ui';
 import type { DraftSource } from '@/hooks/posts/use-drafts';
 

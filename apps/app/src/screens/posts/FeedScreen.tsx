@@ -5,13 +5,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post, PostTag } from '@/api/generated/client';
-import { DraftsChip } from '@/components/posts/compose/DraftsChip';
 import { NewPostsPill } from '@/components/posts/NewPostsPill';
 import { PostList } from '@/components/posts/PostList';
+import { DraftsChip } from '@/components/posts/compose/DraftsChip';
 import { ChipTabs, EmptyState, Screen, SearchField, TabHeader } from '@/components/ui';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNewPosts } from '@/hooks/posts/use-new-posts';
 import { usePosts } from '@/hooks/posts/use-posts';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();

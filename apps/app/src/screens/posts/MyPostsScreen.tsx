@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftsChip } from '@/components/posts/compose/DraftsChip';
 import { MemberGate } from '@/components/posts/MemberGate';
 import { PostList } from '@/components/posts/PostList';
+import { DraftsChip } from '@/components/posts/compose/DraftsChip';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useOwnPosts } from '@/hooks/posts/use-posts';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostList } from '@/components/posts/PostList';
 import { Screen, ScreenHeader } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
 import { useModel } from '@/hooks/models/use-models';
 import { usePosts } from '@/hooks/posts/use-posts';
+import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 
 type RelatedPostsParams = { hallId?: string; hallName?: string; modelId?: string };

@@ -3,15 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountCard } from '@/components/account/AccountCard';
-import { LegalLinks } from '@/components/settings/legal/LegalLinks';
 import { ContactSheet } from '@/components/settings/ContactSheet';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
 import { StartTabRow } from '@/components/settings/StartTabRow';
+import { LegalLinks } from '@/components/settings/legal/LegalLinks';
 import { ListRow, ListSection, Screen, ScreenScrollView, TabHeader, Text } from '@/components/ui';
 import { APP_NAME, APP_VERSION } from '@/constants/brand';
-import { useAccount } from '@/hooks/account/use-account';
+import { useAccount, useRequireMember } from '@/hooks/account/use-account';
 import { useLanguage } from '@/hooks/use-language';
-import { useRequireMember } from '@/hooks/account/use-require-member';
 import { NATIVE_LANGUAGE_NAMES } from '@/i18n/languages';
 
 export function MoreScreen(): ReactElement {

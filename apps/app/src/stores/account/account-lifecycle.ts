@@ -1,8 +1,8 @@
 import type { SecureStorageAdapter } from '@/adapters/secure-storage';
+import { accountStore, getAccountUser, type Account } from '@/api/current-account';
 import type { User } from '@/api/generated/client';
 import { queryClient } from '@/api/query-client';
 import { persistOptions } from '@/api/query-persistence';
-import { accountStore, getAccountUser, type Account } from '@/api/current-account';
 import { flushWrites } from '@/storage/storage-writer';
 import { moveGuestData, openDeviceStores, openOwnerStores, removeOwnerData } from '@/stores/registry';
 import { userValue } from './stored-user';

@@ -2,10 +2,10 @@ import { LANGUAGES, MAX_CALM_HISTORY_COUNT, type Language } from '@rokuscope/sha
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import type { CalmReply, CalmRequest } from '@/api/generated/client';
+import { RecordCollection } from '@/storage/record-collection';
 import { StoredValue } from '@/storage/stored-value';
 import { shouldOfferSupport } from '@/utils/calm-chat/should-offer-support';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
-import { RecordCollection } from '@/storage/record-collection';
 
 const calmMessageSchema = z.object({
   id: z.string(),

@@ -1,9 +1,9 @@
 import { getTokyoDate } from '@rokuscope/shared';
 import { z } from 'zod';
 import { StoredValue } from '@/storage/stored-value';
+import { getMonthGroup, playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { calculateDailyLoss } from '@/utils/balance/totals';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { getMonthGroup, playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { getSessionDate } from '@/utils/play-sessions/session-times';
 
 export type BreakOffer = { date: string; lossYen: number; limitYen: number };

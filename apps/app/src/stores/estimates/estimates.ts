@@ -2,9 +2,9 @@ import { estimateSettings, type SlotModel } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import type { Estimate } from '@/api/generated/client';
 import { Estimate as estimateSchema } from '@/api/generated/schemas';
+import { RecordCollection } from '@/storage/record-collection';
 import type { LabelledSnapshot } from '@/utils/play-sessions/play-session';
 import { isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
-import { RecordCollection } from '@/storage/record-collection';
 
 export type { Estimate };
 

@@ -1,8 +1,8 @@
 import { LANGUAGES } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { RecordCollection } from '@/storage/record-collection';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
 
 const MAX_HISTORY_LENGTH = 100;
 

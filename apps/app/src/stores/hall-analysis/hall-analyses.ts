@@ -2,6 +2,7 @@ import type { HallRow } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { syncHallAnalyses } from '@/api/generated/client';
 import { HallAnalysis as hallAnalysisSchema } from '@/api/generated/schemas';
+import { RecordCollection } from '@/storage/record-collection';
 import { CollectionSync } from '@/sync/collection-sync';
 import {
   isSameHallDay,
@@ -10,7 +11,6 @@ import {
   type HallDay,
 } from '@/utils/hall-analysis/hall-analysis';
 import type { HallReference } from '@/utils/halls/hall-reference';
-import { RecordCollection } from '@/storage/record-collection';
 
 /** The groups sort by date, and list the saved days without loading their tables. */
 export function getHallDayGroup({ hallId, date }: HallDay): string {

@@ -1,8 +1,8 @@
 import { PREFECTURES } from '@rokuscope/shared';
 import { z } from 'zod';
 import type { Hall } from '@/api/generated/client';
-import type { HallReference } from '@/utils/halls/hall-reference';
 import { RecordCollection } from '@/storage/record-collection';
+import type { HallReference } from '@/utils/halls/hall-reference';
 
 const favoriteHallSchema: z.ZodType<Hall, Hall> = z.object({
   id: z.string(),

@@ -1,12 +1,12 @@
 import { DEFAULT_MEDAL_RATES, getTokyoDate } from '@rokuscope/shared';
 import { z } from 'zod';
+import { RecordCollection } from '@/storage/record-collection';
 import {
   hallTermsSchema,
   type HallTerms,
   type MachineKind,
   type PlaySession,
 } from '@/utils/play-sessions/play-session';
-import { RecordCollection } from '@/storage/record-collection';
 
 type HallTermsKey = Pick<PlaySession, 'hallId' | 'machineKind'>;
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
+import { getAccountUser } from '@/api/current-account';
 import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
+import { RecordCollection } from '@/storage/record-collection';
+import { removeSessionEstimates } from '@/stores/estimates/estimates';
 import {
   createPlaySession,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
 import { getEndTime, getSessionDate } from '@/utils/play-sessions/session-times';
-import { getAccountUser } from '@/api/current-account';
-import { removeSessionEstimates } from '@/stores/estimates/estimates';
-import { RecordCollection } from '@/storage/record-collection';
 
 /** Holds the active sessions. It sorts before every month in listGroups. */
 export const ACTIVE_GROUP = 'active';

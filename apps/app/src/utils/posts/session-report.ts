@@ -1,8 +1,8 @@
 import { createPlayReport, type MachineModel } from '@rokuscope/shared';
 import type { PlayReport } from '@/api/generated/client';
-import { isPrivateHallId } from '../halls/hall-reference';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot, findSnapshotError } from '@/utils/play-sessions/session-snapshot';
+import { isPrivateHallId } from '../halls/hall-reference';
 
 export type SessionReport = { modelId: string; playReport: PlayReport } & Partial<
   Pick<PlaySession, 'hallId' | 'hallName'>

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { queryClient } from '@/api/query-client';
-import { playSessionCollection, updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { POLL_INTERVAL_MS, UPLOAD_DELAY_MS } from '@/stores/account/sync-scheduler';
+import { playSessionCollection, updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { createAccountApi, signIn } from '../../account-api';
 import { createApiError, installFakeApi } from '../../fake-api';
 import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';

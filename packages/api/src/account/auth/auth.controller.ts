@@ -1,9 +1,9 @@
 import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import { ApiNoContentResponse } from '@nestjs/swagger';
 import { Access } from '../../access/access.decorator.ts';
+import type { AuthUser } from '../../access/auth-user.ts';
 import { BearerToken, CurrentUser } from '../../access/current-user.decorator.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
-import type { AuthUser } from '../../access/auth-user.ts';
 import {
   signInCodeRequestSchema,
   signInRequestSchema,

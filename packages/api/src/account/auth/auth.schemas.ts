@@ -1,7 +1,7 @@
 import { isValidEmail, normalizeEmail, SIGN_IN_CODE_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
-import { userSchema } from '../accounts.schemas.ts';
 import { languageSchema } from '../../http/common.schemas.ts';
+import { userSchema } from '../accounts.schemas.ts';
 
 const emailSchema = z.string().overwrite(normalizeEmail).refine(isValidEmail, 'must be an email address');
 

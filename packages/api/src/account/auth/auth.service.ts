@@ -1,11 +1,11 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
-import { AccountsService } from '../accounts.service.ts';
+import { AuthTokensService } from '../../access/auth-tokens.service.ts';
 import { Mailer } from '../../adapters/mailer.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../../config/config.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { RateLimitsService, type RateLimit } from '../../rate-limits/rate-limits.service.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
-import { AuthTokensService } from '../../access/auth-tokens.service.ts';
+import { AccountsService } from '../accounts.service.ts';
 import type { SignInCodeRequest, SignInRequest, SignInResponse } from './auth.schemas.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
 import { createSignInMail } from './sign-in-mail.ts';

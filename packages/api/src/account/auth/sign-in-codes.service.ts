@@ -2,9 +2,9 @@ import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@rokuscope/shared';
-import { AccountDeletionService } from '../account-deletion.service.ts';
 import { Clock } from '../../adapters/clock.ts';
 import { ApiError } from '../../http/api-error.ts';
+import { AccountDeletionService } from '../account-deletion.service.ts';
 import { SignInCodesRepository } from './sign-in-codes.repository.ts';
 
 const MAX_ATTEMPT_COUNT = 5;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { RARITIES, rarityPercentsSchema, raritySchema } from '../cards.schemas.ts';
 import { catalogIdSchema } from '../../http/common.schemas.ts';
 import { localizedTextSchema } from '../../http/localized-text.schema.ts';
+import { RARITIES, rarityPercentsSchema, raritySchema } from '../cards.schemas.ts';
 import { missionKindSchema } from '../missions/missions.schemas.ts';
 
 const MAX_STOCK = 100_000_000;

@@ -2,9 +2,9 @@ import { Controller, Get, Param, Post } from '@nestjs/common';
 import { Access } from '../../access/access.decorator.ts';
 import type { AuthUser } from '../../access/auth-user.ts';
 import { CurrentUser } from '../../access/current-user.decorator.ts';
-import { ownedPackSchema, type OwnedPack } from '../cards.schemas.ts';
 import { catalogIdSchema } from '../../http/common.schemas.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import { ownedPackSchema, type OwnedPack } from '../cards.schemas.ts';
 import { missionListSchema, type MissionList } from './missions.schemas.ts';
 import { MissionsService } from './missions.service.ts';
 

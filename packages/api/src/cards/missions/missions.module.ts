@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { CardsModule } from '../cards.module.ts';
 import { RealtimeModule } from '../../realtime/realtime.module.ts';
+import { CardsModule } from '../cards.module.ts';
 import { MissionProgressRepository } from './mission-progress.repository.ts';
 import { MissionProgressService } from './mission-progress.service.ts';
 import { MissionsController } from './missions.controller.ts';

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../adapters/clock.ts';
-import type { OwnedPack } from '../cards.schemas.ts';
-import { CardsService } from '../cards.service.ts';
 import { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
+import type { OwnedPack } from '../cards.schemas.ts';
+import { CardsService } from '../cards.service.ts';
 import { MissionsRepository } from './missions.repository.ts';
 import type { Mission } from './missions.schemas.ts';
 

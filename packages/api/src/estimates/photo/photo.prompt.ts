@@ -1,7 +1,7 @@
 import { REACH_JUDGEMENTS, type Language, type SlotModel } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createInstructions } from '../../llm/create-instructions.ts';
 import type { LlmRequest } from '../../adapters/llm-client.ts';
+import { createInstructions } from '../../llm/create-instructions.ts';
 
 const INSTRUCTIONS = `Judge whether the photo shows a reach pattern (リーチ目) on the pachislot machine named in "model".
 A reach pattern is an arrangement of stopped reels that shows a bonus has already been won.

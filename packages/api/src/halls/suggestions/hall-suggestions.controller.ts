@@ -3,8 +3,8 @@ import { Access } from '../../access/access.decorator.ts';
 import type { AuthUser } from '../../access/auth-user.ts';
 import { CurrentUser } from '../../access/current-user.decorator.ts';
 import { serialIdSchema } from '../../http/common.schemas.ts';
-import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../../http/pagination.ts';
+import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import {
   hallChangeSchema,
   hallSuggestionListSchema,

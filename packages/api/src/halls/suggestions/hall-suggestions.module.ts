@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
-import { HallsModule } from '../halls.module.ts';
 import { ModelsModule } from '../../models/models.module.ts';
 import { RateLimitsModule } from '../../rate-limits/rate-limits.module.ts';
+import { HallsModule } from '../halls.module.ts';
 import { HallSuggestionsController } from './hall-suggestions.controller.ts';
 import { HallSuggestionsRepository } from './hall-suggestions.repository.ts';
 import { HallSuggestionsService } from './hall-suggestions.service.ts';

@@ -7,9 +7,9 @@ import {
   MAX_MACHINE_COUNT,
 } from '@rokuscope/shared';
 import { z } from 'zod';
-import { hallDetailSchema, prefectureSchema } from '../halls.schemas.ts';
 import { catalogIdSchema, createTextSchema, serialIdSchema } from '../../http/common.schemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
+import { hallDetailSchema, prefectureSchema } from '../halls.schemas.ts';
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
 const machineCountSchema = z.int().min(0).max(MAX_MACHINE_COUNT);

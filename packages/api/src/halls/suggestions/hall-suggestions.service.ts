@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { getTokyoDate, MAX_POSITION_CORRECTION_M, resolveInstalledModels } from '@rokuscope/shared';
 import { Clock } from '../../adapters/clock.ts';
-import { hasSameName } from '../hall-matcher.ts';
-import { HallsService } from '../halls.service.ts';
-import { validateAccuracy, validatePosition } from '../validate-position.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { ModelsService } from '../../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../../rate-limits/rate-limits.service.ts';
+import { hasSameName } from '../hall-matcher.ts';
+import { HallsService } from '../halls.service.ts';
+import { validateAccuracy, validatePosition } from '../validate-position.ts';
 import { HallSuggestionsRepository } from './hall-suggestions.repository.ts';
 import type { HallChange, NewHallChange } from './hall-suggestions.schemas.ts';
 

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Queryable } from '../../database/database.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { HallFacts } from '../halls.repository.ts';
 import { HallsService } from '../halls.service.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { HallSuggestionsRepository, type SuggestionRecord } from './hall-suggestions.repository.ts';
 import type { HallChange, HallSuggestionList, NewHallChange } from './hall-suggestions.schemas.ts';
 import { HallSuggestionsService } from './hall-suggestions.service.ts';

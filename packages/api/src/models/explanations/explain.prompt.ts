@@ -1,8 +1,8 @@
 import { analyzeModel, type Language, type MachineModel, type ModelAnalysis } from '@rokuscope/shared';
 import { z } from 'zod';
+import type { LlmRequest } from '../../adapters/llm-client.ts';
 import { createTextSchema } from '../../http/common.schemas.ts';
 import { createInstructions } from '../../llm/create-instructions.ts';
-import type { LlmRequest } from '../../adapters/llm-client.ts';
 import type { Explanation } from './explanations.schemas.ts';
 
 const INSTRUCTIONS = `Introduce a machine to someone who has never played it. "model" is its catalogue entry.

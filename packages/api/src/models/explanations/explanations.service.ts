@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { AiService } from '../../ai/ai.service.ts';
 import type { LlmRequest } from '../../adapters/llm-client.ts';
+import { AiService } from '../../ai/ai.service.ts';
 import { ModelsService } from '../models.service.ts';
 import { createExplainPrompt } from './explain.prompt.ts';
 import { ExplanationsRepository } from './explanations.repository.ts';

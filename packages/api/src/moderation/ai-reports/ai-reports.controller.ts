@@ -1,8 +1,8 @@
 import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../../access/access.decorator.ts';
 import { serialIdSchema } from '../../http/common.schemas.ts';
-import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import { pageQuerySchema, type PageQuery } from '../../http/pagination.ts';
+import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import {
   aiReportListSchema,
   aiReportRequestSchema,

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Hall } from '@/api/generated/client';
 import { Button } from '@/components/ui';
+import { useRequireMember } from '@/hooks/account/use-account';
 import { useCheckin } from '@/hooks/cards/use-checkin';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useRequireMember } from '@/hooks/account/use-require-member';
 import { CheckinOutcomeSheet } from './CheckinOutcomeSheet';
 
 type CheckinButtonProps = { hall: Hall };

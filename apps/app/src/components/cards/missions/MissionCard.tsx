@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Mission } from '@/api/generated/client';
 import { Button, Card, Chip, Notice, Tag, Text } from '@/components/ui';
-import { useClaimReward } from '@/hooks/cards/use-claim-reward';
+import { useClaimReward } from '@/hooks/cards/use-missions';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDateTime } from '@/utils/format-date';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, IconBadge, Notice, PermissionSheet, Text } from '@/components/ui';
-import { useReelPhotoSources } from '@/hooks/estimates/use-reel-photo-sources';
+import { useReelPhotoSources } from '@/hooks/estimates/use-photo-judgement';
 
 type ReelPhotoCardProps = { sessionId: string; hasValidCounts: boolean; onEditCounts: () => void };
 

@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Notice, ScreenFooter, Text } from '@/components/ui';
+import { usePhotoJudgement } from '@/hooks/estimates/use-photo-judgement';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { usePhotoJudgement } from '@/hooks/estimates/use-photo-judgement';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 type ReelPhotoReviewProps = { session: PlaySession; model: SlotModel; uri: string; onRetake?: () => void };

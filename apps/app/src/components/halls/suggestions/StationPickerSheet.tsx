@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Station } from '@/api/generated/client';
 import { BottomSheet, ListRow, SearchField, Text } from '@/components/ui';
+import { useStations } from '@/hooks/halls/use-hall-list';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useLanguage } from '@/hooks/use-language';
-import { useStations } from '@/hooks/halls/use-stations';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
 
 type StationPickerSheetProps = { onSelect: (station: Station) => void; onClose: () => void };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HallSuggestion } from '@/api/generated/client';
 import { Button, Card, ListRow, Tag, Text } from '@/components/ui';
-import { useLanguage } from '@/hooks/use-language';
 import { useSuggestionDecision } from '@/hooks/halls/suggestions/use-suggestion-queue';
+import { useLanguage } from '@/hooks/use-language';
 import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { ChangeComparison } from './ChangeComparison';
 

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HallChange } from '@/api/generated/client';
 import { Button, DiscardInputGuard, ScreenFooter } from '@/components/ui';
-import { useRequireMember } from '@/hooks/account/use-require-member';
+import { useRequireMember } from '@/hooks/account/use-account';
 import { SendError } from './SendError';
 import { SuggestionSent } from './SuggestionSent';
 

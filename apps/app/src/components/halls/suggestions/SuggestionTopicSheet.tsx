@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, ListRow } from '@/components/ui';
-import type { SheetTopic, SuggestionTopic } from '@/hooks/halls/suggestions/use-suggestion-topic';
+import type { SheetTopic, SuggestionTopic } from '@/hooks/halls/suggestions/use-hall-suggestion';
 import { ClosureSheet } from './ClosureSheet';
 import { HoursSheet } from './HoursSheet';
 import { MachineCountsSheet } from './MachineCountsSheet';

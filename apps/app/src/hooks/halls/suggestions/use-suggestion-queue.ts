@@ -5,7 +5,7 @@ import {
   rejectHallSuggestion,
   type HallSuggestion,
 } from '@/api/generated/client';
-import { useErrorToast } from '@/hooks/use-error-toast';
+import { useErrorToast } from '@/hooks/use-error-message';
 import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
 const DECISION_REQUESTS = { approve: approveHallSuggestion, reject: rejectHallSuggestion };

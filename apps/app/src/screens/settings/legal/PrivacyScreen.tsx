@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LegalPage, type LegalSection } from '@/components/settings/legal/LegalPage';
 import { TrackingSwitch } from '@/components/settings/TrackingSwitch';
+import { LegalPage, type LegalSection } from '@/components/settings/legal/LegalPage';
 import { SectionTitle } from '@/components/ui';
 
 const SECTIONS: LegalSection[] = [
