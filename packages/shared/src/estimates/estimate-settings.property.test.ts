@@ -1,12 +1,21 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { slotModels } from '../../test/catalog.ts';
-import { estimateSettings, getTrials, HALL_TENDENCIES, MAX_GAMES, sumValues } from './index.ts';
+import {
+  estimateSettings,
+  getSettingHints,
+  getTrials,
+  HALL_TENDENCIES,
+  MAX_GAMES,
+  sumValues,
+} from './index.ts';
 
 /** Each count is its expectation times a factor, so that both plausible and extreme counts occur. */
 function createSnapshot(model, { games, factors, hallTendency, hintIndex }) {
   const snapshot = { games, big: 0, reg: 0, koyaku: {}, hallTendency };
-  snapshot.settingHintIds = model.settingHints.slice(hintIndex, hintIndex + 1).map(({ id }) => id);
+  snapshot.settingHintIds = getSettingHints(model)
+    .slice(hintIndex, hintIndex + 1)
+    .map(({ id }) => id);
   model.counters.forEach((counter, index) => {
     const trials = getTrials(snapshot, counter);
     const parent = model.counters.find(({ key }) => key === counter.subsetOf);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getModel, slotModels } from '../../test/catalog.ts';
-import { estimateSettings, getHighProbability, normalizeWeights } from './index.ts';
+import { estimateSettings, getHighProbability, getSettingHints, normalizeWeights } from './index.ts';
 
 const myJuggler = getModel('my-juggler-v');
 const base = { games: 3000, big: 12, reg: 10, koyaku: {} };
@@ -188,9 +188,9 @@ describe('distribution and hints', () => {
   const hintModel = slotModels.find(
     (model) =>
       model.counters.some(({ key }) => key === 'bell') &&
-      model.settingHints.some((hint) => hint.allowedSettings.join() === '6'),
+      getSettingHints(model).some((hint) => hint.allowedSettings.join() === '6'),
   );
-  const sixHint = hintModel.settingHints.find((hint) => hint.allowedSettings.join() === '6');
+  const sixHint = getSettingHints(hintModel).find((hint) => hint.allowedSettings.join() === '6');
 
   it('returns localPrior as probs with default inputs', () => {
     const { probs, localPrior } = estimateSettings(myJuggler, base);

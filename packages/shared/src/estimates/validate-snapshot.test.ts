@@ -4,9 +4,13 @@ import { validateSnapshot } from './validate-snapshot.ts';
 
 const model = {
   ...getModel('my-juggler-v'),
-  settingHints: [
-    { id: 'odd', labelJa: '奇数', allowedSettings: [1, 3, 5] },
-    { id: 'even', labelJa: '偶数', allowedSettings: [2, 4, 6] },
+  hintGroups: [
+    {
+      options: [
+        { settingHintId: 'odd', nameJa: '奇数', allowedSettings: [1, 3, 5] },
+        { settingHintId: 'even', nameJa: '偶数', allowedSettings: [2, 4, 6] },
+      ],
+    },
   ],
 };
 

@@ -1,7 +1,7 @@
 import { getSubsetCounters, type Counter, type SlotModel } from '../models/machine-model.ts';
 import { HALL_TENDENCIES } from './hall-tendency.ts';
 import { SETTINGS, sumValues } from './probability.ts';
-import { getAllowedSettings } from './setting-hints.ts';
+import { getAllowedSettings, getSettingHints } from './setting-hints.ts';
 import { getOwnCount, getOwnCounterCount, getTrials, type PlaySessionSnapshot } from './snapshot.ts';
 
 export class SnapshotValidationError extends Error {
@@ -69,7 +69,7 @@ function validateSubsets(model: SlotModel, snapshot: PlaySessionSnapshot): void 
 
 function validateHints(model: SlotModel, { settingHintIds = [] }: PlaySessionSnapshot): void {
   for (const id of settingHintIds) {
-    if (!model.settingHints.some((hint) => hint.id === id)) {
+    if (!getSettingHints(model).some((hint) => hint.id === id)) {
       throw new SnapshotValidationError('settingHintIds', id, `is not a hint of ${model.id}`);
     }
   }

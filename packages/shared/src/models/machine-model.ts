@@ -1,3 +1,7 @@
+import type { Ceiling } from './ceilings.ts';
+import type { HintGroup } from './hint-groups.ts';
+import type { PlayTips } from './play-tips.ts';
+
 export type Counter = {
   key: string;
   labelJa: string;
@@ -13,9 +17,9 @@ export type Counter = {
   correlatedWith?: string;
   /** The event occurs only during a BIG, which has this many games. */
   trialsPerBig?: number;
+  /** Hits come in streaks, so a binomial likelihood is overconfident. */
+  isStreaky?: boolean;
 };
-
-export type SettingHint = { id: string; labelJa: string; allowedSettings: number[] };
 
 type ModelIdentity = {
   id: string;
@@ -27,6 +31,8 @@ type ModelIdentity = {
   maker: string | null;
   machineType: string;
   releaseDate: string | null;
+  /** Units in the sample of halls described in docs/models.md; 0 for pachinko. */
+  installedUnitCount: number;
 };
 
 export type SlotModel = ModelIdentity & {
@@ -38,7 +44,11 @@ export type SlotModel = ModelIdentity & {
   payoutRates: number[];
   gameBasis: 'totalGames' | 'normalGames';
   counters: Counter[];
-  settingHints: SettingHint[];
+  hintGroups: HintGroup[];
+  ceilings: Ceiling[];
+  playTips?: PlayTips;
+  /** The BB and RB of a hall's data counter differ from the `big` and `reg` counters. */
+  hasHallCounterMismatch?: boolean;
   medalPayouts?: Record<string, number>;
 };
 
@@ -50,6 +60,10 @@ export type PachinkoModel = ModelIdentity & {
     rushEntryPercent: number;
     rushContinuationPercent: number;
     stSpinCount: number | null;
+    /** The break-even spin rate at equal exchange. */
+    borderSpinsPer1000Yen?: number;
+    /** `borderSpinsPer1000Yen` is a third party's figure. */
+    isEstimate?: boolean;
   };
 };
 

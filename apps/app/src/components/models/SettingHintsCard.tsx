@@ -1,4 +1,4 @@
-import type { SlotModel } from '@rokuscope/shared';
+import { getSettingHints, type SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ type SettingHintsCardProps = { model: SlotModel };
 export function SettingHintsCard({ model }: SettingHintsCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const hints = model.settingHints.map((hint) => ({ ...hint, ...getHintLabelParts(hint, language) }));
+  const hints = getSettingHints(model).map((hint) => ({ ...hint, ...getHintLabelParts(hint, language) }));
   const sources = [...new Set(hints.map(({ source }) => source))];
 
   function renderHint({ id, detail, allowedSettings }: (typeof hints)[number]): ReactElement {

@@ -7,7 +7,7 @@ import { useLanguage } from '@/hooks/use-language';
 /** Returns the server's catalogue, or the bundled one until it has been fetched. */
 export function useModels(): MachineModel[] {
   const { data } = useQuery({
-    queryKey: ['models'],
+    queryKey: ['catalog'],
     queryFn: () => listModels(),
     staleTime: DAY_MS,
     retryOnMount: false,

@@ -1,6 +1,7 @@
 import {
   getCounter,
   getHighProbability,
+  getSettingHints,
   getSettingLabel,
   type Evidence,
   type Language,
@@ -64,7 +65,7 @@ export function describeReasons(
   estimate: SettingEstimate,
 ): Reason[] {
   const { model, t, language } = context;
-  const hintReasons = model.settingHints
+  const hintReasons = getSettingHints(model)
     .filter((hint) => snapshot.settingHintIds?.includes(hint.id))
     .map((hint): Reason => ({
       kind: 'hint',

@@ -1,4 +1,4 @@
-import { getAllowedSettings, type SlotModel } from '@rokuscope/shared';
+import { getAllowedSettings, getSettingHints, type SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, OptionRow, Text } from '@/components/ui';
@@ -13,7 +13,7 @@ type HintsPanelProps = { session: PlaySession; model: SlotModel };
 export function HintsPanel({ session, model }: HintsPanelProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  if (model.settingHints.length === 0) {
+  if (getSettingHints(model).length === 0) {
     return (
       <EmptyState
         icon="trophy-outline"
@@ -27,7 +27,7 @@ export function HintsPanel({ session, model }: HintsPanelProps): ReactElement {
       <Text variant="bodySmall" color="textSecondary">
         {t('counter.hintsIntro')}
       </Text>
-      {model.settingHints.map((hint) => {
+      {getSettingHints(model).map((hint) => {
         const isSelected = session.settingHintIds.includes(hint.id);
         const toggledIds = isSelected
           ? session.settingHintIds.filter((id) => id !== hint.id)
