@@ -27,7 +27,7 @@ export class AuthTokensService {
 
   /** Returns undefined when `token` is unknown, expired or revoked. */
   findUserByToken(token: string): Promise<AuthUser | undefined> {
-    return this.authTokensRepository.findUser(hashToken(token), this.clock.getTime());
+    return this.authTokensRepository.findUser(hashToken(token), this.clock.getCurrentDate());
   }
 
   /** Restarts the lifetime of `token`, which the caller has validated. */
@@ -40,6 +40,6 @@ export class AuthTokensService {
   }
 
   private getExpiryTime(): Date {
-    return new Date(this.clock.getTime().getTime() + TOKEN_LIFETIME_MS);
+    return new Date(this.clock.getCurrentDate().getTime() + TOKEN_LIFETIME_MS);
   }
 }

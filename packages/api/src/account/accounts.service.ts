@@ -24,7 +24,7 @@ export class AccountsService {
   }
 
   getOrCreateUser(email: string): Promise<{ user: User; isNewUser: boolean }> {
-    return this.usersRepository.upsertUser(email, generateDisplayName(), this.clock.getTime());
+    return this.usersRepository.upsertUser(email, generateDisplayName(), this.clock.getCurrentDate());
   }
 
   async renameUser(id: string, displayName: string): Promise<User> {

@@ -13,6 +13,6 @@ export class RetentionService {
 
   @Cron(CronExpression.EVERY_HOUR, { name: 'retention' })
   deleteExpiredRows(): Promise<void> {
-    return this.retentionRepository.deleteExpiredRows(this.clock.getTime());
+    return this.retentionRepository.deleteExpiredRows(this.clock.getCurrentDate());
   }
 }

@@ -36,7 +36,7 @@ it('deletes more rows than one batch holds', async () => {
   await app.database.query(
     `INSERT INTO rate_limits (scope, subject_hash, expires_at, request_count)
      SELECT index::text, '', $1, 1 FROM generate_series(0, $2) AS index`,
-    [app.clock.getTime(), DELETION_BATCH_SIZE],
+    [app.clock.getCurrentDate(), DELETION_BATCH_SIZE],
   );
 
   expect(await listNonEmptyTablesAfter(DAY_MS)).not.toContain('rate_limits');

@@ -1,5 +1,5 @@
 export abstract class Clock {
-  abstract getTime(): Date;
+  abstract getCurrentDate(): Date;
 }
 
-export const systemClock: Clock = { getTime: () => new Date() };
+export const systemClock: Clock = { getCurrentDate: () => new Date() };

@@ -37,7 +37,7 @@ export class CardsService {
 
   /** Takes one pack from the stock, or throws sold_out. A repeated `reward` returns the first pack. */
   async grantPack(transaction: Queryable, reward: PackReward): Promise<OwnedPack> {
-    const isInserted = await this.packsRepository.insertOwnedPack(transaction, reward, this.clock.getTime());
+    const isInserted = await this.packsRepository.insertOwnedPack(transaction, reward, this.clock.getCurrentDate());
     const ownedPack = await this.packsRepository.getOwnedPack(transaction, reward);
     // Every claim of the series waits for this row lock, so it is taken last.
     if (isInserted && !(await this.packsRepository.decrementStock(transaction, reward.packId)))
@@ -61,7 +61,7 @@ export class CardsService {
       transaction,
       userId,
       ownedPackId,
-      this.clock.getTime(),
+      this.clock.getCurrentDate(),
     );
     if (!pack) return;
 

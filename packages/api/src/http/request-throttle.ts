@@ -14,7 +14,7 @@ export function createRequestThrottle(limit: number, clock: Clock): onRequestHoo
   let currentWindowIndex = 0;
 
   return (request, reply, done) => {
-    const nowMs = clock.getTime().getTime();
+    const nowMs = clock.getCurrentDate().getTime();
     const windowIndex = Math.floor(nowMs / WINDOW_MS);
     if (windowIndex !== currentWindowIndex) {
       requestCounts.clear();

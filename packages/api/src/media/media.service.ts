@@ -48,7 +48,7 @@ export class MediaService {
     const images = await encodeImage(input);
     const mediaId = randomUUID();
     // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
-    await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getTime());
+    await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getCurrentDate());
     await mkdir(this.getDirectory(mediaId), { recursive: true });
     await Promise.all(
       MEDIA_VARIANTS.map((variant) => writeFile(this.getFilePath(mediaId, variant), images[variant])),
@@ -95,7 +95,7 @@ export class MediaService {
 
   @Cron(CronExpression.EVERY_HOUR)
   async removeExpiredMedia(): Promise<void> {
-    const createdBefore = new Date(this.clock.getTime().getTime() - DAY_MS);
+    const createdBefore = new Date(this.clock.getCurrentDate().getTime() - DAY_MS);
     await this.removeUnattachedMedia(await this.mediaRepository.listUnattachedMediaIds(createdBefore));
   }
 

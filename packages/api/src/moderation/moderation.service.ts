@@ -29,7 +29,7 @@ export class ModerationService {
       if ((await this.lockVisibleTarget(transaction, report, reporterId)) === reporterId)
         throw new ApiError('forbidden', `target (${targetId}) belongs to the reporter`);
       if (
-        !(await this.moderationRepository.insertReport(transaction, report, reporterId, this.clock.getTime()))
+        !(await this.moderationRepository.insertReport(transaction, report, reporterId, this.clock.getCurrentDate()))
       )
         throw new ApiError('already_reported', `target (${targetId}) already has a report by this member`);
       await this.rateLimitsService.consumeLimit(REPORT_LIMIT, reporterId, transaction);

@@ -48,7 +48,7 @@ export class FeedService {
   }
 
   private async getModels(): Promise<MachineModel[]> {
-    const nowMs = this.clock.getTime().getTime();
+    const nowMs = this.clock.getCurrentDate().getTime();
     if (nowMs >= this.modelCache.expiresAtMs)
       this.modelCache = {
         models: await this.modelsService.listModels(),

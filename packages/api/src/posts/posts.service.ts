@@ -94,7 +94,7 @@ export class PostsService {
   /** Returns a function that sends the resulting events after the commit, or undefined when the id exists. */
   private async insertPost(transaction: Queryable, post: NewPost): Promise<(() => void) | undefined> {
     const { id: postId, authorId: userId, hallId, tag } = post;
-    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getTime()))) return undefined;
+    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getCurrentDate()))) return undefined;
     await this.rateLimitsService.consumeLimit(POST_LIMIT, userId, transaction);
     await this.mediaService.attachMedia(transaction, post.mediaIds, userId, postId);
     const sendMissionMessages = hallId

@@ -40,7 +40,7 @@ describe('POST /posts', () => {
       authorId: app.author.id,
       authorName: 'Author',
       hallName: hall.name,
-      createdAt: app.clock.getTime().toISOString(),
+      createdAt: app.clock.getCurrentDate().toISOString(),
       likeCount: 0,
       replyCount: 0,
       isLiked: false,

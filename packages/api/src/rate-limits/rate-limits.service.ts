@@ -41,7 +41,7 @@ export class RateLimitsService {
     subject: string,
     queryable: Queryable = this.database,
   ): Promise<void> {
-    const now = this.clock.getTime();
+    const now = this.clock.getCurrentDate();
     const expiresAt = getWindowEnd(period, now);
     if (await this.rateLimitsRepository.incrementCount(queryable, { scope, subject, limit, expiresAt }))
       return;

@@ -7,7 +7,7 @@ export async function createMember(app, { role = 'member', banned = false, displ
   const email = `${id}@example.com`;
   await app.database.query(
     'INSERT INTO users (id, email, display_name, role, banned, created_at) VALUES ($1, $2, $3, $4, $5, $6)',
-    [id, email, displayName, role, banned, app.clock.getTime()],
+    [id, email, displayName, role, banned, app.clock.getCurrentDate()],
   );
   const token = await app.nest.get(AuthTokensService).issueToken(id);
   return { id, email, token, headers: { Authorization: `Bearer ${token}` } };

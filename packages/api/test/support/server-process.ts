@@ -39,7 +39,7 @@ export function useProductionApp() {
   const servers = [];
 
   // A child process checks token expiry against the system clock.
-  beforeEach(() => void app.clock.setTime(systemClock.getTime()));
+  beforeEach(() => void app.clock.setTime(systemClock.getCurrentDate()));
   afterAll(() => Promise.all(servers.map((server) => server.stop('SIGKILL'))));
 
   return Object.assign(app, {

@@ -18,7 +18,7 @@ export const INITIAL_TIME = '2027-01-08T12:00:00+09:00';
 function createFixedClock() {
   let time = new Date(INITIAL_TIME);
   return {
-    getTime: () => time,
+    getCurrentDate: () => time,
     setTime: (value) => (time = new Date(value)),
     advanceTime: (durationMs) => (time = new Date(time.getTime() + durationMs)),
   };

@@ -38,7 +38,7 @@ export class SignInCodesService implements OnModuleInit {
   async issueCode(email: string): Promise<string> {
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
     const salt = randomBytes(SALT_BYTES);
-    const expiresAt = new Date(this.clock.getTime().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);
+    const expiresAt = new Date(this.clock.getCurrentDate().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);
     await this.signInCodesRepository.replaceCode({
       email,
       salt,
@@ -50,7 +50,7 @@ export class SignInCodesService implements OnModuleInit {
 
   /** Throws unless `code` is the current, unused code for `email`. */
   async redeemCode(email: string, code: string): Promise<void> {
-    const attempt = await this.signInCodesRepository.countAttempt(email, this.clock.getTime());
+    const attempt = await this.signInCodesRepository.countAttempt(email, this.clock.getCurrentDate());
     if (!attempt) throw new ApiError('code_expired', 'email has no unexpired code');
 
     const remainingAttempts = MAX_ATTEMPT_COUNT - attempt.attemptCount;

@@ -23,7 +23,7 @@ export class CheckinsService {
     const { hallId } = request;
     validatePosition(request, await this.hallsService.getOperatingHall(hallId), MAX_CHECKIN_DISTANCE_M);
 
-    const time = this.clock.getTime();
+    const time = this.clock.getCurrentDate();
     const result = await this.database.runTransaction(async (transaction) => {
       const checkin = await this.checkinsRepository.insertCheckin(transaction, userId, request, time);
       if (!checkin) throw new ApiError('already_checked_in', `Hall (${hallId}) already has a check-in today`);
@@ -35,6 +35,6 @@ export class CheckinsService {
   }
 
   listTodaysCheckins(userId: string): Promise<Checkin[]> {
-    return this.checkinsRepository.listCheckinsOfDay(userId, this.clock.getTime());
+    return this.checkinsRepository.listCheckinsOfDay(userId, this.clock.getCurrentDate());
   }
 }

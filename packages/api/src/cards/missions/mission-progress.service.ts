@@ -31,7 +31,7 @@ export class MissionProgressService {
     transaction: Queryable,
     { userId, hallId, postId }: PostEvent,
   ): Promise<SendMissionMessages> {
-    const time = this.clock.getTime();
+    const time = this.clock.getCurrentDate();
     if (!(await this.progressRepository.hasCheckin(transaction, userId, hallId, getTokyoDate(time))))
       return () => {};
     return this.recordEvent(transaction, { userId, hallId, time, keysByKind: { postAtHall: postId } });

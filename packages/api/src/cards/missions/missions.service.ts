@@ -17,7 +17,7 @@ export class MissionsService {
   ) {}
 
   listMissions(userId: string | undefined): Promise<Mission[]> {
-    return this.missionsRepository.listMissions(userId, this.clock.getTime());
+    return this.missionsRepository.listMissions(userId, this.clock.getCurrentDate());
   }
 
   /** A repeated claim returns the same pack. sold_out rolls the transaction back, so the mission stays done. */

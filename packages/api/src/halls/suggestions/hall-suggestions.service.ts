@@ -57,7 +57,7 @@ export class HallSuggestionsService {
   }
 
   private getObservationDate(change: HallChange): string {
-    const today = getTokyoDate(this.clock.getTime());
+    const today = getTokyoDate(this.clock.getCurrentDate());
     if (change.kind !== 'installedModels' || !change.observedOn) return today;
     if (change.observedOn > today)
       throw new ApiError('validation_failed', `observedOn (${change.observedOn}) is after today (${today})`);

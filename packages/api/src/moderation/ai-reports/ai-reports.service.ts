@@ -21,7 +21,7 @@ export class AiReportsService {
 
   async createReport(request: AiReportRequest, clientAddress: string): Promise<void> {
     await this.rateLimitsService.consumeAddressLimit(ADDRESS_LIMIT, clientAddress);
-    await this.aiReportsRepository.insertReport(request, this.clock.getTime());
+    await this.aiReportsRepository.insertReport(request, this.clock.getCurrentDate());
   }
 
   /** Lists the oldest first. */

@@ -53,7 +53,7 @@ export class RepliesService {
       const isInserted = await this.repliesRepository.insertReply(
         transaction,
         newReply,
-        this.clock.getTime(),
+        this.clock.getCurrentDate(),
       );
       if (isInserted) {
         await this.rateLimitsService.consumeLimit(REPLY_LIMIT, authorId, transaction);
