@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../apps/app/src/constants/double-tap.ts';
 import * as catalogs from '../../apps/app/src/i18n/messages/index.ts';
 import { createStorageEntries } from '../../apps/app/test/storage-entries.ts';
 import { API_URL } from './environment.ts';
@@ -37,12 +38,15 @@ export const test = base.extend({
 
   /** Taps the topmost button whose accessible name contains the text of a message key. */
   tapButton: async ({ page, t }, use) => {
-    await use((messageKey, values) =>
-      page
-        .getByRole('button', { name: t(messageKey, values) })
-        .last()
-        .click(),
-    );
+    const tapTimes = new Map();
+    await use(async (messageKey, values) => {
+      const name = t(messageKey, values);
+      // The app ignores the second tap of a double tap.
+      if (Date.now() - tapTimes.get(name) < 2 * DOUBLE_TAP_INTERVAL_MS)
+        await page.waitForTimeout(2 * DOUBLE_TAP_INTERVAL_MS);
+      await page.getByRole('button', { name }).last().click();
+      tapTimes.set(name, Date.now());
+    });
   },
 
   /** Replaces stored records (see createStorageEntries) before the app starts; then opens `path` as an onboarded guest. */

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/double-tap';
 
 configure({ asyncUtilTimeout: 5000 });
 
@@ -14,8 +15,14 @@ export function advanceTime(durationMs = 50) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+const pressedButtons = new WeakSet();
+
+/** Waits before it presses a button again, so that the two presses are not a double tap. */
 export async function pressButton(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  const button = (await screen.findAllByRole(role, { name })).at(-1);
+  if (pressedButtons.has(button)) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  pressedButtons.add(button);
+  fireEvent.press(button);
   await advanceTime();
 }
 

@@ -26,11 +26,13 @@ export function PeriodPicker({ period, today, onChange }: PeriodPickerProps): Re
           <>
             <IconButton
               icon="chevron-back"
+              isRepeatable
               label={t('balance.previous')}
               onPress={() => onChange(shiftPeriod(period, -1))}
             />
             <IconButton
               icon="chevron-forward"
+              isRepeatable
               label={t('balance.next')}
               isDisabled={getFirstDate(nextPeriod) > today}
               onPress={() => onChange(nextPeriod)}

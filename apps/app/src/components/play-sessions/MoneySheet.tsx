@@ -60,6 +60,7 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
         variant="secondary"
         size="small"
         label={formatSignedNumber(step)}
+        isRepeatable
         onPress={addStep}
         className="min-w-20"
       />

@@ -4,12 +4,14 @@ import { ActivityIndicator, Pressable } from 'react-native';
 import { COLORS, PRIMARY_GLOW_STYLE, type ColorName } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useSingleActivation } from './use-single-activation';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'plain';
 
 const VARIANTS: Record<ButtonVariant, { className: string; color: ColorName }> = {
   primary: { className: 'bg-primary', color: 'onPrimary' },
   secondary: { className: 'border border-border bg-surfaceRaised', color: 'textPrimary' },
+  tonal: { className: 'bg-secondaryContainer', color: 'onSecondaryContainer' },
   danger: { className: 'border border-error/40 bg-errorContainer', color: 'error' },
   plain: { className: '', color: 'onPrimaryContainer' },
 };
@@ -28,6 +30,8 @@ type ButtonProps = {
   size?: keyof typeof SIZE_CLASSES;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Counts every press. By default, a double tap counts once. */
+  isRepeatable?: boolean;
   accessibilityLabel?: string;
   className?: string;
 };
@@ -40,17 +44,19 @@ export function Button({
   size = 'regular',
   isDisabled = false,
   isLoading = false,
+  isRepeatable,
   accessibilityLabel = label,
   className,
 }: ButtonProps): ReactElement {
   const { color } = VARIANTS[variant];
+  const handlePress = useSingleActivation(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={clsx(
         'flex-row items-center justify-center gap-2 py-1 active:opacity-70',
         SIZE_CLASSES[size],

@@ -49,6 +49,7 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-back"
+          isRepeatable
           label={t('common.previousMonth')}
           onPress={() => setYearMonth(shiftMonth(yearMonth, -1))}
         />
@@ -60,6 +61,7 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
         </Text>
         <IconButton
           icon="chevron-forward"
+          isRepeatable
           label={t('common.nextMonth')}
           isDisabled={maxDate.startsWith(yearMonth)}
           onPress={() => setYearMonth(shiftMonth(yearMonth, 1))}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { useSingleActivation } from './use-single-activation';
 
 type IconButtonVariant = 'plain' | 'filled' | 'danger' | 'primary';
 
@@ -27,6 +28,8 @@ type IconButtonProps = {
   color?: ColorName;
   isDisabled?: boolean;
   isSelected?: boolean;
+  /** Counts every press. By default, a double tap counts once. */
+  isRepeatable?: boolean;
   className?: string;
 };
 
@@ -38,15 +41,17 @@ export function IconButton({
   color,
   isDisabled,
   isSelected,
+  isRepeatable,
   className,
 }: IconButtonProps): ReactElement {
+  const handlePress = useSingleActivation(onPress, isRepeatable);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={clsx(
         'items-center justify-center active:opacity-60',
         VARIANTS[variant].className,

@@ -5,6 +5,7 @@ import type { Tone } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+import { useSingleActivation } from './use-single-activation';
 
 export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked'> & {
   title: string;
@@ -27,11 +28,12 @@ export function ListRow({
   isDisabled,
   ...props
 }: ListRowProps): ReactElement {
+  const handlePress = useSingleActivation(onPress);
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={clsx(
         'min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-60',
         isDisabled && 'opacity-50',

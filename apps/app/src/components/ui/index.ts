@@ -56,3 +56,4 @@ export * from './TextInput';
 export * from './ToastHost';
 export * from './TopGlow';
 export * from './use-number-rules';
+export * from './use-single-activation';

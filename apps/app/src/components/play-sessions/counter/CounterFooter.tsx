@@ -43,6 +43,7 @@ export function CounterFooter({
           <IconButton
             variant="filled"
             icon="arrow-undo"
+            isRepeatable
             label={t('counter.undo')}
             isDisabled={!canUndo}
             onPress={onUndo}

@@ -58,6 +58,7 @@ export function GamesCard({
             label={`${isSubtracting ? '−' : '+'}${size}`}
             accessibilityLabel={t('counter.addGames', { games: step })}
             isDisabled={isEnded}
+            isRepeatable
             onPress={() => applyStep(step)}
             className="h-[52px]"
           />
