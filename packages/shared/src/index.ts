@@ -5,6 +5,7 @@ export * from './models/analyze-model.ts';
 export * from './models/ceilings.ts';
 export * from './models/hint-groups.ts';
 export * from './models/machine-model.ts';
+export * from './models/makers.ts';
 export * from './models/play-tips.ts';
 export * from './models/search-models.ts';
 export * from './checkins.ts';

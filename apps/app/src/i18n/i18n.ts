@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from '@rokuscope/shared';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getDeviceLanguage } from './languages';
-import type { MessageCatalog } from './message';
+import type { MessageCatalog, PluralForms } from './message';
 import * as catalogs from './messages';
 
 type Catalogs = typeof catalogs;
@@ -18,10 +18,21 @@ declare module 'i18next' {
   }
 }
 
+/**
+ * Hermes lacks Intl.PluralRules, so i18next looks up `_one` when count is 1, which is the rule of English and
+ * Spanish. Any form without an entry resolves to the key without a suffix.
+ */
+function createEntries(key: string, text: string | PluralForms): [string, string][] {
+  if (typeof text === 'string') return [[key, text.replaceAll('{{count}}', '{{count, grouped}}')]];
+  return [...createEntries(key, text.other), ...createEntries(`${key}_one`, text.one)];
+}
+
 function createTranslation(language: Language): Record<string, string> {
   return Object.fromEntries(
     Object.entries<MessageCatalog>(catalogs).flatMap(([feature, catalog]) =>
-      Object.entries(catalog).map(([key, message]) => [`${feature}.${key}`, message[language]]),
+      Object.entries(catalog).flatMap(([key, message]) =>
+        createEntries(`${feature}.${key}`, message[language]),
+      ),
     ),
   );
 }
@@ -38,3 +49,7 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// Digits are grouped as on a hall's displays, in every language.
+const countFormat = new Intl.NumberFormat('en-US');
+i18n.services.formatter?.add('grouped', (count: number) => countFormat.format(count));

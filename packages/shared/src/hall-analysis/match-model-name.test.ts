@@ -19,12 +19,9 @@ it.each([
   expect(matchModel(name)?.id).toBe(expectedId);
 });
 
-it.each(['真打 吉宗', 'マイジャグラーIV', 'ToLOVEるダークネス TRANCE ver.8.7'])(
-  'does not match %s by substring',
-  (name) => {
-    expect(matchModel(name)).toBeUndefined();
-  },
-);
+it.each(['吉宗3', 'マイジャグラーIV', 'ゴーゴージャグラー'])('does not match %s by substring', (name) => {
+  expect(matchModel(name)).toBeUndefined();
+});
 
 it.each(['沖ドキ', 'スマスロ', ''])('does not match the ambiguous name %j', (name) => {
   expect(matchModel(name)).toBeUndefined();

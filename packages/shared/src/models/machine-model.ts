@@ -25,6 +25,11 @@ type ModelIdentity = {
   id: string;
   name: string;
   nameEn: string;
+  /** For headers and rows. Absent when the full name is short enough. */
+  shortName?: string;
+  shortNameEn?: string;
+  /** Kana search terms for the parts of the names that are written in kanji or Latin letters. */
+  readings?: string[];
   aliases: string[];
   /** Korean and Chinese search terms. Many name a whole series, so they never identify a model. */
   searchAliases?: string[];
@@ -72,6 +77,12 @@ export type MachineModel = SlotModel | PachinkoModel;
 /** True for "A" and its hybrids, such as "A+RT". */
 export function isAType({ machineType }: MachineModel): boolean {
   return machineType === 'A' || machineType.startsWith('A+');
+}
+
+/** True for a machine that holds its medals or balls as a number instead of dispensing them. */
+export function isSmartMachine({ machineType, name }: MachineModel): boolean {
+  // An A-type's `machineType` does not say so; the prefix of its name does.
+  return machineType.startsWith('smart') || /^(スマスロ|L)/.test(name);
 }
 
 export function getCounter(counters: Counter[], key: string): Counter {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { getModel, models } from '../../test/catalog.ts';
-import { getModelSearchNames, searchModels } from './search-models.ts';
+import { getModelSearchNames, searchModels, searchModelsAndMakers } from './search-models.ts';
 
 it.each([
   'マイジャグラーV',
@@ -35,6 +35,9 @@ it.each([
   ['福音战士', 'evangelion'],
   ['福音戰士', 'evangelion'],
   ['东京喰种', 'tokyo-ghoul'],
+  ['ほくと', 'hokuto'],
+  ['おきどき', 'okidoki'],
+  ['ばんちょう', 'bancho'],
 ])('finds the whole series for %j', (query, idPart) => {
   expect(searchModels(models, query)).toEqual(models.filter(({ id }) => id.includes(idPart)));
 });
@@ -48,4 +51,21 @@ it.each(['마이저글러5', '마이 저글러 5', '마이저글러5'.normalize(
 
 it('excludes a series alias from the names that identify a model', () => {
   expect(getModelSearchNames(getModel('my-juggler-v'))).not.toContain('저글러');
+});
+
+it.each([
+  ['北電子', '北電子'],
+  ['きたでんし', '北電子'],
+  ['sammy', 'サミー'],
+  ['大都', '大都技研'],
+])('finds every model of the maker %j', (query, maker) => {
+  expect(searchModelsAndMakers(models, query)).toEqual(models.filter((model) => model.maker === maker));
+});
+
+it('combines a maker with a name', () => {
+  expect(searchModelsAndMakers(models, '山佐 もんきー').map(({ id }) => id)).toEqual(['monkey-turn-v']);
+});
+
+it('finds a maker by its two-word name', () => {
+  expect(searchModelsAndMakers(models, 'Kita Denshi')).toContain(getModel('my-juggler-v'));
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/use-language';
 import { getBonusColumns, getKoyakuColumns } from '@/utils/models/setting-table';
 import { AnalysisNotesCard } from './AnalysisNotesCard';
-import { SettingHintsCard } from './SettingHintsCard';
+import { HintGroupsCard } from './HintGroupsCard';
 import { SettingTableCard } from './SettingTableCard';
 
 type SlotFiguresProps = { model: SlotModel };
@@ -25,7 +25,7 @@ export function SlotFigures({ model }: SlotFiguresProps): ReactElement {
         <SettingTableCard model={model} title={t('models.koyakuTable')} columns={koyakuColumns} />
       )}
       <AnalysisNotesCard model={model} />
-      <SettingHintsCard model={model} />
+      <HintGroupsCard model={model} />
     </>
   );
 }

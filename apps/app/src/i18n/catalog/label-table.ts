@@ -1,4 +1,4 @@
-import type { Message } from '../message';
+import type { Language } from '@rokuscope/shared';
 
 /** Translations keyed by the catalogue's Japanese text. `ja` is present only to reword that text. */
-export type LabelTable = Partial<Record<string, Omit<Message, 'ja'> & { ja?: string }>>;
+export type LabelTable = Partial<Record<string, Record<Exclude<Language, 'ja'>, string> & { ja?: string }>>;
