@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   '@shopify/flash-list',
+  '@kayahr/text-encoding',
   '@maplibre',
   'nativewind',
   'standard-navigation',

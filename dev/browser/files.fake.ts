@@ -1,5 +1,5 @@
 import { toPng } from 'html-to-image';
-import type { FileAdapter } from '@/adapters/files';
+import type { FileAdapter, PickedFile } from '@/adapters/files';
 
 const KEY_PREFIX = 'preview-file/';
 
@@ -13,6 +13,24 @@ async function readAsDataUrl(uri: string): Promise<string> {
   });
 }
 
+function pickFile(): Promise<PickedFile | undefined> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  return new Promise((resolve) => {
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.addEventListener('change', () => {
+      const file = input.files?.[0];
+      resolve(
+        file && {
+          name: file.name,
+          byteCount: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        },
+      );
+    });
+    input.click();
+  });
+}
+
 /** Keeps files as data URLs in localStorage. */
 export const browserFiles: FileAdapter = {
   captureView: (view) => toPng(view as unknown as HTMLElement, { pixelRatio: 2 }),
@@ -21,4 +39,6 @@ export const browserFiles: FileAdapter = {
   getFileUri: (fileName) => localStorage.getItem(KEY_PREFIX + fileName) ?? '',
   deleteFile: (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
   createUploadPart: async (uri) => (await fetch(uri)).blob(),
+  pickFile,
+  writeTemporaryFile: (fileName, text) => URL.createObjectURL(new File([text], fileName)),
 };

@@ -15,5 +15,8 @@ export const browserSharing: SharingAdapter = {
   async shareImage(uri, title) {
     showShareDialog(Object.assign(new Image(), { src: uri, alt: title }));
   },
+  async shareCsvFile(uri, title) {
+    Object.assign(document.createElement('a'), { href: uri, download: `${title}.csv` }).click();
+  },
   shareLink: async (url, text) => showShareDialog(`${text}\n${url}`),
 };

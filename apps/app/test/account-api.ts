@@ -11,6 +11,7 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
   const sessions = createFakeSyncServer([], FORMAT_VERSIONS['play-sessions']);
   const estimates = createFakeSyncServer([], FORMAT_VERSIONS.estimates);
   const hallAnalyses = createFakeSyncServer([], FORMAT_VERSIONS['hall-analyses']);
+  const medalAdjustments = createFakeSyncServer();
   const api = {
     'POST /auth/request-code': jest.fn(),
     'POST /auth/verify': jest.fn(({ body }) => {
@@ -26,10 +27,11 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
       estimates: estimates.uploadChanges(body.estimates),
     })),
     'POST /sessions/sync': jest.fn(({ body }) => sessions.syncRecords(body)),
+    'POST /stored-medal-adjustments/sync': ({ body }) => medalAdjustments.syncRecords(body),
     'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),
     'POST /hall-analyses/sync': ({ body }) => hallAnalyses.syncRecords(body),
   };
-  return { api, sessions, estimates, hallAnalyses, user };
+  return { api, sessions, estimates, hallAnalyses, medalAdjustments, user };
 }
 
 export async function submitEmail(email = 'member@example.com') {

@@ -4,6 +4,7 @@ import { AccessModule } from './access/access.module.ts';
 import { AccountsModule } from './account/accounts.module.ts';
 import { AuthModule } from './account/auth/auth.module.ts';
 import { AdaptersModule, type ServerDependencies } from './adapters/adapters.module.ts';
+import { BalanceModule } from './balance/balance.module.ts';
 import { CalmChatModule } from './calm-chat/calm-chat.module.ts';
 import { CardsModule } from './cards/cards.module.ts';
 import { CheckinsModule } from './cards/checkins/checkins.module.ts';
@@ -32,6 +33,7 @@ import { RealtimeModule } from './realtime/realtime.module.ts';
     AccountsModule,
     AiReportsModule,
     AuthModule,
+    BalanceModule,
     CalmChatModule,
     CardsModule,
     CheckinsModule,

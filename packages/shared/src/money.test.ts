@@ -1,5 +1,5 @@
-import { expect, it } from 'vitest';
-import { calculateBalance, convertMedalsToYen, convertYenToMedals } from './money.ts';
+import { describe, expect, it } from 'vitest';
+import { addCash, calculateBalance, convertMedalsToYen, convertYenToMedals, replayMedals } from './money.ts';
 
 const rates = { lendingRate: 46, exchangeRate: 5.6 };
 
@@ -21,7 +21,7 @@ it('reports the exchange gap as a loss when medalDiff is 0', () => {
   });
 });
 
-it('adds banked medals to cash at the exchange rate', () => {
+it('adds carried medals to cash at the exchange rate', () => {
   expect(
     calculateBalance({ ...rates, investment: 1000, investmentMedals: 460, payout: 0 }).investmentYen,
   ).toBe(9214);
@@ -31,4 +31,33 @@ it.each(['lendingRate', 'exchangeRate'])('rejects a %s of 0', (name) => {
   expect(() =>
     calculateBalance({ ...rates, [name]: 0, investment: 0, investmentMedals: 0, payout: 0 }),
   ).toThrow(`${name} (0) must be positive`);
+});
+
+it('adds replayed medals to cash at the exchange rate', () => {
+  const amounts = { ...rates, investment: 1000, investmentMedals: 0, replayedMedals: 460, payout: 0 };
+  expect(calculateBalance(amounts).investmentYen).toBe(9214);
+});
+
+it('prefers receivedYen to the value of the medals', () => {
+  const amounts = { ...rates, investment: 10_000, investmentMedals: 0, payout: 1000, receivedYen: 17_500 };
+  expect(calculateBalance(amounts).balanceYen).toBe(7500);
+});
+
+describe.each([
+  ['addCash', (amounts) => addCash(amounts, 1000)],
+  ['replayMedals', (amounts) => replayMedals(amounts, 46)],
+])('%s', (_, refill) => {
+  const carry = { investment: 0, investmentMedals: 1000, payout: 1000 };
+
+  it('spends an untouched carry', () => {
+    expect(refill(carry).payout).toBe(0);
+  });
+
+  it('keeps a typed payout that equals the carry', () => {
+    expect(refill({ ...carry, isPayoutTyped: true }).payout).toBe(1000);
+  });
+
+  it('keeps a payout that differs from the carry', () => {
+    expect(refill({ ...carry, payout: 460 }).payout).toBe(460);
+  });
 });

@@ -5,18 +5,35 @@ export type MedalRates = {
   exchangeRate: number;
 };
 
-export type PlayAmounts = MedalRates & {
+/** What the player did with the medals in hand at the end of a session. */
+export const SETTLEMENTS = ['exchange', 'store', 'move'] as const;
+
+export type Settlement = (typeof SETTLEMENTS)[number];
+
+/** On a pachinko machine, every medal is a ball. */
+export type Amounts = {
   /** Cash spent, in yen. */
   investment: number;
-  /** Banked or carried-over medals spent. */
+  /** Medals carried to this machine. */
   investmentMedals: number;
-  /** Medals held at the end. */
+  /** Medals withdrawn from the hall's stored medals. */
+  replayedMedals?: number;
+  /** Medals in hand. */
   payout: number;
+  /** Absent while `payout` is only the prefilled carry. */
+  isPayoutTyped?: boolean;
+  /** The cash received for `payout`. It overrides the value at `exchangeRate`. */
+  receivedYen?: number;
 };
+
+export type PlayAmounts = MedalRates & Amounts;
 
 export type Balance = { investmentYen: number; payoutYen: number; balanceYen: number; medalDiff: number };
 
 export const DEFAULT_MEDAL_RATES: MedalRates = { lendingRate: 50, exchangeRate: 5 };
+export const DEFAULT_BALL_RATES: MedalRates = { lendingRate: 250, exchangeRate: 25 };
+export const CASH_STEP_YEN = 1000;
+export const MAX_AMOUNT = 9_999_999;
 
 function assertPositiveRate(name: keyof MedalRates, rate: number): void {
   if (!Number.isFinite(rate) || rate <= 0) throw new RangeError(`${name} (${rate}) must be positive`);
@@ -32,15 +49,46 @@ export function convertMedalsToYen(medals: number, exchangeRate: number): number
   return Math.round((medals * 100) / exchangeRate);
 }
 
-/** Banked medals are valued at `exchangeRate`, which is what the player could have received for them. */
+/** The medals that were put into a machine without being bought there. */
+export function getOwnMedals({ investmentMedals, replayedMedals = 0 }: Amounts): number {
+  return investmentMedals + replayedMedals;
+}
+
+/** Own medals are valued at `exchangeRate`, which is what the player could have received for them. */
 export function calculateBalance(amounts: PlayAmounts): Balance {
-  const { investment, investmentMedals, payout, lendingRate, exchangeRate } = amounts;
-  const investmentYen = investment + convertMedalsToYen(investmentMedals, exchangeRate);
-  const payoutYen = convertMedalsToYen(payout, exchangeRate);
+  const { investment, payout, receivedYen, lendingRate, exchangeRate } = amounts;
+  const ownMedals = getOwnMedals(amounts);
+  const investmentYen = investment + convertMedalsToYen(ownMedals, exchangeRate);
+  const payoutYen = receivedYen ?? convertMedalsToYen(payout, exchangeRate);
   return {
     investmentYen,
     payoutYen,
     balanceYen: payoutYen - investmentYen,
-    medalDiff: payout - investmentMedals - convertYenToMedals(investment, lendingRate),
+    medalDiff: payout - ownMedals - convertYenToMedals(investment, lendingRate),
+  };
+}
+
+/** Has every key, so that spreading the result over a later state restores this one. */
+export function getAmounts(amounts: Amounts): Amounts {
+  const { investment, investmentMedals, replayedMedals, payout, isPayoutTyped, receivedYen } = amounts;
+  return { investment, investmentMedals, replayedMedals, payout, isPayoutTyped, receivedYen };
+}
+
+/** A player who needs more medals has spent the carry. A payout that the player typed is kept. */
+export function getPayoutAfterRefill({ payout, investmentMedals, isPayoutTyped }: Amounts): number {
+  return !isPayoutTyped && payout === investmentMedals ? 0 : payout;
+}
+
+export function addCash(amounts: Amounts, yen: number): Pick<Amounts, 'investment' | 'payout'> {
+  return { investment: amounts.investment + yen, payout: getPayoutAfterRefill(amounts) };
+}
+
+export function replayMedals(
+  amounts: Amounts,
+  medalCount: number,
+): Pick<Amounts, 'replayedMedals' | 'payout'> {
+  return {
+    replayedMedals: (amounts.replayedMedals ?? 0) + medalCount,
+    payout: getPayoutAfterRefill(amounts),
   };
 }

@@ -39,6 +39,22 @@ it('ignores the deletion of a missing file', () => {
   expect(() => deviceFiles.deleteFile('missing.png')).not.toThrow();
 });
 
+it('replaces an earlier temporary file of the same name', async () => {
+  deviceFiles.writeTemporaryFile('export.csv', 'first export');
+  expect(await new File(deviceFiles.writeTemporaryFile('export.csv', 'second')).text()).toBe('second');
+});
+
+it('reads the bytes of a picked file', async () => {
+  const result = new File(deviceFiles.writeTemporaryFile('picked.csv', 'ab'));
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result, canceled: false });
+  expect([...(await (await deviceFiles.pickFile()).readBytes())]).toEqual([97, 98]);
+});
+
+it('returns undefined when the picker is cancelled', async () => {
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: null, canceled: true });
+  expect(await deviceFiles.pickFile()).toBeUndefined();
+});
+
 it("creates a part that the API client sends as a JPEG file in React Native's FormData", async () => {
   const file = await deviceFiles.createUploadPart('file:///a.jpg');
   const parts = await uploadMedia({ file }, { adapter: async ({ data }) => ({ data: data.getParts() }) });

@@ -18,3 +18,12 @@ it("names an image's type for both platforms", async () => {
     dialogTitle: 'Title',
   });
 });
+
+it("names a CSV file's type for both platforms", async () => {
+  await deviceSharing.shareCsvFile('file:///a.csv', 'Title');
+  expect(shareAsync).toHaveBeenCalledWith('file:///a.csv', {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+    dialogTitle: 'Title',
+  });
+});

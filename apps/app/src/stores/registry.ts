@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getOwnerPrefix, removeKeys, type StorageScope } from '@/storage/storage-keys';
 import { flushWrites, settleWrites, storageStatusStore } from '@/storage/storage-writer';
 import { userValue } from './account/stored-user';
+import { medalAdjustmentCollection, medalAdjustmentSync } from './balance/stored-medals';
 import { calmDraftValue, calmMessageCollection } from './calm-chat/calm-messages';
 import { lossLimitValue } from './calm-chat/loss-limit';
 import { estimateCollection } from './estimates/estimates';
@@ -18,7 +19,7 @@ import { deviceValue } from './settings/device';
 import { savedImageCollection } from './settings/saved-images';
 
 /** In the order in which they run. Sessions come before their estimates. */
-export const COLLECTION_SYNCS = [playSessionSync, estimateSync, hallAnalysisSync];
+export const COLLECTION_SYNCS = [playSessionSync, estimateSync, medalAdjustmentSync, hallAnalysisSync];
 
 const COLLECTIONS = [
   calmMessageCollection,
@@ -28,6 +29,7 @@ const COLLECTIONS = [
   hallAnalysisCollection,
   hallTermsCollection,
   markerPageCollection,
+  medalAdjustmentCollection,
   playSessionCollection,
   recentHallCollection,
   savedImageCollection,

@@ -1,6 +1,7 @@
 export function createFakeSharing() {
   return {
     shareImage: jest.fn(async () => {}),
+    shareCsvFile: jest.fn(async () => {}),
     shareLink: jest.fn(async () => {}),
   };
 }

@@ -12,6 +12,7 @@ import { filterByPeriod } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { installFakeApi } from '../fake-api';
+import { createFakeSyncServer } from '../fake-sync-server';
 import { installIosStorage, iosStorage } from '../ios-async-storage';
 import {
   createReleasedSyncServer,
@@ -118,6 +119,7 @@ describe("the first sync of a member's converted storage", () => {
     syncSessions = jest.fn(({ body }) => sessions.syncRecords(body));
     installFakeApi({
       'POST /sessions/sync': syncSessions,
+      'POST /stored-medal-adjustments/sync': ({ body }) => createFakeSyncServer().syncRecords(body),
       'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),
       'POST /hall-analyses/sync': ({ body }) => analyses.syncRecords(body),
     });

@@ -1,5 +1,6 @@
 import { HALL_TENDENCIES } from '@rokuscope/shared';
 import { z } from 'zod';
+import { MONEY_FIELDS } from '../balance/balance.schemas.ts';
 import { ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
 import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
@@ -41,11 +42,7 @@ const playSessionSchema = z
     checkpoints: z.array(checkpointSchema).describe('The counts at earlier game counts, ascending.'),
     settingHintIds: z.array(z.string()),
 
-    lendingRate: z.number().positive().describe('Medals lent per 1,000 yen.'),
-    exchangeRate: z.number().positive().describe('Medals exchanged per 100 yen.'),
-    investment: countSchema.describe('Cash spent, in yen.'),
-    investmentMedals: countSchema,
-    payout: countSchema.describe('Medals held at the end.'),
+    ...MONEY_FIELDS,
 
     machineNotes: z.string(),
     hallNotes: z.string(),

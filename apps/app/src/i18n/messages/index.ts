@@ -26,3 +26,4 @@ export { photo } from './estimates/photo';
 export { playSessions } from './play-sessions/play-sessions';
 export { syncConflicts } from './play-sessions/sync-conflicts';
 export { tabs } from './tabs';
+export { textFile } from './text-file';

@@ -20,17 +20,30 @@ import {
 } from '@/utils/play-sessions/play-session';
 import { getSessionDate } from '@/utils/play-sessions/session-times';
 
-type SetupParams = { modelId?: string; hallId?: string; hallName?: string; previousSessionId?: string };
+type SetupParams = {
+  modelId?: string;
+  /** Names a slot outside the catalogue. */
+  modelName?: string;
+  hallId?: string;
+  hallName?: string;
+  unit?: number;
+  startCounts?: PlaySessionSetup['startCounts'];
+  previousSessionId?: string;
+};
 
-function createInitialSetup(machine: MachineSelection, selectedHall: HallReference | null): PlaySessionSetup {
+function createInitialSetup(
+  machine: MachineSelection,
+  selectedHall: HallReference | null,
+  params: SetupParams = {},
+): PlaySessionSetup {
   const hall = { hallId: selectedHall?.id ?? null, hallName: selectedHall?.name ?? null };
   return {
     ...machine,
     ...hall,
     ...getHallTerms({ ...machine, ...hall }),
-    unit: null,
+    unit: params.unit ?? null,
     fittedDistribution: null,
-    startCounts: { games: 0, big: 0, reg: 0 },
+    startCounts: params.startCounts ?? { games: 0, big: 0, reg: 0 },
   };
 }
 
@@ -40,7 +53,12 @@ export function PlaySessionSetupScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const initialModel = useModel(params?.modelId);
-  const [machine, setMachine] = useState(initialModel && createMachineSelection(initialModel));
+  const unlistedMachine: MachineSelection | undefined = params?.modelName
+    ? { modelId: null, modelName: params.modelName, machineKind: 'slot' }
+    : undefined;
+  const [machine, setMachine] = useState(
+    initialModel ? createMachineSelection(initialModel) : unlistedMachine,
+  );
   const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
   const [isChangingMachine, setIsChangingMachine] = useState(false);
   const today = useTokyoDate();
@@ -64,7 +82,7 @@ export function PlaySessionSetupScreen({
       {machine && recentSessions && (
         <PlaySessionForm
           key={machine.machineKind}
-          initialSetup={createInitialSetup(machine, hall)}
+          initialSetup={createInitialSetup(machine, hall, params)}
           isNew
           isHidden={isChangingMachine}
           submitLabel={t('playSessions.start')}

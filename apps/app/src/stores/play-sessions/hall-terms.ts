@@ -43,3 +43,14 @@ export function saveHallTerms(session: HallTermsKey & HallTerms & { startedAt?: 
     ...hallTermsSchema.parse(session),
   });
 }
+
+/** Terms that `targetHallId` already has are kept. */
+export function moveHallTerms(sourceHallId: string, targetHallId: string): void {
+  for (const machineKind of ['slot', 'pachinko'] as const) {
+    const record = hallTermsCollection.get(getRecordId({ hallId: sourceHallId, machineKind }));
+    if (!record) continue;
+    const id = getRecordId({ hallId: targetHallId, machineKind });
+    if (!hallTermsCollection.get(id)) void hallTermsCollection.save({ ...record, id });
+    void hallTermsCollection.remove(record.id);
+  }
+}

@@ -3,6 +3,7 @@ import { getAccountUser } from '@/api/current-account';
 import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
 import { removeSessionEstimates } from '@/stores/estimates/estimates';
+import { getStoredMedalChange } from '@/utils/balance/stored-medals';
 import {
   createPlaySession,
   type PlaySession,
@@ -12,6 +13,9 @@ import { getEndTime, getSessionDate } from '@/utils/play-sessions/session-times'
 
 /** Holds the active sessions. It sorts before every month in listGroups. */
 export const ACTIVE_GROUP = 'active';
+
+/** Holds the sessions that store or replay medals. It sorts after every month in listGroups. */
+export const STORED_MEDALS_GROUP = '+stored-medals';
 
 /** `date` is YYYY-MM-DD. */
 export function getMonthGroup(date: string): string {
@@ -26,6 +30,7 @@ export const playSessionCollection = new RecordCollection<PlaySession>({
   getGroups: (session) => [
     getMonthGroup(getSessionDate(session)),
     ...(session.status === 'active' ? [ACTIVE_GROUP] : []),
+    ...(getStoredMedalChange(session) === 0 ? [] : [STORED_MEDALS_GROUP]),
   ],
 });
 

@@ -7,6 +7,8 @@ export const PERIOD_UNITS = ['month', 'year', 'all'] as const;
 /** The month or year in Asia/Tokyo that contains `yearMonth` (YYYY-MM), or all time. */
 export type Period = { unit: (typeof PERIOD_UNITS)[number]; yearMonth: string };
 
+export const ALL_TIME: Period = { unit: 'all', yearMonth: '1970-01' };
+
 export function getMonthPeriod(date: string): Period {
   return { unit: 'month', yearMonth: date.slice(0, 7) };
 }

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { BottomSheet, ListRow, Notice } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
+import { useAdapters } from '@/hooks/use-adapters';
+import { decodeText, type TextEncoding } from '@/utils/decode-text';
+
+const MEGABYTE = 1024 * 1024;
+
+const ENCODINGS = [
+  { encoding: 'utf-8', title: 'UTF-8', sourcesKey: 'textFile.utf8Sources' },
+  { encoding: 'shift_jis', title: 'Shift_JIS', sourcesKey: 'textFile.shiftJisSources' },
+] as const;
+
+type TextFileSheetProps = {
+  maxMegabytes: number;
+  /** Names the programs that write each encoding. Default: spreadsheet programs. */
+  sourceNames?: Record<TextEncoding, string>;
+  onRead: (text: string, fileName: string) => void;
+  onClose: () => void;
+};
+
+/** Asks for the encoding, opens the system's file picker, and closes once a file has been decoded. */
+export function TextFileSheet({
+  maxMegabytes,
+  sourceNames,
+  onRead,
+  onClose,
+}: TextFileSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { files } = useAdapters();
+
+  /** Returns the message of a refusal. */
+  async function readFile(encoding: TextEncoding): Promise<string | null> {
+    const file = await files.pickFile();
+    if (!file) return null;
+    if (file.byteCount > maxMegabytes * MEGABYTE) return t('textFile.tooLarge', { maxMegabytes });
+
+    const text = decodeText(await file.readBytes(), encoding);
+    if (text === undefined) return t('textFile.wrongEncoding');
+    onClose();
+    onRead(text, file.name);
+    return null;
+  }
+
+  const { mutate, data: refusal, variables, isPending, isError } = useMutation({ mutationFn: readFile });
+  const failure = isError ? t('textFile.readFailed') : refusal;
+
+  return (
+    <BottomSheet title={t('textFile.title')} onClose={onClose}>
+      {failure && <Notice tone="error" icon="alert-circle" message={failure} />}
+      <View>
+        {ENCODINGS.map(({ encoding, title, sourcesKey }) => (
+          <ListRow
+            key={encoding}
+            icon="document-text"
+            title={sourceNames?.[encoding] ?? t(sourcesKey)}
+            description={title}
+            accessory={
+              isPending && variables === encoding ? <ActivityIndicator color={COLORS.primary} /> : undefined
+            }
+            isDisabled={isPending}
+            onPress={() => mutate(encoding)}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
