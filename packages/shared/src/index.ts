@@ -2,6 +2,7 @@ export * from './account.ts';
 export * from './ai-limits.ts';
 export * from './calm-chat.ts';
 export * from './models/analyze-model.ts';
+export * from './models/ceiling-distance.ts';
 export * from './models/ceilings.ts';
 export * from './models/hint-groups.ts';
 export * from './models/machine-model.ts';

@@ -1,0 +1,47 @@
+import type { Ceiling } from './ceilings.ts';
+import type { SlotModel } from './machine-model.ts';
+
+export type CeilingConditions = {
+  /** The count has not restarted since a setting change. */
+  isAfterReset?: boolean;
+  /** A REG restarted the count. */
+  isAfterReg?: boolean;
+};
+
+/** `count`, `limit` and `remaining` are in the ceiling's `countUnit`. */
+export type CeilingDistance = { ceiling: Ceiling; count: number; limit: number; remaining: number };
+
+export function getCeilingLimit(ceiling: Ceiling, conditions: CeilingConditions = {}): number {
+  if (conditions.isAfterReg) return ceiling.afterRegLimit ?? ceiling.limit;
+  return conditions.isAfterReset ? (ceiling.resetLimit ?? ceiling.limit) : ceiling.limit;
+}
+
+export function getCeilingDistance(
+  ceiling: Ceiling,
+  count: number,
+  conditions?: CeilingConditions,
+): CeilingDistance {
+  const limit = getCeilingLimit(ceiling, conditions);
+  return { ceiling, count, limit, remaining: Math.max(0, limit - count) };
+}
+
+/** Compares ceilings of one unit by `remaining`, and different units by the remaining share of their limits. */
+export function findNearestCeiling(distances: CeilingDistance[]): CeilingDistance | undefined {
+  return distances
+    .filter(({ ceiling, remaining }) =>
+      distances.every(
+        (other) => other.ceiling.countUnit !== ceiling.countUnit || other.remaining >= remaining,
+      ),
+    )
+    .sort((left, right) => left.remaining / left.limit - right.remaining / right.limit)[0];
+}
+
+/** Returns the nearest ceiling that counts real games, when `games` have passed since the last hit of any type. */
+export function getNearestGamesCeiling(
+  model: SlotModel,
+  games: number,
+  conditions?: CeilingConditions,
+): CeilingDistance | undefined {
+  const ceilings = model.ceilings.filter(({ countUnit }) => countUnit === 'games');
+  return findNearestCeiling(ceilings.map((ceiling) => getCeilingDistance(ceiling, games, conditions)));
+}
