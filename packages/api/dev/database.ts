@@ -1,5 +1,9 @@
+import type { INestApplicationContext, Type } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
 import pg from 'pg';
-import { importCatalog } from '../src/catalog-import/import-catalog.ts';
+import { CatalogImportModule } from '../src/catalog-import/catalog-import.module.ts';
+import { CatalogImportService } from '../src/catalog-import/catalog-import.service.ts';
+import { CommandDatabaseModule } from '../src/database/command-database.module.ts';
 import { runWithDatabase } from '../src/database/database.ts';
 import { runMigrations } from '../src/database/run-migrations.ts';
 
@@ -35,9 +39,21 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
   }
 }
 
+/** Starts the module of an operator command, without the command-line parser. */
+export function createCommandContext(databaseUrl: string, module: Type): Promise<INestApplicationContext> {
+  return NestFactory.createApplicationContext(
+    { module, imports: [CommandDatabaseModule.register({ DATABASE_URL: databaseUrl })] },
+    { logger: ['error', 'warn'], abortOnError: false },
+  );
+}
+
 /** Creates the database if absent, migrates it and imports the catalogue. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   await createDatabaseIfAbsent(databaseUrl);
   await runMigrations(databaseUrl);
-  await runWithDatabase(databaseUrl, importCatalog);
+  const context = await createCommandContext(databaseUrl, CatalogImportModule);
+  await context
+    .get(CatalogImportService)
+    .importCatalog()
+    .finally(() => context.close());
 }

@@ -23,6 +23,7 @@ import { ExplanationsModule } from './models/explanations/explanations.module.ts
 import { ModelsModule } from './models/models.module.ts';
 import { AiReportsModule } from './moderation/ai-reports/ai-reports.module.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
+import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlaySessionsModule } from './play-sessions/play-sessions.module.ts';
 import { PostsModule } from './posts/posts.module.ts';
 import { RealtimeModule } from './realtime/realtime.module.ts';
@@ -49,6 +50,7 @@ import { RealtimeModule } from './realtime/realtime.module.ts';
     MissionsModule,
     ModelsModule,
     ModerationModule,
+    NotificationsModule,
     PhotoJudgementsModule,
     PostsModule,
     RealtimeModule,

@@ -1,3 +1,5 @@
+import { hasVisibleCharacter } from './text/has-visible-character.ts';
+
 export const DISPLAY_NAME_MIN_LENGTH = 2;
 export const DISPLAY_NAME_MAX_LENGTH = 20;
 
@@ -27,9 +29,6 @@ export function isValidEmail(normalizedEmail: string): boolean {
 /** Line breaks, other control characters and bidirectional overrides. */
 const CONTROL_PATTERN = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/u;
 
-/** Anything but spaces, format characters, combining marks, Hangul fillers and the blank Braille cell. */
-const VISIBLE_PATTERN = /[^\s\p{Cf}\p{M}\u115f\u2800\u1160\u3164\uffa0]/u;
-
 export function isPrintableName(displayName: string): boolean {
-  return VISIBLE_PATTERN.test(displayName) && !CONTROL_PATTERN.test(displayName);
+  return hasVisibleCharacter(displayName) && !CONTROL_PATTERN.test(displayName);
 }

@@ -18,6 +18,7 @@ export * from './languages.ts';
 export * from './money.ts';
 export * from './posts.ts';
 export * from './text/count-characters.ts';
+export * from './text/has-visible-character.ts';
 export * from './text/normalize-search-text.ts';
 export * from './text/parse-number.ts';
 export * from './tokyo-day.ts';

@@ -20,6 +20,10 @@ export const MAX_POST_LENGTH = 1000;
 export const MAX_REPLY_LENGTH = 500;
 export const MAX_POST_PHOTOS = 4;
 export const DAILY_POST_LIMIT = 20;
+export const MAX_LOTTERY_NUMBER = 9999;
+
+/** The maximum number of ids in one query parameter. It keeps a URL below the 8 KB that proxies accept. */
+export const MAX_QUERY_ID_COUNT = 100;
 
 type PlayReport = BonusCounts & { probs: number[]; isCountsOnly: boolean; typicalHallProbs: number[] };
 

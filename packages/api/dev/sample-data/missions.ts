@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { INestApplicationContext } from '@nestjs/common';
 import { DAY_MS, getTokyoDayRange } from '@rokuscope/shared';
+import { CardImportRepository } from '../../src/cards/import/card-import.repository.ts';
 import { cardImportSchema } from '../../src/cards/import/card-import.schemas.ts';
-import { importCardFile, importCards } from '../../src/cards/import/import-cards.ts';
+import { CardImportService } from '../../src/cards/import/card-import.service.ts';
 import { Database } from '../../src/database/database.ts';
 import { SAMPLE_ACCOUNTS } from './accounts.ts';
 
@@ -29,9 +30,10 @@ const HALL_MISSION = {
 /** Loads the shipped series and its missions, moved to a period that starts today. */
 export async function loadSampleMissions(app: INestApplicationContext): Promise<void> {
   const database = app.get(Database);
+  const cardImportService = new CardImportService(new CardImportRepository(), database);
   // Rendering the artwork again would delay every restart.
   const { rowCount } = await database.query('SELECT FROM card_packs WHERE id = $1', [PACK_ID]);
-  if (rowCount === 0) await importCardFile(database, `${SERIES_DIRECTORY}/series.json`);
+  if (rowCount === 0) await cardImportService.importCardFile(`${SERIES_DIRECTORY}/series.json`);
 
   const { missions } = cardImportSchema.parse(
     JSON.parse(await readFile(`${SERIES_DIRECTORY}/missions.json`, 'utf8')),
@@ -41,7 +43,7 @@ export async function loadSampleMissions(app: INestApplicationContext): Promise<
     startsAt: start.toISOString(),
     endsAt: new Date(start.getTime() + MISSION_DURATION_MS).toISOString(),
   };
-  await importCards(database, {
+  await cardImportService.importCards({
     missions: [...missions, HALL_MISSION].map((mission) => ({ ...mission, ...period })),
   });
 

@@ -52,6 +52,7 @@ async function buildPost(
     hallId,
     modelId,
     playReport,
+    lottery: null,
     mediaIds: photos.map(getMediaId),
   };
 }

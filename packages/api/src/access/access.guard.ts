@@ -27,6 +27,8 @@ export class AccessGuard implements CanActivate {
     request.user = user;
 
     if (rule.level === 'guest') return true;
+    if (!user && token !== undefined && (await this.authTokensService.isAccountDeleted(token)))
+      throw new ApiError('account_deleted', 'The account of the bearer token was deleted');
     if (!user)
       throw new ApiError('unauthorized', `Access level (${rule.level}) requires a valid bearer token`);
     if (rule.level === 'moderator' && (user.role !== 'moderator' || user.banned))

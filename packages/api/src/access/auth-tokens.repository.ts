@@ -24,6 +24,14 @@ export class AuthTokensRepository {
     return rows[0];
   }
 
+  async isTokenWithoutUser(tokenHash: Buffer): Promise<boolean> {
+    const { rowCount } = await this.database.query(
+      'SELECT FROM auth_tokens WHERE token_hash = $1 AND user_id IS NULL',
+      [tokenHash],
+    );
+    return rowCount === 1;
+  }
+
   async updateExpiry(tokenHash: Buffer, expiresAt: Date): Promise<void> {
     await this.database.query('UPDATE auth_tokens SET expires_at = $2 WHERE token_hash = $1', [
       tokenHash,

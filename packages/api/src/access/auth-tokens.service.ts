@@ -30,6 +30,11 @@ export class AuthTokensService {
     return this.authTokensRepository.findUser(hashToken(token), this.clock.getCurrentDate());
   }
 
+  /** A deleted account's tokens are kept, without a user, until they expire. */
+  isAccountDeleted(token: string): Promise<boolean> {
+    return this.authTokensRepository.isTokenWithoutUser(hashToken(token));
+  }
+
   /** Restarts the lifetime of `token`, which the caller has validated. */
   extendToken(token: string): Promise<void> {
     return this.authTokensRepository.updateExpiry(hashToken(token), this.getExpiryTime());

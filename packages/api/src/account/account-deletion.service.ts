@@ -1,16 +1,13 @@
-import { Injectable, Logger } from '@nestjs/common';
-import { Database, type Queryable } from '../database/database.ts';
+import { Injectable } from '@nestjs/common';
+import { Database, type Transaction } from '../database/database.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { UsersRepository } from './users.repository.ts';
 
-type AfterCommit = () => Promise<void> | void;
-
-/** Runs before the user row is deleted. Effects outside the database go in the returned callback. */
-export type AccountDeletionHandler = (transaction: Queryable, userId: string) => Promise<AfterCommit | void>;
+/** Runs before the user row is deleted. */
+export type AccountDeletionHandler = (transaction: Transaction, userId: string) => Promise<void>;
 
 @Injectable()
 export class AccountDeletionService {
-  private readonly logger = new Logger(AccountDeletionService.name);
   private readonly handlers: AccountDeletionHandler[] = [];
 
   constructor(
@@ -24,22 +21,12 @@ export class AccountDeletionService {
     this.handlers.push(handler);
   }
 
-  async deleteAccount(userId: string): Promise<void> {
-    const callbacks: (AfterCommit | void)[] = [];
-    await this.database.runTransaction(async (transaction) => {
-      await this.usersRepository.lockUser(transaction, userId);
-      for (const handler of this.handlers) callbacks.push(await handler(transaction, userId));
+  deleteAccount(userId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      await this.usersRepository.lockUserForDeletion(transaction, userId);
+      transaction.runAfterCommit(() => this.realtimeService.disconnectUser(userId));
+      for (const handler of this.handlers) await handler(transaction, userId);
       await this.usersRepository.deleteUser(transaction, userId);
     });
-    this.realtimeService.disconnectUser(userId);
-
-    // The deletion is committed, so a failed callback fails neither the request nor the other callbacks.
-    for (const callback of callbacks) {
-      try {
-        await callback?.();
-      } catch (error) {
-        this.logger.error(`Clean-up after deleting user (${userId}) failed: ${(error as Error).stack}`);
-      }
-    }
   }
 }

@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { useCommandService } from '../../test/support/command-service.ts';
 import { createMember } from '../../test/support/members.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
-import { banUser, setUserRole } from './update-user-access.ts';
+import { UserAccessModule } from './user-access.module.ts';
+import { UserAccessService } from './user-access.service.ts';
 
 const app = useTestApp();
 
@@ -34,30 +36,32 @@ describe('PATCH /me', () => {
 });
 
 describe('operator commands', () => {
+  const getService = useCommandService(app, UserAccessModule, UserAccessService);
+
   it('sets a role by email address', async () => {
     const member = await createMember(app);
-    await setUserRole(app.database, [member.email.toUpperCase(), 'moderator']);
+    await getService().setRole(member.email.toUpperCase(), 'moderator');
     expect((await getProfile(member)).role).toBe('moderator');
   });
 
   it('bans by id', async () => {
     const member = await createMember(app);
-    await banUser(app.database, [member.id]);
+    await getService().setBanned(member.id, true);
     expect((await getProfile(member)).banned).toBe(true);
   });
 
-  it('lifts a ban with --undo', async () => {
+  it('lifts a ban', async () => {
     const member = await createMember(app, { banned: true });
-    await banUser(app.database, [member.email, '--undo']);
+    await getService().setBanned(member.email, false);
     expect((await getProfile(member)).banned).toBe(false);
   });
 
   it('names an unknown user', async () => {
-    await expect(banUser(app.database, ['nobody@example.com'])).rejects.toThrow('(nobody@example.com)');
+    await expect(getService().setBanned('nobody@example.com', true)).rejects.toThrow('(nobody@example.com)');
   });
 
-  it('prints the usage for an unknown role', async () => {
-    await expect(setUserRole(app.database, ['a@example.com', 'admin'])).rejects.toThrow('<member|moderator>');
+  it('names the valid roles for an unknown role', async () => {
+    await expect(getService().setRole('a@example.com', 'admin')).rejects.toThrow('member, moderator');
   });
 });
 

@@ -1,7 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 
-export const EXPIRING_TABLES = ['auth_tokens', 'rate_limits', 'sign_in_codes', 'usage_events'];
+export const EXPIRING_TABLES = [
+  'auth_tokens',
+  'notifications',
+  'rate_limits',
+  'sign_in_codes',
+  'usage_events',
+];
 
 /** Keeps each statement well within statement_timeout. */
 export const DELETION_BATCH_SIZE = 10_000;

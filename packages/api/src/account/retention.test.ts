@@ -2,13 +2,13 @@ import { SchedulerRegistry } from '@nestjs/schedule';
 import { DAY_MS } from '@rokuscope/shared';
 import { beforeEach, expect, it } from 'vitest';
 import { createMember } from '../../test/support/members.ts';
+import { useFeedApp } from '../../test/support/posts.ts';
 import { requestCode } from '../../test/support/sign-in.ts';
-import { useTestApp } from '../../test/support/test-app.ts';
 import { buildEventBatch } from '../../test/support/usage-events.ts';
 import { DELETION_BATCH_SIZE, EXPIRING_TABLES } from './retention.repository.ts';
 import { RetentionService } from './retention.service.ts';
 
-const app = useTestApp();
+const app = useFeedApp();
 
 async function listNonEmptyTablesAfter(durationMs) {
   app.clock.advanceTime(durationMs);
@@ -22,6 +22,7 @@ async function listNonEmptyTablesAfter(durationMs) {
 beforeEach(async () => {
   await requestCode(app, (await createMember(app)).email);
   await app.http.post('/events').send(buildEventBatch());
+  await app.sendReply(await app.createPost());
 });
 
 it('keeps unexpired rows', async () => {

@@ -48,8 +48,12 @@ export class UsersRepository {
     return rows[0];
   }
 
-  /** Blocks the insertion of rows that reference the user until `transaction` ends. */
-  async lockUser(transaction: Queryable, id: string): Promise<void> {
+  /**
+   * Waits for the user's member transactions and blocks new ones. Deletions run one at a time, because two of them
+   * can share any number of rows, such as mutual likes and blocks.
+   */
+  async lockUserForDeletion(transaction: Queryable, id: string): Promise<void> {
+    await transaction.query(`SELECT pg_advisory_xact_lock(hashtext('account deletion'))`);
     await transaction.query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [id]);
   }
 

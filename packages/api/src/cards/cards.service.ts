@@ -37,7 +37,11 @@ export class CardsService {
 
   /** Takes one pack from the stock, or throws sold_out. A repeated `reward` returns the first pack. */
   async grantPack(transaction: Queryable, reward: PackReward): Promise<OwnedPack> {
-    const isInserted = await this.packsRepository.insertOwnedPack(transaction, reward, this.clock.getCurrentDate());
+    const isInserted = await this.packsRepository.insertOwnedPack(
+      transaction,
+      reward,
+      this.clock.getCurrentDate(),
+    );
     const ownedPack = await this.packsRepository.getOwnedPack(transaction, reward);
     // Every claim of the series waits for this row lock, so it is taken last.
     if (isInserted && !(await this.packsRepository.decrementStock(transaction, reward.packId)))
@@ -47,7 +51,7 @@ export class CardsService {
 
   /** The first call draws and stores the cards; every call returns them. */
   async openPack(userId: string, ownedPackId: string): Promise<PackOpening> {
-    await this.database.runTransaction((transaction) =>
+    await this.database.runMemberTransaction([userId], (transaction) =>
       this.drawUnopenedPack(transaction, userId, ownedPackId),
     );
     const cards = await this.cardsRepository.listDrawnCards(userId, ownedPackId);

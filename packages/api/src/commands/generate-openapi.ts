@@ -8,10 +8,9 @@ import { AppModule } from '../app.module.ts';
 import { CALM_CHAT_EVENT_SCHEMAS } from '../calm-chat/calm-chat.events.ts';
 import { errorResponseSchema } from '../http/api-error.ts';
 import { POSTS_EVENT_SCHEMAS } from '../posts/posts.events.ts';
-import { pushMessageSchema } from '../realtime/push.schemas.ts';
 import { syncRequestSchema, syncResponseSchema } from '../sync/sync.schemas.ts';
 
-const SOCKET_EVENT_SCHEMAS = [pushMessageSchema, ...POSTS_EVENT_SCHEMAS, ...CALM_CHAT_EVENT_SCHEMAS];
+const SOCKET_EVENT_SCHEMAS = [...POSTS_EVENT_SCHEMAS, ...CALM_CHAT_EVENT_SCHEMAS];
 
 // Preview mode instantiates no provider, so the dependencies are never read.
 const app = await NestFactory.create(AppModule.register({} as ServerDependencies), new FastifyAdapter(), {

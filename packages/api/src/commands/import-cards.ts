@@ -1,10 +1,30 @@
-import { importCardFile } from '../cards/import/import-cards.ts';
+import { CommandRunner, RootCommand } from 'nest-commander';
+import { CardImportModule } from '../cards/import/card-import.module.ts';
+import { CardImportService } from '../cards/import/card-import.service.ts';
+import { CommandDatabaseModule } from '../database/command-database.module.ts';
 import { resolveCallerPath } from './resolve-caller-path.ts';
-import { runDatabaseCommand } from './run-command.ts';
+import { runOperatorCommand } from './run-operator-command.ts';
 
-await runDatabaseCommand(async (database) => {
-  const paths = process.argv.slice(2);
-  if (paths.length !== 1) throw new Error('Usage: npm run import:cards -- <file.json>');
-  const { packCount, cardCount, missionCount } = await importCardFile(database, resolveCallerPath(paths[0]));
-  return `Imported ${packCount} series, ${cardCount} cards and ${missionCount} missions.`;
+@RootCommand({
+  name: 'import:cards',
+  arguments: '<file.json>',
+  description: 'Import card series and missions.',
+})
+class ImportCardsCommand extends CommandRunner {
+  constructor(private readonly cardImportService: CardImportService) {
+    super();
+  }
+
+  async run(paths: string[]): Promise<void> {
+    if (paths.length > 1) this.command.help({ error: true });
+    const { packCount, cardCount, missionCount } = await this.cardImportService.importCardFile(
+      resolveCallerPath(paths[0]),
+    );
+    console.log(`Imported ${packCount} series, ${cardCount} cards and ${missionCount} missions.`);
+  }
+}
+
+await runOperatorCommand({
+  imports: [CommandDatabaseModule.register(), CardImportModule],
+  providers: [ImportCardsCommand],
 });

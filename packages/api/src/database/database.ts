@@ -9,6 +9,18 @@ export type Queryable = {
   query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<pg.QueryResult<Row>>;
 };
 
+type Effect = () => unknown;
+
+export type Transaction = Queryable & {
+  /**
+   * Queues an effect outside the database, such as a socket event or the removal of a file. A rollback discards it.
+   * Its failure is logged and not thrown, because the transaction has succeeded.
+   */
+  runAfterCommit(effect: Effect): void;
+};
+
+type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
+
 const statementNames = new Map<string, string>();
 
 /** A named statement is parsed once per connection instead of once per call. */
@@ -46,7 +58,35 @@ export class Database implements Queryable, OnApplicationShutdown {
   }
 
   /** Commits when `callback` resolves and rolls back when it rejects. */
-  async runTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result> {
+  async runTransaction<Result>(callback: TransactionCallback<Result>): Promise<Result> {
+    const effects: Effect[] = [];
+    const result = await this.commitStatements((queryable) =>
+      callback({ ...queryable, runAfterCommit: (effect) => effects.push(effect) }),
+    );
+    for (const effect of effects) {
+      try {
+        await effect();
+      } catch (error) {
+        this.logger.error(`An effect failed after its commit: ${(error as Error).stack}`);
+      }
+    }
+    return result;
+  }
+
+  /**
+   * A transaction that writes rows which reference `userIds`. Every transaction locks in the same order: rows of
+   * users, then rows of posts, then the rest. A write and an account deletion therefore never deadlock.
+   */
+  runMemberTransaction<Result>(userIds: string[], callback: TransactionCallback<Result>): Promise<Result> {
+    return this.runTransaction(async (transaction) => {
+      await transaction.query('SELECT FROM users WHERE id = ANY($1) FOR KEY SHARE', [userIds]);
+      return callback(transaction);
+    });
+  }
+
+  private async commitStatements<Result>(
+    callback: (queryable: Queryable) => Promise<Result>,
+  ): Promise<Result> {
     const client = await this.pool.connect().catch(rethrowDriverError);
     let shouldDiscardClient = false;
     try {

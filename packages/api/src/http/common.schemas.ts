@@ -1,4 +1,4 @@
-import { countCharacters, LANGUAGES } from '@rokuscope/shared';
+import { countCharacters, hasVisibleCharacter, LANGUAGES, MAX_QUERY_ID_COUNT } from '@rokuscope/shared';
 import { z } from 'zod';
 
 export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
@@ -23,4 +23,18 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
       return length >= minLength && length <= maxLength;
     }, `must have ${minLength}-${maxLength} characters`)
     .meta({ minLength, maxLength });
+}
+
+/** Text that others will read. Trimming alone would accept a text of zero-width characters. */
+export function createVisibleTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(1, maxLength).refine(hasVisibleCharacter, 'must contain a visible character');
+}
+
+/** A query parameter that holds comma-separated ids. */
+export function createIdListSchema(idSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
+  return z
+    .string()
+    .describe(`Up to ${MAX_QUERY_ID_COUNT} comma-separated ids.`)
+    .transform((text) => [...new Set(text.split(','))])
+    .pipe(z.array(idSchema).max(MAX_QUERY_ID_COUNT));
 }

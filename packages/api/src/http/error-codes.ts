@@ -3,6 +3,7 @@ export const ERROR_STATUSES = {
   code_expired: 400,
   code_invalid: 400,
   validation_failed: 400,
+  account_deleted: 401,
   unauthorized: 401,
   banned: 403,
   forbidden: 403,
@@ -28,6 +29,7 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   ai_unavailable: 502,
   mail_unavailable: 503,
+  media_storage_unavailable: 503,
   service_unavailable: 503,
   ai_timeout: 504,
 };

@@ -6,6 +6,9 @@ const PAGE_SIZE = 20;
 /** The extra row shows whether another page follows. */
 export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;
 
+/** The cursor of the first page of a list in descending order. */
+export const MAX_SERIAL_ID = '9223372036854775807';
+
 export const pageQuerySchema = z.object({ cursor: serialIdSchema.optional() });
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };

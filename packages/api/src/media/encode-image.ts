@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../http/api-error.ts';
 import type { MediaVariant } from './media.schemas.ts';
@@ -7,18 +8,28 @@ const MAX_PIXEL_COUNT = 25_000_000;
 const FULL_EDGE_PIXELS = 1600;
 const THUMBNAIL_EDGE_PIXELS = 720;
 
+/**
+ * Decoding the largest image takes about 100 MB and one of libuv's four threads, which also serve file reads.
+ * Further images wait in their compressed form.
+ */
+export const MAX_CONCURRENT_DECODES = 2;
+
+const limitDecoding = pLimit(MAX_CONCURRENT_DECODES);
+
 function rejectUnreadableImage(error: Error): never {
   throw new ApiError('unsupported_image', `file cannot be decoded: ${error.message}`);
 }
 
 /** sharp writes no metadata unless asked to, so EXIF and GPS data end here. */
 function resizeToJpeg(input: Buffer, edgePixels: number): Promise<Buffer> {
-  return sharp(input)
-    .autoOrient()
-    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  return limitDecoding(() =>
+    sharp(input)
+      .autoOrient()
+      .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer(),
+  );
 }
 
 /** Detects the format from the bytes of `input`; the declared type and the file name are not consulted. */

@@ -4,6 +4,7 @@ import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance } from 'fastify';
 import { AccountDeletionModule } from '../account/account-deletion.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
+import { MediaFiles } from './media-files.ts';
 import { MediaController } from './media.controller.ts';
 import { MediaRepository } from './media.repository.ts';
 import { MediaService } from './media.service.ts';
@@ -13,7 +14,7 @@ const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 @Module({
   imports: [AccountDeletionModule, RateLimitsModule],
   controllers: [MediaController],
-  providers: [MediaRepository, MediaService],
+  providers: [MediaFiles, MediaRepository, MediaService],
   exports: [MediaService],
 })
 export class MediaModule implements OnModuleInit {

@@ -1,19 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { DAILY_POST_LIMIT, DAY_MS, MAX_POST_PHOTOS } from '@rokuscope/shared';
 import type { AuthUser } from '../access/auth-user.ts';
 import { AccountDeletionService } from '../account/account-deletion.service.ts';
 import { Clock } from '../adapters/clock.ts';
-import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
 import { Database, type Queryable } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
 import { encodeImage } from './encode-image.ts';
+import { MediaFiles } from './media-files.ts';
 import { MediaRepository } from './media.repository.ts';
-import { getMediaUrl, MEDIA_VARIANTS, type MediaVariant, type UploadedMedia } from './media.schemas.ts';
+import { getMediaUrl, type MediaVariant, type UploadedMedia } from './media.schemas.ts';
 
 /** Twice what a day's posts can hold, which leaves room for retries. */
 const UPLOAD_LIMIT: RateLimit = {
@@ -30,16 +28,16 @@ function createMissingMediaError(mediaId: string): ApiError {
 @Injectable()
 export class MediaService {
   constructor(
-    @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly mediaFiles: MediaFiles,
     private readonly mediaRepository: MediaRepository,
     private readonly rateLimitsService: RateLimitsService,
     accountDeletionService: AccountDeletionService,
   ) {
     accountDeletionService.registerHandler(async (transaction, userId) => {
       const mediaIds = await mediaRepository.listOwnedMediaIds(transaction, userId);
-      return () => this.removeUnattachedMedia(mediaIds);
+      transaction.runAfterCommit(() => this.removeUnattachedMedia(mediaIds));
     });
   }
 
@@ -49,22 +47,17 @@ export class MediaService {
     const mediaId = randomUUID();
     // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
     await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getCurrentDate());
-    await mkdir(this.getDirectory(mediaId), { recursive: true });
-    await Promise.all(
-      MEDIA_VARIANTS.map((variant) => writeFile(this.getFilePath(mediaId, variant), images[variant])),
-    );
+    await this.mediaFiles.writeFiles(mediaId, images);
     return { url: getMediaUrl(mediaId) };
   }
 
   async readImage(mediaId: string, variant: MediaVariant, viewer: AuthUser | undefined): Promise<Buffer> {
     if (!(await this.mediaRepository.isMediaReadable(mediaId, viewer)))
       throw createMissingMediaError(mediaId);
-    return readFile(this.getFilePath(mediaId.toLowerCase(), variant)).catch(
-      (error: NodeJS.ErrnoException) => {
-        // A row outlives its files during a deletion and after the restore of a database backup.
-        throw error.code === 'ENOENT' ? createMissingMediaError(mediaId) : error;
-      },
-    );
+    const image = await this.mediaFiles.readFile(mediaId.toLowerCase(), variant);
+    // A row outlives its files during a deletion and after the restore of a database backup.
+    if (!image) throw createMissingMediaError(mediaId);
+    return image;
   }
 
   async attachMedia(
@@ -86,9 +79,7 @@ export class MediaService {
     for (const mediaId of mediaIds) {
       await this.database.runTransaction(async (transaction) => {
         if (await this.mediaRepository.deleteUnattachedMedia(transaction, mediaId))
-          await Promise.all(
-            MEDIA_VARIANTS.map((variant) => rm(this.getFilePath(mediaId, variant), { force: true })),
-          );
+          await this.mediaFiles.removeFiles(mediaId);
       });
     }
   }
@@ -97,13 +88,5 @@ export class MediaService {
   async removeExpiredMedia(): Promise<void> {
     const createdBefore = new Date(this.clock.getCurrentDate().getTime() - DAY_MS);
     await this.removeUnattachedMedia(await this.mediaRepository.listUnattachedMediaIds(createdBefore));
-  }
-
-  private getDirectory(mediaId: string): string {
-    return join(this.config.MEDIA_DIRECTORY, 'posts', mediaId.slice(0, 2));
-  }
-
-  private getFilePath(mediaId: string, variant: MediaVariant): string {
-    return join(this.getDirectory(mediaId), `${mediaId}-${variant}.jpg`);
   }
 }

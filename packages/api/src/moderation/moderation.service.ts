@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock.ts';
-import { Database, type Queryable } from '../database/database.ts';
+import { Database, type Queryable, type Transaction } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { ContentState } from '../posts/posts.schemas.ts';
 import { PostsService } from '../posts/posts.service.ts';
@@ -25,11 +25,16 @@ export class ModerationService {
 
   createReport(report: ReportRequest, reporterId: string): Promise<void> {
     const targetId = report.replyId ?? report.postId;
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.runMemberTransaction([reporterId], async (transaction) => {
       if ((await this.lockVisibleTarget(transaction, report, reporterId)) === reporterId)
         throw new ApiError('forbidden', `target (${targetId}) belongs to the reporter`);
       if (
-        !(await this.moderationRepository.insertReport(transaction, report, reporterId, this.clock.getCurrentDate()))
+        !(await this.moderationRepository.insertReport(
+          transaction,
+          report,
+          reporterId,
+          this.clock.getCurrentDate(),
+        ))
       )
         throw new ApiError('already_reported', `target (${targetId}) already has a report by this member`);
       await this.rateLimitsService.consumeLimit(REPORT_LIMIT, reporterId, transaction);
@@ -69,7 +74,7 @@ export class ModerationService {
   }
 
   private setTargetState(
-    transaction: Queryable,
+    transaction: Transaction,
     { postId, replyId }: ReportTarget,
     state: ContentState,
   ): Promise<void> {

@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
+import { createPage, MAX_SERIAL_ID, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
 import type { PostSearch } from './post-search.ts';
-import type { FeedPost, PostPage } from './posts.schemas.ts';
-import { createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
-
-const MAX_SEQUENCE = '9223372036854775807';
+import type { FeedPost, PostPage, PostState } from './posts.schemas.ts';
+import { BLOCKED_USER_IDS, createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
 
 const FILTER_COLUMNS = [
   ['postId', 'id'],
@@ -24,12 +22,31 @@ const RECENT_SCAN_ROW_COUNT = 10_000;
 /** Formatting the time here is several times cheaper than parsing and formatting it in Node.js. */
 const CREATED_AT_ISO = `to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
+/** reply_count is the same for every viewer, so the replies are counted only for one who has blocked someone. */
+const VISIBLE_REPLY_COUNT = `
+  CASE WHEN ${BLOCKED_USER_IDS} = '{}' THEN reply_count
+       ELSE (SELECT count(*)::int FROM replies
+              WHERE post_id = page.id AND replies.state <> 'hidden' AND replies.author_id <> ALL (${BLOCKED_USER_IDS}))
+  END`;
+
 export type PostFilter = Partial<Record<(typeof FILTER_COLUMNS)[number][0] | 'cursor', string>> & {
+  halls?: string[];
   search?: PostSearch;
 };
 
+/** Appends a value to the statement's parameters and returns its placeholder. */
+type AddParameter = (value: unknown) => string;
+
 function createListSql(condition: string): string {
   return `SELECT * FROM posts WHERE sequence < $2 AND ${condition} ORDER BY sequence DESC LIMIT ${PAGE_ROW_LIMIT}`;
+}
+
+/** Merges one page per hall. With `hall_id = ANY`, PostgreSQL would scan the whole feed for halls with few posts. */
+function createHallsListSql(condition: string, hallIds: string): string {
+  return `SELECT hall_posts.*
+            FROM unnest(${hallIds}) AS listed_id,
+                 LATERAL (${createListSql(`${condition} AND hall_id = listed_id`)}) AS hall_posts
+           ORDER BY sequence DESC LIMIT ${PAGE_ROW_LIMIT}`;
 }
 
 /**
@@ -37,11 +54,7 @@ function createListSql(condition: string): string {
  * fill the page. MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
  * As with VIEWER_ID, the subquery around each parameter lets PostgreSQL reuse one generic plan.
  */
-function createSearchSql(
-  condition: string,
-  search: PostSearch,
-  addParameter: (value: unknown) => string,
-): string {
+function createSearchSql(condition: string, search: PostSearch, addParameter: AddParameter): string {
   const patterns = `(SELECT ${addParameter(search.patterns)}::text[])::text[]`;
   const modelTerms = `coalesce((SELECT ${addParameter(search.termsByModelId)}::jsonb) ->> model_id, '')`;
   const indexQuery = `(SELECT ${addParameter(search.indexQuery)}::tsquery)`;
@@ -71,26 +84,30 @@ function createSearchSql(
                                  ORDER BY sequence DESC LIMIT ${PAGE_ROW_LIMIT}))`;
 }
 
+function createPageSql(filter: PostFilter, addParameter: AddParameter): string {
+  let condition = createVisibilityCondition('posts');
+  for (const [name, column] of FILTER_COLUMNS) {
+    if (filter[name] !== undefined) condition += ` AND posts.${column} = ${addParameter(filter[name])}`;
+  }
+  const hallIds = filter.halls && `${addParameter(filter.halls)}::text[]`;
+  if (!filter.search) return hallIds ? createHallsListSql(condition, hallIds) : createListSql(condition);
+  if (hallIds) condition += ` AND posts.hall_id = ANY (${hallIds})`;
+  return createSearchSql(condition, filter.search, addParameter);
+}
+
 @Injectable()
 export class FeedRepository {
   constructor(private readonly database: Database) {}
 
   /** Reads a page in one statement, whose text depends only on which filters are present. */
   async listPosts(filter: PostFilter, viewerId: string | undefined): Promise<PostPage> {
-    const values: unknown[] = [viewerId, filter.cursor ?? MAX_SEQUENCE];
-    const addParameter = (value: unknown): string => `$${values.push(value)}`;
-    let condition = createVisibilityCondition('posts');
-    for (const [name, column] of FILTER_COLUMNS) {
-      if (filter[name] !== undefined) condition += ` AND posts.${column} = ${addParameter(filter[name])}`;
-    }
-    const pageSql = filter.search
-      ? createSearchSql(condition, filter.search, addParameter)
-      : createListSql(condition);
+    const values: unknown[] = [viewerId, filter.cursor ?? MAX_SERIAL_ID];
+    const pageSql = createPageSql(filter, (value) => `$${values.push(value)}`);
 
     const { rows } = await this.database.query<SequencedRow<FeedPost>>(
       `SELECT id, sequence, author_id AS "authorId", text, to_json(media_ids) AS photos, hall_id AS "hallId",
               model_id AS "modelId", tag, play_report AS "playReport", like_count AS "likeCount",
-              reply_count AS "replyCount", state, ${CREATED_AT_ISO} AS "createdAt",
+              ${VISIBLE_REPLY_COUNT} AS "replyCount", lottery, state, ${CREATED_AT_ISO} AS "createdAt",
               (SELECT display_name FROM users WHERE users.id = page.author_id) AS "authorName",
               (SELECT name FROM halls WHERE halls.id = page.hall_id) AS "hallName",
               (SELECT true FROM post_likes WHERE post_id = page.id AND user_id = ${VIEWER_ID}) IS TRUE AS "isLiked"
@@ -102,5 +119,13 @@ export class FeedRepository {
       rows.map((row) => ({ ...row, photos: row.photos.map(getMediaUrl) })),
       'sequence',
     );
+  }
+
+  async listPostStates(postIds: string[], viewerId: string | undefined): Promise<PostState[]> {
+    const { rows } = await this.database.query<PostState>(
+      `SELECT id, state FROM posts WHERE id = ANY($2) AND ${createVisibilityCondition('posts')}`,
+      [viewerId, postIds],
+    );
+    return rows;
   }
 }

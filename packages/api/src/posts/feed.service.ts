@@ -5,7 +5,7 @@ import { ApiError } from '../http/api-error.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { FeedRepository } from './feed.repository.ts';
 import { createPostSearch } from './post-search.ts';
-import type { FeedPost, PostPage, PostQuery } from './posts.schemas.ts';
+import type { FeedPost, PostPage, PostQuery, PostState } from './posts.schemas.ts';
 
 /** Reading the catalogue takes longer than a search, and only an import changes it. */
 const MODEL_CACHE_DURATION_MS = 60_000;
@@ -34,6 +34,10 @@ export class FeedService {
 
   listOwnPosts(authorId: string, cursor: string | undefined): Promise<PostPage> {
     return this.feedRepository.listPosts({ authorId, cursor }, authorId);
+  }
+
+  listPostStates(postIds: string[], viewerId: string | undefined): Promise<PostState[]> {
+    return this.feedRepository.listPostStates(postIds, viewerId);
   }
 
   async findPost(postId: string, viewerId: string | undefined): Promise<FeedPost | undefined> {

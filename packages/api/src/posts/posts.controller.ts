@@ -7,17 +7,21 @@ import { ResponseSchema } from '../http/response-schema.decorator.ts';
 import { FeedService } from './feed.service.ts';
 import {
   likeStateSchema,
+  postIdsQuerySchema,
   postPageSchema,
   postParamsSchema,
   postQuerySchema,
   postRequestSchema,
   postSchema,
+  postStateListSchema,
   type FeedPost,
   type LikeState,
+  type PostIdsQuery,
   type PostPage,
   type PostParams,
   type PostQuery,
   type PostRequest,
+  type PostStateList,
 } from './posts.schemas.ts';
 import { PostsService } from './posts.service.ts';
 
@@ -48,6 +52,17 @@ export class PostsController {
     return this.feedService.listOwnPosts(user.id, cursor);
   }
 
+  /** Omits the posts that the viewer cannot see, so a client learns which of its copies to remove. */
+  @Get('posts/states')
+  @Access('guest')
+  @ResponseSchema(postStateListSchema)
+  async listPostStates(
+    @Query({ schema: postIdsQuerySchema }) { postIds }: PostIdsQuery,
+    @CurrentUser() viewer?: AuthUser,
+  ): Promise<PostStateList> {
+    return { items: await this.feedService.listPostStates(postIds, viewer?.id), nextCursor: null };
+  }
+
   @Get('posts/:postId')
   @Access('guest')
   @ResponseSchema(postSchema)
@@ -69,7 +84,7 @@ export class PostsController {
   }
 
   @Delete('posts/:postId')
-  @Access('member')
+  @Access('member', { allowsBanned: true })
   @HttpCode(204)
   deletePost(
     @Param({ schema: postParamsSchema }) { postId }: PostParams,

@@ -4,6 +4,7 @@ import { MissionsModule } from '../cards/missions/missions.module.ts';
 import { HallsModule } from '../halls/halls.module.ts';
 import { MediaModule } from '../media/media.module.ts';
 import { ModelsModule } from '../models/models.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { BlocksController } from './blocks/blocks.controller.ts';
@@ -11,6 +12,7 @@ import { BlocksRepository } from './blocks/blocks.repository.ts';
 import { BlocksService } from './blocks/blocks.service.ts';
 import { FeedRepository } from './feed.repository.ts';
 import { FeedService } from './feed.service.ts';
+import { PostEventsService } from './post-events.service.ts';
 import { PostsController } from './posts.controller.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { PostsService } from './posts.service.ts';
@@ -26,6 +28,7 @@ import { WebPageController } from './web-page/web-page.controller.ts';
     MediaModule,
     MissionsModule,
     ModelsModule,
+    NotificationsModule,
     RateLimitsModule,
     RealtimeModule,
   ],
@@ -35,6 +38,7 @@ import { WebPageController } from './web-page/web-page.controller.ts';
     BlocksService,
     FeedRepository,
     FeedService,
+    PostEventsService,
     PostsRepository,
     PostsService,
     RepliesRepository,

@@ -6,7 +6,7 @@ import { createVisibilityCondition } from './visibility.sql.ts';
 
 export type NewPost = Omit<PostRequest, 'photos'> & { authorId: string; mediaIds: string[] };
 
-const SUBMITTED_COLUMNS = 'id, author_id, text, media_ids, hall_id, model_id, tag, play_report';
+const SUBMITTED_COLUMNS = 'id, author_id, text, media_ids, hall_id, model_id, tag, play_report, lottery';
 
 function getSubmittedValues(post: NewPost): unknown[] {
   return [
@@ -18,6 +18,7 @@ function getSubmittedValues(post: NewPost): unknown[] {
     post.modelId,
     post.tag,
     post.playReport,
+    post.lottery,
   ];
 }
 
@@ -29,7 +30,7 @@ export class PostsRepository {
   async insertPost(transaction: Queryable, post: NewPost, createdAt: Date): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `INSERT INTO posts (${SUBMITTED_COLUMNS}, search_text, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
            ON CONFLICT (id) DO NOTHING`,
       [...getSubmittedValues(post), normalizeSearchText(post.text), createdAt],
     );
@@ -38,15 +39,15 @@ export class PostsRepository {
 
   async hasIdenticalPost(post: NewPost): Promise<boolean> {
     const { rowCount } = await this.database.query(
-      `SELECT FROM posts WHERE id = $1 AND (${SUBMITTED_COLUMNS}) IS NOT DISTINCT FROM ($1, $2, $3, $4, $5, $6, $7, $8)`,
+      `SELECT FROM posts WHERE id = $1 AND (${SUBMITTED_COLUMNS}) IS NOT DISTINCT FROM ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
       getSubmittedValues(post),
     );
     return rowCount === 1;
   }
 
   /** Returns the post's media ids, or undefined when `authorId` has no such post. */
-  async deletePost(postId: string, authorId: string): Promise<string[] | undefined> {
-    const { rows } = await this.database.query<{ mediaIds: string[] }>(
+  async deletePost(transaction: Queryable, postId: string, authorId: string): Promise<string[] | undefined> {
+    const { rows } = await transaction.query<{ mediaIds: string[] }>(
       'DELETE FROM posts WHERE id = $1 AND author_id = $2 RETURNING media_ids AS "mediaIds"',
       [postId, authorId],
     );
@@ -93,6 +94,19 @@ export class PostsRepository {
       [postId, userId],
     );
     return rows[0].likeCount;
+  }
+
+  /** Locks every post that the user has written, liked, replied to or reported. */
+  async lockPostsOfUser(transaction: Queryable, userId: string): Promise<void> {
+    await transaction.query(
+      `SELECT FROM posts
+        WHERE id IN (SELECT id FROM posts WHERE author_id = $1
+                     UNION SELECT post_id FROM post_likes WHERE user_id = $1
+                     UNION SELECT post_id FROM replies WHERE author_id = $1
+                     UNION SELECT post_id FROM reports WHERE reporter_id = $1)
+          FOR UPDATE`,
+      [userId],
+    );
   }
 
   /** Deletes a user's likes and replies and subtracts them from the counts of their posts. */

@@ -1,7 +1,19 @@
-import { MAX_POST_LENGTH, MAX_POST_PHOTOS, POST_TAGS, sumValues } from '@rokuscope/shared';
+import {
+  MAX_LOTTERY_NUMBER,
+  MAX_POST_LENGTH,
+  MAX_POST_PHOTOS,
+  POST_TAGS,
+  sumValues,
+} from '@rokuscope/shared';
 import { z } from 'zod';
 import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
-import { catalogIdSchema, createTextSchema, languageSchema } from '../http/common.schemas.ts';
+import {
+  catalogIdSchema,
+  createIdListSchema,
+  createTextSchema,
+  createVisibleTextSchema,
+  languageSchema,
+} from '../http/common.schemas.ts';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.ts';
 import { mediaUrlSchema } from '../media/media.schemas.ts';
 
@@ -27,6 +39,17 @@ const playReportSchema = snapshotSchema
   .refine(({ games, big, reg }) => big + reg <= games, 'big + reg must not exceed games')
   .meta({ id: 'PlayReport' });
 
+const lotteryNumberSchema = z.int().min(1).max(MAX_LOTTERY_NUMBER).nullable();
+
+// drawnNumber can exceed entrantCount, because a hall may draw from more numbers than it has entrants.
+const lotteryResultSchema = z
+  .object({ drawnNumber: lotteryNumberSchema, entrantCount: lotteryNumberSchema })
+  .refine(
+    ({ drawnNumber, entrantCount }) => drawnNumber ?? entrantCount,
+    'must have drawnNumber or entrantCount',
+  )
+  .meta({ id: 'LotteryResult' });
+
 /** The fields that a post and a reply have in common. */
 export const contentSchema = z.object({
   id: z.string(),
@@ -45,6 +68,7 @@ export const postSchema = contentSchema
     modelId: z.string().nullable(),
     tag: postTagSchema,
     playReport: playReportSchema.nullable(),
+    lottery: lotteryResultSchema.nullable(),
     likeCount: z.int(),
     replyCount: z.int(),
     isLiked: z.boolean(),
@@ -58,12 +82,17 @@ export const webPageQuerySchema = z.object({ lang: languageSchema.default('ja') 
 export const postRequestSchema = z
   .object({
     id: z.uuid(),
-    text: createTextSchema(1, MAX_POST_LENGTH),
+    text: createVisibleTextSchema(MAX_POST_LENGTH),
     photos: z.array(mediaUrlSchema).max(MAX_POST_PHOTOS).default([]),
     hallId: catalogIdSchema.nullable().default(null),
     modelId: catalogIdSchema.nullable().default(null),
     tag: postTagSchema,
     playReport: playReportSchema.nullable().default(null),
+    lottery: lotteryResultSchema.nullable().default(null),
+  })
+  .refine(({ lottery, tag }) => !lottery || tag === 'lottery', {
+    path: ['lottery'],
+    error: 'requires the tag lottery',
   })
   .refine(({ playReport, modelId }) => !playReport || modelId, {
     path: ['modelId'],
@@ -73,10 +102,17 @@ export const postRequestSchema = z
 
 export const postQuerySchema = pageQuerySchema.extend({
   hall: catalogIdSchema.optional(),
+  halls: createIdListSchema(catalogIdSchema).optional(),
   model: catalogIdSchema.optional(),
   tag: z.enum(POST_TAGS).optional(),
   q: createTextSchema(0, MAX_QUERY_LENGTH).optional(),
 });
+
+export const postIdsQuerySchema = z.object({ postIds: createIdListSchema(z.uuid()) });
+
+const postStateSchema = postSchema.pick({ id: true, state: true }).meta({ id: 'PostState' });
+
+export const postStateListSchema = createPageSchema(postStateSchema, 'PostStateList');
 
 export const postParamsSchema = z.object({ postId: z.uuid() });
 
@@ -87,6 +123,9 @@ export type FeedPost = z.infer<typeof postSchema>;
 export type PostPage = z.infer<typeof postPageSchema>;
 export type PostRequest = z.infer<typeof postRequestSchema>;
 export type PostQuery = z.infer<typeof postQuerySchema>;
+export type PostIdsQuery = z.infer<typeof postIdsQuerySchema>;
+export type PostState = z.infer<typeof postStateSchema>;
+export type PostStateList = z.infer<typeof postStateListSchema>;
 export type PostParams = z.infer<typeof postParamsSchema>;
 export type LikeState = z.infer<typeof likeStateSchema>;
 export type WebPageQuery = z.infer<typeof webPageQuerySchema>;

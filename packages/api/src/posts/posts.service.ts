@@ -3,16 +3,15 @@ import { DAILY_POST_LIMIT } from '@rokuscope/shared';
 import { AccountDeletionService } from '../account/account-deletion.service.ts';
 import { Clock } from '../adapters/clock.ts';
 import { MissionProgressService } from '../cards/missions/mission-progress.service.ts';
-import { Database, type Queryable } from '../database/database.ts';
+import { Database, type Queryable, type Transaction } from '../database/database.ts';
 import { HallsService } from '../halls/halls.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getMediaId } from '../media/media.schemas.ts';
 import { MediaService } from '../media/media.service.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
-import { RealtimeService } from '../realtime/realtime.service.ts';
 import { createMissingPostError, FeedService } from './feed.service.ts';
-import type { NewPostEvent } from './posts.events.ts';
+import { PostEventsService } from './post-events.service.ts';
 import { PostsRepository, type NewPost } from './posts.repository.ts';
 import type { ContentState, FeedPost, LikeState, PostRequest } from './posts.schemas.ts';
 
@@ -34,14 +33,16 @@ export class PostsService {
     private readonly mediaService: MediaService,
     private readonly missionProgressService: MissionProgressService,
     private readonly modelsService: ModelsService,
+    private readonly postEventsService: PostEventsService,
     private readonly postsRepository: PostsRepository,
     private readonly rateLimitsService: RateLimitsService,
-    private readonly realtimeService: RealtimeService,
     accountDeletionService: AccountDeletionService,
   ) {
-    accountDeletionService.registerHandler((transaction, userId) =>
-      postsRepository.deleteUserReactions(transaction, userId),
-    );
+    accountDeletionService.registerHandler(async (transaction, userId) => {
+      await postsRepository.lockPostsOfUser(transaction, userId);
+      await postsRepository.deleteUserReactions(transaction, userId);
+      postEventsService.broadcastEvent(transaction, 'author:removed', { authorId: userId });
+    });
   }
 
   /** Repeating a request returns the stored post and has no other effect. */
@@ -50,23 +51,25 @@ export class PostsService {
     if (request.modelId) await this.modelsService.getModel(request.modelId);
 
     const post = { ...request, authorId, mediaIds: request.photos.map(getMediaId) };
-    const sendEvents = await this.database.runTransaction((transaction) =>
+    const isInserted = await this.database.runMemberTransaction([authorId], (transaction) =>
       this.insertPost(transaction, post),
     );
-    if (sendEvents) sendEvents();
-    else if (!(await this.postsRepository.hasIdenticalPost(post)))
+    if (!isInserted && !(await this.postsRepository.hasIdenticalPost(post)))
       throw new ApiError('already_published', `id (${post.id}) belongs to a different post`);
     return this.feedService.getPost(post.id, authorId);
   }
 
-  async deletePost(postId: string, authorId: string): Promise<void> {
-    const mediaIds = await this.postsRepository.deletePost(postId, authorId);
-    if (!mediaIds) throw createMissingPostError(postId);
-    await this.mediaService.removeUnattachedMedia(mediaIds);
+  deletePost(postId: string, authorId: string): Promise<void> {
+    return this.database.runMemberTransaction([authorId], async (transaction) => {
+      const mediaIds = await this.postsRepository.deletePost(transaction, postId, authorId);
+      if (!mediaIds) throw createMissingPostError(postId);
+      this.postEventsService.broadcastEvent(transaction, 'content:removed', { cause: 'deleted', postId });
+      transaction.runAfterCommit(() => this.mediaService.removeUnattachedMedia(mediaIds));
+    });
   }
 
   setLike(postId: string, userId: string, isLiked: boolean): Promise<LikeState> {
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.runMemberTransaction([userId], async (transaction) => {
       await this.lockVisiblePost(transaction, postId, userId);
       return {
         isLiked,
@@ -87,22 +90,22 @@ export class PostsService {
     return authorId;
   }
 
-  setPostState(transaction: Queryable, postId: string, state: ContentState): Promise<void> {
-    return this.postsRepository.updatePostState(transaction, postId, state);
+  async setPostState(transaction: Transaction, postId: string, state: ContentState): Promise<void> {
+    await this.postsRepository.updatePostState(transaction, postId, state);
+    if (state === 'hidden')
+      this.postEventsService.broadcastEvent(transaction, 'content:removed', { cause: 'hidden', postId });
   }
 
-  /** Returns a function that sends the resulting events after the commit, or undefined when the id exists. */
-  private async insertPost(transaction: Queryable, post: NewPost): Promise<(() => void) | undefined> {
-    const { id: postId, authorId: userId, hallId, tag } = post;
-    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getCurrentDate()))) return undefined;
-    await this.rateLimitsService.consumeLimit(POST_LIMIT, userId, transaction);
-    await this.mediaService.attachMedia(transaction, post.mediaIds, userId, postId);
-    const sendMissionMessages = hallId
-      ? await this.missionProgressService.recordPost(transaction, { userId, hallId, postId })
-      : undefined;
-    return () => {
-      this.realtimeService.emitToAll('post:new', { id: postId, tag } satisfies NewPostEvent);
-      sendMissionMessages?.();
-    };
+  /** Returns false when the id exists. */
+  private async insertPost(transaction: Transaction, post: NewPost): Promise<boolean> {
+    const { id, authorId, hallId, modelId, tag } = post;
+    if (!(await this.postsRepository.insertPost(transaction, post, this.clock.getCurrentDate())))
+      return false;
+    await this.rateLimitsService.consumeLimit(POST_LIMIT, authorId, transaction);
+    await this.mediaService.attachMedia(transaction, post.mediaIds, authorId, id);
+    if (hallId)
+      await this.missionProgressService.recordPost(transaction, { userId: authorId, hallId, postId: id });
+    this.postEventsService.broadcastEvent(transaction, 'post:new', { id, authorId, hallId, modelId, tag });
+    return true;
   }
 }

@@ -112,7 +112,7 @@ describe('POST /posts', () => {
   it('emits post:new to a guest, without the content', async () => {
     const event = waitForEvent(await connectSocket(app), 'post:new');
     const { id } = await app.createPost({ tag: 'lottery' });
-    expect(await event).toEqual({ id, tag: 'lottery' });
+    expect(await event).toEqual({ id, authorId: app.author.id, hallId: null, modelId: null, tag: 'lottery' });
   });
 });
 

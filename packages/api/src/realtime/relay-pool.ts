@@ -4,16 +4,12 @@ import { SERVER_TIMEOUTS } from '../database/pool-options.ts';
 
 const POOL_OPTIONS = { ...SERVER_TIMEOUTS, max: 1 };
 
-/** The adapter replaces a dropped listening client without releasing it, which would exhaust the pool. */
-function releaseDroppedClients(pool: pg.Pool): void {
+/** Returns the live set of clients that are checked out of `pool`. */
+function trackAcquiredClients(pool: pg.Pool): Set<pg.PoolClient> {
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));
   pool.on('release', (_, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (acquiredClients.has(client)) client.release(true);
-    }),
-  );
+  return acquiredClients;
 }
 
 /**
@@ -24,15 +20,31 @@ function releaseDroppedClients(pool: pg.Pool): void {
 export function createRelayPool(databaseUrl: string, handleError: ErrorHandler): pg.Pool {
   const listeningPool = createPool(databaseUrl, POOL_OPTIONS, handleError);
   const publishingPool = createPool(databaseUrl, POOL_OPTIONS, handleError);
-  releaseDroppedClients(listeningPool);
+  const listeningClients = trackAcquiredClients(listeningPool);
 
-  return {
-    connect: listeningPool.connect.bind(listeningPool),
-    query: publishingPool.query.bind(publishingPool),
-    end(): Promise<void> {
-      // Not awaited: the adapter never releases a client that was still connecting when it closed.
-      void listeningPool.end();
-      return publishingPool.end();
-    },
-  } as pg.Pool;
+  function discardClient(client: pg.PoolClient): void {
+    if (listeningClients.has(client)) client.release(true);
+  }
+
+  // The adapter replaces a dropped client without releasing it, which would exhaust the pool.
+  listeningPool.on('connect', (client) => client.on('end', () => discardClient(client)));
+
+  /** Never settles once `end` was called: a closed adapter would keep a late client, and retry after an error. */
+  function connect(): Promise<pg.PoolClient> {
+    return new Promise((resolve, reject) => {
+      listeningPool.connect().then(
+        (client) => (listeningPool.ending ? discardClient(client) : resolve(client)),
+        (error) => listeningPool.ending || reject(error),
+      );
+    });
+  }
+
+  async function end(): Promise<void> {
+    const endedPools = Promise.all([listeningPool.end(), publishingPool.end()]);
+    // On closing, the adapter releases its client only if LISTEN has completed.
+    listeningClients.forEach(discardClient);
+    await endedPools;
+  }
+
+  return { connect, query: publishingPool.query.bind(publishingPool), end } as pg.Pool;
 }

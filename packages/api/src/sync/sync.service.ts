@@ -41,7 +41,7 @@ export class SyncService {
 
     const scope = { userId: user.id, kind: kind.name };
     const ids = changes.map(({ id }) => id);
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.runMemberTransaction([user.id], async (transaction) => {
       const counters = await this.syncRepository.lockCounters(transaction, user.id);
       const storedRows = await this.syncRepository.findRecords(transaction, scope, ids);
       const plan = planUpload(kind, changes, storedRows, counters);

@@ -16,7 +16,13 @@ const USERS_BY_CALLER = {
 };
 
 /** A banned user can also call a sync route, but not with a change, which the example request has. */
-const BANNED_USER_WRITES = ['revokeAuthToken', 'deleteAccount'];
+const BANNED_USER_WRITES = [
+  'revokeAuthToken',
+  'deleteAccount',
+  'deletePost',
+  'deleteReply',
+  'markNotificationsRead',
+];
 
 const app = useTestApp();
 

@@ -44,11 +44,16 @@ export function buildMission(overrides) {
 }
 
 export async function createPack(app, overrides) {
-  const repository = new CardImportRepository(app.database);
+  const repository = new CardImportRepository();
   const pack = buildPack(overrides);
-  await repository.upsertPack(pack);
+  await repository.upsertPack(app.database, pack);
   for (const [index, card] of pack.cards.entries())
-    await repository.upsertCard({ ...card, packId: pack.id, number: index + 1, image: Buffer.alloc(0) });
+    await repository.upsertCard(app.database, {
+      ...card,
+      packId: pack.id,
+      number: index + 1,
+      image: Buffer.alloc(0),
+    });
   return pack;
 }
 
@@ -57,7 +62,7 @@ export async function createMission(app, overrides = {}) {
     ...overrides,
     rewardPackId: overrides.rewardPackId ?? (await createPack(app)).id,
   });
-  await new CardImportRepository(app.database).upsertMission(mission);
+  await new CardImportRepository().upsertMission(app.database, mission);
   return mission;
 }
 

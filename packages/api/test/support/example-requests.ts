@@ -37,6 +37,7 @@ const FIELD_EXAMPLES = {
   probs: ESTIMATE_REQUEST.localPrior,
   typicalHallProbs: ESTIMATE_REQUEST.localPrior,
   photos: [],
+  postIds: randomUUID(),
   photo: (await createImage().jpeg().toBuffer()).toString('base64'),
   rows: [1, 2, 3, 4, 5].map((unit) => ({ unit, modelId: ESTIMATE_REQUEST.modelId, games: 3000, diff: unit })),
 };

@@ -24,14 +24,13 @@ export class CheckinsService {
     validatePosition(request, await this.hallsService.getOperatingHall(hallId), MAX_CHECKIN_DISTANCE_M);
 
     const time = this.clock.getCurrentDate();
-    const result = await this.database.runTransaction(async (transaction) => {
+    return this.database.runMemberTransaction([userId], async (transaction) => {
       const checkin = await this.checkinsRepository.insertCheckin(transaction, userId, request, time);
       if (!checkin) throw new ApiError('already_checked_in', `Hall (${hallId}) already has a check-in today`);
       const event = { userId, hallId, checkinId: checkin.id, time };
-      return { checkin, sendMessages: await this.missionProgressService.recordCheckin(transaction, event) };
+      await this.missionProgressService.recordCheckin(transaction, event);
+      return checkin;
     });
-    result.sendMessages();
-    return result.checkin;
   }
 
   listTodaysCheckins(userId: string): Promise<Checkin[]> {

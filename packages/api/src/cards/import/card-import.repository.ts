@@ -1,3 +1,4 @@
+import { Injectable } from '@nestjs/common';
 import type { Queryable } from '../../database/database.ts';
 import type { CardDefinition, MissionDefinition, PackDefinition } from './card-import.schemas.ts';
 
@@ -6,12 +7,11 @@ type RenderedCard = Omit<CardDefinition, 'image'> & { packId: string; number: nu
 /** `isHallApproximate` is null when the hall does not exist. */
 type MissionReferences = { hasPack: boolean; isHallApproximate: boolean | null };
 
+@Injectable()
 export class CardImportRepository {
-  constructor(private readonly transaction: Queryable) {}
-
   /** Claimed packs stay deducted. Returns false when `stockTotal` is below their number. */
-  async upsertPack(pack: Omit<PackDefinition, 'cards'>): Promise<boolean> {
-    const { rowCount } = await this.transaction.query(
+  async upsertPack(transaction: Queryable, pack: Omit<PackDefinition, 'cards'>): Promise<boolean> {
+    const { rowCount } = await transaction.query(
       `INSERT INTO card_packs AS stored (id, series, stock_total, stock_left, cards_per_pack, rarity_percents)
        VALUES ($1, $2, $3, $3, $4, $5)
            ON CONFLICT (id) DO UPDATE
@@ -24,8 +24,8 @@ export class CardImportRepository {
   }
 
   /** Returns false when the card's id belongs to another pack. */
-  async upsertCard(card: RenderedCard): Promise<boolean> {
-    const { rowCount } = await this.transaction.query(
+  async upsertCard(transaction: Queryable, card: RenderedCard): Promise<boolean> {
+    const { rowCount } = await transaction.query(
       `INSERT INTO cards (id, pack_id, number, name, description, rarity, image)
        VALUES ($1, $2, $3, $4, $5, $6, $7)
            ON CONFLICT (id) DO UPDATE
@@ -37,16 +37,19 @@ export class CardImportRepository {
   }
 
   /** Returns the ids of the stored cards that `pack` does not list. */
-  async listOmittedCardIds(pack: PackDefinition): Promise<string[]> {
-    const { rows } = await this.transaction.query<{ id: string }>(
+  async listOmittedCardIds(transaction: Queryable, pack: PackDefinition): Promise<string[]> {
+    const { rows } = await transaction.query<{ id: string }>(
       'SELECT id FROM cards WHERE pack_id = $1 AND id <> ALL($2)',
       [pack.id, pack.cards.map((card) => card.id)],
     );
     return rows.map((row) => row.id);
   }
 
-  async getMissionReferences({ rewardPackId, hallId }: MissionDefinition): Promise<MissionReferences> {
-    const { rows } = await this.transaction.query<MissionReferences>(
+  async getMissionReferences(
+    transaction: Queryable,
+    { rewardPackId, hallId }: MissionDefinition,
+  ): Promise<MissionReferences> {
+    const { rows } = await transaction.query<MissionReferences>(
       `SELECT EXISTS (SELECT FROM card_packs WHERE id = $1) AS "hasPack",
               (SELECT is_location_approximate FROM halls WHERE id = $2) AS "isHallApproximate"`,
       [rewardPackId, hallId],
@@ -55,9 +58,9 @@ export class CardImportRepository {
   }
 
   /** Returns false when kind, target or hallId would change although a member has progress. */
-  async upsertMission(mission: MissionDefinition): Promise<boolean> {
+  async upsertMission(transaction: Queryable, mission: MissionDefinition): Promise<boolean> {
     const { id, title, kind, target, hallId, startsAt, endsAt, rewardPackId } = mission;
-    const { rowCount } = await this.transaction.query(
+    const { rowCount } = await transaction.query(
       `INSERT INTO missions AS stored (id, title, kind, target, hall_id, starts_at, ends_at, reward_pack_id)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
            ON CONFLICT (id) DO UPDATE

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { RealtimeModule } from '../../realtime/realtime.module.ts';
+import { NotificationsModule } from '../../notifications/notifications.module.ts';
 import { CardsModule } from '../cards.module.ts';
 import { MissionProgressRepository } from './mission-progress.repository.ts';
 import { MissionProgressService } from './mission-progress.service.ts';
@@ -8,7 +8,7 @@ import { MissionsRepository } from './missions.repository.ts';
 import { MissionsService } from './missions.service.ts';
 
 @Module({
-  imports: [CardsModule, RealtimeModule],
+  imports: [CardsModule, NotificationsModule],
   controllers: [MissionsController],
   providers: [MissionProgressRepository, MissionProgressService, MissionsRepository, MissionsService],
   exports: [MissionProgressService],

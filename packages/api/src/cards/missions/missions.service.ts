@@ -25,7 +25,7 @@ export class MissionsService {
     const packId = await this.missionsRepository.findRewardPackId(missionId);
     if (!packId) throw new ApiError('not_found', `missionId (${missionId}) does not exist`);
 
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.runMemberTransaction([userId], async (transaction) => {
       if (!(await this.missionsRepository.markMissionClaimed(transaction, userId, missionId)))
         throw new ApiError('mission_not_done', `Mission (${missionId}) is not done`);
       return this.cardsService.grantPack(transaction, { userId, missionId, packId });

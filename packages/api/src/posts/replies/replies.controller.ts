@@ -44,7 +44,7 @@ export class RepliesController {
   }
 
   @Delete(':replyId')
-  @Access('member')
+  @Access('member', { allowsBanned: true })
   @HttpCode(204)
   deleteReply(
     @Param({ schema: replyParamsSchema }) params: ReplyParams,

@@ -1,6 +1,6 @@
 import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { z } from 'zod';
-import { createTextSchema } from '../../http/common.schemas.ts';
+import { createVisibleTextSchema } from '../../http/common.schemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { contentSchema, postParamsSchema } from '../posts.schemas.ts';
 
@@ -9,7 +9,7 @@ export const replySchema = contentSchema.extend({ postId: z.string() }).meta({ i
 export const replyPageSchema = createPageSchema(replySchema, 'ReplyPage');
 
 export const replyRequestSchema = z
-  .object({ id: z.uuid(), text: createTextSchema(1, MAX_REPLY_LENGTH) })
+  .object({ id: z.uuid(), text: createVisibleTextSchema(MAX_REPLY_LENGTH) })
   .meta({ id: 'ReplyRequest' });
 
 export const replyParamsSchema = postParamsSchema.extend({ replyId: z.uuid() });

@@ -58,8 +58,8 @@ it("keeps another member's reply", async () => {
 it("sends the post's author a push message", async () => {
   const post = await app.createPost();
   const message = waitForEvent(await connectSocket(app, app.author), 'push');
-  await app.sendReply(post);
-  expect(await message).toEqual({ type: 'newReply', postId: post.id });
+  const { body: reply } = await app.sendReply(post);
+  expect(await message).toEqual({ type: 'newReply', postId: post.id, replyId: reply.id });
 });
 
 it("sends no push message for the author's own reply or a blocked member's", async () => {

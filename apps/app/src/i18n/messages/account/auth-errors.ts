@@ -1,6 +1,14 @@
 import type { MessageCatalog } from '../../message';
 
 export const authErrors = {
+  account_deleted: {
+    ja: 'このアカウントは削除されました。この端末の記録も消去しました。',
+    en: 'This account was deleted, and its records were erased from this device.',
+    'zh-Hans': '此账号已被删除，本机上的记录也已清除。',
+    'zh-Hant': '此帳號已被刪除，本機上的紀錄也已清除。',
+    ko: '이 계정은 삭제되었으며 이 기기의 기록도 지웠습니다.',
+    es: 'Esta cuenta se eliminó y sus registros se borraron de este dispositivo.',
+  },
   banned: {
     ja: 'このアカウントは利用停止中のため、この操作はできません。',
     en: 'This account is suspended, so it cannot do this.',

@@ -33,6 +33,14 @@ export const postsErrors = {
     ko: '사진을 다시 업로드해야 합니다. 한 번 더 보내 주세요.',
     es: 'Hay que subir las fotos de nuevo. Vuelve a enviar.',
   },
+  media_storage_unavailable: {
+    ja: '現在、サーバーに写真を保存できません。写真を外すか、時間をおいてお試しください。',
+    en: 'The server cannot store photos right now. Remove them or try again later.',
+    'zh-Hans': '服务器暂时无法保存照片，请移除照片或稍后再试。',
+    'zh-Hant': '伺服器暫時無法儲存照片，請移除照片或稍後再試。',
+    ko: '지금은 서버에 사진을 저장할 수 없습니다. 사진을 빼거나 나중에 다시 시도하세요.',
+    es: 'El servidor no puede guardar fotos ahora. Quítalas o inténtalo más tarde.',
+  },
   post_limit_reached: {
     ja: '本日の投稿数が上限に達しました。日本時間の0時にリセットされます。',
     en: 'You have reached today’s posting limit. It resets at midnight, Japan time.',

@@ -10,12 +10,15 @@ import {
   getCollection,
   getMission,
 } from '../../../test/support/cards.ts';
+import { useCommandService } from '../../../test/support/command-service.ts';
 import { createHall } from '../../../test/support/halls.ts';
 import { createMember } from '../../../test/support/members.ts';
 import { useTestApp } from '../../../test/support/test-app.ts';
-import { importCardFile, importCards } from './import-cards.ts';
+import { CardImportModule } from './card-import.module.ts';
+import { CardImportService } from './card-import.service.ts';
 
 const app = useTestApp();
+const getService = useCommandService(app, CardImportModule, CardImportService);
 let member;
 
 beforeAll(async () => {
@@ -29,7 +32,7 @@ beforeAll(async () => {
 });
 
 function runImport(input) {
-  return importCards(app.database, input, app.config.MEDIA_DIRECTORY);
+  return getService().importCards(input, app.config.MEDIA_DIRECTORY);
 }
 
 async function findPack(packId) {
@@ -70,7 +73,7 @@ it('reads a file that starts with a byte order mark', async () => {
   const filePath = join(app.config.MEDIA_DIRECTORY, 'series.json');
   await writeFile(filePath, `\uFEFF${JSON.stringify({ packs: [buildPack()] })}`);
 
-  expect(await importCardFile(app.database, filePath)).toEqual({
+  expect(await getService().importCardFile(filePath)).toEqual({
     packCount: 1,
     cardCount: 3,
     missionCount: 0,
@@ -104,7 +107,7 @@ describe('after a claim', () => {
 });
 
 describe('the shipped series', () => {
-  beforeAll(() => importCardFile(app.database, 'data/cards/neon-reel-1/series.json'));
+  beforeAll(() => getService().importCardFile('data/cards/neon-reel-1/series.json'));
 
   it('serves 12 distinct WebP images through imageUrl', async () => {
     const { cards } = await findPack('neon-reel-1');
@@ -122,7 +125,7 @@ describe('the shipped series', () => {
   });
 
   it('has missions that import', async () => {
-    expect(await importCardFile(app.database, 'data/cards/neon-reel-1/missions.json')).toMatchObject({
+    expect(await getService().importCardFile('data/cards/neon-reel-1/missions.json')).toMatchObject({
       missionCount: 4,
     });
   });
