@@ -59,7 +59,11 @@ export const test = base.extend({
         uiLanguage: locale,
         trackingAllowed: false,
       };
-      const entries = createStorageEntries({ 'device/preferences': device, ...recordsByPrefix });
+      const entries = createStorageEntries({
+        'device/preferences': device,
+        'device/ai-consent': { providerName: 'Sample AI' },
+        ...recordsByPrefix,
+      });
       await page.goto('/metadata.json');
       await page.evaluate(
         ({ items, storeKeys }) => {

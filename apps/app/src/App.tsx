@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Adapters } from '@/adapters/adapters';
 import { queryClient } from '@/api/query-client';
 import { persistOptions } from '@/api/query-persistence';
+import { AiConsentHost } from '@/components/ai/AiConsentHost';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
 import { SheetProvider, ToastHost } from '@/components/ui';
@@ -28,7 +29,10 @@ function AppContent(): ReactElement | null {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <BackgroundTasks />
-      <SheetProvider>{onboarded ? <RootNavigator /> : <OnboardingScreen />}</SheetProvider>
+      <SheetProvider>
+        {onboarded ? <RootNavigator /> : <OnboardingScreen />}
+        <AiConsentHost />
+      </SheetProvider>
     </PersistQueryClientProvider>
   );
 }

@@ -16,11 +16,16 @@ export const ONBOARDED_DEVICE = {
 };
 
 /**
- * Prepares an onboarded guest's phone. `records` is passed to createStorageEntries and `api` to installFakeApi.
+ * Prepares the phone of an onboarded guest who has consented to the AI.
+ * `records` is passed to createStorageEntries and `api` to installFakeApi.
  * With `user`, which is passed to buildUser, the phone is signed in; that member's storage prefix is "<user id>/".
  */
 export async function prepareDevice({ records = {}, api, user, adapters }) {
-  const deviceValues = { 'device/preferences': ONBOARDED_DEVICE, 'device/account': user && buildUser(user) };
+  const deviceValues = {
+    'device/preferences': ONBOARDED_DEVICE,
+    'device/ai-consent': { providerName: 'Sample AI' },
+    'device/account': user && buildUser(user),
+  };
   if (user) await adapters.secureStorage.setItem('auth-token', AUTH_TOKEN);
   await AsyncStorage.multiSet(createStorageEntries({ ...deviceValues, ...records }));
   // An earlier launch, which writes the page indexes.

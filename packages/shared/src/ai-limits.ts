@@ -7,3 +7,6 @@ export const MAX_REPORTED_ANSWER_LENGTH = 8000;
 export const MAX_AI_PHOTO_DIMENSION = 1024;
 
 export const REACH_JUDGEMENTS = ['yes', 'no', 'unsure'] as const;
+
+/** Lets the server count a guest's AI requests separately from other guests at the same IP address. */
+export const INSTALLATION_ID_HEADER = 'x-installation-id';

@@ -3,13 +3,33 @@ import type { MessageKey } from '@/i18n/i18n';
 import { errors } from '@/i18n/messages';
 import type { ErrorResponse } from './generated/client';
 
+/** The server acknowledged a socket message with an error. */
+export class SocketRequestError extends Error {
+  constructor(readonly body: ErrorResponse) {
+    super(body.message);
+  }
+}
+
+/** An AI request was not sent, because the user has not consented. */
+export class AiConsentError extends Error {
+  constructor() {
+    super('The request needs AI consent');
+  }
+}
+
+function getErrorBody(error: unknown): ErrorResponse | undefined {
+  if (error instanceof SocketRequestError) return error.body;
+  return isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data : undefined;
+}
+
 /** Returns the API's error body; undefined for a network failure, a proxy's page or a code unknown to this version. */
 export function getErrorResponse(error: unknown): ErrorResponse | undefined {
-  const body = isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data : undefined;
+  const body = getErrorBody(error);
   return body && body.code in errors ? body : undefined;
 }
 
 export function getErrorMessageKey(error: unknown): MessageKey {
+  if (error instanceof AiConsentError) return 'aiConsent.notSent';
   const response = getErrorResponse(error);
   if (response) return `errors.${response.code}`;
   if (!isAxiosError(error) || error.response) return 'errors.internal_error';

@@ -1,25 +1,16 @@
-import type { MessageKey } from '@/i18n/i18n';
-import { errors } from '@/i18n/messages';
-import { getErrorMessageKey } from './api-error';
+import { SocketRequestError } from './api-error';
 import {
   createCalmReply,
   type CalmAcknowledgement,
   type CalmReply,
   type CalmRequest,
   type CalmTyping,
-  type ErrorResponse,
 } from './generated/client';
 import { getSocket } from './socket';
 
 /** The server emits `typing` on receipt, so its absence reveals a dead connection before the heartbeat does. */
 const TYPING_TIMEOUT_MS = 4000;
 const REPLY_TIMEOUT_MS = 30_000;
-
-class SocketRequestError extends Error {
-  constructor(readonly response: ErrorResponse) {
-    super(response.message);
-  }
-}
 
 /** Resolves to undefined when the connection fails, and rejects when the server answers with an error. */
 function requestOverSocket(request: CalmRequest): Promise<CalmReply | undefined> {
@@ -65,10 +56,4 @@ function requestOverSocket(request: CalmRequest): Promise<CalmReply | undefined>
 /** Uses the socket, and repeats `request` over HTTP when the socket is down or drops before the reply. */
 export async function requestCalmReply(request: CalmRequest): Promise<CalmReply> {
   return (await requestOverSocket(request)) ?? createCalmReply(request);
-}
-
-export function getCalmErrorKey(error: unknown): MessageKey {
-  return error instanceof SocketRequestError && error.response.code in errors
-    ? `errors.${error.response.code}`
-    : getErrorMessageKey(error);
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getOwnerPrefix, removeKeys, type StorageScope } from '@/storage/storage-keys';
 import { flushWrites, settleWrites, storageStatusStore } from '@/storage/storage-writer';
 import { userValue } from './account/stored-user';
+import { aiConsentValue } from './ai/ai-consent';
 import { medalAdjustmentCollection, medalAdjustmentSync } from './balance/stored-medals';
 import { calmDraftValue, calmMessageCollection } from './calm-chat/calm-messages';
 import { lossLimitValue } from './calm-chat/loss-limit';
@@ -37,6 +38,7 @@ const COLLECTIONS = [
 ];
 
 const VALUES = [
+  aiConsentValue,
   calmDraftValue,
   deviceValue,
   guideLanguageValue,

@@ -17,6 +17,7 @@ const FAKES_BY_TASK: Record<string, (request: LlmRequest<unknown>) => unknown> =
 
 export class FakeLlmClient implements LlmClient {
   readonly modelName = 'fake';
+  readonly providerName = 'Sample AI';
 
   async generateOutput<Output>(request: LlmRequest<Output>): Promise<Output> {
     return request.outputSchema.parse(await FAKES_BY_TASK[request.task](request));

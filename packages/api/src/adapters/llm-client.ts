@@ -13,6 +13,8 @@ export type LlmRequest<Output> = {
 
 export abstract class LlmClient {
   abstract readonly modelName: string;
+  /** The company that receives the requests, as shown to users. */
+  abstract readonly providerName: string;
 
   /** Rejects with an ApiError whose code is ai_timeout, ai_refused or ai_unavailable. */
   abstract generateOutput<Output>(request: LlmRequest<Output>): Promise<Output>;

@@ -1,7 +1,9 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { LlmClient, type LlmRequest } from '../adapters/llm-client.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../config/config.ts';
+import type { Caller } from '../rate-limits/caller.ts';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.ts';
+import { createAiLimits } from './ai-limits.ts';
 
 /** The only path to the LLM, so that the same limits apply to every task and transport. */
 @Injectable()
@@ -19,35 +21,20 @@ export class AiService {
   /** Pass a function when `request` is costly to build: it is called only once the limits allow the task. */
   async runTask<Output>(
     request: LlmRequest<Output> | (() => Promise<LlmRequest<Output>>),
-    clientAddress: string,
+    caller: Caller,
+    { canUseReserve = false }: { canUseReserve?: boolean } = {},
   ): Promise<Output> {
-    await this.consumeLimits(clientAddress);
-    return this.llmClient.generateOutput(typeof request === 'function' ? await request() : request);
-  }
-
-  private async consumeLimits(clientAddress: string): Promise<void> {
-    const { AI_ADDRESS_MINUTE_LIMIT, AI_ADDRESS_DAILY_LIMIT, AI_DAILY_LIMIT } = this.config;
-    await this.rateLimitsService.consumeAddressLimit(
-      {
-        scope: 'ai_address_minute',
-        limit: AI_ADDRESS_MINUTE_LIMIT,
-        period: 'minute',
-        errorCode: 'rate_limited',
-      },
-      clientAddress,
-    );
-    await this.rateLimitsService.consumeAddressLimit(
-      {
-        scope: 'ai_address_day',
-        limit: AI_ADDRESS_DAILY_LIMIT,
-        period: 'day',
-        errorCode: 'ai_daily_limit_reached',
-      },
-      clientAddress,
-    );
-    await this.rateLimitsService.consumeLimit(
-      { scope: 'ai_total_day', limit: AI_DAILY_LIMIT, period: 'day', errorCode: 'ai_daily_limit_reached' },
-      'all',
-    );
+    const limits = createAiLimits(this.config, caller, canUseReserve);
+    const refundLimits = await this.rateLimitsService.consumeLimits(Object.values(limits));
+    let llmRequest: LlmRequest<Output> | undefined;
+    try {
+      llmRequest = typeof request === 'function' ? await request() : request;
+      return await this.llmClient.generateOutput(llmRequest);
+    } catch (error) {
+      // A provider may bill a failed request, so it stays in the shared counts unless it was never sent.
+      const sharedLimits = llmRequest ? [] : [limits.addressDay, limits.totalDay];
+      await refundLimits([limits.callerMinute, limits.callerDay, ...sharedLimits]);
+      throw error;
+    }
   }
 }

@@ -1,6 +1,7 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../rate-limits/caller.ts';
 import { calmReplySchema, calmRequestSchema, type CalmReply, type CalmRequest } from './calm-chat.schemas.ts';
 import { CalmChatService } from './calm-chat.service.ts';
 
@@ -13,8 +14,8 @@ export class CalmChatController {
   @ResponseSchema(calmReplySchema)
   createCalmReply(
     @Body({ schema: calmRequestSchema }) request: CalmRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<CalmReply> {
-    return this.calmChatService.createReply(request, clientAddress);
+    return this.calmChatService.createReply(request, caller);
   }
 }

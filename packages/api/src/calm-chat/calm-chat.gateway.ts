@@ -1,5 +1,6 @@
 import { UseFilters } from '@nestjs/common';
 import { ConnectedSocket, MessageBody, SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
+import { createCaller } from '../rate-limits/caller.ts';
 import type { AppSocket } from '../realtime/app-socket.ts';
 import { GatewayExceptionFilter } from '../realtime/gateway-exception.filter.ts';
 import type { CalmAcknowledgement, CalmTyping } from './calm-chat.events.ts';
@@ -17,8 +18,10 @@ export class CalmChatGateway {
     @MessageBody({ schema: calmRequestSchema }) request: CalmRequest,
     @ConnectedSocket() socket: AppSocket,
   ): Promise<CalmAcknowledgement> {
+    const { clientAddress, user } = socket.data;
+    const caller = createCaller({ clientAddress, userId: user?.id, installationId: request.installationId });
     socket.emit('typing', { messageId: request.id } satisfies CalmTyping);
-    socket.emit('reply', await this.calmChatService.createReply(request, socket.data.clientAddress));
+    socket.emit('reply', await this.calmChatService.createReply(request, caller));
     return {};
   }
 }

@@ -14,6 +14,9 @@ export const calmRequestSchema = z
     history: z.array(historyMessageSchema).max(MAX_CALM_HISTORY_COUNT).describe('Oldest first.').optional(),
     sessionLossYen: z.int().positive().describe('The loss of the linked play session.').optional(),
     lang: languageSchema,
+    installationId: createTextSchema(1, 64)
+      .describe('On the socket, replaces the X-Installation-Id header.')
+      .optional(),
   })
   .meta({ id: 'CalmRequest' });
 

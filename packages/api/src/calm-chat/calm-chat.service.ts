@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { AiService } from '../ai/ai.service.ts';
+import type { Caller } from '../rate-limits/caller.ts';
 import type { CalmReply, CalmRequest } from './calm-chat.schemas.ts';
 import { createCalmPrompt } from './calm.prompt.ts';
 
@@ -8,8 +9,8 @@ import { createCalmPrompt } from './calm.prompt.ts';
 export class CalmChatService {
   constructor(private readonly aiService: AiService) {}
 
-  async createReply(request: CalmRequest, clientAddress: string): Promise<CalmReply> {
-    const output = await this.aiService.runTask(createCalmPrompt(request), clientAddress);
+  async createReply(request: CalmRequest, caller: Caller): Promise<CalmReply> {
+    const output = await this.aiService.runTask(createCalmPrompt(request), caller, { canUseReserve: true });
     return { messageId: request.id, ...output };
   }
 }

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectSocket } from '../../test/support/sockets.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 
-const app = useTestApp({ AI_ADDRESS_MINUTE_LIMIT: '2' });
+const app = useTestApp({ AI_CALLER_MINUTE_LIMIT: '2' });
 
 const REQUEST = { id: '00000000-0000-4000-8000-000000000001', text: 'I want to chase', lang: 'en' };
 const OUTPUT = { text: 'Step outside for a moment.', needsSupport: false };

@@ -10,10 +10,13 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   MEDIA_DIRECTORY: z.string().min(1),
   TRUST_PROXY: z.string().min(1).optional(),
   REQUEST_ADDRESS_MINUTE_LIMIT: limitSchema.default(6000),
-  AI_ADDRESS_MINUTE_LIMIT: limitSchema.default(20),
-  AI_ADDRESS_DAILY_LIMIT: limitSchema.default(300),
+  AI_CALLER_MINUTE_LIMIT: limitSchema.default(20),
+  AI_CALLER_DAILY_LIMIT: limitSchema.default(300),
+  AI_ADDRESS_MINUTE_LIMIT: limitSchema.default(400),
+  AI_ADDRESS_DAILY_LIMIT: limitSchema.default(5000),
   AI_DAILY_LIMIT: limitSchema.default(20_000),
-  SIGN_IN_ADDRESS_HOURLY_LIMIT: limitSchema.default(30),
+  AI_CALM_RESERVE_PERCENT: z.coerce.number().int().min(0).max(99).default(20),
+  SIGN_IN_ADDRESS_HOURLY_LIMIT: limitSchema.default(300),
   SIGN_IN_EMAIL_HOURLY_LIMIT: limitSchema.default(5),
   SIGN_IN_EMAIL_DAILY_LIMIT: limitSchema.default(15),
   CONTACT_EMAIL: z.email().optional(),
@@ -23,6 +26,9 @@ export const llmConfigSchema = z.object({
   LLM_BASE_URL: httpUrlSchema,
   LLM_MODEL: z.string().min(1),
   LLM_API_KEY: z.string().min(1),
+  LLM_PROVIDER_NAME: z.string().trim().min(1),
+  LLM_MAX_OUTPUT_TOKENS: limitSchema.default(4096),
+  LLM_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).optional(),
 });
 
 export const mailConfigSchema = z.object({

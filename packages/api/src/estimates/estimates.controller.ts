@@ -1,6 +1,7 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../rate-limits/caller.ts';
 import {
   estimateRequestSchema,
   estimateResponseSchema,
@@ -18,8 +19,8 @@ export class EstimatesController {
   @ResponseSchema(estimateResponseSchema)
   refineEstimate(
     @Body({ schema: estimateRequestSchema }) request: EstimateRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<EstimateResponse> {
-    return this.estimatesService.refineEstimate(request, clientAddress);
+    return this.estimatesService.refineEstimate(request, caller);
   }
 }

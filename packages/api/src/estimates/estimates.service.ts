@@ -12,6 +12,7 @@ import {
 import { AiService } from '../ai/ai.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ModelsService } from '../models/models.service.ts';
+import type { Caller } from '../rate-limits/caller.ts';
 import { createEstimatePrompt } from './estimate.prompt.ts';
 import type { EstimateRequest, EstimateResponse } from './estimates.schemas.ts';
 
@@ -33,11 +34,11 @@ export class EstimatesService {
     private readonly modelsService: ModelsService,
   ) {}
 
-  async refineEstimate(request: EstimateRequest, clientAddress: string): Promise<EstimateResponse> {
+  async refineEstimate(request: EstimateRequest, caller: Caller): Promise<EstimateResponse> {
     const model = await this.modelsService.getSlotModel(request.modelId);
     const estimate = computeEstimate(model, request.snapshot);
     const prompt = createEstimatePrompt(model, estimate, request);
-    const { reasons, weights } = await this.aiService.runTask(prompt, clientAddress);
+    const { reasons, weights } = await this.aiService.runTask(prompt, caller);
     const probs = request.notes ? applySettingWeights(estimate.probs, weights) : estimate.probs;
 
     return {

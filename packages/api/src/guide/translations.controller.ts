@@ -1,7 +1,8 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { AiService } from '../ai/ai.service.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../rate-limits/caller.ts';
 import { createTranslationPrompt } from './translation.prompt.ts';
 import {
   translationRequestSchema,
@@ -19,8 +20,8 @@ export class TranslationsController {
   @ResponseSchema(translationResponseSchema)
   translateText(
     @Body({ schema: translationRequestSchema }) request: TranslationRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<TranslationResponse> {
-    return this.aiService.runTask(createTranslationPrompt(request), clientAddress);
+    return this.aiService.runTask(createTranslationPrompt(request), caller);
   }
 }

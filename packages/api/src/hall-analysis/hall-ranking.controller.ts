@@ -1,6 +1,7 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../rate-limits/caller.ts';
 import {
   hallAnalysisRequestSchema,
   hallAnalysisResponseSchema,
@@ -18,8 +19,8 @@ export class HallRankingController {
   @ResponseSchema(hallAnalysisResponseSchema)
   analyzeHall(
     @Body({ schema: hallAnalysisRequestSchema }) request: HallAnalysisRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<HallAnalysisResponse> {
-    return this.hallRankingService.analyzeHall(request, clientAddress);
+    return this.hallRankingService.analyzeHall(request, caller);
   }
 }

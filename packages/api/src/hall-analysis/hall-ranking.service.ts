@@ -8,6 +8,7 @@ import {
 } from '@rokuscope/shared';
 import { AiService } from '../ai/ai.service.ts';
 import { ModelsService } from '../models/models.service.ts';
+import type { Caller } from '../rate-limits/caller.ts';
 import { createHallSummaryPrompt } from './hall-ranking.prompt.ts';
 import type { HallAnalysisRequest, HallAnalysisResponse, HallFindings } from './hall-ranking.schemas.ts';
 
@@ -62,12 +63,12 @@ export class HallRankingService {
     private readonly modelsService: ModelsService,
   ) {}
 
-  async analyzeHall(request: HallAnalysisRequest, clientAddress: string): Promise<HallAnalysisResponse> {
+  async analyzeHall(request: HallAnalysisRequest, caller: Caller): Promise<HallAnalysisResponse> {
     const models = await this.modelsService.listModels();
     const statistics = analyzeHallRows(createHallRows(request, models), models);
     const findings = createFindings(statistics);
     const prompt = createHallSummaryPrompt(findings, statistics.totals, request.lang);
-    const { summary } = await this.aiService.runTask(prompt, clientAddress);
+    const { summary } = await this.aiService.runTask(prompt, caller);
     return { ...findings, summary };
   }
 }

@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { startLlmServer } from '../../test/support/llm-server.ts';
 import { ChatCompletionsClient } from './chat-completions-client.ts';
@@ -13,14 +13,16 @@ beforeEach(async () => {
 
 afterEach(() => llm.close());
 
-function generateOutput(timeoutMs) {
+const BOUNDED_SCHEMA = z.object({ items: z.array(z.string().min(1).max(5)).min(1).max(2) });
+
+function generateOutput({ timeoutMs, outputSchema = z.object({ text: z.string() }), config } = {}) {
   const request = {
     task: 'greeting',
     instructions: 'Greet.',
     input: {},
-    outputSchema: z.object({ text: z.string() }),
+    outputSchema,
   };
-  return new ChatCompletionsClient(llm.config, timeoutMs).generateOutput(request);
+  return new ChatCompletionsClient({ ...llm.config, ...config }, timeoutMs).generateOutput(request);
 }
 
 it('returns the validated output', async () => {
@@ -45,14 +47,14 @@ it('sends a chat-completions request with the configured model and key', async (
 
 it('rejects with ai_timeout when no response arrives', async () => {
   llm.setHandler(() => {});
-  await expect(generateOutput(200)).rejects.toMatchObject({ code: 'ai_timeout' });
+  await expect(generateOutput({ timeoutMs: 200 })).rejects.toMatchObject({ code: 'ai_timeout' });
 });
 
 it('rejects with ai_timeout when the body stalls after the headers', async () => {
   llm.setHandler((response) =>
     response.writeHead(200, { 'Content-Type': 'application/json' }).write('{"choices":'),
   );
-  await expect(generateOutput(500)).rejects.toMatchObject({ code: 'ai_timeout' });
+  await expect(generateOutput({ timeoutMs: 500 })).rejects.toMatchObject({ code: 'ai_timeout' });
 });
 
 it.each([429, 500, 503])('rejects with ai_unavailable on HTTP %i', async (status) => {
@@ -69,4 +71,72 @@ it.each([
 ])('rejects with %s on %s', async (code, _, message, finishReason) => {
   llm.setChoice(message, finishReason);
   await expect(generateOutput()).rejects.toMatchObject({ code });
+});
+
+it('sends response_format without length bounds', async () => {
+  llm.setOutput({ items: ['a'] });
+  await generateOutput({ outputSchema: BOUNDED_SCHEMA });
+  expect(llm.requests[0].body.response_format.json_schema.schema.properties).toEqual({
+    items: { type: 'array', items: { type: 'string' } },
+  });
+});
+
+it('puts the schema with its bounds in the instructions', async () => {
+  llm.setOutput({ items: ['a'] });
+  await generateOutput({ outputSchema: BOUNDED_SCHEMA });
+  const schema = JSON.parse(llm.getLastPrompt().instructions.split('Response schema: ')[1]);
+  expect(schema.properties.items).toMatchObject({ minItems: 1, maxItems: 2, items: { maxLength: 5 } });
+});
+
+it('rejects output that exceeds a length bound', async () => {
+  llm.setOutput({ items: ['a', 'b', 'c'] });
+  await expect(generateOutput({ outputSchema: BOUNDED_SCHEMA })).rejects.toMatchObject({
+    code: 'ai_unavailable',
+  });
+});
+
+it.each([
+  '```json\n{"text":"Hello"}\n```',
+  '```\r\n{\r\n  "text": "Hello"\r\n}\r\n```\r\n',
+  'Here it is:\n```JSON\n{"text":"Hello"}\n```\nAnything else?',
+])('accepts the fenced answer %j', async (content) => {
+  llm.setChoice({ content });
+  expect(await generateOutput()).toEqual({ text: 'Hello' });
+});
+
+it('keeps a fence inside a string of the answer', async () => {
+  const output = { text: '```json\n{"text":"inner"}\n```' };
+  llm.setOutput(output);
+  expect(await generateOutput()).toEqual(output);
+});
+
+it.each([
+  ['a filtered prompt', 400, { error: { code: 'content_filter', param: 'prompt' } }],
+  ['a choice without a message', 200, { choices: [{ index: 0, finish_reason: 'stop' }] }],
+])('rejects with ai_refused on %s', async (_, status, body) => {
+  llm.setJsonResponse(status, body);
+  await expect(generateOutput()).rejects.toMatchObject({ code: 'ai_refused' });
+});
+
+it("logs the provider's error code and parameter without its message", async () => {
+  const warn = vi.spyOn(Logger.prototype, 'warn');
+  llm.setJsonResponse(400, {
+    error: { code: 'unsupported_parameter', param: 'reasoning_effort', message: 'User text' },
+  });
+  await generateOutput().catch(() => {});
+  expect(warn).toHaveBeenCalledExactlyOnceWith(
+    'Task (greeting) failed: The LLM request failed: status (400), code (unsupported_parameter), param (reasoning_effort)',
+  );
+});
+
+it('sends the configured token cap and reasoning effort', async () => {
+  llm.setOutput({ text: 'Hello' });
+  await generateOutput({ config: { LLM_MAX_OUTPUT_TOKENS: 900, LLM_REASONING_EFFORT: 'low' } });
+  expect(llm.requests[0].body).toMatchObject({ max_completion_tokens: 900, reasoning_effort: 'low' });
+});
+
+it('sends no reasoning effort by default', async () => {
+  llm.setOutput({ text: 'Hello' });
+  await generateOutput();
+  expect(llm.requests[0].body).not.toHaveProperty('reasoning_effort');
 });

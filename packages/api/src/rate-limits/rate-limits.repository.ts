@@ -20,4 +20,14 @@ export class RateLimitsRepository {
     );
     return rowCount === 1;
   }
+
+  async decrementCount(queryable: Queryable, { scope, subject, expiresAt }: LimitWindow): Promise<void> {
+    await queryable.query(
+      `UPDATE rate_limits
+          SET request_count = request_count - 1
+        WHERE scope = $1 AND subject_hash = sha256(convert_to($2, 'UTF8')) AND expires_at = $3
+          AND request_count > 0`,
+      [scope, subject, expiresAt],
+    );
+  }
 }

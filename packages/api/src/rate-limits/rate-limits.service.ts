@@ -15,6 +15,11 @@ export type RateLimit = {
   errorCode: ErrorCode;
 };
 
+export type SubjectLimit = RateLimit & { subject: string };
+
+/** Takes back the request that was counted in each of `limits`. */
+type RefundLimits = (limits: SubjectLimit[]) => Promise<void>;
+
 const PERIOD_MS = { minute: 60_000, hour: 3_600_000 };
 
 function getWindowEnd(period: RateLimit['period'], time: Date): Date {
@@ -36,12 +41,29 @@ export class RateLimitsService {
   }
 
   /** Counts one request by `subject` or throws `errorCode`. A rollback of `queryable` restores the count. */
-  async consumeLimit(
-    { scope, limit, period, errorCode }: RateLimit,
-    subject: string,
-    queryable: Queryable = this.database,
-  ): Promise<void> {
+  consumeLimit(rateLimit: RateLimit, subject: string, queryable: Queryable = this.database): Promise<void> {
+    return this.countRequest(queryable, { ...rateLimit, subject }, this.clock.getCurrentDate());
+  }
+
+  /** Counts one request in all of `limits`, or in none when one of them throws its `errorCode`. */
+  async consumeLimits(limits: SubjectLimit[]): Promise<RefundLimits> {
     const now = this.clock.getCurrentDate();
+    await this.database.runTransaction(async (transaction) => {
+      for (const limit of limits) await this.countRequest(transaction, limit, now);
+    });
+    return async (refundedLimits) => {
+      for (const limit of refundedLimits) {
+        const expiresAt = getWindowEnd(limit.period, now);
+        await this.rateLimitsRepository.decrementCount(this.database, { ...limit, expiresAt });
+      }
+    };
+  }
+
+  private async countRequest(
+    queryable: Queryable,
+    { scope, subject, limit, period, errorCode }: SubjectLimit,
+    now: Date,
+  ): Promise<void> {
     const expiresAt = getWindowEnd(period, now);
     if (await this.rateLimitsRepository.incrementCount(queryable, { scope, subject, limit, expiresAt }))
       return;

@@ -18,6 +18,8 @@ export async function startLlmServer() {
       LLM_BASE_URL: `http://127.0.0.1:${server.address().port}/v1`,
       LLM_MODEL: 'test-model',
       LLM_API_KEY: 'test-key',
+      LLM_PROVIDER_NAME: 'Test AI',
+      LLM_MAX_OUTPUT_TOKENS: 4096,
     },
     requests: [],
     setHandler(handler) {
@@ -35,6 +37,10 @@ export async function startLlmServer() {
     },
     setStatus(status) {
       handleRequest = (response) => response.writeHead(status).end();
+    },
+    setJsonResponse(status, body) {
+      handleRequest = (response) =>
+        response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
     },
     getLastPrompt() {
       const [system, user] = llmServer.requests.at(-1).body.messages;

@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AiConsentError } from '@/api/api-error';
 import { Button, Card, Icon, Skeleton, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { InlineAiConsent } from './InlineAiConsent';
 import { ReportAiAnswerButton } from './ReportAiAnswerButton';
 
 type AiAnswer = { summary?: string; points?: string[] };
@@ -13,7 +15,7 @@ type AiAnswerCardProps = {
   title: string;
   answer: AiAnswer | undefined;
   /** Shown while there is no answer, request or error. */
-  idleMessage: string;
+  idleMessage?: string;
   pendingMessage: string;
   /** Shown below the answer. */
   caveat?: string;
@@ -22,7 +24,7 @@ type AiAnswerCardProps = {
   onAsk: () => void;
 };
 
-/** An AI answer with its idle, pending and failed states. */
+/** An AI answer with its idle, pending and failed states. It asks for consent when `error` is an AiConsentError. */
 export function AiAnswerCard({
   task,
   title,
@@ -38,14 +40,19 @@ export function AiAnswerCard({
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const shownAnswer = isPending || error ? undefined : answer;
+  const needsConsent = !isPending && error instanceof AiConsentError;
 
   function renderStatus(): ReactElement {
+    if (needsConsent) return <InlineAiConsent onAgree={onAsk} />;
     const settledMessage = error ? getErrorMessage(error) : idleMessage;
+    const message = isPending ? pendingMessage : settledMessage;
     return (
       <>
-        <Text variant="bodySmall" color="textSecondary">
-          {isPending ? pendingMessage : settledMessage}
-        </Text>
+        {message !== undefined && (
+          <Text variant="bodySmall" color="textSecondary">
+            {message}
+          </Text>
+        )}
         {isPending ? (
           <Skeleton className="h-3 w-2/3" />
         ) : (
@@ -83,7 +90,10 @@ export function AiAnswerCard({
   }
 
   return (
-    <Card tone={error && !isPending ? 'warning' : 'secondary'} className="gap-2 px-4 pb-4 pt-1">
+    <Card
+      tone={error && !isPending && !needsConsent ? 'warning' : 'secondary'}
+      className="gap-2 px-4 pb-4 pt-1"
+    >
       <View className="-mb-2 min-h-11 flex-row items-center gap-2">
         <Icon name="sparkles" size={16} color="onSecondaryContainer" />
         <Text role="heading" variant="label" color="onSecondaryContainer" className="flex-1">

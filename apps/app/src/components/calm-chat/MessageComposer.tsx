@@ -38,16 +38,11 @@ export function MessageComposer({ isPending, onSend }: MessageComposerProps): Re
           className="bg-secondary"
         />
       </View>
-      <Text
-        role={isTooLong ? 'alert' : undefined}
-        variant="caption"
-        color={isTooLong ? 'error' : 'textTertiary'}
-        className="text-center"
-      >
-        {isTooLong
-          ? t('common.textTooLong', { max: MAX_CALM_MESSAGE_LENGTH, length })
-          : t('calm.aiDisclosure')}
-      </Text>
+      {isTooLong && (
+        <Text role="alert" variant="caption" color="error" className="text-center">
+          {t('common.textTooLong', { max: MAX_CALM_MESSAGE_LENGTH, length })}
+        </Text>
+      )}
     </View>
   );
 }

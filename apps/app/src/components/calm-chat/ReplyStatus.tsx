@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getCalmErrorKey } from '@/api/calm-chat';
+import { getErrorMessageKey } from '@/api/api-error';
 import { Button, Skeleton, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { ChatBubble } from './ChatBubble';
@@ -25,7 +25,7 @@ export function ReplyStatus({ isPending, error, onRetry }: ReplyStatusProps): Re
     );
   }
 
-  const errorKey = error ? getCalmErrorKey(error) : 'calm.noReply';
+  const errorKey = error ? getErrorMessageKey(error) : 'calm.noReply';
   return (
     <View className="items-end gap-2">
       <Text role="alert" variant="caption" color="warning" className="text-right">

@@ -65,9 +65,6 @@ export function TranslationComposer(): ReactElement {
           {errorMessage}
         </Text>
       )}
-      <Text variant="caption" color="textTertiary">
-        {t('guide.translationDisclosure')}
-      </Text>
     </View>
   );
 }

@@ -72,12 +72,7 @@ export function ContentMenu({
   return (
     <BottomSheet title={content.authorName} onClose={closeMenu}>
       <View>
-        <ListRow
-          icon="language"
-          title={t('feed.translate')}
-          description={t('feed.translateNotice')}
-          onPress={translateContent}
-        />
+        <ListRow icon="language" title={t('feed.translate')} onPress={translateContent} />
         {content.authorId === user?.id ? (
           <ListRow icon="trash" tone="error" title={t('common.delete')} onPress={() => openStep('delete')} />
         ) : (

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { requestCalmReply } from '@/api/calm-chat';
 import { useLanguage } from '@/hooks/use-language';
 import { useNewestRecords } from '@/hooks/use-records';
+import { assertAiConsent, getGuestInstallationId } from '@/stores/ai/ai-consent';
 import {
   addCalmMessage,
   calmMessageCollection,
@@ -32,8 +33,19 @@ export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   const { mutate, error } = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: ({ id, text, lang }: CalmMessage) =>
-      requestCalmReply({ id, text, lang, sessionLossYen, history: getCalmHistory(id) }),
+    mutationFn: ({ id, text, lang }: CalmMessage) => {
+      // The socket bypasses the HTTP client's consent check and headers.
+      assertAiConsent();
+      const installationId = getGuestInstallationId();
+      return requestCalmReply({
+        id,
+        text,
+        lang,
+        sessionLossYen,
+        installationId,
+        history: getCalmHistory(id),
+      });
+    },
     onSuccess: saveCalmReply,
   });
 

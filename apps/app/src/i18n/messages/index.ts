@@ -1,4 +1,5 @@
 export { account } from './account/account';
+export { aiConsent } from './ai/ai-consent';
 export { aiReports } from './moderation/ai-reports';
 export { balance } from './balance/balance';
 export { calm } from './calm-chat/calm';
@@ -24,6 +25,7 @@ export { more } from './settings/more';
 export { onboarding } from './settings/onboarding';
 export { photo } from './estimates/photo';
 export { playSessions } from './play-sessions/play-sessions';
+export { retryDelay } from './retry-delay';
 export { syncConflicts } from './play-sessions/sync-conflicts';
 export { tabs } from './tabs';
 export { textFile } from './text-file';

@@ -66,11 +66,18 @@ describe('a saved image', () => {
 describe('tracking', () => {
   let sentEvents;
 
-  const setTracking = (isAllowed) => fireEvent(screen.getByRole('switch'), 'valueChange', isAllowed);
+  const setTracking = (isAllowed) =>
+    fireEvent(screen.getByLabelText('Share usage and error reports'), 'valueChange', isAllowed);
 
   beforeEach(async () => {
     sentEvents = [];
-    await renderApp({ path: 'more', api: { 'POST /events': ({ body }) => sentEvents.push(...body.events) } });
+    await renderApp({
+      path: 'more',
+      api: {
+        'GET /ai-provider': () => ({ name: 'Sample AI' }),
+        'POST /events': ({ body }) => sentEvents.push(...body.events),
+      },
+    });
     await pressButton('Privacy');
   });
 

@@ -1,6 +1,7 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../../access/access.decorator.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../../rate-limits/caller.ts';
 import {
   photoJudgementRequestSchema,
   photoJudgementSchema,
@@ -18,8 +19,8 @@ export class PhotoJudgementsController {
   @ResponseSchema(photoJudgementSchema)
   judgeReelPhoto(
     @Body({ schema: photoJudgementRequestSchema }) request: PhotoJudgementRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<PhotoJudgement> {
-    return this.photoJudgementsService.judgePhoto(request, clientAddress);
+    return this.photoJudgementsService.judgePhoto(request, caller);
   }
 }

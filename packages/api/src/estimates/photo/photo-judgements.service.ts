@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { AiService } from '../../ai/ai.service.ts';
 import { encodeFullImage } from '../../media/encode-image.ts';
 import { ModelsService } from '../../models/models.service.ts';
+import type { Caller } from '../../rate-limits/caller.ts';
 import type { PhotoJudgement, PhotoJudgementRequest } from './photo-judgements.schemas.ts';
 import { createPhotoPrompt } from './photo.prompt.ts';
 
@@ -13,15 +14,12 @@ export class PhotoJudgementsService {
   ) {}
 
   /** The photo stays in memory, and reaches the LLM without its metadata. */
-  async judgePhoto(
-    { modelId, photo, lang }: PhotoJudgementRequest,
-    clientAddress: string,
-  ): Promise<PhotoJudgement> {
+  async judgePhoto({ modelId, photo, lang }: PhotoJudgementRequest, caller: Caller): Promise<PhotoJudgement> {
     const model = await this.modelsService.getSlotModel(modelId);
     const { areReelsLegible, judgement, reason } = await this.aiService.runTask(async () => {
       const jpegImage = await encodeFullImage(Buffer.from(photo, 'base64'));
       return createPhotoPrompt(model, jpegImage, lang);
-    }, clientAddress);
+    }, caller);
     return { judgement: areReelsLegible ? judgement : 'unsure', reason };
   }
 }

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestApp } from '../../../test/support/test-app.ts';
 
-const app = useTestApp({ AI_ADDRESS_MINUTE_LIMIT: '1' });
+const app = useTestApp({ AI_CALLER_MINUTE_LIMIT: '1' });
 const OUTPUT = { areReelsLegible: true, judgement: 'yes', reason: 'Bonus symbols form a line.' };
 const JPEG = await sharp({ create: { width: 400, height: 300, channels: 3, background: 'red' } })
   .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 41/1 0/1' } })

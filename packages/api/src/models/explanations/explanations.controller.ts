@@ -1,6 +1,7 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { Access } from '../../access/access.decorator.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../../rate-limits/caller.ts';
 import {
   explanationRequestSchema,
   explanationSchema,
@@ -18,8 +19,8 @@ export class ExplanationsController {
   @ResponseSchema(explanationSchema)
   explainModel(
     @Body({ schema: explanationRequestSchema }) request: ExplanationRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<Explanation> {
-    return this.explanationsService.explainModel(request, clientAddress);
+    return this.explanationsService.explainModel(request, caller);
   }
 }

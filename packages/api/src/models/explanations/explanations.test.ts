@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestApp } from '../../../test/support/test-app.ts';
 import { ModelsRepository } from '../models.repository.ts';
 
-const app = useTestApp({ AI_ADDRESS_MINUTE_LIMIT: '3' });
+const app = useTestApp({ AI_CALLER_MINUTE_LIMIT: '3' });
 const MODEL = bundledModels.find(({ id }) => id === 'my-juggler-v');
 const FIRST_OUTPUT = { summary: 'An A-type machine.', keyPoints: ['Watch REG.'] };
 const SECOND_OUTPUT = { summary: 'Another summary.', keyPoints: ['Count grapes.'] };

@@ -1,8 +1,9 @@
-import { Body, Controller, Delete, Get, HttpCode, Ip, Param, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
 import { Access } from '../../access/access.decorator.ts';
 import { serialIdSchema } from '../../http/common.schemas.ts';
 import { pageQuerySchema, type PageQuery } from '../../http/pagination.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../../rate-limits/caller.ts';
 import {
   aiReportListSchema,
   aiReportRequestSchema,
@@ -20,9 +21,9 @@ export class AiReportsController {
   @HttpCode(204)
   reportAiAnswer(
     @Body({ schema: aiReportRequestSchema }) request: AiReportRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<void> {
-    return this.aiReportsService.createReport(request, clientAddress);
+    return this.aiReportsService.createReport(request, caller);
   }
 
   @Get()

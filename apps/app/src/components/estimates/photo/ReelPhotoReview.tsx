@@ -5,7 +5,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Notice, ScreenFooter, Text } from '@/components/ui';
+import { Button, IconButton, Notice, ScreenFooter } from '@/components/ui';
 import { usePhotoJudgement } from '@/hooks/estimates/use-photo-judgement';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -46,9 +46,6 @@ export function ReelPhotoReview({ session, model, uri, onRetake }: ReelPhotoRevi
             message={isAxiosError(error) ? getErrorMessage(error) : t('photo.unreadable')}
           />
         )}
-        <Text variant="caption" color="textSecondary" className="text-center">
-          {t('photo.disclosure')}
-        </Text>
       </View>
       <ScreenFooter>
         {onRetake && (

@@ -42,11 +42,11 @@ export const authErrors = {
     es: 'Demasiados intentos fallidos. Pide un código nuevo.',
   },
   mail_unavailable: {
-    ja: 'メールを送信できませんでした。アドレスを確認して、もう一度お試しください。',
-    en: 'The email could not be sent. Check the address and try again.',
-    'zh-Hans': '邮件发送失败，请确认地址后重试。',
-    'zh-Hant': '郵件傳送失敗，請確認地址後再試一次。',
-    ko: '메일을 보내지 못했습니다. 주소를 확인하고 다시 시도하세요.',
-    es: 'No se pudo enviar el correo. Revisa la dirección e inténtalo de nuevo.',
+    ja: 'ただいまメールを送信できません。数分後にもう一度お試しください。',
+    en: 'We cannot send email right now. Please try again in a few minutes.',
+    'zh-Hans': '暂时无法发送邮件，请几分钟后重试。',
+    'zh-Hant': '暫時無法傳送郵件，請幾分鐘後再試一次。',
+    ko: '지금은 메일을 보낼 수 없습니다. 몇 분 후에 다시 시도하세요.',
+    es: 'Ahora no podemos enviar correos. Inténtalo en unos minutos.',
   },
 } satisfies MessageCatalog;

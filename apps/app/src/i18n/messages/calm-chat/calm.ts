@@ -66,14 +66,6 @@ export const calm = {
     es: 'Escribe cómo te sientes',
   },
   send: { ja: '送信', en: 'Send', 'zh-Hans': '发送', 'zh-Hant': '傳送', ko: '보내기', es: 'Enviar' },
-  aiDisclosure: {
-    ja: '会話と実戦の負け額はAIに送信されます',
-    en: 'Your messages and session loss go to the AI',
-    'zh-Hans': '对话和本次亏损额会发送给AI',
-    'zh-Hant': '對話與本次虧損金額會傳送給AI',
-    ko: '대화와 실전 손실액이 AI에 전송됩니다',
-    es: 'Tus mensajes y tu pérdida se envían a la IA',
-  },
   typing: {
     ja: 'AIが入力中',
     en: 'The AI is typing',

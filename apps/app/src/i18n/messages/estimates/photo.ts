@@ -26,14 +26,6 @@ export const photo = {
     ko: '앨범',
     es: 'Galería',
   },
-  disclosure: {
-    ja: '写真は判定のためAIに送信されます。当アプリのサーバーには保存しません。',
-    en: 'The photo is sent to the AI to be judged. Our server does not keep it.',
-    'zh-Hans': '照片会发送给AI判定，本应用的服务器不会保存。',
-    'zh-Hant': '照片會傳送給AI判定，本App的伺服器不會保存。',
-    ko: '사진은 판정을 위해 AI로 전송되며, 앱 서버에는 저장되지 않습니다.',
-    es: 'La foto se envía a la IA para valorarla. Nuestro servidor no la guarda.',
-  },
   hallRules: {
     ja: '撮影禁止のホールもあります。人は写さないでください。',
     en: 'Some halls forbid photography. Keep people out of the picture.',

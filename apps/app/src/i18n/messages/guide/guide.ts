@@ -116,14 +116,6 @@ export const guide = {
     ko: '번역할 문장',
     es: 'Texto para traducir',
   },
-  translationDisclosure: {
-    ja: '入力した文はAIに送信されます。誤訳の場合もあります。',
-    en: 'Your text is sent to the AI, which can make mistakes.',
-    'zh-Hans': '输入的内容会发送给AI，翻译可能有误。',
-    'zh-Hant': '輸入的內容會傳送給AI，翻譯可能有誤。',
-    ko: '입력한 문장은 AI로 전송되며 오역이 있을 수 있습니다.',
-    es: 'Tu texto se envía a la IA, que puede equivocarse.',
-  },
   swapLanguages: {
     ja: '言語を入れ替える',
     en: 'Swap languages',

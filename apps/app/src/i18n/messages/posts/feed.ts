@@ -166,14 +166,6 @@ export const feed = {
     ko: 'AI로 번역',
     es: 'Traducir con IA',
   },
-  translateNotice: {
-    ja: '本文がAIに送信されます',
-    en: 'The text is sent to the AI',
-    'zh-Hans': '文字将发送给AI',
-    'zh-Hant': '文字將傳送給AI',
-    ko: '본문이 AI로 전송됩니다',
-    es: 'El texto se envía a la IA',
-  },
   translated: {
     ja: 'AI翻訳',
     en: 'AI translation',

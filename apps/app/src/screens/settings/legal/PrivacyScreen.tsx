@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AiConsentSwitch } from '@/components/settings/AiConsentSwitch';
 import { TrackingSwitch } from '@/components/settings/TrackingSwitch';
 import { LegalPage, type LegalSection } from '@/components/settings/legal/LegalPage';
 import { SectionTitle } from '@/components/ui';
@@ -18,6 +19,7 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <LegalPage title={t('legal.privacy')} sections={SECTIONS}>
+      <AiConsentSwitch />
       <TrackingSwitch />
       <SectionTitle title={t('legal.dataHandling')} className="mt-2" />
     </LegalPage>
