@@ -1,5 +1,9 @@
 /** The current format version of each store that has migrations. storage-entries.test.ts checks it. */
-export const FORMAT_VERSIONS = {};
+export const FORMAT_VERSIONS = {
+  drafts: 2,
+  'hall-terms': 2,
+  'play-sessions': 2,
+};
 
 /**
  * Returns the [key, text] entries that hold `dataByKey`, which maps a key such as "guest/play-sessions" to an array

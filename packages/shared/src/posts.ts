@@ -1,8 +1,11 @@
 import {
+  DISTRIBUTION_BASES,
   estimateSettings,
-  isCountsOnly,
+  getDistributionBasis,
   type BonusCounts,
+  type DistributionBasis,
   type PlaySessionSnapshot,
+  type SettingEstimate,
 } from './estimates/index.ts';
 import type { SlotModel } from './models/machine-model.ts';
 
@@ -25,18 +28,18 @@ export const MAX_LOTTERY_NUMBER = 9999;
 /** The maximum number of ids in one query parameter. It keeps a URL below the 8 KB that proxies accept. */
 export const MAX_QUERY_ID_COUNT = 100;
 
-type PlayReport = BonusCounts & { probs: number[]; isCountsOnly: boolean; typicalHallProbs: number[] };
+/** App version 1.0 did not record which distribution the player chose, so such a report has the basis 'unknown'. */
+export const PLAY_REPORT_BASES = [...DISTRIBUTION_BASES, 'unknown'] as const;
+
+type PlayReport = BonusCounts &
+  Pick<SettingEstimate, 'probs' | 'verdict' | 'evidenceStrength'> & { basis: DistributionBasis };
 
 /** Summarises a valid `snapshot` for a post. Money, notes and the unit number are not part of it. */
-export function createPlayReport(model: SlotModel, snapshot: PlaySessionSnapshot): PlayReport {
+export function createPlayReport(
+  model: SlotModel,
+  snapshot: PlaySessionSnapshot,
+  { probs, verdict, evidenceStrength }: SettingEstimate = estimateSettings(model, snapshot),
+): PlayReport {
   const { games, big, reg } = snapshot;
-  const { probs, typicalHallEstimate } = estimateSettings(model, snapshot);
-  return {
-    games,
-    big,
-    reg,
-    probs,
-    isCountsOnly: isCountsOnly(snapshot),
-    typicalHallProbs: typicalHallEstimate.probs,
-  };
+  return { games, big, reg, probs, verdict, evidenceStrength, basis: getDistributionBasis(model, snapshot) };
 }

@@ -1,4 +1,4 @@
-import { HALL_TENDENCIES, MAX_GAMES, MAX_NOTE_LENGTH, VERDICTS } from '@rokuscope/shared';
+import { EVIDENCE_STRENGTHS, HALL_TENDENCIES, MAX_GAMES, MAX_NOTE_LENGTH, VERDICTS } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema, createTextSchema, languageSchema } from '../http/common.schemas.ts';
 
@@ -10,14 +10,30 @@ export const probsSchema = z.array(z.number().min(0).max(1)).length(6);
 
 export const verdictSchema = z.enum(VERDICTS).meta({ id: 'Verdict' });
 
+export const evidenceStrengthSchema = z.enum(EVIDENCE_STRENGTHS).meta({ id: 'EvidenceStrength' });
+
+export const settingsSchema = z.array(z.int().min(1).max(6)).max(6);
+
 export const snapshotSchema = bonusCountsSchema
   .extend({
     koyaku: countsByKeySchema,
     startCounts: bonusCountsSchema.optional(),
     koyakuGames: countsByKeySchema.optional(),
     unobservedBig: countSchema.optional(),
-    settingHintIds: z.array(catalogIdSchema).max(50).optional(),
-    hallTendency: z.enum(HALL_TENDENCIES).optional(),
+    hintCounts: z
+      .record(catalogIdSchema, countsByKeySchema)
+      .optional()
+      .describe('Times seen, by hint group id and option id.'),
+    allowedSettings: settingsSchema.optional().describe('A confirmation that the catalogue lacks.'),
+    settingHintIds: z
+      .array(z.string())
+      .max(0, 'was replaced by hintCounts')
+      .optional()
+      .meta({ deprecated: true, description: 'Must be empty, so that no hint is silently ignored.' }),
+    hallTendency: z
+      .enum(HALL_TENDENCIES)
+      .optional()
+      .describe('Default: typical for Jugglers and Hanahanas, low for other models.'),
     settingDistribution: z.array(z.number().positive()).length(6).optional(),
   })
   .meta({ id: 'PlaySessionSnapshot' });
@@ -40,6 +56,7 @@ export const estimateResponseSchema = z
     probs: probsSchema,
     verdict: verdictSchema,
     expectedPayoutRate: z.number(),
+    evidenceStrength: evidenceStrengthSchema,
     reasons: z.array(z.string()),
     isAdjusted: z.boolean().describe('True when the LLM weighted probs according to the notes.'),
   })

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import {
   applySettingWeights,
   estimateSettings,
+  getEstimateVerdict,
   getExpectedPayoutRate,
-  getVerdict,
   SnapshotValidationError,
   type PlaySessionSnapshot,
   type SettingEstimate,
@@ -43,8 +43,9 @@ export class EstimatesService {
 
     return {
       probs,
-      verdict: getVerdict(probs, request.snapshot.games),
+      verdict: getEstimateVerdict(probs, request.snapshot.games, estimate.evidence),
       expectedPayoutRate: getExpectedPayoutRate(model, probs),
+      evidenceStrength: estimate.evidenceStrength,
       reasons,
       isAdjusted: probs.some(
         (probability, index) => Math.abs(probability - estimate.probs[index]) > MIN_ADJUSTMENT,

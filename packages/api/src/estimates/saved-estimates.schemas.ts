@@ -2,7 +2,7 @@ import { HALL_TENDENCIES, REACH_JUDGEMENTS } from '@rokuscope/shared';
 import { z } from 'zod';
 import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
-import { probsSchema, verdictSchema } from './estimates.schemas.ts';
+import { probsSchema, settingsSchema, verdictSchema } from './estimates.schemas.ts';
 
 const countSchema = z.int().min(0);
 const countsByKeySchema = z.record(z.string(), countSchema);
@@ -15,10 +15,13 @@ const savedSnapshotSchema = bonusCountsSchema
     startCounts: bonusCountsSchema.optional(),
     koyakuGames: countsByKeySchema.optional(),
     unobservedBig: countSchema.optional(),
-    settingHintIds: z.array(z.string()).optional(),
+    hintCounts: z.record(z.string(), countsByKeySchema).optional(),
+    allowedSettings: settingsSchema.optional(),
+    settingHintIds: z.array(z.string()).optional().describe('The hints of an estimate from app version 1.0.'),
     hallTendency: z.enum(HALL_TENDENCIES).optional(),
     settingDistribution: z.array(z.number().positive()).length(6).optional(),
     fittedDayCount: countSchema.optional().describe('Labels settingDistribution; no input of the estimate.'),
+    isForecast: z.boolean().optional().describe("Labels settingDistribution as one unit's forecast."),
   })
   .meta({ id: 'LabelledSnapshot' });
 
@@ -26,6 +29,10 @@ const estimateSchema = z
   .object({
     id: z.string(),
     sessionId: z.string(),
+    modelId: z
+      .string()
+      .optional()
+      .describe("Absent in an estimate from app version 1.0: the session's model."),
     createdAt: z.iso.datetime(),
     snapshot: savedSnapshotSchema,
     probs: z.array(z.number()).length(6),

@@ -1,6 +1,7 @@
 import { HALL_TENDENCIES } from '@rokuscope/shared';
 import { z } from 'zod';
 import { MONEY_FIELDS } from '../balance/balance.schemas.ts';
+import { settingsSchema } from '../estimates/estimates.schemas.ts';
 import { ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
 import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
@@ -26,9 +27,13 @@ const playSessionSchema = z
     hallId: z.string().nullable(),
     hallName: z.string().nullable(),
     unit: countSchema.nullable(),
-    hallTendency: z.enum(HALL_TENDENCIES),
+    hallTendency: z.enum(HALL_TENDENCIES).optional().describe("Absent: the model's default."),
     fittedDistribution: z
-      .object({ shares: z.array(z.number().positive()).length(6), dayCount: countSchema })
+      .object({
+        shares: z.array(z.number().positive()).length(6),
+        dayCount: countSchema,
+        isForecast: z.boolean().optional(),
+      })
       .nullable()
       .describe("A setting distribution fitted from the hall's data. It overrides hallTendency."),
 
@@ -40,7 +45,8 @@ const playSessionSchema = z
     koyakuStartGames: countsByKeySchema.describe('Where counting began. Default: startCounts.games.'),
     unobservedBig: countSchema.optional(),
     checkpoints: z.array(checkpointSchema).describe('The counts at earlier game counts, ascending.'),
-    settingHintIds: z.array(z.string()),
+    hintCounts: z.record(z.string(), countsByKeySchema).describe('By hint group id and option id.'),
+    confirmations: z.array(settingsSchema).describe('The settings that each player-entered hint allows.'),
 
     ...MONEY_FIELDS,
 

@@ -1,12 +1,19 @@
 import {
+  getVerdict,
   MAX_LOTTERY_NUMBER,
   MAX_POST_LENGTH,
   MAX_POST_PHOTOS,
+  PLAY_REPORT_BASES,
   POST_TAGS,
   sumValues,
 } from '@rokuscope/shared';
 import { z } from 'zod';
-import { probsSchema, snapshotSchema } from '../estimates/estimates.schemas.ts';
+import {
+  evidenceStrengthSchema,
+  probsSchema,
+  snapshotSchema,
+  verdictSchema,
+} from '../estimates/estimates.schemas.ts';
 import {
   catalogIdSchema,
   createIdListSchema,
@@ -33,10 +40,15 @@ const playReportSchema = snapshotSchema
   .pick({ games: true, big: true, reg: true })
   .extend({
     probs: distributionSchema,
-    isCountsOnly: z.boolean().describe('True when probs assumes that every setting is equally common.'),
-    typicalHallProbs: distributionSchema,
+    verdict: verdictSchema,
+    basis: z.enum(PLAY_REPORT_BASES).describe('The setting distribution behind probs.'),
+    evidenceStrength: evidenceStrengthSchema.optional(),
   })
   .refine(({ games, big, reg }) => big + reg <= games, 'big + reg must not exceed games')
+  .refine(({ probs, games, verdict }) => verdict === 'undecided' || verdict === getVerdict(probs, games), {
+    path: ['verdict'],
+    error: 'must follow from probs and games',
+  })
   .meta({ id: 'PlayReport' });
 
 const lotteryNumberSchema = z.int().min(1).max(MAX_LOTTERY_NUMBER).nullable();

@@ -13,8 +13,9 @@ const PLAY_REPORT = {
   big: 12,
   reg: 10,
   probs: [0.1, 0.1, 0.2, 0.2, 0.2, 0.2],
-  isCountsOnly: true,
-  typicalHallProbs: [0.3, 0.3, 0.2, 0.1, 0.05, 0.05],
+  verdict: 'keep',
+  basis: 'default',
+  evidenceStrength: 'strong',
 };
 
 function sendPosts(postCount) {
@@ -67,6 +68,7 @@ describe('POST /posts', () => {
     ['photos', { photos: Array.from({ length: 5 }, () => `/media/${randomUUID()}`) }],
     ['photos.0', { photos: ['photo.jpg'] }],
     ['modelId', { playReport: PLAY_REPORT }],
+    ['playReport.verdict', { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, verdict: 'quit' } }],
     [
       'playReport.probs',
       { modelId: 'my-juggler-v', playReport: { ...PLAY_REPORT, probs: [1, 1, 1, 1, 1, 1] } },

@@ -35,7 +35,7 @@ const FIELD_EXAMPLES = {
   closeTime: '22:45',
   games: 3000,
   probs: ESTIMATE_REQUEST.localPrior,
-  typicalHallProbs: ESTIMATE_REQUEST.localPrior,
+  verdict: 'undecided',
   photos: [],
   postIds: randomUUID(),
   photo: (await createImage().jpeg().toBuffer()).toString('base64'),

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { slotModels } from '../../test/catalog.ts';
 import {
   estimateSettings,
-  getSettingHints,
+  getOwnCounterCount,
   getTrials,
   HALL_TENDENCIES,
   MAX_GAMES,
@@ -13,13 +13,14 @@ import {
 /** Each count is its expectation times a factor, so that both plausible and extreme counts occur. */
 function createSnapshot(model, { games, factors, hallTendency, hintIndex }) {
   const snapshot = { games, big: 0, reg: 0, koyaku: {}, hallTendency };
-  snapshot.settingHintIds = getSettingHints(model)
-    .slice(hintIndex, hintIndex + 1)
-    .map(({ id }) => id);
+  const hintCounts = model.hintGroups.flatMap((group) =>
+    group.options.map(({ id }) => ({ [group.id]: { [id]: 3 } })),
+  );
+  snapshot.hintCounts = hintCounts[hintIndex];
   model.counters.forEach((counter, index) => {
     const trials = getTrials(snapshot, counter);
     const parent = model.counters.find(({ key }) => key === counter.subsetOf);
-    const limit = parent ? Math.floor(snapshot[parent.role] / 2) : trials;
+    const limit = parent ? Math.floor(getOwnCounterCount(snapshot, parent) / 2) : trials;
     const count = Math.min(limit, Math.round((trials / counter.denominators[0]) * factors[index]));
     if (counter.role === 'koyaku') snapshot.koyaku[counter.key] = count;
     else snapshot[counter.role] = count;
@@ -32,7 +33,7 @@ const input = fc.record({
   games: fc.integer({ min: 0, max: MAX_GAMES }),
   factors: fc.array(factor, { minLength: 6, maxLength: 6 }),
   hallTendency: fc.constantFrom(...HALL_TENDENCIES),
-  hintIndex: fc.nat(10),
+  hintIndex: fc.nat(50),
 });
 
 it.each(slotModels)('$id gives six finite probabilities that sum to 1', (model) => {

@@ -1,51 +1,44 @@
 import type { SlotModel } from '../models/machine-model.ts';
-import { describeEvidence, type Evidence } from './evidence.ts';
-import { SETTING_DISTRIBUTIONS } from './hall-tendency.ts';
-import { collectObservations, type Observation } from './observations.ts';
-import {
-  expandLogWeights,
-  getHighProbability,
-  normalizeLogWeights,
-  SETTINGS,
-  sumValues,
-} from './probability.ts';
-import { getAllowedSettings } from './setting-hints.ts';
+import { describeEvidence, getEvidenceStrength, type Evidence, type EvidenceStrength } from './evidence.ts';
+import { getSettingDistribution } from './hall-tendency.ts';
+import { collectObservations, type Observation, type ObservationStatus } from './observations.ts';
+import { expandLogWeights, getHighProbability, normalizeLogWeights, sumValues } from './probability.ts';
+import { getAllowedSettings, getHintLogLikelihoods } from './setting-hints.ts';
 import type { PlaySessionSnapshot } from './snapshot.ts';
 import { validateSnapshot } from './validate-snapshot.ts';
 import { getVerdict, type Verdict } from './verdict.ts';
 
 export type SettingEstimate = {
-  /** The normalised likelihood of settings 1-6. */
+  /** The normalised likelihood of the counts for settings 1-6. */
   localPrior: number[];
-  /** `localPrior` weighted by the setting distribution and restricted by the hints. */
+  /** The displayed probabilities: the counts, the setting distribution and the hints combined. */
   probs: number[];
   verdict: Verdict;
   /** A percentage. */
   expectedPayoutRate: number;
-  /** P(setting ≥ 4) from the distribution and the hints alone, before any count. */
+  /** P(setting ≥ 4) from the setting distribution alone. */
   startingHighProbability: number;
-  typicalHallEstimate: { probs: number[]; verdict: Verdict };
+  /** How far the counts and hints changed the odds of setting ≥ 4. */
+  evidenceStrength: EvidenceStrength;
+  /** The model's settings that no hint excludes. */
+  allowedSettings: number[];
   evidence: Evidence[];
 };
 
-const NO_EVIDENCE = [0, 0, 0, 0, 0, 0];
+const LOCAL_PRIOR_STATUSES: ObservationStatus[] = ['used', 'mistyped', 'streaky'];
 
-function sumLogLikelihoods(model: SlotModel, observations: Observation[]): number[] {
-  const usedObservations = observations.filter(({ status }) => status === 'used');
-  const totals = model.settings.map((_, settingIndex) =>
-    sumValues(usedObservations.map(({ logLikelihoods }) => logLikelihoods[settingIndex])),
-  );
-  return expandLogWeights(model.settings, totals);
+function selectLogLikelihoods(observations: Observation[], statuses: ObservationStatus[]): number[][] {
+  return observations
+    .filter(({ status }) => statuses.includes(status))
+    .map(({ logLikelihoods }) => logLikelihoods);
 }
 
-function getPosterior(logLikelihoods: number[], distribution: number[], allowedSettings: number[]): number[] {
-  return normalizeLogWeights(
-    SETTINGS.map((setting, settingIndex) =>
-      allowedSettings.includes(setting)
-        ? logLikelihoods[settingIndex] + Math.log(distribution[settingIndex])
-        : -Infinity,
-    ),
+/** Returns the six probabilities of the product of `logFactors`, each aligned with the model's `settings`. */
+function combineLogFactors(model: SlotModel, logFactors: number[][]): number[] {
+  const totals = model.settings.map((_, settingIndex) =>
+    sumValues(logFactors.map((logFactor) => logFactor[settingIndex])),
   );
+  return normalizeLogWeights(expandLogWeights(model.settings, totals));
 }
 
 export function getExpectedPayoutRate(model: SlotModel, probs: number[]): number {
@@ -54,24 +47,35 @@ export function getExpectedPayoutRate(model: SlotModel, probs: number[]): number
   );
 }
 
+/** As getVerdict, but 'undecided' while `evidence` has a mistyped count. */
+export function getEstimateVerdict(probs: number[], games: number, evidence: Evidence[]): Verdict {
+  return evidence.some(({ status }) => status === 'mistyped') ? 'undecided' : getVerdict(probs, games);
+}
+
 /** Implements docs/estimator.md. Throws SnapshotValidationError for an invalid `snapshot`. */
 export function estimateSettings(model: SlotModel, snapshot: PlaySessionSnapshot): SettingEstimate {
   validateSnapshot(model, snapshot);
   const observations = collectObservations(model, snapshot);
-  const logLikelihoods = sumLogLikelihoods(model, observations);
-  const allowedSettings = getAllowedSettings(model, snapshot.settingHintIds);
-  const distribution =
-    snapshot.settingDistribution ?? SETTING_DISTRIBUTIONS[snapshot.hallTendency ?? 'uniform'];
-  const probs = getPosterior(logLikelihoods, distribution, allowedSettings);
-  const typicalProbs = getPosterior(logLikelihoods, SETTING_DISTRIBUTIONS.typical, allowedSettings);
+  const evidence = describeEvidence(model, observations);
+  const allowedSettings = getAllowedSettings(model, snapshot);
+  const distribution = getSettingDistribution(model, snapshot);
+  const logShares = model.settings.map((setting) => Math.log(distribution[setting - 1]));
+  const startingProbs = combineLogFactors(model, [logShares]);
+  const probs = combineLogFactors(model, [
+    logShares,
+    ...selectLogLikelihoods(observations, ['used']),
+    getHintLogLikelihoods(model, snapshot.hintCounts),
+    model.settings.map((setting) => (allowedSettings.includes(setting) ? 0 : -Infinity)),
+  ]);
 
   return {
-    localPrior: normalizeLogWeights(logLikelihoods),
+    localPrior: combineLogFactors(model, selectLogLikelihoods(observations, LOCAL_PRIOR_STATUSES)),
     probs,
-    verdict: getVerdict(probs, snapshot.games),
+    verdict: getEstimateVerdict(probs, snapshot.games, evidence),
     expectedPayoutRate: getExpectedPayoutRate(model, probs),
-    startingHighProbability: getHighProbability(getPosterior(NO_EVIDENCE, distribution, allowedSettings)),
-    typicalHallEstimate: { probs: typicalProbs, verdict: getVerdict(typicalProbs, snapshot.games) },
-    evidence: describeEvidence(model, observations),
+    startingHighProbability: getHighProbability(startingProbs),
+    evidenceStrength: getEvidenceStrength(startingProbs, probs),
+    allowedSettings,
+    evidence,
   };
 }

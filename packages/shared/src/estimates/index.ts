@@ -1,8 +1,13 @@
 export * from './apply-setting-weights.ts';
 export * from './estimate-settings.ts';
-export type { Evidence } from './evidence.ts';
+export {
+  EVIDENCE_STRENGTHS,
+  hasInformativeCounter,
+  type Evidence,
+  type EvidenceStrength,
+} from './evidence.ts';
 export * from './hall-tendency.ts';
-export { getSeparation } from './observations.ts';
+export { getSettingDivergence } from './observations.ts';
 export * from './probability.ts';
 export * from './setting-hints.ts';
 export * from './snapshot.ts';

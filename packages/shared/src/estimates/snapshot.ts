@@ -1,5 +1,6 @@
 import type { Counter } from '../models/machine-model.ts';
-import type { HallTendency } from './hall-tendency.ts';
+import type { DistributionInput } from './hall-tendency.ts';
+import type { HintInput } from './setting-hints.ts';
 
 export const MAX_GAMES = 100_000;
 export const MAX_NOTE_LENGTH = 500;
@@ -7,7 +8,7 @@ export const MAX_NOTE_LENGTH = 500;
 export type BonusCounts = { games: number; big: number; reg: number };
 
 /** `games`, `big` and `reg` are as on the hall's data counter, so they include `startCounts`. */
-export type PlaySessionSnapshot = BonusCounts & {
+type CountInput = BonusCounts & {
   /** By counter key. An absent key was not counted. */
   koyaku: Record<string, number>;
   /** The data counter's readings when the player sat down. */
@@ -16,12 +17,9 @@ export type PlaySessionSnapshot = BonusCounts & {
   koyakuGames?: Record<string, number>;
   /** The player's own BIGs before a counter with `trialsPerBig` was first counted. Default: 0. */
   unobservedBig?: number;
-  settingHintIds?: string[];
-  /** Default: 'uniform'. */
-  hallTendency?: HallTendency;
-  /** Six positive values fitted from hall data. Overrides `hallTendency`. */
-  settingDistribution?: number[];
 };
+
+export type PlaySessionSnapshot = CountInput & HintInput & DistributionInput;
 
 /** Returns undefined for a koyaku that was not counted. */
 export function getCount(snapshot: PlaySessionSnapshot, counter: Counter): number | undefined {
@@ -45,9 +43,4 @@ export function getTrials(snapshot: PlaySessionSnapshot, counter: Counter): numb
   if (counter.trialsPerBig !== undefined)
     return counter.trialsPerBig * (getOwnCount(snapshot, 'big') - (snapshot.unobservedBig ?? 0));
   return snapshot.koyakuGames?.[counter.key] ?? getOwnCount(snapshot, 'games');
-}
-
-/** True when the estimate assumes that every setting is equally common. */
-export function isCountsOnly(snapshot: PlaySessionSnapshot): boolean {
-  return !snapshot.settingDistribution && (snapshot.hallTendency ?? 'uniform') === 'uniform';
 }

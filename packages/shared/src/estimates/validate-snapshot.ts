@@ -1,7 +1,7 @@
 import { getSubsetCounters, type Counter, type SlotModel } from '../models/machine-model.ts';
 import { HALL_TENDENCIES } from './hall-tendency.ts';
 import { SETTINGS, sumValues } from './probability.ts';
-import { getAllowedSettings, getSettingHints } from './setting-hints.ts';
+import { findHint, getAllowedSettings, listHintTallies } from './setting-hints.ts';
 import { getOwnCount, getOwnCounterCount, getTrials, type PlaySessionSnapshot } from './snapshot.ts';
 
 export class SnapshotValidationError extends Error {
@@ -67,14 +67,26 @@ function validateSubsets(model: SlotModel, snapshot: PlaySessionSnapshot): void 
   }
 }
 
-function validateHints(model: SlotModel, { settingHintIds = [] }: PlaySessionSnapshot): void {
-  for (const id of settingHintIds) {
-    if (!getSettingHints(model).some((hint) => hint.id === id)) {
-      throw new SnapshotValidationError('settingHintIds', id, `is not a hint of ${model.id}`);
+function validateHints(model: SlotModel, { hintCounts = {}, allowedSettings }: PlaySessionSnapshot): void {
+  for (const [groupId, countsByOptionId] of Object.entries(hintCounts)) {
+    for (const [optionId, count] of Object.entries(countsByOptionId)) {
+      const field = `hintCounts.${groupId}.${optionId}`;
+      if (!findHint(model, { groupId, optionId }))
+        throw new SnapshotValidationError(field, count, `is not a hint of ${model.id}`);
+      assertCount(field, count);
     }
   }
-  if (getAllowedSettings(model, settingHintIds).length === 0) {
-    throw new SnapshotValidationError('settingHintIds', settingHintIds, 'allow no setting in common');
+  if (getAllowedSettings(model, { hintCounts }).length === 0) {
+    const hintIds = listHintTallies(model, hintCounts)
+      .filter(({ option }) => option.allowedSettings)
+      .map(({ group, option }) => `${group.id}.${option.id}`);
+    throw new SnapshotValidationError('hintCounts', hintIds, 'allow no setting in common');
+  }
+  if (allowedSettings?.some((setting) => !SETTINGS.includes(setting)))
+    throw new SnapshotValidationError('allowedSettings', allowedSettings, 'must be settings from 1 to 6');
+  if (getAllowedSettings(model, { hintCounts, allowedSettings }).length === 0) {
+    const problem = `has no setting that ${model.id} and hintCounts allow`;
+    throw new SnapshotValidationError('allowedSettings', allowedSettings, problem);
   }
 }
 

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { SettingEstimate, SlotModel } from '@rokuscope/shared';
-import { useEffect, type ReactElement } from 'react';
+import { getHighProbability, type SettingEstimate, type SlotModel } from '@rokuscope/shared';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
@@ -11,23 +11,29 @@ import { useAiEstimate } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates/estimates';
+import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber } from '@/utils/format-number';
+import { formatNumber, formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { createSessionSnapshot, isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { Disclaimer } from './Disclaimer';
 import { EstimateHistory } from './EstimateHistory';
 import { EstimateTendencyField } from './EstimateTendencyField';
+import { LocalPriorCard } from './LocalPriorCard';
 import { ReasonsCard } from './ReasonsCard';
 import { SettingBars } from './SettingBars';
 import { VerdictCard } from './VerdictCard';
 
 type EstimateResultProps = {
   session: PlaySession;
+  /** The estimate's model, which differs from the session's after a change of machine. */
   model: SlotModel;
   estimate: Estimate;
   deviceEstimate: SettingEstimate;
   shouldAskAi: boolean;
+  /** Shown under a quit verdict. */
+  nearestCeiling?: ReactNode;
 };
 
 export function EstimateResult({
@@ -36,6 +42,7 @@ export function EstimateResult({
   estimate,
   deviceEstimate,
   shouldAskAi,
+  nearestCeiling,
 }: EstimateResultProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -49,14 +56,24 @@ export function EstimateResult({
   const { snapshot, probs } = estimate;
   const modelName = getModelName(model, language);
   const gamesText = t('estimate.atGames', { games: formatNumber(snapshot.games) });
-  const verdictCard = <VerdictCard model={model} estimate={estimate} deviceEstimate={deviceEstimate} />;
+  const isCurrent = model.id === session.modelId && isSameSnapshot(snapshot, createSessionSnapshot(session));
+  const adjustmentText = t('estimate.adjustment', {
+    before: formatPercent(getHighProbability(deviceEstimate.probs)),
+    after: formatPercent(getHighProbability(probs)),
+  });
+  const verdictCard = (
+    <VerdictCard model={model} estimate={applyStoredResult(model, deviceEstimate, estimate)}>
+      {estimate.verdict === 'quit' && nearestCeiling}
+    </VerdictCard>
+  );
   const aiCommentCard = (
     <AiAnswerCard
       task="estimate"
       title={t(estimate.reasons.length > 0 || isPending ? 'estimate.aiComment' : 'estimate.deviceEstimate')}
       answer={estimate.reasons.length > 0 ? { points: estimate.reasons } : undefined}
-      idleMessage={t('counter.notesDisclosure')}
+      idleMessage={t('estimate.aiIdle')}
       pendingMessage={t('estimate.aiPending')}
+      caveat={estimate.isAdjusted ? adjustmentText : undefined}
       isPending={isPending}
       error={error}
       onAsk={askAi}
@@ -77,23 +94,21 @@ export function EstimateResult({
       <ScreenScrollView>
         {/* In its usual position, a failure would be below the fold of a small phone. */}
         {error && aiCommentCard}
+        {!isCurrent && <Notice icon="time" message={t('estimate.earlierEstimate')} />}
         <ReachJudgementCard estimate={estimate} />
         {verdictCard}
-        <Card className="gap-3 px-4 pt-4">
+        <Card>
           <SettingBars model={model} probs={probs} />
-          <View className="border-t border-border">
-            <EstimateTendencyField
-              session={session}
-              model={model}
-              snapshot={snapshot}
-              onEstimate={openEstimate}
-            />
-          </View>
+          {isCurrent && (
+            <View className="-mb-4 border-t border-border">
+              <EstimateTendencyField session={session} model={model} onEstimate={openEstimate} />
+            </View>
+          )}
         </Card>
         <Disclaimer />
         {!error && aiCommentCard}
         <ReasonsCard model={model} snapshot={snapshot} estimate={deviceEstimate} />
-        {model.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
+        <LocalPriorCard model={model} localPrior={deviceEstimate.localPrior} />
         <EstimateHistory
           model={model}
           sessionId={session.id}

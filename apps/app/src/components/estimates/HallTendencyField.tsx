@@ -1,61 +1,92 @@
 import {
+  getDefaultHallTendency,
   getHighProbability,
-  HALL_TENDENCIES,
   normalizeWeights,
   SETTING_DISTRIBUTIONS,
-  type FittedDistribution,
   type HallTendency,
+  type SlotModel,
 } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, SelectRow } from '@/components/ui';
+import { describeBasis } from '@/utils/estimates/describe-estimate';
 import { formatPercent } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 
-export type TendencyChoice = HallTendency | 'fitted';
+/** In ascending order of the share of high settings. */
+const PRESETS: HallTendency[] = ['low', 'typical', 'high', 'uniform'];
+
+export type DistributionChoice = Pick<PlaySession, 'hallTendency' | 'fittedDistribution'>;
 
 type HallTendencyFieldProps = {
-  value: TendencyChoice;
-  /** Names `value`; see useTendencyLabel. */
-  valueLabel: string;
-  /** Offered ahead of the presets. */
-  fittedDistribution: FittedDistribution | null;
-  onChange: (choice: TendencyChoice) => void;
+  model: SlotModel;
+  value: DistributionChoice;
+  /** Listed before the presets. */
+  offeredDistribution: PlaySession['fittedDistribution'];
+  onChange: (choice: DistributionChoice) => void;
 };
 
 export function HallTendencyField({
+  model,
   value,
-  valueLabel,
-  fittedDistribution,
+  offeredDistribution,
   onChange,
 }: HallTendencyFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const defaultTendency = getDefaultHallTendency(model);
 
-  function describeShares(shares: number[]): string {
-    return t('estimate.tendencyShare', {
-      percent: formatPercent(getHighProbability(normalizeWeights(shares))),
+  function describeChoice({ hallTendency, fittedDistribution: fit }: DistributionChoice): string {
+    return describeBasis(t, model, {
+      hallTendency,
+      settingDistribution: fit?.shares,
+      fittedDayCount: fit?.dayCount,
+      isForecast: fit?.isForecast,
     });
   }
 
-  const presetOptions = HALL_TENDENCIES.map((tendency) => ({
-    value: tendency,
-    label: t(`estimate.${tendency}`),
-    description: describeShares(SETTING_DISTRIBUTIONS[tendency]),
+  function describeShares(shares: number[]): string {
+    const modelShares = shares.map((share, index) => (model.settings.includes(index + 1) ? share : 0));
+    return t('estimate.tendencyShare', {
+      percent: formatPercent(getHighProbability(normalizeWeights(modelShares))),
+    });
+  }
+
+  function selectOption(option: HallTendency | 'fitted'): void {
+    if (option === 'fitted')
+      onChange({ hallTendency: value.hallTendency, fittedDistribution: offeredDistribution });
+    // The default is stored as absent, because the hall's next model may have another default.
+    else
+      onChange({ hallTendency: option === defaultTendency ? undefined : option, fittedDistribution: null });
+  }
+
+  const presetOptions = PRESETS.map((hallTendency) => ({
+    value: hallTendency,
+    label: describeChoice({ hallTendency, fittedDistribution: null }),
+    description: joinDetails(
+      describeShares(SETTING_DISTRIBUTIONS[hallTendency]),
+      hallTendency === 'uniform' && t('estimate.uniformCaveat'),
+    ),
   }));
-  const fittedOption = fittedDistribution && {
+  const fittedOption = offeredDistribution && {
     value: 'fitted' as const,
-    label: t('estimate.fittedDays', { dayCount: fittedDistribution.dayCount }),
-    description: describeShares(fittedDistribution.shares),
+    label: describeChoice({ fittedDistribution: offeredDistribution }),
+    description: describeShares(offeredDistribution.shares),
   };
   return (
     <>
-      <SelectRow label={t('estimate.hallTendency')} value={valueLabel} onPress={() => setIsOpen(true)} />
+      <SelectRow
+        label={t('estimate.hallTendency')}
+        value={describeChoice(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <OptionSheet<TendencyChoice>
+        <OptionSheet<HallTendency | 'fitted'>
           title={t('estimate.hallTendency')}
           options={fittedOption ? [fittedOption, ...presetOptions] : presetOptions}
-          value={value}
-          onSelect={onChange}
+          value={value.fittedDistribution ? 'fitted' : (value.hallTendency ?? defaultTendency)}
+          onSelect={selectOption}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -12,7 +12,9 @@ const REASON_STYLES: Record<Reason['kind'], { icon: IconName; tone: Tone }> = {
   low: { icon: 'arrow-down', tone: 'error' },
   neutral: { icon: 'remove', tone: 'neutral' },
   excluded: { icon: 'warning', tone: 'warning' },
-  hint: { icon: 'trophy', tone: 'warning' },
+  reference: { icon: 'information', tone: 'neutral' },
+  confirmation: { icon: 'trophy', tone: 'warning' },
+  hint: { icon: 'bulb', tone: 'info' },
   shift: { icon: 'swap-horizontal', tone: 'secondary' },
 };
 

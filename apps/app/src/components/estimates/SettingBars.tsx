@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
 import { SETTING_COLORS } from '@/constants/theme';
-import { formatPercent } from '@/utils/format-number';
+import { formatPercent, NO_VALUE } from '@/utils/format-number';
 
 /** A full bar stands for at least this probability, so that an even estimate does not look certain. */
 const MIN_FULL_SCALE = 0.4;
@@ -29,7 +29,7 @@ export function SettingBars({ model, probs }: SettingBarsProps): ReactElement {
             <ProgressBar progress={probs[index] / fullScale} color={SETTING_COLORS[index]} />
           </View>
           <Text variant="figureSmall" className="min-w-14 text-right">
-            {formatPercent(probs[index], 1)}
+            {model.settings.includes(setting) ? formatPercent(probs[index], 1) : NO_VALUE}
           </Text>
         </View>
       ))}

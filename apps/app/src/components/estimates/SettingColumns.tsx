@@ -15,7 +15,7 @@ export function SettingColumns({ model, probs }: SettingColumnsProps): ReactElem
   const { t } = useTranslation();
   const maximum = Math.max(...probs);
   return (
-    <View className="flex-1 flex-row items-end gap-1.5">
+    <View className="flex-1 flex-row items-end gap-1">
       {SETTINGS.map((setting, index) => {
         const label = getSettingLabel(model, setting);
         const height = Math.max(MIN_COLUMN_HEIGHT, (probs[index] / maximum) * MAX_COLUMN_HEIGHT);

@@ -1,70 +1,69 @@
-import {
-  getExpectedPayoutRate,
-  getHighProbability,
-  isCountsOnly,
-  MIN_VERDICT_GAMES,
-  type SettingEstimate,
-  type SlotModel,
-} from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { getHighProbability, type SlotModel } from '@rokuscope/shared';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Stat, Tag, Text } from '@/components/ui';
-import { useTendencyLabel } from '@/hooks/estimates/use-tendency-label';
-import type { Estimate } from '@/stores/estimates/estimates';
+import { useLanguage } from '@/hooks/use-language';
+import {
+  describeBasis,
+  describeModelLimit,
+  describeUndecidedCause,
+  isBelowBreakEven,
+  summarizeVerdict,
+} from '@/utils/estimates/describe-estimate';
+import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
 import { formatPayoutRate, formatPercent } from '@/utils/format-number';
+import { ConfirmationBanner } from './ConfirmationBanner';
 import { VERDICT_STYLES } from './VerdictTag';
 
-type VerdictCardProps = { model: SlotModel; estimate: Estimate; deviceEstimate: SettingEstimate };
+type VerdictCardProps = { model: SlotModel; estimate: DisplayedEstimate; children?: ReactNode };
 
-export function VerdictCard({ model, estimate, deviceEstimate }: VerdictCardProps): ReactElement {
+export function VerdictCard({ model, estimate, children }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
-  const { verdict, probs, snapshot } = estimate;
+  const language = useLanguage();
+  const { verdict, probs, expectedPayoutRate, evidenceStrength, snapshot } = estimate;
   const { tone, icon } = VERDICT_STYLES[verdict];
-  const typical = deviceEstimate.typicalHallEstimate;
-  const tendencyLabel = useTendencyLabel(snapshot, snapshot.fittedDayCount);
+  const undecidedCause = describeUndecidedCause({ model, t, language }, estimate);
+  const modelLimit = describeModelLimit(t, model);
   return (
-    <Card tone={tone} className="gap-1.5 p-4">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+    <Card tone={tone} className="gap-2 p-4">
+      <ConfirmationBanner model={model} allowedSettings={estimate.allowedSettings} />
+      <View className="flex-row items-center gap-2">
         <Icon name={icon} size={28} color={tone} />
-        <Text role="heading" variant="title" color={tone} className="grow">
+        <Text role="heading" variant="title" color={tone} className="flex-1">
           {t(`estimate.${verdict}`)}
         </Text>
-        <Tag label={isCountsOnly(snapshot) ? t('estimate.countsOnly') : tendencyLabel} />
       </View>
-      {verdict === 'undecided' && (
+      {undecidedCause !== undefined && (
         <Text role="alert" variant="label">
-          {t('estimate.tooFewGames')}
+          {undecidedCause}
         </Text>
       )}
-      <Text color="textSecondary">{t(`estimate.${verdict}Summary`, { games: MIN_VERDICT_GAMES })}</Text>
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+      <Text color="textSecondary">{summarizeVerdict(t, model, estimate)}</Text>
+      {modelLimit !== undefined && <Text color="info">{modelLimit}</Text>}
+      {children}
+      <View className="flex-row flex-wrap gap-x-6 gap-y-1">
         <Stat
           variant="figureMedium"
           label={t('estimate.highProbability')}
           value={formatPercent(getHighProbability(probs))}
         />
-        {isCountsOnly(snapshot) && (
-          <Stat
-            variant="figureMedium"
-            label={t('estimate.inTypicalHall')}
-            value={formatPercent(getHighProbability(typical.probs))}
-            accessory={
-              <Tag label={t(`estimate.${typical.verdict}`)} tone={VERDICT_STYLES[typical.verdict].tone} />
-            }
-          />
-        )}
         <Stat
           variant="figureMedium"
           label={t('estimate.expectedPayoutRate')}
-          value={formatPayoutRate(getExpectedPayoutRate(model, probs))}
+          value={formatPayoutRate(expectedPayoutRate)}
+          accessory={
+            isBelowBreakEven(expectedPayoutRate) && (
+              <Tag tone="warning" label={t('estimate.belowBreakEven')} />
+            )
+          }
         />
       </View>
-      {estimate.isAdjusted && (
-        <View className="flex-row">
-          <Tag tone="secondary" icon="sparkles" label={t('estimate.adjusted')} />
-        </View>
-      )}
+      <View className="flex-row flex-wrap gap-1.5">
+        <Tag label={t(`estimate.${evidenceStrength}Evidence`)} />
+        <Tag label={t('estimate.basis', { basis: describeBasis(t, model, snapshot) })} />
+        {estimate.isAdjusted && <Tag tone="secondary" icon="sparkles" label={t('estimate.adjusted')} />}
+      </View>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import type { Tone } from '@/constants/theme';
 
 export const VERDICT_STYLES: Record<Verdict, { tone: Exclude<Tone, 'neutral'>; icon: IconName }> = {
   keep: { tone: 'success', icon: 'checkmark-circle' },
-  continue: { tone: 'info', icon: 'play-circle' },
+  continue: { tone: 'info', icon: 'eye' },
   undecided: { tone: 'warning', icon: 'help-circle' },
   quit: { tone: 'error', icon: 'stop-circle' },
 };

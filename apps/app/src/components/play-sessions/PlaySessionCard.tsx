@@ -2,11 +2,11 @@ import { calculateBalance } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EstimateBasis } from '@/components/estimates/EstimateBasis';
+import { EstimateDetails } from '@/components/estimates/EstimateDetails';
 import { SettingStrip } from '@/components/estimates/SettingStrip';
 import { VerdictTag } from '@/components/estimates/VerdictTag';
 import { BalanceText, Card, Text } from '@/components/ui';
-import { useSessionEstimates } from '@/hooks/estimates/use-estimates';
+import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useSessionConflict } from '@/hooks/play-sessions/use-play-sessions';
 import { useLanguage } from '@/hooks/use-language';
@@ -14,11 +14,6 @@ import { formatDateTime } from '@/utils/format-date';
 import { joinDetails } from '@/utils/join-details';
 import { formatTotals } from '@/utils/play-sessions/format-totals';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import {
-  createSessionSnapshot,
-  estimateIfValid,
-  isSameSnapshot,
-} from '@/utils/play-sessions/session-snapshot';
 import { ConflictLabel } from './ConflictLabel';
 
 type PlaySessionCardProps = {
@@ -31,13 +26,8 @@ export function PlaySessionCard({ session, onPress, onLongPress }: PlaySessionCa
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, slotModel, counters } = useMachine(session);
-  const latestEstimate = useSessionEstimates(session.id)?.[0];
+  const estimate = useSessionEstimate(session, slotModel);
   const conflict = useSessionConflict(session);
-  const snapshot = createSessionSnapshot(session);
-  const deviceEstimate = slotModel && estimateIfValid(slotModel, snapshot);
-  // The AI's adjustment holds only until the counts change.
-  const estimate =
-    latestEstimate && isSameSnapshot(latestEstimate.snapshot, snapshot) ? latestEstimate : deviceEstimate;
   const statusTone = session.status === 'active' ? 'primary' : undefined;
 
   return (
@@ -67,10 +57,10 @@ export function PlaySessionCard({ session, onPress, onLongPress }: PlaySessionCa
         </View>
         {estimate && <VerdictTag verdict={estimate.verdict} />}
       </View>
-      {estimate && deviceEstimate && (
+      {estimate && slotModel && (
         <View className="gap-1.5">
           <SettingStrip probs={estimate.probs} />
-          <EstimateBasis snapshot={snapshot} estimate={deviceEstimate} />
+          <EstimateDetails model={slotModel} estimate={estimate} />
         </View>
       )}
       <View className="flex-row items-center gap-2">

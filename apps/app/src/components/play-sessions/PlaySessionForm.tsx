@@ -17,7 +17,6 @@ import {
   Text,
   type NumberFormValues,
 } from '@/components/ui';
-import { useTendencyLabel } from '@/hooks/estimates/use-tendency-label';
 import { useHallSetup } from '@/hooks/play-sessions/use-hall-setup';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useLanguage } from '@/hooks/use-language';
@@ -69,11 +68,6 @@ export function PlaySessionForm({
   const { name, slotModel, counters, gamesLabel } = useMachine(initialSetup);
   const hallSetup = useHallSetup(initialSetup, slotModel, isNew);
   const hall = getHallReference(hallSetup.values);
-  const { hallTendency, fittedDistribution } = hallSetup.values;
-  const tendencyLabel = useTendencyLabel(
-    { hallTendency, settingDistribution: fittedDistribution?.shares },
-    fittedDistribution?.dayCount,
-  );
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
   const { dirtyFields, isDirty } = useFormState({ control: form.control });
   const startCountFields = [
@@ -130,9 +124,9 @@ export function PlaySessionForm({
             <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
             {slotModel && (
               <HallTendencyField
-                value={fittedDistribution ? 'fitted' : hallTendency}
-                valueLabel={tendencyLabel}
-                fittedDistribution={hallSetup.offeredDistribution}
+                model={slotModel}
+                value={hallSetup.values}
+                offeredDistribution={hallSetup.offeredDistribution}
                 onChange={hallSetup.changeTendency}
               />
             )}

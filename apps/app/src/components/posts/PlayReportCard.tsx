@@ -1,4 +1,4 @@
-import { getHighProbability, getVerdict } from '@rokuscope/shared';
+import { getExpectedPayoutRate, getHighProbability } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,9 @@ import { VerdictTag } from '@/components/estimates/VerdictTag';
 import { Card, Text } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useLanguage } from '@/hooks/use-language';
-import { describeCountsOnly } from '@/utils/estimates/describe-counts-only';
+import { describePayoutRate } from '@/utils/estimates/describe-estimate';
 import { formatPercent } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
 import { formatTotals } from '@/utils/play-sessions/format-totals';
 
 type PlayReportCardProps = { modelId: string | null; report: PlayReport };
@@ -17,7 +18,11 @@ type PlayReportCardProps = { modelId: string | null; report: PlayReport };
 export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { name, counters } = useMachine({ modelId, modelName: t('compose.playReport'), machineKind: 'slot' });
+  const { name, slotModel, counters } = useMachine({
+    modelId,
+    modelName: t('compose.playReport'),
+    machineKind: 'slot',
+  });
 
   return (
     <Card className="gap-2 p-3">
@@ -25,7 +30,7 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
         <Text variant="labelSmall" className="shrink">
           {name}
         </Text>
-        <VerdictTag verdict={getVerdict(report.probs, report.games)} />
+        <VerdictTag verdict={report.verdict} />
       </View>
       <SettingStrip probs={report.probs} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -37,11 +42,13 @@ export function PlayReportCard({ modelId, report }: PlayReportCardProps): ReactE
         </Text>
       </View>
       <View>
-        {report.isCountsOnly && (
-          <Text variant="caption" color="textTertiary">
-            {describeCountsOnly(t, report.typicalHallProbs, report.games)}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            slotModel && describePayoutRate(t, getExpectedPayoutRate(slotModel, report.probs)),
+            report.evidenceStrength && t(`estimate.${report.evidenceStrength}Evidence`),
+            t('estimate.basis', { basis: t(`estimate.${report.basis}`) }),
+          )}
+        </Text>
         <Text variant="caption" color="textTertiary">
           {t('estimate.disclaimer')}
         </Text>

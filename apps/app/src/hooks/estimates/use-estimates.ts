@@ -1,3 +1,4 @@
+import type { SlotModel } from '@rokuscope/shared';
 import { useMutation } from '@tanstack/react-query';
 import { refineEstimate } from '@/api/generated/client';
 import { useLanguage } from '@/hooks/use-language';
@@ -8,15 +9,26 @@ import {
   updateEstimate,
   type Estimate,
 } from '@/stores/estimates/estimates';
+import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { getSessionEstimate } from '@/utils/play-sessions/session-estimate';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 
 /** Returns a session's estimates, newest first, or undefined while they are loading. */
-export function useSessionEstimates(sessionId: string): Estimate[] | undefined {
+export function useStoredEstimates(sessionId: string): Estimate[] | undefined {
   const estimates = useGroupRecords(estimateCollection, [getEstimateGroup(sessionId)])?.filter(
     (estimate) => estimate.sessionId === sessionId,
   );
   return estimates && sortNewestFirst(estimates, ({ createdAt }) => createdAt);
+}
+
+/** Returns the one current estimate that every screen shows; undefined without `model` or for inconsistent input. */
+export function useSessionEstimate(
+  session: PlaySession,
+  model: SlotModel | undefined,
+): DisplayedEstimate | undefined {
+  const storedEstimates = useStoredEstimates(session.id);
+  return model && getSessionEstimate(session, model, storedEstimates ?? []);
 }
 
 type AiEstimateInput = { estimate: Estimate; session: PlaySession; modelId: string; localPrior: number[] };

@@ -1,18 +1,20 @@
-import type { FittedDistribution, HallTendency, SlotModel } from '@rokuscope/shared';
+import { isJuggler, type FittedDistribution, type SlotModel } from '@rokuscope/shared';
 import { useState } from 'react';
 import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
 import { getHallTerms } from '@/stores/play-sessions/hall-terms';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import type { HallTerms, PlaySessionSetup } from '@/utils/play-sessions/play-session';
 
+type DistributionChoice = Pick<PlaySessionSetup, 'hallTendency' | 'fittedDistribution'>;
+
 type HallSetup = {
-  values: Pick<PlaySessionSetup, 'hallId' | 'hallName' | 'hallTendency' | 'fittedDistribution'>;
+  values: Pick<PlaySessionSetup, 'hallId' | 'hallName'> & DistributionChoice;
   /** The fitted distribution that can be chosen, whether or not it is. */
   offeredDistribution: FittedDistribution | null;
   isDirty: boolean;
   /** Applies the tendency remembered for `hall`, or its fitted distribution, and returns the remembered terms. */
   changeHall: (hall: HallReference | null) => HallTerms;
-  changeTendency: (choice: HallTendency | 'fitted') => void;
+  changeTendency: (choice: DistributionChoice) => void;
 };
 
 /** The hall and tendency of a session form. A session keeps its stored fit until the player chooses again. */
@@ -28,7 +30,9 @@ export function useHallSetup(
   );
   const [isTendencyChosen, setIsTendencyChosen] = useState(false);
   const latestFit = useFittedDistribution(hall.hallId, model);
-  const fittedDistribution = fit === 'latest' ? latestFit : fit;
+  const chosenFit = fit === 'latest' ? latestFit : fit;
+  // A fit describes Jugglers only, so it is dropped when the session's machine is changed to another series.
+  const fittedDistribution = model && isJuggler(model) ? chosenFit : null;
   const offeredDistribution = latestFit ?? fittedDistribution;
 
   function changeHall(nextHall: HallReference | null): HallTerms {
@@ -44,10 +48,10 @@ export function useHallSetup(
     return terms;
   }
 
-  function changeTendency(choice: HallTendency | 'fitted'): void {
+  function changeTendency(choice: DistributionChoice): void {
     setIsTendencyChosen(true);
-    setFit(choice === 'fitted' ? offeredDistribution : null);
-    if (choice !== 'fitted') setHallTendency(choice);
+    setFit(choice.fittedDistribution);
+    setHallTendency(choice.hallTendency);
   }
 
   return {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequireMember } from '@/hooks/account/use-account';
 import { useModels } from '@/hooks/models/use-models';
 import { useRecord, useRecords } from '@/hooks/use-records';
+import { estimateCollection } from '@/stores/estimates/estimates';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { createDraft, draftCollection, hasDraftContent, type Draft } from '@/stores/posts/drafts';
 import { createSessionReport } from '@/utils/posts/session-report';
@@ -31,7 +32,11 @@ export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSour
   const storedDraft = useRecord(draftCollection, draftId);
   const [initialDraft] = useState(
     () =>
-      storedDraft ?? createDraft({ ...attachments, ...(session && createSessionReport(session, models)) }),
+      storedDraft ??
+      createDraft({
+        ...attachments,
+        ...(session && createSessionReport(session, models, estimateCollection.listLoaded())),
+      }),
   );
 
   const closeDraft = useEffectEvent(async () => {

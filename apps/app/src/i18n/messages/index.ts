@@ -17,6 +17,7 @@ export { hallAnalysis } from './hall-analysis/hall-analysis';
 export { halls } from './halls/halls';
 export { hallSuggestions } from './halls/hall-suggestions';
 export { helpLines } from './calm-chat/help-lines';
+export { hints } from './estimates/hints';
 export { legal } from './settings/legal';
 export { missions } from './cards/missions';
 export { models } from './models/models';

@@ -4,7 +4,7 @@ import type { Estimate } from '@/api/generated/client';
 import { Estimate as estimateSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
 import type { LabelledSnapshot } from '@/utils/play-sessions/play-session';
-import { isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
+import { findNewestEstimate } from '@/utils/play-sessions/session-estimate';
 
 export type { Estimate };
 
@@ -24,23 +24,26 @@ export const estimateCollection = new RecordCollection<Estimate>({
 });
 
 /**
- * Returns the loaded estimate of a valid `snapshot`, or stores the on-device one. The AI's answer updates it.
- * usePlaySession loads a session's estimates.
+ * Returns the newest estimate of `model` and a valid `snapshot`, or stores the on-device one. The session's
+ * estimates must be loaded, which usePlaySession does.
  */
 export function getOrCreateEstimate(
   sessionId: string,
   model: SlotModel,
   snapshot: LabelledSnapshot,
 ): Estimate {
-  const stored = estimateCollection
-    .listLoaded()
-    .find((estimate) => estimate.sessionId === sessionId && isSameSnapshot(estimate.snapshot, snapshot));
+  const stored = findNewestEstimate(estimateCollection.listLoaded(), {
+    sessionId,
+    modelId: model.id,
+    snapshot,
+  });
   if (stored) return stored;
 
   const { probs, verdict } = estimateSettings(model, snapshot);
   const estimate: Estimate = {
     id: randomUUID(),
     sessionId,
+    modelId: model.id,
     createdAt: new Date().toISOString(),
     snapshot,
     probs,
@@ -76,6 +79,13 @@ export async function loadSessionEstimates(sessionIds: string[]): Promise<Estima
   await estimateCollection.load({ groups: sessionIds.map(getEstimateGroup) });
   const selectedIds = new Set(sessionIds);
   return estimateCollection.listLoaded().filter(({ sessionId }) => selectedIds.has(sessionId));
+}
+
+/** Records `modelId` in the session's estimates from app version 1.0, which otherwise follow the session's model. */
+export async function assignEstimateModel(sessionId: string, modelId: string): Promise<void> {
+  for (const estimate of await loadSessionEstimates([sessionId])) {
+    if (estimate.modelId === undefined) updateEstimate(estimate.id, { modelId });
+  }
 }
 
 export async function removeSessionEstimates(sessionIds: string[]): Promise<void> {

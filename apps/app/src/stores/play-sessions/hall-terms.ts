@@ -7,18 +7,20 @@ import {
   type MachineKind,
   type PlaySession,
 } from '@/utils/play-sessions/play-session';
+import { removeUniformTendency } from './migrate-hints-and-tendency';
 
 type HallTermsKey = Pick<PlaySession, 'hallId' | 'machineKind'>;
 
 const DEFAULT_TERMS: Record<MachineKind, HallTerms> = {
-  slot: { hallTendency: 'uniform', ...DEFAULT_MEDAL_RATES },
-  pachinko: { hallTendency: 'uniform', lendingRate: 250, exchangeRate: 25 },
+  slot: DEFAULT_MEDAL_RATES,
+  pachinko: { lendingRate: 250, exchangeRate: 25 },
 };
 
 export const hallTermsCollection = new RecordCollection({
   name: 'hall-terms',
   scope: 'owner',
   schema: hallTermsSchema.extend({ id: z.string(), savedOn: z.iso.date().optional() }),
+  migrations: [removeUniformTendency],
 });
 
 function getRecordId({ hallId, machineKind }: HallTermsKey): string {

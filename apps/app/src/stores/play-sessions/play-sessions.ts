@@ -2,14 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { getAccountUser } from '@/api/current-account';
 import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
-import { removeSessionEstimates } from '@/stores/estimates/estimates';
 import { getStoredMedalChange } from '@/utils/balance/stored-medals';
+import { assignEstimateModel, removeSessionEstimates } from '@/stores/estimates/estimates';
 import {
   createPlaySession,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
 import { getEndTime, getSessionDate } from '@/utils/play-sessions/session-times';
+import { migrateHintsAndTendency } from './migrate-hints-and-tendency';
 
 /** Holds the active sessions. It sorts before every month in listGroups. */
 export const ACTIVE_GROUP = 'active';
@@ -26,6 +27,7 @@ export const playSessionCollection = new RecordCollection<PlaySession>({
   name: 'play-sessions',
   scope: 'owner',
   schema: playSessionSchema,
+  migrations: [migrateHintsAndTendency],
   isSynced: true,
   getGroups: (session) => [
     getMonthGroup(getSessionDate(session)),
@@ -48,8 +50,11 @@ export function startPlaySession(setup: PlaySessionSetup, carriedMedals = 0): Pl
 
 export function updatePlaySession(sessionId: string, changes: Partial<PlaySession>): void {
   const session = playSessionCollection.get(sessionId);
-  if (session)
-    void playSessionCollection.save({ ...session, ...changes, updatedAt: new Date().toISOString() });
+  if (!session) return;
+  const updatedSession = { ...session, ...changes, updatedAt: new Date().toISOString() };
+  if (session.modelId !== null && session.modelId !== updatedSession.modelId)
+    void assignEstimateModel(sessionId, session.modelId);
+  void playSessionCollection.save(updatedSession);
 }
 
 export function endPlaySession(session: PlaySession): void {

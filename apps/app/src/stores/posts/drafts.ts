@@ -1,10 +1,16 @@
-import { POST_TAGS } from '@rokuscope/shared';
+import { EVIDENCE_STRENGTHS, PLAY_REPORT_BASES, POST_TAGS, VERDICTS } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { LabelledSnapshot as snapshotSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
+import { migratePlayReport } from './migrate-play-report';
 
-const probsSchema = z.array(z.number()).length(6);
+const playReportSchema = snapshotSchema.pick({ games: true, big: true, reg: true }).extend({
+  probs: z.array(z.number()).length(6),
+  verdict: z.enum(VERDICTS),
+  basis: z.enum(PLAY_REPORT_BASES),
+  evidenceStrength: z.enum(EVIDENCE_STRENGTHS).optional(),
+});
 
 const draftSchema = z.object({
   /** Becomes the post's id, so a retry cannot post twice. */
@@ -18,10 +24,7 @@ const draftSchema = z.object({
   hallName: z.string().nullable(),
   modelId: z.string().nullable(),
   tag: z.enum(POST_TAGS),
-  playReport: snapshotSchema
-    .pick({ games: true, big: true, reg: true })
-    .extend({ probs: probsSchema, isCountsOnly: z.boolean(), typicalHallProbs: probsSchema })
-    .nullable(),
+  playReport: playReportSchema.nullable(),
   updatedAt: z.iso.datetime(),
 });
 
@@ -31,6 +34,7 @@ export const draftCollection = new RecordCollection({
   name: 'drafts',
   scope: 'owner',
   schema: draftSchema,
+  migrations: [migratePlayReport],
   getFileNames: (draft) => draft.photosLocal,
 });
 

@@ -1,80 +1,94 @@
 import {
   getCounter,
   getHighProbability,
-  getSettingHints,
-  getSettingLabel,
+  listHintTallies,
   type Evidence,
-  type Language,
+  type HintTally,
   type PlaySessionSnapshot,
   type SettingEstimate,
-  type SlotModel,
 } from '@rokuscope/shared';
 import type { TFunction } from 'i18next';
-import { getCatalogLabel } from '@/i18n/catalog-labels';
-import { formatNumber, formatPercent, formatPreciseRate, formatSignedNumber } from '@/utils/format-number';
+import { getCatalogLabel, getHintMeaning } from '@/i18n/catalog-labels';
+import { formatNumber, formatPercent, formatPreciseRate } from '@/utils/format-number';
+import { joinDetails } from '@/utils/join-details';
+import type { DescriptionContext } from './describe-estimate';
+import { formatSettings } from './describe-evidence';
+import { formatAllowedSettings, formatHintName } from './describe-hints';
 
 export type Reason = {
-  kind: Evidence['direction'] | 'excluded' | 'hint' | 'shift';
+  kind: Evidence['direction'] | 'excluded' | 'reference' | 'confirmation' | 'hint' | 'shift';
   title: string;
   explanation: string;
 };
 
-type ReasonContext = { model: SlotModel; t: TFunction; language: Language };
+const UNUSED_KINDS = {
+  outlier: 'excluded',
+  mistyped: 'excluded',
+  correlated: 'reference',
+  streaky: 'reference',
+} as const;
 
-/** Formats three or more consecutive settings as a range and others as a list. */
-export function formatSettings(model: SlotModel, settings: number[]): string {
-  const labels = settings.map((setting) => getSettingLabel(model, setting));
-  const isRange = settings.length > 2 && settings.every((setting, index) => setting === settings[0] + index);
-  return isRange ? `${labels[0]}-${labels[labels.length - 1]}` : labels.join('/');
-}
-
-function describeCounter({ model, t, language }: ReasonContext, evidence: Evidence): Reason {
+function describeCounter({ model, t, language }: DescriptionContext, evidence: Evidence): Reason {
   const { count, trials, status, direction, nearestSettings } = evidence;
   const counter = getCounter(model.counters, evidence.counterKey);
-  const figure = count === 0 ? `0/${formatNumber(trials)}` : formatPreciseRate(trials / count);
-  const title = `${getCatalogLabel(counter, language)} ${counter.subsetOf ? `×${count}` : figure}`;
+  const rateText = count === 0 ? `0/${formatNumber(trials)}` : formatPreciseRate(trials / count);
+  const title = `${getCatalogLabel(counter, language)} ${counter.subsetOf ? `×${count}` : rateText}`;
+  if (status !== 'used')
+    return { kind: UNUSED_KINDS[status], title, explanation: t(`estimate.${status}Reason`) };
 
-  if (status === 'outlier') return { kind: 'excluded', title, explanation: t('estimate.outlierReason') };
-  if (status === 'correlated') return { kind: 'neutral', title, explanation: t('estimate.correlatedReason') };
-  if (counter.subsetOf)
-    return { kind: direction, title, explanation: t(`estimate.${direction}SubsetReason`) };
-
-  const rate = formatPreciseRate(counter.denominators[model.settings.indexOf(nearestSettings[0])]);
-  return {
-    kind: direction,
-    title,
-    explanation: t(`estimate.${direction}Reason`, { settings: formatSettings(model, nearestSettings), rate }),
-  };
+  const nearestText =
+    nearestSettings.length > 0 &&
+    t('estimate.nearestReason', {
+      settings: formatSettings(model, nearestSettings),
+      rate: formatPreciseRate(counter.denominators[model.settings.indexOf(nearestSettings[0])]),
+    });
+  return { kind: direction, title, explanation: joinDetails(t(`estimate.${direction}Reason`), nearestText) };
 }
 
-function describeShift(t: TFunction, { startingHighProbability: start, probs }: SettingEstimate): Reason {
-  const end = getHighProbability(probs);
+function describeHint({ model, t, language }: DescriptionContext, tally: HintTally): Reason {
+  const { group, option, count } = tally;
+  const title = `${formatHintName(tally, language)} ×${count}`;
+  const isUsed = group.hasRates || option.allowedSettings !== undefined;
+  const effectText = t(isUsed ? 'hints.ratesEffect' : 'hints.noneEffect');
+  const explanation = joinDetails(getHintMeaning(model, option, language), effectText);
+  if (option.allowedSettings) return { kind: 'confirmation', title, explanation };
+  return { kind: isUsed ? 'hint' : 'reference', title, explanation };
+}
+
+function describeShift(
+  t: TFunction,
+  { startingHighProbability, probs, evidenceStrength }: SettingEstimate,
+): Reason {
+  const [start, end] = [startingHighProbability, getHighProbability(probs)].map((value) =>
+    formatPercent(value),
+  );
   return {
     kind: 'shift',
-    title: `${t('estimate.highProbability')} ${formatPercent(start)} → ${formatPercent(end)}`,
-    explanation: t('estimate.shiftReason', {
-      points: formatSignedNumber(Math.round(end * 100) - Math.round(start * 100)),
-    }),
+    title: `${t('estimate.highProbability')} ${start} → ${end}`,
+    explanation: t(`estimate.${evidenceStrength}Shift`),
   };
 }
 
-/** Returns the hints, then the counters by influence, then the overall shift. */
+/** Returns the confirmations, the counters by influence, the other hints and the overall shift. */
 export function describeReasons(
-  context: ReasonContext,
-  snapshot: PlaySessionSnapshot,
+  context: DescriptionContext,
+  { hintCounts, allowedSettings }: PlaySessionSnapshot,
   estimate: SettingEstimate,
 ): Reason[] {
   const { model, t, language } = context;
-  const hintReasons = getSettingHints(model)
-    .filter((hint) => snapshot.settingHintIds?.includes(hint.id))
-    .map((hint): Reason => ({
-      kind: 'hint',
-      title: getCatalogLabel(hint, language),
-      explanation: t('estimate.hintReason', { settings: formatSettings(model, hint.allowedSettings) }),
-    }));
+  const hintReasons = listHintTallies(model, hintCounts).map((tally) => describeHint(context, tally));
+  if (allowedSettings) {
+    const explanation = formatAllowedSettings(model, allowedSettings, language);
+    hintReasons.push({ kind: 'confirmation', title: t('hints.enteredByPlayer'), explanation });
+  }
   const counterReasons = estimate.evidence
     .filter(({ count, trials }) => count > 0 || trials > 0)
     .sort((left, right) => Math.abs(right.logLikelihoodRatio) - Math.abs(left.logLikelihoodRatio))
     .map((evidence) => describeCounter(context, evidence));
-  return [...hintReasons, ...counterReasons, describeShift(t, estimate)];
+  return [
+    ...hintReasons.filter(({ kind }) => kind === 'confirmation'),
+    ...counterReasons,
+    ...hintReasons.filter(({ kind }) => kind !== 'confirmation'),
+    describeShift(t, estimate),
+  ];
 }

@@ -1,4 +1,5 @@
 import type { Counter, SlotModel } from '@rokuscope/shared';
+import { NO_HINTS } from '@/utils/estimates/session-hints';
 import type { PlaySession } from './play-session';
 
 /** Returns the counts and hints of `session` that also exist on a machine with `counters`. */
@@ -21,11 +22,11 @@ export function keepApplicableCounts(
     koyaku: keepKnownKeys(session.koyaku),
     pendingKoyaku: keepKnownKeys(session.pendingKoyaku),
     koyakuStartGames: keepKnownKeys(session.koyakuStartGames),
-    settingHintIds: model?.id === session.modelId ? session.settingHintIds : [],
+    ...(model?.id !== session.modelId && NO_HINTS),
   };
 }
 
 /** The number of bonus counts, koyaku and hints that hold a value. */
-export function countRecordedValues({ reg, koyaku, settingHintIds }: PlaySession): number {
-  return Math.sign(reg) + Object.keys(koyaku).length + settingHintIds.length;
+export function countRecordedValues({ reg, koyaku, hintCounts, confirmations }: PlaySession): number {
+  return Math.sign(reg) + Object.keys(koyaku).length + Object.keys(hintCounts).length + confirmations.length;
 }

@@ -8,6 +8,7 @@ import {
   type SlotModel,
 } from '@rokuscope/shared';
 import { hashKey } from '@tanstack/react-query';
+import { createHintsSnapshot } from '@/utils/estimates/session-hints';
 import type { LabelledSnapshot, PlayCounts, PlaySession } from './play-session';
 
 export function getKoyakuStartGames(counts: PlayCounts, key: string): number {
@@ -30,10 +31,11 @@ export function createCountsSnapshot(counts: PlayCounts): PlaySessionSnapshot {
 export function createSessionSnapshot(session: PlaySession): LabelledSnapshot {
   return {
     ...createCountsSnapshot(session),
-    settingHintIds: session.settingHintIds,
+    ...createHintsSnapshot(session),
     hallTendency: session.hallTendency,
     settingDistribution: session.fittedDistribution?.shares,
     fittedDayCount: session.fittedDistribution?.dayCount,
+    isForecast: session.fittedDistribution?.isForecast,
   };
 }
 

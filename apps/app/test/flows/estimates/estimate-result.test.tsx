@@ -81,8 +81,8 @@ it('says how far the counts moved P(≥4)', async () => {
 
 it('lists the previous estimate after the hall tendency changes', async () => {
   await askAi(() => ANSWER);
-  await pressButton(/Hall tendency/);
-  await pressButton(/Typical hall/, 'radio');
+  await pressButton(/Setting mix/);
+  await pressButton(/Event day/, 'radio');
   expect(screen.getByText('3,000G · Setting 4+ 70%')).toBeOnTheScreen();
 });
 

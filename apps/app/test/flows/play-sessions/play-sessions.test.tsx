@@ -201,7 +201,7 @@ describe.each([
   });
 
   it('asks before discarding a chosen tendency', async () => {
-    await pressButton(/^Hall tendency/);
+    await pressButton(/^Setting mix/);
     await pressButton('Tight hall', 'radio');
     await pressButton('Back');
     expect(screen.getByText(DISCARD_QUESTION)).toBeOnTheScreen();

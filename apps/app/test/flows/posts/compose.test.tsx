@@ -162,7 +162,7 @@ it("posts a session's result from its menu", async () => {
   await pressButton('Publish');
   expect(createPost.mock.lastCall[0].body).toMatchObject({
     modelId: 'my-juggler-v',
-    playReport: { ...counts, isCountsOnly: true },
+    playReport: { ...counts, basis: 'default' },
   });
 });
 

@@ -6,7 +6,7 @@ import { Card, Text } from '@/components/ui';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { ReelPhotoThumbnail } from './ReelPhotoThumbnail';
 
-const JUDGEMENT_TONES = { yes: 'success', no: 'info', unsure: 'warning' } as const;
+export const JUDGEMENT_TONES = { yes: 'success', no: 'info', unsure: 'warning' } as const;
 
 type ReachJudgementCardProps = { estimate: Estimate };
 

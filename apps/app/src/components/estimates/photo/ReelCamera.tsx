@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { CameraHandle } from '@/adapters/camera';
-import { EmptyState, Text } from '@/components/ui';
+import { EmptyState, Text, useSingleActivation } from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { ReelFrame } from './ReelFrame';
 
@@ -19,6 +19,7 @@ export function ReelCamera({ onCapture }: ReelCameraProps): ReactElement {
     mutationFn: async () => onCapture(await cameraRef.current?.takePhoto()),
     onError: () => setStatus('failed'),
   });
+  const takePhoto = useSingleActivation(capture.mutate);
   const isShutterDisabled = status !== 'ready' || capture.isPending;
 
   if (status === 'failed') {
@@ -46,7 +47,7 @@ export function ReelCamera({ onCapture }: ReelCameraProps): ReactElement {
           role="button"
           aria-label={t('photo.takePhoto')}
           disabled={isShutterDisabled}
-          onPress={() => capture.mutate()}
+          onPress={takePhoto}
           className={clsx(
             'rounded-full border-4 border-textPrimary p-1 active:opacity-60',
             isShutterDisabled && 'opacity-40',

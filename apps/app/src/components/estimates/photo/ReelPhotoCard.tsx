@@ -1,61 +1,32 @@
-import type { ReactElement } from 'react';
+import { isAType, type SlotModel } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, IconBadge, Notice, PermissionSheet, Text } from '@/components/ui';
-import { useReelPhotoSources } from '@/hooks/estimates/use-photo-judgement';
+import { Card, ListRow } from '@/components/ui';
+import { ReachJudgementList } from './ReachJudgementList';
+import { ReelPhotoSources, type ReelPhotoSourcesProps } from './ReelPhotoSources';
 
-type ReelPhotoCardProps = { sessionId: string; hasValidCounts: boolean; onEditCounts: () => void };
+type ReelPhotoCardProps = ReelPhotoSourcesProps & { model: SlotModel };
 
-export function ReelPhotoCard({ sessionId, hasValidCounts, onEditCounts }: ReelPhotoCardProps): ReactElement {
+/** A reach pattern announces the bonus of an A-type, so the offer starts collapsed on any other machine. */
+export function ReelPhotoCard({ model, ...props }: ReelPhotoCardProps): ReactElement {
   const { t } = useTranslation();
-  const { openSource, deniedSource, dismissDenial } = useReelPhotoSources(sessionId);
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <Card tone="secondary">
-      <View className="flex-row gap-3">
-        <IconBadge icon="scan" tone="secondary" size={40} />
-        <View className="flex-1">
-          <Text role="heading" variant="label">
-            {t('photo.title')}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('photo.intro')}
-          </Text>
-        </View>
-      </View>
-      {hasValidCounts ? (
-        <View className="flex-row gap-2">
-          <Button
-            variant="secondary"
-            size="small"
-            icon="camera"
-            label={t('photo.camera')}
-            onPress={() => openSource('camera')}
-            className="flex-1"
-          />
-          <Button
-            variant="secondary"
-            size="small"
-            icon="images"
-            label={t('photo.library')}
-            onPress={() => openSource('library')}
-            className="flex-1"
-          />
-        </View>
+    <>
+      {isExpanded || isAType(model) ? (
+        <ReelPhotoSources {...props} />
       ) : (
-        <Notice tone="warning" message={t('photo.countsRequired')}>
-          <Button variant="secondary" size="small" label={t('counter.enterCounts')} onPress={onEditCounts} />
-        </Notice>
+        <Card className="px-4">
+          <ListRow
+            icon="scan"
+            tone="neutral"
+            title={t('photo.title')}
+            description={t('photo.mainlyATypes')}
+            onPress={() => setIsExpanded(true)}
+          />
+        </Card>
       )}
-      <Text variant="caption" color="textTertiary">
-        {t('photo.hallRules')}
-      </Text>
-      {deniedSource && (
-        <PermissionSheet
-          title={t(`photo.${deniedSource}DeniedTitle`)}
-          message={t(`photo.${deniedSource}DeniedBody`)}
-          onClose={dismissDenial}
-        />
-      )}
-    </Card>
+      <ReachJudgementList sessionId={props.sessionId} />
+    </>
   );
 }

@@ -15,7 +15,7 @@ import type { ChangeCounts } from '@/hooks/play-sessions/use-count-history';
 import type { Machine } from '@/hooks/play-sessions/use-machine';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
-import { formatSettings } from '@/utils/estimates/describe-reasons';
+import { getCounterComment } from '@/utils/estimates/describe-evidence';
 import { formatRate, NO_VALUE } from '@/utils/format-number';
 import { getCounterLayout } from '@/utils/play-sessions/counter-layout';
 import { canSubtract, startCounting, tapCounter } from '@/utils/play-sessions/counting';
@@ -60,9 +60,7 @@ export function CounterGrid({
 
   function getComment(counter: Counter): string | undefined {
     const evidence = estimate?.evidence.find(({ counterKey }) => counterKey === counter.key);
-    if (evidence?.status === 'outlier') return t('counter.excluded');
-    if (!slotModel || !evidence?.count) return undefined;
-    return t('counter.nearSetting', { settings: formatSettings(slotModel, evidence.nearestSettings) });
+    return slotModel && getCounterComment(t, slotModel, evidence);
   }
 
   function renderTile(counter: Counter, size: CounterTileSize): ReactElement {

@@ -3,6 +3,9 @@ import type { Counter } from '@rokuscope/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { CompactEstimateCard } from '@/components/estimates/CompactEstimateCard';
+import { HintsPanel } from '@/components/estimates/hints/HintsPanel';
+import { LiveEstimateCard } from '@/components/estimates/LiveEstimateCard';
 import { ReelPhotoCard } from '@/components/estimates/photo/ReelPhotoCard';
 import { MoneyCard } from '@/components/play-sessions/MoneyCard';
 import { MoneySheet } from '@/components/play-sessions/MoneySheet';
@@ -11,19 +14,18 @@ import { useCountHistory } from '@/hooks/play-sessions/use-count-history';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
+import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
+import { applyHintChange } from '@/utils/estimates/session-hints';
 import { countBonusesSinceGameEntry, hasPendingTaps } from '@/utils/play-sessions/counting';
 import type { PlayCounts, PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot, estimateIfValid } from '@/utils/play-sessions/session-snapshot';
 import { AskAiDisclosure } from './AskAiDisclosure';
-import { CompactEstimateCard } from './CompactEstimateCard';
 import { ConfirmGamesSheet } from './ConfirmGamesSheet';
 import { CountEntrySheet } from './CountEntrySheet';
 import { CounterFooter } from './CounterFooter';
 import { CounterGrid } from './CounterGrid';
 import { GamesCard } from './GamesCard';
-import { HintsPanel } from './HintsPanel';
 import { KoyakuSheet } from './KoyakuSheet';
-import { LiveEstimateCard } from './LiveEstimateCard';
 import { NotesPanel } from './NotesPanel';
 import { TrendPanel } from './TrendPanel';
 
@@ -55,7 +57,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const snapshot = createSessionSnapshot(session);
   const estimate = model && estimateIfValid(model, snapshot);
   const newBonusCount = countBonusesSinceGameEntry(session);
-  const isEstimatePinned = isShortScreen && tab === 'counters';
+  const isEstimatePinned = isShortScreen || tab !== 'counters';
   const tabs: PanelTab[] = model ? ['counters', 'hints', 'notesAndPhoto', 'trend'] : ['counters', 'notes'];
 
   function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
@@ -89,16 +91,10 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
     scrollViewRef.current?.flashScrollIndicators();
   }
 
-  function getEstimateWarning(): string | undefined {
-    if (estimate?.verdict === 'undecided') return t('estimate.tooFewGames');
-    return newBonusCount > 1 ? t('counter.gamesOutdated') : undefined;
-  }
-
   const closeSheet = (): void => setSheet(undefined);
   const estimateProps = {
-    snapshot,
-    estimate,
-    warning: getEstimateWarning(),
+    session,
+    warning: newBonusCount > 1 ? t('counter.gamesOutdated') : undefined,
     onPress: estimate ? () => openResult(session, false) : editCounts,
   };
   const counterProps = { session, machine, isSubtracting, onChange: changeCounts, onEdit: editCounts };
@@ -106,7 +102,11 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
 
   return (
     <>
-      {model && isEstimatePinned && <CompactEstimateCard {...estimateProps} />}
+      {model && isEstimatePinned && (
+        <View className="px-4 pb-1">
+          <CompactEstimateCard model={model} {...estimateProps} />
+        </View>
+      )}
       <ScreenScrollView
         ref={scrollViewRef}
         onContentSizeChange={scrollToCounters}
@@ -135,10 +135,18 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
               <CounterGrid {...counterProps} estimate={estimate} />
             </>
           )}
-          {tab === 'hints' && model && <HintsPanel session={session} model={model} />}
-          {tab === 'notesAndPhoto' && (
+          {tab === 'hints' && model && (
+            <HintsPanel
+              model={model}
+              hints={session}
+              isDisabled={session.status === 'ended'}
+              onChange={(change) => updatePlaySession(session.id, applyHintChange(session, change))}
+            />
+          )}
+          {tab === 'notesAndPhoto' && model && (
             <ReelPhotoCard
               sessionId={session.id}
+              model={model}
               hasValidCounts={estimate !== undefined}
               onEditCounts={editCounts}
             />

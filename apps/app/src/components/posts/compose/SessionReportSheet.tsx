@@ -6,6 +6,8 @@ import { useModels } from '@/hooks/models/use-models';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useLanguage } from '@/hooks/use-language';
+import { useGroupRecords } from '@/hooks/use-records';
+import { estimateCollection, getEstimateGroup } from '@/stores/estimates/estimates';
 import { formatDateTime } from '@/utils/format-date';
 import { formatGames } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
@@ -35,8 +37,13 @@ type SessionReportSheetProps = { onSelect: (report: SessionReport) => void; onCl
 export function SessionReportSheet({ onSelect, onClose }: SessionReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const models = useModels();
-  const rows = (useRecentSessions() ?? []).slice(0, RECENT_SESSION_COUNT).flatMap((session) => {
-    const report = createSessionReport(session, models);
+  const sessions = (useRecentSessions() ?? []).slice(0, RECENT_SESSION_COUNT);
+  const estimates = useGroupRecords(
+    estimateCollection,
+    sessions.map(({ id }) => getEstimateGroup(id)),
+  );
+  const rows = sessions.flatMap((session) => {
+    const report = createSessionReport(session, models, estimates);
     return report ? [<SessionRow key={session.id} session={session} onPress={() => onSelect(report)} />] : [];
   });
 

@@ -178,4 +178,12 @@ export const photo = {
     ko: 'AI의 판정이며 설정 확률에는 영향이 없습니다.',
     es: 'Valorado por la IA. No cambia las probabilidades.',
   },
+  mainlyATypes: {
+    ja: 'おもにAタイプ向けの機能です',
+    en: 'Mainly for A-type machines',
+    'zh-Hans': '主要适用于A型机种',
+    'zh-Hant': '主要適用於A型機種',
+    ko: '주로 A타입 기종용 기능입니다',
+    es: 'Sobre todo para máquinas tipo A',
+  },
 } satisfies MessageCatalog;

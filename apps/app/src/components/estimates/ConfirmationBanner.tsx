@@ -1,0 +1,25 @@
+import type { SlotModel } from '@rokuscope/shared';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { formatAllowedSettings } from '@/utils/estimates/describe-hints';
+
+type ConfirmationBannerProps = { model: SlotModel; allowedSettings: number[] };
+
+/** Names what the confirming hints leave. Renders nothing while they exclude no setting. */
+export function ConfirmationBanner({ model, allowedSettings }: ConfirmationBannerProps): ReactElement | null {
+  const language = useLanguage();
+  if (allowedSettings.length === model.settings.length) return null;
+  return (
+    <View
+      testID="confirmation-banner"
+      className="flex-row items-center gap-2 rounded-xl bg-warningContainer px-3 py-1.5"
+    >
+      <Icon name="trophy" size={16} color="warning" />
+      <Text variant="label" color="warning" className="flex-1">
+        {formatAllowedSettings(model, allowedSettings, language)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { SlotModel } from '@rokuscope/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, Card } from '@/components/ui';
+import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { findContradiction } from '@/utils/estimates/session-hints';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { EstimateSummary } from './EstimateSummary';
+import { MissingEstimate } from './MissingEstimate';
+
+/** The minimum height is about that of a summary, so the counters below hardly move when there is no estimate. */
+const BODY_CLASS_NAME = 'min-h-[132px] justify-center gap-1';
+
+export type EstimateCardProps = {
+  session: PlaySession;
+  model: SlotModel;
+  /** Replaces the sentence under the verdict. */
+  warning?: string;
+  /** Not called while the hints contradict each other. */
+  onPress?: () => void;
+  /** Shown under the verdict. */
+  children?: ReactNode;
+};
+
+type LiveEstimateCardProps = EstimateCardProps & { onAskAi?: () => void };
+
+export function LiveEstimateCard({
+  session,
+  model,
+  warning,
+  onPress,
+  onAskAi,
+  children,
+}: LiveEstimateCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const estimate = useSessionEstimate(session, model);
+  const contradiction = estimate ? [] : findContradiction(model, session);
+  const isContradictory = contradiction.length > 0;
+  const body = estimate ? (
+    <EstimateSummary model={model} estimate={estimate} warning={warning}>
+      {children}
+    </EstimateSummary>
+  ) : (
+    <MissingEstimate model={model} contradiction={contradiction} />
+  );
+  return (
+    <Card testID="estimate-card" className="gap-2 px-4 py-3">
+      {onPress && !isContradictory ? (
+        <Pressable role="button" onPress={() => onPress()} className={`${BODY_CLASS_NAME} active:opacity-70`}>
+          {body}
+        </Pressable>
+      ) : (
+        <View className={BODY_CLASS_NAME}>{body}</View>
+      )}
+      {onAskAi && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="sparkles"
+          label={t('estimate.askAi')}
+          isDisabled={!isOnline || isContradictory}
+          onPress={onAskAi}
+        />
+      )}
+    </Card>
+  );
+}
