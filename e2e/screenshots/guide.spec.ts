@@ -38,6 +38,9 @@ test('buttons and phrases', async ({ page, tapButton, openApp, captureScreen }) 
   await captureScreen('guide-phrase');
   await tapButton('guide.play');
   await captureScreen('guide-no-voice');
+  await tapButton('common.back');
+  await page.getByText('撮影してもいいですか').click();
+  await captureScreen('guide-phrase-long');
 });
 
 test("guide in another language than the app's", async ({ page, openApp, captureScreen }) => {

@@ -8,6 +8,7 @@ export const GUIDE_TOPICS = {
     'firstVisit.refund',
   ],
   howToPlay: ['howToPlay.borrow', 'howToPlay.bet', 'howToPlay.lever', 'howToPlay.stop', 'howToPlay.bonus'],
+  pachinko: ['pachinko.borrow', 'pachinko.handle', 'pachinko.spin', 'pachinko.jackpot', 'pachinko.finish'],
   queues: ['queues.join', 'queues.belongings', 'queues.enter'],
   lottery: ['lottery.time', 'lottery.draw', 'lottery.lineUp'],
   cardUnits: ['cardUnits.side', 'cardUnits.count', 'cardUnits.eject', 'cardUnits.refund'],
@@ -29,7 +30,7 @@ export type GuideTopicId = keyof typeof GUIDE_TOPICS;
 export type GuideStepId = (typeof GUIDE_TOPICS)[GuideTopicId][number];
 
 export const GUIDE_TOPIC_IDS = Object.keys(GUIDE_TOPICS) as GuideTopicId[];
-export const BASIC_TOPIC_IDS: GuideTopicId[] = ['firstVisit', 'howToPlay'];
+export const BASIC_TOPIC_IDS: GuideTopicId[] = ['firstVisit', 'howToPlay', 'pachinko'];
 export const MANNERS_TOPIC_IDS = GUIDE_TOPIC_IDS.filter((topicId) => !BASIC_TOPIC_IDS.includes(topicId));
 
 export const STAFF_PHRASE_IDS = [
@@ -39,6 +40,8 @@ export const STAFF_PHRASE_IDS = [
   'malfunction',
   'mealBreak',
   'finish',
+  'prizeCounter',
+  'exchange',
   'refund',
   'lostCard',
   'photo',

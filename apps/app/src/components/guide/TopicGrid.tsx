@@ -14,18 +14,18 @@ export function TopicGrid({ topicIds, tone }: TopicGridProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View className="flex-row flex-wrap gap-3">
-      {topicIds.map((topicId) => (
+      {topicIds.map((topicId, index) => (
         <Card
           key={topicId}
           tone={tone}
           onPress={() => navigation.navigate('GuideTopic', { topicId })}
-          className="grow basis-2/5"
+          className={index === 0 && topicIds.length % 2 === 1 ? 'w-full' : 'grow basis-2/5'}
         >
           <StepIllustration stepId={GUIDE_TOPICS[topicId][0]} height={84} />
           <View className="px-3 py-2.5">
             <Text variant="label">{t(`guide.${topicId}`)}</Text>
             <Text variant="caption" color="textTertiary">
-              {t('guide.stepCount', { stepCount: GUIDE_TOPICS[topicId].length })}
+              {t(`guide.${topicId}.subtitle`)}
             </Text>
           </View>
         </Card>

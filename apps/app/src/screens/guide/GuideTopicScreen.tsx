@@ -34,10 +34,7 @@ export function GuideTopicScreen({ route }: StaticScreenProps<{ topicId: string 
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t(`guide.${topicId}`)}
-        subtitle={t('guide.stepCount', { stepCount: steps.length })}
-      />
+      <ScreenHeader title={t(`guide.${topicId}`)} subtitle={t(`guide.${topicId}.subtitle`)} />
       <ScreenScrollView ref={scrollViewRef}>
         {steps.map(({ id }, index) => (
           <View key={id} onLayout={({ nativeEvent }) => stepOffsetsRef.current.set(id, nativeEvent.layout.y)}>

@@ -23,6 +23,14 @@ it('opens every topic offline', async () => {
   }
 });
 
+it.each([
+  ['lottery', 'Morning entry draw'],
+  ['cardUnits', 'Paying and your IC card'],
+])('explains the title of %s in a subtitle', async (topicId, expected) => {
+  await renderApp({ path: `guide/topics/${topicId}` });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 it('reads every step of a topic in the picked language', async () => {
   const { adapters } = await renderApp({ path: 'guide' });
   await pressButton('繁體中文（台灣）', 'tab');
@@ -42,7 +50,7 @@ it("leaves the app's language unchanged", async () => {
 
 it.each(['Stop', 'Back'])('stops speaking on %s', async (buttonName) => {
   const { adapters } = await renderApp({ path: 'guide/topics/queues' });
-  await pressButton('Play');
+  await pressButton('Play audio');
   await pressButton(buttonName);
   await advanceTime(TOPIC_DURATION_MS);
   expect(adapters.speech.speakText.mock.calls.map(([, , signal]) => signal.aborted)).toEqual([true]);
@@ -50,7 +58,7 @@ it.each(['Stop', 'Back'])('stops speaking on %s', async (buttonName) => {
 
 it('stops speaking when another screen opens', async () => {
   const { adapters } = await renderApp({ path: 'guide/phrases' });
-  await pressButton('Play');
+  await pressButton('Play audio');
   await pressButton(/Is this machine free/);
   expect(adapters.speech.speakText.mock.lastCall[2].aborted).toBe(true);
 });
@@ -58,7 +66,7 @@ it('stops speaking when another screen opens', async () => {
 it('says that no voice is installed and keeps the text', async () => {
   const { adapters } = await renderApp({ path: 'guide/topics/queues' });
   adapters.speech.speakText.mockResolvedValue('noVoice');
-  await pressButton('Play');
+  await pressButton('Play audio');
   expect(screen.getByText(/No voice for this language/)).toBeOnTheScreen();
   expect(screen.getByText(/Join the end of the line/)).toBeOnTheScreen();
 });
@@ -66,7 +74,7 @@ it('says that no voice is installed and keeps the text', async () => {
 it('says that the speech engine failed', async () => {
   const { adapters } = await renderApp({ path: 'guide/topics/queues' });
   adapters.speech.speakText.mockRejectedValue(new Error('Engine failure'));
-  await pressButton('Play');
+  await pressButton('Play audio');
   expect(screen.getByText(/could not be read aloud/)).toBeOnTheScreen();
 });
 
@@ -78,12 +86,12 @@ it('opens the first topic for an unknown topicId', async () => {
 it('plays a full-screen phrase in Japanese', async () => {
   const { adapters } = await renderApp({ path: 'guide/phrases' });
   await pressButton(/Where is the refund machine/);
-  await pressButton('Play');
+  await pressButton('Play audio');
   expect(getUtterances(adapters)).toEqual([['精算機はどこですか？', 'ja']]);
 });
 
 it("plays a button's reading in Japanese", async () => {
   const { adapters } = await renderApp({ path: 'guide/buttons' });
-  await pressButton('Play');
+  await pressButton('Play audio');
   expect(getUtterances(adapters)).toEqual([['よびだし', 'ja']]);
 });

@@ -77,7 +77,7 @@ it("shows the report sheet in the guide's language", async () => {
 
 it('plays a stored translation in its own language', async () => {
   const { adapters } = await renderTranslation(1);
-  await pressButton('Play');
+  await pressButton('Play audio');
   expect(adapters.speech.speakText).toHaveBeenCalledWith('출구는 저쪽입니다.', 'ko', expect.anything());
 });
 

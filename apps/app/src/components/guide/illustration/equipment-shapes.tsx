@@ -7,6 +7,12 @@ const { infoContainer, primaryContainer, surfaceRaised, textPrimary, textTertiar
 
 const REEL_CENTERS = [-17, 0, 17];
 
+// prettier-ignore
+const PIN_POSITIONS = [
+  [-22, -28], [-25, -18], [-23, -8], [-18, 0], [-11, 4], [-14, -36], [0, -40],
+  [14, -36], [22, -28], [25, -18], [23, -8], [18, 0], [11, 4],
+];
+
 const reels = REEL_CENTERS.map((x) => (
   <Rect key={x} x={x - 7.5} y={-24} width={15} height={27} rx={2} fill={textPrimary} />
 ));
@@ -42,6 +48,31 @@ export const EQUIPMENT_SHAPES = {
       ))}
       <Stroke d="M-39 -10h-9M-38 -21l-8-5M-38 1l-8 5M39 -10h9M38 -21l8-5M38 1l8 5" color={warning} />
     </>
+  ),
+  pachinkoMachine: (
+    <>
+      <Rect x={-35} y={-50} width={70} height={100} rx={8} fill={primaryContainer} stroke={primary} />
+      <Circle cy={-15} r={30} fill={background} stroke={warning} />
+      {PIN_POSITIONS.map(([x, y]) => (
+        <Circle key={`${x} ${y}`} cx={x} cy={y} r={1} fill={warning} />
+      ))}
+      <Rect x={-17} y={-30} width={34} height={23} rx={3} fill={infoContainer} stroke={info} />
+      <Label text="777" y={-18.5} size={13} color={textPrimary} />
+      <Path d="M-5 4h10l-2 7h-6z" fill={success} />
+      <Rect x={-29} y={22} width={42} height={11} rx={5} fill={surfaceRaised} stroke={textTertiary} />
+      <Circle cx={23} cy={38} r={8} fill={textTertiary} />
+      <Circle cx={23} cy={38} r={4.5} fill={textPrimary} />
+    </>
+  ),
+  /** These two cover a pachinkoMachine with the same position and scale. */
+  leftBallPath: (
+    <Stroke d="M-8 -39q-18 6-16 28M-28 -15l4 5 4-5M14 29q6-5 13-3M24 23l4 3-4 3" color={success} />
+  ),
+  rightBallPath: (
+    <Stroke
+      d="M-10 -39q36-6 34 28M20 -15l4 5 4-5M14 29a12.5 12.5 0 0 1 20 15M32 40l2 5 4-3"
+      color={success}
+    />
   ),
   billAcceptor: (
     <>

@@ -6,13 +6,13 @@ import { Label, Stroke } from './primitives';
 const { background, error, info, primary, secondary, success, warning } = COLORS;
 const { surfaceRaised, textPrimary, textSecondary, textTertiary, warningContainer } = COLORS;
 
-function renderSlip(title: string, figure: string): ReactElement {
+function renderSlip(title: string, value: string): ReactElement {
   return (
     <>
       <Path d="M-21 -27h42v54l-7-4-7 4-7-4-7 4-7-4-7 4z" fill={textPrimary} />
       <Label text={title} y={-17} size={8} />
       <Stroke d="M-15 -9h30" color={textTertiary} width={1} />
-      <Label text={figure} y={6} size={18} color={primary} />
+      <Label text={value} y={6} size={18} color={primary} />
     </>
   );
 }

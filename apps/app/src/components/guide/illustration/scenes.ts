@@ -37,6 +37,19 @@ export const SCENES: Record<GuideStepId, Layer[]> = {
     [{ text: '2' }, 120, 102], ['badge', 146, 102, 0.9], [{ text: '3' }, 146, 102],
   ],
   'howToPlay.bonus': [['machine', 120, 82, 1.6], ['sevens', 120, 82, 1.6]],
+  'pachinko.borrow': [
+    ['bill', 44, 29], ['billAcceptor', 96, 62], ['highlight', 96, 52], ['pachinkoMachine', 152, 62],
+  ],
+  'pachinko.handle': [['pachinkoMachine', 120, 60, 1.1], ['leftBallPath', 120, 60, 1.1]],
+  'pachinko.spin': [['pachinkoMachine', 130, 82, 1.6], ['highlight', 130, 94, 1.1], ['arrow', 54, 94, 1.2]],
+  'pachinko.jackpot': [
+    ['pachinkoMachine', 80, 60, 1.1], ['rightBallPath', 80, 60, 1.1], [{ text: '右打ち' }, 176, 44, 1.3],
+    ['arrow', 176, 76, 1.6],
+  ],
+  'pachinko.finish': [
+    ['billAcceptor', 60, 34, 2], ['highlight', 60, 44, 2], ['highlight', 60, 74, 2], ['arrow', 120, 60],
+    ['card', 178, 60, 1.5],
+  ],
   'queues.join': [
     ['entrance', 194, 68], ['customer', 136, 80], ['customer', 104, 80], ['customer', 72, 80],
     ['player', 32, 80], ['allowed', 32, 28, 0.9],

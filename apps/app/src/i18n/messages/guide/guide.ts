@@ -1,14 +1,18 @@
 import type { MessageCatalog } from '../../message';
 import { basics } from './basics';
 import { manners } from './manners';
+import { pachinko } from './pachinko';
 import { phrases } from './phrases';
 import { rules } from './rules';
+import { subtitles } from './subtitles';
 
 export const guide = {
   ...basics,
   ...manners,
+  ...pachinko,
   ...phrases,
   ...rules,
+  ...subtitles,
   language: {
     ja: 'ガイドの言語',
     en: 'Guide language',
@@ -33,14 +37,6 @@ export const guide = {
     ko: '매너와 규칙',
     es: 'Modales y normas',
   },
-  stepCount: {
-    ja: '{{stepCount}}ステップ',
-    en: '{{stepCount}} steps',
-    'zh-Hans': '{{stepCount}}个步骤',
-    'zh-Hant': '{{stepCount}}個步驟',
-    ko: '{{stepCount}}단계',
-    es: '{{stepCount}} pasos',
-  },
   houseRules: {
     ja: 'ルールはホールや地域によって異なります。迷ったらスタッフに確認してください。',
     en: 'Rules differ by hall and prefecture. When in doubt, ask staff.',
@@ -49,7 +45,14 @@ export const guide = {
     ko: '규칙은 매장과 지역마다 다릅니다. 잘 모르면 직원에게 물어보세요.',
     es: 'Las normas varían según la sala y la prefectura. Si dudas, pregunta al personal.',
   },
-  play: { ja: '読み上げる', en: 'Play', 'zh-Hans': '朗读', 'zh-Hant': '朗讀', ko: '재생', es: 'Escuchar' },
+  play: {
+    ja: '読み上げる',
+    en: 'Play audio',
+    'zh-Hans': '朗读',
+    'zh-Hant': '朗讀',
+    ko: '음성 재생',
+    es: 'Escuchar',
+  },
   stop: { ja: '停止', en: 'Stop', 'zh-Hans': '停止', 'zh-Hant': '停止', ko: '정지', es: 'Detener' },
   noVoice: {
     ja: 'この言語の音声が端末にありません。端末の読み上げ設定で追加できます。',
