@@ -1,4 +1,13 @@
+import models from '@rokuscope/shared/data/models.json' with { type: 'json' };
 import { expect, test } from '../support/fixtures.ts';
+
+/** Fits the longest model page. */
+const PAGE_VIEWPORT_HEIGHT = 3000;
+
+const mostInstalledIds = models
+  .toSorted((left, right) => right.installedUnitCount - left.installedUnitCount)
+  .slice(0, 20)
+  .map(({ id }) => id);
 
 function scrollToHeading(page, name) {
   return page
@@ -17,25 +26,24 @@ test('model directory', async ({ page, t, openApp, tapButton, captureScreen }) =
   await captureScreen('models-directory-empty');
 });
 
-for (const [name, modelId] of Object.entries({
-  'a-type': 'my-juggler-v',
-  at: 'tokyo-ghoul',
-  'long-name': 'sengoku-otome-5',
-})) {
-  test(`model detail: ${name}`, async ({ page, t, openApp, captureScreen }) => {
+for (const modelId of [...mostInstalledIds, 'king-hanahana', 'smart-hanabi']) {
+  test(`model page: ${modelId}`, async ({ page, viewport, t, openApp, captureScreen }) => {
+    await page.setViewportSize({ ...viewport, height: PAGE_VIEWPORT_HEIGHT });
     await openApp(`/models/${modelId}`);
     await expect(page.getByText(t('models.bonusTable'))).toBeVisible();
-    await captureScreen(`models-${name}`);
-    for (const [state, key] of Object.entries({
-      koyaku: 'koyakuTable',
-      analysis: 'analysis',
-      hints: 'hints',
-    })) {
-      await scrollToHeading(page, t(`models.${key}`));
-      await captureScreen(`models-${name}-${state}`);
-    }
+    await captureScreen(`models-page-${modelId}`);
   });
 }
+
+test('glossary', async ({ page, t, openApp, tapButton, captureScreen }) => {
+  await openApp('/models/monkey-turn-v');
+  await tapButton('glossary.explainTerm', { term: t('glossary.ceilingTitle') });
+  await captureScreen('glossary-term');
+  await tapButton('glossary.showAll');
+  await captureScreen('glossary');
+  await page.getByText(t('glossary.totalGames')).scrollIntoViewIfNeeded();
+  await captureScreen('glossary-data-counter');
+});
 
 test('recent posts and the model picker', async ({ page, t, signIn, openApp, tapButton, captureScreen }) => {
   await signIn();

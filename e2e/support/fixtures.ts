@@ -32,7 +32,11 @@ export const test = base.extend({
   t: async ({ locale }, use) => {
     await use((messageKey, values = {}) => {
       const [feature, key] = messageKey.split(/\.(.+)/);
-      return catalogs[feature][key][locale].replace(/{{(\w+)}}/g, (_, name) => values[name]);
+      const message = catalogs[feature][key][locale];
+      const text = message[values.count === 1 ? 'one' : 'other'] ?? message;
+      return text.replace(/{{(\w+)}}/g, (_, name) =>
+        name === 'count' ? values.count?.toLocaleString('en-US') : values[name],
+      );
     });
   },
 

@@ -4,9 +4,9 @@ import type { Explanation } from '../../src/models/explanations/explanations.sch
 import { selectSampleText } from './sample-text.ts';
 
 export function createFakeExplainOutput(request: LlmRequest<unknown>): Explanation {
-  const { model } = request.input as ExplainInput;
-  const { name, nameEn } = model;
-  const rate = `1/${model.kind === 'slot' ? model.counters[0].denominators[0] : model.pachinko.jackpotDenominator}`;
+  const input = request.input as ExplainInput;
+  const { name, nameEn } = input;
+  const rate = `1/${'slot' in input ? input.slot.counters[0].denominators[0] : input.pachinko.jackpotDenominator}`;
   const summary = selectSampleText(request, {
     ja: `${name}のメインの当たりは、いちばん低いときで${rate}です。`,
     en: `On ${nameEn}, the base odds of the main hit are ${rate}.`,

@@ -1,7 +1,12 @@
 import { Controller, Get } from '@nestjs/common';
 import { Access } from '../access/access.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { modelListSchema, type ModelList } from './models.schemas.ts';
+import {
+  catalogVersionSchema,
+  modelListSchema,
+  type CatalogVersion,
+  type ModelList,
+} from './models.schemas.ts';
 import { ModelsService } from './models.service.ts';
 
 @Controller('models')
@@ -14,5 +19,13 @@ export class ModelsController {
   @ResponseSchema(modelListSchema)
   async listModels(): Promise<ModelList> {
     return { items: await this.modelsService.listModels(), nextCursor: null };
+  }
+
+  @Get('version')
+  @Access('guest')
+  @ResponseSchema(catalogVersionSchema)
+  async getCatalogVersion(): Promise<CatalogVersion> {
+    const { version } = await this.modelsService.getCatalog();
+    return { version };
   }
 }

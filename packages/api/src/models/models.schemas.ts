@@ -3,6 +3,8 @@ import {
   CEILING_COUNT_UNITS,
   CEILING_EVENTS,
   CEILING_REWARDS,
+  COUNTER_ROLES,
+  GAME_BASES,
   HINT_KINDS,
   HINT_MEANINGS,
   HINT_STRENGTHS,
@@ -20,7 +22,7 @@ const counterSchema = z
   .object({
     key: catalogIdSchema,
     labelJa: z.string().min(1),
-    role: z.enum(['big', 'reg', 'koyaku']),
+    role: z.enum(COUNTER_ROLES),
     denominators: z.array(z.number().gt(1)),
     isEstimate: z.boolean().optional(),
     subsetOf: z.string().optional(),
@@ -104,7 +106,7 @@ const slotModelSchema = identitySchema
     settings: z.array(settingSchema).min(2),
     settingLabels: z.record(z.string(), z.string()).optional(),
     payoutRates: z.array(z.number().positive()),
-    gameBasis: z.enum(['totalGames', 'normalGames']),
+    gameBasis: z.enum(GAME_BASES),
     counters: z.array(counterSchema).min(1),
     hintGroups: z.array(hintGroupSchema),
     ceilings: z.array(ceilingSchema),
@@ -150,4 +152,9 @@ export const machineModelSchema: z.ZodType<MachineModel> = z
 
 export const modelListSchema = createPageSchema(machineModelSchema, 'ModelList');
 
+export const catalogVersionSchema = z
+  .object({ version: z.string().nullable().describe('A hash of the content; null before the first import.') })
+  .meta({ id: 'CatalogVersion' });
+
+export type CatalogVersion = z.infer<typeof catalogVersionSchema>;
 export type ModelList = z.infer<typeof modelListSchema>;

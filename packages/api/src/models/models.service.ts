@@ -1,14 +1,24 @@
 import { Injectable } from '@nestjs/common';
 import type { MachineModel, SlotModel } from '@rokuscope/shared';
 import { ApiError } from '../http/api-error.ts';
-import { ModelsRepository } from './models.repository.ts';
+import { ModelsRepository, type Catalog } from './models.repository.ts';
 
 @Injectable()
 export class ModelsService {
+  private cachedCatalog: Catalog | undefined;
+
   constructor(private readonly modelsRepository: ModelsRepository) {}
 
-  listModels(): Promise<MachineModel[]> {
-    return this.modelsRepository.listModels();
+  /** Every call checks the version in the database, so an import takes effect without a restart. */
+  async getCatalog(): Promise<Catalog> {
+    const catalog = await this.modelsRepository.getCatalog(this.cachedCatalog);
+    this.cachedCatalog = catalog;
+    return catalog;
+  }
+
+  /** Requests share the result, so it must not be mutated. */
+  async listModels(): Promise<MachineModel[]> {
+    return (await this.getCatalog()).models;
   }
 
   async getModel(modelId: string): Promise<MachineModel> {

@@ -10,7 +10,7 @@ export type RankedCounter = {
 };
 
 export type ModelAnalysis = {
-  /** Ascending by `requiredGames`. A counter with the same rate at both settings is omitted. */
+  /** Ascending by `requiredGames`. Omits a counter with `isStreaky` or with the same rate at both settings. */
   rankedCounters: RankedCounter[];
   /** The lowest setting whose payout rate is at least 100%. */
   breakEvenSetting: number | undefined;
@@ -31,9 +31,10 @@ function getGamesPerTrial(model: SlotModel, { trialsPerBig }: Counter): number {
   return gamesPerBig / trialsPerBig;
 }
 
-/** Derives the analysis notes of docs/models.md from the catalogue figures. */
+/** Derives the analysis notes of docs/models.md from the catalogue entry. */
 export function analyzeModel(model: SlotModel): ModelAnalysis {
   const rankedCounters = model.counters
+    .filter(({ isStreaky }) => !isStreaky)
     .map((counter) => ({ counter, games: getRequiredTrials(counter) * getGamesPerTrial(model, counter) }))
     .filter(({ games }) => Number.isFinite(games))
     .sort((left, right) => left.games - right.games)

@@ -2,14 +2,17 @@ import type { Ceiling } from './ceilings.ts';
 import type { HintGroup } from './hint-groups.ts';
 import type { PlayTips } from './play-tips.ts';
 
+export const COUNTER_ROLES = ['big', 'reg', 'koyaku'] as const;
+export const GAME_BASES = ['totalGames', 'normalGames'] as const;
+
 export type Counter = {
   key: string;
   labelJa: string;
   /** The play session field that holds the count. */
-  role: 'big' | 'reg' | 'koyaku';
+  role: (typeof COUNTER_ROLES)[number];
   /** x in the rate 1/x, aligned with the model's `settings`. */
   denominators: number[];
-  /** The figures are a third-party measurement, not the maker's. */
+  /** `denominators` is a third-party measurement, not the maker's. */
   isEstimate?: boolean;
   /** Key of the counter whose events include this counter's. */
   subsetOf?: string;
@@ -47,7 +50,7 @@ export type SlotModel = ModelIdentity & {
   settingLabels?: Record<string, string>;
   /** Percentages, aligned with `settings`. */
   payoutRates: number[];
-  gameBasis: 'totalGames' | 'normalGames';
+  gameBasis: (typeof GAME_BASES)[number];
   counters: Counter[];
   hintGroups: HintGroup[];
   ceilings: Ceiling[];
@@ -67,7 +70,7 @@ export type PachinkoModel = ModelIdentity & {
     stSpinCount: number | null;
     /** The break-even spin rate at equal exchange. */
     borderSpinsPer1000Yen?: number;
-    /** `borderSpinsPer1000Yen` is a third party's figure. */
+    /** `borderSpinsPer1000Yen` is a third party's value. */
     isEstimate?: boolean;
   };
 };

@@ -6,18 +6,19 @@ import { Card, Notice, SectionTitle, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { formatNumber } from '@/utils/format-number';
-import { FigureRow } from './FigureRow';
+import { ValueRow } from './ValueRow';
 
 /** About the most games that fit between opening and closing. */
 const FULL_DAY_GAMES = 9000;
 
 type AnalysisNotesCardProps = { model: SlotModel };
 
-export function AnalysisNotesCard({ model }: AnalysisNotesCardProps): ReactElement | null {
+export function AnalysisNotesCard({ model }: AnalysisNotesCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { rankedCounters, breakEvenSetting } = analyzeModel(model);
-  if (rankedCounters.length === 0) return null;
+  if (rankedCounters.length === 0)
+    return <Notice tone="warning" icon="hourglass-outline" message={t('models.noUsableCounter')} />;
 
   const [best] = rankedCounters;
   return (
@@ -40,7 +41,7 @@ export function AnalysisNotesCard({ model }: AnalysisNotesCardProps): ReactEleme
       {rankedCounters.length > 1 && <SectionTitle title={t('models.counterStrength')} />}
       {rankedCounters.length > 1 &&
         rankedCounters.map(({ counter, requiredGames }) => (
-          <FigureRow
+          <ValueRow
             key={counter.key}
             label={getCatalogLabel(counter, language)}
             value={t('models.aboutGames', { games: formatNumber(requiredGames) })}

@@ -11,7 +11,7 @@ export function HintGroupsCard({ model }: HintGroupsCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card className="px-4 py-1">
-      <GlossaryTerm term="hint" label={t('models.hints')} variant="label" color="textPrimary" />
+      <GlossaryTerm term="hint" variant="label" color="textPrimary" />
       {model.hintGroups.map((group, index) => (
         <HintGroupSection key={group.id} model={model} group={group} isInitiallyExpanded={index === 0} />
       ))}

@@ -2,8 +2,9 @@ import type { MachineModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Card, IconBadge, Notice, Text, type IconName } from '@/components/ui';
-import { getBasicsTopics, PLAY_STEPS, type BasicsTopic } from '@/utils/models/machine-basics';
+import { getBasicsTopics, getPlaySteps, type BasicsTopic } from '@/utils/models/machine-basics';
 
 const TOPIC_ICONS: Record<BasicsTopic, IconName> = {
   bonus: 'star',
@@ -24,7 +25,7 @@ export function MachineBasics({ model }: MachineBasicsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Card>
+      <Card className="gap-3 px-4 pb-1 pt-4">
         <Text role="heading" variant="label">
           {t('models.basics')}
         </Text>
@@ -39,12 +40,13 @@ export function MachineBasics({ model }: MachineBasicsProps): ReactElement {
             </View>
           </View>
         ))}
+        <GlossaryTerm term="dataCounter" />
       </Card>
       <Card>
         <Text role="heading" variant="label">
           {t('models.howToPlay')}
         </Text>
-        {PLAY_STEPS[model.kind].map((step, index) => (
+        {getPlaySteps(model).map((step, index) => (
           <View key={step} accessible className="flex-row gap-3">
             <View className="h-9 w-9 items-center justify-center rounded-full bg-secondaryContainer">
               <Text variant="figure" color="onSecondaryContainer">

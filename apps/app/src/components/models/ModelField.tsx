@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectRow, Text } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import { ModelPickerSheet, type ModelPickerSheetProps } from './ModelPickerSheet';
 
 type ModelFieldProps = Omit<ModelPickerSheetProps, 'onClose'> & {
@@ -27,7 +27,7 @@ export function ModelField({
   const language = useLanguage();
   const model = useModels().find(({ id, name }) => id === modelId || name === modelName);
   const [isOpen, setIsOpen] = useState(false);
-  const name = model ? getModelName(model, language) : modelName;
+  const name = model ? getShortModelName(model, language) : modelName;
 
   return (
     <>

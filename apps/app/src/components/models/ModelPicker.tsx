@@ -1,11 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, List, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useRecentMachines } from '@/hooks/play-sessions/use-play-sessions';
+import { NO_MODEL_FILTER, type ModelFilter } from '@/utils/models/filter-models';
 import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
 import type { MachineKind, MachineSelection } from '@/utils/play-sessions/play-session';
+import { ModelCategoryTabs } from './ModelCategoryTabs';
 import { ModelRow } from './ModelRow';
 
 const MACHINE_KINDS: MachineKind[] = ['slot', 'pachinko'];
@@ -24,30 +27,24 @@ export function ModelPicker({
   allowsUnlisted = false,
 }: ModelPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const listRef = useRef<FlashListRef<MachineOption>>(null);
+  const [filter, setFilter] = useState(NO_MODEL_FILTER);
   const models = useModels().filter(({ kind }) => kinds.includes(kind));
   const recentMachines = useRecentMachines().filter(
     ({ modelId, machineKind }) => kinds.includes(machineKind) && (allowsUnlisted || modelId !== null),
   );
-  const query = text.trim();
+  const query = filter.query.trim();
 
-  function renderOption({
-    item: { model, selection },
-    index,
-  }: {
-    item: MachineOption;
-    index: number;
-  }): ReactElement {
-    const isSectionStart = query === '' && (index === 0 || index === recentMachines.length);
+  function updateFilter(changes: Partial<ModelFilter>): void {
+    setFilter({ ...filter, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderOption({ item: { model, selection, section } }: { item: MachineOption }): ReactElement {
     const onPress = (): void => onSelect(selection);
     return (
       <View className="mx-4 border-b border-border">
-        {isSectionStart && (
-          <SectionTitle
-            title={t(index < recentMachines.length ? 'playSessions.recentModels' : 'playSessions.allModels')}
-            className="pt-4"
-          />
-        )}
+        {section && <SectionTitle title={t(`models.${section}`)} className="pt-4" />}
         {model ? (
           <ModelRow model={model} onPress={onPress} />
         ) : (
@@ -75,13 +72,19 @@ export function ModelPicker({
   return (
     <>
       <SearchField
-        value={text}
-        onChangeText={setText}
+        value={filter.query}
+        onChangeText={(text) => updateFilter({ query: text })}
         placeholder={t('playSessions.searchModels')}
         className="mx-4 mb-1"
       />
+      <ModelCategoryTabs
+        models={models}
+        category={filter.category}
+        onChange={(category) => updateFilter({ category })}
+      />
       <List
-        data={listMachineOptions(models, recentMachines, query)}
+        ref={listRef}
+        data={listMachineOptions(models, recentMachines, filter)}
         renderItem={renderOption}
         keyExtractor={({ selection }) =>
           selection.modelId ?? `${selection.machineKind}:${selection.modelName}`

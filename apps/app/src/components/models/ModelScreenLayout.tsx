@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, ScreenFooter, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 
 type ModelScreenLayoutProps = { model: MachineModel; title: string; children: ReactNode };
 
@@ -15,7 +15,7 @@ export function ModelScreenLayout({ model, title, children }: ModelScreenLayoutP
   const navigation = useNavigation();
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={getModelName(model, language)} />
+      <ScreenHeader title={title} subtitle={getShortModelName(model, language)} />
       <ScreenScrollView>{children}</ScreenScrollView>
       <ScreenFooter>
         <Button

@@ -7,9 +7,9 @@ import { Text, type TextVariant } from '@/components/ui';
 import type { SettingColumn } from '@/utils/models/setting-table';
 import { SETTING_BADGE_SIZE, SettingBadge } from './SettingBadge';
 
-type SettingTableProps = { model: SlotModel; columns: SettingColumn[]; figureVariant: TextVariant };
+type SettingTableProps = { model: SlotModel; columns: SettingColumn[]; valueVariant: TextVariant };
 
-export function SettingTable({ model, columns, figureVariant }: SettingTableProps): ReactElement {
+export function SettingTable({ model, columns, valueVariant }: SettingTableProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="-mx-2">
@@ -26,7 +26,7 @@ export function SettingTable({ model, columns, figureVariant }: SettingTableProp
           key={setting}
           accessible
           aria-label={[
-            t('estimate.setting', { setting: getSettingLabel(model, setting) }),
+            t('catalog.settingList', { settings: getSettingLabel(model, setting) }),
             ...columns.map(({ label, values }) => `${label} ${values[settingIndex]}`),
           ].join(', ')}
           className={clsx(
@@ -36,7 +36,7 @@ export function SettingTable({ model, columns, figureVariant }: SettingTableProp
         >
           <SettingBadge model={model} setting={setting} />
           {columns.map(({ label, values }) => (
-            <Text key={label} variant={figureVariant} className="flex-1 text-right">
+            <Text key={label} variant={valueVariant} className="flex-1 text-right">
               {values[settingIndex]}
             </Text>
           ))}

@@ -1,8 +1,10 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Card, MAX_FONT_SCALE, Text } from '@/components/ui';
+import type { GlossaryTermId } from '@/constants/glossary';
 import { splitColumns, type SettingColumn } from '@/utils/models/setting-table';
 import { SETTING_BADGE_SIZE } from './SettingBadge';
 import { SettingTable } from './SettingTable';
@@ -10,22 +12,34 @@ import { SettingTable } from './SettingTable';
 /** The screen's gutters, the card's borders and padding, and the setting badge. */
 const RESERVED_WIDTH = 2 * (16 + 1 + 16) + SETTING_BADGE_SIZE;
 const COMPACT_SCREEN_WIDTH = 360;
-const COMPACT_FIGURE = { variant: 'figureTiny', characterWidth: 7.2 } as const;
-const REGULAR_FIGURE = { variant: 'figureSmall', characterWidth: 7.8 } as const;
+const COMPACT_FONT = { variant: 'figureTiny', characterWidth: 7.2 } as const;
+const REGULAR_FONT = { variant: 'figureSmall', characterWidth: 7.8 } as const;
 
-type SettingTableCardProps = { model: SlotModel; title: string; columns: SettingColumn[]; note?: string };
+type SettingTableCardProps = {
+  model: SlotModel;
+  title: string;
+  columns: SettingColumn[];
+  note?: string;
+  terms: GlossaryTermId[];
+};
 
 /** Columns that do not fit the screen continue in another table below, so nothing scrolls sideways. */
-export function SettingTableCard({ model, title, columns, note }: SettingTableCardProps): ReactElement {
+export function SettingTableCard({
+  model,
+  title,
+  columns,
+  note,
+  terms,
+}: SettingTableCardProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const { variant, characterWidth } = width < COMPACT_SCREEN_WIDTH ? COMPACT_FIGURE : REGULAR_FIGURE;
+  const { variant, characterWidth } = width < COMPACT_SCREEN_WIDTH ? COMPACT_FONT : REGULAR_FONT;
   const maxRowLength = (width - RESERVED_WIDTH) / (characterWidth * Math.min(fontScale, MAX_FONT_SCALE));
   const footnotes = [note, columns.some(({ isEstimate }) => isEstimate) && t('models.estimateNote')].filter(
     Boolean,
   );
   return (
-    <Card>
+    <Card className="gap-3 px-4 pb-1 pt-4">
       <Text role="heading" variant="label">
         {title}
       </Text>
@@ -34,7 +48,7 @@ export function SettingTableCard({ model, title, columns, note }: SettingTableCa
           key={tableColumns[0].label}
           model={model}
           columns={tableColumns}
-          figureVariant={variant}
+          valueVariant={variant}
         />
       ))}
       {footnotes.length > 0 && (
@@ -42,6 +56,11 @@ export function SettingTableCard({ model, title, columns, note }: SettingTableCa
           {footnotes.join('\n')}
         </Text>
       )}
+      <View className="-mt-2 flex-row flex-wrap gap-x-4">
+        {terms.map((term) => (
+          <GlossaryTerm key={term} term={term} variant="caption" />
+        ))}
+      </View>
     </Card>
   );
 }

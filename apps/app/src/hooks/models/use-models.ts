@@ -1,22 +1,28 @@
-import { DAY_MS, type MachineModel } from '@rokuscope/shared';
-import bundledModels from '@rokuscope/shared/data/models.json';
+import { BUNDLED_CATALOG_VERSION, DAY_MS, type MachineModel } from '@rokuscope/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { explainModel, listModels, type Explanation } from '@/api/generated/client';
+import { fetchCatalogUpdate, getCatalog, type CatalogUpdate } from '@/api/model-catalog';
 import { useLanguage } from '@/hooks/use-language';
 
-/** Returns the server's catalogue, or the bundled one until it has been fetched. */
-export function useModels(): MachineModel[] {
+function useCatalogUpdate(): CatalogUpdate | undefined {
   const { data } = useQuery({
-    queryKey: ['catalog'],
-    queryFn: () => listModels(),
+    // An update applies only to the bundled catalogue that it was compared with.
+    queryKey: ['catalog-update', BUNDLED_CATALOG_VERSION],
+    queryFn: ({ client, queryKey }) => fetchCatalogUpdate(client.getQueryData<CatalogUpdate>(queryKey)),
     staleTime: DAY_MS,
     retryOnMount: false,
   });
-  return data?.items ?? (bundledModels as MachineModel[]);
+  return data;
+}
+
+/** Returns the bundled catalogue with the server's changes. */
+export function useModels(): MachineModel[] {
+  return getCatalog(useCatalogUpdate()).models;
 }
 
 export function useModel(modelId: string | null | undefined): MachineModel | undefined {
-  return useModels().find((model) => model.id === modelId);
+  const update = useCatalogUpdate();
+  return modelId ? getCatalog(update).modelsById.get(modelId) : undefined;
 }
 
 export function useExplanation(modelId: string): UseQueryResult<Explanation> {

@@ -5,6 +5,7 @@ import { ExplanationCard } from '@/components/models/ExplanationCard';
 import { MachineBasics } from '@/components/models/MachineBasics';
 import { MissingModel } from '@/components/models/MissingModel';
 import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
+import { PlayTipsCard } from '@/components/models/PlayTipsCard';
 import { useModel } from '@/hooks/models/use-models';
 
 export function ModelExplainerScreen({ route }: StaticScreenProps<{ modelId: string }>): ReactElement {
@@ -15,6 +16,7 @@ export function ModelExplainerScreen({ route }: StaticScreenProps<{ modelId: str
   return (
     <ModelScreenLayout model={model} title={t('models.explainerTitle')}>
       <ExplanationCard modelId={model.id} />
+      {model.kind === 'slot' && model.playTips && <PlayTipsCard playTips={model.playTips} />}
       <MachineBasics model={model} />
     </ModelScreenLayout>
   );

@@ -5,8 +5,8 @@ import { HallsWithModel } from '@/components/halls/HallsWithModel';
 import { MissingModel } from '@/components/models/MissingModel';
 import { ModelScreenLayout } from '@/components/models/ModelScreenLayout';
 import { ModelSummaryCard } from '@/components/models/ModelSummaryCard';
-import { PachinkoFigures } from '@/components/models/PachinkoFigures';
-import { SlotFigures } from '@/components/models/SlotFigures';
+import { PachinkoDetails } from '@/components/models/PachinkoDetails';
+import { SlotDetails } from '@/components/models/SlotDetails';
 import { RecentPosts } from '@/components/posts/RecentPosts';
 import { Card, ListRow } from '@/components/ui';
 import { useModel } from '@/hooks/models/use-models';
@@ -28,7 +28,7 @@ export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): 
           onPress={() => navigation.navigate('ModelExplainer', { modelId: model.id })}
         />
       </Card>
-      {model.kind === 'slot' ? <SlotFigures model={model} /> : <PachinkoFigures model={model} />}
+      {model.kind === 'slot' ? <SlotDetails model={model} /> : <PachinkoDetails model={model} />}
       <HallsWithModel modelId={model.id} />
       <RecentPosts modelId={model.id} />
     </ModelScreenLayout>

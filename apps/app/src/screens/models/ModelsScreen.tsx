@@ -1,57 +1,81 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MachineModel } from '@rokuscope/shared';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModelCard } from '@/components/models/ModelCard';
-import { Chip, ChipTabs, EmptyState, Screen, ScreenHeader, SearchField, SectionTitle } from '@/components/ui';
+import { ModelCategoryTabs } from '@/components/models/ModelCategoryTabs';
+import {
+  Chip,
+  EmptyState,
+  IconButton,
+  List,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  SectionTitle,
+} from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
-import { filterModels, MODEL_CATEGORIES, type ModelFilter } from '@/utils/models/filter-models';
-
-const NO_FILTER: ModelFilter = { query: '', category: null, isNewestFirst: false };
+import { useRecentMachines } from '@/hooks/play-sessions/use-play-sessions';
+import { NO_MODEL_FILTER, type ModelFilter } from '@/utils/models/filter-models';
+import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
 
 export function ModelsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<MachineModel>>(null);
-  const [filter, setFilter] = useState(NO_FILTER);
-  const models = filterModels(useModels(), filter);
+  const listRef = useRef<FlashListRef<MachineOption>>(null);
+  const [filter, setFilter] = useState(NO_MODEL_FILTER);
+  const models = useModels();
+  const recentMachines = useRecentMachines().filter(({ modelId }) => models.some(({ id }) => id === modelId));
+  const options = listMachineOptions(models, filter.isNewestFirst ? [] : recentMachines, filter);
 
   function updateFilter(changes: Partial<ModelFilter>): void {
     setFilter({ ...filter, ...changes });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  function renderOption({ item: { model, section } }: { item: MachineOption }): ReactElement {
+    return (
+      <View>
+        {section && <SectionTitle title={t(`models.${section}`)} className="px-4 py-2" />}
+        {model && (
+          <ModelCard model={model} onPress={() => navigation.navigate('Model', { modelId: model.id })} />
+        )}
+      </View>
+    );
+  }
+
   return (
     <Screen hasGlow>
-      <ScreenHeader title={t('models.title')} />
+      <ScreenHeader
+        title={t('models.title')}
+        actions={
+          <IconButton
+            icon="book-outline"
+            label={t('glossary.title')}
+            onPress={() => navigation.navigate('Glossary')}
+          />
+        }
+      />
       <SearchField
         value={filter.query}
         onChangeText={(query) => updateFilter({ query })}
         placeholder={t('playSessions.searchModels')}
         className="mx-4 mb-1"
       />
-      <ChipTabs
-        options={[null, ...MODEL_CATEGORIES].map((value) => ({
-          value,
-          label: t(`models.${value ?? 'all'}`),
-        }))}
-        value={filter.category}
+      <ModelCategoryTabs
+        models={models}
+        category={filter.category}
         onChange={(category) => updateFilter({ category })}
       />
-      <FlashList
+      <List
         ref={listRef}
-        data={models}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ModelCard model={item} onPress={() => navigation.navigate('Model', { modelId: item.id })} />
-        )}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        data={options}
+        keyExtractor={({ selection }) => selection.modelId ?? selection.modelName}
+        renderItem={renderOption}
         ListHeaderComponent={
           <View className="flex-row items-center justify-between gap-2 px-4 pb-1">
-            <SectionTitle title={t('models.modelCount', { modelCount: models.length })} className="shrink" />
+            <SectionTitle title={t('models.modelCount', { count: options.length })} className="shrink" />
             <Chip
               icon="swap-vertical"
               label={t('models.newestFirst')}
@@ -65,7 +89,7 @@ export function ModelsScreen(): ReactElement {
             icon="search"
             title={t('playSessions.noModelTitle')}
             message={t('models.noMatchBody')}
-            action={{ label: t('models.showAll'), onPress: () => updateFilter(NO_FILTER) }}
+            action={{ label: t('models.showAll'), onPress: () => updateFilter(NO_MODEL_FILTER) }}
           />
         }
       />

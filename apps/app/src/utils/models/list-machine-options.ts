@@ -1,22 +1,34 @@
-import { searchModels, type MachineModel } from '@rokuscope/shared';
+import type { MachineModel } from '@rokuscope/shared';
 import { createMachineSelection, type MachineSelection } from '@/utils/play-sessions/play-session';
+import { filterModels, type ModelFilter } from './filter-models';
 
-/** `model` is undefined for a recent machine outside the catalogue. */
-export type MachineOption = { selection: MachineSelection; model: MachineModel | undefined };
+export type MachineOption = {
+  selection: MachineSelection;
+  /** Undefined for a recent machine outside the catalogue. */
+  model: MachineModel | undefined;
+  /** Set on the first option of a section. */
+  section?: 'recentModels' | 'otherModels';
+};
 
-/** Recent machines come first, also among search results. */
+function startSection(options: MachineOption[], section: MachineOption['section']): MachineOption[] {
+  return options.map((option, index) => (index === 0 ? { ...option, section } : option));
+}
+
+/** Recent machines come first: in their own section, or at the top of search results. */
 export function listMachineOptions(
   models: MachineModel[],
   recentMachines: MachineSelection[],
-  query: string,
+  filter: ModelFilter,
 ): MachineOption[] {
-  const matches = searchModels(models, query);
+  const matches = filterModels(models, filter);
+  const hasQuery = filter.query.trim() !== '';
   const recentOptions = recentMachines
     .map((selection) => ({ selection, model: matches.find(({ id }) => id === selection.modelId) }))
-    .filter(({ model }) => query === '' || model);
-  const otherModels = matches.filter((model) => !recentOptions.some((option) => option.model === model));
-  return [
-    ...recentOptions,
-    ...otherModels.map((model) => ({ selection: createMachineSelection(model), model })),
-  ];
+    .filter(({ model }) => model !== undefined || (!hasQuery && filter.category === null));
+  const otherOptions = matches
+    .filter((model) => !recentOptions.some((option) => option.model === model))
+    .map((model) => ({ selection: createMachineSelection(model), model }));
+
+  if (hasQuery || recentOptions.length === 0) return [...recentOptions, ...otherOptions];
+  return [...startSection(recentOptions, 'recentModels'), ...startSection(otherOptions, 'otherModels')];
 }

@@ -1,5 +1,5 @@
 import models from '@rokuscope/shared/data/models.json';
-import { getBasicsTopics } from './machine-basics';
+import { getBasicsTopics, getPlaySteps } from './machine-basics';
 
 it.each([
   ['my-juggler-v', ['bonus', 'settings']],
@@ -9,6 +9,15 @@ it.each([
   ['p-oumi-monogatari-5', ['kakuhen', 'spinRate']],
 ])('selects the topics of %s', (modelId, expected) => {
   expect(getBasicsTopics(models.find(({ id }) => id === modelId))).toEqual(expected);
+});
+
+it.each([
+  ['my-juggler-v', 'slotRent'],
+  ['tokyo-ghoul', 'smartRent'],
+  ['smart-hanabi', 'smartRent'],
+  ['e-tokyo-ghoul', 'smartRent'],
+])('starts the steps of %s with %s', (modelId, expected) => {
+  expect(getPlaySteps(models.find(({ id }) => id === modelId))[0]).toBe(expected);
 });
 
 it('has a type-specific topic for every catalogued model', () => {

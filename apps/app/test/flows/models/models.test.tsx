@@ -1,5 +1,7 @@
+import models from '@rokuscope/shared/data/models.json';
 import { screen } from '@testing-library/react-native';
 import { pressButton, typeText } from '../../interactions';
+import { createCatalogApi } from '../../model-catalog';
 import { buildPlaySession } from '../../play-sessions';
 import { buildPage, buildPost, MEMBER } from '../../posts';
 import { renderApp } from '../../render-app';
@@ -11,7 +13,7 @@ describe('model directory', () => {
 
   it('finds a series by its Korean name', async () => {
     await typeText(SEARCH_LABEL, '저글러');
-    expect(screen.getByText('Machines: 10')).toBeOnTheScreen();
+    expect(screen.getByText('10 machines')).toBeOnTheScreen();
   });
 
   it('combines the search with the type filter', async () => {
@@ -25,7 +27,7 @@ describe('model directory', () => {
     await typeText(SEARCH_LABEL, 'juggler');
     await pressButton('Pachinko', 'tab');
     await pressButton('Show all machines');
-    expect(screen.getByText('Machines: 73')).toBeOnTheScreen();
+    expect(screen.getByText(`${models.length} machines`)).toBeOnTheScreen();
   });
 
   it("opens a model's page with its maker and release date", async () => {
@@ -36,11 +38,18 @@ describe('model directory', () => {
   });
 });
 
+it('starts the directory with the recently played models', async () => {
+  const records = { 'guest/play-sessions': [buildPlaySession({ modelId: 'king-hanahana' })] };
+  await renderApp({ path: 'models', records });
+  expect(screen.getByText('Recently played')).toBeOnTheScreen();
+  expect(screen.getByText('King Hanahana')).toBeOnTheScreen();
+});
+
 describe('model detail', () => {
   it('lists the bonus rates, their total and the payout rate per setting', async () => {
     await renderApp({ path: 'models/my-juggler-v' });
     expect(
-      screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Any bonus 1/163.9, Payout 97.0%'),
+      screen.getByLabelText('Setting 1, BIG 1/273.1, REG 1/409.6, Combined 1/163.9, Payout 97.0%'),
     ).toBeOnTheScreen();
   });
 
@@ -72,13 +81,71 @@ describe('model detail', () => {
     expect(screen.getByText(/more than a full day of play/)).toBeOnTheScreen();
   });
 
-  it('groups translated hints by source', async () => {
+  it('leads an AT model with its ceilings, then its hints', async () => {
     await renderApp({ path: 'models/monkey-turn-v' });
-    expect(screen.getByText('Boat race ticket')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Silver, Setting 2/4/6')).toBeOnTheScreen();
+    const titles = screen.getAllByText(/^(Ceiling|Setting hint|Odds and payout by setting)$/);
+    expect(titles.flatMap(({ children }) => children)).toEqual([
+      'Ceiling',
+      'Setting hint',
+      'Odds and payout by setting',
+    ]);
   });
 
-  it('shows only the known figures of a pachinko model', async () => {
+  it('shows a ceiling with its limit after a setting change', async () => {
+    await renderApp({ path: 'models/monkey-turn-v' });
+    expect(screen.getByText('795G+α')).toBeOnTheScreen();
+    expect(screen.getByText('After a setting change: 495G+α')).toBeOnTheScreen();
+  });
+
+  it('hides only the ceiling whose unit a newer server added', async () => {
+    const model = models.find(({ id }) => id === 'monkey-turn-v');
+    const [ceiling] = model.ceilings;
+    const ceilings = [
+      { ...ceiling, id: 'new', countUnit: 'laps' },
+      { ...ceiling, limit: 777 },
+    ];
+    await renderApp({ path: 'models/monkey-turn-v', api: createCatalogApi([{ ...model, ceilings }]) });
+    expect(await screen.findByText('777G+α')).toBeOnTheScreen();
+    expect(screen.getAllByText('Reward: AT')).toHaveLength(1);
+  });
+
+  it('expands a hint group to its translated options and meanings', async () => {
+    await renderApp({ path: 'models/monkey-turn-v' });
+    await pressButton('Effect · サブ液晶の舟券');
+    expect(screen.getByLabelText(/^Silver, Even setting/)).toBeOnTheScreen();
+  });
+
+  it("lists a hint's rate per setting", async () => {
+    await renderApp({ path: 'models/king-hanahana' });
+    expect(
+      screen.getByLabelText(/^Blue, Odd setting .*, Setting 1 36\.0%, Setting 2 23\.2%/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says what to aim for', async () => {
+    await renderApp({ path: 'models/monkey-turn-v' });
+    expect(screen.getByText('Aim for BAR on the left reel.')).toBeOnTheScreen();
+  });
+
+  it('opens the definition of a term', async () => {
+    await renderApp({ path: 'models/my-juggler-v' });
+    await pressButton('What “Payout” means');
+    expect(screen.getByText(/^Medals paid out as a share of medals bet/)).toBeOnTheScreen();
+  });
+
+  it("leads from a definition to the glossary, which explains a hall's data counter", async () => {
+    await renderApp({ path: 'models/my-juggler-v' });
+    await pressButton('What “Payout” means');
+    await pressButton('See all terms');
+    expect(screen.getByText('Games since the last hit')).toBeOnTheScreen();
+  });
+
+  it('marks the border of a pachinko model as an estimate', async () => {
+    await renderApp({ path: 'models/e-hokuto-no-ken-11' });
+    expect(screen.getByText('17.4*')).toBeOnTheScreen();
+  });
+
+  it('shows only the known values of a pachinko model', async () => {
     await renderApp({ path: 'models/p-oumi-monogatari-5-special' });
     expect(screen.getByLabelText('Jackpot odds, 1/319.6')).toBeOnTheScreen();
     expect(screen.queryByText('Jackpot odds in RUSH')).toBeNull();

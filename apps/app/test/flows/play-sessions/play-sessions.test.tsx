@@ -2,6 +2,7 @@ import bundledModels from '@rokuscope/shared/data/models.json';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { pressButton, typeNumber, typeText } from '../../interactions';
+import { createCatalogApi } from '../../model-catalog';
 import { buildPlaySession } from '../../play-sessions';
 import { renderApp } from '../../render-app';
 import { renderSession } from '../../render-session';
@@ -48,7 +49,7 @@ it('records an unlisted machine without an estimate', async () => {
 
 it('offers a model that only the refreshed catalogue has', async () => {
   const items = [{ ...bundledModels[0], id: 'new-model', nameEn: 'New Model' }];
-  await renderApp({ path: 'sessions/new', api: { 'GET /models': () => ({ items, nextCursor: null }) } });
+  await renderApp({ path: 'sessions/new', api: createCatalogApi(items) });
   expect(await screen.findByText('New Model')).toBeOnTheScreen();
 });
 

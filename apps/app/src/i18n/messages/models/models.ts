@@ -1,7 +1,9 @@
 import type { MessageCatalog } from '../../message';
+import { ceilingsAndHints } from './ceilings-and-hints';
 import { machineBasics } from './machine-basics';
 import { modelDetails } from './model-details';
 import { modelExplainer } from './model-explainer';
+import { playTips } from './play-tips';
 
 export const models = {
   title: {
@@ -47,12 +49,12 @@ export const models = {
     es: 'Pachinko',
   },
   modelCount: {
-    ja: '{{modelCount}}機種',
-    en: 'Machines: {{modelCount}}',
-    'zh-Hans': '{{modelCount}}个机种',
-    'zh-Hant': '{{modelCount}}個機種',
-    ko: '{{modelCount}}개 기종',
-    es: 'Máquinas: {{modelCount}}',
+    ja: '{{count}}機種',
+    en: { one: '{{count}} machine', other: '{{count}} machines' },
+    'zh-Hans': '{{count}}个机种',
+    'zh-Hant': '{{count}}個機種',
+    ko: '{{count}}개 기종',
+    es: { one: '{{count}} máquina', other: '{{count}} máquinas' },
   },
   newestFirst: {
     ja: '新しい順',
@@ -103,7 +105,25 @@ export const models = {
     ko: '기종 지정 안 함',
     es: 'Sin máquina',
   },
+  recentModels: {
+    ja: '最近打った機種',
+    en: 'Recently played',
+    'zh-Hans': '最近玩过',
+    'zh-Hant': '最近玩過',
+    ko: '최근 플레이',
+    es: 'Jugadas hace poco',
+  },
+  otherModels: {
+    ja: 'その他の機種',
+    en: 'Other machines',
+    'zh-Hans': '其他机种',
+    'zh-Hant': '其他機種',
+    ko: '다른 기종',
+    es: 'Otras máquinas',
+  },
   ...modelDetails,
   ...modelExplainer,
   ...machineBasics,
+  ...playTips,
+  ...ceilingsAndHints,
 } satisfies MessageCatalog;

@@ -81,22 +81,6 @@ export const playSessions = {
     ko: '기종명·별칭으로 검색',
     es: 'Busca por nombre o apodo',
   },
-  recentModels: {
-    ja: '最近打った機種',
-    en: 'Recent machines',
-    'zh-Hans': '最近玩过',
-    'zh-Hant': '最近玩過',
-    ko: '최근 기종',
-    es: 'Máquinas recientes',
-  },
-  allModels: {
-    ja: 'すべての機種',
-    en: 'All machines',
-    'zh-Hans': '全部机种',
-    'zh-Hant': '所有機種',
-    ko: '모든 기종',
-    es: 'Todas las máquinas',
-  },
   noModelTitle: {
     ja: '該当する機種がありません',
     en: 'No machine matches',

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
 import { COLORS, type ColorName } from '@/constants/theme';
 
-type FigureRowProps = {
+type ValueRowProps = {
   label: string;
   value: string;
-  /** From 0 to 1; draws a bar below the figure. */
+  /** From 0 to 1; draws a bar below the value. */
   progress?: number;
   barColor?: ColorName;
 };
 
-export function FigureRow({ label, value, progress, barColor = 'secondary' }: FigureRowProps): ReactElement {
+export function ValueRow({ label, value, progress, barColor = 'secondary' }: ValueRowProps): ReactElement {
   return (
     <View accessible aria-label={`${label}, ${value}`} className="gap-1">
       <View className="flex-row items-center gap-2">

@@ -3,29 +3,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/use-language';
 import { getBonusColumns, getKoyakuColumns } from '@/utils/models/setting-table';
-import { AnalysisNotesCard } from './AnalysisNotesCard';
-import { HintGroupsCard } from './HintGroupsCard';
 import { SettingTableCard } from './SettingTableCard';
 
-type SlotFiguresProps = { model: SlotModel };
+type SettingTablesProps = { model: SlotModel };
 
-export function SlotFigures({ model }: SlotFiguresProps): ReactElement {
+export function SettingTables({ model }: SettingTablesProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const koyakuColumns = getKoyakuColumns(model, language);
+  const countsNormalGames = model.gameBasis === 'normalGames';
   return (
     <>
       <SettingTableCard
         model={model}
         title={t('models.bonusTable')}
         columns={getBonusColumns(model, t, language)}
-        note={model.gameBasis === 'normalGames' ? t('models.normalGamesNote') : undefined}
+        note={countsNormalGames ? t('models.normalGamesNote') : undefined}
+        terms={['setting', countsNormalGames ? 'firstHit' : 'combinedRate', 'payoutRate']}
       />
       {koyakuColumns.length > 0 && (
-        <SettingTableCard model={model} title={t('models.koyakuTable')} columns={koyakuColumns} />
+        <SettingTableCard
+          model={model}
+          title={t('models.koyakuTable')}
+          columns={koyakuColumns}
+          terms={countsNormalGames ? ['koyaku', 'at'] : ['koyaku']}
+        />
       )}
-      <AnalysisNotesCard model={model} />
-      <HintGroupsCard model={model} />
     </>
   );
 }
