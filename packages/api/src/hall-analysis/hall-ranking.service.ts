@@ -19,8 +19,8 @@ function createHallRows(
 ): HallRow[] {
   const namesById = new Map(Object.entries(unlistedModelNames));
   for (const { id, name } of models) namesById.set(id, name);
-  return rows.map(({ modelId, ...figures }) => ({
-    ...figures,
+  return rows.map(({ modelId, ...counts }) => ({
+    ...counts,
     modelName: namesById.get(modelId) ?? modelId,
   }));
 }

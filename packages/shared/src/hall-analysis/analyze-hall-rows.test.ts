@@ -139,3 +139,11 @@ describe('diff quality', () => {
     expect(analyzeDiffs([1, -1, 0], STRONG_BONUSES).likelyHighUnits).toHaveLength(3);
   });
 });
+
+it('ignores the BB and RB of a model whose hall counter differs from the catalogue', () => {
+  const model = getModel('evangelion-yakusoku-no-tobira');
+  const rows = [{ unit: 1, modelName: model.name, games: 6000, diff: 100, big: 20, reg: 15 }];
+  const countedModel = { ...model, hasHallCounterMismatch: false };
+  expect(analyzeHallRows(rows, [countedModel]).units[0].probs).toHaveLength(6);
+  expect(analyzeHallRows(rows, [model]).units[0].probs).toBeNull();
+});

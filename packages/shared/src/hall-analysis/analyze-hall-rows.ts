@@ -3,7 +3,7 @@ import type { MachineModel } from '../models/machine-model.ts';
 import { assessDiffs, removeUnusableDiffs, type DiffAssessment } from './diff-quality.ts';
 import { groupRowsByModel } from './group-rows.ts';
 import type { HallRow } from './hall-rows.ts';
-import { createModelMatcher } from './match-model-name.ts';
+import { getModelMatcher } from './match-model-name.ts';
 import { calculateModelStatistics, type ModelStatistics } from './model-statistics.ts';
 import { sumPlayTotals, type PlayTotals } from './play-totals.ts';
 import { analyzeLastDigits, findAdjacentRuns, type LastDigitStatistics } from './unit-patterns.ts';
@@ -48,9 +48,7 @@ function compareUnits(left: UnitStatistics, right: UnitStatistics): number {
 export function analyzeHallRows(rows: HallRow[], models: MachineModel[]): HallStatistics {
   const diffs = assessDiffs(rows);
   const usableRows = removeUnusableDiffs(rows, diffs);
-  const modelStatistics = groupRowsByModel(usableRows, createModelMatcher(models)).map(
-    calculateModelStatistics,
-  );
+  const modelStatistics = groupRowsByModel(usableRows, getModelMatcher(models)).map(calculateModelStatistics);
   const units = modelStatistics.flatMap((model) => model.units).sort((left, right) => left.unit - right.unit);
   const rankedModels = modelStatistics.map((model) => rankUnits(model.units));
   return {

@@ -6,14 +6,24 @@ import type { HallRow } from './hall-rows.ts';
 const MAX_BONUS_FACTOR = 3;
 const BONUS_MARGIN = 5;
 
-/** On any other machine, the hall counter's games, BB and RB are not the catalogue's. */
 export function isTotalGamesAType(model: SlotModel): boolean {
   return model.gameBasis === 'totalGames' && isAType(model);
 }
 
+/** True when a hall's data counter shows the same games, BB and RB that the catalogue describes. */
+export function hasHallBonusCounts(model: SlotModel): boolean {
+  return isTotalGamesAType(model) && !model.hasHallCounterMismatch;
+}
+
 /** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
 export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
-  if (!isTotalGamesAType(model) || games === 0 || big === undefined || reg === undefined || big + reg > games)
+  if (
+    !hasHallBonusCounts(model) ||
+    games === 0 ||
+    big === undefined ||
+    reg === undefined ||
+    big + reg > games
+  )
     return null;
 
   const logLikelihoods = model.settings.map(() => 0);

@@ -4,7 +4,7 @@ import type { MachineModel } from '../models/machine-model.ts';
 import { getBonusLikelihoods } from './bonus-likelihoods.ts';
 import { groupRowsByModel } from './group-rows.ts';
 import type { HallRow } from './hall-rows.ts';
-import { createModelMatcher } from './match-model-name.ts';
+import { getModelMatcher } from './match-model-name.ts';
 
 export type FittedDistribution = {
   /** Positive shares of settings 1-6 that sum to 1. */
@@ -55,7 +55,7 @@ export function fitSettingDistribution(
   days: Iterable<HallRow[]>,
   models: MachineModel[],
 ): FittedDistribution | null {
-  const matchModel = createModelMatcher(models);
+  const matchModel = getModelMatcher(models);
   const rowLikelihoods: number[][] = [];
   let dayCount = 0;
   for (const dayRows of days) {

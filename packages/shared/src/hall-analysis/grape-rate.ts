@@ -15,7 +15,7 @@ const REQUIRED_CONSTANTS = [
 
 /**
  * Returns x in the grape rate 1/x, taking as grapes all medals paid that bonuses, replays and cherries do not
- * explain. Returns null when `model` lacks a constant, or `row` lacks a figure or has too few games.
+ * explain. Returns null when `model` lacks a constant, or `row` lacks a count or has too few games.
  */
 export function deriveGrapeDenominator(model: SlotModel, { games, diff, big, reg }: HallRow): number | null {
   const payouts = model.medalPayouts;

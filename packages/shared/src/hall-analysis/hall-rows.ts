@@ -6,7 +6,7 @@ export const MAX_UNIT_NUMBER = 99_999;
 export const MAX_DIFF = 100_000;
 export const MAX_BONUS_COUNT = 9999;
 
-/** One unit's figures for one day. */
+/** One unit's counts for one day. */
 export type HallRow = {
   unit: number;
   /** As the source spells it; empty when the source names no model. */

@@ -5,6 +5,11 @@ import { normalizeSearchText } from '../text/normalize-search-text.ts';
 const PREFIX_PATTERN = /^(すますろ|ぱちすろ|すろっと|すまーと沖すろ|aslot\+|slot|lb|l|s)+/;
 const SUFFIX_PATTERN = /(kt|(25|30)φ?)$/;
 
+/** A nickname or reading in parentheses. A year or version there can mean another model, so only kana match. */
+const NICKNAME_PATTERN = /\([ぁ-んァ-ヶー]+\)/;
+
+const matchersByCatalog = new WeakMap<MachineModel[], ModelMatcher>();
+
 export type ModelMatcher = (name: string) => SlotModel | undefined;
 
 /** Null marks a key that several models share. */
@@ -14,8 +19,14 @@ export function normalizeModelName(name: string): string {
   return normalizeSearchText(name).replace(/[!?.()]/g, '');
 }
 
-function removeAffixes(normalizedName: string): string {
-  return normalizedName.replace(PREFIX_PATTERN, '').replace(SUFFIX_PATTERN, '');
+/** Removes what sources add or omit, and replaces the obsolete kana of ヱヴァンゲリヲン. */
+function getBaseName(normalizedName: string): string {
+  return normalizedName
+    .replace(PREFIX_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '')
+    .replace('with', '')
+    .replaceAll('ゑ', 'え')
+    .replaceAll('を', 'お');
 }
 
 function indexModel(index: ModelIndex, model: SlotModel, keys: string[]): void {
@@ -35,10 +46,20 @@ export function createModelMatcher(models: MachineModel[]): ModelMatcher {
     if (model.kind !== 'slot') continue;
     const names = [model.name, model.nameEn, ...model.aliases].map(normalizeModelName);
     indexModel(byFullName, model, names);
-    indexModel(byBaseName, model, names.map(removeAffixes));
+    indexModel(byBaseName, model, names.map(getBaseName));
   }
-  return (name) => {
+
+  function findModel(name: string): SlotModel | undefined {
     const normalizedName = normalizeModelName(name);
-    return byFullName.get(normalizedName) ?? byBaseName.get(removeAffixes(normalizedName)) ?? undefined;
-  };
+    return byFullName.get(normalizedName) ?? byBaseName.get(getBaseName(normalizedName)) ?? undefined;
+  }
+
+  return (name) => findModel(name) ?? findModel(name.normalize('NFKC').replace(NICKNAME_PATTERN, ''));
+}
+
+/** Like createModelMatcher, but indexes each catalogue only once. */
+export function getModelMatcher(models: MachineModel[]): ModelMatcher {
+  const matchModel = matchersByCatalog.get(models) ?? createModelMatcher(models);
+  matchersByCatalog.set(models, matchModel);
+  return matchModel;
 }

@@ -37,12 +37,12 @@ function getPercentiles(values: number[]): number[] {
 export function rankUnits(modelUnits: UnitStatistics[]): RankedModel {
   const usesProbs = modelUnits.some(({ probs }) => probs !== null);
   const entries = modelUnits.filter(isPlayed).flatMap((statistics) => {
-    const strength = getRankingScore(statistics, usesProbs);
-    return strength === null ? [] : { statistics, strength };
+    const rankingScore = getRankingScore(statistics, usesProbs);
+    return rankingScore === null ? [] : { statistics, rankingScore };
   });
   if (entries.length < 2) return { units: [], deviationVariance: 0 };
 
-  const percentiles = getPercentiles(entries.map(({ strength }) => strength));
+  const percentiles = getPercentiles(entries.map(({ rankingScore }) => rankingScore));
   const mean = sumValues(percentiles.map((percentile) => percentile ** 2)) / entries.length;
   const units = entries.map(({ statistics }, index) => ({
     statistics,

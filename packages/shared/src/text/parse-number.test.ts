@@ -17,7 +17,7 @@ it.each([
   expect(parseNumber(text)).toBe(3000);
 });
 
-it.each(['-300', '−300', '－300', 'ー300', '▲300'])('parses %j as -300', (text) => {
+it.each(['-300', '−300', '－300', 'ー300', '▲300', '▲ 300', '- 300'])('parses %j as -300', (text) => {
   expect(parseNumber(text)).toBe(-300);
 });
 
@@ -25,6 +25,9 @@ it('parses a decimal', () => {
   expect(parseNumber('５．６')).toBe(5.6);
 });
 
-it.each(['', '-', 'abc', '1e3', '0x10', '30,00', '5,6', '3.000', '1/250'])('returns null for %j', (text) => {
-  expect(parseNumber(text)).toBeNull();
-});
+it.each(['', '-', 'abc', '1e3', '0x10', '30,00', '5,6', '3.000', '1/250', '±300'])(
+  'returns null for %j',
+  (text) => {
+    expect(parseNumber(text)).toBeNull();
+  },
+);

@@ -12,7 +12,8 @@ export function parseNumber(text: string): number | null {
   const numberText = text
     .normalize('NFKC')
     .trim()
-    .replace(/^[−ー‐–—▲△]/, '-')
+    .replace(/^[-−ー‐–—▲△] ?/, '-')
+    .replace(/^(\+ |± ?(?=0枚?$))/, '')
     .replace(/¥|(枚|円|回転|回|番台|番|ゲーム|g)$/gi, '')
     .trim();
   return NUMBER_PATTERN.test(numberText) ? Number(numberText.replace(/[, ]/g, '')) : null;
