@@ -30,3 +30,29 @@ export function buildHallAnalysis({ rows = STRONG_ROWS, ...overrides } = {}) {
     ...overrides,
   };
 }
+
+export function buildStarredUnit(date, unit) {
+  return {
+    id: `${date}/sample_shinjuku/${unit}`,
+    date,
+    hallId: 'sample_shinjuku',
+    hallName: 'サンプルホール新宿',
+    unit,
+    modelId: 'my-juggler-v',
+    modelName: 'マイジャグラーV',
+  };
+}
+
+export function buildSeatList(date) {
+  const seats = [
+    { unit: 325, games: 2180, big: 9, reg: 7 },
+    { unit: 326, games: 4050, big: 17, reg: 9 },
+    { unit: 327, games: 3420, big: 14, reg: 16 },
+  ];
+  return {
+    date,
+    hall: { id: 'sample_shinjuku', name: 'サンプルホール新宿' },
+    modelId: 'my-juggler-v',
+    seats: seats.map((seat) => ({ ...seat, ceilingCount: 0, misses: 0 })),
+  };
+}

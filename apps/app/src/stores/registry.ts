@@ -10,6 +10,9 @@ import { estimateCollection } from './estimates/estimates';
 import { guideLanguageValue } from './guide/guide-language';
 import { translationCollection } from './guide/translations';
 import { hallAnalysisCollection, hallAnalysisSync } from './hall-analysis/hall-analyses';
+import { dayTotalsCollection, hallFitCollection } from './hall-analysis/history-cache';
+import { seatListsValue } from './hall-analysis/seat-lists';
+import { starredUnitCollection } from './hall-analysis/starred-units';
 import { markerPageCollection } from './halls/hall-markers';
 import { favoriteHallCollection, recentHallCollection } from './halls/halls';
 import { hallTermsCollection } from './play-sessions/hall-terms';
@@ -24,16 +27,19 @@ export const COLLECTION_SYNCS = [playSessionSync, estimateSync, medalAdjustmentS
 
 const COLLECTIONS = [
   calmMessageCollection,
+  dayTotalsCollection,
   draftCollection,
   estimateCollection,
   favoriteHallCollection,
   hallAnalysisCollection,
+  hallFitCollection,
   hallTermsCollection,
   markerPageCollection,
   medalAdjustmentCollection,
   playSessionCollection,
   recentHallCollection,
   savedImageCollection,
+  starredUnitCollection,
   translationCollection,
 ];
 
@@ -43,6 +49,7 @@ const VALUES = [
   deviceValue,
   guideLanguageValue,
   lossLimitValue,
+  seatListsValue,
   userValue,
   ...COLLECTION_SYNCS.map(({ cursorValue }) => cursorValue),
 ];

@@ -3,24 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Card, OptionSheet, Tag, Text } from '@/components/ui';
 import { NO_VALUE } from '@/utils/format-number';
-import {
-  assignColumn,
-  COLUMN_FIELDS,
-  type ColumnField,
-  type ColumnMapping,
-} from '@/utils/hall-analysis/table/columns';
+import { assignColumn } from '@/utils/hall-analysis/table/columns';
 import { joinDetails } from '@/utils/join-details';
 
-type ColumnMappingCardProps = {
-  columns: ColumnMapping;
+type ColumnMappingCardProps<Field> = {
+  fields: readonly Field[];
+  getFieldLabel: (field: Field) => string;
+  /** The field of each column; null for a column that is ignored. */
+  columns: (Field | null)[];
   sampleCells: string[][];
-  onChange: (columns: ColumnMapping) => void;
+  onChange: (columns: (Field | null)[]) => void;
 };
 
-export function ColumnMappingCard({ columns, sampleCells, onChange }: ColumnMappingCardProps): ReactElement {
+export function ColumnMappingCard<Field extends string>({
+  fields,
+  getFieldLabel,
+  columns,
+  sampleCells,
+  onChange,
+}: ColumnMappingCardProps<Field>): ReactElement {
   const { t } = useTranslation();
   const [editedIndex, setEditedIndex] = useState<number>();
-  const getFieldLabel = (field: ColumnField | null): string => t(`hallAnalysis.${field ?? 'ignoredColumn'}`);
+  const getOptionLabel = (field: Field | null): string =>
+    field === null ? t('hallAnalysis.ignoredColumn') : getFieldLabel(field);
   const getColumnLabel = (index: number): string => t('hallAnalysis.column', { position: index + 1 });
 
   return (
@@ -33,11 +38,11 @@ export function ColumnMappingCard({ columns, sampleCells, onChange }: ColumnMapp
           <Pressable
             key={index}
             role="button"
-            aria-label={joinDetails(getColumnLabel(index), getFieldLabel(field), sampleCells[0][index])}
+            aria-label={joinDetails(getColumnLabel(index), getOptionLabel(field), sampleCells[0][index])}
             onPress={() => setEditedIndex(index)}
             className="max-w-32 gap-1.5 active:opacity-60"
           >
-            <Tag icon="chevron-down" tone={field ? 'primary' : 'neutral'} label={getFieldLabel(field)} />
+            <Tag icon="chevron-down" tone={field ? 'primary' : 'neutral'} label={getOptionLabel(field)} />
             <View className="gap-0.5 px-2.5">
               {sampleCells.map((cells, rowIndex) => (
                 <Text
@@ -56,7 +61,7 @@ export function ColumnMappingCard({ columns, sampleCells, onChange }: ColumnMapp
       {editedIndex !== undefined && (
         <OptionSheet
           title={getColumnLabel(editedIndex)}
-          options={[...COLUMN_FIELDS, null].map((field) => ({ value: field, label: getFieldLabel(field) }))}
+          options={[...fields, null].map((field) => ({ value: field, label: getOptionLabel(field) }))}
           value={columns[editedIndex]}
           onSelect={(field) => onChange(assignColumn(columns, editedIndex, field))}
           onClose={() => setEditedIndex(undefined)}

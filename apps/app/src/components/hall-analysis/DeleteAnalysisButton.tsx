@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton } from '@/components/ui';
 import { deleteHallAnalyses } from '@/stores/hall-analysis/hall-analyses';
+import { pruneHistoryCache } from '@/stores/hall-analysis/history-cache';
 import type { HallDay } from '@/utils/hall-analysis/hall-analysis';
 
 type DeleteAnalysisButtonProps = { hallDay: HallDay };
@@ -14,7 +15,7 @@ export function DeleteAnalysisButton({ hallDay }: DeleteAnalysisButtonProps): Re
 
   function deleteAnalysis(): void {
     navigation.goBack();
-    void deleteHallAnalyses(hallDay);
+    void deleteHallAnalyses(hallDay).then(pruneHistoryCache);
   }
 
   return (

@@ -6,7 +6,6 @@ import { ChipTabs, Screen, ScreenHeader } from '@/components/ui';
 import { useHallSummary } from '@/hooks/hall-analysis/use-hall-analyses';
 import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { formatNumber } from '@/utils/format-number';
 import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { unpackRows, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { joinDetails } from '@/utils/join-details';
@@ -14,9 +13,10 @@ import { AnalysisSuggestionCard } from './AnalysisSuggestionCard';
 import { DeleteAnalysisButton } from './DeleteAnalysisButton';
 import type { FindingActions } from './FindingsCard';
 import { HallAnalysisImage } from './HallAnalysisImage';
+import { MoveAnalysisButton } from './MoveAnalysisButton';
 import { PatternsPanel } from './PatternsPanel';
 import { RankingPanel } from './RankingPanel';
-import { UnitGridPanel } from './UnitGridPanel';
+import { UnitListPanel } from './UnitListPanel';
 import { UnitSheet } from './UnitSheet';
 
 const TABS = ['overview', 'units', 'patterns'] as const;
@@ -41,7 +41,7 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
   const statistics = analyzeHallRows(unpackRows(analysis.table), models);
   const subtitle = joinDetails(
     formatDateWithWeekday(analysis.date, language),
-    t('hallAnalysis.unitCount', { unitCount: formatNumber(analysis.table.unit.length) }),
+    t('hallAnalysis.unitCount', { count: analysis.table.unit.length }),
   );
   const actions: FindingActions = {
     onOpenModel: (selectedModel) => setSelection({ tab: 'units', model: selectedModel }),
@@ -54,7 +54,12 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
       <ScreenHeader
         title={analysis.hallName}
         subtitle={subtitle}
-        actions={<DeleteAnalysisButton hallDay={analysis} />}
+        actions={
+          <>
+            <MoveAnalysisButton analysis={analysis} />
+            <DeleteAnalysisButton hallDay={analysis} />
+          </>
+        }
       />
       <ChipTabs
         options={TABS.map((value) => ({ value, label: t(`hallAnalysis.${value}Tab`) }))}
@@ -70,11 +75,10 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
         />
       )}
       {tab === 'units' && (
-        <UnitGridPanel
-          units={statistics.units}
+        <UnitListPanel
+          units={model?.units ?? statistics.units}
           hasDiffs={statistics.diffs.isUsable}
-          model={model}
-          onShowAll={() => setSelection({ tab })}
+          onShowAll={model && (() => setSelection({ tab }))}
           onOpenUnit={setOpenUnit}
         />
       )}

@@ -1,9 +1,11 @@
 import type { HallStatistics } from '@rokuscope/shared';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
+import { Text } from '@/components/ui';
+import { COLORS } from '@/constants/theme';
 import type { HallSummary } from '@/hooks/hall-analysis/use-hall-analyses';
 import type { FindingActions } from './FindingsCard';
 import { HallOverview } from './HallOverview';
@@ -19,14 +21,33 @@ type RankingPanelProps = {
 
 export function RankingPanel({ statistics, summary, actions, footer }: RankingPanelProps): ReactElement {
   const { t } = useTranslation();
-  const fullScale = getScoreScale(statistics.ranking);
+  const [hidesSmallSamples, setHidesSmallSamples] = useState(false);
+  const { ranking } = statistics;
+  const fullScale = getScoreScale(ranking);
+  const largeSamples = ranking.filter(({ isSmallSample }) => !isSmallSample);
+
+  const smallSampleSwitch = largeSamples.length > 0 && largeSamples.length < ranking.length && (
+    <View className="flex-row items-center gap-3">
+      <Text variant="bodySmall" color="textSecondary" className="flex-1">
+        {t('hallAnalysis.hideSmallSamples')}
+      </Text>
+      <Switch
+        aria-label={t('hallAnalysis.hideSmallSamples')}
+        value={hidesSmallSamples}
+        onValueChange={setHidesSmallSamples}
+        trackColor={{ false: COLORS.textTertiary, true: COLORS.success }}
+        thumbColor={COLORS.textPrimary}
+        ios_backgroundColor={COLORS.border}
+      />
+    </View>
+  );
   return (
     <FlashList
-      data={statistics.ranking}
-      renderItem={({ item, index }) => (
+      data={hidesSmallSamples ? largeSamples : ranking}
+      renderItem={({ item }) => (
         <RankingRow
           model={item}
-          rank={index + 1}
+          rank={ranking.indexOf(item) + 1}
           fullScale={fullScale}
           onPress={() => actions.onOpenModel(item)}
         />
@@ -47,6 +68,7 @@ export function RankingPanel({ statistics, summary, actions, footer }: RankingPa
             onAsk={summary.requestSummary}
           />
           <RankingHeading hasScores={statistics.diffs.isUsable} />
+          {smallSampleSwitch}
         </View>
       }
       ListFooterComponent={<View className="py-3">{footer}</View>}

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DivergingBar, Tag, Text } from '@/components/ui';
-import { getSignColor } from '@/constants/theme';
 import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-labels';
 import { formatPercent } from '@/utils/format-number';
 import { formatDiff } from '@/utils/hall-analysis/format-statistics';
+import { MeansRow } from './MeansRow';
 
 /** In medals per 1,000 games. Keeps a flat day from filling the bars. */
 const MIN_FULL_SCALE = 200;
@@ -23,29 +23,22 @@ type RankingRowProps = { model: ModelStatistics; rank: number; fullScale: number
 
 export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps): ReactElement {
   const { t } = useTranslation();
-  const { getModelLabel, describeTotals } = useHallAnalysisLabels();
+  const { getModelLabel } = useHallAnalysisLabels();
   const { score, highProbability, isSmallSample, isLikelyHigh } = model;
   return (
-    <Card onPress={onPress} className="mb-2 gap-2 px-4 py-3">
-      <View className="flex-row items-start gap-2">
+    <Card onPress={onPress} className="mb-2 gap-1.5 px-4 py-3">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {score !== null && (
           <Text variant="figure" color="textTertiary">
             {rank}
           </Text>
         )}
-        <Text variant="label" numberOfLines={2} className="flex-1">
+        <Text
+          variant="label"
+          color={isSmallSample ? 'textTertiary' : 'textPrimary'}
+          className="min-w-32 flex-1"
+        >
           {getModelLabel(model)}
-        </Text>
-        {score !== null && (
-          <Text variant="figure" color={getSignColor(score)}>
-            {formatDiff(score)}
-          </Text>
-        )}
-      </View>
-      {score !== null && <DivergingBar value={score} fullScale={fullScale} isMuted={isSmallSample} />}
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="caption" color="textSecondary" className="shrink grow">
-          {describeTotals(model)}
         </Text>
         {score === null && highProbability !== null && (
           <Tag
@@ -53,9 +46,20 @@ export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps)
             label={`${t('estimate.highProbability')} ${formatPercent(highProbability)}`}
           />
         )}
-        {isSmallSample && <Tag tone="warning" label={t('hallAnalysis.smallSample')} />}
+        {isSmallSample && <Tag label={t('hallAnalysis.smallSample')} />}
         {isLikelyHigh && <Tag tone="success" icon="star" label={t('hallAnalysis.likelyHighTag')} />}
       </View>
+      <MeansRow totals={model} isMuted={isSmallSample} />
+      {score !== null && (
+        <View className="flex-row items-center gap-3">
+          <View className="w-2/5">
+            <DivergingBar value={score} fullScale={fullScale} isMuted={isSmallSample} />
+          </View>
+          <Text variant="caption" color="textTertiary" className="flex-1 text-right">
+            {t('hallAnalysis.score', { score: formatDiff(score) })}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

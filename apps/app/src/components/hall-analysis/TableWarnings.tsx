@@ -8,6 +8,7 @@ const TONES_BY_CODE: Partial<Record<HallTableWarning['code'], Tone>> = {
   textTooLarge: 'error',
   tooManyRows: 'error',
   tooManyModels: 'error',
+  tooManyHalls: 'error',
   assumedColumns: 'info',
   inferredColumns: 'info',
 };

@@ -2,45 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import { analyzeHall } from '@/api/generated/client';
 import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { useGroupRecords, useGroups, useNewestRecords, type NewestRecords } from '@/hooks/use-records';
-import {
-  getHallDayGroup,
-  hallAnalysisCollection,
-  saveHallSummary,
-} from '@/stores/hall-analysis/hall-analyses';
+import { useGroupRecords, useGroups } from '@/hooks/use-records';
+import { hallAnalysisCollection, saveHallSummary } from '@/stores/hall-analysis/hall-analyses';
 import { createAnalysisRequest } from '@/utils/hall-analysis/create-analysis-request';
-import { isSameHallDay, type HallAnalysis, type HallDay } from '@/utils/hall-analysis/hall-analysis';
-import { sortNewestFirst } from '@/utils/sort-newest-first';
+import type { HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
+import { getAnalysisGroup, listSavedDays, type SavedDay } from '@/utils/hall-analysis/saved-days';
 
-const DAYS_PER_STEP = 12;
+/** Lists the saved days of all halls, newest first, without loading them. */
+export function useSavedDays(): SavedDay[] {
+  return listSavedDays(useGroups(hallAnalysisCollection));
+}
 
-/** Sorts by date, latest first. When two devices saved the same hall and date, the later analysis counts. */
-function selectLatestPerDay(records: HallAnalysis[]): HallAnalysis[] {
-  const analyses = sortNewestFirst(
-    records,
-    ({ date, hallId, createdAt }) => `${date} ${hallId} ${createdAt}`,
+/** Returns the newest analysis of each hall, newest first, or undefined while they are loading. */
+export function useLatestAnalyses(): HallAnalysis[] | undefined {
+  const savedDays = useSavedDays();
+  const hallIds = [...new Set(savedDays.map(({ hallId }) => hallId))];
+  const groups = hallIds.flatMap((hallId) => savedDays.find((day) => day.hallId === hallId)?.group ?? []);
+  const records = useGroupRecords(hallAnalysisCollection, groups);
+  return (
+    records && groups.flatMap((group) => records.find((record) => getAnalysisGroup(record) === group) ?? [])
   );
-  return analyses.filter((analysis, index) => index === 0 || !isSameHallDay(analysis, analyses[index - 1]));
-}
-
-/** Lists the saved analyses of all halls, latest date first. */
-export function useHallAnalysisList(): NewestRecords<HallAnalysis> {
-  const { records, loadMore } = useNewestRecords(hallAnalysisCollection, DAYS_PER_STEP);
-  return { records: records && selectLatestPerDay(records), loadMore };
-}
-
-/** Returns a hall's latest `maxDayCount` analyses, or undefined while they are loading. */
-export function useHallAnalyses(hallId: string | null, maxDayCount: number): HallAnalysis[] | undefined {
-  const groups = useGroups(hallAnalysisCollection).filter(
-    (group) => hallId !== null && group.endsWith(`/${hallId}`),
-  );
-  const records = useGroupRecords(hallAnalysisCollection, groups.slice(0, maxDayCount));
-  return records && selectLatestPerDay(records);
-}
-
-export function useIsDaySaved(hallDay: HallDay | null): boolean {
-  const groups = useGroups(hallAnalysisCollection);
-  return hallDay !== null && groups.includes(getHallDayGroup(hallDay));
 }
 
 export type HallSummary = {

@@ -2,10 +2,14 @@ import { MAX_HALL_MODELS, MAX_HALL_ROWS, type PlayTotals, type UnitStatistics } 
 import { useTranslation } from 'react-i18next';
 import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import { formatNumber, formatPayoutRate } from '@/utils/format-number';
 import { formatAverageGames } from '@/utils/hall-analysis/format-statistics';
-import { MAX_TABLE_MEGABYTES } from '@/utils/hall-analysis/table/parse-hall-table';
+import {
+  MAX_TABLE_HALLS,
+  MAX_TABLE_LINES,
+  MAX_TABLE_MEGABYTES,
+} from '@/utils/hall-analysis/table/parse-hall-table';
 import type { HallTableWarning } from '@/utils/hall-analysis/table/warnings';
 import { joinDetails } from '@/utils/join-details';
 
@@ -23,7 +27,7 @@ export function useHallAnalysisLabels(): HallAnalysisLabels {
   return {
     getModelLabel: ({ modelId, modelName }) => {
       const model = models.find(({ id }) => id === modelId);
-      return model ? getModelName(model, language) : modelName || t('hallAnalysis.unknownModel');
+      return model ? getShortModelName(model, language) : modelName || t('hallAnalysis.unknownModel');
     },
     getRunLabel: (run) =>
       t('hallAnalysis.unitRange', { firstUnit: run[0].unit, lastUnit: run[run.length - 1].unit }),
@@ -31,7 +35,7 @@ export function useHallAnalysisLabels(): HallAnalysisLabels {
       const { payoutRate, winCount, unitCount } = totals;
       return payoutRate === null
         ? joinDetails(
-            t('hallAnalysis.unitCount', { unitCount }),
+            t('hallAnalysis.unitCount', { count: unitCount }),
             `${t('hallAnalysis.averageGames')} ${formatAverageGames(totals)}`,
           )
         : joinDetails(
@@ -40,9 +44,11 @@ export function useHallAnalysisLabels(): HallAnalysisLabels {
           );
     },
     describeWarning: ({ code, rowCount = 0 }) =>
-      t(`hallAnalysis.${code}`, {
+      t(`hallInput.${code}`, {
         rowCount: formatNumber(rowCount),
         megabytes: MAX_TABLE_MEGABYTES,
+        maxLines: formatNumber(MAX_TABLE_LINES),
+        maxHalls: MAX_TABLE_HALLS,
         maxRows: formatNumber(MAX_HALL_ROWS),
         maxModels: formatNumber(MAX_HALL_MODELS),
       }),

@@ -1,90 +1,122 @@
-import { createModelMatcher, type HallRow } from '@rokuscope/shared';
+import { getModelMatcher, type HallRow } from '@rokuscope/shared';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useModels } from '@/hooks/models/use-models';
-import { amendHallTable } from '@/utils/hall-analysis/table/amend-hall-table';
 import type { ColumnMapping } from '@/utils/hall-analysis/table/columns';
-import { parseHallTable, type HallTable } from '@/utils/hall-analysis/table/parse-hall-table';
+import type { TableRow } from '@/utils/hall-analysis/table/line-reader';
+import type { HeadingChoice } from '@/utils/hall-analysis/table/model-headings';
+import {
+  parseHallTable,
+  parseHallTableInSteps,
+  type HallTable,
+} from '@/utils/hall-analysis/table/parse-hall-table';
+import { runInSlices } from '@/utils/run-in-slices';
+
+/** A native text input lays out all of its text on every change, so a longer text becomes a paste. */
+const MAX_EDITABLE_LENGTH = 4000;
+
+export type TableCorrections = {
+  columns?: ColumnMapping;
+  headingChoices?: HeadingChoice[];
+  /** The model of the rows that name none. */
+  modelName?: string;
+};
+
+/** Each paste is parsed alone, so that its columns and headings never apply to another. */
+export type Paste = {
+  id: string;
+  fileName?: string;
+  text: string;
+  corrections: TableCorrections;
+  /** Undefined while the text is being parsed. */
+  table?: HallTable;
+};
 
 export type HallTableInput = {
-  text: string;
+  pastes: Paste[];
+  addPaste: (text: string, fileName?: string) => void;
+  correctPaste: (paste: Paste, corrections: TableCorrections) => void;
+  removePaste: (paste: Paste) => void;
+  typed: { text: string; corrections: TableCorrections; table: HallTable };
   changeText: (text: string) => void;
-  /** Keeps the rows read so far and starts on `text`. Returns false while one of them has no model. */
-  addPage: (text: string) => boolean;
-  /** The model of the rows that name none. */
-  modelName: string;
-  changeModelName: (modelName: string) => void;
-  changeColumns: (columns: ColumnMapping) => void;
-  /** The rows that are not in `text`: those of earlier pages and of the row form. */
-  addedRows: HallRow[];
+  correctText: (corrections: TableCorrections) => void;
+  formRows: HallRow[];
   addFormRow: (row: HallRow) => void;
-  removeAddedRow: (unit: number) => void;
-  /** Removes every pasted page. */
-  clearPages: () => void;
-  /** The text and the added rows together. */
-  table: HallTable;
+  removeFormRow: (unit: number) => void;
+  /** The rows of the pastes, the text and the form in that order, in one array per stated hall and date. */
+  tables: TableRow[][];
+  isParsing: boolean;
   isEmpty: boolean;
 };
 
-export function useHallTableInput(): HallTableInput {
-  const matchModel = createModelMatcher(useModels());
-  const [text, setText] = useState('');
-  const [modelName, setModelName] = useState('');
-  const [columns, setColumns] = useState<ColumnMapping>();
-  const [formRows, setFormRows] = useState<HallRow[]>([]);
-  const [earlierPageRows, setEarlierPageRows] = useState<HallRow[]>([]);
-  const parsedTable = parseHallTable(text, {
-    columns,
-    isModelName: (name) => matchModel(name) !== undefined,
-  });
+function listTables({
+  table,
+  corrections: { modelName },
+}: Pick<Paste, 'table' | 'corrections'>): TableRow[][] {
+  const days = table?.days ?? [];
+  if (!modelName) return days;
+  return days.map((rows) => rows.map((row) => (row.modelName === '' ? { ...row, modelName } : row)));
+}
 
-  // A unit that is pasted or typed again takes its newest figures.
-  const currentUnits = new Set([...parsedTable.rows, ...formRows].map(({ unit }) => unit));
-  const addedRows = [...earlierPageRows.filter(({ unit }) => !currentUnits.has(unit)), ...formRows];
-  const table = amendHallTable(parsedTable, addedRows, modelName.trim());
+export function useHallTableInput(): HallTableInput {
+  const matchModel = getModelMatcher(useModels());
+  const [pastes, setPastes] = useState<Paste[]>([]);
+  const [text, setText] = useState('');
+  const [corrections, setCorrections] = useState<TableCorrections>({});
+  const [formRows, setFormRows] = useState<HallRow[]>([]);
+  const isModelName = (name: string): boolean => matchModel(name) !== undefined;
+  const typed = { text, corrections, table: parseHallTable(text, { ...corrections, isModelName }) };
+
+  function updatePaste(pasteId: string, change: Partial<Paste>): void {
+    setPastes((current) => current.map((paste) => (paste.id === pasteId ? { ...paste, ...change } : paste)));
+  }
+
+  async function parsePaste(paste: Paste): Promise<void> {
+    const table = await runInSlices(parseHallTableInSteps(paste.text, { ...paste.corrections, isModelName }));
+    updatePaste(paste.id, { table });
+  }
+
+  function addPaste(pastedText: string, fileName?: string, initialCorrections: TableCorrections = {}): void {
+    const paste = { id: randomUUID(), fileName, text: pastedText, corrections: initialCorrections };
+    setPastes((current) => [...current, paste]);
+    void parsePaste(paste);
+  }
+
+  function correctPaste(paste: Paste, change: TableCorrections): void {
+    const needsParsing = change.modelName === undefined;
+    const correctedPaste = {
+      ...paste,
+      corrections: { ...paste.corrections, ...change },
+      table: needsParsing ? undefined : paste.table,
+    };
+    updatePaste(paste.id, correctedPaste);
+    if (needsParsing) void parsePaste(correctedPaste);
+  }
 
   function changeText(nextText: string): void {
-    // A corrected mapping outlives edits, but not a change of the first line, which means another table.
-    if (nextText.split('\n', 1)[0] !== text.split('\n', 1)[0]) setColumns(undefined);
-    if (nextText === '') setModelName('');
-    setText(nextText);
-  }
-
-  // Pages are parsed separately, so that one page's model name or heading never applies to the next.
-  function addPage(pageText: string): boolean {
-    if (table.rows.some((row) => row.modelName === '')) return false;
-    if (parsedTable.rows.length === 0) {
-      changeText(text.trim() === '' ? pageText : `${text}\n${pageText}`);
-      return true;
-    }
-    setEarlierPageRows(table.rows);
-    setFormRows([]);
-    setModelName('');
-    changeText(pageText);
-    return true;
-  }
-
-  function removeAddedRow(unit: number): void {
-    setFormRows(formRows.filter((row) => row.unit !== unit));
-    setEarlierPageRows(earlierPageRows.filter((row) => row.unit !== unit));
-  }
-
-  function clearPages(): void {
-    setEarlierPageRows([]);
-    changeText('');
+    // Corrections are kept through edits, except an edit of the first line, which usually means another table.
+    const nextCorrections = nextText.split('\n', 1)[0] === text.split('\n', 1)[0] ? corrections : {};
+    const isTooLong = nextText.length > MAX_EDITABLE_LENGTH;
+    if (isTooLong) addPaste(nextText, undefined, nextCorrections);
+    setCorrections(isTooLong ? {} : nextCorrections);
+    setText(isTooLong ? '' : nextText);
   }
 
   return {
-    text,
+    pastes,
+    addPaste,
+    correctPaste,
+    removePaste: (paste) => setPastes((current) => current.filter(({ id }) => id !== paste.id)),
+    typed,
     changeText,
-    addPage,
-    modelName,
-    changeModelName: setModelName,
-    changeColumns: setColumns,
-    addedRows,
+    correctText: (change) => setCorrections({ ...corrections, ...change }),
+    formRows,
     addFormRow: (row) => setFormRows([...formRows.filter(({ unit }) => unit !== row.unit), row]),
-    removeAddedRow,
-    clearPages,
-    table,
-    isEmpty: text.trim() === '' && addedRows.length === 0,
+    removeFormRow: (unit) => setFormRows(formRows.filter((row) => row.unit !== unit)),
+    tables: [...pastes.flatMap(listTables), ...listTables(typed), formRows].filter(
+      ({ length }) => length > 0,
+    ),
+    isParsing: pastes.some(({ table }) => !table),
+    isEmpty: text.trim() === '' && pastes.length + formRows.length === 0,
   };
 }

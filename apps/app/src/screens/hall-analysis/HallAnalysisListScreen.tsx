@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HallAnalysisCard } from '@/components/hall-analysis/HallAnalysisCard';
 import { Button, CardListSkeleton, EmptyState, Screen, ScreenFooter, ScreenHeader } from '@/components/ui';
-import { useHallAnalysisList } from '@/hooks/hall-analysis/use-hall-analyses';
+import { useLatestAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
 
 export function HallAnalysisListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records: analyses, loadMore } = useHallAnalysisList();
+  const analyses = useLatestAnalyses();
   return (
     <Screen hasGlow>
       <ScreenHeader title={t('hallAnalysis.title')} />
@@ -20,11 +20,12 @@ export function HallAnalysisListScreen(): ReactElement {
       ) : (
         <FlashList
           data={analyses}
-          onEndReached={loadMore}
           renderItem={({ item }) => (
             <HallAnalysisCard
-              analysis={item}
-              onPress={() => navigation.navigate('HallAnalysis', { analysisId: item.id })}
+              latestAnalysis={item}
+              onPress={() =>
+                navigation.navigate('HallHistory', { hallId: item.hallId, hallName: item.hallName })
+              }
             />
           )}
           keyExtractor={({ id }) => id}
@@ -35,7 +36,7 @@ export function HallAnalysisListScreen(): ReactElement {
       <ScreenFooter>
         <Button
           icon="add"
-          label={t('hallAnalysis.newAnalysis')}
+          label={t('hallInput.title')}
           onPress={() => navigation.navigate('HallAnalysisInput')}
           className="flex-1"
         />

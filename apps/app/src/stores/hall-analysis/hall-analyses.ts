@@ -1,4 +1,3 @@
-import type { HallRow } from '@rokuscope/shared';
 import { randomUUID } from 'expo-crypto';
 import { syncHallAnalyses } from '@/api/generated/client';
 import { HallAnalysis as hallAnalysisSchema } from '@/api/generated/schemas';
@@ -7,22 +6,28 @@ import { CollectionSync } from '@/sync/collection-sync';
 import {
   isSameHallDay,
   packRows,
+  unpackRows,
   type HallAnalysis,
   type HallDay,
+  type HallDayRows,
 } from '@/utils/hall-analysis/hall-analysis';
-import type { HallReference } from '@/utils/halls/hall-reference';
-
-/** The groups sort by date, and list the saved days without loading their tables. */
-export function getHallDayGroup({ hallId, date }: HallDay): string {
-  return `${date}/${hallId}`;
-}
+import { mergeRows } from '@/utils/hall-analysis/merge-rows';
+import {
+  getAnalysisGroup,
+  listSavedDays,
+  parseAnalysisGroup,
+  type OverlapResolution,
+  type SavedDay,
+} from '@/utils/hall-analysis/saved-days';
+import { yieldToEventLoop } from '@/utils/run-in-slices';
+import { sortNewestFirst } from '@/utils/sort-newest-first';
 
 export const hallAnalysisCollection = new RecordCollection<HallAnalysis>({
   name: 'hall-analyses',
   scope: 'owner',
   schema: hallAnalysisSchema,
   isSynced: true,
-  getGroups: (analysis) => [getHallDayGroup(analysis)],
+  getGroups: (analysis) => [getAnalysisGroup(analysis)],
 });
 
 export const hallAnalysisSync = new CollectionSync({
@@ -30,29 +35,63 @@ export const hallAnalysisSync = new CollectionSync({
   sendRequest: syncHallAnalyses,
 });
 
-export async function deleteHallAnalyses(hallDay: HallDay, retainedId?: string): Promise<void> {
-  await hallAnalysisCollection.load({ groups: [getHallDayGroup(hallDay)] });
-  for (const analysis of hallAnalysisCollection.listLoaded()) {
-    if (isSameHallDay(analysis, hallDay) && analysis.id !== retainedId)
-      void hallAnalysisCollection.remove(analysis.id);
-  }
+/** Newest first. */
+export function listHallDays(hallId: string): SavedDay[] {
+  return listSavedDays(hallAnalysisCollection.listGroups()).filter((day) => day.hallId === hallId);
 }
 
-/** Replaces any analysis of the same hall and date, once the new one is in storage. */
-export function saveHallAnalysis(hall: HallReference, date: string, rows: HallRow[]): HallAnalysis {
+/** Returns every analysis of one hall and date, the latest first. */
+export async function loadHallAnalyses(hallDay: HallDay): Promise<HallAnalysis[]> {
+  const groups = hallAnalysisCollection
+    .listGroups()
+    .filter((group) => isSameHallDay(parseAnalysisGroup(group), hallDay));
+  await hallAnalysisCollection.load({ groups });
+  const analyses = hallAnalysisCollection.listLoaded().filter((analysis) => isSameHallDay(analysis, hallDay));
+  return sortNewestFirst(analyses, ({ createdAt }) => createdAt);
+}
+
+export async function deleteHallAnalyses(hallDay: HallDay): Promise<void> {
+  for (const { id } of await loadHallAnalyses(hallDay)) void hallAnalysisCollection.remove(id);
+}
+
+/**
+ * Saves `rows` as a new analysis, and removes the earlier ones of that hall and date once it is in storage.
+ * Returns undefined when the day is already saved and `resolution` is 'skip'.
+ */
+export async function saveHallDay(
+  { hall, date, rows }: HallDayRows,
+  resolution: OverlapResolution,
+  summary: string | null = null,
+): Promise<{ analysisId: string; isStored: boolean } | undefined> {
+  const savedAnalyses = await loadHallAnalyses({ hallId: hall.id, date });
+  const saved = savedAnalyses.at(0);
+  if (saved && resolution === 'skip') return undefined;
+
+  const isMerged = saved && resolution === 'merge';
   const analysis: HallAnalysis = {
     id: randomUUID(),
     hallId: hall.id,
     hallName: hall.name,
     date,
-    table: packRows(rows),
-    summary: null,
-    createdAt: new Date().toISOString(),
+    table: packRows(isMerged ? mergeRows(unpackRows(saved.table), rows) : rows),
+    summary: isMerged ? null : summary,
+    // The later analysis counts, so this one must be later even when another device's clock is ahead.
+    createdAt: new Date(Math.max(Date.now(), saved ? Date.parse(saved.createdAt) + 1 : 0)).toISOString(),
   };
-  void hallAnalysisCollection.save(analysis).then((isStored) => {
-    if (isStored) void deleteHallAnalyses(analysis, analysis.id);
-  });
-  return analysis;
+  const isStored = await hallAnalysisCollection.save(analysis);
+  if (isStored) for (const { id } of savedAnalyses) void hallAnalysisCollection.remove(id);
+  return { analysisId: analysis.id, isStored };
+}
+
+/** Saves one day per task, so that a year of days does not freeze the screen. Returns the new analysis ids. */
+export async function saveHallDays(days: HallDayRows[], resolution: OverlapResolution): Promise<string[]> {
+  const analysisIds: string[] = [];
+  for (const day of days) {
+    if (analysisIds.length > 0) await yieldToEventLoop();
+    const result = await saveHallDay(day, resolution);
+    if (result) analysisIds.push(result.analysisId);
+  }
+  return analysisIds;
 }
 
 export function saveHallSummary(analysisId: string, summary: string): void {

@@ -1,4 +1,4 @@
-import { createModelMatcher, type Language, type MachineModel } from '@rokuscope/shared';
+import { getModelMatcher, type Language, type MachineModel } from '@rokuscope/shared';
 import type { HallAnalysisRequest } from '@/api/generated/client';
 import { unpackRows, type HallAnalysis } from './hall-analysis';
 
@@ -7,7 +7,7 @@ export function createAnalysisRequest(
   models: MachineModel[],
   lang: Language,
 ): HallAnalysisRequest {
-  const matchModel = createModelMatcher(models);
+  const matchModel = getModelMatcher(models);
   const unlistedModelNames: Record<string, string> = {};
   const modelIds = table.modelNames.map((name, index) => {
     const model = matchModel(name);

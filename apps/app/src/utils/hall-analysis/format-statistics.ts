@@ -10,6 +10,16 @@ export function formatDateWithWeekday(date: string, language: Language): string 
   return `${formatDate(day, language)} (${format(day, 'EEE', { locale: DATE_LOCALES[language] })})`;
 }
 
+export function formatDateRange(firstDate: string, lastDate: string, language: Language): string {
+  return [...new Set([firstDate, lastDate])].map((date) => formatDate(parseISO(date), language)).join(' – ');
+}
+
+/** Formats a difference of payout rates, which is in percentage points. */
+export function formatPoints(points: number): string {
+  if (points === 0) return '±0.0%';
+  return `${points > 0 ? '+' : ''}${points.toFixed(1)}%`;
+}
+
 export function formatDiff(diff: number | null): string {
   return diff === null ? NO_VALUE : formatSignedNumber(Math.round(diff));
 }

@@ -1,5 +1,6 @@
 import type { HallRow } from '@rokuscope/shared';
 import type { HallAnalysis } from '@/api/generated/client';
+import type { HallReference } from '@/utils/halls/hall-reference';
 
 /** The statistics are not stored: analyzeHallRows recomputes them under the current catalogue. */
 export type { HallAnalysis };
@@ -7,6 +8,8 @@ export type { HallAnalysis };
 type RowColumns = HallAnalysis['table'];
 
 export type HallDay = Pick<HallAnalysis, 'hallId' | 'date'>;
+
+export type HallDayRows = { hall: HallReference; date: string; rows: HallRow[] };
 
 export function isSameHallDay(left: HallDay, right: HallDay): boolean {
   return left.hallId === right.hallId && left.date === right.date;

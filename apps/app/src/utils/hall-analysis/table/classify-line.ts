@@ -1,9 +1,9 @@
-import { hasFigures, isName, isNumeric, removeRatingMarks } from './cells';
+import { hasNumbers, isName, isNumeric, trimModelName } from './cells';
 import { readHeader, type ColumnMapping } from './columns';
 import type { TableLine } from './split-lines';
 
 type LineKind =
-  | { kind: 'figures' | 'summary' | 'summaryHeader' | 'text' }
+  | { kind: 'numbers' | 'summary' | 'summaryHeader' | 'text' }
   | { kind: 'header'; columns: ColumnMapping }
   | { kind: 'heading'; name: string };
 
@@ -20,7 +20,7 @@ export function classifyLine(line: TableLine): ClassifiedLine {
   const { cells, isSpaceSeparated } = line;
   const isSummary = cells.some((cell) => SUMMARY_CELL_PATTERN.test(cell));
   if (cells.length > MAX_CELL_COUNT) return { line, kind: 'text' };
-  if (hasFigures(cells)) return { line, kind: isSummary ? 'summary' : 'figures' };
+  if (hasNumbers(cells)) return { line, kind: isSummary ? 'summary' : 'numbers' };
 
   const columns = readHeader(cells);
   const words = cells.filter((cell) => cell !== '');
@@ -29,8 +29,8 @@ export function classifyLine(line: TableLine): ClassifiedLine {
   if (isSummaryHeader) return { line, kind: 'summaryHeader' };
   if (isSummary) return { line, kind: 'summary' };
 
-  const name = removeRatingMarks(words.join(' '));
+  const name = trimModelName(words.join(' '));
   if ((words.length === 1 || isSpaceSeparated) && isName(name)) return { line, kind: 'heading', name };
   // An unplayed unit may have its number and otherwise empty cells.
-  return { line, kind: cells.length > words.length && words.some(isNumeric) ? 'figures' : 'text' };
+  return { line, kind: cells.length > words.length && words.some(isNumeric) ? 'numbers' : 'text' };
 }

@@ -1,46 +1,64 @@
-export const COLUMN_FIELDS = ['unit', 'modelName', 'games', 'diff', 'big', 'reg'] as const;
+export const TEXT_FIELDS = ['modelName', 'date', 'hallName'] as const;
+export const COLUMN_FIELDS = [
+  'unit',
+  'modelName',
+  'games',
+  'diff',
+  'big',
+  'reg',
+  'date',
+  'hallName',
+] as const;
 
+export type TextField = (typeof TEXT_FIELDS)[number];
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
 /** The field of each column; null for a column that is ignored. */
 export type ColumnMapping = (ColumnField | null)[];
 
-/** Whole labels only: BB確率 is not BB, and 平均差枚 is not 差枚. */
-const HEADER_LABELS: Record<ColumnField, string[]> = {
-  unit: ['台番', '台番号', '台no', '番台', 'unit', 'unitnumber', 'machinenumber', 'machineno', 'daban'],
-  modelName: ['機種', '機種名', 'model', 'modelname', 'machinename'],
-  games: [
-    'g数',
-    'g',
-    '総g数',
-    'ゲーム数',
-    '総ゲーム数',
-    '回転数',
-    '総回転',
-    '総回転数',
-    '累計スタート',
-    '累計ゲーム',
-    'games',
-  ],
-  diff: ['差枚', '差枚数', 'diff', 'difference', 'samai'],
-  big: ['bb', 'bb回数', 'big', 'big回数'],
-  reg: ['rb', 'rb回数', 'reg', 'reg回数'],
+/**
+ * Whole labels only: BB確率 is not BB, and 平均差枚 is not 差枚. Of two columns for one field, the one whose label
+ * comes first here is used. Each list ends with the app's own column names.
+ */
+const HEADER_LABELS: Record<ColumnField, string> = {
+  unit: '台番 台番号 台no 番台 unit unitnumber unitno machinenumber machineno daban 台号 台號 번호 número numero number',
+  modelName: '機種 機種名 modelname machinename model 机种 기종 modelo',
+  games:
+    '総g数 総ゲーム数 総回転 総回転数 累計スタート 累計ゲーム totalgame totalgames g数 g ゲーム数 回転数 games 局数 局數 게임수 juegos',
+  diff: '差枚 差枚数 diff difference samai medaldiff medaldifference 차매 saldo',
+  big: 'bb回数 big回数 bb big',
+  reg: 'rb回数 reg回数 rb reg',
+  date: '日付 営業日 年月日 日にち date 日期 날짜 fecha',
+  hallName: '店舗名 店名 ホール名 店舗 ホール hallname storename store hall 店铺 店家 매장 sala',
 };
 
-const FIELDS_BY_LABEL = new Map(
-  COLUMN_FIELDS.flatMap((field) => HEADER_LABELS[field].map((label) => [label, field] as const)),
+const ENTRIES_BY_LABEL = new Map(
+  COLUMN_FIELDS.flatMap((field) =>
+    HEADER_LABELS[field].split(' ').map((label, precedence) => [label, { field, precedence }] as const),
+  ),
 );
 
-/** Removes separators, sort arrows and a parenthesised unit of measure. */
+/** Removes separators, sort arrows, a parenthesised unit of measure and a note after 機種名. */
 function normalizeLabel(cell: string): string {
-  return cell.toLowerCase().replace(/[\s_.\-▲▼↑↓]|\((枚|回|g)\)/g, '');
+  return cell
+    .toLowerCase()
+    .replace(/[\s_.\-▲▼↑↓]|\((枚|回|g)\)/g, '')
+    .replace(/^(機種名?)\(.*\)$/, '$1');
 }
 
-/** Returns undefined unless `cells` name at least two fields. A repeated field keeps its first column. */
+/** Returns undefined unless `cells` name at least two fields of a unit's row. */
 export function readHeader(cells: string[]): ColumnMapping | undefined {
-  const fields = cells.map((cell) => FIELDS_BY_LABEL.get(normalizeLabel(cell)) ?? null);
-  const columns = fields.map((field, index) => (field && fields.indexOf(field) === index ? field : null));
-  return columns.filter((field) => field !== null).length >= 2 ? columns : undefined;
+  const matches = cells
+    .flatMap((cell, index) => {
+      const entry = ENTRIES_BY_LABEL.get(normalizeLabel(cell));
+      return entry ? { ...entry, index } : [];
+    })
+    .sort((left, right) => left.precedence - right.precedence || left.index - right.index);
+  const columns: ColumnMapping = cells.map(() => null);
+  for (const { field, index } of matches) if (!columns.includes(field)) columns[index] = field;
+
+  const rowFields = columns.filter((field) => field !== null && field !== 'date' && field !== 'hallName');
+  return rowFields.length >= 2 ? columns : undefined;
 }
 
 export function hasRequiredColumns(columns: ColumnMapping): boolean {
@@ -48,11 +66,11 @@ export function hasRequiredColumns(columns: ColumnMapping): boolean {
 }
 
 /** Assigns `field` to the column at `columnIndex`. A column that had `field` takes that column's former field. */
-export function assignColumn(
-  columns: ColumnMapping,
+export function assignColumn<Field>(
+  columns: (Field | null)[],
   columnIndex: number,
-  field: ColumnField | null,
-): ColumnMapping {
+  field: Field | null,
+): (Field | null)[] {
   return columns.map((currentField, index) => {
     if (index === columnIndex) return field;
     return field !== null && currentField === field ? columns[columnIndex] : currentField;

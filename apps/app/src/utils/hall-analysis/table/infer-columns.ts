@@ -1,12 +1,13 @@
-import { parseNumber, sumPlayTotals } from '@rokuscope/shared';
-import { isBlank, isName, isNumeric } from './cells';
+import { sumPlayTotals } from '@rokuscope/shared';
+import { isBlank, isName, isNumeric, parseCellNumber } from './cells';
 import type { ColumnField, ColumnMapping } from './columns';
+import { isExplicitDate } from './dates';
 
 /**
  * How games and diff were distinguished without a header:
- * - standard: the figures confirm the order unit, model, games, diff.
- * - assumed: the columns fit that order, but nothing in the figures confirms it.
- * - inferred: the figures show another order.
+ * - standard: the numbers confirm the order unit, model, games, diff.
+ * - assumed: the columns fit that order, but nothing in the numbers confirms it.
+ * - inferred: the numbers show another order.
  * - ambiguous: they were not distinguished, and are left unmapped.
  */
 export type ColumnBasis = 'standard' | 'assumed' | 'inferred' | 'ambiguous';
@@ -19,11 +20,11 @@ function isMajority<Item>(items: Item[], predicate: (item: Item) => boolean): bo
 }
 
 function isSigned(cell: string): boolean {
-  return cell.startsWith('+') || (parseNumber(cell) ?? 0) < 0;
+  return cell.startsWith('+') || (parseCellNumber(cell) ?? 0) < 0;
 }
 
 function isSequence(cells: string[]): boolean {
-  const numbers = cells.map((cell) => parseNumber(cell) ?? NaN);
+  const numbers = cells.map((cell) => parseCellNumber(cell) ?? NaN);
   const steps = numbers.slice(1).map((number, index) => number - numbers[index]);
   return steps.length >= MIN_SEQUENCE_STEPS && isMajority(steps, (step) => step === 1);
 }
@@ -33,8 +34,8 @@ function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: 
     const rateCell = cells.find((cell) => cell.endsWith('%'));
     if (rateCell === undefined) return [];
     const row = {
-      games: parseNumber(cells[gamesIndex] ?? '') ?? 0,
-      diff: parseNumber(cells[diffIndex] ?? ''),
+      games: parseCellNumber(cells[gamesIndex] ?? '') ?? 0,
+      diff: parseCellNumber(cells[diffIndex] ?? ''),
     };
     return Math.abs((sumPlayTotals([row]).payoutRate ?? Infinity) - parseFloat(rateCell));
   });
@@ -42,12 +43,10 @@ function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: 
 }
 
 /** Diff is the only column with signs, or else the one that reproduces a payout rate column. */
-function findDiffIndex(samples: string[][], figureIndexes: number[]): number | undefined {
-  const signedIndexes = figureIndexes.filter((index) =>
-    samples.some((cells) => isSigned(cells[index] ?? '')),
-  );
+function findDiffIndex(samples: string[][], countIndexes: number[]): number | undefined {
+  const signedIndexes = countIndexes.filter((index) => samples.some((cells) => isSigned(cells[index] ?? '')));
   if (signedIndexes.length === 1) return signedIndexes[0];
-  const [first, second] = figureIndexes;
+  const [first, second] = countIndexes;
   if (matchesPayoutRates(samples, first, second)) return second;
   return matchesPayoutRates(samples, second, first) ? first : undefined;
 }
@@ -61,22 +60,23 @@ export function inferColumns(samples: string[][]): { columns: ColumnMapping; bas
   const findColumns = (predicate: (cell: string) => boolean): number[] =>
     values.flatMap((cells, index) => (isMajority(cells, predicate) ? index : []));
 
-  const numericIndexes = findColumns(isNumeric);
+  const dateIndex = findColumns(isExplicitDate).at(0);
+  const numericIndexes = findColumns(isNumeric).filter((index) => index !== dateIndex);
   const unitIndex = numericIndexes.find((index) => isSequence(values[index])) ?? numericIndexes[0];
   const numberIndexes = numericIndexes.filter((index) => index !== unitIndex);
   // Of several text columns, such as the hall and the model, the model is the most varied.
   const modelIndex = findColumns(isName)
     .sort((left, right) => new Set(values[left]).size - new Set(values[right]).size)
     .pop();
-  // Figures come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
+  // Counts come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
   const isLastColumnSparse =
     numberIndexes.length % 2 === 1 &&
     values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;
-  const figureIndexes = isLastColumnSparse ? numberIndexes.slice(0, -1) : numberIndexes;
+  const countIndexes = isLastColumnSparse ? numberIndexes.slice(0, -1) : numberIndexes;
 
   function createMapping(diffIndex?: number): ColumnMapping {
     const [gamesIndex, bigIndex, regIndex] =
-      diffIndex === undefined ? [] : figureIndexes.filter((index) => index !== diffIndex);
+      diffIndex === undefined ? [] : countIndexes.filter((index) => index !== diffIndex);
     const fields = new Map<number | undefined, ColumnField>([
       [unitIndex, 'unit'],
       [modelIndex, 'modelName'],
@@ -84,19 +84,20 @@ export function inferColumns(samples: string[][]): { columns: ColumnMapping; bas
       [diffIndex, 'diff'],
       [bigIndex, 'big'],
       [regIndex, 'reg'],
+      [dateIndex, 'date'],
     ]);
     return values.map((_, index) => fields.get(index) ?? null);
   }
 
-  if (![2, 4].includes(figureIndexes.length)) return { columns: createMapping(), basis: 'ambiguous' };
+  if (![2, 4].includes(countIndexes.length)) return { columns: createMapping(), basis: 'ambiguous' };
 
-  const diffIndex = findDiffIndex(samples, figureIndexes);
+  const diffIndex = findDiffIndex(samples, countIndexes);
   const fitsStandardOrder = modelIndex === undefined || modelIndex === unitIndex + 1;
   if (diffIndex !== undefined) {
-    const isStandard = fitsStandardOrder && diffIndex === figureIndexes[1];
+    const isStandard = fitsStandardOrder && diffIndex === countIndexes[1];
     return { columns: createMapping(diffIndex), basis: isStandard ? 'standard' : 'inferred' };
   }
   return fitsStandardOrder
-    ? { columns: createMapping(figureIndexes[1]), basis: 'assumed' }
+    ? { columns: createMapping(countIndexes[1]), basis: 'assumed' }
     : { columns: createMapping(), basis: 'ambiguous' };
 }

@@ -64,7 +64,7 @@ it('reads the same rows from any saved form of a table with a header', () => {
     const rows = generateRows(generator);
     const fields = shuffleItems(generator, FIELDS);
     const records = [
-      ...pickItem([[], [['サンプルホール 2027年1月8日'], ['']]]),
+      ...pickItem([[], [['サンプルホール 出玉データ'], ['']]]),
       fields.map((field) => pickItem(HEADER_LABELS[field])),
       ...formatCells(generator, rows, fields).flatMap((cells) =>
         pickItem([[cells], [cells, cells.map(() => '')]]),

@@ -194,15 +194,34 @@ describe('warnings', () => {
 });
 
 describe('limits', () => {
-  it('reads 20,000 rows', () => {
-    expect(parseLines(createLines(20_000)).rows).toHaveLength(20_000);
+  it('reads 30,000 rows of several days', () => {
+    const lines = ['2026/5/1', '2026/5/2'].flatMap((date) =>
+      createLines(15_000).map((line) => `${date}\t${line}`),
+    );
+    expect(parseLines(lines).rows).toHaveLength(30_000);
   });
 
-  it('refuses 20,001 rows', () => {
+  it('keeps quoted line breaks and line numbers throughout a long text', () => {
+    const lines = Array.from({ length: 9000 }, (_, index) => `"\n${index}\n",5000,-300`);
+    const { rows, skippedLines } = parseLines(['台番,G数,差枚', ...lines, '9000,5.000,0']);
+    expect(rows).toHaveLength(9000);
+    expect(skippedLines).toMatchObject([{ lineNumber: 27_002 }]);
+  });
+
+  it('refuses more than 500,000 lines', () => {
+    expect(parseHallTable('1\n'.repeat(500_001)).warnings).toEqual([{ code: 'tooManyRows' }]);
+  });
+
+  it('refuses more than 50 halls', () => {
+    const lines = Array.from({ length: 51 }, (_, index) => `Hall ${index},1,5000`);
+    expect(parseLines(['店舗,台番,G数', ...lines]).warnings).toEqual([{ code: 'tooManyHalls' }]);
+  });
+
+  it('refuses 20,001 rows of one day', () => {
     expect(parseLines(createLines(20_001))).toMatchObject({ rows: [], warnings: [{ code: 'tooManyRows' }] });
   });
 
-  it('refuses more than 2 MB of UTF-8', () => {
-    expect(parseHallTable('あ'.repeat(700_000)).warnings).toEqual([{ code: 'textTooLarge' }]);
+  it('refuses more than 60 MB of UTF-8', () => {
+    expect(parseHallTable('あ'.repeat(21_000_000)).warnings).toEqual([{ code: 'textTooLarge' }]);
   });
 });

@@ -1,102 +1,133 @@
-import { MAX_HALL_ROWS, type HallRow } from '@rokuscope/shared';
+import { getTokyoDate } from '@rokuscope/shared';
+import { runToCompletion } from '../../run-in-slices';
+import { joinNumberPrefixes } from './align-cells';
 import { classifyLine, type ClassifiedLine } from './classify-line';
 import { hasRequiredColumns, type ColumnMapping } from './columns';
-import { inferColumns, type ColumnBasis } from './infer-columns';
-import { alignCells, joinNameWords } from './join-name-cells';
-import { readLines, type SkippedLine } from './read-lines';
-import { sampleLines, splitLines } from './split-lines';
+import { areDailyTotals, findLayout, type Layout } from './find-layout';
+import { joinCards } from './join-cards';
+import { LineReader, type SkippedLine, type TableRow } from './line-reader';
+import type { HeadingChoice, HeadingOptions } from './model-headings';
+import { iterateLines } from './split-lines';
 import { findExceededLimit, getLineWarnings, getRowWarnings, type HallTableWarning } from './warnings';
 
-export const MAX_TABLE_MEGABYTES = 2;
+/** A year of a hall with 1,300 units fits these limits. */
+export const MAX_TABLE_MEGABYTES = 60;
+export const MAX_TABLE_LINES = 500_000;
+export const MAX_TABLE_HALLS = 50;
 
 const MAX_TABLE_BYTES = MAX_TABLE_MEGABYTES * 1024 * 1024;
-const SAMPLE_ROW_COUNT = 3;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
-/** Refuses a huge text before parsing it, while leaving room for empty lines and line breaks inside cells. */
-const MAX_LINE_COUNT = 4 * MAX_HALL_ROWS;
+/** The number of lines from which the columns are detected. */
+const LAYOUT_LINE_COUNT = 2000;
+const LINES_PER_STEP = 200;
 
-export type HallTable = {
-  rows: HallRow[];
+export type HallTable = Pick<Layout, 'columns' | 'sampleCells'> & {
+  rows: TableRow[];
+  /** `rows` again, in one array per hall and date. */
+  days: TableRow[][];
   warnings: HallTableWarning[];
   skippedLines: SkippedLine[];
-  /** The mapping of the first table in the text, and the cells of its first rows. */
-  columns: ColumnMapping;
-  sampleCells: string[][];
+  headingChoices: HeadingChoice[];
 };
 
-export type HallTableOptions = {
+export type HallTableOptions = HeadingOptions & {
   /** Replaces the detected `columns`. */
   columns?: ColumnMapping;
-  /** Decides whether the line above a table's only header is its model. By default it is a title. */
-  isModelName?: (text: string) => boolean;
+  /** YYYY-MM-DD. Gives the year to a date without one. Default: the current date in Asia/Tokyo. */
+  today?: string;
 };
 
-type Layout = { lines: ClassifiedLine[]; columns: ColumnMapping; basis: ColumnBasis; firstRowIndex: number };
-
-function createRefusal(code: HallTableWarning['code']): HallTable {
-  return { rows: [], warnings: [{ code }], skippedLines: [], columns: [], sampleCells: [] };
+function createEmptyTable(code: HallTableWarning['code'], layout?: Layout): HallTable {
+  const { columns = [], sampleCells = [] } = layout ?? {};
+  return {
+    rows: [],
+    days: [],
+    warnings: [{ code }],
+    skippedLines: [],
+    headingChoices: [],
+    columns,
+    sampleCells,
+  };
 }
 
-function inferLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): Layout {
-  const lines = sourceLines.map((entry) => ({ ...entry, line: joinNameWords(entry.line) }));
-  if (options.columns) return { lines, columns: options.columns, basis: 'standard', firstRowIndex: 0 };
-  const samples = sampleLines(lines.filter(({ kind }) => kind === 'figures')).map(({ line }) => line.cells);
-  return { lines, ...inferColumns(samples), firstRowIndex: 0 };
+function isTooLarge(text: string): boolean {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_TABLE_BYTES) return false;
+  return text.length > MAX_TABLE_BYTES || new TextEncoder().encode(text).length > MAX_TABLE_BYTES;
 }
 
-function findLayout(sourceLines: ClassifiedLine[], options: HallTableOptions): Layout {
-  const headers = sourceLines.filter((entry) => entry.kind === 'header');
-  if (headers.length === 0) return inferLayout(sourceLines, options);
-
-  const header = headers.find(({ columns }) => hasRequiredColumns(columns)) ?? headers[0];
-  const headerIndex = sourceLines.indexOf(header);
-  const columns = options.columns ?? header.columns;
-  const hasHeadingPerHeader = sourceLines.some(
-    ({ kind }, index) =>
-      index > headerIndex && kind === 'header' && sourceLines[index - 1].kind === 'heading',
-  );
-  const lines = sourceLines.map((entry, index): ClassifiedLine => {
-    if (entry.kind === 'header' && entry.columns.join() === header.columns.join())
-      return { ...entry, columns };
-    const isTitle =
-      entry.kind === 'heading' &&
-      index < headerIndex &&
-      !hasHeadingPerHeader &&
-      !options.isModelName?.(entry.name);
-    return isTitle ? { line: entry.line, kind: 'text' } : entry;
-  });
-  return { lines, columns, basis: 'standard', firstRowIndex: headerIndex };
-}
-
-/** Reads one day's units from pasted or typed text; docs/hall-analysis.md lists the formats. Never throws. */
-export function parseHallTable(text: string, options: HallTableOptions = {}): HallTable {
-  if (text.length > MAX_TABLE_BYTES || new TextEncoder().encode(text).length > MAX_TABLE_BYTES) {
-    return createRefusal('textTooLarge');
+function hasTooManyLines(text: string): boolean {
+  let lineCount = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) {
+    lineCount += 1;
+    if (lineCount > MAX_TABLE_LINES) return true;
   }
-  if (text.split('\n', MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) return createRefusal('tooManyRows');
+  return false;
+}
 
-  const { lines, columns, basis, firstRowIndex } = findLayout(splitLines(text).map(classifyLine), options);
-  if (lines.filter(({ kind }) => kind === 'figures').length > MAX_HALL_ROWS)
-    return createRefusal('tooManyRows');
+function* classifyLines(text: string): Generator<ClassifiedLine> {
+  for (const line of joinCards(iterateLines(text))) yield classifyLine(joinNumberPrefixes(line));
+}
 
-  const sampleCells = lines
-    .filter(({ kind }, index) => kind === 'figures' && index >= firstRowIndex)
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ line }) => alignCells(line, columns));
-  if (sampleCells.length > 0 && !hasRequiredColumns(columns)) {
-    return {
-      ...createRefusal(basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns'),
-      columns,
-      sampleCells,
-    };
+function* createTable(reader: LineReader, layout: Layout, hasLines: boolean): Generator<void, HallTable> {
+  const days: TableRow[][] = [];
+  const rows: TableRow[] = [];
+  for (const rowsByUnit of reader.rowsByDay.values()) {
+    const dayRows = [...rowsByUnit.values()];
+    const exceededLimit = findExceededLimit(dayRows);
+    if (exceededLimit) return createEmptyTable(exceededLimit, layout);
+    days.push(dayRows);
+    for (const row of dayRows) rows.push(row);
+    yield;
   }
+  if (new Set(days.map(([row]) => row.hallName)).size > MAX_TABLE_HALLS)
+    return createEmptyTable('tooManyHalls', layout);
 
-  const { rows, skippedLines } = readLines(lines, columns);
-  const exceededLimit = findExceededLimit(rows);
-  if (exceededLimit) return { ...createRefusal(exceededLimit), columns, sampleCells };
-
-  const warnings = [...getLineWarnings(skippedLines), ...getRowWarnings(rows)];
-  if (rows.length === 0 && lines.length > 0) warnings.unshift({ code: 'noRows' });
+  const { columns, sampleCells, basis } = layout;
+  const { skippedLines } = reader;
+  const warnings = [...getLineWarnings(skippedLines), ...getRowWarnings(rows, days.length)];
+  if (rows.length === 0 && hasLines) warnings.unshift({ code: 'noRows' });
   if (rows.length > 0 && basis !== 'standard') warnings.unshift({ code: `${basis}Columns` });
-  return { rows, warnings, skippedLines, columns, sampleCells };
+  const headingChoices = [...reader.headingChoices.values()];
+  return { rows, days, warnings, skippedLines, headingChoices, columns, sampleCells };
+}
+
+/** Like parseHallTable, but yields regularly, so that the caller can render while a long text is read. */
+export function* parseHallTableInSteps(text: string, options: HallTableOptions): Generator<void, HallTable> {
+  if (isTooLarge(text)) return createEmptyTable('textTooLarge');
+  if (hasTooManyLines(text)) return createEmptyTable('tooManyRows');
+
+  const remainingEntries = classifyLines(text);
+  const firstEntries: ClassifiedLine[] = [];
+  while (firstEntries.length < LAYOUT_LINE_COUNT) {
+    const step = remainingEntries.next();
+    if (step.done) break;
+    if (firstEntries.push(step.value) % LINES_PER_STEP === 0) yield;
+  }
+  if (areDailyTotals(firstEntries)) return createEmptyTable('dailyTotals');
+
+  const layout = findLayout(firstEntries, options.columns);
+  if (layout.sampleCells.length > 0 && !hasRequiredColumns(layout.columns))
+    return createEmptyTable(layout.basis === 'ambiguous' ? 'ambiguousColumns' : 'missingColumns', layout);
+
+  const reader = new LineReader(layout.columns, {
+    ...options,
+    today: options.today ?? getTokyoDate(new Date()),
+    firstTableLineNumber: layout.firstTableLineNumber,
+  });
+  let lineCount = 0;
+  for (const entries of [firstEntries, remainingEntries]) {
+    for (const entry of entries) {
+      lineCount += 1;
+      reader.readLine(layout.adaptLine(entry));
+      if (lineCount % LINES_PER_STEP === 0) yield;
+    }
+  }
+  reader.finishText();
+  return yield* createTable(reader, layout, lineCount > 0);
+}
+
+/** Reads units from pasted or typed text; docs/hall-analysis.md lists the formats. Never throws. */
+export function parseHallTable(text: string, options: HallTableOptions = {}): HallTable {
+  return runToCompletion(parseHallTableInSteps(text, options));
 }

@@ -1,13 +1,5 @@
-import {
-  MAX_BONUS_COUNT,
-  MAX_DIFF,
-  MAX_GAMES,
-  MAX_HALL_MODEL_NAME_LENGTH,
-  MAX_UNIT_NUMBER,
-  parseNumber,
-  type HallRow,
-} from '@rokuscope/shared';
-import { isBlank, isNumeric, removeRatingMarks } from './cells';
+import { MAX_BONUS_COUNT, MAX_DIFF, MAX_GAMES, MAX_UNIT_NUMBER, type HallRow } from '@rokuscope/shared';
+import { isBlank, isNumeric, parseCellNumber } from './cells';
 import type { ColumnField, ColumnMapping } from './columns';
 
 export type SkipReason =
@@ -15,18 +7,18 @@ export type SkipReason =
   | 'summary'
   | 'cellCount'
   | 'invalidNumber'
+  | 'invalidDate'
+  | 'futureDate'
   | 'outOfRange'
   | 'missingValue'
   | 'bonusesExceedGames'
   | 'nameTooLong'
   | 'duplicateUnit';
 
-/** `cell` is the value at fault, where a single one is. */
+/** `cell` is the invalid value, when a single cell is the cause. */
 export type RowError = { reason: SkipReason; cell?: string };
 
-type FigureField = Exclude<ColumnField, 'modelName'>;
-
-const RANGES: Record<FigureField, { min: number; max: number }> = {
+const RANGES: Partial<Record<ColumnField, { min: number; max: number }>> = {
   unit: { min: 0, max: MAX_UNIT_NUMBER },
   games: { min: 0, max: MAX_GAMES },
   diff: { min: -MAX_DIFF, max: MAX_DIFF },
@@ -37,44 +29,45 @@ const RANGES: Record<FigureField, { min: number; max: number }> = {
 /** Wins out of units, such as "4/6", which only a model's summary has. */
 const WIN_RATIO_PATTERN = /^\d+\/\d+$/;
 
-/** An unquoted thousands separator or an omitted name shifts the cells, which must not be read by index. */
+/** An unquoted thousands separator or an omitted value shifts the cells, which must then not be read by index. */
 function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
-  const hasSurplus = cells.length > columns.length && !cells.slice(columns.length).every(isBlank);
+  const hasExtraCells = cells.length > columns.length && !cells.slice(columns.length).every(isBlank);
   const endsAfterBig =
     columns[cells.length] === 'reg' &&
     columns[cells.length - 1] === 'big' &&
     !isBlank(cells[cells.length - 1]);
-  const lacksName = cells.length < columns.length && isNumeric(cells[columns.indexOf('modelName')] ?? '');
-  return hasSurplus || endsAfterBig || lacksName;
+  const hasNumberAsName =
+    cells.length < columns.length && isNumeric(cells[columns.indexOf('modelName')] ?? '');
+  return hasExtraCells || endsAfterBig || hasNumberAsName;
 }
 
-/** `heading` is the model name when `columns` has none. */
-export function readRow(cells: string[], columns: ColumnMapping, heading: string): HallRow | RowError {
+/** Returns an error unless `cells` line up with `columns`. */
+export function findAlignmentError(cells: string[], columns: ColumnMapping): RowError | undefined {
   // Several words in place of a unit number belong to another table of the page.
   const unitCell = cells[columns.indexOf('unit')] ?? '';
   if (unitCell.includes(' ') && !isNumeric(unitCell)) return { reason: 'notARow' };
-  if (areCellsShifted(cells, columns)) return { reason: 'cellCount' };
+  return areCellsShifted(cells, columns) ? { reason: 'cellCount' } : undefined;
+}
 
-  const figures: Partial<Record<FigureField, number>> = {};
-  for (const [index, field] of columns.entries()) {
+export function readRow(cells: string[], columns: ColumnMapping, modelName: string): HallRow | RowError {
+  const numbers: Partial<Record<ColumnField, number>> = {};
+  for (let index = 0; index < columns.length; index += 1) {
+    const field = columns[index];
+    const range = field && RANGES[field];
     const cell = cells[index] ?? '';
-    if (field === null || field === 'modelName' || isBlank(cell)) continue;
-    const value = parseNumber(cell);
+    if (!range || isBlank(cell)) continue;
+    const value = parseCellNumber(cell);
     if (value === null || !Number.isInteger(value)) {
       return WIN_RATIO_PATTERN.test(cell) ? { reason: 'summary' } : { reason: 'invalidNumber', cell };
     }
-    if (value < RANGES[field].min || value > RANGES[field].max) return { reason: 'outOfRange', cell };
+    if (value < range.min || value > range.max) return { reason: 'outOfRange', cell };
     // Adding 0 turns -0 into 0.
-    figures[field] = value + 0;
+    numbers[field] = value + 0;
   }
 
-  const { unit, games = 0, diff = null, big, reg } = figures;
-  if (unit === undefined || (figures.games === undefined && diff)) return { reason: 'missingValue' };
+  const { unit, games = 0, diff = null, big, reg } = numbers;
+  if (unit === undefined || (numbers.games === undefined && diff)) return { reason: 'missingValue' };
   if (games > 0 && (big ?? 0) + (reg ?? 0) > games) return { reason: 'bonusesExceedGames' };
-
-  const nameCell = columns.includes('modelName') ? (cells[columns.indexOf('modelName')] ?? '') : heading;
-  const modelName = isBlank(nameCell) ? '' : removeRatingMarks(nameCell);
-  if (modelName.length > MAX_HALL_MODEL_NAME_LENGTH) return { reason: 'nameTooLong' };
 
   const row: HallRow = { unit, modelName, games, diff };
   if (big !== undefined) row.big = big;

@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
-import { hasFigures, normalizeCell } from './cells';
+import { hasNumbers, normalizeCell } from './cells';
 
 export type TableLine = {
   /** 1-based position in the source text. */
   lineNumber: number;
   cells: string[];
+  /** The cells before normalizeCell, empty ones included. */
+  rawCells: string[];
   /** A model name may then span several cells. */
   isSpaceSeparated: boolean;
 };
@@ -17,18 +19,25 @@ const DELIMITERS = ['\t', ';', '|', '、', ', ', ',', '，', SPACE];
 const MIN_CELL_COUNT = 3;
 const SAMPLE_LINE_COUNT = 200;
 
+/** A long text is split about this many characters at a time. */
+const CHUNK_LENGTH = 60_000;
+
+/** An open quote that spans more lines than this is prose, not a cell. */
+const MAX_CELL_LINE_COUNT = 20;
+
 /** Returns up to SAMPLE_LINE_COUNT evenly spaced items. */
 export function sampleLines<Line>(lines: Line[]): Line[] {
   const step = Math.ceil(lines.length / SAMPLE_LINE_COUNT);
   return lines.filter((_, index) => index % step === 0);
 }
 
-/** Returns the delimiter under which `line` reads as a row of figures. */
+/** Returns the delimiter under which `line` reads as a row of numbers. */
 function findLineDelimiter(line: string): string | undefined {
-  const unquotedLine = line.replace(/"[^"]*"/g, (cell) => cell.replace(/[",]/g, ''));
+  // Quotes need not pair up within a line, because a quoted cell can hold a line break.
+  const unquotedLine = line.replaceAll('"', '');
   return DELIMITERS.find((delimiter) => {
     const cells = unquotedLine.split(delimiter);
-    return cells.length >= MIN_CELL_COUNT && hasFigures(cells);
+    return cells.length >= MIN_CELL_COUNT && hasNumbers(cells);
   });
 }
 
@@ -57,6 +66,7 @@ function createLine(lineNumber: number, record: string[], delimiter: string): Ta
   return {
     lineNumber,
     isSpaceSeparated,
+    rawCells: record,
     cells: isSpaceSeparated ? cells.filter((cell) => cell !== '') : cells,
   };
 }
@@ -64,22 +74,52 @@ function createLine(lineNumber: number, record: string[], delimiter: string): Ta
 /** Typed rows may each use another delimiter than the table's. */
 function splitLine(lineNumber: number, record: string[], tableDelimiter: string): TableLine {
   const line = createLine(lineNumber, record, tableDelimiter);
-  if (hasFigures(line.cells)) return line;
+  if (hasNumbers(line.cells)) return line;
   const text = record.join(tableDelimiter);
   const delimiter = findLineDelimiter(text);
   return delimiter ? createLine(lineNumber, splitRecords(text, delimiter)[0], delimiter) : line;
 }
 
-/** Splits `sourceText` into lines of normalised cells, without the empty lines. */
-export function splitLines(sourceText: string): TableLine[] {
-  const text = sourceText.replace(/\r\n?/g, '\n').replace(/[\u00a0\u3000]/g, SPACE);
-  const delimiter = findTableDelimiter(text);
-  const lines: TableLine[] = [];
-  let lineNumber = 1;
-  for (const record of splitRecords(text, delimiter)) {
-    const content = record.join('');
-    if (content.trim() !== '') lines.push(splitLine(lineNumber, record, delimiter));
-    lineNumber += content.split('\n').length;
+function countQuotes(text: string): number {
+  return text.split('"').length - 1;
+}
+
+/** Returns the index after the first line break that ends a chunk from `start` outside a quoted cell. */
+function findChunkEnd(text: string, start: number): number {
+  const lineBreakPattern = /\r\n?|\n/g;
+  lineBreakPattern.lastIndex = start + CHUNK_LENGTH;
+  let end = start;
+  let quoteCount = 0;
+  for (let lineCount = 0; lineCount < MAX_CELL_LINE_COUNT; lineCount += 1) {
+    if (!lineBreakPattern.test(text)) return text.length;
+    quoteCount += countQuotes(text.slice(end, lineBreakPattern.lastIndex));
+    end = lineBreakPattern.lastIndex;
+    if (quoteCount % 2 === 0) break;
   }
-  return lines;
+  return end;
+}
+
+/** Like splitLines, but splits only as much of `text` as the caller reads. */
+export function* iterateLines(text: string): Generator<TableLine> {
+  let delimiter: string | undefined;
+  let lineNumber = 1;
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    end = findChunkEnd(text, start);
+    const chunk = text
+      .slice(start, end)
+      .replace(/\r\n?/g, '\n')
+      .replace(/[\u00a0\u3000]/g, SPACE)
+      .replace(/\n$/, '');
+    delimiter ??= findTableDelimiter(chunk);
+    for (const record of splitRecords(chunk, delimiter)) {
+      const content = record.join('');
+      if (content.trim() !== '') yield splitLine(lineNumber, record, delimiter);
+      lineNumber += content.split('\n').length;
+    }
+  }
+}
+
+/** Splits `text` into lines of normalised cells, without the empty lines. */
+export function splitLines(text: string): TableLine[] {
+  return [...iterateLines(text)];
 }

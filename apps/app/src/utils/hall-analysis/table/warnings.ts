@@ -7,14 +7,16 @@ import {
   type HallRow,
 } from '@rokuscope/shared';
 import type { ColumnBasis } from './infer-columns';
-import type { SkippedLine } from './read-lines';
+import type { SkippedLine } from './line-reader';
 
 export type HallTableWarning = {
   code:
     | 'textTooLarge'
     | 'tooManyRows'
     | 'tooManyModels'
+    | 'tooManyHalls'
     | 'noRows'
+    | 'dailyTotals'
     | 'missingColumns'
     | `${Exclude<ColumnBasis, 'standard'>}Columns`
     | 'duplicateUnits'
@@ -25,6 +27,7 @@ export type HallTableWarning = {
   rowCount?: number;
 };
 
+/** `rows` belong to one hall and date. */
 export function findExceededLimit(rows: HallRow[]): 'tooManyRows' | 'tooManyModels' | undefined {
   if (rows.length > MAX_HALL_ROWS) return 'tooManyRows';
   return new Set(rows.map(({ modelName }) => modelName)).size > MAX_HALL_MODELS ? 'tooManyModels' : undefined;
@@ -34,9 +37,9 @@ export function getDiffWarnings({ quality, missingCount }: DiffAssessment): Hall
   return quality === 'complete' ? [] : [{ code: `${quality}Diffs`, rowCount: missingCount }];
 }
 
-/** Returns the warnings that follow from `rows` alone, whether they were pasted or typed. */
-export function getRowWarnings(rows: HallRow[]): HallTableWarning[] {
-  const diffWarnings = getDiffWarnings(assessDiffs(rows));
+/** Diffs are assessed per day, so `rows` of several days get no diff warning. */
+export function getRowWarnings(rows: HallRow[], dayCount: number): HallTableWarning[] {
+  const diffWarnings = dayCount === 1 ? getDiffWarnings(assessDiffs(rows)) : [];
   const unnamedCount = rows.filter(({ modelName }) => modelName === '').length;
   return unnamedCount === 0
     ? diffWarnings

@@ -1,26 +1,29 @@
 import { isPlayed, type HallRow } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import { formatGames } from '@/utils/format-number';
 import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 import { joinDetails } from '@/utils/join-details';
 
-type PreviewRowProps = { row: HallRow; onRemove?: () => void };
+type CountsRowProps = { row: HallRow; title: string; hasUnitNumber?: boolean; accessory?: ReactNode };
 
-export function PreviewRow({ row, onRemove }: PreviewRowProps): ReactElement {
+/** One unit's games, bonuses and diff on one day. */
+export function CountsRow({ row, title, hasUnitNumber = false, accessory }: CountsRowProps): ReactElement {
   const { t } = useTranslation();
-  const { unit, modelName, games, diff, big, reg } = row;
+  const { unit, games, diff, big, reg } = row;
   return (
     <View className="mx-4 flex-row items-center gap-3 border-b border-border py-2">
-      <Text variant="figureSmall" color="textSecondary" className="min-w-9">
-        {unit}
-      </Text>
+      {hasUnitNumber && (
+        <Text variant="figureSmall" color="textSecondary" className="min-w-9">
+          {unit}
+        </Text>
+      )}
       <View className="flex-1">
-        <Text variant="labelSmall" color={modelName ? 'textPrimary' : 'textTertiary'} numberOfLines={1}>
-          {modelName || t('hallAnalysis.unknownModel')}
+        <Text variant="labelSmall" numberOfLines={1}>
+          {title}
         </Text>
         <Text variant="caption" color="textTertiary">
           {isPlayed(row)
@@ -35,15 +38,7 @@ export function PreviewRow({ row, onRemove }: PreviewRowProps): ReactElement {
       <Text variant="figureSmall" color={getSignColor(diff)}>
         {formatDiff(diff)}
       </Text>
-      {onRemove && (
-        <IconButton
-          icon="close-circle"
-          color="textTertiary"
-          label={t('hallAnalysis.removeRow', { unit })}
-          onPress={onRemove}
-          className="-mx-2"
-        />
-      )}
+      {accessory}
     </View>
   );
 }

@@ -1,0 +1,47 @@
+import { CEILING_COUNT_UNITS, hasHallBonusCounts, type Ceiling, type SlotModel } from '@rokuscope/shared';
+import { z } from 'zod';
+
+/** A field that listSeatFields does not return for the model is 0. */
+const seatSchema = z.object({
+  unit: z.number(),
+  games: z.number(),
+  big: z.number(),
+  reg: z.number(),
+  /** The count since the last hit, in the unit of listCountedCeilings. */
+  ceilingCount: z.number(),
+  misses: z.number(),
+});
+
+export const seatListSchema = z.object({
+  date: z.iso.date(),
+  hall: z.object({ id: z.string(), name: z.string() }).nullable(),
+  modelId: z.string().nullable(),
+  /** In the order in which they were typed. */
+  seats: z.array(seatSchema),
+});
+
+/** The data counter of an empty machine. */
+export type Seat = z.infer<typeof seatSchema>;
+export type SeatField = keyof Seat;
+export type SeatList = z.infer<typeof seatListSchema>;
+
+/** Returns the ceilings that count games or, for a model without one, those of its first other unit except misses. */
+export function listCountedCeilings({ ceilings }: SlotModel): Ceiling[] {
+  const countUnit = CEILING_COUNT_UNITS.find(
+    (candidate) => candidate !== 'misses' && ceilings.some((ceiling) => ceiling.countUnit === candidate),
+  );
+  return ceilings.filter((ceiling) => ceiling.countUnit === countUnit);
+}
+
+export function findMissesCeiling({ ceilings }: SlotModel): Ceiling | undefined {
+  return ceilings.find(({ countUnit }) => countUnit === 'misses');
+}
+
+/** Returns only 'unit' for a model whose seats cannot be compared. */
+export function listSeatFields(model: SlotModel): SeatField[] {
+  if (hasHallBonusCounts(model)) return ['unit', 'games', 'big', 'reg'];
+  const fields: SeatField[] = ['unit'];
+  if (listCountedCeilings(model).length > 0) fields.push('ceilingCount');
+  if (findMissesCeiling(model)) fields.push('misses');
+  return fields;
+}
