@@ -1,11 +1,12 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
+import { useUnitDistributions } from '@/hooks/hall-analysis/use-unit-distributions';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
 import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
 import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
+import { getSessionDate } from '@/utils/play-sessions/session-times';
 import { HallTendencyField, type DistributionChoice } from './HallTendencyField';
 
 type EstimateTendencyFieldProps = {
@@ -20,7 +21,8 @@ export function EstimateTendencyField({
   model,
   onEstimate,
 }: EstimateTendencyFieldProps): ReactElement {
-  const offeredDistribution = useFittedDistribution(session.hallId, model) ?? session.fittedDistribution;
+  const getUnitDistribution = useUnitDistributions(session.hallId, model, getSessionDate(session));
+  const offeredDistribution = getUnitDistribution(session.unit) ?? session.fittedDistribution;
 
   function changeDistribution(choice: DistributionChoice): void {
     const changedSession = { ...session, ...choice };

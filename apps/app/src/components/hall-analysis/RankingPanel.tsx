@@ -61,7 +61,6 @@ export function RankingPanel({ statistics, summary, actions, footer }: RankingPa
             task="hall_analysis"
             title={t('hallAnalysis.aiSummary')}
             answer={summary.text === null ? undefined : { summary: summary.text }}
-            idleMessage={t('hallAnalysis.aiDisclosure')}
             pendingMessage={t('hallAnalysis.aiPending')}
             isPending={summary.isPending}
             error={summary.error}

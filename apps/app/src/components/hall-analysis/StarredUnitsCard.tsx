@@ -44,7 +44,7 @@ export function StarredUnitsCard(): ReactElement | null {
               </Text>
             </View>
             <Button
-              variant="secondary"
+              variant="tonal"
               size="small"
               label={t('forecast.play')}
               accessibilityLabel={joinDetails(t('forecast.play'), unitLabel)}

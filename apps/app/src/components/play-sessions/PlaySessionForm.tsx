@@ -1,6 +1,6 @@
 import { MAX_GAMES, MAX_UNIT_NUMBER, parseNumber } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HallTendencyField } from '@/components/estimates/HallTendencyField';
@@ -66,10 +66,11 @@ export function PlaySessionForm({
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, slotModel, counters, gamesLabel } = useMachine(initialSetup);
-  const hallSetup = useHallSetup(initialSetup, slotModel, isNew);
-  const hall = getHallReference(hallSetup.values);
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
   const { dirtyFields, isDirty } = useFormState({ control: form.control });
+  const unit = parseNumber(useWatch({ control: form.control, name: 'unit' }));
+  const hallSetup = useHallSetup(initialSetup, slotModel, isNew, unit);
+  const hall = getHallReference(hallSetup.values);
   const startCountFields = [
     { name: 'games', label: gamesLabel },
     ...counters

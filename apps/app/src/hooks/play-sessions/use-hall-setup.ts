@@ -1,6 +1,7 @@
-import { isJuggler, type FittedDistribution, type SlotModel } from '@rokuscope/shared';
+import { getTokyoDate, isJuggler, type SlotModel } from '@rokuscope/shared';
 import { useState } from 'react';
-import { useFittedDistribution } from '@/hooks/hall-analysis/use-fitted-distribution';
+import { useUnitDistributions, type UnitDistribution } from '@/hooks/hall-analysis/use-unit-distributions';
+import { useTokyoDate } from '@/hooks/use-current-time';
 import { getHallTerms } from '@/stores/play-sessions/hall-terms';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import type { HallTerms, PlaySessionSetup } from '@/utils/play-sessions/play-session';
@@ -10,27 +11,32 @@ type DistributionChoice = Pick<PlaySessionSetup, 'hallTendency' | 'fittedDistrib
 type HallSetup = {
   values: Pick<PlaySessionSetup, 'hallId' | 'hallName'> & DistributionChoice;
   /** The fitted distribution that can be chosen, whether or not it is. */
-  offeredDistribution: FittedDistribution | null;
+  offeredDistribution: UnitDistribution | null;
   isDirty: boolean;
   /** Applies the tendency remembered for `hall`, or its fitted distribution, and returns the remembered terms. */
   changeHall: (hall: HallReference | null) => HallTerms;
   changeTendency: (choice: DistributionChoice) => void;
 };
 
-/** The hall and tendency of a session form. A session keeps its stored fit until the player chooses again. */
+/** The hall and tendency of a session form. A session keeps its stored fit until the player chooses again or changes the unit. */
 export function useHallSetup(
-  initialSetup: PlaySessionSetup,
+  initialSetup: PlaySessionSetup & { startedAt?: string },
   model: SlotModel | undefined,
   isNew: boolean,
+  unit: number | null,
 ): HallSetup {
   const [hall, setHall] = useState({ hallId: initialSetup.hallId, hallName: initialSetup.hallName });
   const [hallTendency, setHallTendency] = useState(initialSetup.hallTendency);
-  const [fit, setFit] = useState<FittedDistribution | 'latest' | null>(
+  const [fit, setFit] = useState<UnitDistribution | 'latest' | null>(
     isNew ? 'latest' : initialSetup.fittedDistribution,
   );
   const [isTendencyChosen, setIsTendencyChosen] = useState(false);
-  const latestFit = useFittedDistribution(hall.hallId, model);
-  const chosenFit = fit === 'latest' ? latestFit : fit;
+  const today = useTokyoDate();
+  const date = initialSetup.startedAt ? getTokyoDate(new Date(initialSetup.startedAt)) : today;
+  const getUnitDistribution = useUnitDistributions(hall.hallId, model, date);
+  const latestFit = getUnitDistribution(unit);
+  const isOtherUnit = unit !== initialSetup.unit || model?.id !== initialSetup.modelId;
+  const chosenFit = fit === 'latest' || (fit?.isForecast && isOtherUnit) ? latestFit : fit;
   // A fit describes Jugglers only, so it is dropped when the session's machine is changed to another series.
   const fittedDistribution = model && isJuggler(model) ? chosenFit : null;
   const offeredDistribution = latestFit ?? fittedDistribution;
@@ -50,7 +56,7 @@ export function useHallSetup(
 
   function changeTendency(choice: DistributionChoice): void {
     setIsTendencyChosen(true);
-    setFit(choice.fittedDistribution);
+    setFit(choice.fittedDistribution && latestFit ? 'latest' : choice.fittedDistribution);
     setHallTendency(choice.hallTendency);
   }
 

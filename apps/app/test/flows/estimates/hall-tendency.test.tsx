@@ -5,7 +5,7 @@ import { advanceTime, pressButton } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
 import { renderApp } from '../../render-app';
 
-const FITTED_LABEL = /This hall’s 2-day data/;
+const FORECAST_LABEL = /This unit’s forecast/;
 const HALL = { hallId: 'sample_shinjuku', hallName: 'Shinjuku' };
 const HALL_RECORDS = {
   'guest/hall-analyses': [
@@ -65,13 +65,14 @@ it('fits a day once when a sync conflict left two analyses of it', async () => {
     records: { ...HALL_RECORDS, 'guest/hall-analyses': [...analyses, { ...analyses[0], id: 'copy' }] },
   });
   await selectHall();
-  expect(screen.getByText(FITTED_LABEL)).toBeOnTheScreen();
+  await pressButton('Start counting');
+  expect(playSessionCollection.listLoaded()).toMatchObject([{ fittedDistribution: { dayCount: 2 } }]);
 });
 
-it("starts a Juggler session on the hall's fitted distribution", async () => {
+it('says that a Juggler session uses the forecast', async () => {
   await renderSetup('my-juggler-v');
   await pressButton('Start counting');
-  expect(screen.getByText(FITTED_LABEL)).toBeOnTheScreen();
+  expect(screen.getByText(FORECAST_LABEL)).toBeOnTheScreen();
 });
 
 it('lets a preset replace the fitted distribution', async () => {
@@ -106,8 +107,8 @@ it('labels the verdict after the fitted distribution is chosen on the result', a
   fireEvent.press(screen.getByText('Setting 4+'));
   await advanceTime();
   await pressButton(/^Setting mix/);
-  await pressButton(FITTED_LABEL, 'radio');
+  await pressButton(FORECAST_LABEL, 'radio');
   expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
-    FITTED_LABEL,
+    FORECAST_LABEL,
   );
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SeatComparisonScreen } from '@/screens/hall-analysis/SeatComparisonScreen';
 import { seatListsValue } from '@/stores/hall-analysis/seat-lists';
 import { buildHallAnalysis, buildSeatList } from '../../hall-analyses';
-import { pickModel, pressButton, pressKeys } from '../../interactions';
+import { pickModel, pressKeys } from '../../interactions';
 import { renderScreen } from '../../render-screen';
 
 async function typeSeat(...numbers) {

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Disclaimer } from '@/components/estimates/Disclaimer';
 import { Button, IconButton, Text } from '@/components/ui';
-import { useUnitDistributions } from '@/hooks/hall-analysis/use-fitted-distribution';
+import { useSeatFieldLabel } from '@/hooks/hall-analysis/use-seat-list';
+import { useUnitDistributions } from '@/hooks/hall-analysis/use-unit-distributions';
+import { getHallTerms } from '@/stores/play-sessions/hall-terms';
 import { formatGames, formatRate } from '@/utils/format-number';
 import { rankSeats } from '@/utils/hall-analysis/seats/rank-seats';
 import { listSeatFields, type Seat, type SeatList } from '@/utils/hall-analysis/seats/seats';
 import { joinDetails } from '@/utils/join-details';
-import { useSeatFieldLabel } from '@/hooks/hall-analysis/use-seat-list';
 import { MAX_COLUMN_FONT_SCALE, SEAT_COLUMN_CLASSES, SeatRow } from './SeatRow';
 
 type SeatRankingProps = {
@@ -33,7 +34,9 @@ export function SeatRanking({
   const [selectedUnit, setSelectedUnit] = useState<number>();
   const fields = listSeatFields(model);
   const comparesSettings = hasHallBonusCounts(model);
+  const { hallTendency } = getHallTerms({ hallId: hall?.id ?? null, machineKind: 'slot' });
   const rankedSeats = rankSeats(model, seats, (unit) => ({
+    hallTendency,
     settingDistribution: getUnitDistribution(unit)?.shares,
   }));
   const savedDayCount = getUnitDistribution(null)?.dayCount;
@@ -70,7 +73,7 @@ export function SeatRanking({
           label={t('seats.edit', { unit })}
           onPress={() => onEdit(seat)}
         />
-        <Button variant="secondary" size="small" label={t('seats.sitHere')} onPress={() => openSetup(seat)} />
+        <Button variant="tonal" size="small" label={t('seats.sitHere')} onPress={() => openSetup(seat)} />
       </>
     );
   }

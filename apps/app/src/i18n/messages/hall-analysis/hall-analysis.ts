@@ -96,14 +96,6 @@ export const hallAnalysis = {
     ko: '분석하기',
     es: 'Analizar',
   },
-  aiDisclosure: {
-    ja: 'まとめを作るため、台データの集計をAIに送信します。',
-    en: 'Figures from this data are sent to the AI for a summary.',
-    'zh-Hans': '为生成总结，会将数据的统计结果发送给AI。',
-    'zh-Hant': '為產生總結，會將數據的統計結果傳送給AI。',
-    ko: '요약을 위해 데이터 집계를 AI에 보냅니다.',
-    es: 'Las cifras se envían a la IA para resumirlas.',
-  },
   overviewTab: { ja: '機種', en: 'Models', 'zh-Hans': '机种', 'zh-Hant': '機種', ko: '기종', es: 'Modelos' },
   unitsTab: {
     ja: '台一覧',

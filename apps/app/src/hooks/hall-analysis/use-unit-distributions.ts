@@ -5,7 +5,6 @@ import {
   type FittedDistribution,
   type SlotModel,
 } from '@rokuscope/shared';
-import { useTokyoDate } from '@/hooks/use-current-time';
 import { useHallDays, useHallHistory } from './use-hall-history';
 
 /** `isForecast` is absent when the hall's only saved Juggler days are not earlier than the date. */
@@ -32,11 +31,4 @@ export function useUnitDistributions(
     const dayCount = history.days.filter(({ sums }) => sums.juggler).length;
     return { shares: history.hallSettingDistribution, dayCount };
   };
-}
-
-export function useFittedDistribution(
-  hallId: string | null,
-  model: SlotModel | undefined,
-): UnitDistribution | null {
-  return useUnitDistributions(hallId, model, useTokyoDate())(null);
 }
