@@ -1,3 +1,4 @@
+/* oxlint-disable no-restricted-properties -- The tests remove and restore Intl.PluralRules. */
 import { i18n } from './i18n';
 
 const { PluralRules } = Intl;

@@ -1,6 +1,6 @@
 import { BUNDLED_CATALOG_VERSION, DAY_MS, type MachineModel } from '@rokuscope/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { explainModel, listModels, type Explanation } from '@/api/generated/client';
+import { explainModel, type Explanation } from '@/api/generated/client';
 import { fetchCatalogUpdate, getCatalog, type CatalogUpdate } from '@/api/model-catalog';
 import { useLanguage } from '@/hooks/use-language';
 
