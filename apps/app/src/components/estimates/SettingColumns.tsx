@@ -18,16 +18,17 @@ export function SettingColumns({ model, probs }: SettingColumnsProps): ReactElem
     <View className="flex-1 flex-row items-end gap-1">
       {SETTINGS.map((setting, index) => {
         const label = getSettingLabel(model, setting);
+        const isPresent = model.settings.includes(setting);
         const height = Math.max(MIN_COLUMN_HEIGHT, (probs[index] / maximum) * MAX_COLUMN_HEIGHT);
         return (
           <View
             key={setting}
             accessible
-            aria-label={`${t('estimate.setting', { setting: label })} ${formatPercent(probs[index])}`}
+            aria-label={`${t('estimate.setting', { setting: label })} ${isPresent ? formatPercent(probs[index]) : NO_VALUE}`}
             className="flex-1 items-center"
           >
             <Text variant="figureTiny" color="textSecondary" allowFontScaling={false}>
-              {model.settings.includes(setting) ? Math.round(probs[index] * 100) : NO_VALUE}
+              {isPresent ? Math.round(probs[index] * 100) : NO_VALUE}
             </Text>
             <View
               className="w-full rounded-md"

@@ -19,7 +19,7 @@ beforeEach(() => {
 
 async function openPhotoTab(counts = COUNTS) {
   await renderSession(counts, { adapters, api: { 'POST /ai/photo': handleRequest } });
-  await pressButton('Notes & photo', 'tab');
+  await pressButton(/^Notes/, 'tab');
 }
 
 async function attachLibraryPhoto() {
@@ -67,6 +67,36 @@ it('keeps an earlier photo that was taken at the same counts', async () => {
   await pressButton('Back');
   await attachLibraryPhoto();
   expect(new Set(estimateCollection.listLoaded().map(({ photoUrl }) => photoUrl)).size).toBe(2);
+});
+
+describe('after a second photo at the same counts', () => {
+  beforeEach(async () => {
+    await openPhotoTab();
+    await attachLibraryPhoto();
+    await pressButton('Back');
+    handleRequest.mockReturnValue({ judgement: 'no', reason: 'An ordinary miss.' });
+    await attachLibraryPhoto();
+    await pressButton('Back');
+  });
+
+  it('opens the newer judgement from the estimate card', async () => {
+    await pressButton(/Setting 4\+/);
+    expect(screen.getByText('An ordinary miss.')).toBeOnTheScreen();
+  });
+
+  it('lists both judgements, newest first', () => {
+    expect(screen.getAllByText(/^Reach pattern: /).map(({ props }) => props.children)).toEqual([
+      'Reach pattern: no',
+      'Reach pattern: yes',
+    ]);
+  });
+});
+
+it('offers the camera on an AT machine only after a tap', async () => {
+  await openPhotoTab({ modelId: 'tokyo-ghoul' });
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+  await pressButton(/Reach pattern check/);
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen();
 });
 
 it('deletes the stored file with its session', async () => {

@@ -131,7 +131,7 @@ export const hints = {
   },
   contradicts: {
     ja: '{{names}}と矛盾',
-    en: 'Contradicts {{names}}',
+    en: 'Contradicts: {{names}}',
     'zh-Hans': '与{{names}}矛盾',
     'zh-Hant': '與{{names}}矛盾',
     ko: '{{names}}와(과) 모순',
