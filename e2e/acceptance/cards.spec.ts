@@ -103,7 +103,7 @@ test('an opening repeated after a restart shows the same cards', async ({
 });
 
 test('a scripted push message shows a toast', async ({ page, signIn, openApp }) => {
-  const script = [{ delayMs: 500, message: { type: 'newReply', postId: 'post' } }];
+  const script = [{ delayMs: 500, message: { type: 'newReply', postId: 'post', replyId: 'reply' } }];
   await page.addInitScript((pushScript) => Object.assign(globalThis, { pushScript }), script);
   await signIn();
   await openApp('/cards');

@@ -1,7 +1,7 @@
 import { queryDatabase } from '../support/database.ts';
 import { API_URL } from '../support/environment.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { addSamplePhotos, createPost, reportPost } from '../support/posts.ts';
+import { addSamplePhotos, createPost, createReply, hidePost, reportPost } from '../support/posts.ts';
 
 test.afterEach(async () => {
   await queryDatabase("DELETE FROM posts WHERE text LIKE 'Feed test:%'");
@@ -68,7 +68,7 @@ test('check 7: a post sent offline is a draft that can be published after reconn
   await expect(page.getByTestId('post-row').filter({ hasText: text })).toBeVisible();
 });
 
-test('a retry after a lost response posts once, with its photos', async ({
+test('a post whose response is lost is reported as published, with its photos', async ({
   page,
   request,
   t,
@@ -83,10 +83,8 @@ test('a retry after a lost response posts once, with its photos', async ({
   await addSamplePhotos({ page, request, tapButton }, 2);
   await page.route(`${API_URL}/posts`, (route) => route.fetch().then(() => route.abort()));
   await tapButton('compose.publish');
-  await expect(page.getByText(t('compose.failedTitle'))).toBeVisible();
 
-  await page.unrouteAll({ behavior: 'wait' });
-  await tapButton('compose.publish');
+  await expect(page.getByText(t('compose.published'), { exact: true })).toBeVisible();
   await expect(
     page.getByTestId('post-row').filter({ hasText: 'Feed test: photos' }).locator('img'),
   ).toHaveCount(2);
@@ -124,4 +122,66 @@ test('a post that a moderator hides is unavailable', async ({
   await expect(page.getByText(post.text)).toBeHidden();
   await openApp(`/posts/${post.id}`);
   await expect(page.getByText(t('feed.missingTitle'))).toBeVisible();
+});
+
+test('a hidden post leaves a feed that is open', async ({ page, request, openApp }) => {
+  const post = await createPost(request, { text: 'Feed test: personal information' });
+  await openApp('/feed');
+  await expect(page.getByText(post.text)).toBeVisible();
+  await hidePost(request, post);
+  await expect(page.getByText(post.text)).toBeHidden();
+});
+
+test('a post that was hidden while the app was closed leaves the stored cache', async ({
+  page,
+  request,
+  openApp,
+}) => {
+  const readCache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
+  const post = await createPost(request, { text: 'Feed test: cached' });
+  await openApp('/feed');
+  await expect.poll(readCache).toContain(post.text);
+  await page.goto('about:blank');
+  await hidePost(request, post);
+
+  await openApp('/more');
+  await expect.poll(readCache).not.toContain(post.text);
+});
+
+test("a member's reply to a long thread comes into view", async ({
+  page,
+  request,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+}) => {
+  const post = await createPost(request, { text: 'Feed test: long thread' });
+  await queryDatabase(
+    `INSERT INTO replies (id, post_id, author_id, text, created_at)
+     SELECT gen_random_uuid(), $1, $2, 'Reply ' || number, now() FROM generate_series(1, 55) AS number`,
+    [post.id, post.authorId],
+  );
+  await signIn();
+  await openApp(`/posts/${post.id}`);
+  await page.getByRole('textbox', { name: t('feed.replyPlaceholder') }).fill('The 56th reply');
+  await tapButton('feed.sendReply');
+  await expect(page.getByTestId('reply-highlight')).toBeInViewport({ ratio: 1 });
+});
+
+test('an author who was away finds a reply in the inbox', async ({
+  page,
+  request,
+  signIn,
+  openApp,
+  tapButton,
+}) => {
+  const post = await createPost(request, { text: 'Feed test: question' }, await signIn());
+  await createReply(request, post, 'An answer');
+
+  await openApp('/more');
+  await page.getByRole('tab', { name: 'Feed, 1 unread' }).click();
+  await tapButton('notifications.title');
+  await page.getByRole('button', { name: 'An answer' }).click();
+  await expect(page.getByTestId('reply-highlight')).toBeInViewport();
 });

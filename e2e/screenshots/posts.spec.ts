@@ -143,3 +143,46 @@ test('my posts and moderation', async ({ page, request, t, signIn, openApp, capt
   await expect(page.getByTestId('reported-content').first()).toBeVisible();
   await captureScreen('feed-moderation');
 });
+
+test('a lottery post whose outcome is unknown', async ({
+  page,
+  t,
+  signIn,
+  openApp,
+  tapButton,
+  captureScreen,
+}) => {
+  const pressKeys = async (digits) => {
+    for (const name of digits) await page.getByRole('button', { name, exact: true }).click();
+  };
+  await signIn();
+  await openApp('/feed');
+  await tapButton('feed.compose');
+  await page.getByRole('textbox', { name: t('compose.text') }).fill(POST_TEXT);
+  await page.getByRole('button', { name: t('feed.lottery'), exact: true }).click();
+  await tapButton('compose.drawnNumber');
+  await pressKeys('148');
+  await tapButton('compose.entrantCount');
+  await pressKeys('320');
+  await captureScreen('feed-compose-lottery-sheet');
+  await tapButton('common.save');
+  await captureScreen('feed-compose-lottery');
+
+  await page.route(
+    ({ pathname }) => pathname.startsWith('/posts'),
+    (route) => route.abort(),
+  );
+  await tapButton('compose.publish');
+  await expect(page.getByText(t('compose.unconfirmedBody'))).toBeVisible();
+  await captureScreen('feed-compose-unconfirmed');
+  await tapButton('common.back');
+  await tapButton('compose.drafts');
+  await captureScreen('feed-drafts-unconfirmed');
+});
+
+test('the favourites filter without a favourite', async ({ page, t, openApp, tapButton, captureScreen }) => {
+  await openApp('/feed');
+  await tapButton('feed.favorites');
+  await expect(page.getByText(t('feed.noFavoritesTitle'))).toBeVisible();
+  await captureScreen('feed-no-favorites');
+});

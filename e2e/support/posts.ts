@@ -16,6 +16,17 @@ export async function createPost(request, fields, member) {
   return (await sendRequest(request, member, '/posts', { id: randomUUID(), tag: 'other', ...fields })).json();
 }
 
+/** Replies as `member`, or as a new one. */
+export function createReply(request, { id }, text, member) {
+  return sendRequest(request, member, `/posts/${id}/replies`, { id: randomUUID(), text });
+}
+
+export async function hidePost(request, post) {
+  await reportPost(request, post);
+  const moderator = await createMember(request, { role: 'moderator' });
+  await sendRequest(request, moderator, '/moderation/hide', { postId: post.id });
+}
+
 export function reportPost(request, { id }) {
   return sendRequest(request, undefined, '/reports', { postId: id, reason: 'spam' });
 }

@@ -1,3 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { RESUME_DELAY_MS } from '@/hooks/use-resume-effect';
+import { fakeSocket } from './fake-socket';
+import { advanceTime } from './interactions';
 import { renderApp } from './render-app';
 
 export const MEMBER = { id: 'member', displayName: 'Member' };
@@ -14,6 +19,7 @@ export function buildPost(overrides = {}) {
     modelId: null,
     tag: 'other',
     playReport: null,
+    lottery: null,
     likeCount: 3,
     replyCount: 0,
     isLiked: false,
@@ -58,4 +64,16 @@ export function renderPost(overrides, { api, ...options } = {}) {
 /** Returns a request handler that fails with `error`. */
 export function createFailingHandler(error) {
   return () => Promise.reject(error);
+}
+
+export async function receiveEvent(event, payload) {
+  act(() => fakeSocket.receiveEvent(event, payload));
+  await advanceTime();
+}
+
+export async function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  await advanceTime(RESUME_DELAY_MS);
+  await advanceTime();
 }

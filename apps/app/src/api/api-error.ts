@@ -35,3 +35,8 @@ export function getErrorMessageKey(error: unknown): MessageKey {
   if (!isAxiosError(error) || error.response) return 'errors.internal_error';
   return error.code === AxiosError.ETIMEDOUT ? 'errors.timeout' : 'errors.network';
 }
+
+/** True when the server refused the request. After any other failure, a write may still have taken effect. */
+export function isRequestRefused(error: unknown): boolean {
+  return isAxiosError(error) && error.response !== undefined && error.response.status < 500;
+}

@@ -20,10 +20,10 @@ httpClient.interceptors.request.use(
 );
 
 /** Calls `listener` when the server answers 401 to the current token. Returns the unsubscribe function. */
-export function subscribeToTokenRejection(listener: () => void): () => void {
+export function subscribeToTokenRejection(listener: (error: unknown) => void): () => void {
   const interceptorId = httpClient.interceptors.response.use(null, (error: unknown) => {
     const isUnauthorized = isAxiosError(error) && error.response?.status === 401;
-    if (isUnauthorized && error.config?.headers.Authorization === `Bearer ${getAuthToken()}`) listener();
+    if (isUnauthorized && error.config?.headers.Authorization === `Bearer ${getAuthToken()}`) listener(error);
     throw error;
   });
   return () => httpClient.interceptors.response.eject(interceptorId);

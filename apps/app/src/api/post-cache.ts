@@ -1,39 +1,30 @@
-import type { InfiniteData } from '@tanstack/react-query';
-import type { Post, PostPage } from './generated/client';
+import type { Post } from './generated/client';
+import { listCachedItems, replaceCachedItems } from './paged-cache';
 import { queryClient } from './query-client';
 
+/** The prefix of every query whose result depends on hiding, deletion and blocks. */
 export const POSTS_KEY = ['posts'];
 export const POST_LISTS_KEY = [...POSTS_KEY, 'list'];
 export const POST_DETAILS_KEY = [...POSTS_KEY, 'detail'];
 export const REPLY_LISTS_KEY = [...POSTS_KEY, 'replies'];
+export const NOTIFICATIONS_KEY = [...POSTS_KEY, 'notifications'];
+export const BLOCKED_USERS_KEY = [...POSTS_KEY, 'blocked-users'];
 
-type PostListData = InfiniteData<PostPage>;
-
-function getListPosts(data: PostListData | undefined): Post[] {
-  return data?.pages.flatMap(({ items }) => items) ?? [];
-}
-
-export function findListedPost(postId: string): Post | undefined {
-  return queryClient
-    .getQueriesData<PostListData>({ queryKey: POST_LISTS_KEY })
-    .flatMap(([, data]) => getListPosts(data))
-    .find(({ id }) => id === postId);
+/** A post that is in several lists is returned once for each. */
+export function listCachedPosts(): Post[] {
+  const openedPosts = queryClient
+    .getQueriesData<Post | null>({ queryKey: POST_DETAILS_KEY })
+    .flatMap(([, post]) => post ?? []);
+  return [...listCachedItems<Post>(POST_LISTS_KEY), ...openedPosts];
 }
 
 /** Replaces each matching post in every cached list and detail; null removes it. */
-function replaceCachedPosts(
+export function replaceCachedPosts(
   isMatch: (post: Post) => boolean,
   getReplacement: (post: Post) => Post | null,
 ): void {
-  const replaceItems = (items: Post[]): Post[] =>
-    items.flatMap((post) => (isMatch(post) ? (getReplacement(post) ?? []) : post));
-
-  // An updater that returns undefined leaves the query and its age unchanged.
-  queryClient.setQueriesData<PostListData>({ queryKey: POST_LISTS_KEY }, (data) =>
-    data && getListPosts(data).some(isMatch)
-      ? { ...data, pages: data.pages.map((page) => ({ ...page, items: replaceItems(page.items) })) }
-      : undefined,
-  );
+  replaceCachedItems(POST_LISTS_KEY, isMatch, getReplacement);
+  // An updater that returns undefined leaves the query unchanged.
   queryClient.setQueriesData<Post | null>({ queryKey: POST_DETAILS_KEY }, (post) =>
     post && isMatch(post) ? getReplacement(post) : undefined,
   );
@@ -46,8 +37,12 @@ export function updateCachedPost(postId: string, getChanges: (post: Post) => Par
   );
 }
 
-export function removeCachedPosts(isMatch: (post: Post) => boolean): void {
-  replaceCachedPosts(isMatch, () => null);
+/** A read that is in flight can overwrite a change to the cache. Apply the change again after this resolves. */
+export async function waitForRunningPostQueries(): Promise<void> {
+  const runningQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: POSTS_KEY, fetchStatus: 'fetching' });
+  await Promise.allSettled(runningQueries.map(async ({ promise }) => promise));
 }
 
 export async function invalidatePostThread(postId: string): Promise<void> {

@@ -1,17 +1,14 @@
+import { getErrorResponse } from './api-error';
+import { removeCachedContent } from './content-removal';
 import { likePost, unlikePost, type LikeState, type Post } from './generated/client';
-import { POSTS_KEY, updateCachedPost } from './post-cache';
-import { queryClient } from './query-client';
+import { updateCachedPost, waitForRunningPostQueries } from './post-cache';
 
 /** The newest requested isLiked of each post that has a request in flight. */
 const pendingLikes = new Map<string, boolean>();
 
-/** A read that began before the like was stored would overwrite it, so `state` is applied again after it. */
 async function applyConfirmedState(postId: string, state: LikeState): Promise<void> {
   updateCachedPost(postId, () => state);
-  const runningQueries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: POSTS_KEY, fetchStatus: 'fetching' });
-  await Promise.allSettled(runningQueries.map(async ({ promise }) => promise));
+  await waitForRunningPostQueries();
   if (!pendingLikes.has(postId)) updateCachedPost(postId, () => state);
 }
 
@@ -33,6 +30,9 @@ export async function togglePostLike({ id, isLiked, likeCount }: Post): Promise<
   try {
     while (confirmedState.isLiked !== pendingLikes.get(id))
       confirmedState = await (confirmedState.isLiked ? unlikePost(id) : likePost(id));
+  } catch (error) {
+    if (getErrorResponse(error)?.code === 'not_found') removeCachedContent({ cause: 'deleted', postId: id });
+    throw error;
   } finally {
     pendingLikes.delete(id);
     void applyConfirmedState(id, confirmedState);

@@ -30,5 +30,7 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   // Response shapes may change between versions.
   buster: APP_VERSION,
   // A query whose refetch failed still holds the data that offline screens show.
-  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isMemoryOnly,
+  },
 };

@@ -17,6 +17,7 @@ type PagedListOptions<Item> = {
   /** A cached list older than this is refreshed when it is shown. */
   maxAgeMs?: number;
   gcTime?: number;
+  isEnabled?: boolean;
 };
 
 export type PagedListState<Item> = {
@@ -36,6 +37,7 @@ export function usePagedList<Item>({
   fetchPage,
   maxAgeMs = 0,
   gcTime = Infinity,
+  isEnabled = true,
 }: PagedListOptions<Item>): PagedListState<Item> {
   const queryClient = useQueryClient();
   const isRestoring = useIsRestoring();
@@ -50,7 +52,7 @@ export function usePagedList<Item>({
     staleTime: Infinity,
     gcTime,
   });
-  const query = useInfiniteQuery(options);
+  const query = useInfiniteQuery({ ...options, enabled: isEnabled });
 
   function fetchFirstPage(staleTime: number): Promise<unknown> {
     return queryClient.infiniteQuery({ ...options, pages: 1, staleTime });
@@ -59,8 +61,8 @@ export function usePagedList<Item>({
   // A failure reaches the screen as the query's error.
   const refreshIfStale = useEffectEvent(() => void fetchFirstPage(maxAgeMs).catch(noop));
   useEffect(() => {
-    if (!isRestoring) refreshIfStale();
-  }, [queryHash, isRestoring]);
+    if (isEnabled && !isRestoring) refreshIfStale();
+  }, [queryHash, isEnabled, isRestoring]);
 
   async function refreshList(): Promise<void> {
     if (!onlineManager.isOnline()) return;

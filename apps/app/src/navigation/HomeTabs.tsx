@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maintainSocketConnection } from '@/api/socket';
 import { Icon, Text } from '@/components/ui';
-import { usePushMessages } from '@/hooks/use-push-messages';
+import { COLORS } from '@/constants/theme';
+import { useSignOutCount } from '@/hooks/account/use-account';
+import { useUnreadBadge } from '@/hooks/notifications/use-notifications';
+import { usePushMessages } from '@/hooks/notifications/use-push-messages';
+import { usePostReconciliation } from '@/hooks/posts/use-post-reconciliation';
 import { CardsScreen } from '@/screens/cards/CardsScreen';
 import { HallsScreen } from '@/screens/halls/HallsScreen';
 import { PlaySessionListScreen } from '@/screens/play-sessions/PlaySessionListScreen';
@@ -25,6 +29,7 @@ export type HomeTabParams = {
 type TabIcon = 'stats-chart' | 'chatbubbles' | 'location' | 'albums' | 'ellipsis-horizontal-circle';
 
 const TAB_BAR_HEIGHT = 58;
+const BADGE_STYLE = { color: COLORS.onPrimary, fontSize: 12, fontWeight: 'bold' } as const;
 
 const START_ROUTES: Record<Device['startTab'], keyof HomeTabParams> = {
   estimate: 'Estimate',
@@ -64,10 +69,14 @@ export function HomeTabs(
   const [{ startTab }] = useState(getDevice);
   const [moreTabParams, setMoreTabParams] = useState(startTab === 'guide' ? GUIDE_START_PARAMS : undefined);
   const insets = useSafeAreaInsets();
+  const signOutCount = useSignOutCount();
+  const badge = useUnreadBadge();
+  const feedTitle = t('tabs.feed');
 
   // The tabs stay mounted beneath every other screen.
   useEffect(maintainSocketConnection, []);
   usePushMessages();
+  usePostReconciliation();
 
   return (
     <Tab.Navigator
@@ -85,21 +94,31 @@ export function HomeTabs(
         component={PlaySessionListScreen}
         options={createTabOptions(t('tabs.estimate'), 'stats-chart')}
       />
-      <Tab.Screen
-        name="Feed"
-        component={FeedScreen}
-        options={createTabOptions(t('tabs.feed'), 'chatbubbles')}
-      />
-      <Tab.Screen
-        name="Halls"
-        component={HallsScreen}
-        options={createTabOptions(t('tabs.halls'), 'location')}
-      />
-      <Tab.Screen
-        name="Cards"
-        component={CardsScreen}
-        options={createTabOptions(t('tabs.cards'), 'albums')}
-      />
+      {/* A new key unmounts these tabs until they are next opened, so they keep nothing of the previous member. */}
+      <Tab.Group navigationKey={String(signOutCount)}>
+        <Tab.Screen
+          name="Feed"
+          component={FeedScreen}
+          options={{
+            ...createTabOptions(feedTitle, 'chatbubbles'),
+            tabBarBadge: badge,
+            tabBarBadgeStyle: BADGE_STYLE,
+            tabBarAccessibilityLabel: badge
+              ? t('notifications.titleWithUnread', { title: feedTitle, badge })
+              : feedTitle,
+          }}
+        />
+        <Tab.Screen
+          name="Halls"
+          component={HallsScreen}
+          options={createTabOptions(t('tabs.halls'), 'location')}
+        />
+        <Tab.Screen
+          name="Cards"
+          component={CardsScreen}
+          options={createTabOptions(t('tabs.cards'), 'albums')}
+        />
+      </Tab.Group>
       <Tab.Screen
         name="More"
         component={MoreStack}

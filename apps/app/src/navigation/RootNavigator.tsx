@@ -17,6 +17,7 @@ import { cardRoutes } from '@/navigation/routes/cards-routes';
 import { photoRoutes } from '@/navigation/routes/estimates-routes';
 import { hallRoutes } from '@/navigation/routes/halls-routes';
 import { modelRoutes } from '@/navigation/routes/models-routes';
+import { notificationRoutes } from '@/navigation/routes/notifications-routes';
 import { estimateRoutes } from '@/navigation/routes/play-sessions-routes';
 import { feedRoutes } from '@/navigation/routes/posts-routes';
 import { trackScreenView } from '@/stores/settings/tracking';
@@ -51,6 +52,7 @@ const RootStack = createNativeStackNavigator({
     ...hallRoutes,
     ...hallAnalysisRoutes,
     ...modelRoutes,
+    ...notificationRoutes,
     ...photoRoutes,
   },
 });

@@ -6,19 +6,21 @@ import { useModel } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import { InlineAction } from './InlineAction';
+import { LotteryCard } from './LotteryCard';
 import { PhotoGrid } from './PhotoGrid';
 import { PlayReportCard } from './PlayReportCard';
 
 type PostAttachmentsProps = { post: Post };
 
 export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
-  const { hallId, hallName, modelId, playReport } = post;
+  const { hallId, hallName, modelId, playReport, lottery } = post;
   const navigation = useNavigation();
   const language = useLanguage();
   // A play report already names the model.
   const model = useModel(playReport ? null : modelId);
   return (
     <>
+      {lottery && <LotteryCard lottery={lottery} />}
       <PhotoGrid content={post} />
       {playReport && <PlayReportCard modelId={modelId} report={playReport} />}
       {(hallId !== null || model) && (

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -7,7 +6,7 @@ import { Button, PagedList, ScreenFooter, Text } from '@/components/ui';
 import { useAccount, useRequireMember } from '@/hooks/account/use-account';
 import { useReplies } from '@/hooks/posts/use-posts';
 import type { ReplyForm } from '@/hooks/posts/use-reply-form';
-import { showToast } from '@/utils/toast';
+import { useScrollToReply } from '@/hooks/posts/use-scroll-to-reply';
 import { PostDetail } from './PostDetail';
 import { PostSkeleton } from './PostSkeleton';
 import { ReplyComposer } from './ReplyComposer';
@@ -16,6 +15,7 @@ import { ReplyRow } from './ReplyRow';
 type PostThreadProps = {
   post: Post;
   replyForm: ReplyForm;
+  highlightedReplyId: string | undefined;
   translatedIds: string[];
   onTranslate: (contentId: string) => void;
   onOpenMenu: (reply: Reply) => void;
@@ -25,6 +25,7 @@ type PostThreadProps = {
 export function PostThread({
   post,
   replyForm,
+  highlightedReplyId,
   translatedIds,
   onTranslate,
   onOpenMenu,
@@ -33,20 +34,15 @@ export function PostThread({
   const { user } = useAccount();
   const requireMember = useRequireMember();
   const replies = useReplies(post.id);
-  const listRef = useRef<FlashListRef<Reply>>(null);
+  const listRef = useScrollToReply(replies, highlightedReplyId);
   const inputRef = useRef<TextInput>(null);
 
   function startReply(): void {
     requireMember(() => inputRef.current?.focus());
   }
 
-  function confirmReply(): void {
-    showToast('success', t('feed.replySent'));
-    listRef.current?.scrollToEnd();
-  }
-
   function sendReply(): void {
-    requireMember(() => replyForm.sendReply(confirmReply));
+    requireMember(() => replyForm.sendReply());
   }
 
   return (
@@ -65,6 +61,7 @@ export function PostThread({
         renderItem={(reply) => (
           <ReplyRow
             reply={reply}
+            isHighlighted={reply.id === highlightedReplyId}
             isTranslated={translatedIds.includes(reply.id)}
             onOpenMenu={() => onOpenMenu(reply)}
           />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Button, MessageInput, Text } from '@/components/ui';
 import type { ReplyForm } from '@/hooks/posts/use-reply-form';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { LengthCounter } from './LengthCounter';
 
@@ -13,14 +12,13 @@ type ReplyComposerProps = { form: ReplyForm; onSend: () => void; inputRef: Ref<T
 export function ReplyComposer({ form, onSend, inputRef }: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const getErrorMessage = useErrorMessage();
-  const { text, setText, isValid, isSending, error } = form;
+  const { text, setText, isValid, isSending, errorMessage } = form;
 
   return (
     <View className="gap-1 border-t border-border px-4 py-2">
-      {error && (
+      {errorMessage !== undefined && (
         <Text role="alert" variant="caption" color="error">
-          {getErrorMessage(error)}
+          {errorMessage}
         </Text>
       )}
       <View className="flex-row items-end gap-2">

@@ -8,12 +8,18 @@ import { AuthorLine } from './AuthorLine';
 import { HiddenNotice } from './HiddenNotice';
 import { PostTranslationCard } from './PostTranslationCard';
 
-type ReplyRowProps = { reply: Reply; isTranslated: boolean; onOpenMenu: () => void };
+type ReplyRowProps = { reply: Reply; isHighlighted: boolean; isTranslated: boolean; onOpenMenu: () => void };
 
-export function ReplyRow({ reply, isTranslated, onOpenMenu }: ReplyRowProps): ReactElement {
+export function ReplyRow({ reply, isHighlighted, isTranslated, onOpenMenu }: ReplyRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row gap-3 border-b border-border py-3">
+      {isHighlighted && (
+        <View
+          testID="reply-highlight"
+          className="absolute -left-2 -right-2 bottom-1 top-1 rounded-control bg-surfaceRaised"
+        />
+      )}
       <AuthorAvatar userId={reply.authorId} name={reply.authorName} />
       <View className="flex-1 gap-1">
         <View className="pr-11">

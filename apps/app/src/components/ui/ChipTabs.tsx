@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from './Chip';
 
@@ -6,10 +6,17 @@ type ChipTabsProps<Value> = {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Scrolls with the options, before them. */
+  leadingControls?: ReactNode;
 };
 
 /** A single-choice row that scrolls edge to edge; render it outside the screen's gutter. */
-export function ChipTabs<Value>({ options, value, onChange }: ChipTabsProps<Value>): ReactElement {
+export function ChipTabs<Value>({
+  options,
+  value,
+  onChange,
+  leadingControls,
+}: ChipTabsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -19,6 +26,7 @@ export function ChipTabs<Value>({ options, value, onChange }: ChipTabsProps<Valu
       className="shrink-0 grow-0"
       contentContainerClassName="gap-2 px-4"
     >
+      {leadingControls}
       {options.map((option) => (
         <Chip
           key={option.label}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { accountStore, getAccountUser } from '@/api/current-account';
+import { accountStore, getAccountUser, subscribeToAccount } from '@/api/current-account';
 import type { User } from '@/api/generated/client';
 import { setInterruptedAction } from '@/stores/account/interrupted-action';
 import { syncStatusStore, type SyncStatus } from '@/stores/account/sync-scheduler';
@@ -19,6 +20,19 @@ export function useRequireMember(): (action: () => void) => void {
     setInterruptedAction(action);
     navigation.navigate('SignIn');
   };
+}
+
+/** Counts the returns to guest mode since mounting: sign-outs, deletions and rejected tokens. */
+export function useSignOutCount(): number {
+  const [signOutCount, setSignOutCount] = useState(0);
+  useEffect(
+    () =>
+      subscribeToAccount(() => {
+        if (!getAccountUser()) setSignOutCount((count) => count + 1);
+      }),
+    [],
+  );
+  return signOutCount;
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -9,7 +9,8 @@ import {
   type ReportedContent,
   type ReportTarget,
 } from '@/api/generated/client';
-import { POSTS_KEY } from '@/api/post-cache';
+import { BLOCKED_USERS_KEY, POSTS_KEY } from '@/api/post-cache';
+import { useAccount } from '@/hooks/account/use-account';
 import { useErrorToast } from '@/hooks/use-error-message';
 import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
@@ -37,7 +38,12 @@ export function useReportDecision({
 }
 
 export function useBlockedUsers(): PagedListState<BlockedUser> {
-  return usePagedList({ queryKey: [...POSTS_KEY, 'blocked-users'], fetchPage: () => listBlockedUsers() });
+  const { user } = useAccount();
+  return usePagedList({
+    queryKey: BLOCKED_USERS_KEY,
+    fetchPage: () => listBlockedUsers(),
+    isEnabled: user !== null,
+  });
 }
 
 export function useUnblockUser(): UseMutationResult<void, Error, string> {

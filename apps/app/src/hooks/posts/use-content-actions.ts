@@ -1,5 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { getErrorResponse } from '@/api/api-error';
+import { removeCachedAuthor, removeCachedContent } from '@/api/content-removal';
 import {
   blockUser,
   createReport,
@@ -9,7 +11,7 @@ import {
   type Reply,
   type ReportReason,
 } from '@/api/generated/client';
-import { invalidatePostThread, removeCachedPosts, REPLY_LISTS_KEY } from '@/api/post-cache';
+import { invalidatePostThread, POSTS_KEY } from '@/api/post-cache';
 import { useErrorToast } from '@/hooks/use-error-message';
 import type { MessageKey } from '@/i18n/i18n';
 import { showToast } from '@/utils/toast';
@@ -34,7 +36,10 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
       : { postId: content.id, replyId: undefined };
   const { mutate, isPending } = useMutation({
     mutationFn: ({ runAction }: ContentAction) => runAction(),
-    onError: showError,
+    onError: (error) => {
+      showError(error);
+      if (getErrorResponse(error)?.code === 'not_found') void invalidatePostThread(postId);
+    },
     onSuccess: (_, { successKey }) => {
       onSuccess();
       showToast('success', t(successKey));
@@ -43,18 +48,18 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
 
   async function blockAuthor(): Promise<void> {
     await blockUser(content.authorId);
-    removeCachedPosts(({ authorId }) => authorId === content.authorId);
-    void queryClient.invalidateQueries({ queryKey: REPLY_LISTS_KEY });
+    removeCachedAuthor(content.authorId);
+    // Reply counts change too.
+    void queryClient.invalidateQueries({ queryKey: POSTS_KEY });
   }
 
   async function deleteContent(): Promise<void> {
-    if (replyId) {
-      await deleteReply(postId, replyId);
-      await invalidatePostThread(postId);
-    } else {
-      await deletePost(postId);
-      removeCachedPosts(({ id }) => id === postId);
-    }
+    await (replyId ? deleteReply(postId, replyId) : deletePost(postId)).catch((error: unknown) => {
+      // Another device, or an attempt whose response was lost, has already deleted it.
+      if (getErrorResponse(error)?.code !== 'not_found') throw error;
+    });
+    removeCachedContent({ cause: 'deleted', postId, replyId });
+    if (replyId) void invalidatePostThread(postId);
   }
 
   return {

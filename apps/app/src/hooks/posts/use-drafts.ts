@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useRequireMember } from '@/hooks/account/use-account';
 import { useModels } from '@/hooks/models/use-models';
 import { useRecord, useRecords } from '@/hooks/use-records';
+import type { MessageKey } from '@/i18n/i18n';
 import { estimateCollection } from '@/stores/estimates/estimates';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
+import { getPublicationState } from '@/stores/posts/draft-publication';
 import { createDraft, draftCollection, hasDraftContent, type Draft } from '@/stores/posts/drafts';
 import { createSessionReport } from '@/utils/posts/session-report';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
@@ -24,7 +26,12 @@ export function useDrafts(): Draft[] {
   return sortNewestFirst(useRecords(draftCollection).filter(hasDraftContent), ({ updatedAt }) => updatedAt);
 }
 
-/** The draft being edited. On unmount, an empty draft is removed and any other is confirmed as saved. */
+function getClosingMessageKey({ id, isUnconfirmed }: Draft): MessageKey {
+  if (getPublicationState(id) === 'sending') return 'compose.stillSending';
+  return isUnconfirmed ? 'compose.unconfirmedTitle' : 'compose.savedAsDraft';
+}
+
+/** The draft being edited. On unmount, an empty draft is removed, and a toast tells the state of any other. */
 export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSource): Draft {
   const { t } = useTranslation();
   const models = useModels();
@@ -34,6 +41,7 @@ export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSour
     () =>
       storedDraft ??
       createDraft({
+        id: draftId,
         ...attachments,
         ...(session && createSessionReport(session, models, estimateCollection.listLoaded())),
       }),
@@ -43,7 +51,8 @@ export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSour
     const draft = draftCollection.get(initialDraft.id);
     if (!draft) return;
     if (!hasDraftContent(draft)) await draftCollection.remove(draft.id);
-    else if (await draftCollection.save(draft)) showToast('info', t('compose.savedAsDraft'));
+    else if ((await draftCollection.save(draft)) && getPublicationState(draft.id) !== 'published')
+      showToast('info', t(getClosingMessageKey(draft)));
   });
   useEffect(() => () => void closeDraft(), []);
 

@@ -40,5 +40,7 @@ export function useTranslatedText(text: string): UseQueryResult<TranslationRespo
     staleTime: 'static',
     networkMode: 'always',
     retry: false,
+    // A stored translation would outlive the removal of its post.
+    meta: { isMemoryOnly: true },
   });
 }

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getErrorResponse } from '@/api/api-error';
+import { removeCachedContent } from '@/api/content-removal';
 import {
   getPost,
   listOwnPosts,
@@ -10,11 +11,10 @@ import {
   type Reply,
 } from '@/api/generated/client';
 import {
-  findListedPost,
   invalidatePostThread,
+  listCachedPosts,
   POST_DETAILS_KEY,
   POST_LISTS_KEY,
-  removeCachedPosts,
   REPLY_LISTS_KEY,
   updateCachedPost,
 } from '@/api/post-cache';
@@ -60,7 +60,7 @@ async function fetchPost(postId: string): Promise<Post | null> {
   } catch (error) {
     const code = getErrorResponse(error)?.code;
     if (code !== 'not_found' && code !== 'validation_failed') throw error;
-    removeCachedPosts(({ id }) => id === postId);
+    removeCachedContent({ cause: 'deleted', postId });
     return null;
   }
 }
@@ -82,6 +82,6 @@ export async function refreshPost(postId: string): Promise<void> {
 export function usePost(postId: string): UseQueryResult<Post | null> {
   return useQuery<Post | null>({
     ...getPostQueryOptions(postId),
-    initialData: () => findListedPost(postId),
+    initialData: () => listCachedPosts().find(({ id }) => id === postId),
   });
 }

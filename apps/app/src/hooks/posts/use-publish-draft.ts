@@ -1,11 +1,14 @@
-import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { onlineManager, useMutation } from '@tanstack/react-query';
+import { isCancel } from 'axios';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { getErrorResponse } from '@/api/api-error';
-import { createPost, uploadMedia } from '@/api/generated/client';
-import { POST_LISTS_KEY } from '@/api/post-cache';
+import { uploadMedia } from '@/api/generated/client';
 import { useAdapters } from '@/hooks/use-adapters';
-import { draftCollection, saveDraft, type Draft } from '@/stores/posts/drafts';
+import { publicationStore, sendDraft } from '@/stores/posts/draft-publication';
+import { getCurrentDraft, saveDraft, updateStoredDraft, type Draft } from '@/stores/posts/drafts';
 import { showToast } from '@/utils/toast';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -19,13 +22,14 @@ type DraftPublication = {
 };
 
 /**
- * Stores the draft, sends it and removes it. `onDone` runs after that, or after storing it when offline.
- * Unmounting aborts the requests and keeps the draft.
+ * Stores the draft and sends it. `onDone` runs once it is published, or after storing it when offline.
+ * Unmounting aborts the uploads. It cannot recall a post that is already being sent, so that ends in a toast.
  */
 export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublication {
   const { t } = useTranslation();
   const { files } = useAdapters();
-  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const publicationState = useStore(publicationStore, (states) => states[draft.id]);
   const [uploadProgress, setUploadProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(undefined);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
@@ -44,38 +48,46 @@ export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublicat
     return url;
   }
 
-  async function sendDraft(uploadedUrls: Draft['photoUrls'], signal: AbortSignal): Promise<void> {
-    const { id, text, photosLocal, hallId, modelId, tag, playReport } = draft;
+  async function uploadAndSend(uploadedUrls: Draft['photoUrls'], signal: AbortSignal): Promise<void> {
     const photoUrls = { ...uploadedUrls };
     setUploadProgress(0);
-    for (const [photoIndex, fileName] of photosLocal.entries()) {
+    for (const [photoIndex, fileName] of draft.photosLocal.entries()) {
       if (!photoUrls[fileName]) photoUrls[fileName] = await uploadPhoto(photoIndex, signal);
-      setUploadProgress((photoIndex + 1) / photosLocal.length);
-      await saveDraft(draft, { photoUrls: { ...photoUrls } });
+      setUploadProgress((photoIndex + 1) / draft.photosLocal.length);
+      await updateStoredDraft(draft.id, { photoUrls: { ...photoUrls } });
     }
-    const photos = photosLocal.map((fileName) => photoUrls[fileName]);
-    await createPost({ id, text, photos, hallId, modelId, tag, playReport }, { signal });
+    if (!signal.aborted) await sendDraft({ ...draft, photoUrls });
   }
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: async (signal: AbortSignal) => {
       await saveDraft(draft);
       if (!onlineManager.isOnline()) return;
-      await sendDraft(draft.photoUrls, signal).catch((cause: unknown) => {
+      await uploadAndSend(draft.photoUrls, signal).catch((cause: unknown) => {
         // The server removes an upload that stays unused for a day.
         if (getErrorResponse(cause)?.code !== 'photo_unavailable') throw cause;
-        return sendDraft({}, signal);
+        return uploadAndSend({}, signal);
       });
-      await draftCollection.remove(draft.id);
-      void queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
-      showToast('success', t('compose.published'));
+    },
+    onError: (cause, signal) => {
+      if (signal.aborted && !isCancel(cause))
+        showToast(
+          'error',
+          t(getCurrentDraft(draft).isUnconfirmed ? 'compose.unconfirmedTitle' : 'compose.failedTitle'),
+        );
     },
   });
 
+  const isDone = isFocused && (isSuccess || publicationState === 'published');
+  const handleDone = useEffectEvent(onDone);
+  useEffect(() => {
+    if (isDone) handleDone();
+  }, [isDone]);
+
   function publishDraft(): void {
     abortControllerRef.current = new AbortController();
-    mutate(abortControllerRef.current.signal, { onSuccess: () => onDone() });
+    mutate(abortControllerRef.current.signal);
   }
 
-  return { publishDraft, isPublishing: isPending, uploadProgress, error };
+  return { publishDraft, isPublishing: isPending || publicationState !== undefined, uploadProgress, error };
 }

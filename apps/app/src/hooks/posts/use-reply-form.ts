@@ -1,38 +1,59 @@
-import { countCharacters, MAX_REPLY_LENGTH } from '@rokuscope/shared';
+import { countCharacters, hasVisibleCharacter, MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { createReply, type ReplyRequest } from '@/api/generated/client';
+import { useTranslation } from 'react-i18next';
+import { getErrorResponse, isRequestRefused } from '@/api/api-error';
+import { createReply } from '@/api/generated/client';
 import { invalidatePostThread } from '@/api/post-cache';
-
-const EMPTY_REPLY: ReplyRequest = { id: '', text: '' };
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { showToast } from '@/utils/toast';
 
 export type ReplyForm = {
   text: string;
   setText: (text: string) => void;
-  sendReply: (onSent: () => void) => void;
+  sendReply: () => void;
   isValid: boolean;
   isSending: boolean;
-  error: Error | null;
+  errorMessage: string | undefined;
 };
 
-/** The id changes only with the text, so a retry cannot post the same reply twice. */
-export function useReplyForm(postId: string): ReplyForm {
-  const [reply, setReply] = useState(EMPTY_REPLY);
-  const length = countCharacters(reply.text.trim());
-  const { mutate, isPending, error } = useMutation<unknown, Error, () => void>({
-    mutationFn: () => createReply(postId, reply),
-    onSuccess: (_, onSent) => {
-      setReply(EMPTY_REPLY);
-      void invalidatePostThread(postId).then(onSent);
+/** The id changes only once the server is known to have the reply, so neither a retry nor an edit posts twice. */
+export function useReplyForm(postId: string, onSent: (replyId: string) => void): ReplyForm {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [text, setText] = useState('');
+  const [replyId, setReplyId] = useState(() => randomUUID());
+
+  function markReplySent(): void {
+    onSent(replyId);
+    setReplyId(randomUUID());
+  }
+
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => createReply(postId, { id: replyId, text }),
+    onSuccess: () => {
+      markReplySent();
+      setText('');
+      showToast('success', t('feed.replySent'));
     },
+    onError: (cause) => {
+      if (getErrorResponse(cause)?.code === 'already_published') markReplySent();
+    },
+    onSettled: () => void invalidatePostThread(postId),
   });
+
+  function describeError(cause: Error): string {
+    if (getErrorResponse(cause)?.code === 'already_published') return t('feed.replyAlreadySent');
+    return isRequestRefused(cause) ? getErrorMessage(cause) : t('feed.replyUnconfirmed');
+  }
+
   return {
-    text: reply.text,
-    setText: (text) => setReply({ id: randomUUID(), text }),
+    text,
+    setText,
     sendReply: mutate,
-    isValid: length > 0 && length <= MAX_REPLY_LENGTH,
+    isValid: hasVisibleCharacter(text) && countCharacters(text.trim()) <= MAX_REPLY_LENGTH,
     isSending: isPending,
-    error,
+    errorMessage: error ? describeError(error) : undefined,
   };
 }

@@ -26,6 +26,7 @@ export { missions } from './cards/missions';
 export { models } from './models/models';
 export { moderation } from './moderation/moderation';
 export { more } from './settings/more';
+export { notifications } from './notifications/notifications';
 export { onboarding } from './settings/onboarding';
 export { photo } from './estimates/photo';
 export { playSessions } from './play-sessions/play-sessions';

@@ -1,54 +1,73 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { POST_TAGS } from '@rokuscope/shared';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { MAX_QUERY_ID_COUNT, POST_TAGS } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Post, PostTag } from '@/api/generated/client';
-import { NewPostsPill } from '@/components/posts/NewPostsPill';
-import { PostList } from '@/components/posts/PostList';
+import type { PostTag } from '@/api/generated/client';
+import { InboxButton } from '@/components/notifications/InboxButton';
+import { Timeline } from '@/components/posts/Timeline';
 import { DraftsChip } from '@/components/posts/compose/DraftsChip';
-import { ChipTabs, EmptyState, Screen, SearchField, TabHeader } from '@/components/ui';
-import { useNewPosts } from '@/hooks/posts/use-new-posts';
-import { usePosts } from '@/hooks/posts/use-posts';
+import {
+  Chip,
+  ChipTabs,
+  EmptyState,
+  Screen,
+  ScreenScrollView,
+  SearchField,
+  TabHeader,
+} from '@/components/ui';
+import { useFavoriteHallIds } from '@/hooks/halls/use-favorite-halls';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { isPrivateHallId } from '@/utils/halls/hall-reference';
+import { parseFeedSearch } from '@/utils/posts/parse-feed-search';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const [tag, setTag] = useState<PostTag>();
-  const query = useDebouncedValue(searchText.trim());
-  const filter = { tag, q: query || undefined };
-  const posts = usePosts(filter);
-  const { hasNewPosts, dismissNewPosts } = useNewPosts(filter, posts.items);
-  const listRef = useRef<FlashListRef<Post>>(null);
+  const [selectedTag, setSelectedTag] = useState<PostTag>();
+  const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
+  const favoriteHallIds = useFavoriteHallIds()
+    .filter((hallId) => !isPrivateHallId(hallId))
+    .slice(0, MAX_QUERY_ID_COUNT);
+  const search = parseFeedSearch(useDebouncedValue(searchText));
+  const filter = {
+    q: search.text || undefined,
+    tag: search.tag ?? selectedTag,
+    halls: isFavoritesOnly ? favoriteHallIds.join(',') : undefined,
+  };
 
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [tag, query]);
-
-  function showNewPosts(): void {
-    dismissNewPosts();
-    listRef.current?.scrollToTop({ animated: false });
-    void posts.refreshList();
+  function selectTag(tag: PostTag | undefined): void {
+    setSelectedTag(tag);
+    if (search.tag) setSearchText(search.text);
   }
 
   function clearFilter(): void {
     setSearchText('');
-    setTag(undefined);
+    setSelectedTag(undefined);
+    setIsFavoritesOnly(false);
   }
 
   const noMatches = (
     <EmptyState
       icon="search"
       title={t('feed.noMatchesTitle')}
-      message={t('feed.noMatchesBody')}
+      message={t(filter.q || filter.tag ? 'feed.noMatchesBody' : 'feed.noFavoritePostsBody')}
       action={{ label: t('feed.clearFilter'), onPress: clearFilter }}
     />
   );
 
   return (
     <Screen hasGlow>
-      <TabHeader title={t('tabs.feed')} actions={<DraftsChip />} />
+      <TabHeader
+        title={t('tabs.feed')}
+        actions={
+          <>
+            <DraftsChip />
+            <InboxButton />
+          </>
+        }
+      />
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
@@ -57,13 +76,35 @@ export function FeedScreen(): ReactElement {
       />
       <ChipTabs
         options={[undefined, ...POST_TAGS].map((value) => ({ value, label: t(`feed.${value ?? 'all'}`) }))}
-        value={tag}
-        onChange={setTag}
+        value={filter.tag}
+        onChange={selectTag}
+        leadingControls={
+          <>
+            <Chip
+              icon={isFavoritesOnly ? 'star' : 'star-outline'}
+              label={t('feed.favorites')}
+              isSelected={isFavoritesOnly}
+              onPress={() => setIsFavoritesOnly(!isFavoritesOnly)}
+            />
+            <View className="my-3 w-px bg-border" />
+          </>
+        }
       />
-      <View className="flex-1">
-        <PostList ref={listRef} list={posts} emptyState={tag || query ? noMatches : undefined} />
-        {hasNewPosts && <NewPostsPill onPress={showNewPosts} />}
-      </View>
+      {isFavoritesOnly && favoriteHallIds.length === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon="star"
+            title={t('feed.noFavoritesTitle')}
+            message={t('feed.noFavoritesBody')}
+            action={{
+              label: t('feed.findHalls'),
+              onPress: () => navigation.navigate('Home', { screen: 'Halls' }),
+            }}
+          />
+        </ScreenScrollView>
+      ) : (
+        <Timeline filter={filter} emptyState={Object.values(filter).some(Boolean) ? noMatches : undefined} />
+      )}
     </Screen>
   );
 }

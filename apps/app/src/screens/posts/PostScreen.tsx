@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentMenu, type ContentMenuState } from '@/components/posts/ContentMenu';
@@ -16,14 +16,19 @@ import {
 import { usePost } from '@/hooks/posts/use-posts';
 import { useReplyForm } from '@/hooks/posts/use-reply-form';
 
-export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
-  const { postId } = route.params;
+/** The screen scrolls to `replyId` and highlights it. */
+type PostParams = { postId: string; replyId?: string };
+
+export function PostScreen({ route }: StaticScreenProps<PostParams>): ReactElement {
+  const { postId, replyId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const postQuery = usePost(postId);
   const post = postQuery.data;
   // Held here because a 401 resets every query, which unmounts the thread.
-  const replyForm = useReplyForm(postId);
+  const replyForm = useReplyForm(postId, (sentId) =>
+    navigation.dispatch(CommonActions.setParams({ replyId: sentId })),
+  );
   const [menu, setMenu] = useState<ContentMenuState>();
   const [translatedIds, setTranslatedIds] = useState<string[]>([]);
   const openMenu = (content: ContentMenuState['content']): void => setMenu({ content, step: 'menu' });
@@ -39,6 +44,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
         <PostThread
           post={post}
           replyForm={replyForm}
+          highlightedReplyId={replyId}
           translatedIds={translatedIds}
           onTranslate={showTranslation}
           onOpenMenu={openMenu}

@@ -25,6 +25,10 @@ const draftSchema = z.object({
   modelId: z.string().nullable(),
   tag: z.enum(POST_TAGS),
   playReport: playReportSchema.nullable(),
+  /** Sent only while the tag is lottery. */
+  lottery: z.object({ drawnNumber: z.int().nullable(), entrantCount: z.int().nullable() }).optional(),
+  /** True from the start of a request to publish until the server has told its outcome. */
+  isUnconfirmed: z.boolean().optional(),
   updatedAt: z.iso.datetime(),
 });
 
@@ -40,6 +44,7 @@ export const draftCollection = new RecordCollection({
 
 /** The result is stored by its first saveDraft. */
 export function createDraft({
+  id = randomUUID(),
   hallId = null,
   hallName = null,
   modelId = null,
@@ -47,7 +52,7 @@ export function createDraft({
   playReport = null,
 }: Partial<Draft>): Draft {
   return {
-    id: randomUUID(),
+    id,
     text: '',
     photosLocal: [],
     photoUrls: {},
@@ -69,6 +74,12 @@ export function saveDraft(draft: Draft, changes?: Partial<Draft>): Promise<boole
   return draftCollection.save({ ...getCurrentDraft(draft), ...changes, updatedAt: new Date().toISOString() });
 }
 
-export function hasDraftContent({ text, photosLocal, playReport }: Draft): boolean {
-  return text.trim() !== '' || photosLocal.length > 0 || playReport !== null;
+/** Does nothing when the draft was removed, or its owner has signed out. */
+export async function updateStoredDraft(draftId: string, changes: Partial<Draft>): Promise<void> {
+  const draft = draftCollection.get(draftId);
+  if (draft) await saveDraft(draft, changes);
+}
+
+export function hasDraftContent({ text, photosLocal, playReport, lottery }: Draft): boolean {
+  return text.trim() !== '' || photosLocal.length > 0 || playReport !== null || lottery !== undefined;
 }

@@ -170,10 +170,25 @@ describe('account deletion', () => {
     const { api } = await renderMember();
     api['DELETE /me']
       .mockRejectedValueOnce(new Error('response lost'))
-      .mockRejectedValueOnce(createApiError(401, 'unauthorized'));
+      .mockRejectedValueOnce(createApiError(401, 'account_deleted'));
     await confirmAccountAction('Delete account', 'Delete permanently');
     await pressButton('Delete permanently');
     expect(await readStorage()).not.toContain(USER_ID);
+  });
+
+  it('says that the account remains when the token has expired', async () => {
+    await renderMember({ 'DELETE /me': () => Promise.reject(createApiError(401, 'unauthorized')) });
+    await confirmAccountAction('Delete account', 'Delete permanently');
+    expect(screen.getByText(/Your account was not deleted/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['account_deleted', false],
+    ['unauthorized', true],
+  ])('on another device, a 401 with the code %s keeps the records: %s', async (code, shouldKeepRecords) => {
+    await renderMember({ 'GET /me': () => Promise.reject(createApiError(401, code)) });
+    await advanceTime(2000);
+    expect((await readStorage()).includes(session.id)).toBe(shouldKeepRecords);
   });
 
   it('keeps them when the request fails', async () => {

@@ -60,6 +60,7 @@ it('removes the draft and its files after publishing', async () => {
 it.each([
   ['1,000 emoji', '🎰'.repeat(1000), false],
   ['1,001 characters', 'あ'.repeat(1001), true],
+  ['only zero-width characters', '\u200b\u200d', true],
   ['only whitespace', ' \n　', true],
 ])('validates %s as the server does', async (_, text, disabled) => {
   await renderCompose();

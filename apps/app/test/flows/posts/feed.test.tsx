@@ -1,23 +1,39 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { useFavoriteHallIds } from '@/hooks/halls/use-favorite-halls';
 import { createApiError } from '../../fake-api';
 import { fakeSocket } from '../../fake-socket';
 import { advanceTime, pressButton, setOnline, typeText } from '../../interactions';
-import { buildPage, buildPost, MEMBER } from '../../posts';
+import { buildPage, buildPost, MEMBER, receiveEvent } from '../../posts';
 import { renderApp } from '../../render-app';
+
+jest.mock('@/hooks/halls/use-favorite-halls', () => ({
+  ...jest.requireActual('@/hooks/halls/use-favorite-halls'),
+  useFavoriteHallIds: jest.fn(),
+}));
+
+beforeEach(() => useFavoriteHallIds.mockReturnValue([]));
 
 const NEWER_POST = buildPost({ id: 'newer', text: 'Newer post', createdAt: '2026-01-08T04:00:00.000Z' });
 
-async function renderFeed(listPosts = jest.fn(() => buildPage([buildPost()]))) {
-  await renderApp({ path: 'feed', api: { 'GET /posts': listPosts } });
+async function renderFeed(listPosts = jest.fn(() => buildPage([buildPost()])), { api, ...options } = {}) {
+  await renderApp({ path: 'feed', api: { 'GET /posts': listPosts, ...api }, ...options });
   return listPosts;
 }
 
-async function announcePost() {
-  act(() => fakeSocket.receiveEvent('post:new', { id: NEWER_POST.id, tag: 'other' }));
-  await advanceTime();
+function announcePost(overrides) {
+  const { id, authorId, hallId, modelId, tag } = NEWER_POST;
+  return receiveEvent('post:new', { id, authorId, hallId, modelId, tag, ...overrides });
 }
+
+it('sends a hashtag as its tag', async () => {
+  const listPosts = await renderFeed();
+  await typeText('Search by hall or model', '#抽選');
+  await advanceTime(300);
+  await advanceTime();
+  expect(listPosts.mock.lastCall[0].params).toEqual({ tag: 'lottery' });
+});
 
 it('sends the search text and the tag', async () => {
   const listPosts = await renderFeed();
@@ -60,9 +76,31 @@ it('defers a new post until the pill is pressed', async () => {
   expect(await screen.findByText('Newer post')).toBeOnTheScreen();
 });
 
-it('shows no pill for a post that the viewer cannot see', async () => {
+it('shows the pill without a request', async () => {
+  const listPosts = (await renderFeed()).mockClear();
+  await announcePost();
+  expect(screen.getByText('New posts')).toBeOnTheScreen();
+  expect(listPosts).not.toHaveBeenCalled();
+});
+
+it("shows no pill for a blocked author's post", async () => {
+  const blockedUsers = [{ id: 'blocked', displayName: 'Blocked' }];
+  await renderFeed(undefined, { user: MEMBER, api: { 'GET /me/blocks': () => buildPage(blockedUsers) } });
+  await announcePost({ authorId: 'blocked' });
+  expect(screen.queryByText('New posts')).toBeNull();
+});
+
+it('shows no pill for a post with another tag', async () => {
+  await renderFeed();
+  await pressButton('Lottery', 'tab');
+  await announcePost();
+  expect(screen.queryByText('New posts')).toBeNull();
+});
+
+it('withdraws the pill when the new post is deleted', async () => {
   await renderFeed();
   await announcePost();
+  await receiveEvent('content:removed', { cause: 'deleted', postId: NEWER_POST.id });
   expect(screen.queryByText('New posts')).toBeNull();
 });
 
@@ -105,4 +143,50 @@ it('marks a hidden post in My posts', async () => {
     api: { 'GET /me/posts': () => buildPage([buildPost({ state: 'hidden' })]) },
   });
   expect(await screen.findByText(/Only you can see this/)).toBeOnTheScreen();
+});
+
+it.each([
+  [{ drawnNumber: 148, entrantCount: 320 }, /drawNo\. 148\/ 320 entrants/],
+  [{ drawnNumber: 148, entrantCount: null }, /drawNo\. 148[^/]/],
+  [{ drawnNumber: null, entrantCount: 320 }, /draw320 entrants/],
+])('shows the lottery %j as a card', async (lottery, expectedText) => {
+  await renderFeed(() => buildPage([buildPost({ tag: 'lottery', lottery })]));
+  expect(screen.getByTestId('post-row')).toHaveTextContent(expectedText);
+});
+
+it("forgets a member's search when the token is rejected", async () => {
+  const api = { 'POST /posts/post/like': () => Promise.reject(createApiError(401, 'unauthorized')) };
+  await renderFeed(undefined, { user: MEMBER, api });
+  await typeText('Search by hall or model', '新宿');
+  await pressButton(/^Like/);
+  expect(await screen.findByLabelText('Search by hall or model')).toHaveDisplayValue('');
+});
+
+describe('the favourites filter', () => {
+  async function renderFavorites(hallIds) {
+    useFavoriteHallIds.mockReturnValue(hallIds);
+    const listPosts = await renderFeed();
+    await pressButton('Favourites');
+    return listPosts;
+  }
+
+  it('combines the favourite halls with the tag', async () => {
+    const listPosts = await renderFavorites(['first', 'second']);
+    await pressButton('Lottery', 'tab');
+    expect(listPosts.mock.lastCall[0].params).toEqual({ halls: 'first,second', tag: 'lottery' });
+  });
+
+  it('says how to add a favourite when there is none', async () => {
+    await renderFavorites([]);
+    expect(screen.getByText('No favourite halls yet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['first', 1],
+    ['other', 0],
+  ])('for a new post at hall (%s), shows %i pill', async (hallId, expectedCount) => {
+    await renderFavorites(['first']);
+    await announcePost({ hallId });
+    expect(screen.queryAllByText('New posts')).toHaveLength(expectedCount);
+  });
 });

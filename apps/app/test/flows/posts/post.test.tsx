@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createAccountApi, submitCode, submitEmail } from '../../account-api';
 import { createApiError } from '../../fake-api';
@@ -80,6 +81,39 @@ describe('replies', () => {
     await pressButton('Send');
     await pressButton('Send');
     expect(createReply.mock.calls[1][0].body).toEqual(createReply.mock.calls[0][0].body);
+  });
+
+  it('keeps the id when the text is edited after a failure', async () => {
+    const createReply = jest.fn(createFailingHandler(SERVER_ERROR));
+    await renderPost({}, { api: { 'POST /posts/post/replies': createReply } });
+    await typeText('Write a reply', 'Good luck');
+    await pressButton('Send');
+    await typeText('Write a reply', 'Good luck!');
+    await pressButton('Send');
+    expect(createReply.mock.calls[1][0].body.id).toBe(createReply.mock.calls[0][0].body.id);
+  });
+
+  it('says when the reply was posted before an edit', async () => {
+    const createReply = createFailingHandler(createApiError(409, 'already_published'));
+    await renderPost({}, { api: { 'POST /posts/post/replies': createReply } });
+    await typeText('Write a reply', 'Good luck!');
+    await pressButton('Send');
+    expect(screen.getByText(/already posted before you edited it/)).toBeOnTheScreen();
+  });
+
+  it('loads every page up to a sent reply', async () => {
+    const replies = Array.from({ length: 55 }, (_, index) => buildReply({ id: `reply-${index}` }));
+    const listReplies = jest.fn(({ params: { cursor = 0 } }) =>
+      buildPage(replies.slice(cursor, cursor + 20), cursor + 20 < replies.length ? cursor + 20 : null),
+    );
+    const createReply = ({ body }) => replies.push(buildReply(body));
+    await renderPost(
+      {},
+      { api: { 'GET /posts/post/replies': listReplies, 'POST /posts/post/replies': createReply } },
+    );
+    await typeText('Write a reply', 'Good luck');
+    await pressButton('Send');
+    await waitFor(() => expect(screen.UNSAFE_getByType(FlashList).props.data.at(-1).text).toBe('Good luck'));
   });
 
   it('asks before discarding an unsent reply', async () => {

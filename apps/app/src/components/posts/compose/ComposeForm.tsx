@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { countCharacters, MAX_POST_LENGTH, POST_TAGS } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { countCharacters, hasVisibleCharacter, MAX_POST_LENGTH, POST_TAGS } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LengthCounter } from '@/components/posts/LengthCounter';
@@ -11,6 +11,7 @@ import { usePublishDraft } from '@/hooks/posts/use-publish-draft';
 import { hasDraftContent, saveDraft, type Draft } from '@/stores/posts/drafts';
 import { DraftAttachmentFields } from './DraftAttachmentFields';
 import { DraftPhotoStrip } from './DraftPhotoStrip';
+import { LotteryFields } from './LotteryFields';
 import { PublishStatus } from './PublishStatus';
 
 type ComposeFormProps = { source: DraftSource };
@@ -22,7 +23,9 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
   const draft = useEditedDraft(source);
   const draftPhotos = useDraftPhotos(draft);
   const { publishDraft, isPublishing, uploadProgress, error } = usePublishDraft(draft, navigation.goBack);
-  const length = countCharacters(draft.text.trim());
+  const [isNewDraft] = useState(!hasDraftContent(draft));
+  const hasText = hasVisibleCharacter(draft.text);
+  const isTooLong = countCharacters(draft.text.trim()) > MAX_POST_LENGTH;
   const updateDraft = (changes: Partial<Draft>): void => void saveDraft(draft, changes);
 
   return (
@@ -35,7 +38,7 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
           <View className="-mb-2 gap-1">
             <TextField
               multiline
-              autoFocus={source.draftId === undefined}
+              autoFocus={isNewDraft}
               label={t('compose.text')}
               placeholder={t('compose.placeholder')}
               value={draft.text}
@@ -59,6 +62,9 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
               ))}
             </View>
           </View>
+          {draft.tag === 'lottery' && (
+            <LotteryFields lottery={draft.lottery} onChange={(lottery) => updateDraft({ lottery })} />
+          )}
           <DraftAttachmentFields draft={draft} onChange={updateDraft} />
           <View>
             <Text variant="caption" color="textTertiary" className="text-center">
@@ -74,13 +80,14 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
         </View>
       </ScreenScrollView>
       <View aria-live="polite" className="px-4">
-        {length === 0 && hasDraftContent(draft) && (
+        {!hasText && hasDraftContent(draft) && (
           <Text variant="caption" color="textSecondary" className="py-1 text-center">
             {t('compose.textRequired')}
           </Text>
         )}
         <PublishStatus
           uploadProgress={isPublishing && draft.photosLocal.length > 0 ? uploadProgress : undefined}
+          isUnconfirmed={!isPublishing && draft.isUnconfirmed === true}
           error={error}
         />
       </View>
@@ -89,7 +96,7 @@ export function ComposeForm({ source }: ComposeFormProps): ReactElement {
           icon="send"
           label={t('compose.publish')}
           onPress={publishDraft}
-          isDisabled={length === 0 || length > MAX_POST_LENGTH || draftPhotos.isAdding}
+          isDisabled={!hasText || isTooLong || draftPhotos.isAdding}
           isLoading={isPublishing}
           className="flex-1"
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PostTagLabel } from '@/components/posts/PostTagLabel';
-import { Card, IconButton, Text } from '@/components/ui';
+import { Card, IconButton, Tag, Text } from '@/components/ui';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
 import type { Draft } from '@/stores/posts/drafts';
@@ -30,6 +30,7 @@ export function DraftCard({ draft, onEdit, onDelete }: DraftCardProps): ReactEle
           </View>
         )}
         <View className="flex-row flex-wrap items-center gap-2">
+          {draft.isUnconfirmed && <Tag tone="info" label={t('compose.unconfirmedLabel')} />}
           <PostTagLabel tag={draft.tag} />
           <Text variant="caption" color="textTertiary" className="shrink">
             {joinDetails(formatDateTime(draft.updatedAt, language), draft.hallName)}

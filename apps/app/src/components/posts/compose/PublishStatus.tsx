@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isRequestRefused } from '@/api/api-error';
 import { Notice, ProgressBar, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatPercent } from '@/utils/format-number';
 
-type PublishStatusProps = { uploadProgress: number | undefined; error: Error | null };
+type PublishStatusProps = { uploadProgress: number | undefined; isUnconfirmed: boolean; error: Error | null };
 
-export function PublishStatus({ uploadProgress, error }: PublishStatusProps): ReactElement | null {
+export function PublishStatus({
+  uploadProgress,
+  isUnconfirmed,
+  error,
+}: PublishStatusProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -22,6 +27,16 @@ export function PublishStatus({ uploadProgress, error }: PublishStatusProps): Re
         </Text>
         <ProgressBar progress={uploadProgress} color={COLORS.primary} height={6} />
       </View>
+    );
+  }
+  if (isUnconfirmed && !isRequestRefused(error)) {
+    return (
+      <Notice
+        tone="warning"
+        icon="help-circle"
+        title={t('compose.unconfirmedTitle')}
+        message={t('compose.unconfirmedBody')}
+      />
     );
   }
   if (!isOnline) return <Notice tone="warning" icon="cloud-offline" message={t('compose.offlineNotice')} />;

@@ -430,4 +430,12 @@ export const account = {
     ko: '계정을 삭제했습니다',
     es: 'Tu cuenta se ha eliminado',
   },
+  notDeleted: {
+    ja: 'アカウントは削除されていません。もう一度ログインしてから削除してください。',
+    en: 'Your account was not deleted. Sign in again, then delete it.',
+    'zh-Hans': '账号尚未删除。请重新登录后再删除。',
+    'zh-Hant': '帳號尚未刪除。請重新登入後再刪除。',
+    ko: '계정이 삭제되지 않았습니다. 다시 로그인한 뒤 삭제하세요.',
+    es: 'Tu cuenta no se ha eliminado. Vuelve a entrar y elimínala.',
+  },
 } satisfies MessageCatalog;

@@ -186,20 +186,4 @@ export const missions = {
     ko: '체크인하려면 휴대폰 설정에서 위치 서비스를 켜 주세요.',
     es: 'Para hacer check-in, activa la ubicación en los ajustes del teléfono.',
   },
-  pushMissionDone: {
-    ja: 'ミッション達成：{{title}}',
-    en: 'Mission complete: {{title}}',
-    'zh-Hans': '任务完成：{{title}}',
-    'zh-Hant': '任務完成：{{title}}',
-    ko: '미션 달성: {{title}}',
-    es: 'Misión completada: {{title}}',
-  },
-  pushNewReply: {
-    ja: 'あなたの投稿に返信がありました',
-    en: 'Someone replied to your post',
-    'zh-Hans': '有人回复了你的帖子',
-    'zh-Hant': '有人回覆了你的貼文',
-    ko: '내 게시글에 답글이 달렸습니다',
-    es: 'Han respondido a tu publicación',
-  },
 } satisfies MessageCatalog;

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildMission, renderCards } from '../cards';
-import { advanceTime } from '../interactions';
-import { buildPage, buildPost, buildReply, renderPost } from '../posts';
-import { AUTH_TOKEN } from '../users';
+import { buildMission, renderCards } from '../../cards';
+import { advanceTime } from '../../interactions';
+import { buildPage, buildPost, buildReply, renderPost } from '../../posts';
+import { AUTH_TOKEN } from '../../users';
 
 async function pressPushToast(message, text, api) {
   const { adapters } = await renderCards({ path: 'sessions/new', api });
@@ -23,9 +23,13 @@ it('opens the Cards tab from a missionDone toast', async () => {
 });
 
 it('opens the post from a newReply toast', async () => {
-  await pressPushToast({ type: 'newReply', postId: 'post' }, 'Someone replied to your post', {
-    'GET /posts/post': () => buildPost(),
-  });
+  await pressPushToast(
+    { type: 'newReply', postId: 'post', replyId: 'reply' },
+    'Someone replied to your post',
+    {
+      'GET /posts/post': () => buildPost(),
+    },
+  );
   expect(await screen.findByText('First post')).toBeOnTheScreen();
 });
 
@@ -40,7 +44,7 @@ async function receiveReply(path) {
   const { adapters } = await renderPost({}, { path, api });
   await screen.findByText('First post');
   replies.push(buildReply());
-  act(() => adapters.push.emitMessage({ type: 'newReply', postId: 'post' }));
+  act(() => adapters.push.emitMessage({ type: 'newReply', postId: 'post', replyId: 'reply' }));
   await advanceTime();
 }
 
