@@ -11,12 +11,15 @@ await runCommand(async () => {
     serverConfigSchema.extend(llmConfigSchema.shape).extend(mailConfigSchema.shape),
     process.env,
   );
-  const app = await createApp({
-    config,
-    clock: systemClock,
-    llmClient: new ChatCompletionsClient(config),
-    mailer: new SmtpMailer(config),
-  });
+  const app = await createApp(
+    {
+      config,
+      clock: systemClock,
+      llmClient: new ChatCompletionsClient(config),
+      mailer: new SmtpMailer(config),
+    },
+    { shouldLogRequests: true },
+  );
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(config.PORT, '0.0.0.0');
   Logger.log(`Listening on ${await app.getUrl()}`, 'Main');

@@ -8,6 +8,7 @@ export type SamplePost = Pick<PostRequest, 'text' | 'tag'> & {
   hallId?: string;
   modelId?: string;
   snapshot?: PlaySessionSnapshot;
+  lottery?: PostRequest['lottery'];
   pictures?: string[];
   likeCount: number;
   replies?: string[];
@@ -50,7 +51,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
     tag: 'lottery',
     text: '今朝の抽選は約320人。先頭は新台へ、ジャグラーは150番でも座れました。',
     hallId: 'sample_ikebukuro',
-    pictures: [drawLotteryTicket(148)],
+    lottery: { drawnNumber: 148, entrantCount: 320 },
     likeCount: 8,
     replies: ['先週より増えてますね。情報ありがとうございます。', '締め切りは何時でしたか？'],
   },
@@ -149,6 +150,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
     ageMinutes: 1750,
     tag: 'lottery',
     text: '雨のせいか抽選は60人だけ。整列は裏口側に変わっていたので注意。',
+    lottery: { drawnNumber: null, entrantCount: 60 },
     hallId: 'sample_shinjuku',
     likeCount: 6,
   },

@@ -33,7 +33,7 @@ async function buildPost(
   sample: SamplePost,
   authorId: string,
 ): Promise<NewPost> {
-  const { text, tag, hallId = null, modelId = null, snapshot, pictures = [] } = sample;
+  const { text, tag, hallId = null, modelId = null, lottery = null, snapshot, pictures = [] } = sample;
   const model = modelId ? await app.get(ModelsService).getModel(modelId) : undefined;
   const playReport = snapshot && model?.kind === 'slot' ? createPlayReport(model, snapshot) : null;
   const photos = await Promise.all(
@@ -52,7 +52,7 @@ async function buildPost(
     hallId,
     modelId,
     playReport,
-    lottery: null,
+    lottery,
     mediaIds: photos.map(getMediaId),
   };
 }

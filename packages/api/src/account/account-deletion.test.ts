@@ -5,6 +5,7 @@ import { requestCode, signIn } from '../../test/support/sign-in.ts';
 import { connectSocket } from '../../test/support/sockets.ts';
 import { buildChange, buildEstimate, buildSession } from '../../test/support/sync.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
+import { TOKEN_LIFETIME_MS } from '../access/auth-tokens.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 
 const app = useTestApp();
@@ -100,4 +101,20 @@ it('keeps the account when a deletion handler fails', async () => {
   });
   await expect(service.deleteAccount(member.id)).rejects.toThrow('handler failed');
   expect((await app.http.get('/me').set(member.headers)).status).toBe(200);
+});
+
+it("answers the token of another of the member's devices with account_deleted", async () => {
+  const member = await createMember(app);
+  const { token } = await signIn(app, member.email);
+  await deleteAccount(member);
+  expect(await app.http.get('/me').set('Authorization', `Bearer ${token}`)).toMatchObject({
+    status: 401,
+    body: { code: 'account_deleted' },
+  });
+});
+
+it('answers the expired token of an existing account with unauthorized', async () => {
+  const member = await createMember(app);
+  app.clock.advanceTime(TOKEN_LIFETIME_MS);
+  expect((await app.http.delete('/me').set(member.headers)).body.code).toBe('unauthorized');
 });

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTcpProxy } from '../../test/support/tcp-proxy.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
 import { DatabaseUnavailableError } from './database-errors.ts';
@@ -43,4 +43,34 @@ it.each([
 
   await expect(runStatement(database)).rejects.toThrow(DatabaseUnavailableError);
   expect(database.pool.totalCount).toBe(0);
+});
+
+describe('runAfterCommit', () => {
+  it('runs an effect once other connections see the changes', async () => {
+    let rowCount;
+    await app.database.runTransaction(async (transaction) => {
+      transaction.runAfterCommit(async () => ({ rowCount } = await app.database.query('TABLE committed')));
+      await transaction.query('CREATE TABLE committed AS SELECT 1 AS id');
+    });
+    expect(rowCount).toBe(1);
+  });
+
+  it('discards an effect on rollback', async () => {
+    const effect = vi.fn();
+    const result = app.database.runTransaction(async (transaction) => {
+      transaction.runAfterCommit(effect);
+      throw new Error('callback failed');
+    });
+    await expect(result).rejects.toThrow('callback failed');
+    expect(effect).not.toHaveBeenCalled();
+  });
+
+  it('continues after an effect fails', async () => {
+    const laterEffect = vi.fn();
+    await app.database.runTransaction(async (transaction) => {
+      transaction.runAfterCommit(() => Promise.reject(new Error('effect failed')));
+      transaction.runAfterCommit(laterEffect);
+    });
+    expect(laterEffect).toHaveBeenCalledOnce();
+  });
 });

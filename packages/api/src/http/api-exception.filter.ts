@@ -18,11 +18,11 @@ function getFrameworkStatus(exception: Error): number {
   return 'statusCode' in exception ? Number(exception.statusCode) : 500;
 }
 
-/** Logs an unexpected exception and hides its message from the client. */
-export function convertToApiError(exception: Error): ApiError {
+/** Logs an unexpected exception as a failure of `source`, and hides its message from the client. */
+export function convertToApiError(exception: Error, source = 'A socket event'): ApiError {
   if (exception instanceof ApiError) return exception;
   if (exception instanceof DatabaseUnavailableError) {
-    logger.warn(`PostgreSQL is unavailable: ${exception.message}`);
+    logger.warn(`${source} failed: PostgreSQL is unavailable: ${exception.message}`);
     return new ApiError('service_unavailable', 'PostgreSQL is unavailable');
   }
   // A concurrent request deleted the record, such as the caller's account, after this one had checked it.
@@ -31,14 +31,15 @@ export function convertToApiError(exception: Error): ApiError {
   const status = getFrameworkStatus(exception);
   if (status < 500)
     return new ApiError(CODES_BY_CLIENT_STATUS[status] ?? 'validation_failed', exception.message);
-  logger.error(exception.stack);
+  logger.error(`${source} failed: ${exception.stack}`);
   return new ApiError('internal_error', 'Unexpected server error');
 }
 
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
   catch(exception: Error, host: ArgumentsHost): void {
-    const error = convertToApiError(exception);
-    void host.switchToHttp().getResponse<FastifyReply>().status(error.status).send(error.toResponse());
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
+    const error = convertToApiError(exception, `Request (${reply.request.id})`);
+    void reply.status(error.status).send(error.toResponse());
   }
 }

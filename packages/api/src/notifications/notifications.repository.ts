@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { createVisibilityCondition } from '../access/visibility.sql.ts';
 import { Database, type Queryable } from '../database/database.ts';
 import { createPage, MAX_SERIAL_ID, PAGE_ROW_LIMIT } from '../http/pagination.ts';
-import { createVisibilityCondition } from '../posts/visibility.sql.ts';
 import type { InboxNotification, NotificationPage, PushMessage } from './notifications.schemas.ts';
 
 type NewNotification = { userId: string; message: PushMessage; createdAt: Date; expiresAt: Date };

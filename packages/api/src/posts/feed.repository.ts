@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { BLOCKED_USER_IDS, createVisibilityCondition, VIEWER_ID } from '../access/visibility.sql.ts';
 import { Database } from '../database/database.ts';
 import { createPage, MAX_SERIAL_ID, PAGE_ROW_LIMIT, type SequencedRow } from '../http/pagination.ts';
 import { getMediaUrl } from '../media/media.schemas.ts';
 import type { PostSearch } from './post-search.ts';
 import type { FeedPost, PostPage, PostState } from './posts.schemas.ts';
-import { BLOCKED_USER_IDS, createVisibilityCondition, VIEWER_ID } from './visibility.sql.ts';
 
 const FILTER_COLUMNS = [
   ['postId', 'id'],
@@ -14,9 +14,6 @@ const FILTER_COLUMNS = [
   ['tag', 'tag'],
 ] as const;
 
-/** A search with MIN_SAMPLE_MATCH_COUNT matches in the sample probably fills a page within the recent scan. */
-const SAMPLE_ROW_COUNT = 500;
-const MIN_SAMPLE_MATCH_COUNT = 2;
 const RECENT_SCAN_ROW_COUNT = 10_000;
 
 /** Formatting the time here is several times cheaper than parsing and formatting it in Node.js. */
@@ -50,8 +47,8 @@ function createHallsListSql(condition: string, hallIds: string): string {
 }
 
 /**
- * Scans the newest rows when a sample shows that the terms are common, and reads the index only when that does not
- * fill the page. MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
+ * Scans the newest rows, which fills the page for a common term, and reads the index only when that does not.
+ * MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
  * As with VIEWER_ID, the subquery around each parameter lets PostgreSQL reuse one generic plan.
  */
 function createSearchSql(condition: string, search: PostSearch, addParameter: AddParameter): string {
@@ -60,18 +57,13 @@ function createSearchSql(condition: string, search: PostSearch, addParameter: Ad
   const indexQuery = `(SELECT ${addParameter(search.indexQuery)}::tsquery)`;
   // The index only narrows the candidates: a text can have every bigram of a term without having the term.
   const isMatch = `(search_text || ' ' || hall_search_name || ${modelTerms}) LIKE ALL (${patterns}) AND ${condition}`;
-  const createScanSql = (rowCount: number, matchCount: number): string => `
-    SELECT sequence
-      FROM (SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${rowCount}) AS posts
-     WHERE ${isMatch}
-     ORDER BY sequence DESC LIMIT ${matchCount}`;
 
   return `
-    WITH sample_matches AS MATERIALIZED (
-      ${createScanSql(SAMPLE_ROW_COUNT, MIN_SAMPLE_MATCH_COUNT)}
-    ), recent_matches AS MATERIALIZED (
-      SELECT sequence FROM (${createScanSql(RECENT_SCAN_ROW_COUNT, PAGE_ROW_LIMIT)}) AS scan
-       WHERE (SELECT count(*) FROM sample_matches) = ${MIN_SAMPLE_MATCH_COUNT}
+    WITH recent_matches AS MATERIALIZED (
+      SELECT sequence
+        FROM (SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${RECENT_SCAN_ROW_COUNT}) AS posts
+       WHERE ${isMatch}
+       ORDER BY sequence DESC LIMIT ${PAGE_ROW_LIMIT}
     ), index_matches AS MATERIALIZED (
       SELECT sequence FROM posts
        WHERE (SELECT count(*) FROM recent_matches) < ${PAGE_ROW_LIMIT}

@@ -158,3 +158,21 @@ it('pages through matches on both sides of the recent rows', async () => {
     ...createDescendingTexts('満席a', 30),
   ]);
 });
+
+describe('the halls filter', () => {
+  /** Creates one post per text at three halls in turn, and returns a filter for the first two halls. */
+  async function createHallPosts(texts) {
+    const halls = [await createHall(app), await createHall(app), await createHall(app)];
+    for (const [index, text] of texts.entries()) await app.createPost({ text, hallId: halls[index % 3].id });
+    return { halls: `${halls[0].id},${halls[1].id}` };
+  }
+
+  it('merges the posts of the listed halls, newest first', async () => {
+    expect(await app.listTexts(await createHallPosts(['a', 'b', 'c', 'd']))).toEqual(['d', 'b', 'a']);
+  });
+
+  it('narrows a search', async () => {
+    const filter = await createHallPosts(['満席 1', '空席', '満席 2']);
+    expect(await app.listTexts({ ...filter, q: '満席' })).toEqual(['満席 1']);
+  });
+});

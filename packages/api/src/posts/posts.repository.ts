@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { normalizeSearchText } from '@rokuscope/shared';
+import { createVisibilityCondition } from '../access/visibility.sql.ts';
 import { Database, type Queryable } from '../database/database.ts';
 import type { ContentState, PostRequest } from './posts.schemas.ts';
-import { createVisibilityCondition } from './visibility.sql.ts';
 
 export type NewPost = Omit<PostRequest, 'photos'> & { authorId: string; mediaIds: string[] };
 

@@ -204,3 +204,26 @@ describe('account deletion', () => {
     expect(await app.getPost(post)).toMatchObject({ likeCount: 1, replyCount: 1 });
   });
 });
+
+it.each(['\u200b\u200c\u200d', '\u2060 \ufe0f', '\u3164'])('refuses the invisible text %j', async (text) => {
+  const responses = [await app.sendPost({ text }), await app.sendReply(await app.createPost(), { text })];
+  expect(responses.map(({ status }) => status)).toEqual([400, 400]);
+});
+
+describe('a lottery post', () => {
+  it.each([
+    { drawnNumber: 148, entrantCount: 320 },
+    { drawnNumber: 480, entrantCount: 320 },
+    { drawnNumber: null, entrantCount: 320 },
+  ])('stores %j', async (lottery) => {
+    expect((await app.createPost({ tag: 'lottery', lottery })).lottery).toEqual(lottery);
+  });
+
+  it.each([
+    ['lottery', { drawnNumber: 0, entrantCount: 320 }],
+    ['lottery', { drawnNumber: null, entrantCount: null }],
+    ['other', { drawnNumber: 148, entrantCount: 320 }],
+  ])('with the tag %s refuses %j', async (tag, lottery) => {
+    expect((await app.sendPost({ tag, lottery })).status).toBe(400);
+  });
+});

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { createVisibilityCondition } from '../../access/visibility.sql.ts';
 import { Database, type Queryable } from '../../database/database.ts';
 import { createPage, PAGE_ROW_LIMIT, type SequencedRow } from '../../http/pagination.ts';
 import type { ContentState } from '../posts.schemas.ts';
-import { createVisibilityCondition } from '../visibility.sql.ts';
 import type { Reply, ReplyPage, ReplyParams } from './replies.schemas.ts';
 
 export type NewReply = Pick<Reply, 'id' | 'postId' | 'authorId' | 'text'>;

@@ -30,6 +30,8 @@ export const WEB_PAGE_TEMPLATE = `<!doctype html>
       {{#post}}
       <header><b>{{authorName}}</b><small>{{dateText}}</small></header>
       <p>{{text}}</p>
+      {{#lottery.drawnNumber}}<p><small>{{texts.drawnNumber}}</small><b>{{.}}</b></p>{{/lottery.drawnNumber}}
+      {{#lottery.entrantCount}}<p><small>{{texts.entrantCount}}</small><b>{{.}}</b></p>{{/lottery.entrantCount}}
       {{#photos}}<img src="{{.}}" alt="{{texts.photo}}">{{/photos}}
       {{#hallName}}<p class="hall">{{hallName}}</p>{{/hallName}}
       {{/post}}

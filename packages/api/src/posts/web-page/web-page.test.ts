@@ -45,3 +45,8 @@ it('explains a missing post with status 404', async () => {
   const response = await getPage({ id: randomUUID() }, { lang: 'en' });
   expect(response).toMatchObject({ status: 404, text: expect.stringContaining('deleted or hidden') });
 });
+
+it('shows the numbers of a lottery', async () => {
+  const post = await app.createPost({ tag: 'lottery', lottery: { drawnNumber: 148, entrantCount: 320 } });
+  expect((await getPage(post)).text).toMatch(/抽選番号.*148.*参加人数.*320/s);
+});
