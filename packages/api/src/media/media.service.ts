@@ -42,12 +42,18 @@ export class MediaService {
   }
 
   async storeImage(ownerId: string, input: Buffer): Promise<UploadedMedia> {
-    await this.rateLimitsService.consumeLimit(UPLOAD_LIMIT, ownerId);
+    const limits = [{ ...UPLOAD_LIMIT, subject: ownerId }];
+    const refundLimits = await this.rateLimitsService.consumeLimits(limits);
     const images = await encodeImage(input);
     const mediaId = randomUUID();
     // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
     await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getCurrentDate());
-    await this.mediaFiles.writeFiles(mediaId, images);
+    try {
+      await this.mediaFiles.writeFiles(mediaId, images);
+    } catch (error) {
+      await refundLimits(limits);
+      throw error;
+    }
     return { url: getMediaUrl(mediaId) };
   }
 

@@ -1,8 +1,8 @@
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@rokuscope/shared';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createImage, GUEST, useFeedApp } from '../../test/support/posts.ts';
 import { MediaService } from './media.service.ts';
 
@@ -124,5 +124,35 @@ describe('an upload', () => {
     await app.nest.get(MediaService).removeExpiredMedia();
     const fileLists = await Promise.all([unusedUrl, postedUrl, recentUrl].map(app.listMediaFiles));
     expect(fileLists.map(({ length }) => length)).toEqual([0, 2, 2]);
+  });
+});
+
+describe('with an unwritable media directory', () => {
+  /** Replaces the directory with a file, because permissions do not restrict a test that runs as root. */
+  async function breakMediaDirectory() {
+    const path = join(app.config.MEDIA_DIRECTORY, 'posts');
+    await rm(path, { recursive: true, force: true });
+    await writeFile(path, '');
+    onTestFinished(() => rm(path));
+  }
+
+  async function sendPhoto() {
+    await breakMediaDirectory();
+    return app.sendFile(await createImage().jpeg().toBuffer());
+  }
+
+  it('answers an upload with 503 media_storage_unavailable', async () => {
+    expect(await sendPhoto()).toMatchObject({ status: 503, body: { code: 'media_storage_unavailable' } });
+  });
+
+  it('does not count the upload against the limit', async () => {
+    await sendPhoto();
+    expect((await app.database.query('SELECT FROM rate_limits WHERE request_count > 0')).rowCount).toBe(0);
+  });
+
+  it('still answers the deletion of a post with 204', async () => {
+    const post = await app.createPost({ photos: [await app.uploadPhoto()] });
+    await breakMediaDirectory();
+    expect((await app.http.delete(`/posts/${post.id}`).set(app.author.headers)).status).toBe(204);
   });
 });

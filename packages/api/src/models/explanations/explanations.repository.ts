@@ -3,7 +3,7 @@ import type { Language } from '@rokuscope/shared';
 import { Database } from '../../database/database.ts';
 import type { Explanation } from './explanations.schemas.ts';
 
-type ExplanationKey = { modelId: string; language: Language; promptHash: Buffer };
+export type ExplanationKey = { modelId: string; language: Language; promptHash: Buffer };
 
 @Injectable()
 export class ExplanationsRepository {

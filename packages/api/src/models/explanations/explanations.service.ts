@@ -2,10 +2,11 @@ import { createHash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { LlmRequest } from '../../adapters/llm-client.ts';
 import { AiService } from '../../ai/ai.service.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { Caller } from '../../rate-limits/caller.ts';
 import { ModelsService } from '../models.service.ts';
 import { createExplainPrompt } from './explain.prompt.ts';
-import { ExplanationsRepository } from './explanations.repository.ts';
+import { ExplanationsRepository, type ExplanationKey } from './explanations.repository.ts';
 import type { Explanation, ExplanationRequest } from './explanations.schemas.ts';
 
 function hashPrompt({ instructions, input }: LlmRequest<Explanation>, llmModelName: string): Buffer {
@@ -14,16 +15,42 @@ function hashPrompt({ instructions, input }: LlmRequest<Explanation>, llmModelNa
 
 @Injectable()
 export class ExplanationsService {
+  /** By prompt hash. Simultaneous requests share one entry, and therefore one LLM call. */
+  private readonly pendingExplanations = new Map<string, Promise<Explanation>>();
+
   constructor(
     private readonly aiService: AiService,
     private readonly explanationsRepository: ExplanationsRepository,
     private readonly modelsService: ModelsService,
   ) {}
 
-  /** A cached explanation does not count against the AI limits. */
+  /** A cached or shared explanation does not count against the AI limits. */
   async explainModel({ modelId, lang }: ExplanationRequest, caller: Caller): Promise<Explanation> {
     const prompt = createExplainPrompt(await this.modelsService.getModel(modelId), lang);
     const key = { modelId, language: lang, promptHash: hashPrompt(prompt, this.aiService.getLlmModelName()) };
+    const pendingKey = key.promptHash.toString('hex');
+
+    const sharedExplanation = this.pendingExplanations.get(pendingKey);
+    if (sharedExplanation) {
+      return sharedExplanation.catch((error: unknown) => {
+        // A limit that the first caller has reached may not apply to this one.
+        if (error instanceof ApiError && error.status === 429)
+          return this.explainModel({ modelId, lang }, caller);
+        throw error;
+      });
+    }
+    const explanation = this.getOrGenerateExplanation(key, prompt, caller).finally(() =>
+      this.pendingExplanations.delete(pendingKey),
+    );
+    this.pendingExplanations.set(pendingKey, explanation);
+    return explanation;
+  }
+
+  private async getOrGenerateExplanation(
+    key: ExplanationKey,
+    prompt: LlmRequest<Explanation>,
+    caller: Caller,
+  ): Promise<Explanation> {
     const cachedExplanation = await this.explanationsRepository.findExplanation(key);
     if (cachedExplanation) return cachedExplanation;
 

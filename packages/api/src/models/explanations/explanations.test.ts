@@ -106,3 +106,9 @@ describe('a cached explanation', () => {
     expect(app.llm.requests).toHaveLength(2);
   });
 });
+
+it('answers 40 simultaneous requests with one LLM call', async () => {
+  const responses = await Promise.all(Array.from({ length: 40 }, () => postExplain()));
+  expect(responses.map(({ body }) => body)).toEqual(Array(40).fill(FIRST_OUTPUT));
+  expect(app.llm.requests).toHaveLength(1);
+});
