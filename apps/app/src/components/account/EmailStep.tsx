@@ -2,12 +2,14 @@ import { isValidEmail, normalizeEmail } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LegalLinks } from '@/components/settings/legal/LegalLinks';
 import {
   BrandMark,
   Button,
   Card,
   ListSection,
+  Notice,
   ScreenFooter,
   ScreenScrollView,
   Text,
@@ -24,7 +26,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const codeRequest = useCodeRequest();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
+  const { control, handleSubmit } = useForm({ defaultValues: { email: initialEmail } });
   const { field, fieldState } = useController({
     control,
     name: 'email',
@@ -34,10 +36,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const submitForm = handleSubmit((values) => {
     if (codeRequest.isPending) return;
     const email = normalizeEmail(values.email);
-    codeRequest.mutate(email, {
-      onSuccess: () => onCodeSent(email),
-      onError: (error) => setError('email', { message: getErrorMessage(error) }),
-    });
+    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
   });
 
   return (
@@ -61,6 +60,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           returnKeyType="send"
           onSubmitEditing={() => void submitForm()}
         />
+        {codeRequest.isError && (
+          <View role="alert">
+            <Notice tone="warning" icon="alert-circle" message={getErrorMessage(codeRequest.error)} />
+          </View>
+        )}
         <Card className="mt-2 gap-3 p-4">
           <FactRow icon="sync" tone="info" text={t('account.benefitSync')} />
           <FactRow icon="chatbubbles" tone="secondary" text={t('account.benefitPosts')} />

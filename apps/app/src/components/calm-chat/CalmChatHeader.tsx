@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, ConfirmSheet, IconButton, ListRow, ScreenHeader } from '@/components/ui';
 import { clearCalmMessages } from '@/stores/calm-chat/calm-messages';
+import { HelpLinesButton } from './HelpLinesButton';
 import { LossLimitRow } from './LossLimitRow';
 import { LossLimitSheet } from './LossLimitSheet';
 
@@ -11,7 +11,6 @@ type CalmChatHeaderProps = { hasMessages: boolean };
 
 export function CalmChatHeader({ hasMessages }: CalmChatHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'lossLimit' | 'clear'>();
   const closeSheet = (): void => setSheet(undefined);
 
@@ -22,11 +21,7 @@ export function CalmChatHeader({ hasMessages }: CalmChatHeaderProps): ReactEleme
 
   const actions = (
     <>
-      <IconButton
-        icon="call-outline"
-        label={t('helpLines.title')}
-        onPress={() => navigation.navigate('HelpLines')}
-      />
+      <HelpLinesButton />
       <IconButton icon="ellipsis-horizontal" label={t('common.menu')} onPress={() => setSheet('menu')} />
     </>
   );

@@ -1,37 +1,31 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Text } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
 import type { HelpLine } from '@/constants/help-lines';
-import { showToast } from '@/utils/toast';
+import { CallButton } from './CallButton';
 
 type HelpLineCardProps = { helpLine: HelpLine };
 
-export function HelpLineCard({ helpLine: { id, phoneNumber } }: HelpLineCardProps): ReactElement {
+export function HelpLineCard({ helpLine }: HelpLineCardProps): ReactElement {
   const { t } = useTranslation();
-
-  function openDialer(): void {
-    openURL(`tel:${phoneNumber.replaceAll('-', '')}`).catch(() =>
-      showToast('info', t('helpLines.callFailed', { phoneNumber })),
-    );
-  }
-
   return (
     <Card>
       <View className="gap-1">
-        <Text variant="label">{t(`helpLines.${id}Name`)}</Text>
+        <Text variant="label">{t(`helpLines.${helpLine.id}Name`)}</Text>
         <Text variant="bodySmall" color="textSecondary">
-          {t(`helpLines.${id}Details`)}
+          {t(`helpLines.${helpLine.id}Details`)}
         </Text>
       </View>
-      <Button
-        variant="secondary"
-        icon="call"
-        label={phoneNumber}
-        accessibilityLabel={t('helpLines.call', { phoneNumber })}
-        onPress={openDialer}
-      />
+      <CallButton phoneNumber={helpLine.phoneNumber} />
+      {'regionalNumber' in helpLine && (
+        <View className="gap-1.5">
+          <Text variant="bodySmall" color="textSecondary">
+            {t(`helpLines.${helpLine.id}Region`)}
+          </Text>
+          <CallButton phoneNumber={helpLine.regionalNumber} size="small" />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,15 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ReportAiAnswerButton } from '@/components/ai/ReportAiAnswerButton';
 import { Text } from '@/components/ui';
 import type { CalmChat } from '@/hooks/calm-chat/use-calm-chat';
 import { useLanguage } from '@/hooks/use-language';
 import type { CalmMessage } from '@/stores/calm-chat/calm-messages';
 import { formatDateTime } from '@/utils/format-date';
 import { ChatBubble } from './ChatBubble';
-import { ReplyStatus } from './ReplyStatus';
-import { SupportNotice } from './SupportNotice';
+import { MessageReply } from './MessageReply';
 
 /** A message shows its time when it follows the previous one by more than this. */
 const TIMESTAMP_GAP_MS = 30 * 60_000;
@@ -17,18 +15,18 @@ const TIMESTAMP_GAP_MS = 30 * 60_000;
 type MessageListProps = { chat: CalmChat };
 
 export function MessageList({
-  chat: { messages, isPending, error, requestReply, loadEarlierMessages },
+  chat: { messages, pendingMessageId, failure, requestReply, loadEarlierMessages },
 }: MessageListProps): ReactElement {
   const language = useLanguage();
   const listRef = useRef<FlashListRef<CalmMessage>>(null);
   const newestMessage = messages[messages.length - 1];
+  const hasNewestFailed = failure?.messageId === newestMessage.id;
 
   useEffect(() => {
     if (newestMessage.replyText === null) void listRef.current?.scrollToEnd();
-  }, [newestMessage]);
+  }, [newestMessage, hasNewestFailed]);
 
   function renderItem({ item: message, index }: { item: CalmMessage; index: number }): ReactElement {
-    const isNewest = message.id === newestMessage.id;
     const hasTimestamp =
       index === 0 || Date.parse(message.at) - Date.parse(messages[index - 1].at) > TIMESTAMP_GAP_MS;
     return (
@@ -41,18 +39,13 @@ export function MessageList({
         <ChatBubble sender="user">
           <Text selectable>{message.text}</Text>
         </ChatBubble>
-        {message.replyText !== null && (
-          <ChatBubble sender="ai">
-            <Text selectable>{message.replyText}</Text>
-            <View className="-mb-2.5 -mt-1.5">
-              <ReportAiAnswerButton task="calm" text={message.replyText} />
-            </View>
-          </ChatBubble>
-        )}
-        {message.replyText === null && isNewest && (
-          <ReplyStatus isPending={isPending} error={error} onRetry={() => requestReply(message)} />
-        )}
-        {message.needsSupport && <SupportNotice />}
+        <MessageReply
+          message={message}
+          isPending={message.id === pendingMessageId}
+          error={failure?.messageId === message.id ? failure.error : null}
+          canResend={pendingMessageId === undefined}
+          onResend={() => requestReply(message)}
+        />
       </View>
     );
   }

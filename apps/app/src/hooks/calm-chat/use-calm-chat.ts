@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { requestCalmReply } from '@/api/calm-chat';
 import { useLanguage } from '@/hooks/use-language';
@@ -20,8 +20,9 @@ export type CalmChat = {
   messages: CalmMessage[];
   isLoading: boolean;
   loadEarlierMessages: () => void;
-  isPending: boolean;
-  error: Error | null;
+  pendingMessageId: string | undefined;
+  /** The latest request of this screen, if it failed. */
+  failure: { messageId: string; error: Error } | null;
   sendMessage: (text: string) => void;
   requestReply: (message: CalmMessage) => void;
 };
@@ -30,20 +31,24 @@ export type CalmChat = {
 export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   const language = useLanguage();
   const { records, loadMore } = useNewestRecords(calmMessageCollection, MONTHS_PER_STEP);
-  const isPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutate, error } = useMutation({
+  const [pendingMessageId] = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => (state.variables as CalmMessage).id,
+  });
+  const { mutate, error, variables } = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: ({ id, text, lang }: CalmMessage) => {
+    mutationFn: (message: CalmMessage) => {
       // The socket bypasses the HTTP client's consent check and headers.
       assertAiConsent();
       const installationId = getGuestInstallationId();
+      const { id, text, lang } = message;
       return requestCalmReply({
         id,
         text,
         lang,
         sessionLossYen,
         installationId,
-        history: getCalmHistory(id),
+        history: getCalmHistory(message),
       });
     },
     onSuccess: saveCalmReply,
@@ -57,8 +62,8 @@ export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
     messages: sortCalmMessages(records ?? []),
     isLoading: !records,
     loadEarlierMessages: loadMore,
-    isPending,
-    error,
+    pendingMessageId,
+    failure: error && { messageId: variables.id, error },
     sendMessage: (text) => requestReply(addCalmMessage(text, language)),
     requestReply,
   };

@@ -19,13 +19,14 @@ export function CalmChatScreen({
   const balanceYen = session ? calculateBalance(session).balanceYen : 0;
   const chat = useCalmChat(balanceYen < 0 ? -balanceYen : undefined);
   const hasMessages = chat.messages.length > 0;
+  const isPending = chat.pendingMessageId !== undefined;
   return (
     <Screen>
       <CalmChatHeader hasMessages={hasMessages} />
       {session && <LinkedSessionCard session={session} />}
       {hasMessages ? <MessageList chat={chat} /> : chat.isLoading ? <CardListSkeleton /> : <CalmChatIntro />}
-      <QuickPrompts isPending={chat.isPending} onSend={chat.sendMessage} />
-      <MessageComposer isPending={chat.isPending} onSend={chat.sendMessage} />
+      <QuickPrompts isPending={isPending} onSend={chat.sendMessage} />
+      <MessageComposer isPending={isPending} onSend={chat.sendMessage} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButton } from '@/components/calm-chat/CallButton';
 import { HelpLineCard } from '@/components/calm-chat/HelpLineCard';
 import { Notice, Screen, ScreenHeader, ScreenScrollView, SectionTitle, Text } from '@/components/ui';
-import { HELP_LINES } from '@/constants/help-lines';
+import { EMERGENCY_NUMBERS, HELP_LINES } from '@/constants/help-lines';
 
 const REGIONS = ['japan', 'abroad'] as const;
 
@@ -12,7 +14,20 @@ export function HelpLinesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('helpLines.title')} />
       <ScreenScrollView>
-        <Notice icon="heart-circle" title={t('helpLines.noticeTitle')} message={t('helpLines.emergency')} />
+        <Notice icon="heart-circle" title={t('helpLines.noticeTitle')} message={t('helpLines.emergency')}>
+          <View className="flex-row flex-wrap gap-2">
+            {EMERGENCY_NUMBERS.map(({ id, phoneNumber }) => (
+              <CallButton
+                key={id}
+                phoneNumber={phoneNumber}
+                name={t(`helpLines.${id}`)}
+                variant="danger"
+                size="small"
+                className="grow"
+              />
+            ))}
+          </View>
+        </Notice>
         {REGIONS.map((region) => (
           <Fragment key={region}>
             <SectionTitle title={t(`helpLines.${region}`)} className="pt-1" />

@@ -72,12 +72,20 @@ export function sortCalmMessages(messages: CalmMessage[]): CalmMessage[] {
   return sortNewestFirst(messages, ({ at }) => at).reverse();
 }
 
-export function getCalmHistory(excludedMessageId: string): CalmRequest['history'] {
+/**
+ * Returns the exchanges before `message`. A message without a reply is omitted: if the provider's filter refuses its
+ * text, it would refuse every later request too.
+ */
+export function getCalmHistory(message: CalmMessage): CalmRequest['history'] {
   return sortCalmMessages(calmMessageCollection.listLoaded())
-    .filter(({ id }) => id !== excludedMessageId)
-    .flatMap(({ text, replyText }) => [
-      { role: 'user' as const, text },
-      ...(replyText === null ? [] : [{ role: 'ai' as const, text: replyText }]),
-    ])
+    .filter(({ at }) => at < message.at)
+    .flatMap(({ text, replyText }) =>
+      replyText === null
+        ? []
+        : [
+            { role: 'user' as const, text },
+            { role: 'ai' as const, text: replyText },
+          ],
+    )
     .slice(-MAX_CALM_HISTORY_COUNT);
 }

@@ -1,14 +1,10 @@
 import { normalizeSearchText } from '@rokuscope/shared';
-import {
-  CHINESE_PATTERNS,
-  ENGLISH_PATTERNS,
-  JAPANESE_PATTERNS,
-  KOREAN_PATTERNS,
-  SPANISH_PATTERNS,
-} from './support-patterns';
+import { GAMBLING_PROBLEM_PATTERNS } from './gambling-problem-patterns';
+import { SELF_HARM_PATTERNS } from './self-harm-patterns';
 
-const UNSPACED_PATTERNS = [...JAPANESE_PATTERNS, ...CHINESE_PATTERNS];
-const SPACED_PATTERNS = [...KOREAN_PATTERNS, ...ENGLISH_PATTERNS, ...SPANISH_PATTERNS];
+const PATTERN_SETS = [GAMBLING_PROBLEM_PATTERNS, ...SELF_HARM_PATTERNS];
+const UNSPACED_PATTERNS = PATTERN_SETS.flatMap(({ ja, zh }) => [...ja, ...zh]);
+const SPACED_PATTERNS = PATTERN_SETS.flatMap(({ ko, en, es }) => [...ko, ...en, ...es]);
 
 /** Folds width and case, and removes apostrophes and Latin diacritics. Word boundaries are kept. */
 function normalizeWords(text: string): string {

@@ -13,7 +13,11 @@ async function renderChat(options) {
     text: 'HTTP reply',
     needsSupport: false,
   }));
-  await renderApp({ path: 'calm', api: { 'POST /ai/calm': handleRequest }, ...options });
+  await renderApp({
+    path: 'calm',
+    api: { 'POST /ai/calm': handleRequest, 'GET /ai-provider': () => ({ name: 'Sample AI' }) },
+    ...options,
+  });
   return handleRequest;
 }
 
@@ -35,8 +39,8 @@ function receiveReply(overrides) {
   return receiveEvent('reply', { text: 'Socket reply', needsSupport: false, ...overrides });
 }
 
-async function receiveError(code) {
-  fakeSocket.emit.mock.lastCall[2]({ error: { code, message: code } });
+async function receiveError(code, details) {
+  fakeSocket.emit.mock.lastCall[2]({ error: { code, message: code, details } });
   await advanceTime();
 }
 
@@ -104,7 +108,7 @@ describe('transports', () => {
     handleRequest.mockRejectedValueOnce(createApiError(502, 'ai_unavailable'));
     await dropSocket();
     await sendMessage('Hello');
-    await pressButton('Try again');
+    await pressButton('Resend');
     expect(screen.getAllByText('Hello')).toHaveLength(1);
     expect(screen.getByText('HTTP reply')).toBeOnTheScreen();
   });
@@ -164,7 +168,7 @@ describe('messages', () => {
     await sendMessage('Hello');
     screen.unmount();
     await renderApp({ path: 'calm' });
-    await pressButton('Try again');
+    await pressButton('Resend');
     await receiveReply();
     expect(screen.getByText('Socket reply')).toBeOnTheScreen();
   });
@@ -182,18 +186,71 @@ describe('messages', () => {
   });
 });
 
-describe('support notice', () => {
-  it('appears offline', async () => {
+describe('a message without a reply', () => {
+  const UNCONSENTED = { records: { 'device/ai-consent': undefined } };
+
+  it('gets the help lines offline, whatever it says', async () => {
     await renderApp({ path: 'calm' });
     await setOnline(false);
-    await sendMessage('I can’t stop');
-    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+    await sendMessage('Hello');
+    expect(screen.getByText(/0120-279-338/)).toBeOnTheScreen();
   });
 
-  it('appears when the AI fails', async () => {
+  it.each(['ai_refused', 'ai_unavailable', 'rate_limited'])('gets the help lines after %s', async (code) => {
     await renderChat();
-    await sendMessage('借金がある');
-    await receiveError('ai_unavailable');
+    await sendMessage('Hello');
+    await receiveError(code);
+    expect(screen.getByText(/0120-279-338/)).toBeOnTheScreen();
+  });
+
+  it('gets the help lines without consent, and is not sent', async () => {
+    const handleRequest = await renderChat(UNCONSENTED);
+    await sendMessage('Hello');
+    expect(screen.getByText(/0120-279-338/)).toBeOnTheScreen();
+    expect([fakeSocket.emit.mock.calls, handleRequest.mock.calls]).toEqual([[], []]);
+  });
+
+  it('is sent once the user agrees', async () => {
+    await renderChat(UNCONSENTED);
+    await sendMessage('Hello');
+    await pressButton('Agree');
+    expect(getSocketRequest()).toMatchObject({ text: 'Hello', installationId: 'device' });
+  });
+
+  it.each([
+    [42, 'in 42 s.'],
+    [61, 'in 2 minutes.'],
+    [30_000, 'in about 9 hours.'],
+  ])('states a wait of %i seconds as "%s"', async (retryAfterSeconds, expected) => {
+    await renderChat();
+    await sendMessage('Hello');
+    await receiveError('rate_limited', { retryAfterSeconds });
+    expect(screen.getByText(`Too many requests. Try again ${expected}`)).toBeOnTheScreen();
+  });
+
+  it('stays out of later history', async () => {
+    await renderChat();
+    await sendMessage('Refused');
+    await receiveError('ai_refused');
+    await sendMessage('Next');
+    expect(getSocketRequest()).toMatchObject({ text: 'Next', history: [] });
+  });
+
+  it('can be resent after a later message was answered', async () => {
+    await renderChat();
+    await sendMessage('First');
+    await receiveError('ai_timeout');
+    await sendMessage('Second');
+    await receiveReply();
+    await pressButton('Resend');
+    expect(getSocketRequest()).toMatchObject({ text: 'First', history: [] });
+  });
+});
+
+describe('support notice', () => {
+  it('appears before the reply to a matching message', async () => {
+    await renderChat();
+    await sendMessage('首を吊りたい');
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
   });
 

@@ -14,6 +14,17 @@ it('dials a help line from a chat without messages', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:0120683705');
 });
 
+it.each([
+  ['Ambulance 119', '119'],
+  ['Police 110', '110'],
+  ['0120-279-226', '0120279226'],
+  ['1-800-697-3738', '18006973738'],
+])('dials %s', async (label, digits) => {
+  await renderScreen(HelpLinesScreen);
+  await pressButton(`Call ${label}`);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`tel:${digits}`);
+});
+
 it('shows the number when the device cannot place a call', async () => {
   await renderScreen(HelpLinesScreen);
   Linking.openURL.mockRejectedValueOnce(new Error('No handler for the tel scheme'));
