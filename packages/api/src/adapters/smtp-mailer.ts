@@ -6,6 +6,8 @@ import type { Mailer, MailMessage } from './mailer.ts';
 /** Covers the whole exchange. It is shorter than the app's 30 s timeout so that the app receives mail_unavailable. */
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
 type SmtpError = { code?: string; command?: string; responseCode?: number };
 
 /** Omits the error's message: a server's reply may quote the recipient. */
@@ -23,7 +25,14 @@ export class SmtpMailer implements Mailer {
   ) {
     this.senderAddress = parseAddresses(MAIL_FROM, { flatten: true })[0].address;
     this.transporter = createTransport(
-      { url: SMTP_URL, connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs },
+      {
+        url: SMTP_URL,
+        // Without this, a server or attacker that omits STARTTLS receives the password and the code in clear text.
+        requireTLS: !LOOPBACK_HOSTS.includes(new URL(SMTP_URL).hostname),
+        connectionTimeout: timeoutMs,
+        greetingTimeout: timeoutMs,
+        socketTimeout: timeoutMs,
+      },
       { from: MAIL_FROM },
     );
   }

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** Starts a loopback SMTP server. `messages` holds the mail that it accepted. */
-export async function startSmtpServer() {
+/** Starts a loopback SMTP server. `messages` holds the mail that it accepted. `options` go to SMTPServer. */
+export async function startSmtpServer(options) {
   const server = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
@@ -19,7 +19,10 @@ export async function startSmtpServer() {
       smtpServer.messages.push({ from: from.value[0].address, recipients, subject, text });
       callback();
     },
+    ...options,
   });
+  // A client that rejects the certificate closes the connection during the handshake.
+  server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const smtpServer = {

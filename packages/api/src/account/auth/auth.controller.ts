@@ -1,9 +1,10 @@
-import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import { ApiNoContentResponse } from '@nestjs/swagger';
 import { Access } from '../../access/access.decorator.ts';
 import type { AuthUser } from '../../access/auth-user.ts';
 import { BearerToken, CurrentUser } from '../../access/current-user.decorator.ts';
 import { ResponseSchema } from '../../http/response-schema.decorator.ts';
+import { CurrentCaller, type Caller } from '../../rate-limits/caller.ts';
 import {
   signInCodeRequestSchema,
   signInRequestSchema,
@@ -24,9 +25,9 @@ export class AuthController {
   @ApiNoContentResponse()
   requestSignInCode(
     @Body({ schema: signInCodeRequestSchema }) request: SignInCodeRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<void> {
-    return this.authService.requestCode(request, clientAddress);
+    return this.authService.requestCode(request, 'signIn', caller);
   }
 
   @Post('verify')
@@ -34,9 +35,9 @@ export class AuthController {
   @ResponseSchema(signInResponseSchema)
   verifySignInCode(
     @Body({ schema: signInRequestSchema }) request: SignInRequest,
-    @Ip() clientAddress: string,
+    @CurrentCaller() caller: Caller,
   ): Promise<SignInResponse> {
-    return this.authService.verifyCode(request, clientAddress);
+    return this.authService.signInUser(request, caller);
   }
 
   @Post('sign-out')

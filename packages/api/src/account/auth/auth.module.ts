@@ -13,5 +13,6 @@ import { SignInCodesService } from './sign-in-codes.service.ts';
   imports: [AccountDeletionModule, AccountsModule, AuthTokensModule, RateLimitsModule, RealtimeModule],
   controllers: [AuthController],
   providers: [AuthService, SignInCodesRepository, SignInCodesService],
+  exports: [AuthService],
 })
 export class AuthModule {}

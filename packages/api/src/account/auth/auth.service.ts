@@ -3,17 +3,23 @@ import { AuthTokensService } from '../../access/auth-tokens.service.ts';
 import { Mailer } from '../../adapters/mailer.ts';
 import { SERVER_CONFIG, type ServerConfig } from '../../config/config.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { RateLimitsService, type RateLimit } from '../../rate-limits/rate-limits.service.ts';
+import type { Caller } from '../../rate-limits/caller.ts';
+import { RateLimitsService, type SubjectLimit } from '../../rate-limits/rate-limits.service.ts';
 import { RealtimeService } from '../../realtime/realtime.service.ts';
 import { AccountsService } from '../accounts.service.ts';
 import type { SignInCodeRequest, SignInRequest, SignInResponse } from './auth.schemas.ts';
+import { createCodeMail, type CodePurpose } from './code-mail.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
-import { createSignInMail } from './sign-in-mail.ts';
 
 const VERIFICATIONS_PER_REQUEST = 5;
 
-function createRateLimit(scope: string, limit: number, period: RateLimit['period']): RateLimit {
-  return { scope, limit, period, errorCode: 'rate_limited' };
+function createLimit(
+  scope: string,
+  subject: string,
+  limit: number,
+  period: SubjectLimit['period'],
+): SubjectLimit {
+  return { scope, subject, limit, period, errorCode: 'rate_limited' };
 }
 
 @Injectable()
@@ -31,40 +37,43 @@ export class AuthService {
   ) {}
 
   /** Never reads the users table, so neither the response nor its timing reveals whether an account exists. */
-  async requestCode({ email, lang = 'ja' }: SignInCodeRequest, clientAddress: string): Promise<void> {
-    const { SIGN_IN_ADDRESS_HOURLY_LIMIT, SIGN_IN_EMAIL_HOURLY_LIMIT, SIGN_IN_EMAIL_DAILY_LIMIT } =
-      this.config;
-    await this.rateLimitsService.consumeAddressLimit(
-      createRateLimit('sign_in_address', SIGN_IN_ADDRESS_HOURLY_LIMIT, 'hour'),
-      clientAddress,
-    );
-    await this.rateLimitsService.consumeLimit(
-      createRateLimit('sign_in_email_hour', SIGN_IN_EMAIL_HOURLY_LIMIT, 'hour'),
-      email,
-    );
-    await this.rateLimitsService.consumeLimit(
-      createRateLimit('sign_in_email_day', SIGN_IN_EMAIL_DAILY_LIMIT, 'day'),
-      email,
-    );
+  async requestCode(
+    { email, lang = 'ja' }: SignInCodeRequest,
+    purpose: CodePurpose,
+    caller: Caller,
+  ): Promise<void> {
+    const emailLimits = [
+      createLimit('sign_in_email_hour', email, this.config.SIGN_IN_EMAIL_HOURLY_LIMIT, 'hour'),
+      createLimit('sign_in_email_day', email, this.config.SIGN_IN_EMAIL_DAILY_LIMIT, 'day'),
+    ];
+    const refundLimits = await this.rateLimitsService.consumeLimits([
+      ...emailLimits,
+      createLimit('sign_in_address', caller.address, this.config.SIGN_IN_ADDRESS_HOURLY_LIMIT, 'hour'),
+    ]);
 
-    const code = await this.signInCodesService.issueCode(email);
-    try {
-      await this.mailer.sendMail(createSignInMail(email, code, lang));
-    } catch (error) {
-      this.logger.warn(`Sending a sign-in code failed: ${(error as Error).message}`);
-      throw new ApiError('mail_unavailable', 'The mail server did not accept the message');
-    }
+    await this.signInCodesService.issueCode(email, async (code) => {
+      try {
+        await this.mailer.sendMail(createCodeMail(email, code, purpose, lang));
+      } catch (error) {
+        this.logger.warn(`Sending a sign-in code failed: ${(error as Error).message}`);
+        await refundLimits(emailLimits);
+        throw new ApiError('mail_unavailable', 'The mail server did not accept the message');
+      }
+    });
   }
 
-  async verifyCode({ email, code }: SignInRequest, clientAddress: string): Promise<SignInResponse> {
+  /** Throws unless `code` proves that the caller can read the mail of `email`. */
+  async redeemCode({ email, code }: SignInRequest, caller: Caller): Promise<void> {
     const limit = this.config.SIGN_IN_ADDRESS_HOURLY_LIMIT * VERIFICATIONS_PER_REQUEST;
-    await this.rateLimitsService.consumeAddressLimit(
-      createRateLimit('verification_address', limit, 'hour'),
-      clientAddress,
-    );
+    await this.rateLimitsService.consumeLimits([
+      createLimit('verification_address', caller.address, limit, 'hour'),
+    ]);
     await this.signInCodesService.redeemCode(email, code);
+  }
 
-    const { user, isNewUser } = await this.accountsService.getOrCreateUser(email);
+  async signInUser(request: SignInRequest, caller: Caller): Promise<SignInResponse> {
+    await this.redeemCode(request, caller);
+    const { user, isNewUser } = await this.accountsService.getOrCreateUser(request.email);
     return { token: await this.authTokensService.issueToken(user.id), user, isNewUser };
   }
 

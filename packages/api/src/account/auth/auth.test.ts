@@ -80,6 +80,27 @@ describe('POST /auth/request-code', () => {
     });
   });
 
+  it('does not count refused requests against the client address', async () => {
+    const email = generateEmail();
+    await runConcurrently(12, () => postCodeRequest({ email }));
+    expect((await postCodeRequest({ email: generateEmail() })).status).toBe(204);
+  });
+
+  it('does not count undelivered codes against the email address', async () => {
+    const email = generateEmail();
+    app.smtp.isRejecting = true;
+    await runConcurrently(5, () => postCodeRequest({ email }));
+    app.smtp.isRejecting = false;
+    expect((await postCodeRequest({ email })).status).toBe(204);
+  });
+
+  it('keeps the delivered code valid when a resend fails', async () => {
+    const { email, code } = await createCode();
+    app.smtp.isRejecting = true;
+    await postCodeRequest({ email }).expect(503);
+    expect((await verifyCode(app, email, code)).status).toBe(200);
+  });
+
   it('does not store the code', async () => {
     const { email, code } = await createCode();
     const { rows } = await app.database.query('SELECT * FROM sign_in_codes WHERE email = $1', [email]);

@@ -34,18 +34,16 @@ export class SignInCodesService implements OnModuleInit {
     );
   }
 
-  /** Invalidates any earlier code for `email`. */
-  async issueCode(email: string): Promise<string> {
+  /** Replaces any earlier code for `email`, but only once `deliverCode` has resolved. */
+  async issueCode(email: string, deliverCode: (code: string) => Promise<void>): Promise<void> {
     const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
     const salt = randomBytes(SALT_BYTES);
-    const expiresAt = new Date(this.clock.getCurrentDate().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000);
-    await this.signInCodesRepository.replaceCode({
-      email,
-      salt,
-      codeHash: await hashCode(code, salt),
-      expiresAt,
-    });
-    return code;
+    const expiresAt = new Date(
+      this.clock.getCurrentDate().getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000,
+    );
+    const codeHash = await hashCode(code, salt);
+    await deliverCode(code);
+    await this.signInCodesRepository.replaceCode({ email, salt, codeHash, expiresAt });
   }
 
   /** Throws unless `code` is the current, unused code for `email`. */
