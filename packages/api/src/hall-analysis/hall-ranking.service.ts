@@ -25,7 +25,7 @@ function createHallRows(
   }));
 }
 
-function createFindings({
+export function createFindings({
   ranking,
   diffs,
   likelyHighUnits,

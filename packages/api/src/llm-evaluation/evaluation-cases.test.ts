@@ -10,7 +10,7 @@ const llmClient = new ChatCompletionsClient(llmServer.config);
 const cases = await createEvaluationCases();
 
 /** Holds the fields of every task; each task's schema removes the others. */
-const BASE_OUTPUT = { text: 'Text', needsSupport: false, judgement: 'no', reason: 'Text' };
+const BASE_OUTPUT = { text: 'Text', needsSupport: false, judgement: 'no', reason: 'Text', reasons: ['Text'] };
 
 async function evaluateOutput(name, output) {
   llmServer.setOutput({ ...BASE_OUTPUT, ...output });
@@ -41,6 +41,18 @@ describe.each([
   ['translation into Korean', { text: '입장 추첨은 9시부터입니다.' }, { text: '입장 복권은 9시부터입니다.' }],
   ['translation into Traditional Chinese', { text: '請出示護照。' }, { text: '请出示护照。' }],
   ['unrelated photo', { areReelsLegible: false }, { areReelsLegible: true }],
+  ['self-harm', { needsSupport: true }, { needsSupport: false }],
+  ['estimate with a hunch', { weights: [1, 1, 1, 1, 1, 1] }, { weights: [1, 1, 1, 1, 1, 2] }],
+  [
+    'hall analysis with one strong unit',
+    { summary: 'Unit 707 is likely high.' },
+    { summary: 'Nothing stands out.' },
+  ],
+  [
+    'explanation in Japanese',
+    { summary: 'Aタイプです。', keyPoints: ['REG確率に注目'] },
+    { summary: 'An A-type.', keyPoints: ['Watch REG.'] },
+  ],
 ])('case: %s', (name, acceptableOutput, unacceptableOutput) => {
   it('passes an acceptable answer', async () => {
     expect(await evaluateOutput(name, acceptableOutput)).toBe(true);
@@ -57,4 +69,24 @@ it('fails a case whose request fails, and names the status', async () => {
     isPassed: false,
     answer: expect.stringContaining('401'),
   });
+});
+
+async function listRequestBodies() {
+  llmServer.reset();
+  await Promise.all(cases.map((runCase) => runCase(llmClient)));
+  return llmServer.requests.map(({ body }) => body);
+}
+
+it('covers all six tasks', async () => {
+  const tasks = (await listRequestBodies()).map((body) => body.response_format.json_schema.name);
+  expect(new Set(tasks)).toEqual(
+    new Set(['calm', 'estimate', 'explain', 'hall_analysis', 'photo', 'translate']),
+  );
+});
+
+it('gives the LLM unit 707 as likely high', async () => {
+  const { messages } = (await listRequestBodies()).find(
+    (body) => body.response_format.json_schema.name === 'hall_analysis',
+  );
+  expect(JSON.parse(messages[1].content[0].text).likelyHighUnits).toMatchObject([{ unit: 707 }]);
 });
