@@ -18,6 +18,7 @@ import { HallAnalysesModule } from './hall-analysis/hall-analyses.module.ts';
 import { HallsModule } from './halls/halls.module.ts';
 import { HallSuggestionsModule } from './halls/suggestions/hall-suggestions.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { LegalPagesModule } from './legal-pages/legal-pages.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ExplanationsModule } from './models/explanations/explanations.module.ts';
 import { ModelsModule } from './models/models.module.ts';
@@ -46,6 +47,7 @@ import { RealtimeModule } from './realtime/realtime.module.ts';
     HallsModule,
     HallSuggestionsModule,
     HealthModule,
+    LegalPagesModule,
     MediaModule,
     MissionsModule,
     ModelsModule,

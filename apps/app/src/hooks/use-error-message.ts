@@ -14,8 +14,8 @@ function appendRetryDelay(t: TFunction, message: string, seconds: number): strin
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
-    const message = t(getErrorMessageKey(error));
-    const retryAfterSeconds = getErrorResponse(error)?.details?.retryAfterSeconds;
+    const { word, retryAfterSeconds } = getErrorResponse(error)?.details ?? {};
+    const message = t(getErrorMessageKey(error), { word });
     return typeof retryAfterSeconds === 'number' ? appendRetryDelay(t, message, retryAfterSeconds) : message;
   };
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthTokensModule } from '../access/auth-tokens.module.ts';
+import { WordFilterModule } from '../word-filter/word-filter.module.ts';
 import { AccountDeletionModule } from './account-deletion.module.ts';
 import { AccountsController } from './accounts.controller.ts';
 import { AccountsService } from './accounts.service.ts';
@@ -9,7 +10,7 @@ import { RetentionService } from './retention.service.ts';
 import { UsersRepository } from './users.repository.ts';
 
 @Module({
-  imports: [AccountDeletionModule, AuthTokensModule],
+  imports: [AccountDeletionModule, AuthTokensModule, WordFilterModule],
   controllers: [AccountsController, ContactController],
   providers: [AccountsService, RetentionRepository, RetentionService, UsersRepository],
   exports: [AccountsService],

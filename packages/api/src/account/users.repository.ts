@@ -16,6 +16,14 @@ export class UsersRepository {
     return rows[0];
   }
 
+  async findUserByEmailOrId(emailOrId: string): Promise<User | undefined> {
+    const { rows } = await this.database.query<User>(
+      `SELECT ${USER_COLUMNS} FROM users WHERE email = $1 OR id::text = $1`,
+      [emailOrId],
+    );
+    return rows[0];
+  }
+
   /** `displayName` and `createdAt` apply only when no user has `email`. */
   async upsertUser(
     email: string,

@@ -19,6 +19,7 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   SIGN_IN_ADDRESS_HOURLY_LIMIT: limitSchema.default(300),
   SIGN_IN_EMAIL_HOURLY_LIMIT: limitSchema.default(5),
   SIGN_IN_EMAIL_DAILY_LIMIT: limitSchema.default(15),
+  BLOCKED_WORDS_FILE: z.string().min(1).optional(),
   CONTACT_EMAIL: z.email().optional(),
 });
 

@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
   payload_too_large: 413,
   unsupported_image: 415,
   ai_refused: 422,
+  blocked_word: 422,
   location_inaccurate: 422,
   photo_unavailable: 422,
   too_far_from_hall: 422,

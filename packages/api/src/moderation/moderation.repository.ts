@@ -34,9 +34,11 @@ export class ModerationRepository {
     return rowCount === 1;
   }
 
+  /** Omits blocks: they queue content for review, but allege no violation and so never hide it. */
   async countOpenReports(transaction: Queryable, { postId, replyId }: ReportTarget): Promise<number> {
     const { rows } = await transaction.query<{ count: number }>(
-      `SELECT count(*)::int FROM reports WHERE ${createOpenReportCondition('$1', '$2')}`,
+      `SELECT count(*)::int FROM reports
+        WHERE ${createOpenReportCondition('$1', '$2')} AND reason <> 'authorBlocked'`,
       [postId, replyId],
     );
     return rows[0].count;

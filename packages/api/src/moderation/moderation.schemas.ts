@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { createPageSchema } from '../http/pagination.ts';
 import { contentSchema } from '../posts/posts.schemas.ts';
 
-const reportReasonSchema = z.enum(REPORT_REASONS).meta({ id: 'ReportReason' });
+/** The app reports with the reason 'authorBlocked' when a member blocks the content's author. */
+const reportReasonSchema = z.enum([...REPORT_REASONS, 'authorBlocked']).meta({ id: 'ReportReason' });
 
 export const reportTargetSchema = z
   .object({ postId: z.uuid(), replyId: z.uuid().nullish().describe('Absent for the post itself.') })

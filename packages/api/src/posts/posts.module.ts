@@ -7,6 +7,7 @@ import { ModelsModule } from '../models/models.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { WordFilterModule } from '../word-filter/word-filter.module.ts';
 import { BlocksController } from './blocks/blocks.controller.ts';
 import { BlocksRepository } from './blocks/blocks.repository.ts';
 import { BlocksService } from './blocks/blocks.service.ts';
@@ -31,6 +32,7 @@ import { WebPageController } from './web-page/web-page.controller.ts';
     NotificationsModule,
     RateLimitsModule,
     RealtimeModule,
+    WordFilterModule,
   ],
   controllers: [BlocksController, PostsController, RepliesController, WebPageController],
   providers: [

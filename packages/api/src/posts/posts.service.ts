@@ -10,6 +10,7 @@ import { getMediaId } from '../media/media.schemas.ts';
 import { MediaService } from '../media/media.service.ts';
 import { ModelsService } from '../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../rate-limits/rate-limits.service.ts';
+import { WordFilterService } from '../word-filter/word-filter.service.ts';
 import { createMissingPostError, FeedService } from './feed.service.ts';
 import { PostEventsService } from './post-events.service.ts';
 import { PostsRepository, type NewPost } from './posts.repository.ts';
@@ -37,6 +38,7 @@ export class PostsService {
     private readonly postsRepository: PostsRepository,
     private readonly rateLimitsService: RateLimitsService,
     accountDeletionService: AccountDeletionService,
+    private readonly wordFilterService: WordFilterService,
   ) {
     accountDeletionService.registerHandler(async (transaction, userId) => {
       await postsRepository.lockPostsOfUser(transaction, userId);
@@ -47,6 +49,7 @@ export class PostsService {
 
   /** Repeating a request returns the stored post and has no other effect. */
   async createPost(request: PostRequest, authorId: string): Promise<FeedPost> {
+    this.wordFilterService.assertAllowedText(request.text);
     if (request.hallId) await this.hallsService.getHall(request.hallId);
     if (request.modelId) await this.modelsService.getModel(request.modelId);
 

@@ -1,16 +1,17 @@
+import { PRIVACY_POLICY } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/hooks/settings/use-device';
+import { useLanguage } from '@/hooks/use-language';
 import { updateDevice } from '@/stores/settings/device';
 import { PrivacySwitch } from './PrivacySwitch';
 
 export function TrackingSwitch(): ReactElement {
-  const { t } = useTranslation();
+  const language = useLanguage();
   const { trackingAllowed } = useDevice();
   return (
     <PrivacySwitch
-      title={t('more.tracking')}
-      description={t('more.trackingBody')}
+      title={PRIVACY_POLICY.tracking.title[language]}
+      description={PRIVACY_POLICY.tracking.body[language]}
       isOn={trackingAllowed}
       onChange={(isAllowed) => updateDevice({ trackingAllowed: isAllowed })}
     />

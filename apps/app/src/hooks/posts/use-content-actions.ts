@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getErrorResponse } from '@/api/api-error';
+import { blockContentAuthor } from '@/api/block-author';
 import { removeCachedAuthor, removeCachedContent } from '@/api/content-removal';
 import {
-  blockUser,
   createReport,
   deletePost,
   deleteReply,
@@ -47,7 +47,7 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
   });
 
   async function blockAuthor(): Promise<void> {
-    await blockUser(content.authorId);
+    await blockContentAuthor(content.authorId, { postId, replyId });
     removeCachedAuthor(content.authorId);
     // Reply counts change too.
     void queryClient.invalidateQueries({ queryKey: POSTS_KEY });

@@ -66,6 +66,14 @@ export const errors = {
     ko: '데이터가 너무 커서 보낼 수 없습니다.',
     es: 'Es demasiado grande para enviarlo.',
   },
+  blocked_word: {
+    ja: '「{{word}}」は使えません。表現を変えてください。',
+    en: '“{{word}}” is not allowed here. Please reword it.',
+    'zh-Hans': '不能使用“{{word}}”，请换个说法。',
+    'zh-Hant': '不能使用「{{word}}」，請換個說法。',
+    ko: '‘{{word}}’ 표현은 쓸 수 없습니다. 다른 말로 바꿔 주세요.',
+    es: '«{{word}}» no está permitido. Escríbelo de otra forma.',
+  },
   rate_limited: {
     ja: '利用回数の上限に達しました。',
     en: 'Too many requests.',

@@ -226,7 +226,10 @@ it('asks a guest to sign in before a report', async () => {
 });
 
 it("removes a blocked author's posts from the feed", async () => {
-  await renderPost({}, { path: 'feed', api: { ...FEED_API, 'PUT /me/blocks/author': jest.fn() } });
+  await renderPost(
+    {},
+    { path: 'feed', api: { ...FEED_API, 'POST /reports': jest.fn(), 'PUT /me/blocks/author': jest.fn() } },
+  );
   for (const name of [/^Replies/, 'Menu', 'Block user', 'Block user']) await pressButton(name);
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { Database, type Queryable, type Transaction } from '../../database/datab
 import { ApiError } from '../../http/api-error.ts';
 import { NotificationsService } from '../../notifications/notifications.service.ts';
 import { RateLimitsService, type RateLimit } from '../../rate-limits/rate-limits.service.ts';
+import { WordFilterService } from '../../word-filter/word-filter.service.ts';
 import { BlocksRepository } from '../blocks/blocks.repository.ts';
 import { FeedService } from '../feed.service.ts';
 import { PostEventsService } from '../post-events.service.ts';
@@ -30,6 +31,7 @@ export class RepliesService {
     private readonly postsService: PostsService,
     private readonly rateLimitsService: RateLimitsService,
     private readonly repliesRepository: RepliesRepository,
+    private readonly wordFilterService: WordFilterService,
   ) {}
 
   async listReplies(
@@ -49,6 +51,7 @@ export class RepliesService {
 
   /** Repeating a request returns the stored reply and has no other effect. */
   async createReply(newReply: NewReply): Promise<Reply> {
+    this.wordFilterService.assertAllowedText(newReply.text);
     const { id: replyId, postId, authorId, text } = newReply;
     const { authorId: postAuthorId } = await this.feedService.getPost(postId, authorId);
     const shouldNotify =

@@ -114,12 +114,12 @@ export const moderation = {
     es: '¿Bloquear a {{name}}?',
   },
   blockBody: {
-    ja: 'この人の投稿と返信が表示されなくなります。相手には通知されず、あとで解除できます。',
-    en: 'You will no longer see their posts and replies. They are not notified, and you can unblock them later.',
-    'zh-Hans': '你将不再看到对方的帖子和回复。对方不会收到通知，之后可以解除。',
-    'zh-Hant': '你將不再看到對方的貼文和回覆。對方不會收到通知，之後可以解除。',
-    ko: '이 사람의 게시물과 답글이 보이지 않게 됩니다. 상대에게 알리지 않으며 나중에 해제할 수 있습니다.',
-    es: 'Dejarás de ver sus publicaciones y respuestas. No recibirá ningún aviso y podrás deshacerlo más tarde.',
+    ja: 'この人の投稿と返信が表示されなくなり、この内容は運営が確認します。相手には通知されず、あとで解除できます。',
+    en: 'You will no longer see their posts and replies, and moderators will review this one. They are not notified, and you can unblock them later.',
+    'zh-Hans': '你将不再看到对方的帖子和回复，管理员会审核此内容。对方不会收到通知，之后可以解除。',
+    'zh-Hant': '你將不再看到對方的貼文和回覆，管理員會審核這則內容。對方不會收到通知，之後可以解除。',
+    ko: '이 사람의 게시물과 답글이 보이지 않게 되며 운영자가 이 내용을 검토합니다. 상대에게 알리지 않으며 나중에 해제할 수 있습니다.',
+    es: 'Dejarás de ver sus publicaciones y respuestas, y los moderadores revisarán esta. No recibirá ningún aviso y podrás deshacerlo más tarde.',
   },
   blocked: {
     ja: 'ブロックしました',
@@ -128,6 +128,14 @@ export const moderation = {
     'zh-Hant': '已封鎖',
     ko: '차단했습니다',
     es: 'Usuario bloqueado',
+  },
+  authorBlocked: {
+    ja: '投稿者をブロック',
+    en: 'Author blocked',
+    'zh-Hans': '作者被屏蔽',
+    'zh-Hant': '作者被封鎖',
+    ko: '작성자 차단',
+    es: 'Autor bloqueado',
   },
   blockedUsers: {
     ja: 'ブロック中のユーザー',

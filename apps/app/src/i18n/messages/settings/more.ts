@@ -73,24 +73,6 @@ export const more = {
     ko: '앱에서 삭제됩니다. 사진 보관함의 이미지는 남습니다.',
     es: 'Se quita de la app. La copia de tu galería se conserva.',
   },
-  tracking: {
-    ja: '利用状況とエラー情報を送信',
-    en: 'Share usage and error reports',
-    'zh-Hans': '发送使用情况和错误报告',
-    'zh-Hant': '傳送使用情況和錯誤報告',
-    ko: '사용 현황과 오류 정보 보내기',
-    es: 'Enviar datos de uso y errores',
-  },
-  trackingBody: {
-    ja: '開いた画面の名前とエラー情報を、ランダムな端末ID・OS・アプリのバージョンとともに運営のサーバーへ送り、90日間保管します。入力内容は含まず、アカウントとも結び付けません。オフの間は何も記録しません。',
-    en: 'Sends the names of the screens you open and any errors to our own server, with a random device ID, your OS and the app version. They are kept for 90 days, hold nothing you type and are not linked to your account. While this is off, nothing is recorded.',
-    'zh-Hans':
-      '将打开的页面名称和错误信息，连同随机设备ID、操作系统和应用版本发送到我们的服务器，保存90天。不含输入内容，也不与账号关联。关闭时不会记录任何信息。',
-    'zh-Hant':
-      '將開啟的畫面名稱和錯誤資訊，連同隨機裝置ID、作業系統和應用程式版本傳送到我們的伺服器，保存90天。不含輸入內容，也不與帳號連結。關閉時不會記錄任何資訊。',
-    ko: '연 화면의 이름과 오류 정보를 임의의 기기 ID, OS, 앱 버전과 함께 운영 서버로 보내 90일간 보관합니다. 입력 내용은 포함되지 않고 계정과도 연결하지 않습니다. 꺼져 있으면 아무것도 기록하지 않습니다.',
-    es: 'Envía a nuestro servidor los nombres de las pantallas que abres y los errores, con un ID aleatorio, tu sistema y la versión de la app. Se guardan 90 días, no incluyen lo que escribes ni se vinculan a tu cuenta. Si está desactivado, no se registra nada.',
-  },
   contact: {
     ja: 'お問い合わせ',
     en: 'Contact us',
