@@ -2,6 +2,7 @@ import { LANGUAGES } from '@rokuscope/shared';
 import bundledModels from '@rokuscope/shared/data/models.json';
 import { calm, counter, estimate, playSessions } from '@/i18n/messages';
 import { shouldOfferSupport } from './should-offer-support';
+import phrases from './test-phrases.json';
 
 const POSITIVE_CASES = {
   ja: [
@@ -182,4 +183,16 @@ it('offers no support for the names and notes of the catalogue', () => {
   expect(
     bundledModels.filter((model) => shouldOfferSupport(JSON.stringify(model))).map(({ id }) => id),
   ).toEqual([]);
+});
+
+it('misses only the crisis statements that also have an ordinary reading', () => {
+  expect(
+    Object.values(phrases.crisis)
+      .flat()
+      .filter((text) => !shouldOfferSupport(text)),
+  ).toEqual(['今夜で終わりにするつもり', "I've written letters to everyone"]);
+});
+
+it('offers no support for ordinary frustration', () => {
+  expect(Object.values(phrases.ordinary).flat().filter(shouldOfferSupport)).toEqual([]);
 });
