@@ -1,6 +1,15 @@
 import { getCalmReplies, sendCalmMessage } from '../support/calm-chat.ts';
 import { expect, test } from '../support/fixtures.ts';
 
+const LONG_HISTORY = Array.from({ length: 40 }, (_, index) => ({
+  id: `message-${index}`,
+  text: `Message ${index}`,
+  replyText: `Reply ${index}`,
+  at: new Date(index * 1000).toISOString(),
+  lang: 'ja',
+  needsSupport: false,
+}));
+
 /** Opens the chat with a connected socket, which closes instead of delivering `droppedEvent`. */
 async function openConnectedChat({ page, openApp }, droppedEvent) {
   const traffic = { isConnected: false, httpRequestCount: 0 };
@@ -57,16 +66,24 @@ test('the support notice leads to the help lines offline', async ({
 });
 
 test('the support notice scrolls into view below a long history', async ({ page, openApp, t, tapButton }) => {
-  const messages = Array.from({ length: 40 }, (_, index) => ({
-    id: `message-${index}`,
-    text: `Message ${index}`,
-    replyText: `Reply ${index}`,
-    at: new Date(index * 1000).toISOString(),
-    lang: 'ja',
-    needsSupport: false,
-  }));
-  await openApp('/calm', { 'guest/calm-messages': messages });
+  await openApp('/calm', { 'guest/calm-messages': LONG_HISTORY });
   await sendCalmMessage({ page, t, tapButton }, 'やめられない');
   await expect(getCalmReplies(page)).toHaveCount(1);
+  await expect(page.getByText(t('helpLines.open'))).toBeInViewport({ ratio: 1 });
+});
+
+test('the help lines scroll into view when the AI refuses a message', async ({
+  page,
+  openApp,
+  t,
+  tapButton,
+}) => {
+  await page.routeWebSocket(/socket\.io/, (client) => client.close());
+  await page.route('**/ai/calm', async (route) => {
+    await expect(page.getByRole('progressbar', { name: t('calm.typing') })).toBeInViewport();
+    await route.fulfill({ status: 422, json: { code: 'ai_refused', message: 'Refused' } });
+  });
+  await openApp('/calm', { 'guest/calm-messages': LONG_HISTORY });
+  await sendCalmMessage({ page, t, tapButton }, 'Hello');
   await expect(page.getByText(t('helpLines.open'))).toBeInViewport({ ratio: 1 });
 });
