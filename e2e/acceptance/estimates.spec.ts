@@ -78,7 +78,7 @@ test('check 12: Share opens the share sheet with an image of the model name and 
 });
 
 test('taps survive a restart', async ({ page, openApp }) => {
-  await openSession(openApp, COUNTS);
+  await openSession(openApp);
   await page.getByRole('button', { name: /^Grape/ }).click({ clickCount: 3 });
   await page.reload();
   await expect(page.getByRole('button', { name: /^Grape 3/ })).toBeVisible();

@@ -24,12 +24,13 @@ const ACTIVE_SESSION = {
   koyaku: { grape: 721 },
   investment: 9000,
   payout: 1190,
-  checkpoints: [
+  entries: [
     [600, 1, 1, 99],
     [1400, 5, 4, 240],
     [2200, 9, 9, 383],
     [3100, 11, 11, 538],
-  ].map(([games, big, reg, grape]) => ({ games, big, reg, koyaku: { grape } })),
+    [4120, 17, 16, 721],
+  ].map(([games, big, reg, grape]) => ({ type: 'totals', values: { games, big, reg, grape } })),
 };
 
 test('onboarding and session setup', async ({ page, t, tapButton, captureScreen }) => {
@@ -87,7 +88,6 @@ test('counter', async ({ page, context, t, tapButton, openApp, captureScreen }) 
   await page.getByRole('button', { name: '¥9,000' }).click();
   await captureScreen('estimate-money');
   await tapButton('common.close');
-  await tapButton('counter.breakdown', { label: 'REG' });
   await page.getByText('721').click();
   await context.setOffline(true);
   await captureScreen('estimate-counter-offline');
@@ -118,7 +118,7 @@ test('ending and editing a session', async ({ page, t, tapButton, openApp, captu
 
 test('other machine types', async ({ page, t, openApp, captureScreen }) => {
   await openSession(openApp, { modelId: 'tokyo-ghoul', games: 1800, big: 6, koyaku: { chanceZone: 9 } });
-  await expect(page.getByText(t('counter.normalGamesNotice'))).toBeVisible();
+  await expect(page.getByText(t('ceilings.enterCurrent'))).toBeVisible();
   await captureScreen('estimate-counter-at');
   await page.getByRole('tab', { name: t('counter.hintsTab') }).click();
   await page.getByRole('checkbox').first().click();

@@ -9,11 +9,15 @@ export async function startSession({ page, t, tapButton }, query, modelName) {
   await tapButton('playSessions.start');
 }
 
+export async function pressDigits(page, digits) {
+  for (const name of digits)
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).last().click();
+}
+
 /** Selects a keypad field and presses its digits. */
 export async function typeNumber(page, label, digits) {
   await page.getByRole('button', { name: label, exact: true }).last().click();
-  for (const name of digits)
-    await page.getByRole('dialog').getByRole('button', { name, exact: true }).last().click();
+  await pressDigits(page, digits);
 }
 
 /** `textsByLabel` maps a field's label to the text to type. */

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+/** Returns one entry that types the session's totals, or none when they equal its start counts. */
+function buildEntries({ startCounts, games, big, reg, koyaku }) {
+  const values = Object.entries({ games, big, reg, ...koyaku }).filter(
+    ([key, value]) => value !== startCounts[key],
+  );
+  return values.length > 0 ? [{ type: 'totals', values: Object.fromEntries(values) }] : [];
+}
+
 /** Returns an active My Juggler V session. It has no import from src, so the end-to-end tests can use it too. */
 export function buildPlaySession(overrides = {}) {
   const startedAt = overrides.startedAt ?? new Date().toISOString();
-  return {
+  const session = {
     id: randomUUID(),
     ownerId: null,
     modelId: 'my-juggler-v',
@@ -24,9 +32,6 @@ export function buildPlaySession(overrides = {}) {
     big: 0,
     reg: 0,
     koyaku: {},
-    pendingKoyaku: {},
-    koyakuStartGames: {},
-    checkpoints: [],
     hintCounts: {},
     confirmations: [],
     investment: 0,
@@ -36,4 +41,5 @@ export function buildPlaySession(overrides = {}) {
     hallNotes: '',
     ...overrides,
   };
+  return { entries: buildEntries(session), ...session };
 }

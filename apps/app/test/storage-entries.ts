@@ -2,7 +2,7 @@
 export const FORMAT_VERSIONS = {
   drafts: 2,
   'hall-terms': 2,
-  'play-sessions': 2,
+  'play-sessions': 3,
 };
 
 /**

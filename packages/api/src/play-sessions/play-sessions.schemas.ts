@@ -6,11 +6,11 @@ import { ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
 import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { syncChangesSchema, uploadResultSchema } from '../sync/sync.schemas.ts';
+import { sessionEntrySchema } from './session-entries.schemas.ts';
 
 const countSchema = z.int().min(0);
 const countsByKeySchema = z.record(z.string(), countSchema);
 const bonusCountsSchema = z.object({ games: countSchema, big: countSchema, reg: countSchema });
-const checkpointSchema = bonusCountsSchema.extend({ koyaku: countsByKeySchema });
 
 const playSessionSchema = z
   .object({
@@ -37,14 +37,14 @@ const playSessionSchema = z
       .nullable()
       .describe("A setting distribution fitted from the hall's data. It overrides hallTendency."),
 
-    ...checkpointSchema.shape,
     startCounts: bonusCountsSchema,
-    pendingKoyaku: countsByKeySchema.describe(
-      'The part of koyaku that was tapped after the last game count.',
-    ),
-    koyakuStartGames: countsByKeySchema.describe('Where counting began. Default: startCounts.games.'),
-    unobservedBig: countSchema.optional(),
-    checkpoints: z.array(checkpointSchema).describe('The counts at earlier game counts, ascending.'),
+    entries: z
+      .array(sessionEntrySchema)
+      .describe('What the player entered, oldest first. games, big, reg and koyaku are derived from it.'),
+    ...bonusCountsSchema.shape,
+    koyaku: countsByKeySchema,
+    customCounters: z.array(z.object({ key: z.string(), name: z.string() })).optional(),
+    isSettingChanged: z.boolean().optional().describe('The first ceilings of the day are shortened.'),
     hintCounts: z.record(z.string(), countsByKeySchema).describe('By hint group id and option id.'),
     confirmations: z.array(settingsSchema).describe('The settings that each player-entered hint allows.'),
 

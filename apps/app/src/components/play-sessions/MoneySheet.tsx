@@ -9,8 +9,8 @@ import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
 import { endPlaySession, updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { formatSignedNumber } from '@/utils/format-number';
 import { parseNumberFields } from '@/utils/parse-number-fields';
-import { setGames } from '@/utils/play-sessions/counting';
-import { getPlayCounts, type PlaySession } from '@/utils/play-sessions/play-session';
+import { recordGames } from '@/utils/play-sessions/entries/record-entries';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { BalancePreview } from './BalancePreview';
 import { RateFields } from './RateFields';
 
@@ -30,7 +30,7 @@ type MoneySheetProps = { session: PlaySession; endsSession?: boolean; onClose: (
 export function MoneySheet({ session, endsSession = false, onClose }: MoneySheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { counters, gamesLabel } = useMachine(session);
+  const { gamesLabel } = useMachine(session);
   const form = useForm<NumberFormValues>({
     defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),
   });
@@ -39,7 +39,7 @@ export function MoneySheet({ session, endsSession = false, onClose }: MoneySheet
 
   function saveAmounts(values: NumberFormValues): void {
     const { games, ...amounts } = parseNumberFields(values);
-    const counts = games > session.games ? getPlayCounts(setGames(session, counters, games)) : undefined;
+    const counts = games > session.games ? recordGames(session, games) : undefined;
     updatePlaySession(session.id, { ...counts, ...amounts });
     saveHallTerms({ ...session, ...amounts });
     if (endsSession) endPlaySession(session);

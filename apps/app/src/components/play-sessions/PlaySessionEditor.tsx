@@ -9,13 +9,16 @@ import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { countRecordedValues, keepApplicableCounts } from '@/utils/play-sessions/change-machine';
 import { formatTotals } from '@/utils/play-sessions/format-totals';
 import {
-  getPlayCounts,
   getSetup,
   type MachineSelection,
   type PlaySession,
   type PlaySessionSetup,
 } from '@/utils/play-sessions/play-session';
-import { isStartChangeAmbiguous, shiftStartCounts } from '@/utils/play-sessions/start-counts';
+import {
+  isStartChangeAmbiguous,
+  replaceStartCounts,
+  shiftStartCounts,
+} from '@/utils/play-sessions/start-counts';
 import { PlaySessionForm } from './PlaySessionForm';
 
 const TOTALS_CHOICES = ['keepTotals', 'shiftTotals'] as const;
@@ -25,9 +28,8 @@ function applySetup(
   setup: PlaySessionSetup,
   choice: (typeof TOTALS_CHOICES)[number],
 ): PlaySession {
-  const editedSession = { ...session, ...getSetup(setup) };
-  if (choice === 'keepTotals') return editedSession;
-  return { ...editedSession, ...getPlayCounts(shiftStartCounts(session, setup.startCounts)) };
+  const changeStartCounts = choice === 'keepTotals' ? replaceStartCounts : shiftStartCounts;
+  return { ...session, ...getSetup(setup), ...changeStartCounts(session, setup.startCounts) };
 }
 
 type PlaySessionEditorProps = { session: PlaySession };

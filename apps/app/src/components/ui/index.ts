@@ -48,6 +48,7 @@ export * from './SheetBackground';
 export * from './SheetProvider';
 export * from './Skeleton';
 export * from './Stat';
+export * from './SwitchRow';
 export * from './TabHeader';
 export * from './Tag';
 export * from './Text';

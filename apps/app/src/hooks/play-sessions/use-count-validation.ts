@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { formatNumber } from '@/utils/format-number';
-import type { PlayCounts } from '@/utils/play-sessions/play-session';
+import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
 import { createCountsSnapshot, findSnapshotError } from '@/utils/play-sessions/session-snapshot';
-import type { Machine } from './use-machine';
+import type { SessionMachine } from './use-machine';
 
 type CountError = { fieldName: string; message: string };
 
@@ -14,7 +14,7 @@ export function useCountValidation({
   slotModel,
   counters,
   gamesLabel,
-}: Machine): (counts: PlayCounts) => CountError | undefined {
+}: SessionMachine): (counts: PlayCounts) => CountError | undefined {
   const { t } = useTranslation();
   const language = useLanguage();
 

@@ -2,11 +2,12 @@ import type { Counter, SlotModel } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
 import { useModel } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import { getSessionCounters } from '@/utils/play-sessions/counter-layout';
 import type { MachineSelection } from '@/utils/play-sessions/play-session';
 
-export type Machine = {
+/** What the screens show of a session's machine, whether or not the catalogue lists it. */
+export type SessionMachine = {
   name: string;
   /** Undefined for a pachinko or unlisted machine, which has no estimate. */
   slotModel: SlotModel | undefined;
@@ -14,13 +15,13 @@ export type Machine = {
   gamesLabel: string;
 };
 
-export function useMachine({ modelId, modelName, machineKind }: MachineSelection): Machine {
+export function useMachine({ modelId, modelName, machineKind }: MachineSelection): SessionMachine {
   const { t } = useTranslation();
   const language = useLanguage();
   const model = useModel(modelId);
   const slotModel = model?.kind === 'slot' ? model : undefined;
   return {
-    name: model ? getModelName(model, language) : modelName,
+    name: model ? getShortModelName(model, language) : modelName,
     slotModel,
     counters: getSessionCounters(machineKind, slotModel),
     gamesLabel: t(

@@ -4,6 +4,7 @@ import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
 import { RecordCollection } from '@/storage/record-collection';
 import { getStoredMedalChange } from '@/utils/balance/stored-medals';
 import { assignEstimateModel, removeSessionEstimates } from '@/stores/estimates/estimates';
+import { convertCountsToEntries } from '@/utils/play-sessions/entries/convert-counts-to-entries';
 import {
   createPlaySession,
   type PlaySession,
@@ -27,7 +28,7 @@ export const playSessionCollection = new RecordCollection<PlaySession>({
   name: 'play-sessions',
   scope: 'owner',
   schema: playSessionSchema,
-  migrations: [migrateHintsAndTendency],
+  migrations: [migrateHintsAndTendency, convertCountsToEntries],
   isSynced: true,
   getGroups: (session) => [
     getMonthGroup(getSessionDate(session)),

@@ -1,6 +1,14 @@
 import type { Counter, SlotModel } from '@rokuscope/shared';
 import { NO_HINTS } from '@/utils/estimates/session-hints';
+import { getCountKey, isCustomKey, type SessionEntry } from './entries/session-entry';
+import { filterCountKeys } from './entries/set-entries';
 import type { PlaySession } from './play-session';
+
+/** Hints and ceilings belong to one model. */
+function removeModelReferences(entry: SessionEntry): SessionEntry {
+  if (entry.type === 'hit') return { ...entry, hint: undefined };
+  return entry.type === 'seat' || entry.type === 'current' ? { ...entry, progress: {} } : entry;
+}
 
 /** Returns the counts and hints of `session` that also exist on a machine with `counters`. */
 export function keepApplicableCounts(
@@ -8,21 +16,16 @@ export function keepApplicableCounts(
   counters: Counter[],
   model: SlotModel | undefined,
 ): PlaySession {
-  const hasReg = counters.some(({ role }) => role === 'reg');
-  const keepKnownKeys = (values: Record<string, number>): Record<string, number> =>
-    Object.fromEntries(
-      Object.entries(values).filter(([name]) =>
-        counters.some(({ key, role }) => key === name && role === 'koyaku'),
-      ),
-    );
+  if (model?.id === session.modelId) return session;
+  const keys = counters.map(getCountKey);
+  const log = {
+    startCounts: { ...session.startCounts, reg: keys.includes('reg') ? session.startCounts.reg : 0 },
+    entries: session.entries.map(removeModelReferences),
+  };
   return {
     ...session,
-    reg: hasReg ? session.reg : 0,
-    startCounts: { ...session.startCounts, reg: hasReg ? session.startCounts.reg : 0 },
-    koyaku: keepKnownKeys(session.koyaku),
-    pendingKoyaku: keepKnownKeys(session.pendingKoyaku),
-    koyakuStartGames: keepKnownKeys(session.koyakuStartGames),
-    ...(model?.id !== session.modelId && NO_HINTS),
+    ...filterCountKeys(log, (key) => keys.includes(key) || isCustomKey(key)),
+    ...NO_HINTS,
   };
 }
 

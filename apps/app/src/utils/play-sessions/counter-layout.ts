@@ -1,4 +1,5 @@
 import type { Counter, SlotModel } from '@rokuscope/shared';
+import { getHitTypes, hasHitLog } from './entries/hit-types';
 import type { MachineKind } from './play-session';
 
 const BIG_COUNTER: Counter = { key: 'big', labelJa: 'BIG', role: 'big', denominators: [] };
@@ -17,17 +18,31 @@ export function getSessionCounters(machineKind: MachineKind, model: SlotModel | 
   return model?.counters ?? GENERIC_COUNTERS[machineKind];
 }
 
-export type CounterLayout = { bonuses: Counter[]; secondary: Counter[]; primary: Counter };
+/** A rarer event never gets the large tile. */
+const MAX_PRIMARY_DENOMINATOR = 200;
 
-/** The primary counter is the most frequent one in ordinary games. */
-export function getCounterLayout(counters: Counter[]): CounterLayout {
-  const primary = counters
-    .filter((counter) => counter.trialsPerBig === undefined)
-    .reduce((best, counter) => (counter.denominators[0] < best.denominators[0] ? counter : best));
-  const others = counters.filter((counter) => counter !== primary);
+/** `logged` counters derive from the hit log; the others are tapped. */
+export type CounterLayout = {
+  logged: Counter[];
+  bonuses: Counter[];
+  secondary: Counter[];
+  primary: Counter | undefined;
+};
+
+/** The primary counter is the most frequent koyaku of ordinary games, or else the first custom counter. */
+export function getCounterLayout(counters: Counter[], model: SlotModel | undefined): CounterLayout {
+  const logged = model && hasHitLog(model) ? getHitTypes(model).flatMap(({ counter }) => counter ?? []) : [];
+  const tapped = counters.filter((counter) => !logged.includes(counter));
+  const koyaku = tapped.filter(({ role }) => role === 'koyaku');
+  const getDenominator = ({ denominators }: Counter): number => denominators[0] ?? MAX_PRIMARY_DENOMINATOR;
+  const primary = koyaku
+    .filter((counter) => !counter.trialsPerBig && getDenominator(counter) <= MAX_PRIMARY_DENOMINATOR)
+    .sort((left, right) => getDenominator(left) - getDenominator(right))
+    .at(0);
   return {
-    bonuses: others.filter(({ role }) => role !== 'koyaku'),
-    secondary: others.filter(({ role }) => role === 'koyaku'),
+    logged,
+    bonuses: tapped.filter(({ role }) => role !== 'koyaku'),
+    secondary: koyaku.filter((counter) => counter !== primary),
     primary,
   };
 }

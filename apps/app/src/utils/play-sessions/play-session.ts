@@ -25,18 +25,6 @@ const playSessionSetupSchema = playSessionSchema
   .extend(hallTermsSchema.shape);
 
 export type HallTerms = z.infer<typeof hallTermsSchema>;
-export type PlayCounts = Pick<
-  PlaySession,
-  | 'games'
-  | 'big'
-  | 'reg'
-  | 'koyaku'
-  | 'startCounts'
-  | 'pendingKoyaku'
-  | 'koyakuStartGames'
-  | 'unobservedBig'
-  | 'checkpoints'
->;
 export type PlaySessionSetup = z.infer<typeof playSessionSetupSchema>;
 export type MachineKind = PlaySession['machineKind'];
 export type MachineSelection = Pick<PlaySession, 'modelId' | 'modelName' | 'machineKind'>;
@@ -52,9 +40,7 @@ export function createPlaySession(id: string, setup: PlaySessionSetup, startedAt
     endedAt: null,
     updatedAt: startedAt,
     koyaku: {},
-    pendingKoyaku: {},
-    koyakuStartGames: {},
-    checkpoints: [],
+    entries: [],
     hintCounts: {},
     confirmations: [],
     investment: 0,
@@ -73,20 +59,6 @@ export function isConflictCopy(session: PlaySession): boolean {
 /** Drops every other field of a whole session. */
 export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
   return playSessionSetupSchema.parse(session);
-}
-
-export function getPlayCounts(session: PlayCounts): PlayCounts {
-  return {
-    games: session.games,
-    big: session.big,
-    reg: session.reg,
-    koyaku: session.koyaku,
-    startCounts: session.startCounts,
-    pendingKoyaku: session.pendingKoyaku,
-    koyakuStartGames: session.koyakuStartGames,
-    unobservedBig: session.unobservedBig,
-    checkpoints: session.checkpoints,
-  };
 }
 
 export function createMachineSelection({ id, name, kind }: MachineModel): MachineSelection {

@@ -3,29 +3,38 @@ import {
   SnapshotValidationError,
   validateBonusCounts,
   validateSnapshot,
+  type BonusCounts,
   type PlaySessionSnapshot,
   type SettingEstimate,
   type SlotModel,
 } from '@rokuscope/shared';
 import { hashKey } from '@tanstack/react-query';
 import { createHintsSnapshot } from '@/utils/estimates/session-hints';
-import type { LabelledSnapshot, PlayCounts, PlaySession } from './play-session';
+import { replayEntries, type CountState } from './entries/replay-entries';
+import { isBonusKey, isCustomKey, type EntryLog } from './entries/session-entry';
+import type { LabelledSnapshot, PlaySession } from './play-session';
 
-export function getKoyakuStartGames(counts: PlayCounts, key: string): number {
-  return Math.max(counts.koyakuStartGames[key] ?? 0, counts.startCounts.games);
+/** Returns the number of games over which the koyaku or custom counter `key` was counted. */
+export function getKoyakuGames(startCounts: BonusCounts, state: CountState, key: string): number {
+  return Math.max(0, state.games - Math.max(state.startGames[key] ?? 0, startCounts.games));
 }
 
-/** Leaves out pending taps: they belong to games that have not been entered yet. */
-export function createCountsSnapshot(counts: PlayCounts): PlaySessionSnapshot {
-  const { games, big, reg, startCounts } = counts;
+/** Leaves out custom counters and pending taps, which belong to games that have not been entered yet. */
+export function createStateSnapshot(startCounts: BonusCounts, state: CountState): PlaySessionSnapshot {
+  const { big, reg } = state.counts;
   const koyaku: Record<string, number> = {};
   const koyakuGames: Record<string, number> = {};
-  for (const [key, count] of Object.entries(counts.koyaku)) {
-    koyaku[key] = count - (counts.pendingKoyaku[key] ?? 0);
-    koyakuGames[key] = Math.max(0, games - getKoyakuStartGames(counts, key));
+  for (const [key, count] of Object.entries(state.counts)) {
+    if (isBonusKey(key) || isCustomKey(key)) continue;
+    koyaku[key] = count - (state.pendingCounts[key] ?? 0);
+    koyakuGames[key] = getKoyakuGames(startCounts, state, key);
   }
-  const unobservedBig = counts.unobservedBig && Math.min(counts.unobservedBig, big - startCounts.big);
-  return { games, big, reg, startCounts, koyaku, koyakuGames, unobservedBig };
+  const unobservedBig = state.unobservedBig && Math.min(state.unobservedBig, big - startCounts.big);
+  return { games: state.games, big, reg, startCounts, koyaku, koyakuGames, unobservedBig };
+}
+
+export function createCountsSnapshot(log: EntryLog): PlaySessionSnapshot {
+  return createStateSnapshot(log.startCounts, replayEntries(log));
 }
 
 export function createSessionSnapshot(session: PlaySession): LabelledSnapshot {

@@ -1,24 +1,48 @@
 import { getHighProbability, type SlotModel } from '@rokuscope/shared';
+import { replayEntries, type Reading } from './entries/replay-entries';
+import { isBonusKey } from './entries/session-entry';
+import { getTrendInterval } from './entries/set-entries';
 import type { PlaySession } from './play-session';
-import { createSessionSnapshot, estimateIfValid } from './session-snapshot';
+import { createSessionSnapshot, createStateSnapshot, estimateIfValid } from './session-snapshot';
 
 export type TrendPoint = { games: number; highProbability: number };
 
-/** Re-estimates each checkpoint under the session's current hints, tendency and counted koyaku. */
+/**
+ * Leaves out mistyped game counts: returns the longest ascending sequence that ends with the last reading. Among
+ * sequences of one length it prefers later readings, which correct earlier ones.
+ */
+function selectAscendingReadings(readings: Reading[]): Reading[] {
+  const sequences: Reading[][] = [];
+  for (const reading of readings) {
+    const longest = sequences
+      .filter((_, index) => readings[index].games <= reading.games)
+      .reduce((best, sequence) => (sequence.length >= best.length ? sequence : best), []);
+    sequences.push([...longest, reading]);
+  }
+  return sequences.at(-1) ?? [];
+}
+
+/** Re-estimates one reading per interval under the session's current hints, tendency and counting ranges. */
 export function getTrend(session: PlaySession, model: SlotModel): TrendPoint[] {
   const { startCounts } = session;
-  const checkpoints = session.checkpoints.filter(({ games }) => games > startCounts.games);
-  const earlierStates = [{ ...startCounts, koyaku: {} }, ...checkpoints]
-    .filter(({ games }) => games < session.games)
-    .map((checkpoint) => {
-      const countedKoyaku = Object.entries<number>(checkpoint.koyaku).filter(
-        ([key]) => key in session.koyaku,
-      );
-      return { ...session, ...checkpoint, koyaku: Object.fromEntries(countedKoyaku), pendingKoyaku: {} };
+  const state = replayEntries(session);
+  const readings = selectAscendingReadings(state.readings).filter(({ games }) => games > startCounts.games);
+  const readingsByInterval = new Map(readings.map((reading) => [getTrendInterval(reading.games), reading]));
+  const start = { games: startCounts.games, counts: { big: startCounts.big, reg: startCounts.reg } };
+
+  const earlierStates = [start, ...readingsByInterval.values()]
+    .filter(({ games }) => games < state.games)
+    .map(({ games, counts }) => {
+      // A count that was later corrected downwards cannot have been higher before.
+      const correctedCounts = Object.entries(counts)
+        .filter(([key]) => isBonusKey(key) || (key in state.counts && games > (state.startGames[key] ?? 0)))
+        .map(([key, count]) => [key, Math.min(count, state.counts[key])]);
+      return { ...state, games, counts: Object.fromEntries(correctedCounts), pendingCounts: {} };
     });
 
-  return [...earlierStates, session].flatMap((state) => {
-    const estimate = estimateIfValid(model, createSessionSnapshot(state));
-    return estimate ? { games: state.games, highProbability: getHighProbability(estimate.probs) } : [];
+  const snapshot = createSessionSnapshot(session);
+  return [...earlierStates, state].flatMap((pointState) => {
+    const estimate = estimateIfValid(model, { ...snapshot, ...createStateSnapshot(startCounts, pointState) });
+    return estimate ? { games: pointState.games, highProbability: getHighProbability(estimate.probs) } : [];
   });
 }

@@ -6,6 +6,8 @@ import { playSessionCollection, updatePlaySession } from '@/stores/play-sessions
 import { createSessionReport } from '@/utils/posts/session-report';
 import { createApiError } from '../../fake-api';
 import { advanceTime, pressButton, typeNumber } from '../../interactions';
+import { buildPlaySession } from '../../play-sessions';
+import { applyInputs, tapCounter } from '../../counting';
 import { renderSession } from '../../render-session';
 
 const COUNTS = { games: 3000, big: 12, reg: 10 };
@@ -95,7 +97,10 @@ describe('after a change of machine', () => {
 
 it('confirms the game count before sending pending taps', async () => {
   const handleRequest = jest.fn(() => ANSWER);
-  await askAi(handleRequest, { koyaku: { grape: 530 }, pendingKoyaku: { grape: 17 } });
+  await askAi(
+    handleRequest,
+    applyInputs(buildPlaySession({ ...COUNTS, koyaku: { grape: 513 } }), tapCounter('grape', 17)),
+  );
   await typeNumber('Total games', '3100');
   await pressButton('Ask AI');
   expect(handleRequest.mock.calls.map(([{ body }]) => body.snapshot)).toMatchObject([

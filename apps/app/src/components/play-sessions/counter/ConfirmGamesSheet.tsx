@@ -1,29 +1,43 @@
-import { MAX_GAMES } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeypadField, Text } from '@/components/ui';
-import { parseNumberFields } from '@/utils/parse-number-fields';
-import { setGames } from '@/utils/play-sessions/counting';
+import { Text } from '@/components/ui';
+import { MAX_CURRENT_GAMES } from '@/utils/play-sessions/entries/hit-log';
+import { hasHitLog } from '@/utils/play-sessions/entries/hit-types';
+import { recordGames } from '@/utils/play-sessions/entries/record-entries';
+import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
+import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
+import { appendEntry } from '@/utils/play-sessions/entries/set-entries';
+import { getCurrentGamesLabel } from '@/utils/play-sessions/count-labels';
 import { CountFormSheet, type CountSheetProps } from './CountFormSheet';
 
-export function ConfirmGamesSheet({ counts, ...props }: CountSheetProps): ReactElement {
+type ConfirmGamesSheetProps = CountSheetProps & { submitLabel: string };
+
+/** Asks for the number that the player reads off the machine: the current count with a hit log, else the total. */
+export function ConfirmGamesSheet({ session, ...props }: ConfirmGamesSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { counters, gamesLabel } = props.machine;
+  const { slotModel, gamesLabel } = props.machine;
+  const { currentGames } = replayEntries(session);
+  const isCurrentCount = slotModel !== undefined && hasHitLog(slotModel) && currentGames !== undefined;
+  const field = isCurrentCount
+    ? { label: getCurrentGamesLabel(t, slotModel), value: currentGames, max: MAX_CURRENT_GAMES }
+    : { label: gamesLabel, value: session.games };
+
+  function applyGames(games: number): PlayCounts {
+    return isCurrentCount
+      ? appendEntry(session, { type: 'current', games, progress: {} })
+      : recordGames(session, games);
+  }
+
   return (
     <CountFormSheet
       {...props}
       title={t('counter.confirmGames')}
-      submitLabel={t('estimate.askAi')}
-      defaultValues={{ games: String(counts.games) }}
-      applyValues={(values) => setGames(counts, counters, parseNumberFields(values).games)}
-      renderFields={({ control }) => (
-        <>
-          <Text variant="bodySmall" color="textSecondary">
-            {t('counter.confirmGamesHint')}
-          </Text>
-          <KeypadField control={control} name="games" label={gamesLabel} max={MAX_GAMES} />
-        </>
-      )}
-    />
+      fields={[{ ...field, name: 'games', isOptional: false }]}
+      applyValues={({ games }) => applyGames(games ?? 0)}
+    >
+      <Text variant="bodySmall" color="textSecondary">
+        {t('counter.confirmGamesHint')}
+      </Text>
+    </CountFormSheet>
   );
 }

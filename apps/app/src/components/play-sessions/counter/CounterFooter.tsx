@@ -1,36 +1,43 @@
+import { addCash, CASH_STEP_YEN } from '@rokuscope/shared';
+import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, ScreenFooter } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, IconButton, ScreenFooter, type IconName } from '@/components/ui';
+import type { UndoableChanges } from '@/hooks/play-sessions/use-undoable-changes';
 import { resumePlaySession } from '@/stores/play-sessions/play-sessions';
+import { formatSignedYen } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
+
+/** The width, at a font scale of 1, that four buttons of the regular size need. */
+const REGULAR_WIDTH = 385;
 
 type CounterFooterProps = {
   session: PlaySession;
-  hasEstimate: boolean;
-  canUndo: boolean;
-  isSubtracting: boolean;
-  onUndo: () => void;
-  onToggleSubtract: () => void;
-  onAskAi: () => void;
+  history: UndoableChanges;
+  action: { icon: IconName; label: string; accessibilityLabel?: string; onPress: () => void };
   onEnd: () => void;
 };
 
-export function CounterFooter({
-  session,
-  hasEstimate,
-  canUndo,
-  isSubtracting,
-  onUndo,
-  onToggleSubtract,
-  onAskAi,
-  onEnd,
-}: CounterFooterProps): ReactElement {
+/** Holds what is pressed all day. */
+export function CounterFooter({ session, history, action, onEnd }: CounterFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  return (
-    <ScreenFooter>
-      {session.status === 'ended' ? (
+  const { width, fontScale } = useWindowDimensions();
+  const size = width / fontScale < REGULAR_WIDTH ? 'small' : 'regular';
+
+  function addCashStep(): void {
+    void selectionAsync();
+    history.changeSession((current) => addCash(current, CASH_STEP_YEN));
+  }
+
+  function undoChange(): void {
+    void selectionAsync();
+    history.undoChange();
+  }
+
+  if (session.status === 'ended') {
+    return (
+      <ScreenFooter>
         <Button
           variant="secondary"
           icon="play"
@@ -38,37 +45,30 @@ export function CounterFooter({
           onPress={() => resumePlaySession(session.id)}
           className="flex-1"
         />
-      ) : (
-        <>
-          <IconButton
-            variant="filled"
-            icon="arrow-undo"
-            isRepeatable
-            label={t('counter.undo')}
-            isDisabled={!canUndo}
-            onPress={onUndo}
-          />
-          <IconButton
-            variant={isSubtracting ? 'danger' : 'filled'}
-            icon="remove"
-            label={t('counter.subtractMode')}
-            isSelected={isSubtracting}
-            onPress={onToggleSubtract}
-          />
-          {!hasEstimate && (
-            <Button icon="flag" label={t('playSessions.end')} onPress={onEnd} className="flex-1" />
-          )}
-        </>
-      )}
-      {hasEstimate && (
-        <Button
-          icon="sparkles"
-          label={t('estimate.askAi')}
-          isDisabled={!isOnline}
-          onPress={onAskAi}
-          className="flex-1"
+      </ScreenFooter>
+    );
+  }
+  return (
+    <ScreenFooter>
+      <View className="flex-1 flex-row flex-wrap gap-1.5">
+        <IconButton
+          variant="filled"
+          icon="arrow-undo"
+          label={t('counter.undo')}
+          isDisabled={!history.canUndo}
+          isRepeatable
+          onPress={undoChange}
         />
-      )}
+        <Button
+          variant="secondary"
+          size={size}
+          label={formatSignedYen(CASH_STEP_YEN)}
+          isRepeatable
+          onPress={addCashStep}
+        />
+        <Button {...action} size={size} icon={size === 'small' ? undefined : action.icon} className="grow" />
+        <Button variant="secondary" size={size} label={t('counter.end')} onPress={onEnd} />
+      </View>
     </ScreenFooter>
   );
 }

@@ -1,177 +1,191 @@
-import { useNavigation } from '@react-navigation/native';
-import type { Counter } from '@rokuscope/shared';
+import { isAType, type Counter, type SlotModel } from '@rokuscope/shared';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { CompactEstimateCard } from '@/components/estimates/CompactEstimateCard';
+import { CeilingCard } from '@/components/ceilings/CeilingCard';
 import { HintsPanel } from '@/components/estimates/hints/HintsPanel';
-import { LiveEstimateCard } from '@/components/estimates/LiveEstimateCard';
-import { ReelPhotoCard } from '@/components/estimates/photo/ReelPhotoCard';
 import { MoneyCard } from '@/components/play-sessions/MoneyCard';
 import { MoneySheet } from '@/components/play-sessions/MoneySheet';
-import { ChipTabs, Notice, ScreenScrollView, Text } from '@/components/ui';
-import { useCountHistory } from '@/hooks/play-sessions/use-count-history';
+import { ChipTabs, Notice, ScreenScrollView } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { useUndoableChanges } from '@/hooks/play-sessions/use-undoable-changes';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
-import { getOrCreateEstimate } from '@/stores/estimates/estimates';
-import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { applyHintChange } from '@/utils/estimates/session-hints';
-import { countBonusesSinceGameEntry, hasPendingTaps } from '@/utils/play-sessions/counting';
-import type { PlayCounts, PlaySession } from '@/utils/play-sessions/play-session';
-import { createSessionSnapshot, estimateIfValid } from '@/utils/play-sessions/session-snapshot';
-import { AskAiDisclosure } from './AskAiDisclosure';
+import { listCustomCounters } from '@/utils/play-sessions/custom-counters';
+import { isLateFirstTap } from '@/utils/play-sessions/entries/counting-range';
+import { hasHitLog } from '@/utils/play-sessions/entries/hit-types';
+import { recordTap } from '@/utils/play-sessions/entries/record-entries';
+import { isGameCountOutdated } from '@/utils/play-sessions/entries/replay-entries';
+import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { ConfirmGamesSheet } from './ConfirmGamesSheet';
-import { CountEntrySheet } from './CountEntrySheet';
+import type { EntrySheetRequest } from './counter-tab';
+import { CounterEstimate } from './CounterEstimate';
 import { CounterFooter } from './CounterFooter';
-import { CounterGrid } from './CounterGrid';
-import { GamesCard } from './GamesCard';
-import { KoyakuSheet } from './KoyakuSheet';
-import { NotesPanel } from './NotesPanel';
+import { CountersTab } from './CountersTab';
+import { EntriesTab } from './EntriesTab';
+import { EntrySheet } from './EntrySheet';
+import { HitsTab } from './HitsTab';
+import { NotesTab } from './NotesTab';
 import { TrendPanel } from './TrendPanel';
 
 const CONTENT_HEIGHT = 750;
-const GAME_BASIS_NOTICE_HEIGHT = 60;
 
-type PanelTab = 'counters' | 'hints' | 'notes' | 'notesAndPhoto' | 'trend';
+type PanelTab = 'hits' | 'counters' | 'koyaku' | 'hints' | 'notes' | 'notesAndPhoto' | 'trend' | 'entries';
 
-type OpenSheet = { type: 'counts' | 'confirmGames' | 'end' } | { type: 'koyaku'; counter: Counter };
+function listTabs(model: SlotModel | undefined): PanelTab[] {
+  if (!model) return ['counters', 'notes', 'entries'];
+  const countingTabs: PanelTab[] = hasHitLog(model) ? ['hits', 'koyaku'] : ['counters'];
+  return [...countingTabs, 'hints', isAType(model) ? 'notesAndPhoto' : 'notes', 'trend', 'entries'];
+}
 
 type CounterPanelProps = { session: PlaySession };
 
 export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const machine = useMachine(session);
-  const hasGameBasisNotice = machine.slotModel?.gameBasis === 'normalGames';
-  const isShortScreen = useIsShortScreen(
-    CONTENT_HEIGHT + (hasGameBasisNotice ? GAME_BASIS_NOTICE_HEIGHT : 0),
-  );
-  const { changeCounts, undoChange, canUndo } = useCountHistory(session);
-  const [tab, setTab] = useState<PanelTab>('counters');
-  const [sheet, setSheet] = useState<OpenSheet>();
-  const [isSubtracting, setIsSubtracting] = useState(false);
-
+  const catalogMachine = useMachine(session);
+  const machine = {
+    ...catalogMachine,
+    counters: [...catalogMachine.counters, ...listCustomCounters(session)],
+  };
+  const model = machine.slotModel;
+  const isShortScreen = useIsShortScreen(CONTENT_HEIGHT);
+  const history = useUndoableChanges(session);
+  const [selectedTab, setSelectedTab] = useState<PanelTab>();
+  const [sheetRequest, setSheetRequest] = useState<EntrySheetRequest>();
+  const [endStep, setEndStep] = useState<'games' | 'money'>();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  const model = machine.slotModel;
-  const snapshot = createSessionSnapshot(session);
-  const estimate = model && estimateIfValid(model, snapshot);
-  const newBonusCount = countBonusesSinceGameEntry(session);
-  const isEstimatePinned = isShortScreen || tab !== 'counters';
-  const tabs: PanelTab[] = model ? ['counters', 'hints', 'notesAndPhoto', 'trend'] : ['counters', 'notes'];
+  const tabs = listTabs(model);
+  const tab = tabs.find((candidate) => candidate === selectedTab) ?? tabs[0];
+  const isFirstTab = tab === tabs[0];
 
-  function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
-    if (!model) return;
-    const { id } = getOrCreateEstimate(session.id, model, createSessionSnapshot({ ...session, ...counts }));
-    navigation.navigate('EstimateResult', { estimateId: id, shouldAskAi });
-  }
-
-  function askAi(): void {
-    if (!estimate || hasPendingTaps(session) || newBonusCount > 0) setSheet({ type: 'confirmGames' });
-    else openResult(session, true);
+  function tapCounter(counter: Counter, step: 1 | -1): void {
+    void impactAsync(counter.role === 'koyaku' ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Heavy);
+    if (step === 1 && isLateFirstTap(session, counter)) setSheetRequest({ type: 'range', counter });
+    history.changeSession((current) => recordTap(current, machine.counters, counter, step));
   }
 
   function saveCounts(counts: PlayCounts): void {
-    changeCounts(() => counts);
+    history.changeSession(() => counts);
   }
 
-  function saveCountsAndAskAi(counts: PlayCounts): void {
+  function saveFinalGames(counts: PlayCounts): void {
     saveCounts(counts);
-    openResult(counts, true);
+    setEndStep('money');
   }
 
-  function editCounts(counter?: Counter): void {
-    setSheet(counter?.role === 'koyaku' ? { type: 'koyaku', counter } : { type: 'counts' });
+  function selectTab(nextTab: PanelTab): void {
+    setSelectedTab(nextTab);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   /** On a short screen, keeps the counters in reach and lets the cards above them scroll away. */
   function scrollToCounters(): void {
-    if (tab !== 'counters' || session.status !== 'active') return;
+    if (!isShortScreen || tab !== 'counters' || session.status !== 'active') return;
     scrollViewRef.current?.scrollToEnd({ animated: false });
     scrollViewRef.current?.flashScrollIndicators();
   }
 
-  const closeSheet = (): void => setSheet(undefined);
-  const estimateProps = {
+  const tabProps = {
     session,
-    warning: newBonusCount > 1 ? t('counter.gamesOutdated') : undefined,
-    onPress: estimate ? () => openResult(session, false) : editCounts,
+    machine,
+    onChange: history.changeSession,
+    onTap: tapCounter,
+    onOpenSheet: setSheetRequest,
   };
-  const counterProps = { session, machine, isSubtracting, onChange: changeCounts, onEdit: editCounts };
-  const sheetProps = { counts: session, machine, onClose: closeSheet };
+  const hitAction = {
+    icon: 'flash',
+    label: t('hits.hit'),
+    onPress: () => setSheetRequest({ type: 'hit' }),
+  } as const;
+  const totalsAction = {
+    icon: 'keypad',
+    label: t('counter.countsAction'),
+    accessibilityLabel: t('counter.enterCounts'),
+    onPress: () => setSheetRequest({ type: 'totals' }),
+  } as const;
 
   return (
     <>
-      {model && isEstimatePinned && (
-        <View className="px-4 pb-1">
-          <CompactEstimateCard model={model} {...estimateProps} />
+      {model && (!isFirstTab || isShortScreen) && (
+        <View className="px-4 pt-1">
+          <CounterEstimate {...tabProps} model={model} variant="compact" />
         </View>
       )}
       <ScreenScrollView
         ref={scrollViewRef}
         onContentSizeChange={scrollToCounters}
         onLayout={scrollToCounters}
-        contentContainerClassName="grow gap-1"
+        contentContainerClassName="grow gap-1 pt-1"
       >
-        <View className="gap-2 px-4">
-          {model && !isEstimatePinned && <LiveEstimateCard model={model} {...estimateProps} />}
-          {!model && <Notice message={t('playSessions.noEstimate')} />}
-          <MoneyCard session={session} />
-        </View>
+        {isFirstTab && (
+          <View className="gap-2 px-4">
+            {model ? (
+              <CounterEstimate {...tabProps} model={model} variant={isShortScreen ? 'button' : 'full'} />
+            ) : (
+              <Notice message={t('playSessions.noEstimate')} />
+            )}
+            {model && tab === 'hits' && (
+              <CeilingCard
+                session={session}
+                model={model}
+                onChange={history.changeSession}
+                onEditCurrent={() => setSheetRequest({ type: 'current' })}
+              />
+            )}
+            <MoneyCard session={session} />
+          </View>
+        )}
         <ChipTabs
           options={tabs.map((value) => ({ value, label: t(`counter.${value}Tab`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={selectTab}
         />
         <View className="grow gap-2 px-4">
-          {tab === 'counters' && (
-            <>
-              {hasGameBasisNotice && (
-                <Text variant="caption" color="info">
-                  {t('counter.normalGamesNotice')}
-                </Text>
-              )}
-              <GamesCard {...counterProps} />
-              <CounterGrid {...counterProps} estimate={estimate} />
-            </>
-          )}
+          {tab === 'hits' && model && <HitsTab {...tabProps} model={model} />}
+          {(tab === 'counters' || tab === 'koyaku') && <CountersTab {...tabProps} />}
           {tab === 'hints' && model && (
             <HintsPanel
               model={model}
               hints={session}
               isDisabled={session.status === 'ended'}
-              onChange={(change) => updatePlaySession(session.id, applyHintChange(session, change))}
+              onChange={(change) => history.changeSession((current) => applyHintChange(current, change))}
             />
           )}
-          {tab === 'notesAndPhoto' && model && (
-            <ReelPhotoCard
-              sessionId={session.id}
-              model={model}
-              hasValidCounts={estimate !== undefined}
-              onEditCounts={editCounts}
-            />
-          )}
-          {(tab === 'notes' || tab === 'notesAndPhoto') && <NotesPanel session={session} />}
+          {(tab === 'notes' || tab === 'notesAndPhoto') && <NotesTab {...tabProps} />}
           {tab === 'trend' && model && <TrendPanel session={session} model={model} />}
+          {tab === 'entries' && <EntriesTab {...tabProps} />}
         </View>
       </ScreenScrollView>
-      {model && <AskAiDisclosure isAlwaysShown={tab === 'notesAndPhoto'} />}
       <CounterFooter
         session={session}
-        hasEstimate={model !== undefined}
-        canUndo={canUndo}
-        isSubtracting={isSubtracting}
-        onUndo={undoChange}
-        onToggleSubtract={() => setIsSubtracting(!isSubtracting)}
-        onAskAi={askAi}
-        onEnd={() => setSheet({ type: 'end' })}
+        history={history}
+        action={tabs.includes('hits') ? hitAction : totalsAction}
+        onEnd={() => setEndStep(isGameCountOutdated(session) ? 'games' : 'money')}
       />
-      {sheet?.type === 'counts' && <CountEntrySheet {...sheetProps} onSubmit={saveCounts} />}
-      {sheet?.type === 'koyaku' && (
-        <KoyakuSheet {...sheetProps} counter={sheet.counter} onSubmit={saveCounts} />
+      {sheetRequest && (
+        <EntrySheet
+          request={sheetRequest}
+          session={session}
+          machine={machine}
+          onSubmit={saveCounts}
+          onClose={() => setSheetRequest(undefined)}
+        />
       )}
-      {sheet?.type === 'confirmGames' && <ConfirmGamesSheet {...sheetProps} onSubmit={saveCountsAndAskAi} />}
-      {sheet?.type === 'end' && <MoneySheet session={session} endsSession onClose={closeSheet} />}
+      {endStep === 'games' && (
+        <ConfirmGamesSheet
+          session={session}
+          machine={machine}
+          submitLabel={t('counter.next')}
+          onSubmit={saveFinalGames}
+          onClose={() => setEndStep(undefined)}
+        />
+      )}
+      {endStep === 'money' && (
+        <MoneySheet session={session} endsSession onClose={() => setEndStep(undefined)} />
+      )}
     </>
   );
 }

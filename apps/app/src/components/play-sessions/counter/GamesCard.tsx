@@ -1,45 +1,49 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, IconButton, Stat, Text } from '@/components/ui';
-import type { ChangeCounts } from '@/hooks/play-sessions/use-count-history';
-import type { Machine } from '@/hooks/play-sessions/use-machine';
+import { Pressable } from 'react-native';
+import { Button, Card, Stat, Text } from '@/components/ui';
+import type { SessionMachine } from '@/hooks/play-sessions/use-machine';
+import type { ChangeSession } from '@/hooks/play-sessions/use-undoable-changes';
 import { formatNumber, formatRate } from '@/utils/format-number';
-import { addGames } from '@/utils/play-sessions/game-steps';
+import { hasHitLog } from '@/utils/play-sessions/entries/hit-types';
+import { recordGameStep } from '@/utils/play-sessions/entries/record-entries';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 const GAME_STEPS = [10, 100];
 
 type GamesCardProps = {
   session: PlaySession;
-  machine: Machine;
+  machine: SessionMachine;
   isSubtracting: boolean;
-  onChange: ChangeCounts;
+  onChange: ChangeSession;
   onEdit: () => void;
+  /** Follows the step buttons. */
+  children: ReactNode;
 };
 
 export function GamesCard({
   session,
-  machine: { counters, gamesLabel },
+  machine: { counters, gamesLabel, slotModel },
   isSubtracting,
   onChange,
   onEdit,
+  children,
 }: GamesCardProps): ReactElement {
   const { t } = useTranslation();
-  const isEnded = session.status === 'ended';
-  const hasCombinedRate = session.machineKind === 'slot' && counters.some(({ role }) => role === 'reg');
+  // A hit log adds up the games itself.
+  const stepSizes = slotModel && hasHitLog(slotModel) ? [] : GAME_STEPS;
 
   function applyStep(step: number): void {
     void selectionAsync();
-    onChange((counts) => addGames(counts, counters, step));
+    onChange((current) => recordGameStep(current, step));
   }
 
   return (
-    <Card className="flex-row items-center gap-1.5 py-2 pl-4 pr-2">
-      <View className="flex-1">
+    <Card className="flex-row items-center gap-1.5 py-1.5 pl-4 pr-2">
+      <Pressable role="button" onPress={() => onEdit()} className="min-h-11 flex-1 active:opacity-60">
         <Stat label={gamesLabel} value={formatNumber(session.games)} variant="figureMedium" />
-        {hasCombinedRate && (
+        {counters.some(({ role }) => role === 'reg') && (
           <Text variant="caption" color="textTertiary">
             {t('counter.combinedRate')}{' '}
             <Text variant="figureTiny" color="textSecondary">
@@ -47,8 +51,8 @@ export function GamesCard({
             </Text>
           </Text>
         )}
-      </View>
-      {GAME_STEPS.map((size) => {
+      </Pressable>
+      {stepSizes.map((size) => {
         const step = isSubtracting ? -size : size;
         return (
           <Button
@@ -57,14 +61,14 @@ export function GamesCard({
             size="small"
             label={`${isSubtracting ? '−' : '+'}${size}`}
             accessibilityLabel={t('counter.addGames', { games: step })}
-            isDisabled={isEnded}
+            isDisabled={session.status === 'ended'}
             isRepeatable
             onPress={() => applyStep(step)}
             className="h-[52px]"
           />
         );
       })}
-      <IconButton variant="filled" icon="keypad" label={t('counter.enterCounts')} onPress={onEdit} />
+      {children}
     </Card>
   );
 }

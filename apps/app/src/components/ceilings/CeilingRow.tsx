@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { useLanguage } from '@/hooks/use-language';
+import { formatCeilingCount, getCeilingName } from '@/i18n/catalog-labels';
+import { NO_VALUE } from '@/utils/format-number';
+import { formatCeilingRule, getProgressLabel } from '@/utils/play-sessions/count-labels';
+import type { CeilingStatus } from '@/utils/play-sessions/session-ceilings';
+
+type CeilingRowProps = {
+  status: CeilingStatus;
+  hasDistance: boolean;
+  isDisabled: boolean;
+  onIncrement: () => void;
+};
+
+export function CeilingRow({
+  status: { ceiling, limit, distance },
+  hasDistance,
+  isDisabled,
+  onIncrement,
+}: CeilingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isTapped = ceiling.countUnit === 'cycles' || ceiling.countUnit === 'koyaku';
+  return (
+    <View className="min-h-6 flex-row items-center gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="caption" color="textTertiary" className="max-w-full">
+          {getCeilingName(ceiling, language)}
+          {'  '}
+          <Text variant="caption" color="textSecondary">
+            {formatCeilingRule(ceiling, limit, language)}
+          </Text>
+        </Text>
+        {hasDistance && (
+          <Text variant="labelSmall">
+            {distance
+              ? t('ceilings.remaining', { amount: formatCeilingCount(ceiling, distance.remaining, language) })
+              : NO_VALUE}
+          </Text>
+        )}
+      </View>
+      {isTapped && (
+        <Button
+          variant="secondary"
+          size="small"
+          label="+1"
+          accessibilityLabel={`${getProgressLabel(ceiling, language)} +1`}
+          isDisabled={isDisabled}
+          isRepeatable
+          onPress={onIncrement}
+          className="min-w-11"
+        />
+      )}
+    </View>
+  );
+}

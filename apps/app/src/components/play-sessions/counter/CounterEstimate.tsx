@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { SlotModel } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
+import { CompactEstimateCard } from '@/components/estimates/CompactEstimateCard';
+import { LiveEstimateCard } from '@/components/estimates/LiveEstimateCard';
+import { Button } from '@/components/ui';
+import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getOrCreateEstimate } from '@/stores/estimates/estimates';
+import { findContradiction } from '@/utils/estimates/session-hints';
+import {
+  countBonusesSinceGameEntry,
+  isGameCountOutdated,
+} from '@/utils/play-sessions/entries/replay-entries';
+import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
+import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
+import { ConfirmGamesSheet } from './ConfirmGamesSheet';
+import type { CounterTabProps } from './counter-tab';
+
+type CounterEstimateProps = CounterTabProps & {
+  model: SlotModel;
+  /** 'button' is Ask AI alone, which the compact card lacks. */
+  variant: 'full' | 'compact' | 'button';
+};
+
+export function CounterEstimate({
+  session,
+  machine,
+  model,
+  variant,
+  onChange,
+  onOpenSheet,
+}: CounterEstimateProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const estimate = useSessionEstimate(session, model);
+  const [isConfirmingGames, setIsConfirmingGames] = useState(false);
+
+  function openResult(counts: PlayCounts, shouldAskAi: boolean): void {
+    const { id } = getOrCreateEstimate(session.id, model, createSessionSnapshot({ ...session, ...counts }));
+    navigation.navigate('EstimateResult', { estimateId: id, shouldAskAi });
+  }
+
+  function askAi(): void {
+    if (!estimate || isGameCountOutdated(session)) setIsConfirmingGames(true);
+    else openResult(session, true);
+  }
+
+  function saveGamesAndAskAi(counts: PlayCounts): void {
+    onChange(() => counts);
+    openResult(counts, true);
+  }
+
+  const cardProps = {
+    session,
+    model,
+    warning: countBonusesSinceGameEntry(session) > 1 ? t('counter.gamesOutdated') : undefined,
+    onPress: () => (estimate ? openResult(session, false) : onOpenSheet({ type: 'totals' })),
+    children: estimate?.verdict === 'quit' && <NearestCeiling session={session} model={model} />,
+  };
+  return (
+    <>
+      {variant === 'full' && <LiveEstimateCard {...cardProps} onAskAi={askAi} />}
+      {variant === 'compact' && <CompactEstimateCard {...cardProps} />}
+      {variant === 'button' && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="sparkles"
+          label={t('estimate.askAi')}
+          isDisabled={!isOnline || findContradiction(model, session).length > 0}
+          onPress={askAi}
+        />
+      )}
+      {isConfirmingGames && (
+        <ConfirmGamesSheet
+          session={session}
+          machine={machine}
+          submitLabel={t('estimate.askAi')}
+          onSubmit={saveGamesAndAskAi}
+          onClose={() => setIsConfirmingGames(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { SlotModel } from '@rokuscope/shared';
+import type { PlaySession } from '@/api/generated/client';
+import { addHintCount } from '@/utils/estimates/session-hints';
+import { isHitOfType, type HitType } from './hit-types';
+import { listTotalGames } from './replay-entries';
+import type { EntryLog, EntryOfType, HitEntry, PlayCounts, SessionEntry } from './session-entry';
+import { appendEntry, replaceEntry, setEntries } from './set-entries';
+
+export const MAX_CURRENT_GAMES = 9999;
+
+export type LoggedHit = { hit: HitEntry; entryIndex: number; totalGames: number };
+
+/** Returns the hits, oldest first. */
+export function listHits(log: EntryLog): LoggedHit[] {
+  const totalGames = listTotalGames(log);
+  return log.entries.flatMap((hit, entryIndex) =>
+    hit.type === 'hit' ? { hit, entryIndex, totalGames: totalGames[entryIndex] } : [],
+  );
+}
+
+/** Follows the last hit of `type`. At first, only a CZ without a ceiling in real games leaves the count running. */
+function getDefaultRestart({ entries }: EntryLog, model: SlotModel, type: HitType): boolean {
+  const previous = entries.findLast(
+    (entry): entry is HitEntry => entry.type === 'hit' && isHitOfType(entry, type),
+  );
+  if (previous) return previous.restartsCount;
+  if (type.event !== 'cz' || type.keys.includes('big')) return true;
+  return model.ceilings.some(
+    ({ countUnit, event }) => countUnit === 'games' && ['cz', 'bonusOrCz'].includes(event),
+  );
+}
+
+export function createHit(log: EntryLog, model: SlotModel, type: HitType): HitEntry {
+  return {
+    type: 'hit',
+    event: type.event,
+    keys: type.keys,
+    restartsCount: getDefaultRestart(log, model, type),
+  };
+}
+
+export function recordHit(
+  log: EntryLog,
+  model: SlotModel,
+  type: HitType,
+  gameCounts: Pick<HitEntry, 'games' | 'displayedGames'>,
+): PlayCounts {
+  return appendEntry(log, { ...createHit(log, model, type), ...gameCounts });
+}
+
+/** Deletes the hit when `replacement` is undefined. The session's hint tallies follow the hit's hint. */
+export function replaceHit(
+  session: PlaySession,
+  entryIndex: number,
+  replacement?: HitEntry,
+): PlayCounts & Pick<PlaySession, 'hintCounts'> {
+  const previous = session.entries[entryIndex];
+  let { hintCounts } = session;
+  if (previous.type === 'hit' && previous.hint) hintCounts = addHintCount(hintCounts, previous.hint, -1);
+  if (replacement?.hint) hintCounts = addHintCount(hintCounts, replacement.hint, 1);
+  return { ...replaceEntry(session, entryIndex, replacement), hintCounts };
+}
+
+export function getSeatEntry({ entries }: EntryLog): EntryOfType<'seat'> | undefined {
+  return entries.find((entry) => entry.type === 'seat');
+}
+
+/** The state at sitting down precedes every other entry, whenever it is typed. */
+export function setSeatEntry(log: EntryLog, seat: SessionEntry): PlayCounts {
+  return setEntries(log, [seat, ...log.entries.filter(({ type }) => type !== 'seat')]);
+}

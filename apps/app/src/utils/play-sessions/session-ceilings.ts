@@ -1,0 +1,121 @@
+import {
+  findNearestCeiling,
+  getCeilingDistance,
+  getCeilingLimit,
+  type Ceiling,
+  type CeilingDistance,
+  type CeilingEvent,
+  type SlotModel,
+} from '@rokuscope/shared';
+import { getHitTypes, type HitType } from './entries/hit-types';
+import { listTotalGames } from './entries/replay-entries';
+import type { HitEntry, HitEvent, PlayCounts, SessionEntry } from './entries/session-entry';
+import { appendEntry } from './entries/set-entries';
+import type { PlaySession } from './play-session';
+
+type CeilingSession = Pick<PlaySession, 'startCounts' | 'entries' | 'isSettingChanged'>;
+
+/** `distance` is undefined while the count towards the ceiling is unknown. */
+export type CeilingStatus = { ceiling: Ceiling; limit: number; distance?: CeilingDistance };
+
+const BONUS_EVENTS: HitEvent[] = ['bonus', 'big', 'reg'];
+
+/** A model whose ceilings depend on BIG or REG logs REG separately, so its other bonuses are BIGs. */
+const HIT_EVENTS: Record<CeilingEvent, HitEvent[]> = {
+  normalPlay: [...BONUS_EVENTS, 'at'],
+  at: ['at'],
+  bonus: BONUS_EVENTS,
+  big: ['bonus', 'big'],
+  reg: ['reg'],
+  cz: ['cz'],
+  bonusOrAt: [...BONUS_EVENTS, 'at'],
+  bonusOrCz: [...BONUS_EVENTS, 'cz'],
+};
+
+/**
+ * Sources do not always say whether a greater win restarts a count. It is assumed to, because the opposite error
+ * would show a ceiling as nearer than it is.
+ */
+function isRestartedBy({ countUnit, event, reward }: Ceiling, hit: HitType): boolean {
+  if (hit.event === 'at') return true;
+  const isOwnEvent = HIT_EVENTS[event].includes(hit.event);
+  if (countUnit === 'misses') return !isOwnEvent && hit.event !== 'cz' && reward !== 'at';
+  return isOwnEvent || event === 'cz' || (event === 'normalPlay' && hit.keys.includes('big'));
+}
+
+function getCountAfterHit(ceiling: Ceiling, count: number | undefined, hit: HitEntry): number | undefined {
+  if (isRestartedBy(ceiling, hit)) return 0;
+  if (ceiling.countUnit === 'games') return count ?? hit.games;
+  if (ceiling.countUnit === 'displayedGames') return hit.displayedGames ?? count;
+  const isMiss = ceiling.countUnit === 'misses' && HIT_EVENTS[ceiling.event].includes(hit.event);
+  return isMiss ? (count ?? 0) + 1 : count;
+}
+
+/** `count` already includes the real games up to `entry`. */
+function getCountAfterEntry(
+  ceiling: Ceiling,
+  count: number | undefined,
+  entry: SessionEntry,
+): number | undefined {
+  if (entry.type === 'hit') return getCountAfterHit(ceiling, count, entry);
+  if (entry.type !== 'seat' && entry.type !== 'current') return count;
+  const games = ceiling.countUnit === 'games' ? entry.games : undefined;
+  return entry.progress[ceiling.id] ?? (entry.type === 'seat' ? games : (count ?? games));
+}
+
+/** Returns the status of each of the model's ceilings, in the catalogue's order. */
+export function getSessionCeilings(session: CeilingSession, model: SlotModel): CeilingStatus[] {
+  if (model.ceilings.length === 0) return [];
+  const { startCounts, entries, isSettingChanged } = session;
+  const totalGames = [startCounts.games, ...listTotalGames(session)];
+  const hitTypes = getHitTypes(model);
+
+  return model.ceilings.map((ceiling) => {
+    const restartKeys = hitTypes.filter((type) => isRestartedBy(ceiling, type)).flatMap(({ keys }) => keys);
+    // A display that runs ahead advances by at least the real games.
+    const countsGames = ceiling.countUnit === 'games' || ceiling.countUnit === 'displayedGames';
+    let hasRestarted = startCounts.big + startCounts.reg > 0;
+    let isAfterReg = false;
+    let count: number | undefined;
+    if (!hasRestarted) count = countsGames ? startCounts.games : 0;
+
+    for (const [entryIndex, entry] of entries.entries()) {
+      if (countsGames && count !== undefined) count += totalGames[entryIndex + 1] - totalGames[entryIndex];
+      count = getCountAfterEntry(ceiling, count, entry);
+
+      // Typed totals do not say when their hits occurred.
+      const hasUnloggedHit = entry.type === 'totals' && restartKeys.some((key) => entry.values[key]);
+      if (hasUnloggedHit) count = undefined;
+      if (hasUnloggedHit || (entry.type === 'hit' && isRestartedBy(ceiling, entry))) {
+        hasRestarted = true;
+        isAfterReg = entry.type === 'hit' && entry.event === 'reg';
+      }
+    }
+
+    const conditions = { isAfterReset: isSettingChanged && !hasRestarted, isAfterReg };
+    const distance =
+      count === undefined ? undefined : getCeilingDistance(ceiling, Math.max(0, count), conditions);
+    return { ceiling, limit: getCeilingLimit(ceiling, conditions), distance };
+  });
+}
+
+/** Returns undefined when the model has no ceiling or no count towards one is known. */
+export function getNearestSessionCeiling(
+  session: CeilingSession,
+  model: SlotModel,
+): CeilingDistance | undefined {
+  return findNearestCeiling(getSessionCeilings(session, model).flatMap(({ distance }) => distance ?? []));
+}
+
+/** True while a setting change would still shorten one of the ceilings. */
+export function dependsOnSettingChange(session: CeilingSession, model: SlotModel): boolean {
+  const [changed, unchanged] = [true, false].map((isSettingChanged) =>
+    getSessionCeilings({ ...session, isSettingChanged }, model),
+  );
+  return changed.some(({ limit }, index) => limit !== unchanged[index].limit);
+}
+
+export function incrementProgress(session: CeilingSession, model: SlotModel, { id }: Ceiling): PlayCounts {
+  const status = getSessionCeilings(session, model).find(({ ceiling }) => ceiling.id === id);
+  return appendEntry(session, { type: 'current', progress: { [id]: (status?.distance?.count ?? 0) + 1 } });
+}
