@@ -1,13 +1,10 @@
-import models from '@rokuscope/shared/data/models.json' with { type: 'json' };
 import { expect, test } from '../support/fixtures.ts';
 
 /** Fits the longest model page. */
 const PAGE_VIEWPORT_HEIGHT = 3000;
 
-const mostInstalledIds = models
-  .toSorted((left, right) => right.installedUnitCount - left.installedUnitCount)
-  .slice(0, 20)
-  .map(({ id }) => id);
+/** Together they have every kind of section. */
+const MODEL_IDS = ['my-juggler-v', 'king-hanahana', 'tokyo-ghoul', 'valvrave-2', 'sengoku-otome-5'];
 
 function scrollToHeading(page, name) {
   return page
@@ -26,7 +23,7 @@ test('model directory', async ({ page, t, openApp, tapButton, captureScreen }) =
   await captureScreen('models-directory-empty');
 });
 
-for (const modelId of [...mostInstalledIds, 'king-hanahana', 'smart-hanabi']) {
+for (const modelId of MODEL_IDS) {
   test(`model page: ${modelId}`, async ({ page, viewport, t, openApp, captureScreen }) => {
     await page.setViewportSize({ ...viewport, height: PAGE_VIEWPORT_HEIGHT });
     await openApp(`/models/${modelId}`);

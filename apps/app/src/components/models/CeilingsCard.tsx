@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Card, Text } from '@/components/ui';
-import { CeilingRow } from './CeilingRow';
+import { CeilingDetails } from './CeilingDetails';
 
 type CeilingsCardProps = { model: SlotModel };
 
@@ -14,7 +14,7 @@ export function CeilingsCard({ model: { ceilings } }: CeilingsCardProps): ReactE
     <Card className="px-4 py-1">
       <GlossaryTerm term="ceiling" variant="label" color="textPrimary" />
       {ceilings.map((ceiling) => (
-        <CeilingRow key={ceiling.id} ceiling={ceiling} />
+        <CeilingDetails key={ceiling.id} ceiling={ceiling} />
       ))}
       {ceilings.length === 0 && (
         <Text variant="bodySmall" color="textTertiary" className="pb-3">

@@ -24,7 +24,7 @@ export function ModelScreen({ route }: StaticScreenProps<{ modelId: string }>): 
         <ListRow
           icon="sparkles"
           title={t('models.explain')}
-          description={t('models.explainDisclosure')}
+          description={t('models.explainDescription')}
           onPress={() => navigation.navigate('ModelExplainer', { modelId: model.id })}
         />
       </Card>

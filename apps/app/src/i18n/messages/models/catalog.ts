@@ -260,11 +260,11 @@ export const catalog = {
   },
   displayedGames: {
     ja: '液晶{{count}}G',
-    en: '{{count}}G on screen',
+    en: 'LCD {{count}}G',
     'zh-Hans': '画面{{count}}G',
     'zh-Hant': '畫面{{count}}G',
     ko: '액정 {{count}}G',
-    es: '{{count}}G en pantalla',
+    es: 'LCD {{count}}G',
   },
   points: {
     ja: '{{count}}{{unit}}',

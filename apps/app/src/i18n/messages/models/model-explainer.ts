@@ -9,14 +9,6 @@ export const modelExplainer = {
     ko: '첫 플레이 해설',
     es: 'Explicar',
   },
-  explainDisclosure: {
-    ja: '基本と要点を解説。機種データと表示言語をAIに送ります。',
-    en: 'Basics for a first play. The AI receives the machine’s data and your language.',
-    'zh-Hans': '讲解基础与要点。机种数据和显示语言会发送给AI。',
-    'zh-Hant': '講解基礎與重點。機種資料與顯示語言會傳送給AI。',
-    ko: '기본과 요점을 설명합니다. 기종 데이터와 언어가 AI로 전송됩니다.',
-    es: 'Lo básico para empezar. La IA recibe esta ficha y tu idioma.',
-  },
   explainerTitle: {
     ja: '初打ち解説',
     en: 'First-play guide',
@@ -160,5 +152,13 @@ export const modelExplainer = {
     'zh-Hant': '結束時先按「計数」把持有數轉入卡片，再務必按「返却」取回卡片。',
     ko: '마칠 때는 먼저 計数(계수)로 보유 수를 카드에 옮긴 뒤, 返却(반환)으로 카드를 꼭 챙깁니다.',
     es: 'Al terminar, pulsa primero 計数 (contar) para pasar el saldo a la tarjeta. Luego retírala siempre con 返却 (devolver).',
+  },
+  explainDescription: {
+    ja: '基本と要点をAIが解説',
+    en: 'Basics and key points, from the AI',
+    'zh-Hans': '由AI讲解基础与要点',
+    'zh-Hant': '由AI講解基礎與重點',
+    ko: '기본과 요점을 AI가 설명합니다',
+    es: 'Lo básico y lo esencial, con la IA',
   },
 } satisfies MessageCatalog;

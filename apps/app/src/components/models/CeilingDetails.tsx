@@ -6,9 +6,9 @@ import { Tag, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCeilingCount, getCeilingName, getCeilingReward } from '@/i18n/catalog-labels';
 
-type CeilingRowProps = { ceiling: Ceiling };
+type CeilingDetailsProps = { ceiling: Ceiling };
 
-export function CeilingRow({ ceiling }: CeilingRowProps): ReactElement {
+export function CeilingDetails({ ceiling }: CeilingDetailsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { limit, resetLimit, afterRegLimit, hasPlusAlpha, sourceCount } = ceiling;
