@@ -66,6 +66,8 @@ module.exports = {
   plugins: [
     require.resolve('./with-async-storage-size'),
     require.resolve('./with-backup-rules'),
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-font',
       {
@@ -80,7 +82,8 @@ module.exports = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so the App Store refuses an upload without this string (ITMS-90683).
+        motionUsagePermission: usageDescriptions.en.NSMotionUsageDescription,
       },
     ],
     ['expo-media-library', { granularPermissions: [] }],

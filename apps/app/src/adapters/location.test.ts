@@ -4,6 +4,7 @@ import { deviceLocation } from './location';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
@@ -11,6 +12,8 @@ jest.mock('expo-location', () => ({
 jest.useFakeTimers();
 
 beforeEach(() => {
+  jest.clearAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 });
@@ -26,6 +29,25 @@ it('returns denied without permission', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   expect(await deviceLocation.getPosition()).toBe('denied');
 });
+
+it.each([
+  ['none', true, 1],
+  ['coarse', true, 1],
+  ['fine', true, 0],
+  ['none', false, 0],
+  ['coarse', false, 0],
+])(
+  'with accuracy %s and shouldPrompt %s makes %i permission requests',
+  async (accuracy, shouldPrompt, expectedCount) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      granted: accuracy !== 'none',
+      android: { accuracy },
+    });
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: {} });
+    await deviceLocation.getPosition({ shouldPrompt });
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('returns servicesOff when location services are disabled', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);

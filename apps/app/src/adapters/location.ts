@@ -24,8 +24,11 @@ export type LocationAdapter = {
   hasPermission(): Promise<boolean>;
   /** Returns the system's recent fix at once, if it has one. Never shows a prompt. */
   getCachedPosition(): Promise<Position | undefined>;
-  /** Asks for permission if necessary and takes a fresh fix. */
-  getPosition(): Promise<Position | LocationFailure>;
+  /**
+   * Takes a fresh fix. It first asks for permission, or for precise location, when that is missing.
+   * A call that no tap caused passes `shouldPrompt: false`.
+   */
+  getPosition(options?: { shouldPrompt: boolean }): Promise<Position | LocationFailure>;
 };
 
 function convertToPosition({ coords }: LocationObject): Position {
@@ -45,6 +48,14 @@ function getFix(): Promise<Position | 'noFix'> {
   });
 }
 
+/** On Android every request pauses the activity, also when the permission is held and no dialog appears. */
+async function obtainPermission(shouldPrompt: boolean): Promise<boolean> {
+  const { granted, android } = await getForegroundPermissionsAsync();
+  const isComplete = granted && android?.accuracy !== 'coarse';
+  if (isComplete || !shouldPrompt) return granted;
+  return (await requestForegroundPermissionsAsync()).granted;
+}
+
 export const deviceLocation: LocationAdapter = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
   async getCachedPosition() {
@@ -52,10 +63,10 @@ export const deviceLocation: LocationAdapter = {
     const location = await getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS }).catch(() => null);
     return location ? convertToPosition(location) : undefined;
   },
-  async getPosition() {
+  async getPosition({ shouldPrompt } = { shouldPrompt: true }) {
     // iOS reports the permission as denied while location services are off, so services are checked first.
     if (!(await hasServicesEnabledAsync())) return 'servicesOff';
-    if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
+    if (!(await obtainPermission(shouldPrompt))) return 'denied';
     return getFix();
   },
 };

@@ -1,12 +1,18 @@
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { devicePhotoLibrary } from './photo-library';
 
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
 jest.mock('expo-image-picker', () => ({
+  getMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
@@ -36,4 +42,14 @@ it('saves no image without the permission', async () => {
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   expect(await devicePhotoLibrary.saveImage('file:///b.png')).toBe('denied');
   expect(Asset.create).not.toHaveBeenCalledWith('file:///b.png');
+});
+
+it.each([
+  ['pickImages', 1, getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync],
+  ['saveImage', 'file:///c.png', getPermissionsAsync, requestPermissionsAsync],
+])('%s does not request a held permission', async (method, argument, getPermission, requestPermission) => {
+  requestPermission.mockClear();
+  getPermission.mockResolvedValueOnce({ granted: true });
+  await devicePhotoLibrary[method](argument);
+  expect(requestPermission).not.toHaveBeenCalled();
 });

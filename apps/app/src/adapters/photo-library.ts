@@ -1,5 +1,9 @@
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import type { Photo } from '@/utils/shrink-photo';
 
 export type PhotoLibraryAdapter = {
@@ -8,10 +12,13 @@ export type PhotoLibraryAdapter = {
   saveImage(uri: string): Promise<'saved' | 'denied'>;
 };
 
+/** A held permission is not requested again, because on Android every request pauses the activity. */
 export const devicePhotoLibrary: PhotoLibraryAdapter = {
   async pickImages(limit) {
-    const permission = await requestMediaLibraryPermissionsAsync();
-    if (!permission.granted) return 'denied';
+    const isGranted =
+      (await getMediaLibraryPermissionsAsync()).granted ||
+      (await requestMediaLibraryPermissionsAsync()).granted;
+    if (!isGranted) return 'denied';
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       allowsMultipleSelection: limit > 1,
@@ -22,8 +29,9 @@ export const devicePhotoLibrary: PhotoLibraryAdapter = {
   },
   async saveImage(uri) {
     // Write-only access, with none of Android's granular read permissions.
-    const permission = await requestPermissionsAsync(true, []);
-    if (!permission.granted) return 'denied';
+    const isGranted =
+      (await getPermissionsAsync(true, [])).granted || (await requestPermissionsAsync(true, [])).granted;
+    if (!isGranted) return 'denied';
     await Asset.create(uri);
     return 'saved';
   },

@@ -8,6 +8,7 @@ import { APP_DIRECTORY } from './source-files';
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -58,6 +59,12 @@ describe('the introspected release config', () => {
 
   it('declares exactly the expected iOS permissions', () => {
     expect(getUsageKeys(infoPlist)).toEqual(IOS_USAGE_KEYS);
+  });
+
+  it('adopts the iOS scene life cycle', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   });
 
   it('declares no iOS background mode or entitlement', () => {

@@ -28,19 +28,19 @@ export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): Us
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isVisible = useIsFocused() && isAppActive;
 
-  async function requestPosition(): Promise<Position | LocationFailure> {
+  async function updatePosition(options: { shouldPrompt: boolean }): Promise<Position | LocationFailure> {
     isPromptDue.current = false;
     // A fresh fix can take many seconds indoors.
     const cachedPosition = await location.getCachedPosition();
     if (cachedPosition) setState((previous) => (previous.position ? previous : { position: cachedPosition }));
-    const result = await location.getPosition();
+    const result = await location.getPosition(options);
     setState((previous) => applyResult(previous, result));
     return result;
   }
 
   // The system prompt itself deactivates the app, so prompting on every activation would loop.
   const refreshPosition = useEffectEvent((hasPermission: boolean) => {
-    if (hasPermission || isPromptDue.current) void requestPosition();
+    if (hasPermission || isPromptDue.current) void updatePosition({ shouldPrompt: !hasPermission });
     else setState((previous) => (previous.failure ? previous : { failure: 'denied' }));
   });
 
@@ -48,5 +48,5 @@ export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): Us
     if (isVisible) void location.hasPermission().then((hasPermission) => refreshPosition(hasPermission));
   }, [isVisible, location]);
 
-  return { ...state, requestPosition };
+  return { ...state, requestPosition: () => updatePosition({ shouldPrompt: true }) };
 }
