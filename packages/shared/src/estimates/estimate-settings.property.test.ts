@@ -28,10 +28,11 @@ function createSnapshot(model, { games, factors, hallTendency, hintIndex }) {
   return snapshot;
 }
 
+const maxCounterCount = Math.max(...slotModels.map(({ counters }) => counters.length));
 const factor = fc.oneof(fc.double({ min: 0.9, max: 1.1, noNaN: true }), fc.integer({ min: 0, max: 1000 }));
 const input = fc.record({
   games: fc.integer({ min: 0, max: MAX_GAMES }),
-  factors: fc.array(factor, { minLength: 6, maxLength: 6 }),
+  factors: fc.array(factor, { minLength: maxCounterCount, maxLength: maxCounterCount }),
   hallTendency: fc.constantFrom(...HALL_TENDENCIES),
   hintIndex: fc.nat(50),
 });

@@ -71,7 +71,6 @@ export function EstimateResult({
       task="estimate"
       title={t(estimate.reasons.length > 0 || isPending ? 'estimate.aiComment' : 'estimate.deviceEstimate')}
       answer={estimate.reasons.length > 0 ? { points: estimate.reasons } : undefined}
-      idleMessage={t('estimate.aiIdle')}
       pendingMessage={t('estimate.aiPending')}
       caveat={estimate.isAdjusted ? adjustmentText : undefined}
       isPending={isPending}

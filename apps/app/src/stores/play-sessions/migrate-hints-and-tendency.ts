@@ -1,10 +1,5 @@
-import {
-  convertSettingHintIds,
-  type HallTendency,
-  type HintCounts,
-  type MachineModel,
-} from '@rokuscope/shared';
-import bundledModels from '@rokuscope/shared/data/models.json';
+import { convertSettingHintIds, type HallTendency, type HintCounts } from '@rokuscope/shared';
+import { getCatalog } from '@/api/model-catalog';
 
 type ReleasedTendency = { hallTendency: HallTendency };
 
@@ -20,8 +15,9 @@ export function removeUniformTendency({ hallTendency, ...record }: ReleasedTende
 }
 
 function convertHints(modelId: string | null, settingHintIds: string[]): HintCounts {
-  if (settingHintIds.length === 0) return {};
-  const model = (bundledModels as MachineModel[]).find(({ id }) => id === modelId);
+  if (modelId === null || settingHintIds.length === 0) return {};
+  // The bundled catalogue, so that the result does not depend on a download.
+  const model = getCatalog().modelsById.get(modelId);
   return model?.kind === 'slot' ? convertSettingHintIds(model, settingHintIds) : {};
 }
 

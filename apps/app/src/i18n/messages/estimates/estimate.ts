@@ -492,14 +492,6 @@ export const estimate = {
     ko: '이전 판별 결과입니다. 최신 판별은 카운터 화면에 있습니다.',
     es: 'Es una estimación anterior. El contador muestra la actual.',
   },
-  aiIdle: {
-    ja: '「AIに聞く」を押すと、カウント・示唆・メモがAIに送信されます。',
-    en: 'When you tap Ask AI, your counts, hints and notes are sent to the AI.',
-    'zh-Hans': '点按“问AI”后，计数、暗示和备注会发送给AI。',
-    'zh-Hant': '點「問AI」後，計數、暗示與筆記會傳送給AI。',
-    ko: '‘AI에게 묻기’를 누르면 카운트, 힌트, 메모가 AI로 전송됩니다.',
-    es: 'Al tocar «Consultar IA», se envían a la IA tus conteos, pistas y notas.',
-  },
   gamesNeededTitle: {
     ja: 'ゲーム数を入力してください',
     en: 'Enter the game count',
