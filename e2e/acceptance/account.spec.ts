@@ -46,13 +46,13 @@ test("a guest's estimate reaches a second device", async ({ browser, page, t, ta
     .getByText(/sample/i)
     .first()
     .textContent();
-  const estimateUrl = page.url();
+  const estimatePath = new URL(page.url()).pathname;
   await signInByEmail({ page, t }, email);
   await tapButton('account.agree');
   await openSyncedAccount(page, email);
 
   const secondPage = await signInSecondDevice({ browser, t }, email);
-  await secondPage.goto(estimateUrl);
+  await secondPage.goto(estimatePath);
   await expect(secondPage.getByText(aiReason).first()).toBeVisible();
   await secondPage.close();
 });

@@ -81,7 +81,7 @@ test('a post whose response is lost is reported as published, with its photos', 
   await tapButton('feed.compose');
   await page.getByRole('textbox', { name: t('compose.text') }).fill('Feed test: photos');
   await addSamplePhotos({ page, request, tapButton }, 2);
-  await page.route(`${API_URL}/posts`, (route) => route.fetch().then(() => route.abort()));
+  await page.route(`${API_URL}/posts`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await tapButton('compose.publish');
 
   await expect(page.getByText(t('compose.published'), { exact: true })).toBeVisible();

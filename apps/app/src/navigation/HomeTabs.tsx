@@ -29,7 +29,24 @@ export type HomeTabParams = {
 type TabIcon = 'stats-chart' | 'chatbubbles' | 'location' | 'albums' | 'ellipsis-horizontal-circle';
 
 const TAB_BAR_HEIGHT = 58;
-const BADGE_STYLE = { color: COLORS.onPrimary, fontSize: 12, fontWeight: 'bold' } as const;
+
+/** Leaves room for a badge beside the icon. */
+const ICON_STYLE = { width: 52 };
+
+/** The border separates the badge from the selected tab's icon, which has the same colour. */
+const BADGE_STYLE = {
+  top: 0,
+  end: 0,
+  height: 20,
+  minWidth: 20,
+  borderRadius: 10,
+  borderWidth: 2,
+  borderColor: COLORS.surface,
+  color: COLORS.onPrimary,
+  fontSize: 12,
+  fontWeight: 'bold',
+  lineHeight: 16,
+} as const;
 
 const START_ROUTES: Record<Device['startTab'], keyof HomeTabParams> = {
   estimate: 'Estimate',
@@ -86,6 +103,8 @@ export function HomeTabs(
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarIconStyle: ICON_STYLE,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -38,6 +38,7 @@ describe('POST /posts', () => {
     expect(await app.getPost(post)).toEqual({
       ...fields,
       id: post.id,
+      lottery: null,
       authorId: app.author.id,
       authorName: 'Author',
       hallName: hall.name,

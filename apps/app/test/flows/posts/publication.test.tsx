@@ -106,7 +106,7 @@ it.each([
   const createPost = jest.fn();
   await writeDraft(createPost);
   await pressButton('Lottery');
-  await pressButton('Your number (optional)');
+  await pressButton('Number (optional)');
   await pressKeys('148');
   await pressButton('Save');
   await pressButton(finalTag);

@@ -261,11 +261,11 @@ export const compose = {
   },
   drawnNumber: {
     ja: '抽選番号（任意）',
-    en: 'Your number (optional)',
+    en: 'Number (optional)',
     'zh-Hans': '抽到的号码（选填）',
     'zh-Hant': '抽到的號碼（選填）',
     ko: '추첨 번호(선택)',
-    es: 'Tu número (opcional)',
+    es: 'Número (opcional)',
   },
   entrantCount: {
     ja: '参加人数（任意）',
