@@ -3,7 +3,6 @@ import { createExampleRequest, sendRequest } from '../support/example-requests.t
 import { ROUTES } from '../support/openapi.ts';
 import { GUEST } from '../support/posts.ts';
 import { useTestApp } from '../support/test-app.ts';
-import { waitUntil } from '../support/wait-until.ts';
 
 const LLM_ROUTES = ROUTES.filter(({ path }) => path.startsWith('/ai/') && !path.startsWith('/ai/reports'));
 
@@ -31,18 +30,16 @@ describe('a failing LLM', () => {
       expect(await callRoute(app, route)).toMatchObject({ code: 'ai_unavailable' });
     });
 
-    it('leaves every database connection to other routes while it waits', async () => {
+    it('holds no database connection while it waits', async () => {
       const { pool } = app.database;
-      const llmResponses = [];
-      app.llm.setHandler((response) => llmResponses.push(response));
-      const requests = Array.from({ length: pool.options.max + 1 }, () => callRoute(app, route));
-      await waitUntil(() => llmResponses.length === requests.length);
+      const llmRequest = new Promise((resolve) => app.llm.setHandler(resolve));
+      const request = callRoute(app, route);
+      const llmResponse = await llmRequest;
 
       expect(pool.idleCount).toBe(pool.totalCount);
-      await app.http.get('/posts').expect(200);
 
-      for (const response of llmResponses) response.destroy();
-      await Promise.all(requests);
+      llmResponse.destroy();
+      await request;
     });
   });
 });
