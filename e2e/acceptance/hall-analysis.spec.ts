@@ -18,8 +18,8 @@ async function analyzeTable({ page, t, openApp, tapButton }) {
 test('a pasted table is ranked and summarised', async ({ page, t, openApp, tapButton }) => {
   await analyzeTable({ page, t, openApp, tapButton });
   await expect(page.getByRole('button', { name: t('hallAnalysis.smallSample') })).toHaveText([
-    /Tokyo Ghoul\+100/,
-    /My Juggler V-150/,
+    /Tokyo Ghoul.*\+100 per/,
+    /My Juggler V.*-150 per/,
   ]);
 });
 
@@ -28,6 +28,29 @@ test('a Juggler session uses the saved analysis of its hall', async ({ page, t, 
   await openApp(`/sessions/new?modelId=my-juggler-v&${HALL_QUERY}`);
   await tapButton('playSessions.start');
   await expect(page.getByText(t('estimate.fittedDays', { dayCount: 1 })).last()).toBeVisible();
+});
+
+test('a unit starred in the forecast of a CSV file starts a session', async ({
+  page,
+  t,
+  openApp,
+  tapButton,
+}) => {
+  await openApp(`/hall-history/sample_shinjuku?hallName=Shinjuku`);
+  await tapButton('hallInput.title');
+  await tapButton('hallInput.openFile');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'UTF-8' }).click();
+  await (await fileChooser).setFiles('../apps/app/test/hall-tables/several-days.csv');
+  await tapButton('hallInput.saveDays', { count: 2 });
+  await tapButton('forecast.addStar', { unit: 302 });
+  await tapButton('common.back');
+
+  await page.getByRole('button', { name: `${t('forecast.play')} · ` }).click();
+  await tapButton('playSessions.start');
+
+  await expect(page.getByText(t('playSessions.unitLabel', { unit: 302 })).last()).toBeVisible();
+  await expect(page.getByText(t('estimate.unitForecast')).last()).toBeVisible();
 });
 
 test("a member's analysis reaches a device that lacks it", async ({

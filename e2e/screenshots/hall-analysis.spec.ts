@@ -43,20 +43,20 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await openApp('/hall-analyses');
   await expect(page.getByText(t('hallAnalysis.emptyTitle'))).toBeVisible();
   await captureScreen('hall-analysis-list-empty');
-  await tapButton('hallAnalysis.newAnalysis');
+  await tapButton('hallInput.title');
   await tapButton('hallAnalysis.analyze');
   await captureScreen('hall-analysis-input-empty');
   await tapButton('common.date');
   await captureScreen('hall-analysis-date');
   await tapButton('common.close');
-  await tapButton('hallAnalysis.addRow');
+  await tapButton('hallInput.addRow');
   await tapButton('hallAnalysis.modelName');
   await page.getByRole('searchbox').fill('マイジャグ');
   await page
     .getByRole('button', { name: /マイジャグラーV|My Juggler V/ })
     .first()
     .click();
-  await tapButton('hallAnalysis.minus');
+  await tapButton('hallInput.minus');
   await captureScreen('hall-analysis-row-form');
   await tapButton('common.close');
 
@@ -64,9 +64,48 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await textField.fill('マイジャグラーV\t101\t1200\t5000\nマイジャグラーV\t102\t800\t6100');
   await captureScreen('hall-analysis-ambiguous');
   await textField.fill('台番,G数,差枚\n101,5000,-300\n102,5.000,200\n101,4000,50\n平均,4500,-50');
-  await page.getByRole('tab', { name: t('hallAnalysis.linesSkipped', { lineCount: 3 }) }).click();
-  await scrollDown(page, 2000);
+  await tapButton('hallAnalysis.linesSkipped', { lineCount: 3 });
   await captureScreen('hall-analysis-skipped');
+});
+
+test('hall analysis input of several days', async ({
+  page,
+  context,
+  t,
+  openApp,
+  tapButton,
+  captureScreen,
+}) => {
+  async function pasteLines(lines) {
+    await page.evaluate((text) => navigator.clipboard.writeText(text), lines.join('\n'));
+    await page.getByRole('button', { name: t('hallInput.paste'), exact: true }).click();
+  }
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp('/hall-analyses/new', RECORDS);
+  await pasteLines([
+    '2027/1/7 サンプルホール新宿',
+    '台番,G数,差枚',
+    'マイジャグラーV（2台）',
+    '101,5000,-300',
+    '102,7200,1850',
+    '新台のお知らせ',
+    '103,3100,-640',
+  ]);
+  await scrollDown(page, 330);
+  await captureScreen('hall-analysis-paste');
+  await pasteLines(
+    ['2027/1/6 サンプルホール新宿', '2027/1/5 見本ホール東'].flatMap((title) => [
+      title,
+      formatHallTable(EVENT_ROWS),
+    ]),
+  );
+  await scrollDown(page, -2000);
+  await captureScreen('hall-analysis-several-halls');
+  await scrollDown(page, 2000);
+  await captureScreen('hall-analysis-several-days');
+  await tapButton('hallInput.saveDays', { count: 3 });
+  await captureScreen('hall-analysis-already-saved');
 });
 
 test('hall analysis result', async ({ page, t, openApp, tapButton, captureScreen }) => {
@@ -83,6 +122,8 @@ test('hall analysis result', async ({ page, t, openApp, tapButton, captureScreen
   await tapButton('playSessions.unitLabel', { unit: 112 });
   await captureScreen('hall-analysis-unit');
   await tapButton('common.close');
+  await page.getByRole('tab', { name: t('hallAnalysis.highProbabilityOrder') }).click();
+  await captureScreen('hall-analysis-sorted-units');
   await page.getByRole('tab', { name: t('hallAnalysis.patternsTab') }).click();
   await captureScreen('hall-analysis-patterns');
   await tapButton('common.share');
@@ -103,7 +144,7 @@ test('hall analysis with patterns', async ({ page, t, openApp, tapButton, captur
 
 test('saved hall analyses', async ({ page, context, t, openApp, tapButton, captureScreen }) => {
   await openApp(`/sessions/new?modelId=my-juggler-v&${HALL_QUERY}`, RECORDS);
-  await expect(page.getByText(t('estimate.fittedDays', { dayCount: 2 }))).toBeVisible();
+  await expect(page.getByText(t('estimate.unitForecast'))).toBeVisible();
   await captureScreen('hall-analysis-session-setup');
   await tapButton('estimate.hallTendency');
   await captureScreen('hall-analysis-tendency');
@@ -113,8 +154,13 @@ test('saved hall analyses', async ({ page, context, t, openApp, tapButton, captu
   await expect(maskedAnalysis).toBeVisible();
   await captureScreen('hall-analysis-list');
   await maskedAnalysis.click();
+  await page.getByRole('tab', { name: t('forecast.daysTab'), exact: true }).click();
+  await tapButton('hallAnalysis.averageGames');
   await context.setOffline(true);
   await captureScreen('hall-analysis-masked-offline');
+  await tapButton('hallAnalysis.changeDestination');
+  await captureScreen('hall-analysis-move');
+  await tapButton('common.close');
   await tapButton('hallAnalysis.delete');
   await captureScreen('hall-analysis-delete');
 });
