@@ -50,7 +50,9 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await captureScreen('hall-analysis-date');
   await tapButton('common.close');
   await tapButton('hallInput.addRow');
+  await captureScreen('hall-analysis-row-form-empty');
   await tapButton('hallAnalysis.modelName');
+  await captureScreen('hall-analysis-row-model');
   await page.getByRole('searchbox').fill('マイジャグ');
   await page
     .getByRole('button', { name: /マイジャグラーV|My Juggler V/ })

@@ -29,8 +29,8 @@ export function CountsRow({ row, title, hasUnitNumber = false, accessory }: Coun
           {isPlayed(row)
             ? joinDetails(
                 formatGames(games),
-                big !== undefined && `BB ${big}`,
-                reg !== undefined && `RB ${reg}`,
+                big !== undefined && `BB\u00a0${big}`,
+                reg !== undefined && `RB\u00a0${reg}`,
               )
             : t('hallAnalysis.unplayed')}
         </Text>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { analyzeHallRows, type ModelStatistics, type UnitStatistics } from '@rokuscope/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ type HallAnalysisResultProps = { analysis: HallAnalysis; shouldAskAi: boolean };
 export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResultProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useNavigation();
   const models = useModels();
   const summary = useHallSummary(analysis);
   const [{ tab, model }, setSelection] = useState<Selection>({ tab: 'overview' });
@@ -48,6 +50,14 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
     onOpenUnit: setOpenUnit,
     onOpenPatterns: () => setSelection({ tab: 'patterns' }),
   };
+
+  function openHistory(): void {
+    navigation.navigate(
+      'HallHistory',
+      { hallId: analysis.hallId, hallName: analysis.hallName },
+      { pop: true },
+    );
+  }
 
   return (
     <Screen>
@@ -71,6 +81,7 @@ export function HallAnalysisResult({ analysis, shouldAskAi }: HallAnalysisResult
           statistics={statistics}
           summary={summary}
           actions={actions}
+          onOpenHistory={openHistory}
           footer={<AnalysisSuggestionCard analysis={analysis} />}
         />
       )}

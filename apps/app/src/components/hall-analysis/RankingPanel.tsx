@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
-import { Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import type { HallSummary } from '@/hooks/hall-analysis/use-hall-analyses';
 import type { FindingActions } from './FindingsCard';
@@ -16,10 +16,17 @@ type RankingPanelProps = {
   statistics: HallStatistics;
   summary: HallSummary;
   actions: FindingActions;
+  onOpenHistory: () => void;
   footer: ReactElement;
 };
 
-export function RankingPanel({ statistics, summary, actions, footer }: RankingPanelProps): ReactElement {
+export function RankingPanel({
+  statistics,
+  summary,
+  actions,
+  onOpenHistory,
+  footer,
+}: RankingPanelProps): ReactElement {
   const { t } = useTranslation();
   const [hidesSmallSamples, setHidesSmallSamples] = useState(false);
   const { ranking } = statistics;
@@ -57,6 +64,13 @@ export function RankingPanel({ statistics, summary, actions, footer }: RankingPa
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-1">
           <HallOverview statistics={statistics} actions={actions} />
+          <Button
+            variant="tonal"
+            size="small"
+            icon="analytics"
+            label={t('hallAnalysis.openHistory')}
+            onPress={onOpenHistory}
+          />
           <AiAnswerCard
             task="hall_analysis"
             title={t('hallAnalysis.aiSummary')}

@@ -24,7 +24,7 @@ export function HallHistoryScreen({ route: { params } }: HallHistoryScreenProps)
         actions={<IconButton icon="add-circle-outline" color="textPrimary" {...addAction} />}
       />
       {savedDays.length > 0 ? (
-        <HallHistoryTabs hall={hall} savedDays={savedDays} />
+        <HallHistoryTabs key={hall.id} hall={hall} savedDays={savedDays} />
       ) : (
         <EmptyState
           icon="grid"

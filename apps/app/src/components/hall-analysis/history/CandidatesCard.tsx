@@ -8,9 +8,8 @@ import { useHallAnalysisLabels } from '@/hooks/hall-analysis/use-hall-analysis-l
 import { useLanguage } from '@/hooks/use-language';
 import { formatDateWithWeekday, formatPoints } from '@/utils/hall-analysis/format-statistics';
 import type { UnitIdentity } from '@/utils/hall-analysis/history/history-day';
-import { listReasons } from '@/utils/hall-analysis/history/list-reasons';
+import { findMainReason } from '@/utils/hall-analysis/history/find-main-reason';
 import type { HallReference } from '@/utils/halls/hall-reference';
-import { joinDetails } from '@/utils/join-details';
 import { ForecastLimitsSheet } from './ForecastLimitsSheet';
 import { StarButton } from './StarButton';
 
@@ -19,7 +18,6 @@ const UNIT_PAGE_SIZE = 7;
 
 /** Units further down are no candidates; the heat map lists them all. */
 const MAX_UNIT_COUNT = 31;
-const MAX_REASON_COUNT = 2;
 
 type CandidatesCardProps = {
   hall: HallReference;
@@ -48,7 +46,6 @@ export function CandidatesCard({
 
   function renderUnit(unit: UnitForecast): ReactElement {
     const points = Math.round((unit.payoutRate - forecast.meanPayoutRate) * 10) / 10;
-    const reasons = listReasons(unit.terms).slice(0, MAX_REASON_COUNT);
     const defaultReason = group === 'juggler' && points > 0 ? 'specification' : 'no';
     return (
       <View key={unit.unit} className="flex-row items-center border-t border-border">
@@ -61,8 +58,7 @@ export function CandidatesCard({
           <View className="flex-1">
             <Text numberOfLines={1}>{getModelLabel(unit)}</Text>
             <Text variant="caption" color="textTertiary">
-              {joinDetails(...reasons.map((reason) => t(`forecast.${reason}Reason`))) ||
-                t(`forecast.${defaultReason}Reason`)}
+              {t(`forecast.${findMainReason(unit.terms) ?? defaultReason}Reason`)}
             </Text>
           </View>
           <Text variant="figure" color={getSignColor(points)}>

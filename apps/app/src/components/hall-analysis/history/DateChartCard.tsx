@@ -8,12 +8,11 @@ import { useLanguage } from '@/hooks/use-language';
 import { formatCalendarDate } from '@/utils/calendar';
 import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import type { ScoredDate } from '@/utils/hall-analysis/history/coming-dates';
-import { listReasons } from '@/utils/hall-analysis/history/list-reasons';
+import { findMainReason } from '@/utils/hall-analysis/history/find-main-reason';
 import { joinDetails } from '@/utils/join-details';
 
 const MIN_BAR_HEIGHT = 8;
 const MAX_BAR_HEIGHT = 52;
-const MAX_LISTED_EVENTS = 2;
 
 /** In points. Keeps the noise between ordinary days from filling the chart. */
 const MIN_SCORE_RANGE = 2 * MIN_EVENT_DATE_SCORE;
@@ -26,7 +25,8 @@ export function DateChartCard({ dates, selectedDate, onSelect }: DateChartCardPr
   const rankedDates = [...dates].sort((left, right) => right.score - left.score);
   const minScore = rankedDates[rankedDates.length - 1].score;
   const scoreRange = Math.max(MIN_SCORE_RANGE, rankedDates[0].score - minScore);
-  const eventDates = rankedDates.filter(({ isLikelyEvent }) => isLikelyEvent).slice(0, MAX_LISTED_EVENTS);
+  const eventDates = dates.filter(({ isLikelyEvent }) => isLikelyEvent);
+  const describedEvent = eventDates.find(({ date }) => date >= selectedDate) ?? eventDates.at(0);
 
   function renderDate(scoredDate: ScoredDate): ReactElement {
     const { date, score, isLikelyEvent } = scoredDate;
@@ -66,7 +66,6 @@ export function DateChartCard({ dates, selectedDate, onSelect }: DateChartCardPr
   function renderEvent({ date, terms }: ScoredDate): ReactElement {
     return (
       <Pressable
-        key={date}
         role="button"
         onPress={() => onSelect(date)}
         className="min-h-11 flex-row items-center gap-2 px-4 active:opacity-60"
@@ -77,7 +76,7 @@ export function DateChartCard({ dates, selectedDate, onSelect }: DateChartCardPr
             {joinDetails(formatDateWithWeekday(date, language), t('forecast.likelyEvent'))}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t(`forecast.${listReasons(terms)[0]}Reason`, {
+            {t(`forecast.${findMainReason(terms) ?? 'no'}Reason`, {
               digit: getDateKeys(date).digit,
               weekday: formatCalendarDate(date, 'EEEE', language),
             })}
@@ -96,12 +95,13 @@ export function DateChartCard({ dates, selectedDate, onSelect }: DateChartCardPr
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-0.5 px-3"
+        contentContainerClassName="px-1.5"
       >
         {dates.map(renderDate)}
       </ScrollView>
-      {eventDates.map(renderEvent)}
-      {eventDates.length === 0 && (
+      {describedEvent ? (
+        renderEvent(describedEvent)
+      ) : (
         <Text variant="bodySmall" color="textSecondary" className="px-4">
           {t('forecast.noEvent')}
         </Text>

@@ -59,7 +59,8 @@ export function ForecastPanel({
   const previewDays = days.slice(0, HEAT_MAP_DAY_COUNT);
   const previewUnits = forecast.units
     .filter(({ modelKey }) => modelKey === topUnit.modelKey)
-    .slice(0, PREVIEW_UNIT_COUNT);
+    .slice(0, PREVIEW_UNIT_COUNT)
+    .sort((left, right) => left.unit - right.unit);
   return (
     <ScreenScrollView>
       {forecast.dayCount < ADVISED_DAY_COUNT && (

@@ -14,12 +14,12 @@ import {
 import { listSeatFields, type Seat, type SeatField } from '@/utils/hall-analysis/seats/seats';
 
 const TILE_CLASSES: Record<SeatField, string> = {
-  unit: 'flex-[5]',
-  games: 'flex-[6]',
-  big: 'flex-[4]',
-  reg: 'flex-[4]',
-  ceilingCount: 'flex-[6]',
-  misses: 'flex-[5]',
+  unit: 'flex-[16]',
+  games: 'flex-[21]',
+  big: 'flex-[12]',
+  reg: 'flex-[12]',
+  ceilingCount: 'flex-[21]',
+  misses: 'flex-[16]',
 };
 
 type SeatKeypadProps = {

@@ -10,6 +10,7 @@ import { formatCeilingCount, getCeilingName } from '@/i18n/catalog-labels';
 import { formatNumber, formatPayoutRate, formatPercent, NO_VALUE } from '@/utils/format-number';
 import type { RankedSeat } from '@/utils/hall-analysis/seats/rank-seats';
 import type { SeatField } from '@/utils/hall-analysis/seats/seats';
+import { joinDetails } from '@/utils/join-details';
 
 /** The header uses the same widths. Their text is capped at MAX_COLUMN_FONT_SCALE, so that the columns stay aligned. */
 export const SEAT_COLUMN_CLASSES: Record<SeatField, string> = {
@@ -45,7 +46,7 @@ export function SeatRow({ rankedSeat, fields, isSelected, onSelect, actions }: S
     const { ceiling, limit, remaining } = rankedSeat.distance;
     return {
       value: formatCeilingCount(ceiling, remaining, language),
-      detail: `${getCeilingName(ceiling, language)} ${formatCeilingCount(ceiling, limit, language)}`,
+      detail: joinDetails(getCeilingName(ceiling, language), formatCeilingCount(ceiling, limit, language)),
     };
   }
 
@@ -77,7 +78,10 @@ export function SeatRow({ rankedSeat, fields, isSelected, onSelect, actions }: S
             style={{ width: `${score * 100}%`, height: '100%', borderRadius: 4 }}
           />
         </View>
-        <Text variant="figure" className="min-w-9 shrink text-right">
+        <Text
+          variant="figure"
+          className={clsx('shrink text-right', rankedSeat.kind === 'distance' ? 'min-w-16' : 'min-w-9')}
+        >
           {value}
         </Text>
       </Pressable>

@@ -111,11 +111,11 @@ export const forecast = {
   aTypeGroup: { ja: 'Aタイプ', en: 'A-type', 'zh-Hans': 'A型', 'zh-Hant': 'A型', ko: 'A타입', es: 'Tipo A' },
   otherGroup: {
     ja: 'AT・その他',
-    en: 'AT, others',
+    en: 'AT',
     'zh-Hans': 'AT及其他',
     'zh-Hant': 'AT及其他',
     ko: 'AT·기타',
-    es: 'AT y otras',
+    es: 'AT',
   },
   modelReason: {
     ja: 'この店で出ている機種',
@@ -123,7 +123,7 @@ export const forecast = {
     'zh-Hans': '该机种在本店表现好',
     'zh-Hant': '該機種在本店表現好',
     ko: '이 매장에서 잘 나오는 기종',
-    es: 'Modelo que paga bien aquí',
+    es: 'Paga bien aquí',
   },
   recentGamesReason: {
     ja: 'ここ数日は低稼働',

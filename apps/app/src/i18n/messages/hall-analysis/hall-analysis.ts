@@ -135,7 +135,7 @@ export const hallAnalysis = {
     'zh-Hans': '盈利机台',
     'zh-Hant': '獲利機台',
     ko: '승리 기기',
-    es: 'Ganadoras',
+    es: 'Ganan',
   },
   playedUnits: {
     ja: '稼働台数',
@@ -151,7 +151,7 @@ export const hallAnalysis = {
     'zh-Hans': '平均局数',
     'zh-Hant': '平均局數',
     ko: '평균 게임 수',
-    es: 'Juegos (media)',
+    es: 'G medios',
   },
   winRecord: {
     ja: '{{unitCount}}台中{{winCount}}台プラス',
@@ -498,5 +498,13 @@ export const hallAnalysis = {
     'zh-Hant': '變更店家或日期',
     ko: '매장·날짜 변경',
     es: 'Cambiar sala o fecha',
+  },
+  openHistory: {
+    ja: 'このホールの狙い目と履歴',
+    en: 'This hall’s forecast and history',
+    'zh-Hans': '本店的预测与历史',
+    'zh-Hant': '本店的預測與歷史',
+    ko: '이 매장의 예측과 기록',
+    es: 'Previsión e historial de la sala',
   },
 } satisfies MessageCatalog;

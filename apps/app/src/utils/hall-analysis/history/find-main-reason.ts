@@ -1,0 +1,10 @@
+/** In percentage points of payout rate. A smaller term is not worth naming. */
+const MIN_REASON_POINTS = 0.05;
+
+/** Returns the name of the term that raises a score most. */
+export function findMainReason<Term extends string>(terms: Record<Term, number>): Term | undefined {
+  return (Object.keys(terms) as Term[])
+    .filter((term) => terms[term] >= MIN_REASON_POINTS)
+    .sort((left, right) => terms[right] - terms[left])
+    .at(0);
+}
