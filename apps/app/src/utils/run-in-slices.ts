@@ -21,9 +21,3 @@ export async function runInSlices<Result>(
   }
   return undefined;
 }
-
-export function runToCompletion<Result>(steps: Generator<void, Result>): Result {
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
-}

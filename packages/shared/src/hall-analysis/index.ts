@@ -13,3 +13,4 @@ export * from './forecast/date-terms.ts';
 export * from './forecast/day-totals.ts';
 export * from './forecast/forecast-units.ts';
 export type { UnitTerms } from './forecast/unit-terms.ts';
+export * from './run-to-completion.ts';

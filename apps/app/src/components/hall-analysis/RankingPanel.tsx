@@ -2,10 +2,9 @@ import type { HallStatistics } from '@rokuscope/shared';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
-import { Button, Text } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { Button, SwitchRow } from '@/components/ui';
 import type { HallSummary } from '@/hooks/hall-analysis/use-hall-analyses';
 import type { FindingActions } from './FindingsCard';
 import { HallOverview } from './HallOverview';
@@ -34,19 +33,11 @@ export function RankingPanel({
   const largeSamples = ranking.filter(({ isSmallSample }) => !isSmallSample);
 
   const smallSampleSwitch = largeSamples.length > 0 && largeSamples.length < ranking.length && (
-    <View className="flex-row items-center gap-3">
-      <Text variant="bodySmall" color="textSecondary" className="flex-1">
-        {t('hallAnalysis.hideSmallSamples')}
-      </Text>
-      <Switch
-        aria-label={t('hallAnalysis.hideSmallSamples')}
-        value={hidesSmallSamples}
-        onValueChange={setHidesSmallSamples}
-        trackColor={{ false: COLORS.textTertiary, true: COLORS.success }}
-        thumbColor={COLORS.textPrimary}
-        ios_backgroundColor={COLORS.border}
-      />
-    </View>
+    <SwitchRow
+      label={t('hallAnalysis.hideSmallSamples')}
+      isOn={hidesSmallSamples}
+      onChange={setHidesSmallSamples}
+    />
   );
   return (
     <FlashList

@@ -12,7 +12,7 @@ import { getCacheVersion } from '@/utils/hall-analysis/history/cache-version';
 import type { HistoryDay, LoadedHistory } from '@/utils/hall-analysis/history/history-day';
 import { getAnalysisGroup, listSavedDays, parseAnalysisGroup } from '@/utils/hall-analysis/saved-days';
 import { hashValue } from '@/utils/hash-value';
-import { yieldToEventLoop } from '@/utils/run-in-slices';
+import { runInSlices, yieldToEventLoop } from '@/utils/run-in-slices';
 import { hallAnalysisCollection } from './hall-analyses';
 
 /** The id is the analysis's group. `day` is not validated: only the code that has this `cacheVersion` reads it. */
@@ -63,13 +63,18 @@ async function buildDay(group: string, models: MachineModel[]): Promise<HistoryD
   return day;
 }
 
-function getOrFitShares(groups: string[], days: HistoryDay[], models: MachineModel[]): number[] | null {
+async function getOrFitShares(
+  groups: string[],
+  days: HistoryDay[],
+  models: MachineModel[],
+): Promise<number[] | null> {
   const { hallId } = parseAnalysisGroup(groups[0]);
   const inputHash = hashValue([getCacheVersion(models), ...groups.slice(0, MAX_FORECAST_DAYS)]);
   const cachedFit = hallFitCollection.get(hallId);
   if (cachedFit?.inputHash === inputHash) return cachedFit.shares;
 
-  const shares = fitHallDistribution(days.slice(0, MAX_FORECAST_DAYS), models)?.shares ?? null;
+  const fit = await runInSlices(fitHallDistribution(days.slice(0, MAX_FORECAST_DAYS), models));
+  const shares = fit?.shares ?? null;
   void hallFitCollection.save({ id: hallId, inputHash, shares });
   return shares;
 }
@@ -91,7 +96,7 @@ export async function loadHallHistory(
     if (signal?.aborted) return undefined;
     if (day) days.push(day);
   }
-  const hallSettingDistribution = days.length === 0 ? null : getOrFitShares(groups, days, models);
+  const hallSettingDistribution = days.length === 0 ? null : await getOrFitShares(groups, days, models);
   await pruneHistoryCache();
-  return { days, hallSettingDistribution };
+  return signal?.aborted ? undefined : { days, hallSettingDistribution };
 }

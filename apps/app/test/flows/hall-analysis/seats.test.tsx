@@ -55,6 +55,12 @@ it('orders AT machines by the distance to the ceiling', async () => {
   expect(getSeatRows()[0]).toHaveTextContent(/^502.*383/);
 });
 
+it('does not rank a count far beyond the ceiling', async () => {
+  await renderScreen(SeatComparisonScreen, { params: { modelId: 'monkey-turn-v' } });
+  await typeSeat(501, 915);
+  expect(screen.getByText(/unlikely on this model/)).toBeOnTheScreen();
+});
+
 it("reopens today's list", async () => {
   await renderScreen(SeatComparisonScreen, {
     records: { 'guest/seat-lists': { lists: [buildSeatList('2027-01-22')] } },

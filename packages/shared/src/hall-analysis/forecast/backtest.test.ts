@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { models } from '../../../test/catalog.ts';
 import { getModelMatcher } from '../match-model-name.ts';
+import { runToCompletion } from '../run-to-completion.ts';
 import { backtestForecast } from './backtest.ts';
 import { summarizeHallDay } from './day-totals.ts';
 
@@ -13,10 +14,7 @@ function runBacktest(diffs) {
     ];
     return summarizeHallDay(`2026-05-${String(index + 1).padStart(2, '0')}`, rows, getModelMatcher(models));
   });
-  const steps = backtestForecast(days.reverse(), 'other', models);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runToCompletion(backtestForecast(days.reverse(), 'other', models));
 }
 
 it.each([

@@ -79,7 +79,7 @@ export function* backtestForecast(
     .slice(0, MAX_SCORED_DAYS);
   // One fit, to the days before the first test day, replaces a slow fit for each test day.
   const fitDays = days.filter(({ date }) => date < (testDays.at(-1)?.date ?? ''));
-  const fit = group === 'juggler' ? fitHallDistribution(fitDays, models) : null;
+  const fit = group === 'juggler' ? yield* fitHallDistribution(fitDays, models) : null;
   const history = { days, hallSettingDistribution: fit?.shares ?? null };
 
   const scoredDays: ScoredDay[] = [];

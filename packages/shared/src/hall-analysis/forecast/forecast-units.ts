@@ -1,8 +1,9 @@
 import { normalizeWeights, sumValues } from '../../estimates/probability.ts';
 import type { MachineModel } from '../../models/machine-model.ts';
-import { fitSettingDistribution, type FittedDistribution } from '../fit-setting-distribution.ts';
+import { fitSettingDistributionInSteps, type FittedDistribution } from '../fit-setting-distribution.ts';
 import type { HallRow } from '../hall-rows.ts';
 import { getModelMatcher } from '../match-model-name.ts';
+import { runToCompletion } from '../run-to-completion.ts';
 import { calculateDateTerms, selectForecastDays, sumTerms, type DateTerms } from './date-terms.ts';
 import {
   BASE_PAYOUT_RATE,
@@ -49,9 +50,12 @@ function* readJugglerRows(days: DayTotals[]): Generator<HallRow[]> {
   }
 }
 
-/** Fits the Juggler setting distribution to `days`, which are newest first. */
-export function fitHallDistribution(days: DayTotals[], models: MachineModel[]): FittedDistribution | null {
-  return fitSettingDistribution(readJugglerRows(days), models);
+/** Returns the steps that fit the Juggler setting distribution to `days`, which are newest first. */
+export function fitHallDistribution(
+  days: DayTotals[],
+  models: MachineModel[],
+): Generator<void, FittedDistribution | null> {
+  return fitSettingDistributionInSteps(readJugglerRows(days), models);
 }
 
 function tiltDistribution(shares: number[], score: number): number[] {
@@ -131,7 +135,7 @@ export function forecastUnits(
   const matchModel = getModelMatcher(models);
   const allDays = days.map(({ date, rows }) => summarizeHallDay(date, rows, matchModel));
   const usedDays = selectForecastDays(allDays, targetDate, group);
-  const fit = group === 'juggler' ? fitHallDistribution(usedDays, models) : null;
+  const fit = group === 'juggler' ? runToCompletion(fitHallDistribution(usedDays, models)) : null;
   const history = { days: usedDays, hallSettingDistribution: fit?.shares ?? null };
   return forecastFromHistory(history, targetDate, group, models);
 }

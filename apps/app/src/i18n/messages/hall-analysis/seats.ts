@@ -93,14 +93,6 @@ export const seats = {
     ko: '기대 기계할 {{payoutRate}}',
     es: 'Retorno esperado {{payoutRate}}',
   },
-  implausible: {
-    ja: 'G数に対してボーナス回数が不自然です。入力を確認してください。',
-    en: 'These bonuses are unlikely for the games. Check the numbers.',
-    'zh-Hans': '奖励次数与局数不相称，请检查输入。',
-    'zh-Hant': '獎勵次數與局數不相稱，請檢查輸入。',
-    ko: '게임 수에 비해 보너스 횟수가 부자연스럽습니다. 입력을 확인하세요.',
-    es: 'Esos bonus no cuadran con los juegos. Revisa las cifras.',
-  },
   sitHere: {
     ja: 'この台に座る',
     en: 'Sit here',
@@ -186,5 +178,13 @@ export const seats = {
       one: 'Según {{count}} día guardado de esta sala',
       other: 'Según {{count}} días guardados de esta sala',
     },
+  },
+  implausible: {
+    ja: 'この機種では考えにくい数字です。入力を確認してください。',
+    en: 'These counts are unlikely on this model. Check them.',
+    'zh-Hans': '这些数字在该机种上不太可能，请检查输入。',
+    'zh-Hant': '這些數字在該機種上不太可能，請檢查輸入。',
+    ko: '이 기종에서는 나오기 어려운 숫자입니다. 입력을 확인하세요.',
+    es: 'Estas cifras son improbables en este modelo. Revísalas.',
   },
 } satisfies MessageCatalog;

@@ -9,7 +9,7 @@ import {
   type PlaySessionSnapshot,
   type SlotModel,
 } from '@rokuscope/shared';
-import { findMissesCeiling, listCountedCeilings, type Seat } from './seats';
+import { findMissesCeiling, getMaxCeilingCount, listCountedCeilings, type Seat } from './seats';
 
 /** `score` is P(setting ≥ 4) for an estimate, and the completed share of the nearest ceiling for a distance. */
 export type RankedSeat = { seat: Seat; score: number } & (
@@ -41,7 +41,9 @@ function measureSeat(model: SlotModel, seat: Seat): RankedSeat {
     ...listCountedCeilings(model).map((ceiling) => getCeilingDistance(ceiling, seat.ceilingCount)),
     ...(missesCeiling ? [getCeilingDistance(missesCeiling, seat.misses)] : []),
   ]);
-  if (!distance) return { seat, kind: 'implausible', score: 0 };
+  // A deferred reward does not restart the count, so only such a ceiling can be far exceeded.
+  const isOverrun = seat.ceilingCount > getMaxCeilingCount(model) && !distance?.ceiling.isRewardDeferred;
+  if (!distance || isOverrun) return { seat, kind: 'implausible', score: 0 };
   return { seat, kind: 'distance', distance, score: 1 - distance.remaining / distance.limit };
 }
 

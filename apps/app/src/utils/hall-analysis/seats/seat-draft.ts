@@ -1,6 +1,6 @@
 import type { SlotModel } from '@rokuscope/shared';
 import { applyKeypadKey, type KeypadKey } from '@/utils/apply-keypad-key';
-import { findMissesCeiling, listCountedCeilings, listSeatFields, type Seat, type SeatField } from './seats';
+import { findMissesCeiling, getMaxCeilingCount, listSeatFields, type Seat, type SeatField } from './seats';
 
 export type SeatKey = KeypadKey | 'next';
 
@@ -26,7 +26,6 @@ const MAX_DIGIT_COUNT = 5;
 const MAX_USUAL_GAMES = 11_000;
 const MIN_USUAL_GAMES_PER_BONUS = 100;
 const BONUS_MARGIN = 5;
-const CEILING_OVERRUN_FACTOR = 1.1;
 
 /** Selects the field after the unit number, because an edit usually updates the counts. */
 export function createSeatDraft(seat: Seat, model: SlotModel): SeatDraft {
@@ -42,8 +41,7 @@ export function selectSeatField(draft: SeatDraft, field: SeatField): SeatDraft {
 function getUsualMaximum({ field, texts }: SeatDraft, model: SlotModel): number {
   if (field === 'games') return MAX_USUAL_GAMES;
   if (field === 'misses') return findMissesCeiling(model)?.limit ?? 0;
-  if (field === 'ceilingCount')
-    return CEILING_OVERRUN_FACTOR * Math.max(...listCountedCeilings(model).map(({ limit }) => limit));
+  if (field === 'ceilingCount') return getMaxCeilingCount(model);
   return Number(texts.games || MAX_USUAL_GAMES) / MIN_USUAL_GAMES_PER_BONUS + BONUS_MARGIN;
 }
 

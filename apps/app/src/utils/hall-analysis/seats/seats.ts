@@ -1,6 +1,8 @@
 import { CEILING_COUNT_UNITS, hasHallBonusCounts, type Ceiling, type SlotModel } from '@rokuscope/shared';
 import { z } from 'zod';
 
+const CEILING_OVERRUN_FACTOR = 1.15;
+
 /** A field that listSeatFields does not return for the model is 0. */
 const seatSchema = z.object({
   unit: z.number(),
@@ -31,6 +33,11 @@ export function listCountedCeilings({ ceilings }: SlotModel): Ceiling[] {
     (candidate) => candidate !== 'misses' && ceilings.some((ceiling) => ceiling.countUnit === candidate),
   );
   return ceilings.filter((ceiling) => ceiling.countUnit === countUnit);
+}
+
+/** Returns the largest count that a machine shows before its ceiling, including the games of the lead-in. */
+export function getMaxCeilingCount(model: SlotModel): number {
+  return CEILING_OVERRUN_FACTOR * Math.max(0, ...listCountedCeilings(model).map(({ limit }) => limit));
 }
 
 export function findMissesCeiling({ ceilings }: SlotModel): Ceiling | undefined {

@@ -161,6 +161,7 @@ describe('without a header', () => {
 describe('warnings', () => {
   it.each([
     ['103,サンプル機,5.000,100', 'invalidNumber'],
+    ['about 103,サンプル機,5000,100', 'invalidNumber'],
     ['103,サンプル機,-5000,100', 'outOfRange'],
     ['103,サンプル機,5000,1,200', 'cellCount'],
     ['103,5000,100', 'cellCount'],

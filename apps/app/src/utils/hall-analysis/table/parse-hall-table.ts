@@ -1,5 +1,4 @@
-import { getTokyoDate } from '@rokuscope/shared';
-import { runToCompletion } from '../../run-in-slices';
+import { getTokyoDate, runToCompletion } from '@rokuscope/shared';
 import { joinNumberPrefixes } from './align-cells';
 import { classifyLine, type ClassifiedLine } from './classify-line';
 import { hasRequiredColumns, type ColumnMapping } from './columns';

@@ -1,5 +1,5 @@
 import { MAX_BONUS_COUNT, MAX_DIFF, MAX_GAMES, MAX_UNIT_NUMBER, type HallRow } from '@rokuscope/shared';
-import { isBlank, isNumeric, parseCellNumber } from './cells';
+import { isBlank, isName, isNumeric, parseCellNumber } from './cells';
 import type { ColumnField, ColumnMapping } from './columns';
 
 export type SkipReason =
@@ -43,9 +43,13 @@ function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
 
 /** Returns an error unless `cells` line up with `columns`. */
 export function findAlignmentError(cells: string[], columns: ColumnMapping): RowError | undefined {
-  // Several words in place of a unit number belong to another table of the page.
-  const unitCell = cells[columns.indexOf('unit')] ?? '';
-  if (unitCell.includes(' ') && !isNumeric(unitCell)) return { reason: 'notARow' };
+  // Words in the unit column and in another number column mean another table of the page.
+  const isOtherTable =
+    !isNumeric(cells[columns.indexOf('unit')] ?? '') &&
+    columns.some(
+      (field, index) => field !== null && field !== 'unit' && field in RANGES && isName(cells[index] ?? ''),
+    );
+  if (isOtherTable) return { reason: 'notARow' };
   return areCellsShifted(cells, columns) ? { reason: 'cellCount' } : undefined;
 }
 
