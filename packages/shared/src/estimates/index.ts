@@ -7,7 +7,6 @@ export {
   type EvidenceStrength,
 } from './evidence.ts';
 export * from './hall-tendency.ts';
-export { getSettingDivergence } from './observations.ts';
 export * from './probability.ts';
 export * from './setting-hints.ts';
 export * from './snapshot.ts';

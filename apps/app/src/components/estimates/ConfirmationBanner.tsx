@@ -1,5 +1,6 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
@@ -9,6 +10,7 @@ type ConfirmationBannerProps = { model: SlotModel; allowedSettings: number[] };
 
 /** Names what the confirming hints leave. Renders nothing while they exclude no setting. */
 export function ConfirmationBanner({ model, allowedSettings }: ConfirmationBannerProps): ReactElement | null {
+  const { t } = useTranslation();
   const language = useLanguage();
   if (allowedSettings.length === model.settings.length) return null;
   return (
@@ -18,7 +20,7 @@ export function ConfirmationBanner({ model, allowedSettings }: ConfirmationBanne
     >
       <Icon name="trophy" size={16} color="warning" />
       <Text variant="label" color="warning" className="flex-1">
-        {formatAllowedSettings(model, allowedSettings, language)}
+        {t('hints.confirmed', { meaning: formatAllowedSettings(model, allowedSettings, language) })}
       </Text>
     </View>
   );

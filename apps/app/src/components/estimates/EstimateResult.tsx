@@ -1,15 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getHighProbability, type SettingEstimate, type SlotModel } from '@rokuscope/shared';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AiAnswerCard } from '@/components/ai/AiAnswerCard';
+import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
 import { ReachJudgementCard } from '@/components/estimates/photo/ReachJudgementCard';
 import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
 import { Card, Notice, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { useAiEstimate } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getModelName, getShortModelName } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
 import { formatDateTime } from '@/utils/format-date';
@@ -32,8 +33,6 @@ type EstimateResultProps = {
   estimate: Estimate;
   deviceEstimate: SettingEstimate;
   shouldAskAi: boolean;
-  /** Shown under a quit verdict. */
-  nearestCeiling?: ReactNode;
 };
 
 export function EstimateResult({
@@ -42,7 +41,6 @@ export function EstimateResult({
   estimate,
   deviceEstimate,
   shouldAskAi,
-  nearestCeiling,
 }: EstimateResultProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -56,14 +54,15 @@ export function EstimateResult({
   const { snapshot, probs } = estimate;
   const modelName = getModelName(model, language);
   const gamesText = t('estimate.atGames', { games: formatNumber(snapshot.games) });
-  const isCurrent = model.id === session.modelId && isSameSnapshot(snapshot, createSessionSnapshot(session));
+  const isSessionModel = model.id === session.modelId;
+  const isCurrent = isSessionModel && isSameSnapshot(snapshot, createSessionSnapshot(session));
   const adjustmentText = t('estimate.adjustment', {
     before: formatPercent(getHighProbability(deviceEstimate.probs)),
     after: formatPercent(getHighProbability(probs)),
   });
   const verdictCard = (
     <VerdictCard model={model} estimate={applyStoredResult(model, deviceEstimate, estimate)}>
-      {estimate.verdict === 'quit' && nearestCeiling}
+      {estimate.verdict === 'quit' && isSessionModel && <NearestCeiling session={session} model={model} />}
     </VerdictCard>
   );
   const aiCommentCard = (
@@ -89,7 +88,10 @@ export function EstimateResult({
 
   return (
     <Screen>
-      <ScreenHeader title={t('estimate.title')} subtitle={joinDetails(modelName, gamesText)} />
+      <ScreenHeader
+        title={t('estimate.title')}
+        subtitle={joinDetails(getShortModelName(model, language), gamesText)}
+      />
       <ScreenScrollView>
         {/* In its usual position, a failure would be below the fold of a small phone. */}
         {error && aiCommentCard}

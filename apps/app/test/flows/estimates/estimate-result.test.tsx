@@ -126,6 +126,14 @@ it('shows the local prior after a timeout', async () => {
   );
 });
 
+it('shows a ceiling beside a quit verdict', async () => {
+  await renderSession({ modelId: 'monkey-turn-v', games: 900, big: 2 });
+  await pressButton(/Setting 4\+/);
+  expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
+    /Quit.*795/,
+  );
+});
+
 it('shows a dash for a setting that the model lacks', async () => {
   await renderSession({ modelId: 'valvrave-2', games: 900, big: 2 });
   await pressButton(/Setting 4\+/);

@@ -146,5 +146,5 @@ it('explains a failed capture', async () => {
 
 it('asks for the game count when the counts give no estimate', async () => {
   await openPhotoTab({ games: 0, big: 1 });
-  expect(screen.getByText(/so enter the game count first/)).toBeOnTheScreen();
+  expect(screen.getByText(/so check the game count/)).toBeOnTheScreen();
 });

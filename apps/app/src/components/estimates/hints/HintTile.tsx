@@ -4,9 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HintSwatch } from '@/components/models/HintSwatch';
 import { Card, IconButton, Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { getHintMeaning, getHintOptionName } from '@/i18n/catalog-labels';
 import { joinDetails } from '@/utils/join-details';
+
+/** By the first word of an option's id. */
+const COLOR_TONES = new Map<string, Tone>([
+  ['white', 'neutral'],
+  ['blue', 'info'],
+  ['yellow', 'warning'],
+  ['green', 'success'],
+  ['red', 'error'],
+]);
 
 type HintTileProps = {
   model: SlotModel;
@@ -30,7 +40,8 @@ export function HintTile({
   const language = useLanguage();
   const name = getHintOptionName(option, language);
   const meaning = getHintMeaning(model, option, language);
-  const seenTone = option.allowedSettings ? 'warning' : 'secondary';
+  const seenTone =
+    COLOR_TONES.get(option.id.split('-')[0]) ?? (option.allowedSettings ? 'warning' : 'secondary');
   const tone = contradictionText === undefined ? seenTone : 'error';
   return (
     <View className="w-1/2 p-1">

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
 import { CompactEstimateCard } from '@/components/estimates/CompactEstimateCard';
 import { LiveEstimateCard } from '@/components/estimates/LiveEstimateCard';
+import { VerdictNote } from '@/components/estimates/VerdictNote';
 import { Button } from '@/components/ui';
 import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -21,7 +22,7 @@ import type { CounterTabProps } from './counter-tab';
 
 type CounterEstimateProps = CounterTabProps & {
   model: SlotModel;
-  /** 'button' is Ask AI alone, which the compact card lacks. */
+  /** 'button' is the verdict's sentence and Ask AI, which the compact card lacks. */
   variant: 'full' | 'compact' | 'button';
 };
 
@@ -65,6 +66,7 @@ export function CounterEstimate({
     <>
       {variant === 'full' && <LiveEstimateCard {...cardProps} onAskAi={askAi} />}
       {variant === 'compact' && <CompactEstimateCard {...cardProps} />}
+      {variant === 'button' && estimate && <VerdictNote model={model} estimate={estimate} />}
       {variant === 'button' && (
         <Button
           variant="tonal"

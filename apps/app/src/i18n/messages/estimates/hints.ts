@@ -106,12 +106,12 @@ export const hints = {
     es: '«{{name}}» está poco verificada: solo cuenta si tú lo decides',
   },
   nameAndMeaning: {
-    ja: '{{name}}（{{meaning}}）',
-    en: '{{name}} ({{meaning}})',
-    'zh-Hans': '{{name}}（{{meaning}}）',
-    'zh-Hant': '{{name}}（{{meaning}}）',
-    ko: '{{name}}({{meaning}})',
-    es: '{{name}} ({{meaning}})',
+    ja: '{{name}}：{{meaning}}',
+    en: '{{name}}: {{meaning}}',
+    'zh-Hans': '{{name}}：{{meaning}}',
+    'zh-Hant': '{{name}}：{{meaning}}',
+    ko: '{{name}}: {{meaning}}',
+    es: '{{name}}: {{meaning}}',
   },
   contradictionTitle: {
     ja: '示唆が矛盾しています',
@@ -160,5 +160,13 @@ export const hints = {
     'zh-Hant': '若出現可排除設定的暗示，可在下方輸入。',
     ko: '설정을 좁힐 수 있는 힌트가 나오면 아래에서 입력하세요.',
     es: 'Si ves una que descarte ajustes, añádela abajo.',
+  },
+  confirmed: {
+    ja: '{{meaning}}',
+    en: 'Hinted: {{meaning}}',
+    'zh-Hans': '暗示：{{meaning}}',
+    'zh-Hant': '暗示：{{meaning}}',
+    ko: '힌트: {{meaning}}',
+    es: 'Según las pistas: {{meaning}}',
   },
 } satisfies MessageCatalog;

@@ -35,12 +35,12 @@ export const photo = {
     es: 'Algunas salas prohíben las fotos. No fotografíes a personas.',
   },
   countsRequired: {
-    ja: '写真は判別結果に添付されます。先にゲーム数を入力してください。',
-    en: 'The photo is attached to an estimate, so enter the game count first.',
-    'zh-Hans': '照片会附在推测结果上，请先输入游戏数。',
-    'zh-Hant': '照片會附在推測結果上，請先輸入遊戲數。',
-    ko: '사진은 판별 결과에 첨부됩니다. 먼저 게임 수를 입력하세요.',
-    es: 'La foto se adjunta a una estimación: escribe antes el número de juegos.',
+    ja: '写真は判別結果に添付されます。先にゲーム数と示唆を確認してください。',
+    en: 'The photo is attached to an estimate, so check the game count and hints first.',
+    'zh-Hans': '照片会附在推测结果上，请先检查游戏数和暗示。',
+    'zh-Hant': '照片會附在推測結果上，請先確認遊戲數與暗示。',
+    ko: '사진은 판별 결과에 첨부됩니다. 먼저 게임 수와 힌트를 확인하세요.',
+    es: 'La foto se adjunta a una estimación; revisa primero los juegos y las pistas.',
   },
   framingHint: {
     ja: '止まった3つのリールを枠に合わせてください',
