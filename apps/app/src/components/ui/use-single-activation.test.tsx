@@ -1,14 +1,15 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/double-tap';
-import { advanceTime } from '../../../test/interactions';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 
+jest.useFakeTimers();
+
 async function pressTwice(Control, intervalMs, props) {
   const onPress = jest.fn();
   render(<Control label="Save" title="Save" icon="save" onPress={onPress} {...props} />);
-  await advanceTime();
+  await act(() => jest.runOnlyPendingTimersAsync());
   fireEvent.press(screen.getByRole('button'));
   jest.advanceTimersByTime(intervalMs);
   fireEvent.press(screen.getByRole('button'));

@@ -54,7 +54,7 @@ it('sends no photo before the player confirms it', async () => {
 
 it('leaves the setting probabilities unchanged', async () => {
   await openPhotoTab();
-  await pressButton('Ask AI');
+  await pressButton(/Setting 4\+/);
   const [{ id, probs }] = estimateCollection.listLoaded();
   await pressButton('Back');
   await attachLibraryPhoto();
