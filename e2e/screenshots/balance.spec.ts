@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures.ts';
-import { buildPlaySession } from '../support/play-sessions.ts';
+import { buildPlaySession, typeNumber } from '../support/play-sessions.ts';
 
 const MODEL_IDS = ['my-juggler-v', 'lycoris-recoil', 'im-juggler-ex'];
 const HALL_NAMES = ['サンプルホール新宿', 'サンプルホール池袋'];
@@ -22,6 +22,7 @@ const SESSIONS = [
     startedAt: `${date}T02:00:00.000Z`,
     endedAt: `${date}T05:00:00.000Z`,
     modelId: MODEL_IDS[index % MODEL_IDS.length],
+    hallId: `private_${index % HALL_NAMES.length}`,
     hallName: HALL_NAMES[index % HALL_NAMES.length],
     games: 300,
     investment,
@@ -29,8 +30,9 @@ const SESSIONS = [
   }),
 );
 
+test.beforeEach(({ page }) => page.clock.install({ time: new Date('2026-12-23T18:00:00+09:00') }));
+
 test('balance book', async ({ page, openApp, t, tapButton, captureScreen }) => {
-  await page.clock.install({ time: new Date('2026-12-23T18:00:00+09:00') });
   await openApp('/', {
     'guest/play-sessions': SESSIONS,
     'device/loss-limit': { limitYen: 20_000 },
@@ -48,9 +50,50 @@ test('balance book', async ({ page, openApp, t, tapButton, captureScreen }) => {
   await captureScreen('balance-models');
   await page.getByRole('tab', { name: t('balance.hallGrouping') }).click();
   await captureScreen('balance-halls');
+  await page.getByTestId('balance-group').first().click();
+  await captureScreen('balance-sessions');
+  await tapButton('common.back');
   await tapButton('balance.previous');
   await captureScreen('balance-empty');
   await page.getByRole('tab', { name: t('balance.yearTab'), exact: true }).click();
   await page.getByRole('tab', { name: t('balance.monthGrouping') }).click();
   await captureScreen('balance-year');
+});
+
+test('a result without a counter', async ({ page, openApp, t, captureScreen }) => {
+  await openApp('/balance', { 'guest/play-sessions': SESSIONS });
+  await page.getByText('22', { exact: true }).click();
+  await typeNumber(page, t('money.investment'), '12000');
+  await typeNumber(page, t('money.payout'), '21500');
+  await captureScreen('balance-result');
+});
+
+test('stored medals', async ({ page, openApp, t, tapButton, captureScreen }) => {
+  await openApp('/balance');
+  await tapButton('common.menu');
+  await captureScreen('balance-menu');
+  await tapButton('balance.storedMedals');
+  await captureScreen('balance-stored-empty');
+  await tapButton('balance.addStored');
+  await typeNumber(page, t('money.slotStored'), '1250');
+  await captureScreen('balance-stored-entry');
+  await tapButton('common.save');
+  await captureScreen('balance-stored');
+});
+
+test('CSV import', async ({ page, openApp, tapButton, captureScreen }) => {
+  async function pickFile(sourceKey) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await tapButton(sourceKey);
+    await (await fileChooser).setFiles('../apps/app/test/balance-files/balance-mypachi.sjis.csv');
+  }
+
+  await openApp('/balance/import');
+  await tapButton('balanceCsv.chooseFile');
+  await pickFile('balanceCsv.utf8Sources');
+  await captureScreen('balance-import-encoding');
+  await pickFile('balanceCsv.shiftJisSources');
+  await captureScreen('balance-import-preview');
+  await tapButton('balanceCsv.importCount', { count: 2 });
+  await captureScreen('balance-import-done');
 });

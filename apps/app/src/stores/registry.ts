@@ -15,7 +15,7 @@ import { seatListsValue } from './hall-analysis/seat-lists';
 import { starredUnitCollection } from './hall-analysis/starred-units';
 import { markerPageCollection } from './halls/hall-markers';
 import { favoriteHallCollection, recentHallCollection } from './halls/halls';
-import { hallTermsCollection } from './play-sessions/hall-terms';
+import { hallDefaultsCollection } from './play-sessions/hall-defaults';
 import { estimateSync, playSessionSync } from './play-sessions/play-session-sync';
 import { playSessionCollection } from './play-sessions/play-sessions';
 import { draftCollection } from './posts/drafts';
@@ -33,7 +33,7 @@ const COLLECTIONS = [
   favoriteHallCollection,
   hallAnalysisCollection,
   hallFitCollection,
-  hallTermsCollection,
+  hallDefaultsCollection,
   markerPageCollection,
   medalAdjustmentCollection,
   playSessionCollection,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EstimateResultScreen } from '@/screens/estimates/EstimateResultScreen';
 import { estimateCollection } from '@/stores/estimates/estimates';
-import { getHallTerms } from '@/stores/play-sessions/hall-terms';
+import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { playSessionCollection, updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { draftCollection } from '@/stores/posts/drafts';
 import { advanceTime } from '../interactions';
@@ -41,7 +41,7 @@ it.each([
 });
 
 it("removes only 'uniform' from a hall's remembered values", () => {
-  const { hallTendency, lendingRate } = getHallTerms({ hallId: 'sample_shinjuku', machineKind: 'slot' });
+  const { hallTendency, lendingRate } = getHallDefaults({ hallId: 'sample_shinjuku', machineKind: 'slot' });
   expect([hallTendency, lendingRate]).toEqual([undefined, 46]);
 });
 

@@ -1,40 +1,41 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, MonthGrid, Text } from '@/components/ui';
+import { NewResultSheet } from '@/components/play-sessions/result/NewResultSheet';
+import { Card, MonthGrid } from '@/components/ui';
 import type { BalanceGroup } from '@/utils/balance/groups';
 import { CalendarDay } from './CalendarDay';
 import { DaySheet } from './DaySheet';
 
+type OpenSheet = { type: 'sessions' | 'newResult'; date: string };
+
 type CalendarCardProps = { yearMonth: string; today: string; days: BalanceGroup[] };
 
+/** A day with sessions opens them; any other past day takes a new result at once. */
 export function CalendarCard({ yearMonth, today, days }: CalendarCardProps): ReactElement {
-  const { t } = useTranslation();
-  const [openDay, setOpenDay] = useState<BalanceGroup>();
+  const [sheet, setSheet] = useState<OpenSheet>();
   const daysByDate = new Map(days.map((day) => [day.key, day]));
+  const openDay = sheet?.type === 'sessions' ? daysByDate.get(sheet.date) : undefined;
+  const closeSheet = (): void => setSheet(undefined);
   return (
-    <Card className="w-full min-w-[318px] self-center px-1 pb-2 pt-4">
-      <View className="flex-row flex-wrap items-center justify-between px-3">
-        <Text role="heading" variant="label">
-          {t('balance.calendar')}
-        </Text>
-        <Text variant="caption" color="textTertiary">
-          {t('balance.calendarUnit')}
-        </Text>
-      </View>
+    <Card className="w-full min-w-[318px] self-center px-1 pb-2 pt-3">
       <MonthGrid
         yearMonth={yearMonth}
-        className="pt-3"
         renderDay={(date) => (
           <CalendarDay
             date={date}
             balanceYen={daysByDate.get(date)?.totals.balanceYen}
-            isToday={date === today}
-            onPress={() => setOpenDay(daysByDate.get(date))}
+            today={today}
+            onPress={() => setSheet({ type: daysByDate.has(date) ? 'sessions' : 'newResult', date })}
           />
         )}
       />
-      {openDay && <DaySheet day={openDay} onClose={() => setOpenDay(undefined)} />}
+      {openDay && (
+        <DaySheet
+          day={openDay}
+          onAddResult={() => setSheet({ type: 'newResult', date: openDay.key })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'newResult' && <NewResultSheet date={sheet.date} onClose={closeSheet} />}
     </Card>
   );
 }

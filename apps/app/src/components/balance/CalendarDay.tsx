@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { Text } from '@/components/ui';
 import { getSignColor, getTranslucentColor } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
-import { formatThousands } from '@/utils/balance/format-thousands';
+import { formatCompactYen } from '@/utils/balance/format-compact-yen';
 import { formatCalendarDate } from '@/utils/calendar';
 import { formatSignedYen } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
@@ -13,12 +13,13 @@ type CalendarDayProps = {
   date: string;
   /** Undefined for a day without sessions. */
   balanceYen: number | undefined;
-  isToday: boolean;
+  today: string;
   onPress: () => void;
 };
 
-export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayProps): ReactElement {
+export function CalendarDay({ date, balanceYen, today, onPress }: CalendarDayProps): ReactElement {
   const language = useLanguage();
+  const isToday = date === today;
   const hasSessions = balanceYen !== undefined;
   const color = getSignColor(balanceYen ?? 0);
   return (
@@ -28,7 +29,7 @@ export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayP
         formatCalendarDate(date, 'PPP', language),
         hasSessions && formatSignedYen(balanceYen),
       )}
-      disabled={!hasSessions}
+      disabled={date > today}
       onPress={() => onPress()}
       className={clsx(
         'min-h-12 items-center gap-0.5 rounded-lg border py-1 active:opacity-60',
@@ -38,7 +39,7 @@ export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayP
     >
       <Text
         variant={isToday ? 'labelTiny' : 'caption'}
-        color={hasSessions || isToday ? 'textPrimary' : 'textTertiary'}
+        color={date <= today ? 'textPrimary' : 'textTertiary'}
       >
         {Number(date.slice(8))}
       </Text>
@@ -51,7 +52,7 @@ export function CalendarDay({ date, balanceYen, isToday, onPress }: CalendarDayP
           maxFontSizeMultiplier={1.1}
           className="tracking-tighter"
         >
-          {formatThousands(balanceYen)}
+          {formatCompactYen(balanceYen, language)}
         </Text>
       )}
     </Pressable>

@@ -1,36 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PlaySessionCard } from '@/components/play-sessions/PlaySessionCard';
-import { BalanceText, BottomSheet, Text } from '@/components/ui';
+import { PlaySessionRow } from '@/components/play-sessions/PlaySessionRow';
+import { BottomSheet, Button } from '@/components/ui';
+import { useOpenSession } from '@/hooks/play-sessions/use-open-session';
 import { useLanguage } from '@/hooks/use-language';
 import type { BalanceGroup } from '@/utils/balance/groups';
-import { formatCalendarDate } from '@/utils/calendar';
+import { formatStartDate } from '@/utils/play-sessions/format-start-time';
+import { TotalsCard } from './TotalsCard';
 
-type DaySheetProps = { day: BalanceGroup; onClose: () => void };
+type DaySheetProps = { day: BalanceGroup; onAddResult: () => void; onClose: () => void };
 
-export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
+export function DaySheet({ day: { sessions, totals }, onAddResult, onClose }: DaySheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const navigation = useNavigation();
-
-  function openSession(sessionId: string): void {
-    onClose();
-    navigation.navigate('PlaySession', { sessionId });
-  }
-
+  const openSession = useOpenSession();
   return (
-    <BottomSheet title={formatCalendarDate(day.key, 'PPP', language)} onClose={onClose}>
+    <BottomSheet
+      title={formatStartDate(sessions[0], language)}
+      onClose={onClose}
+      footer={<Button icon="add" label={t('balance.addResult')} onPress={onAddResult} />}
+    >
+      <TotalsCard totals={totals} />
       <View>
-        <BalanceText yen={day.totals.balanceYen} variant="figureLarge" />
-        <Text variant="caption" color="textSecondary">
-          {t('playSessions.monthRecord', day.totals)}
-        </Text>
+        {sessions.map((session, index) => (
+          <PlaySessionRow
+            key={session.id}
+            session={session}
+            isFirst={index === 0}
+            isLast={index === sessions.length - 1}
+            onPress={() => {
+              onClose();
+              openSession(session);
+            }}
+          />
+        ))}
       </View>
-      {day.sessions.map((session) => (
-        <PlaySessionCard key={session.id} session={session} onPress={() => openSession(session.id)} />
-      ))}
     </BottomSheet>
   );
 }

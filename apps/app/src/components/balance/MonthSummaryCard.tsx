@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText, Card, Icon, LineChart, Skeleton, Text } from '@/components/ui';
+import { BalanceText, Card, LineChart, Skeleton, Text } from '@/components/ui';
+import { getSignColor } from '@/constants/theme';
 import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-current-time';
 import { useLanguage } from '@/hooks/use-language';
@@ -10,6 +11,7 @@ import { accumulateBalance, groupSessions } from '@/utils/balance/groups';
 import { getMonthPeriod } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import { formatMonthName } from '@/utils/format-date';
+import { joinDetails } from '@/utils/join-details';
 
 export function MonthSummaryCard(): ReactElement {
   const { t } = useTranslation();
@@ -17,40 +19,31 @@ export function MonthSummaryCard(): ReactElement {
   const navigation = useNavigation();
   const period = getMonthPeriod(useTokyoDate());
   const sessions = usePeriodSessions(period);
-  if (!sessions) return <Skeleton className="h-28" />;
+  if (!sessions) return <Skeleton className="h-20" />;
 
   const totals = calculateTotals(sessions);
   const cumulativeYen = accumulateBalance(groupSessions(sessions, 'day'));
-  const title = t('playSessions.monthBalance', { month: formatMonthName(period.yearMonth, language) });
+  const title = t('balance.monthBalance', { month: formatMonthName(period.yearMonth, language) });
   return (
-    <Card
-      tone="secondary"
-      accessibilityHint={t('balance.title')}
-      onPress={() => navigation.navigate('Balance')}
-      className="gap-1 p-4"
-    >
-      <View className="flex-row items-center justify-between gap-6">
-        <View>
-          <Text variant="caption" color="textSecondary">
-            {title}
-          </Text>
-          <BalanceText yen={totals.balanceYen} variant="figureLarge" />
-        </View>
-        <View className="max-w-[140px] flex-1">
+    <Card onPress={() => navigation.navigate('Balance')} className="flex-row items-center gap-4 px-4 py-3">
+      <View className="flex-1">
+        <Text variant="caption" color="textTertiary">
+          {joinDetails(title, t('balance.winsAndLosses', totals))}
+        </Text>
+        <BalanceText yen={totals.balanceYen} variant="figureMedium" />
+      </View>
+      {sessions.length > 0 && (
+        <View aria-hidden className="w-1/3">
           <LineChart
             points={cumulativeYen.map((y, x) => ({ x, y }))}
             referenceY={0}
-            height={52}
+            height={44}
+            color={getSignColor(totals.balanceYen)}
+            isFilled
             accessibilityLabel={title}
           />
         </View>
-      </View>
-      <View className="flex-row items-center gap-1">
-        <Text variant="caption" color="textSecondary" className="flex-1">
-          {t('playSessions.monthRecord', totals)}
-        </Text>
-        <Icon name="chevron-forward" size={16} color="onSecondaryContainer" />
-      </View>
+      )}
     </Card>
   );
 }

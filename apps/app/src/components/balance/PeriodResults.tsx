@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipTabs } from '@/components/ui';
-import { groupSessions, type Grouping } from '@/utils/balance/groups';
+import { Button, ChipTabs, List, Notice } from '@/components/ui';
+import { GROUPINGS, groupSessions, type Grouping } from '@/utils/balance/groups';
 import { getMonthPeriod, type Period } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
@@ -14,7 +14,7 @@ import { TotalsCard } from './TotalsCard';
 
 type PeriodResultsProps = {
   period: Period;
-  /** The sessions of `period`; at least one. */
+  /** The sessions of `period`. */
   sessions: PlaySession[];
   today: string;
   preferredGrouping: Grouping;
@@ -31,29 +31,49 @@ export function PeriodResults({
   onChangePeriod,
 }: PeriodResultsProps): ReactElement {
   const { t } = useTranslation();
-  const groupings: Grouping[] = period.unit === 'month' ? ['model', 'hall'] : ['month', 'model', 'hall'];
+  const navigation = useNavigation();
+  const groupings = GROUPINGS.filter((value) => value !== period.unit);
   const grouping = groupings.includes(preferredGrouping) ? preferredGrouping : groupings[0];
   const days = groupSessions(sessions, 'day');
   const groups = groupSessions(sessions, grouping);
-  const scaleYen = Math.max(1, ...groups.map(({ totals }) => Math.abs(totals.balanceYen)));
+  const scaleYen = groups.reduce((maximum, { totals }) => Math.max(maximum, Math.abs(totals.balanceYen)), 1);
+
+  function openGroup(groupKey: string, title: string): void {
+    if (grouping === 'month') onChangePeriod(getMonthPeriod(groupKey));
+    else navigation.navigate('BalanceSessions', { period, grouping, groupKey, title });
+  }
+
+  const emptyNotice = (
+    <Notice tone="secondary" icon="calendar" title={t('balance.emptyTitle')} message={t('balance.emptyBody')}>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="download-outline"
+        label={t('balanceCsv.import')}
+        onPress={() => navigation.navigate('BalanceImport')}
+      />
+    </Notice>
+  );
 
   const header = (
     <View className="gap-2">
-      <View className="gap-3 px-4">
-        <TotalsCard totals={calculateTotals(sessions)} />
+      <View className="gap-2 px-4">
+        {sessions.length > 0 ? <TotalsCard totals={calculateTotals(sessions)} /> : emptyNotice}
         {period.unit === 'month' && <CalendarCard yearMonth={period.yearMonth} today={today} days={days} />}
-        <CumulativeCard days={days} />
+        {days.length > 1 && <CumulativeCard days={days} />}
       </View>
-      <ChipTabs
-        options={groupings.map((value) => ({ value, label: t(`balance.${value}Grouping`) }))}
-        value={grouping}
-        onChange={onChangeGrouping}
-      />
+      {sessions.length > 0 && (
+        <ChipTabs
+          options={groupings.map((value) => ({ value, label: t(`balance.${value}Grouping`) }))}
+          value={grouping}
+          onChange={onChangeGrouping}
+        />
+      )}
     </View>
   );
 
   return (
-    <FlashList
+    <List
       data={groups}
       keyExtractor={({ key }) => key}
       renderItem={({ item: group }) => (
@@ -62,11 +82,10 @@ export function PeriodResults({
             group={group}
             grouping={grouping}
             scaleYen={scaleYen}
-            onPress={grouping === 'month' ? () => onChangePeriod(getMonthPeriod(group.key)) : undefined}
+            onPress={(title) => openGroup(group.key, title)}
           />
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={{ paddingBottom: 16 }}
     />

@@ -1,39 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BalanceText, Card, Stat, Text } from '@/components/ui';
+import { BalanceText, Card, Stat } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import type { BalanceTotals } from '@/utils/balance/totals';
-import { formatSignedYen, formatYen } from '@/utils/format-number';
+import { formatPercent, formatSignedYen, formatYen, NO_VALUE } from '@/utils/format-number';
+import { RecordText } from './RecordText';
 
 type TotalsCardProps = { totals: BalanceTotals };
 
 export function TotalsCard({ totals }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { balanceYen, investmentYen, payoutYen, winYen, lossYen } = totals;
+  const { balanceYen, investmentYen, payoutYen, returnRate, hourlyYen, winYen, lossYen } = totals;
   return (
-    <Card tone="secondary" testID="balance-totals">
-      <View>
-        <BalanceText yen={balanceYen} variant="figureExtraLarge" />
-        <Text variant="caption" color="textSecondary">
-          {t('playSessions.monthRecord', totals)}
-        </Text>
+    <Card tone="secondary" testID="balance-totals" className="gap-2.5 px-4 py-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <BalanceText yen={balanceYen} variant="figureLarge" />
+        <RecordText totals={totals} />
       </View>
-      <View className="flex-row flex-wrap gap-y-2 border-t border-border pt-3">
-        <Stat label={t('playSessions.investment')} value={formatYen(investmentYen)} className="w-1/2" />
-        <Stat label={t('playSessions.payout')} value={formatYen(payoutYen)} className="w-1/2" />
-        <Stat
-          label={t('balance.losses')}
-          value={formatSignedYen(-lossYen)}
-          color={getSignColor(-lossYen)}
-          className="w-1/2"
-        />
-        <Stat
-          label={t('balance.wins')}
-          value={formatSignedYen(winYen)}
-          color={getSignColor(winYen)}
-          className="w-1/2"
-        />
+      <View className="flex-row flex-wrap gap-2 border-t border-border pt-2.5">
+        <View className="grow gap-2">
+          <Stat label={t('money.investment')} value={formatYen(investmentYen)} />
+          <Stat label={t('money.payout')} value={formatYen(payoutYen)} />
+        </View>
+        <View className="grow gap-2">
+          <Stat
+            label={t('balance.returnRate')}
+            value={returnRate === null ? NO_VALUE : formatPercent(returnRate, 1)}
+          />
+          <Stat
+            label={t('balance.hourly')}
+            value={hourlyYen === null ? NO_VALUE : formatSignedYen(hourlyYen)}
+          />
+        </View>
+        <View className="grow gap-2">
+          <Stat
+            label={t('balance.losses')}
+            value={formatSignedYen(-lossYen)}
+            color={getSignColor(-lossYen)}
+          />
+          <Stat label={t('balance.wins')} value={formatSignedYen(winYen)} color={getSignColor(winYen)} />
+        </View>
       </View>
     </Card>
   );

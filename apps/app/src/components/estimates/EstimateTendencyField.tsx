@@ -2,7 +2,7 @@ import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useUnitDistributions } from '@/hooks/hall-analysis/use-unit-distributions';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
-import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
+import { saveHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
@@ -27,7 +27,7 @@ export function EstimateTendencyField({
   function changeDistribution(choice: DistributionChoice): void {
     const changedSession = { ...session, ...choice };
     updatePlaySession(session.id, choice);
-    saveHallTerms(changedSession);
+    saveHallDefaults(changedSession);
     onEstimate(getOrCreateEstimate(session.id, model, createSessionSnapshot(changedSession)).id);
   }
 

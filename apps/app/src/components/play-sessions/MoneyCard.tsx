@@ -1,48 +1,91 @@
-import { calculateBalance } from '@rokuscope/shared';
+import { calculateBalance, replayMedals } from '@rokuscope/shared';
+import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Icon, Stat, Text } from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Button, Card, Icon, Stat, Text } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
-import { formatNumber, formatSignedYen, formatYen } from '@/utils/format-number';
+import { useRunningTotals } from '@/hooks/balance/use-running-totals';
+import { useMedalFormat } from '@/hooks/play-sessions/use-session-labels';
+import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
+import { formatNumber, formatSignedYen, formatYen, NO_VALUE } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { MoneySheet } from './MoneySheet';
 
-type MoneyCardProps = { session: PlaySession };
+type MoneyCardProps = {
+  session: PlaySession;
+  /** Saves the fields that `update` returns for the stored session. */
+  onChange?: (update: (session: PlaySession) => Partial<PlaySession>) => void;
+};
 
-export function MoneyCard({ session }: MoneyCardProps): ReactElement {
+export function MoneyCard({
+  session,
+  onChange = (update) => updatePlaySession(session.id, update(session)),
+}: MoneyCardProps): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const { investmentYen, balanceYen } = calculateBalance(session);
+  const { machineKind } = session;
+  const formatMedals = useMedalFormat(machineKind);
+  const { dayBalanceYen, storedMedalCount = 0 } = useRunningTotals(session);
+  const isActive = session.status === 'active';
+  const balanceYen = isActive ? dayBalanceYen : calculateBalance(session).balanceYen;
+  const replayCount = Math.min(storedMedalCount, Math.round(session.lendingRate));
+
+  function replayStoredMedals(): void {
+    void selectionAsync();
+    onChange((current) => replayMedals(current, replayCount));
+  }
+
   return (
     <>
-      <Card
-        accessibilityHint={t('playSessions.money')}
-        onPress={() => setIsEditing(true)}
-        className="flex-row items-center gap-1 py-2.5 pl-4 pr-2"
-      >
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
-          <Stat label={t('playSessions.investment')} value={formatYen(investmentYen)} className="grow" />
-          <Stat
-            label={t('playSessions.payout')}
-            value={formatNumber(session.payout)}
-            accessory={
-              <Text variant="caption" color="textSecondary">
-                {t(`playSessions.${session.machineKind}Unit`)}
-              </Text>
-            }
-            className="grow"
-          />
-          <Stat
-            label={t('playSessions.balance')}
-            value={formatSignedYen(balanceYen)}
-            color={getSignColor(balanceYen)}
-            className="grow"
-          />
-        </View>
-        <Icon name="chevron-forward" size={16} color="textTertiary" />
+      <Card className="pl-4 pr-2">
+        <Pressable
+          role="button"
+          accessibilityHint={t('money.title')}
+          onPress={() => setIsEditing(true)}
+          className="flex-row items-center gap-1 py-2.5 active:opacity-70"
+        >
+          <View className="flex-1 flex-row flex-wrap gap-x-2">
+            <Stat label={t('money.cash')} value={formatYen(session.investment)} className="grow" />
+            <Stat
+              label={t(`money.${machineKind}Held`)}
+              value={formatNumber(session.payout)}
+              className="grow"
+            />
+            <Stat
+              label={t(isActive ? 'money.todayBalance' : 'money.balance')}
+              value={balanceYen === undefined ? NO_VALUE : formatSignedYen(balanceYen)}
+              color={getSignColor(balanceYen ?? 0)}
+              className="grow"
+            />
+          </View>
+          <Icon name="chevron-forward" size={16} color="textTertiary" />
+        </Pressable>
+        {isActive && (replayCount > 0 || Boolean(session.replayedMedals)) && (
+          <View className="flex-row items-center gap-2 border-t border-border">
+            <Text variant="caption" color="textSecondary" className="flex-1">
+              {t(`money.${machineKind}Stored`)}{' '}
+              <Text variant="figureSmall">{formatNumber(Math.max(0, storedMedalCount))}</Text>
+            </Text>
+            <Button
+              variant="plain"
+              size="small"
+              icon="refresh"
+              label={t('money.replay', { amount: formatMedals(Math.max(0, replayCount)) })}
+              isDisabled={replayCount <= 0}
+              isRepeatable
+              onPress={replayStoredMedals}
+            />
+          </View>
+        )}
       </Card>
-      {isEditing && <MoneySheet session={session} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <MoneySheet
+          session={session}
+          onSave={(changes) => onChange(() => changes)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,115 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
-import { MAX_GAMES, parseNumber } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { SETTLEMENTS, type Settlement } from '@rokuscope/shared';
+import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeypadSheet, Button, KeypadField, type NumberFormValues } from '@/components/ui';
-import { useMachine } from '@/hooks/play-sessions/use-machine';
-import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
-import { endPlaySession, updatePlaySession } from '@/stores/play-sessions/play-sessions';
-import { formatSignedNumber } from '@/utils/format-number';
-import { parseNumberFields } from '@/utils/parse-number-fields';
-import { recordGames } from '@/utils/play-sessions/entries/record-entries';
+import { View } from 'react-native';
+import { Button, Chip, KeypadSheet, type NumberFormValues } from '@/components/ui';
+import { saveHallDefaults } from '@/stores/play-sessions/hall-defaults';
+import { createAmountValues, readAmountValues } from '@/utils/balance/amount-form';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { BalancePreview } from './BalancePreview';
-import { RateFields } from './RateFields';
+import { AmountFields } from './AmountFields';
 
-const MAX_AMOUNT = 9_999_999;
-const CASH_STEP_YEN = 1000;
-const FIELD_NAMES = [
-  'games',
-  'investment',
-  'investmentMedals',
-  'payout',
-  'lendingRate',
-  'exchangeRate',
-] as const;
+type MoneySheetProps = {
+  session: PlaySession;
+  onSave: (changes: Partial<PlaySession>) => void;
+  onClose: () => void;
+};
 
-type MoneySheetProps = { session: PlaySession; endsSession?: boolean; onClose: () => void };
-
-export function MoneySheet({ session, endsSession = false, onClose }: MoneySheetProps): ReactElement {
+export function MoneySheet({ session, onSave, onClose }: MoneySheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { gamesLabel } = useMachine(session);
-  const form = useForm<NumberFormValues>({
-    defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),
-  });
+  const form = useForm<NumberFormValues>({ defaultValues: createAmountValues(session) });
   const { isDirty } = useFormState({ control: form.control });
-  const amountProps = { control: form.control, max: MAX_AMOUNT, placeholder: '0', isOptional: true };
+  const isEnded = session.status === 'ended';
+  const [settlement, setSettlement] = useState<Settlement | undefined>(
+    isEnded ? (session.settlement ?? 'exchange') : undefined,
+  );
 
   function saveAmounts(values: NumberFormValues): void {
-    const { games, ...amounts } = parseNumberFields(values);
-    const counts = games > session.games ? recordGames(session, games) : undefined;
-    updatePlaySession(session.id, { ...counts, ...amounts });
-    saveHallTerms({ ...session, ...amounts });
-    if (endsSession) endPlaySession(session);
-    onClose();
-  }
-
-  function saveAndChangeMachine(values: NumberFormValues): void {
-    saveAmounts(values);
-    navigation.navigate('Home', undefined, { pop: true });
-    navigation.navigate('PlaySessionSetup', { previousSessionId: session.id });
-  }
-
-  function renderAddButton(name: string, step: number): ReactElement {
-    const addStep = (): void =>
-      form.setValue(name, String((parseNumber(form.getValues(name)) ?? 0) + step), { shouldDirty: true });
-    return (
-      <Button
-        variant="secondary"
-        size="small"
-        label={formatSignedNumber(step)}
-        isRepeatable
-        onPress={addStep}
-        className="min-w-20"
-      />
+    const amounts = readAmountValues(
+      session,
+      settlement === 'exchange' ? values : { ...values, receivedYen: '' },
     );
+    onSave({ ...amounts, settlement });
+    saveHallDefaults({ ...session, ...amounts });
+    onClose();
   }
 
   return (
     <KeypadSheet
       form={form}
-      initialField={{ name: endsSession ? 'payout' : 'investment' }}
-      title={t('playSessions.money')}
+      initialField={{ name: 'payout' }}
+      title={t('money.title')}
       onClose={onClose}
       hasUnsavedInput={isDirty}
-      footer={
-        <>
-          {endsSession && (
-            <Button
-              variant="secondary"
-              size="small"
-              icon="swap-horizontal"
-              label={t('playSessions.endAndMove')}
-              onPress={form.handleSubmit(saveAndChangeMachine)}
-            />
-          )}
-          <Button
-            label={t(endsSession ? 'playSessions.end' : 'common.save')}
-            onPress={form.handleSubmit(saveAmounts)}
-          />
-        </>
-      }
+      footer={<Button label={t('common.save')} onPress={form.handleSubmit(saveAmounts)} />}
     >
-      <KeypadField
-        {...amountProps}
-        name="investment"
-        label={t('playSessions.cashInvestment')}
-        accessory={renderAddButton('investment', CASH_STEP_YEN)}
-      />
-      <KeypadField
-        {...amountProps}
-        name="investmentMedals"
-        label={t(`playSessions.${session.machineKind}Banked`)}
-        accessory={renderAddButton('investmentMedals', Math.round(session.lendingRate))}
-      />
-      <KeypadField {...amountProps} name="payout" label={t(`playSessions.${session.machineKind}Payout`)} />
-      <BalancePreview session={session} control={form.control} />
-      {endsSession && (
-        <KeypadField {...amountProps} name="games" label={gamesLabel} min={session.games} max={MAX_GAMES} />
+      {isEnded && (
+        <View className="flex-row flex-wrap gap-x-2">
+          {SETTLEMENTS.map((value) => (
+            <Chip
+              key={value}
+              label={t(value === 'store' ? `money.${session.machineKind}Store` : `money.${value}`)}
+              isSelected={value === settlement}
+              onPress={() => setSettlement(value)}
+            />
+          ))}
+        </View>
       )}
-      <RateFields form={form} machineKind={session.machineKind} />
+      <AmountFields session={session} form={form} hasReceivedYen={settlement === 'exchange'} />
     </KeypadSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_GAMES, MAX_UNIT_NUMBER, parseNumber } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,15 +19,17 @@ import {
 } from '@/components/ui';
 import { useHallSetup } from '@/hooks/play-sessions/use-hall-setup';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
+import { useSetupRates } from '@/hooks/play-sessions/use-setup-rates';
 import { useLanguage } from '@/hooks/use-language';
 import { getCatalogLabel } from '@/i18n/catalog-labels';
-import { saveHallTerms } from '@/stores/play-sessions/hall-terms';
+import { saveHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { formatNumber } from '@/utils/format-number';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { parseNumberFields } from '@/utils/parse-number-fields';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
-import type { PlaySessionSetup } from '@/utils/play-sessions/play-session';
+import type { PlaySession, PlaySessionSetup } from '@/utils/play-sessions/play-session';
 import { findSnapshotError } from '@/utils/play-sessions/session-snapshot';
+import { CarryNotice } from './CarryNotice';
 import { RateFields } from './RateFields';
 
 function createFormValues({
@@ -51,7 +53,11 @@ type PlaySessionFormProps = {
   /** Keeps the input, and the question on leaving, while something else fills the screen. */
   isHidden?: boolean;
   warning?: string;
+  /** The ended session whose medals the player is carrying. */
+  carrySource?: PlaySession;
   onChangeMachine: () => void;
+  /** Notices, shown under the machine's name. */
+  children?: ReactNode;
 };
 
 export function PlaySessionForm({
@@ -61,16 +67,20 @@ export function PlaySessionForm({
   isNew = false,
   isHidden = false,
   warning,
+  carrySource,
   onChangeMachine,
+  children,
 }: PlaySessionFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { name, slotModel, counters, gamesLabel } = useMachine(initialSetup);
+  const { machineKind } = initialSetup;
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(initialSetup) });
-  const { dirtyFields, isDirty } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const unit = parseNumber(useWatch({ control: form.control, name: 'unit' }));
   const hallSetup = useHallSetup(initialSetup, slotModel, isNew, unit);
   const hall = getHallReference(hallSetup.values);
+  const applyHallRates = useSetupRates(form, { hallId: hallSetup.values.hallId, machineKind }, carrySource);
   const startCountFields = [
     { name: 'games', label: gamesLabel },
     ...counters
@@ -80,10 +90,9 @@ export function PlaySessionForm({
 
   function changeHall(nextHall: HallReference | null): void {
     if (nextHall?.id === hall?.id) return;
-    const terms = hallSetup.changeHall(nextHall);
-    for (const fieldName of ['lendingRate', 'exchangeRate'] as const) {
-      if (!dirtyFields[fieldName]) form.resetField(fieldName, { defaultValue: String(terms[fieldName]) });
-    }
+    hallSetup.changeHall(nextHall);
+    // Only a new session that leaves one hall for another has rates that belong elsewhere.
+    applyHallRates(nextHall?.id ?? null, isNew && hall ? 'default' : 'current');
   }
 
   function submitSetup(values: NumberFormValues): void {
@@ -104,7 +113,7 @@ export function PlaySessionForm({
       exchangeRate,
       startCounts,
     };
-    saveHallTerms(setup);
+    saveHallDefaults(setup);
     onSubmit(setup);
   }
 
@@ -119,7 +128,16 @@ export function PlaySessionForm({
             <Button variant="secondary" size="small" label={t('common.change')} onPress={onChangeMachine} />
           </Card>
           {warning !== undefined && <Notice tone="warning" icon="warning" message={warning} />}
-          {!slotModel && <Notice message={t('playSessions.noEstimate')} />}
+          {children}
+          {carrySource && (
+            <CarryNotice
+              source={carrySource}
+              hallId={hallSetup.values.hallId}
+              machineKind={machineKind}
+              control={form.control}
+            />
+          )}
+          {!slotModel && machineKind === 'slot' && <Notice message={t('playSessions.noEstimate')} />}
           {slotModel?.gameBasis === 'normalGames' && <Notice message={t('counter.normalGamesNotice')} />}
           <Card className="gap-1 p-4">
             <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
@@ -165,9 +183,9 @@ export function PlaySessionForm({
             )}
           </Card>
           <Card className="gap-2 p-4">
-            <Text variant="label">{t('playSessions.rates')}</Text>
-            <KeypadFieldGroup form={form} title={t('playSessions.rates')}>
-              <RateFields form={form} machineKind={initialSetup.machineKind} />
+            <Text variant="label">{t('money.rates')}</Text>
+            <KeypadFieldGroup form={form} title={t('money.rates')}>
+              <RateFields form={form} machineKind={machineKind} />
             </KeypadFieldGroup>
           </Card>
         </ScreenScrollView>

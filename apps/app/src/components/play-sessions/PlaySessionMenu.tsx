@@ -2,27 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomSheet, CalendarSheet, ConfirmSheet, ListRow } from '@/components/ui';
+import { BottomSheet, ConfirmSheet, ListRow } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useOpenCompose } from '@/hooks/posts/use-drafts';
-import { useTokyoDate } from '@/hooks/use-current-time';
 import {
   deletePlaySession,
   resumePlaySession,
   updatePlaySession,
 } from '@/stores/play-sessions/play-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { getSessionDate, moveToDate } from '@/utils/play-sessions/session-times';
 import { createSessionReport } from '@/utils/posts/session-report';
-import { MoneySheet } from './MoneySheet';
+import { DetailsSheet } from './DetailsSheet';
+import { EndSessionSheet } from './EndSessionSheet';
 
 type PlaySessionMenuProps = { session: PlaySession; onClose: () => void; onDeleted?: () => void };
 
 export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [step, setStep] = useState<'menu' | 'end' | 'date' | 'delete'>('menu');
-  const today = useTokyoDate();
+  const [step, setStep] = useState<'menu' | 'end' | 'details' | 'delete'>('menu');
+  const hasCounter = !session.isResultOnly;
   const models = useModels();
   const openCompose = useOpenCompose({ sessionId: session.id });
 
@@ -39,11 +38,7 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   function resumeSession(): void {
     onClose();
     resumePlaySession(session.id);
-  }
-
-  function changeDate(date: string): void {
-    onClose();
-    updatePlaySession(session.id, moveToDate(session, date));
+    navigation.navigate('PlaySession', { sessionId: session.id });
   }
 
   function deleteSession(): void {
@@ -53,14 +48,13 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   }
 
   if (step === 'end') {
-    return <MoneySheet session={session} endsSession onClose={onClose} />;
+    return <EndSessionSheet session={session} onClose={onClose} />;
   }
-  if (step === 'date') {
+  if (step === 'details') {
     return (
-      <CalendarSheet
-        value={getSessionDate(session)}
-        maxDate={today}
-        onSelect={changeDate}
+      <DetailsSheet
+        session={session}
+        onSave={(details) => updatePlaySession(session.id, details)}
         onClose={onClose}
       />
     );
@@ -79,15 +73,14 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   return (
     <BottomSheet title={t('common.menu')} onClose={onClose}>
       <View>
-        {session.status === 'active' ? (
+        {session.status === 'active' && (
           <ListRow icon="flag" tone="primary" title={t('playSessions.end')} onPress={() => setStep('end')} />
-        ) : (
+        )}
+        {session.status === 'ended' && hasCounter && (
           <ListRow icon="play" tone="success" title={t('playSessions.resume')} onPress={resumeSession} />
         )}
-        <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />
-        {session.status === 'ended' && (
-          <ListRow icon="calendar" title={t('playSessions.changeDate')} onPress={() => setStep('date')} />
-        )}
+        {hasCounter && <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />}
+        <ListRow icon="pricetag" title={t('playSessions.details')} onPress={() => setStep('details')} />
         {createSessionReport(session, models) && (
           <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />
         )}

@@ -4,60 +4,68 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, KeypadField, type NumberFormValues } from '@/components/ui';
+import { RATE_NAMES } from '@/utils/balance/amount-form';
+import { parseNumberFields } from '@/utils/parse-number-fields';
 import type { MachineKind } from '@/utils/play-sessions/play-session';
 
-const MAX_RATE = 10_000;
+export const MAX_RATE = 10_000;
 
-const COMMON_RATES: Record<MachineKind, { lendingRate: number[]; exchangeRate: number[] }> = {
-  slot: { lendingRate: [50, 47, 46, 200], exchangeRate: [5, 5.6, 20] },
-  pachinko: { lendingRate: [250, 1000], exchangeRate: [25, 28, 100] },
-};
+const PRESETS = {
+  slot: [
+    { labelKey: 'money.equalRate', lendingRate: 50, exchangeRate: 5 },
+    { labelKey: 'money.slotGapRate', lendingRate: 50, exchangeRate: 5.6 },
+    { labelKey: 'money.slotRates', lendingRate: 46, exchangeRate: 5.2 },
+    { labelKey: 'money.slotLowRate', lendingRate: 200, exchangeRate: 20 },
+  ],
+  pachinko: [
+    { labelKey: 'money.equalRate', lendingRate: 250, exchangeRate: 25 },
+    { labelKey: 'money.pachinkoGapRate', lendingRate: 250, exchangeRate: 28 },
+    { labelKey: 'money.pachinkoLowRate', lendingRate: 1000, exchangeRate: 100 },
+  ],
+} as const;
 
 type RateFieldsProps = { form: UseFormReturn<NumberFormValues>; machineKind: MachineKind };
 
-export function RateFields({ form: { control, setValue }, machineKind }: RateFieldsProps): ReactElement {
+export function RateFields({
+  form: { control, setValue, clearErrors },
+  machineKind,
+}: RateFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const values = useWatch({ control });
+  const rates = useWatch({ control, compute: parseNumberFields });
+  const fieldProps = { control, min: 1, max: MAX_RATE, isDecimal: true, className: 'flex-1' };
 
   /** No hall pays more for a medal than it charges, so such rates would turn breaking even into a win. */
   function findExchangeError(exchangeRate: number, formValues: NumberFormValues): string | undefined {
     const minRate = (parseNumber(formValues.lendingRate) ?? 0) / 10;
-    return exchangeRate < minRate ? t('playSessions.exchangeBelowLending', { minRate }) : undefined;
+    return exchangeRate < minRate ? t('money.exchangeBelowLending', { minRate }) : undefined;
   }
 
-  function renderPresets(name: 'lendingRate' | 'exchangeRate'): ReactElement {
-    const chips = COMMON_RATES[machineKind][name].map((rate) => (
-      <Chip
-        key={rate}
-        label={String(rate)}
-        isSelected={parseNumber(values[name] ?? '') === rate}
-        onPress={() => setValue(name, String(rate), { shouldDirty: true, shouldValidate: true })}
-      />
-    ));
-    return <View className="flex-row gap-1.5">{chips}</View>;
+  function applyPreset(preset: Record<(typeof RATE_NAMES)[number], number>): void {
+    for (const name of RATE_NAMES) setValue(name, String(preset[name]), { shouldDirty: true });
+    clearErrors(RATE_NAMES);
   }
 
   return (
-    <>
-      <KeypadField
-        control={control}
-        name="lendingRate"
-        label={t(`playSessions.${machineKind}LendingRate`)}
-        min={1}
-        max={MAX_RATE}
-        isDecimal
-        accessory={renderPresets('lendingRate')}
-      />
-      <KeypadField
-        control={control}
-        name="exchangeRate"
-        label={t(`playSessions.${machineKind}ExchangeRate`)}
-        min={1}
-        max={MAX_RATE}
-        isDecimal
-        findError={findExchangeError}
-        accessory={renderPresets('exchangeRate')}
-      />
-    </>
+    <View className="gap-1">
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {PRESETS[machineKind].map(({ labelKey, ...preset }) => (
+          <Chip
+            key={labelKey}
+            label={t(labelKey, preset)}
+            isSelected={RATE_NAMES.every((name) => rates[name] === preset[name])}
+            onPress={() => applyPreset(preset)}
+          />
+        ))}
+      </View>
+      <View className="flex-row gap-2">
+        <KeypadField {...fieldProps} name="lendingRate" label={t(`money.${machineKind}LendingRate`)} />
+        <KeypadField
+          {...fieldProps}
+          name="exchangeRate"
+          label={t(`money.${machineKind}ExchangeRate`)}
+          findError={findExchangeError}
+        />
+      </View>
+    </View>
   );
 }

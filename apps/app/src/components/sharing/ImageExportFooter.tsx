@@ -5,10 +5,19 @@ import { BrandMark, Button, PermissionSheet, ScreenFooter, Text, TopGlow } from 
 import { APP_NAME } from '@/constants/brand';
 import { useImageExport } from '@/hooks/use-image-export';
 
-type ImageExportFooterProps = { title: string; children: ReactNode };
+type ImageExportFooterProps = {
+  title: string;
+  /** Takes the place of Save image. */
+  secondaryAction?: { label: string; onPress: () => void };
+  children: ReactNode;
+};
 
 /** Save image and Share buttons. `children` is the image's content, rendered off screen under the brand. */
-export function ImageExportFooter({ title, children }: ImageExportFooterProps): ReactElement {
+export function ImageExportFooter({
+  title,
+  secondaryAction,
+  children,
+}: ImageExportFooterProps): ReactElement {
   const { t } = useTranslation();
   const imageRef = useRef<View>(null);
   const { saveImage, shareImage, isSaving, isSharing, isPermissionDenied, dismissPermissionDenial } =
@@ -31,14 +40,18 @@ export function ImageExportFooter({ title, children }: ImageExportFooterProps): 
         </View>
       </View>
       <ScreenFooter>
-        <Button
-          variant="secondary"
-          icon="download-outline"
-          label={t('common.saveImage')}
-          onPress={saveImage}
-          isLoading={isSaving}
-          className="flex-1 self-stretch"
-        />
+        {secondaryAction ? (
+          <Button variant="secondary" {...secondaryAction} className="flex-1 self-stretch" />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('common.saveImage')}
+            onPress={saveImage}
+            isLoading={isSaving}
+            className="flex-1 self-stretch"
+          />
+        )}
         <Button
           icon="share-outline"
           label={t('common.share')}

@@ -13,6 +13,8 @@ const INITIAL_HEIGHTS = { header: 56, body: 0, footer: 0 };
 
 export type BottomSheetProps = {
   title: string;
+  /** Shown between the title and the close button. */
+  headerAccessory?: ReactNode;
   onClose: () => void;
   children: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
@@ -26,6 +28,7 @@ export type BottomSheetProps = {
 /** Open while mounted. Its children get the screen's navigation and language, and no other context of the screen. */
 export function BottomSheet({
   title,
+  headerAccessory,
   onClose,
   children,
   footer,
@@ -58,6 +61,7 @@ export function BottomSheet({
           <Text role="heading" variant="heading" className="flex-1">
             {title}
           </Text>
+          {headerAccessory}
           <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
         </View>
       </View>

@@ -2,9 +2,9 @@ import { getTokyoDate, isJuggler, type SlotModel } from '@rokuscope/shared';
 import { useState } from 'react';
 import { useUnitDistributions, type UnitDistribution } from '@/hooks/hall-analysis/use-unit-distributions';
 import { useTokyoDate } from '@/hooks/use-current-time';
-import { getHallTerms } from '@/stores/play-sessions/hall-terms';
+import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import type { HallReference } from '@/utils/halls/hall-reference';
-import type { HallTerms, PlaySessionSetup } from '@/utils/play-sessions/play-session';
+import type { PlaySessionSetup } from '@/utils/play-sessions/play-session';
 
 type DistributionChoice = Pick<PlaySessionSetup, 'hallTendency' | 'fittedDistribution'>;
 
@@ -13,8 +13,8 @@ type HallSetup = {
   /** The fitted distribution that can be chosen, whether or not it is. */
   offeredDistribution: UnitDistribution | null;
   isDirty: boolean;
-  /** Applies the tendency remembered for `hall`, or its fitted distribution, and returns the remembered terms. */
-  changeHall: (hall: HallReference | null) => HallTerms;
+  /** Applies the tendency remembered for `hall`, or its fitted distribution. */
+  changeHall: (hall: HallReference | null) => void;
   changeTendency: (choice: DistributionChoice) => void;
 };
 
@@ -41,17 +41,16 @@ export function useHallSetup(
   const fittedDistribution = model && isJuggler(model) ? chosenFit : null;
   const offeredDistribution = latestFit ?? fittedDistribution;
 
-  function changeHall(nextHall: HallReference | null): HallTerms {
+  function changeHall(nextHall: HallReference | null): void {
     const hallId = nextHall?.id ?? null;
     const key = { hallId, machineKind: initialSetup.machineKind };
-    // A session that is already under way keeps its own terms at a hall that has none stored.
-    const terms = getHallTerms(key, isNew ? undefined : initialSetup);
+    // A session that is already under way keeps its own tendency at a hall that has none stored.
+    const defaults = getHallDefaults(key, isNew ? undefined : initialSetup);
     setHall({ hallId, hallName: nextHall?.name ?? null });
     if (!isTendencyChosen) {
-      setHallTendency(terms.hallTendency);
+      setHallTendency(defaults.hallTendency);
       setFit('latest');
     }
-    return terms;
   }
 
   function changeTendency(choice: DistributionChoice): void {

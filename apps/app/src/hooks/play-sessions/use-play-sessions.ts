@@ -33,16 +33,10 @@ export function usePlaySession(sessionId: string | undefined): {
   return { session: isLoading ? undefined : session, isLoading };
 }
 
-/** Lists active sessions, then ended ones, each newest first. */
+/** Lists the active sessions and those of the newest months, newest first. */
 export function usePlaySessionList(): NewestRecords<PlaySession> {
   const { records, loadMore } = useNewestRecords(playSessionCollection, GROUPS_PER_STEP);
-  const sessions = records && sortNewestFirst(records, ({ startedAt }) => startedAt);
-  return {
-    records:
-      sessions &&
-      ['active', 'ended'].flatMap((status) => sessions.filter((session) => session.status === status)),
-    loadMore,
-  };
+  return { records: records && sortNewestFirst(records, ({ startedAt }) => startedAt), loadMore };
 }
 
 /** Returns the sessions that count in the totals of `period`, or undefined while they are loading. */
@@ -60,7 +54,7 @@ export function useRecentSessions(): PlaySession[] | undefined {
 }
 
 export function useRecentMachines(): MachineSelection[] {
-  const sessions = useRecentSessions() ?? [];
+  const sessions = useRecentSessions()?.filter(({ modelName }) => modelName !== '') ?? [];
   const machines = new Map(
     sessions.map(({ modelId, modelName, machineKind }) => [
       modelId ?? `${machineKind}:${modelName}`,

@@ -2,6 +2,7 @@ import { EstimateResultScreen } from '@/screens/estimates/EstimateResultScreen';
 import { PlaySessionEditScreen } from '@/screens/play-sessions/PlaySessionEditScreen';
 import { PlaySessionScreen } from '@/screens/play-sessions/PlaySessionScreen';
 import { PlaySessionSetupScreen } from '@/screens/play-sessions/PlaySessionSetupScreen';
+import { PlaySessionSummaryScreen } from '@/screens/play-sessions/PlaySessionSummaryScreen';
 
 export const estimateRoutes = {
   PlaySessionSetup: { screen: PlaySessionSetupScreen, linking: 'sessions/new' },
@@ -11,6 +12,7 @@ export const estimateRoutes = {
     // From iOS 26, a thumb that slides on a counter would start the back gesture.
     options: { fullScreenGestureEnabled: false },
   },
+  PlaySessionSummary: { screen: PlaySessionSummaryScreen, linking: 'sessions/:sessionId/summary' },
   PlaySessionEdit: { screen: PlaySessionEditScreen, linking: 'sessions/:sessionId/edit' },
   EstimateResult: { screen: EstimateResultScreen, linking: 'estimates/:estimateId' },
 };

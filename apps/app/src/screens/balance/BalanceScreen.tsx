@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BalanceMenu } from '@/components/balance/BalanceMenu';
 import { PeriodPicker } from '@/components/balance/PeriodPicker';
 import { PeriodResults } from '@/components/balance/PeriodResults';
 import { LossLimitSetting } from '@/components/calm-chat/LossLimitSetting';
-import { CardListSkeleton, EmptyState, Screen, ScreenHeader } from '@/components/ui';
+import { CardListSkeleton, IconButton, Screen, ScreenHeader } from '@/components/ui';
 import { usePeriodSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-current-time';
 import type { Grouping } from '@/utils/balance/groups';
@@ -15,15 +16,23 @@ export function BalanceScreen(): ReactElement {
   const today = useTokyoDate();
   const [period, setPeriod] = useState(getMonthPeriod(today));
   const [grouping, setGrouping] = useState<Grouping>('month');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sessions = usePeriodSessions(period);
   return (
     <Screen>
-      <ScreenHeader title={t('balance.title')} />
+      <ScreenHeader
+        title={t('balance.title')}
+        actions={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common.menu')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
       <PeriodPicker period={period} today={today} onChange={setPeriod} />
       {!sessions ? (
         <CardListSkeleton />
-      ) : sessions.length === 0 ? (
-        <EmptyState icon="calendar" title={t('balance.emptyTitle')} message={t('balance.emptyBody')} />
       ) : (
         <PeriodResults
           key={`${period.unit}:${period.yearMonth}`}
@@ -38,6 +47,7 @@ export function BalanceScreen(): ReactElement {
       <View className="border-t border-border px-4 py-1">
         <LossLimitSetting />
       </View>
+      {isMenuOpen && <BalanceMenu onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }

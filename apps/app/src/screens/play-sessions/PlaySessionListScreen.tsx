@@ -1,90 +1,88 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MonthSummaryCard } from '@/components/balance/MonthSummaryCard';
-import { BreakOfferSheet } from '@/components/calm-chat/BreakOfferSheet';
-import { CalmChatButton } from '@/components/calm-chat/CalmChatButton';
-import { PlaySessionCard } from '@/components/play-sessions/PlaySessionCard';
+import { StarredUnitsCard } from '@/components/hall-analysis/StarredUnitsCard';
+import { ActiveSessionCard } from '@/components/play-sessions/home/ActiveSessionCard';
+import { EmptyHistory } from '@/components/play-sessions/home/EmptyHistory';
+import { HomeShortcuts } from '@/components/play-sessions/home/HomeShortcuts';
+import { TodayCard } from '@/components/play-sessions/home/TodayCard';
 import { PlaySessionMenu } from '@/components/play-sessions/PlaySessionMenu';
-import {
-  Button,
-  CardListSkeleton,
-  EmptyState,
-  IconButton,
-  Screen,
-  SectionTitle,
-  TabHeader,
-} from '@/components/ui';
+import { PlaySessionRow } from '@/components/play-sessions/PlaySessionRow';
+import { Button, CardListSkeleton, Chip, List, Screen, SectionTitle, TabHeader } from '@/components/ui';
+import { useOpenSession } from '@/hooks/play-sessions/use-open-session';
 import { usePlaySessionList } from '@/hooks/play-sessions/use-play-sessions';
-import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { useTokyoDate } from '@/hooks/use-current-time';
+import { filterByDate } from '@/utils/balance/period';
+import { calculateTotals } from '@/utils/balance/totals';
 
 export function PlaySessionListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { records: sessions, loadMore } = usePlaySessionList();
-  const [menuSession, setMenuSession] = useState<PlaySession>();
-  const [editedSession, setEditedSession] = useState<PlaySession>();
-  const isFocused = useIsFocused();
+  const openSession = useOpenSession();
+  const today = useTokyoDate();
+  const { records, loadMore } = usePlaySessionList();
+  const [menuSessionId, setMenuSessionId] = useState<string>();
 
-  function closeMenu(): void {
-    setEditedSession(menuSession);
-    setMenuSession(undefined);
-  }
+  const sessions = records ?? [];
+  const activeSessions = sessions.filter(({ status }) => status === 'active');
+  const endedSessions = sessions.filter(({ status }) => status === 'ended');
+  const menuSession = sessions.find(({ id }) => id === menuSessionId);
+  const todayBalanceYen = calculateTotals(filterByDate(sessions, today)).balanceYen;
 
-  function renderItem({ item: session, index }: { item: PlaySession; index: number }): ReactElement {
-    const isFirstOfStatus = sessions?.[index - 1]?.status !== session.status;
-    return (
-      <View className="gap-2 pt-3">
-        {isFirstOfStatus && <SectionTitle title={t(`playSessions.${session.status}`)} />}
-        <PlaySessionCard
+  const header = (
+    <View className="gap-2 pb-2">
+      {activeSessions.map((session) => (
+        <ActiveSessionCard
+          key={session.id}
           session={session}
-          onPress={() => navigation.navigate('PlaySession', { sessionId: session.id })}
-          onLongPress={() => setMenuSession(session)}
+          todayBalanceYen={todayBalanceYen}
+          onPress={() => openSession(session)}
+          onLongPress={() => setMenuSessionId(session.id)}
         />
-      </View>
-    );
-  }
-
-  const headerActions = (
-    <>
-      <CalmChatButton />
-      <IconButton
-        icon="analytics-outline"
-        label={t('hallAnalysis.title')}
-        onPress={() => navigation.navigate('HallAnalyses')}
-      />
-      <IconButton
-        icon="grid-outline"
-        label={t('models.title')}
-        onPress={() => navigation.navigate('Models')}
-      />
-    </>
+      ))}
+      {activeSessions.length === 0 && <TodayCard today={today} balanceYen={todayBalanceYen} />}
+      <HomeShortcuts />
+      <StarredUnitsCard />
+      {sessions.length === 0 ? <EmptyHistory /> : <MonthSummaryCard />}
+      {endedSessions.length > 0 && <SectionTitle title={t('playSessions.history')} className="mt-2" />}
+    </View>
   );
 
   return (
     <Screen hasGlow>
-      <TabHeader title={t('playSessions.title')} actions={headerActions} />
-      {!sessions ? (
-        <CardListSkeleton />
-      ) : sessions.length === 0 ? (
-        <EmptyState
-          icon="stats-chart"
-          tone="primary"
-          title={t('playSessions.emptyTitle')}
-          message={t('playSessions.emptyBody')}
-        />
-      ) : (
-        <FlashList
-          data={sessions}
+      <TabHeader
+        title={t('playSessions.title')}
+        actions={
+          <View className="pr-2">
+            <Chip
+              icon="leaf-outline"
+              label={t('playSessions.calmShortcut')}
+              onPress={() => navigation.navigate('CalmChat', {})}
+            />
+          </View>
+        }
+      />
+      {records ? (
+        <List
+          data={endedSessions}
           onEndReached={loadMore}
-          renderItem={renderItem}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={MonthSummaryCard}
+          renderItem={({ item: session, index }) => (
+            <PlaySessionRow
+              session={session}
+              isFirst={index === 0}
+              isLast={index === endedSessions.length - 1}
+              onPress={() => openSession(session)}
+              onLongPress={() => setMenuSessionId(session.id)}
+            />
+          )}
+          ListHeaderComponent={header}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 88 }}
         />
+      ) : (
+        <CardListSkeleton />
       )}
       <Button
         size="floating"
@@ -93,10 +91,7 @@ export function PlaySessionListScreen(): ReactElement {
         onPress={() => navigation.navigate('PlaySessionSetup')}
         className="absolute bottom-4 right-4"
       />
-      {menuSession && <PlaySessionMenu session={menuSession} onClose={closeMenu} />}
-      {isFocused && !menuSession && editedSession?.status === 'active' && (
-        <BreakOfferSheet session={editedSession} />
-      )}
+      {menuSession && <PlaySessionMenu session={menuSession} onClose={() => setMenuSessionId(undefined)} />}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { OversizedNotesProvider } from '@/components/play-sessions/OversizedNote
 import { CounterHeader } from '@/components/play-sessions/counter/CounterHeader';
 import { CounterPanel } from '@/components/play-sessions/counter/CounterPanel';
 import { KeepAwake } from '@/components/play-sessions/counter/KeepAwake';
+import { PachinkoPanel } from '@/components/play-sessions/pachinko/PachinkoPanel';
 import { Screen } from '@/components/ui';
 import { usePlaySession } from '@/hooks/play-sessions/use-play-sessions';
 
@@ -22,7 +23,11 @@ export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: stri
       <CounterHeader session={session} />
       <ConflictBanner session={session} />
       <OversizedNotesProvider>
-        <CounterPanel session={session} />
+        {session.machineKind === 'pachinko' ? (
+          <PachinkoPanel session={session} />
+        ) : (
+          <CounterPanel session={session} />
+        )}
       </OversizedNotesProvider>
       {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
       {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}

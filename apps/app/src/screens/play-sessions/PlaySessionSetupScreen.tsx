@@ -2,18 +2,19 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ModelPicker } from '@/components/models/ModelPicker';
+import { ActiveSessionNotice } from '@/components/play-sessions/ActiveSessionNotice';
 import { PlaySessionForm } from '@/components/play-sessions/PlaySessionForm';
 import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/models/use-models';
 import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-current-time';
 import { useRecord } from '@/hooks/use-records';
-import { getHallTerms } from '@/stores/play-sessions/hall-terms';
+import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { playSessionCollection, startPlaySession } from '@/stores/play-sessions/play-sessions';
+import { canCarryMedals } from '@/utils/balance/carry';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 import {
-  getCarriedMedals,
   createMachineSelection,
   type MachineSelection,
   type PlaySessionSetup,
@@ -40,7 +41,7 @@ function createInitialSetup(
   return {
     ...machine,
     ...hall,
-    ...getHallTerms({ ...machine, ...hall }),
+    ...getHallDefaults({ ...machine, ...hall }),
     unit: params.unit ?? null,
     fittedDistribution: null,
     startCounts: params.startCounts ?? { games: 0, big: 0, reg: 0 },
@@ -59,12 +60,17 @@ export function PlaySessionSetupScreen({
   const [machine, setMachine] = useState(
     initialModel ? createMachineSelection(initialModel) : unlistedMachine,
   );
-  const previousSession = useRecord(playSessionCollection, params?.previousSessionId);
+  const [endedSessionId, setEndedSessionId] = useState(params?.previousSessionId);
+  const endedSession = useRecord(playSessionCollection, endedSessionId);
   const [isChangingMachine, setIsChangingMachine] = useState(false);
   const today = useTokyoDate();
   const recentSessions = useRecentSessions();
-  const latestOfToday = recentSessions?.find((session) => getSessionDate(session) === today);
-  const hall = getHallReference(params ?? {}) ?? getHallReference(previousSession ?? latestOfToday ?? {});
+  const activeSession = recentSessions?.find(({ status }) => status === 'active');
+  const previousSession =
+    endedSession ?? recentSessions?.find((session) => getSessionDate(session) === today);
+  const carrySource =
+    previousSession?.settlement === 'move' && previousSession.payout > 0 ? previousSession : undefined;
+  const hall = getHallReference(params ?? {}) ?? getHallReference(previousSession ?? {});
 
   function selectMachine(selection: MachineSelection): void {
     setMachine(selection);
@@ -72,7 +78,8 @@ export function PlaySessionSetupScreen({
   }
 
   function startSession(setup: PlaySessionSetup): void {
-    const { id } = startPlaySession(setup, getCarriedMedals(previousSession, setup));
+    const carriedMedals = carrySource && canCarryMedals(carrySource, setup) ? carrySource.payout : 0;
+    const { id } = startPlaySession(setup, carriedMedals);
     navigation.dispatch(StackActions.replace('PlaySession', { sessionId: id }));
   }
 
@@ -87,8 +94,16 @@ export function PlaySessionSetupScreen({
           isHidden={isChangingMachine}
           submitLabel={t('playSessions.start')}
           onSubmit={startSession}
+          carrySource={carrySource}
           onChangeMachine={() => setIsChangingMachine(true)}
-        />
+        >
+          {activeSession && (
+            <ActiveSessionNotice
+              session={activeSession}
+              onEnded={() => setEndedSessionId(activeSession.id)}
+            />
+          )}
+        </PlaySessionForm>
       )}
       {(!machine || isChangingMachine) && <ModelPicker allowsUnlisted onSelect={selectMachine} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { moveHallTerms } from '@/stores/play-sessions/hall-terms';
+import { moveHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import type { HallReference } from '@/utils/halls/hall-reference';
 import { medalAdjustmentCollection } from './stored-medals';
@@ -14,5 +14,5 @@ export async function moveHallRecords(sourceHallId: string, targetHall: HallRefe
   for (const adjustment of medalAdjustmentCollection.listLoaded()) {
     if (adjustment.hallId === sourceHallId) void medalAdjustmentCollection.save({ ...adjustment, ...hall });
   }
-  moveHallTerms(sourceHallId, targetHall.id);
+  moveHallDefaults(sourceHallId, targetHall.id);
 }

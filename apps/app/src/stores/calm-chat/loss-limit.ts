@@ -1,8 +1,7 @@
-import { getTokyoDate } from '@rokuscope/shared';
+import { calculateBalance, getTokyoDate } from '@rokuscope/shared';
 import { z } from 'zod';
 import { StoredValue } from '@/storage/stored-value';
-import { getMonthGroup, playSessionCollection } from '@/stores/play-sessions/play-sessions';
-import { calculateDailyLoss } from '@/utils/balance/totals';
+import { loadOtherDayBalance } from '@/stores/balance/other-sessions';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { getSessionDate } from '@/utils/play-sessions/session-times';
 
@@ -36,12 +35,7 @@ export async function findBreakOffer(session: PlaySession): Promise<BreakOffer |
   if (!limit || (session.status === 'ended' && date !== getTokyoDate(new Date()))) return undefined;
 
   const { limitYen, lastDismissal } = limit;
-  await playSessionCollection.load({ groups: [getMonthGroup(date)] });
-  // On a conflict copy, the player's current amounts count in place of its origin's.
-  const otherSessions = playSessionCollection
-    .listLoaded()
-    .filter(({ id }) => id !== session.id && id !== session.conflictOriginId);
-  const lossYen = calculateDailyLoss([...otherSessions, { ...session, conflictOriginId: undefined }], date);
+  const lossYen = -((await loadOtherDayBalance(session)) + calculateBalance(session).balanceYen);
   const isDismissed =
     lastDismissal?.date === date && lossYen <= lastDismissal.lossYen && session.startedAt <= lastDismissal.at;
   return lossYen >= limitYen && !isDismissed ? { date, lossYen, limitYen } : undefined;

@@ -49,6 +49,12 @@ export function startPlaySession(setup: PlaySessionSetup, carriedMedals = 0): Pl
   return session;
 }
 
+/** Adds or replaces a result that has no counter. */
+export function saveResultSession(result: PlaySession): void {
+  const ownerId = getAccountUser()?.id ?? null;
+  void playSessionCollection.save({ ...result, ownerId, updatedAt: new Date().toISOString() });
+}
+
 export function updatePlaySession(sessionId: string, changes: Partial<PlaySession>): void {
   const session = playSessionCollection.get(sessionId);
   if (!session) return;
@@ -58,12 +64,21 @@ export function updatePlaySession(sessionId: string, changes: Partial<PlaySessio
   void playSessionCollection.save(updatedSession);
 }
 
-export function endPlaySession(session: PlaySession): void {
-  updatePlaySession(session.id, { status: 'ended', endedAt: getEndTime(session, new Date()) });
+export function endPlaySession(session: PlaySession, changes: Partial<PlaySession>): void {
+  updatePlaySession(session.id, { ...changes, status: 'ended', endedAt: getEndTime(session, new Date()) });
 }
 
+/** Takes the settled medals back in hand. A payout that was typed only in yen becomes its value in medals. */
 export function resumePlaySession(sessionId: string): void {
-  updatePlaySession(sessionId, { status: 'active' });
+  const session = playSessionCollection.get(sessionId);
+  if (!session) return;
+  const { payout, receivedYen = 0, exchangeRate } = session;
+  updatePlaySession(sessionId, {
+    status: 'active',
+    settlement: undefined,
+    receivedYen: undefined,
+    payout: payout || Math.round((receivedYen * exchangeRate) / 100),
+  });
 }
 
 /** A member's estimates are deleted by sync, because an edit on another device can still restore the session. */

@@ -1,6 +1,6 @@
 import { buildPlaySession } from '../../../test/play-sessions';
 import { getCalendarWeeks } from '../calendar';
-import { formatThousands } from './format-thousands';
+import { formatCompactYen } from './format-compact-yen';
 import { accumulateBalance, groupSessions } from './groups';
 import { filterByPeriod, shiftPeriod } from './period';
 import { calculateDailyLoss, calculateTotals } from './totals';
@@ -28,6 +28,52 @@ describe('calculateTotals', () => {
       lossYen: 1786 + 10_000,
       balanceYen: 6014,
     });
+  });
+
+  describe('of a move with 1,000 medals', () => {
+    const rates = { lendingRate: 46, exchangeRate: 5.6 };
+    const first = { ...rates, startedAt: '2027-01-08T01:00:00.000Z', investment: 12_000, payout: 1000 };
+    const second = {
+      ...rates,
+      startedAt: '2027-01-08T05:00:00.000Z',
+      investment: 3000,
+      investmentMedals: 1000,
+      payout: 460,
+    };
+
+    it('counts the carry as neither in nor out', () => {
+      expect(calculateTotals(buildSessions(second, first))).toMatchObject({
+        investmentYen: 15_000,
+        payoutYen: 8214,
+        balanceYen: -6786,
+      });
+    });
+
+    it('counts the carry as an investment of the second machine alone', () => {
+      expect(calculateTotals(buildSessions(second)).investmentYen).toBe(20_857);
+    });
+
+    it('matches no payout of another day', () => {
+      const sessions = buildSessions(first, { ...second, startedAt: '2027-01-09T05:00:00.000Z' });
+      expect(calculateTotals(sessions).investmentYen).toBe(32_857);
+    });
+  });
+
+  it('divides the payout by the investment for returnRate', () => {
+    expect(calculateTotals(buildSessions({ investment: 10_000, receivedYen: 8700 })).returnRate).toBe(0.87);
+  });
+
+  it('omits sessions without times from hourlyYen', () => {
+    const sessions = buildSessions(
+      {
+        status: 'ended',
+        startedAt: '2027-01-08T01:00:00.000Z',
+        endedAt: '2027-01-08T03:00:00.000Z',
+        investment: 3000,
+      },
+      { status: 'ended', receivedYen: 50_000 },
+    );
+    expect(calculateTotals(sessions).hourlyYen).toBe(-1500);
   });
 
   it('counts a balance of 0 as neither a win nor a loss', () => {
@@ -103,6 +149,26 @@ describe('groupSessions', () => {
     expect(getBalances(groupSessions(sessions, 'model'))).toEqual([-3000, -500]);
   });
 
+  it.each([
+    ['weekday', ['1', '7']],
+    ['dateDigit', ['7', '8']],
+  ])('groups by the %s in Asia/Tokyo', (grouping, expected) => {
+    const sessions = buildSessions(
+      { startedAt: '2027-01-17T14:00:00.000Z' },
+      { startedAt: '2027-01-17T15:00:00.000Z' },
+    );
+    expect(groupSessions(sessions, grouping).map(({ key }) => key)).toEqual(expected);
+  });
+
+  it('counts a session under each of its tags', () => {
+    const sessions = buildSessions(
+      { tags: ['a', 'b'], investment: 1000 },
+      { tags: ['a'], investment: 2000 },
+      { investment: 500 },
+    );
+    expect(getBalances(groupSessions(sessions, 'tag'))).toEqual([-3000, -1000, -500]);
+  });
+
   it('separates halls that share a name', () => {
     const sessions = buildSessions({ hallId: 'a', hallName: 'Hall' }, { hallId: 'b', hallName: 'Hall' });
     expect(groupSessions(sessions, 'hall')).toHaveLength(2);
@@ -119,12 +185,13 @@ describe('calendar', () => {
   });
 
   it.each([
-    [14_850, '+14.9'],
-    [-14_850, '-14.9'],
-    [-123_400, '-123'],
-    [-20, '-0.1'],
-    [0, '±0'],
-  ])('formats %i yen as %s', (yen, expected) => {
-    expect(formatThousands(yen)).toBe(expected);
+    [14_850, 'en', '+14.9k'],
+    [-14_850, 'ja', '-1.5万'],
+    [-123_400, 'es', '-123k'],
+    [-123_400, 'ko', '-12만'],
+    [-7600, 'ja', '-7,600'],
+    [0, 'en', '±0'],
+  ])('formats %i yen in %s as %s', (yen, language, expected) => {
+    expect(formatCompactYen(yen, language)).toBe(expected);
   });
 });

@@ -4,30 +4,46 @@ import { getSessionDate } from '@/utils/play-sessions/session-times';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { calculateTotals, type BalanceTotals } from './totals';
 
-export type Grouping = 'month' | 'model' | 'hall';
+export const GROUPINGS = ['month', 'model', 'hall', 'weekday', 'dateDigit', 'tag'] as const;
+
+export type Grouping = (typeof GROUPINGS)[number];
 
 /** `sessions` is not empty, and is sorted newest first. */
 export type BalanceGroup = { key: string; sessions: PlaySession[]; totals: BalanceTotals };
 
-const KEY_SELECTORS: Record<Grouping | 'day', (session: PlaySession) => string> = {
-  day: getSessionDate,
-  month: (session) => getSessionDate(session).slice(0, 7),
-  model: ({ modelId, machineKind, modelName }) =>
+/** The key of the sessions without a tag. parseTags never returns a tag that contains it. */
+export const UNTAGGED_KEY = '#';
+
+const KEY_SELECTORS: Record<Grouping | 'day' | 'import', (session: PlaySession) => string[]> = {
+  day: (session) => [getSessionDate(session)],
+  import: ({ importedAt }) => (importedAt ? [importedAt] : []),
+  month: (session) => [getSessionDate(session).slice(0, 7)],
+  model: ({ modelId, machineKind, modelName }) => [
     modelId ?? `${machineKind}:${normalizeSearchText(modelName)}`,
-  hall: ({ hallId, hallName }) => hallId ?? `name:${normalizeSearchText(hallName ?? '')}`,
+  ],
+  hall: ({ hallId, hallName }) => [hallId ?? `name:${normalizeSearchText(hallName ?? '')}`],
+  // The ISO weekday: 1 is Monday.
+  weekday: (session) => [String(new Date(getSessionDate(session)).getUTCDay() || 7)],
+  dateDigit: (session) => [getSessionDate(session).slice(-1)],
+  tag: ({ tags }) => (tags?.length ? tags : [UNTAGGED_KEY]),
 };
 
+export function filterByGroup(sessions: PlaySession[], grouping: Grouping, key: string): PlaySession[] {
+  return sessions.filter((session) => KEY_SELECTORS[grouping](session).includes(key));
+}
+
 /**
- * Days and months are sorted newest first. Models and halls are sorted by absolute balance, so a loss ranks as
- * high as a win of the same size.
+ * Days and months are sorted newest first, and weekdays and date digits in calendar order. The others are sorted by
+ * absolute balance, so a loss ranks as high as a win of the same size. A session counts under each of its tags.
  */
-export function groupSessions(sessions: PlaySession[], grouping: Grouping | 'day'): BalanceGroup[] {
+export function groupSessions(sessions: PlaySession[], grouping: keyof typeof KEY_SELECTORS): BalanceGroup[] {
   const sessionsByKey = new Map<string, PlaySession[]>();
   for (const session of sortNewestFirst(sessions, ({ startedAt }) => startedAt)) {
-    const key = KEY_SELECTORS[grouping](session);
-    const members = sessionsByKey.get(key);
-    if (members) members.push(session);
-    else sessionsByKey.set(key, [session]);
+    for (const key of KEY_SELECTORS[grouping](session)) {
+      const members = sessionsByKey.get(key);
+      if (members) members.push(session);
+      else sessionsByKey.set(key, [session]);
+    }
   }
   const groups = [...sessionsByKey].map(([key, members]) => ({
     key,
@@ -35,6 +51,8 @@ export function groupSessions(sessions: PlaySession[], grouping: Grouping | 'day
     totals: calculateTotals(members),
   }));
   if (grouping === 'day' || grouping === 'month') return groups;
+  if (grouping === 'weekday' || grouping === 'dateDigit')
+    return groups.sort((left, right) => Number(left.key) - Number(right.key));
   return groups.sort((left, right) => Math.abs(right.totals.balanceYen) - Math.abs(left.totals.balanceYen));
 }
 

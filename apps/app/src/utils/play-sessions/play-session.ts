@@ -5,7 +5,7 @@ import { PlaySession as playSessionSchema } from '@/api/generated/schemas';
 
 export type { LabelledSnapshot, PlaySession };
 
-export const hallTermsSchema = playSessionSchema.pick({
+export const hallDefaultsSchema = playSessionSchema.pick({
   hallTendency: true,
   lendingRate: true,
   exchangeRate: true,
@@ -22,9 +22,9 @@ const playSessionSetupSchema = playSessionSchema
     fittedDistribution: true,
     startCounts: true,
   })
-  .extend(hallTermsSchema.shape);
+  .extend(hallDefaultsSchema.shape);
 
-export type HallTerms = z.infer<typeof hallTermsSchema>;
+export type HallDefaults = z.infer<typeof hallDefaultsSchema>;
 export type PlaySessionSetup = z.infer<typeof playSessionSetupSchema>;
 export type MachineKind = PlaySession['machineKind'];
 export type MachineSelection = Pick<PlaySession, 'modelId' | 'modelName' | 'machineKind'>;
@@ -63,10 +63,4 @@ export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
 
 export function createMachineSelection({ id, name, kind }: MachineModel): MachineSelection {
   return { modelId: id, modelName: name, machineKind: kind };
-}
-
-/** Medals move only between machines of one hall and one rate. */
-export function getCarriedMedals(previous: PlaySession | undefined, setup: PlaySessionSetup): number {
-  const fields = ['hallId', 'machineKind', 'exchangeRate'] as const;
-  return previous && fields.every((field) => previous[field] === setup[field]) ? previous.payout : 0;
 }

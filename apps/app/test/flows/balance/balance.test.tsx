@@ -22,6 +22,7 @@ const records = {
       hallName: 'Hall A',
       investment: 9000,
       payout: 1190,
+      tags: ['morning'],
     },
   ].map((overrides) => buildPlaySession({ status: 'ended', ...overrides })),
 };
@@ -58,11 +59,14 @@ it('opens a session from its calendar day', async () => {
   await renderApp({ path: 'balance', records });
   await pressButton('February 1st, 2027 · -¥1,786');
   await pressButton(/My Juggler V/);
-  expect(screen.getByLabelText(/^Grape/)).toBeOnTheScreen();
+  expect(screen.getByHintText('Money in and out')).toHaveTextContent(/460 medals/);
 });
 
 it.each([
   ['By machine', /Lycoris Recoil.*\+¥14,800/, /My Juggler V.*-¥1,786/],
+  ['By weekday', /Monday.*-¥1,786/, /Wednesday.*\+¥14,800/],
+  ['By date digit', /ending in 1.*-¥1,786/, /ending in 3.*\+¥14,800/],
+  ['By tag', /morning.*\+¥14,800/, /No tag.*-¥1,786/],
   ['By hall', /Hall A.*\+¥14,800/, /No hall set.*-¥1,786/],
 ])('lists the results "%s"', async (tabName, firstText, secondText) => {
   await renderScreen(BalanceScreen, { records });
@@ -70,6 +74,14 @@ it.each([
   const [firstRow, secondRow] = screen.getAllByTestId('balance-group');
   expect(firstRow).toHaveTextContent(firstText);
   expect(secondRow).toHaveTextContent(secondText);
+});
+
+it('opens the sessions of a row', async () => {
+  await renderApp({ path: 'balance', records });
+  await pressButton('By weekday', 'tab');
+  await pressButton(/Wednesday/);
+  expect(screen.getByText('Lycoris Recoil')).toBeOnTheScreen();
+  expect(screen.queryByText('My Juggler V')).toBeNull();
 });
 
 it('totals the year', async () => {

@@ -119,7 +119,7 @@ describe('a dismissed offer', () => {
 });
 
 it('does not list the stored sessions on a counter tap', async () => {
-  await renderWithLimit({ games: 1000, investment: 3000 });
+  await renderWithLimit({ investment: 3000 });
   const listLoaded = jest.spyOn(playSessionCollection, 'listLoaded');
   fireEvent.press(screen.getByLabelText(/^Grape/));
   await advanceTime();

@@ -155,12 +155,12 @@ describe('a conflict copy from app version 1.0', () => {
 
   it('is left out of the balance', async () => {
     await renderMember('sessions', [session, copy]);
-    expect(screen.getByHintText('Balance book')).toHaveTextContent(/-¥10,000/);
+    expect(screen.getByRole('button', { name: /January balance/ })).toHaveTextContent(/-¥10,000/);
   });
 
   it('counts in the balance once it is kept', async () => {
     await renderMember(`sessions/${copy.id}`, [session, copy]);
     await resolveConflict('Keep as a session', 'Back');
-    expect(screen.getByHintText('Balance book')).toHaveTextContent(/-¥17,000/);
+    expect(screen.getByRole('button', { name: /January balance/ })).toHaveTextContent(/-¥17,000/);
   });
 });

@@ -7,7 +7,7 @@ import { Disclaimer } from '@/components/estimates/Disclaimer';
 import { Button, IconButton, Text } from '@/components/ui';
 import { useSeatFieldLabel } from '@/hooks/hall-analysis/use-seat-list';
 import { useUnitDistributions } from '@/hooks/hall-analysis/use-unit-distributions';
-import { getHallTerms } from '@/stores/play-sessions/hall-terms';
+import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { formatGames, formatRate } from '@/utils/format-number';
 import { rankSeats } from '@/utils/hall-analysis/seats/rank-seats';
 import { listSeatFields, type Seat, type SeatList } from '@/utils/hall-analysis/seats/seats';
@@ -34,7 +34,7 @@ export function SeatRanking({
   const [selectedUnit, setSelectedUnit] = useState<number>();
   const fields = listSeatFields(model);
   const comparesSettings = hasHallBonusCounts(model);
-  const { hallTendency } = getHallTerms({ hallId: hall?.id ?? null, machineKind: 'slot' });
+  const { hallTendency } = getHallDefaults({ hallId: hall?.id ?? null, machineKind: 'slot' });
   const rankedSeats = rankSeats(model, seats, (unit) => ({
     hallTendency,
     settingDistribution: getUnitDistribution(unit)?.shares,

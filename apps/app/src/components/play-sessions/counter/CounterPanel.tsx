@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { CeilingCard } from '@/components/ceilings/CeilingCard';
 import { HintsPanel } from '@/components/estimates/hints/HintsPanel';
+import { EndSessionSheet } from '@/components/play-sessions/EndSessionSheet';
 import { MoneyCard } from '@/components/play-sessions/MoneyCard';
-import { MoneySheet } from '@/components/play-sessions/MoneySheet';
 import { ChipTabs, Notice, ScreenScrollView } from '@/components/ui';
 import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useUndoableChanges } from '@/hooks/play-sessions/use-undoable-changes';
@@ -135,7 +135,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
                 onEditCurrent={() => setSheetRequest({ type: 'current' })}
               />
             )}
-            <MoneyCard session={session} />
+            <MoneyCard session={session} onChange={history.changeSession} />
           </View>
         )}
         <ChipTabs
@@ -183,9 +183,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
           onClose={() => setEndStep(undefined)}
         />
       )}
-      {endStep === 'money' && (
-        <MoneySheet session={session} endsSession onClose={() => setEndStep(undefined)} />
-      )}
+      {endStep === 'money' && <EndSessionSheet session={session} onClose={() => setEndStep(undefined)} />}
     </>
   );
 }

@@ -11,6 +11,9 @@ export type TableLine = {
   isSpaceSeparated: boolean;
 };
 
+/** True when `cells` look like a data row, which decides between delimiters. */
+type RowTest = (cells: string[]) => boolean;
+
 const SPACE = ' ';
 
 /** In order of precedence. ", " precedes "," so that "101, name, 5,120" keeps its thousands separator. */
@@ -31,20 +34,20 @@ export function sampleLines<Line>(lines: Line[]): Line[] {
   return lines.filter((_, index) => index % step === 0);
 }
 
-/** Returns the delimiter under which `line` reads as a row of numbers. */
-function findLineDelimiter(line: string): string | undefined {
+/** Returns the delimiter under which `line` reads as a data row. */
+function findLineDelimiter(line: string, isRow: RowTest): string | undefined {
   // Quotes need not pair up within a line, because a quoted cell can hold a line break.
   const unquotedLine = line.replaceAll('"', '');
   return DELIMITERS.find((delimiter) => {
     const cells = unquotedLine.split(delimiter);
-    return cells.length >= MIN_CELL_COUNT && hasNumbers(cells);
+    return cells.length >= MIN_CELL_COUNT && isRow(cells);
   });
 }
 
 /** Papa Parse's own detection reads the first ten lines, which in a pasted page are menus. */
-function findTableDelimiter(text: string): string {
+function findTableDelimiter(text: string, isRow: RowTest): string {
   const linesWithNumbers = text.split('\n').filter((line) => /[0-9０-９]/.test(line));
-  const votes = sampleLines(linesWithNumbers).map(findLineDelimiter);
+  const votes = sampleLines(linesWithNumbers).map((line) => findLineDelimiter(line, isRow));
   const voteCounts = DELIMITERS.map((delimiter) => votes.filter((vote) => vote === delimiter).length);
   return DELIMITERS[voteCounts.indexOf(Math.max(...voteCounts))];
 }
@@ -72,11 +75,11 @@ function createLine(lineNumber: number, record: string[], delimiter: string): Ta
 }
 
 /** Typed rows may each use another delimiter than the table's. */
-function splitLine(lineNumber: number, record: string[], tableDelimiter: string): TableLine {
+function splitLine(lineNumber: number, record: string[], tableDelimiter: string, isRow: RowTest): TableLine {
   const line = createLine(lineNumber, record, tableDelimiter);
-  if (hasNumbers(line.cells)) return line;
+  if (isRow(line.cells)) return line;
   const text = record.join(tableDelimiter);
-  const delimiter = findLineDelimiter(text);
+  const delimiter = findLineDelimiter(text, isRow);
   return delimiter ? createLine(lineNumber, splitRecords(text, delimiter)[0], delimiter) : line;
 }
 
@@ -100,7 +103,7 @@ function findChunkEnd(text: string, start: number): number {
 }
 
 /** Like splitLines, but splits only as much of `text` as the caller reads. */
-export function* iterateLines(text: string): Generator<TableLine> {
+export function* iterateLines(text: string, isRow: RowTest = hasNumbers): Generator<TableLine> {
   let delimiter: string | undefined;
   let lineNumber = 1;
   for (let start = 0, end = 0; start < text.length; start = end) {
@@ -110,16 +113,16 @@ export function* iterateLines(text: string): Generator<TableLine> {
       .replace(/\r\n?/g, '\n')
       .replace(/[\u00a0\u3000]/g, SPACE)
       .replace(/\n$/, '');
-    delimiter ??= findTableDelimiter(chunk);
+    delimiter ??= findTableDelimiter(chunk, isRow);
     for (const record of splitRecords(chunk, delimiter)) {
       const content = record.join('');
-      if (content.trim() !== '') yield splitLine(lineNumber, record, delimiter);
+      if (content.trim() !== '') yield splitLine(lineNumber, record, delimiter, isRow);
       lineNumber += content.split('\n').length;
     }
   }
 }
 
 /** Splits `text` into lines of normalised cells, without the empty lines. */
-export function splitLines(text: string): TableLine[] {
-  return [...iterateLines(text)];
+export function splitLines(text: string, isRow?: RowTest): TableLine[] {
+  return [...iterateLines(text, isRow)];
 }

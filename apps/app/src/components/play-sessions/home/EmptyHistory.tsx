@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, ListRow, ListSection } from '@/components/ui';
+
+/** Takes the place of the history before the first session, and offers a beginner the guide. */
+export function EmptyHistory(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View>
+      <ListSection>
+        <ListRow
+          icon="school"
+          tone="warning"
+          title={t('playSessions.beginnerTitle')}
+          description={t('playSessions.beginnerBody')}
+          onPress={() =>
+            navigation.navigate('Home', { screen: 'More', params: { screen: 'Guide', initial: false } })
+          }
+        />
+      </ListSection>
+      <EmptyState
+        icon="stats-chart"
+        tone="primary"
+        title={t('playSessions.emptyTitle')}
+        message={t('playSessions.emptyBody')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { calculateBalance } from '@rokuscope/shared';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { loadOtherDayBalance, loadOtherStoredMedals } from '@/stores/balance/other-sessions';
+import { getAccountKey, getStoredMedalChange } from '@/utils/balance/stored-medals';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
+
+/** Each is undefined while it is loading. */
+type RunningTotals = { dayBalanceYen: number | undefined; storedMedalCount: number | undefined };
+
+/** Follows every change of `session`. The other sessions are read when the screen gains focus, never on a tap. */
+export function useRunningTotals(session: PlaySession): RunningTotals {
+  const isFocused = useIsFocused();
+  const [otherYen, setOtherYen] = useState<number>();
+  const [otherMedals, setOtherMedals] = useState<number>();
+  const accountKey = getAccountKey(session);
+
+  const loadOtherTotals = useEffectEvent(() => {
+    void loadOtherDayBalance(session).then(setOtherYen);
+    void loadOtherStoredMedals(session).then(setOtherMedals);
+  });
+  useEffect(() => {
+    if (isFocused) loadOtherTotals();
+  }, [isFocused, accountKey, session.startedAt]);
+
+  return {
+    dayBalanceYen: otherYen === undefined ? undefined : otherYen + calculateBalance(session).balanceYen,
+    storedMedalCount: otherMedals === undefined ? undefined : otherMedals + getStoredMedalChange(session),
+  };
+}

@@ -1,0 +1,49 @@
+import type { MedalRates } from '@rokuscope/shared';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
+import { RATE_NAMES } from '@/utils/balance/amount-form';
+import { canCarryMedals } from '@/utils/balance/carry';
+import { parseNumberFields } from '@/utils/parse-number-fields';
+import type { PlaySession } from '@/utils/play-sessions/play-session';
+
+/** `fallback` names the rates that apply at a hall that has none remembered. */
+type ApplyHallRates = (hallId: string | null, fallback: 'current' | 'default') => void;
+
+/** Keeps the rate fields of a session form in step with its kind of machine and its carry. */
+export function useSetupRates(
+  form: UseFormReturn<Record<string, string>>,
+  { hallId: currentHallId, machineKind }: Pick<PlaySession, 'hallId' | 'machineKind'>,
+  carrySource: PlaySession | undefined,
+): ApplyHallRates {
+  const { dirtyFields } = useFormState({ control: form.control });
+  const areRatesTyped = RATE_NAMES.some((name) => dirtyFields[name]);
+  const previousKindRef = useRef(machineKind);
+
+  function resetRates(rates: MedalRates): void {
+    for (const name of RATE_NAMES) form.resetField(name, { defaultValue: String(rates[name]) });
+  }
+
+  function findCarryRates(hallId: string | null): MedalRates | undefined {
+    return carrySource && canCarryMedals(carrySource, { ...carrySource, hallId, machineKind })
+      ? carrySource
+      : undefined;
+  }
+
+  const updateRates = useEffectEvent(() => {
+    const carryRates = findCarryRates(currentHallId);
+    // Medal rates say nothing about balls, so a machine of the other kind replaces even typed rates.
+    if (previousKindRef.current !== machineKind)
+      resetRates(carryRates ?? getHallDefaults({ hallId: currentHallId, machineKind }));
+    else if (carryRates && !areRatesTyped) resetRates(carryRates);
+    previousKindRef.current = machineKind;
+  });
+  useEffect(() => updateRates(), [machineKind, carrySource?.id]);
+
+  return (hallId, fallback) => {
+    if (areRatesTyped) return;
+    const { lendingRate, exchangeRate } = parseNumberFields(form.getValues());
+    const fallbackRates = fallback === 'current' ? { lendingRate, exchangeRate } : undefined;
+    resetRates(findCarryRates(hallId) ?? getHallDefaults({ hallId, machineKind }, fallbackRates));
+  };
+}

@@ -1,0 +1,83 @@
+import models from '@rokuscope/shared/data/models.json';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressKeys, typeNumber } from '../../interactions';
+import { renderSession } from '../../render-session';
+
+const MODEL = models.find(({ pachinko }) => pachinko?.borderSpinsPer1000Yen);
+
+const getRateCard = () => screen.getByTestId('spin-rate-card');
+
+function renderPachinko(overrides) {
+  const machine = { modelId: MODEL.id, modelName: MODEL.name, machineKind: 'pachinko' };
+  return renderSession({ ...machine, lendingRate: 250, exchangeRate: 25, investment: 10_000, ...overrides });
+}
+
+async function enterReading(buttonName, spins, heldBalls) {
+  await pressButton(buttonName);
+  await pressKeys(spins);
+  if (heldBalls) await typeNumber('Balls in hand', heldBalls);
+  await pressButton('Save');
+}
+
+it('counts held balls in the spin rate', async () => {
+  await renderPachinko();
+  await enterReading('Jackpot 0', '170');
+  await enterReading('Back to normal play', '0', '1500');
+  await enterReading('Enter spins', '100', '250');
+  expect(screen.getByLabelText('Spins 270')).toBeOnTheScreen();
+  expect(getRateCard()).toHaveTextContent(/18\.0per ¥1,000/);
+});
+
+it("labels the catalogue's border as the equal-exchange one", async () => {
+  await renderPachinko();
+  expect(
+    screen.getByText(`Equal-exchange border ${MODEL.pachinko.borderSpinsPer1000Yen.toFixed(1)}`),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['17', 'Above the border'],
+  ['19', 'Too close to tell'],
+  ['24', 'Below the border'],
+])('compares 20 spins per ¥1,000 with a typed border of %s', async (border, expected) => {
+  await renderPachinko();
+  await enterReading('Enter spins', '200');
+  fireEvent.press(getRateCard());
+  await pressKeys(border);
+  await pressButton('Save');
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('requires the current balls of a player who holds some', async () => {
+  await renderPachinko({ investmentMedals: 1250, payout: 1250 });
+  await enterReading('Enter spins', '100');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
+});
+
+describe('a mistyped reading', () => {
+  beforeEach(async () => {
+    await renderPachinko();
+    await enterReading('Enter spins', '1800');
+  });
+
+  it('can be corrected', async () => {
+    await enterReading(/^Spin 1,800/, '180');
+    expect(screen.getByLabelText('Spins 180')).toBeOnTheScreen();
+  });
+
+  it('can be deleted', async () => {
+    await pressButton(/^Spin 1,800/);
+    await pressButton('Delete');
+    expect(screen.getByLabelText('Spins 0')).toBeOnTheScreen();
+  });
+
+  it('can be undone', async () => {
+    await pressButton('Undo');
+    expect(screen.getByLabelText('Spins 0')).toBeOnTheScreen();
+  });
+
+  it('is named when the next reading is lower', async () => {
+    await enterReading('Enter spins', '200');
+    expect(screen.getByRole('alert')).toHaveTextContent(/below the previous 1,800/);
+  });
+});
