@@ -22,8 +22,9 @@ export function MessageList({
   const newestMessage = messages[messages.length - 1];
   const hasNewestFailed = failure?.messageId === newestMessage.id;
 
+  // The newest row grows when its reply or the help lines appear.
   useEffect(() => {
-    if (newestMessage.replyText === null) void listRef.current?.scrollToEnd();
+    void listRef.current?.scrollToEnd();
   }, [newestMessage, hasNewestFailed]);
 
   function renderItem({ item: message, index }: { item: CalmMessage; index: number }): ReactElement {

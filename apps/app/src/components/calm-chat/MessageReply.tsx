@@ -55,7 +55,7 @@ export function MessageReply({
         ) : (
           <ResendRow error={error} canResend={canResend} onResend={onResend} />
         )}
-        <SupportNotice message={t('calm.offlineReply')} />
+        <SupportNotice message={t(shouldAskConsent ? 'helpLines.noticeBody' : 'calm.offlineReply')} />
       </>
     );
   }

@@ -100,10 +100,10 @@ export const calm = {
   },
   offlineReply: {
     ja: '書いてくれてありがとうございます。いまAIは返事ができませんが、電話なら24時間、話を聞いてくれる人がいます。命の危険があるときは119番へ。',
-    en: 'Thank you for writing. The AI cannot reply right now, but a person will listen by phone at any hour. If your life is in danger, call 119.',
-    'zh-Hans': '谢谢你写下来。AI现在无法回复，但电话那头24小时都有人愿意倾听。如有生命危险，请拨打119。',
-    'zh-Hant': '謝謝你寫下來。AI現在無法回覆，但電話那頭24小時都有人願意傾聽。如有生命危險，請撥打119。',
-    ko: '적어 주셔서 고마워요. 지금은 AI가 답할 수 없지만, 전화로는 24시간 들어 줄 사람이 있어요. 생명이 위험하면 119에 전화하세요.',
+    en: 'Thank you for writing. The AI cannot reply right now, but a person will listen by phone. If your life is in danger, call 119.',
+    'zh-Hans': '谢谢你写下来。AI现在无法回复，但电话那头有人愿意倾听。如有生命危险，请拨打119。',
+    'zh-Hant': '謝謝你寫下來。AI現在無法回覆，但電話那頭有人願意傾聽。如有生命危險，請撥打119。',
+    ko: '적어 주셔서 고마워요. 지금은 AI가 답할 수 없지만, 전화로 들어 줄 사람이 있어요. 생명이 위험하면 119에 전화하세요.',
     es: 'Gracias por escribir. La IA no puede responder ahora, pero alguien te escuchará por teléfono. Si tu vida corre peligro, llama al 119.',
   },
   clearHistory: {

@@ -15,7 +15,7 @@ export const helpLines = {
     'zh-Hans': '求助热线',
     'zh-Hant': '求助專線',
     ko: '상담 창구',
-    es: 'Pedir ayuda',
+    es: 'Ayuda',
   },
   noticeTitle: {
     ja: 'ひとりで抱えなくて大丈夫です',
@@ -131,7 +131,7 @@ export const helpLines = {
     es: 'Línea Yorisoi',
   },
   yorisoiDetails: {
-    ja: 'どんな悩みでも\n24時間・通話無料\n外国語はガイダンスで2を押します（時間が異なります）',
+    ja: 'どんな悩みでも\n24時間・通話無料\n外国語は2を押してください（受付時間は別）',
     en: 'Any concern; 24 hours, free\nPress 2 for English and other languages, whose hours vary',
     'zh-Hans': '各类烦恼；24小时，免费\n中文等外语服务请按2，服务时间不同',
     'zh-Hant': '各類煩惱；24小時，免費\n中文等外語服務請按2，服務時間不同',
