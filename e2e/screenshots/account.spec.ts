@@ -104,3 +104,14 @@ test('saved images', async ({ page, t, tapButton, openApp, captureScreen }) => {
   await tile.click();
   await captureScreen('more-image');
 });
+
+test('sign-in during a mail outage', async ({ page, t, tapButton, openApp, captureScreen }) => {
+  await page.route('**/auth/request-code', (route) =>
+    route.fulfill({ status: 503, json: { code: 'mail_unavailable', message: 'Unavailable' } }),
+  );
+  await openApp('/more');
+  await tapButton('account.signIn');
+  await submitEmail({ page, t }, 'mika@example.com');
+  await page.getByText(t('errors.mail_unavailable')).waitFor();
+  await captureScreen('sign-in-mail-outage');
+});

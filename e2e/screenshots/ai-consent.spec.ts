@@ -11,6 +11,7 @@ test('consent in the AI card', async ({ page, t, openApp, tapButton, captureScre
   await page.getByRole('button', { name: t('aiConsent.agree') }).scrollIntoViewIfNeeded();
   await captureScreen('consent-card');
   await tapButton('aiConsent.decline');
+  await page.getByRole('button', { name: t('aiConsent.turnOn') }).scrollIntoViewIfNeeded();
   await captureScreen('consent-card-declined');
 });
 

@@ -10,7 +10,9 @@ import { ImageExportFooter } from '@/components/sharing/ImageExportFooter';
 import { Card, Notice, Screen, ScreenHeader, ScreenScrollView, Text } from '@/components/ui';
 import { useAiEstimate } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
+import { useStoredValue } from '@/hooks/use-records';
 import { getModelName, getShortModelName } from '@/i18n/catalog-labels';
+import { aiConsentValue } from '@/stores/ai/ai-consent';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
 import { formatDateTime } from '@/utils/format-date';
@@ -60,6 +62,8 @@ export function EstimateResult({
     before: formatPercent(getHighProbability(deviceEstimate.probs)),
     after: formatPercent(getHighProbability(probs)),
   });
+  const isAiDeclined = useStoredValue(aiConsentValue)?.providerName === null;
+  const needsAttention = error !== null && !isAiDeclined;
   const verdictCard = (
     <VerdictCard model={model} estimate={applyStoredResult(model, deviceEstimate, estimate)}>
       {estimate.verdict === 'quit' && isSessionModel && <NearestCeiling session={session} model={model} />}
@@ -93,8 +97,8 @@ export function EstimateResult({
         subtitle={joinDetails(getShortModelName(model, language), gamesText)}
       />
       <ScreenScrollView>
-        {/* In its usual position, a failure would be below the fold of a small phone. */}
-        {error && aiCommentCard}
+        {/* In its usual position, a failure or question would be below the fold of a small phone. */}
+        {needsAttention && aiCommentCard}
         {!isCurrent && <Notice icon="time" message={t('estimate.earlierEstimate')} />}
         <ReachJudgementCard estimate={estimate} />
         {verdictCard}
@@ -107,7 +111,7 @@ export function EstimateResult({
           )}
         </Card>
         <Disclaimer />
-        {!error && aiCommentCard}
+        {!needsAttention && aiCommentCard}
         <ReasonsCard model={model} snapshot={snapshot} estimate={deviceEstimate} />
         <LocalPriorCard model={model} localPrior={deviceEstimate.localPrior} />
         <EstimateHistory

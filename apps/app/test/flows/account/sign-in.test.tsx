@@ -40,6 +40,15 @@ it('shows the error when the server is unreachable', async () => {
   expect(screen.getByText(/The server cannot be reached/)).toBeOnTheScreen();
 });
 
+it('says how long to wait at the limit', async () => {
+  const { api } = await renderSignIn();
+  api['POST /auth/request-code'].mockRejectedValue(
+    createApiError(429, 'rate_limited', { retryAfterSeconds: 2500 }),
+  );
+  await submitEmail();
+  expect(screen.getByText('Too many requests. Try again in 42 minutes.')).toBeOnTheScreen();
+});
+
 it('explains a wrong code and clears it', async () => {
   await renderSignIn();
   await submitEmail();

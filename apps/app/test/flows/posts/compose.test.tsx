@@ -143,6 +143,13 @@ it('uploads again when an upload has expired', async () => {
   expect(createPost.mock.lastCall[0].body.photos).toEqual(['/media/2']);
 });
 
+it('names a blocked word', async () => {
+  (await renderCompose()).createPost.mockRejectedValue(createApiError(422, 'blocked_word', { word: 'kys' }));
+  await writePost();
+  await pressButton('Publish');
+  expect(screen.getByText(/“kys” is not allowed here/)).toBeOnTheScreen();
+});
+
 it('explains the daily limit', async () => {
   (await renderCompose()).createPost.mockRejectedValue(createApiError(429, 'post_limit_reached'));
   await writePost();
