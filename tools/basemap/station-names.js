@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { promisify } from 'node:util';
 import { parse } from 'csv-parse/sync';
-import kuromoji from 'kuromoji';
 import { isKana, toHiragana, toRomaji } from 'wanakana';
+import { tokenizer } from './tokenizer.js';
 
 // Columns of an IPADIC entry, as kuromoji stores it.
 const SUBCATEGORY_INDEX = 2;
@@ -13,8 +12,6 @@ const HYPHENATED_PREFIX_PATTERN = /^[東西南北新]$/;
 const CHOME_NUMERALS = ['it', 'ni', 'san', 'yon', 'go', 'roku', 'nana', 'hat', 'kyu'];
 const CHOME_NUMERAL_PATTERN = new RegExp(`(?<!ju)(${CHOME_NUMERALS.join('|')})(?=chome)`);
 
-const builder = kuromoji.builder({ dicPath: `${import.meta.dirname}/node_modules/kuromoji/dict` });
-const tokenizer = await promisify(builder.build.bind(builder))();
 const corrections = parse(readFileSync(`${import.meta.dirname}/station-readings.csv`), {
   columns: true,
   comment: '#',

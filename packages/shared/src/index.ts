@@ -20,6 +20,7 @@ export * from './languages.ts';
 export * from './money.ts';
 export * from './posts.ts';
 export * from './privacy-policy.ts';
+export * from './text/control-characters.ts';
 export * from './text/count-characters.ts';
 export * from './text/has-visible-character.ts';
 export * from './text/normalize-search-text.ts';

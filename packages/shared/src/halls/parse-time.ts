@@ -1,15 +1,21 @@
-/** Halls write a closing time after midnight as, for example, 25:00. */
+/** Halls write a closing time after midnight as 25:00 or 翌1:00. */
 const MAX_HOUR = 29;
-const TIME_PATTERN =
-  /^(?<prefix>午前|午後)?(?<hour>\d{1,2})(?:[:時](?<minute>[0-5]\d)(?::00|分)?|時)(?<suffix>am|pm)?$/i;
+const PERIOD_PATTERN = /午前|午後|[ap]\.?m\.?/i;
+const TIME_PATTERN = /^(?:翌日?|深夜|朝)?(?<hour>\d{1,2})(?:[:時](?<minute>[0-5]\d)(?::00|分)?|時)$/;
 
 /** Returns HH:MM. */
 export function parseTime(text: string): string | undefined {
-  const groups = TIME_PATTERN.exec(text.replaceAll(' ', ''))?.groups;
+  const period = PERIOD_PATTERN.exec(text)?.[0];
+  let clockText = text.replace(PERIOD_PATTERN, '').replaceAll(' ', '').replace('時半', '時30');
+  if (period && /^\d+$/.test(clockText)) clockText += ':00';
+
+  const groups = TIME_PATTERN.exec(clockText)?.groups;
   if (!groups) return undefined;
-  const period = groups.prefix ?? groups.suffix;
   let hour = Number(groups.hour);
-  if (hour > (period ? 12 : MAX_HOUR)) return undefined;
-  if (period) hour = (hour % 12) + (/午後|pm/i.test(period) ? 12 : 0);
+  const isAfternoon = period !== undefined && /午後|p/i.test(period);
+  // Signs often read PM22:45.
+  if (period && hour > (isAfternoon ? 23 : 12)) return undefined;
+  if (hour > MAX_HOUR) return undefined;
+  if (period) hour = (hour % 12) + (isAfternoon ? 12 : 0);
   return `${String(hour % 24).padStart(2, '0')}:${groups.minute ?? '00'}`;
 }

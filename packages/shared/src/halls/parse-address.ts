@@ -1,7 +1,7 @@
-import { PREFECTURES, type Prefecture } from '@rokuscope/shared';
+import { PREFECTURES, type Prefecture } from './prefectures.ts';
 
 /** What map apps and websites put before an address. */
-const POSTAL_PREFIX_PATTERN = /^(日本[、,]\s*)?(〒?\s*\d{3}-?\d{4}\s*)?/;
+const POSTAL_PREFIX_PATTERN = /^(日本国?[、,\s]\s*)?(〒?\s*\d{3}[-‐–—−ー\s]?\d{4}[、,]?\s*)?/;
 
 /** Splits a typed or pasted address. `defaultPrefecture` applies when it names none. */
 export function parseAddress(
