@@ -45,9 +45,13 @@ function loadArchiveOnce(): Promise<void> {
 function createStyle({
   halls,
   selection,
+  station,
   userPosition,
   hasLatinLabels,
-}: Pick<MapViewProps, 'halls' | 'selection' | 'userPosition' | 'hasLatinLabels'>): StyleSpecification {
+}: Pick<
+  MapViewProps,
+  'halls' | 'selection' | 'station' | 'userPosition' | 'hasLatinLabels'
+>): StyleSpecification {
   const baseStyle = createBaseStyle(ARCHIVE_NAME, hasLatinLabels);
   return {
     ...baseStyle,
@@ -57,6 +61,7 @@ function createStyle({
       ...baseStyle.sources,
       halls: { type: 'geojson', data: createMarkerCollection(halls), ...CLUSTER_OPTIONS },
       selection: { type: 'geojson', data: createMarkerCollection([selection]) },
+      station: { type: 'geojson', data: createMarkerCollection([station]) },
       user: { type: 'geojson', data: createMarkerCollection([userPosition]) },
     },
     layers: [...baseStyle.layers, ...Object.values(MARKER_LAYERS).flat()],
@@ -67,6 +72,7 @@ function MapView({
   camera,
   halls,
   selection,
+  station,
   userPosition,
   hasLatinLabels,
   onSelect,
@@ -76,7 +82,7 @@ function MapView({
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
   const [isIdle, setIsIdle] = useState(false);
-  const style = createStyle({ halls, selection, userPosition, hasLatinLabels });
+  const style = createStyle({ halls, selection, station, userPosition, hasLatinLabels });
   const { lat, lng, zoom } = camera ?? JAPAN_CAMERA;
   const hasCamera = camera !== undefined;
 

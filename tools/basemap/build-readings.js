@@ -27,13 +27,15 @@ function splitMunicipality({ name, kana }, municipalities) {
 
 /** Japan Post's readings of every prefecture and municipality. */
 function listOfficialReadings() {
-  return Array.from({ length: PREFECTURE_COUNT }, (_, index) => Pref.byCode(index + 1)).flatMap((prefecture) => {
-    const municipalities = City.byPref(prefecture.code);
-    return [
-      [prefecture.name, prefecture.kana],
-      ...municipalities.flatMap((municipality) => splitMunicipality(municipality, municipalities)),
-    ];
-  });
+  return Array.from({ length: PREFECTURE_COUNT }, (_, index) => Pref.byCode(index + 1)).flatMap(
+    (prefecture) => {
+      const municipalities = City.byPref(prefecture.code);
+      return [
+        [prefecture.name, prefecture.kana],
+        ...municipalities.flatMap((municipality) => splitMunicipality(municipality, municipalities)),
+      ];
+    },
+  );
 }
 
 /** IPADIC's readings of the words in the bundled halls. A single kanji has too many readings. */

@@ -12,6 +12,8 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
   const estimates = createFakeSyncServer([], FORMAT_VERSIONS.estimates);
   const hallAnalyses = createFakeSyncServer([], FORMAT_VERSIONS['hall-analyses']);
   const medalAdjustments = createFakeSyncServer();
+  const hallFavorites = createFakeSyncServer();
+  const hallNotes = createFakeSyncServer();
   const api = {
     'POST /auth/request-code': jest.fn(),
     'POST /auth/verify': jest.fn(({ body }) => {
@@ -29,6 +31,8 @@ export function createAccountApi({ user = buildUser(), isNewUser = false } = {})
     'POST /sessions/sync': jest.fn(({ body }) => sessions.syncRecords(body)),
     'POST /stored-medal-adjustments/sync': ({ body }) => medalAdjustments.syncRecords(body),
     'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),
+    'POST /hall-favorites/sync': ({ body }) => hallFavorites.syncRecords(body),
+    'POST /hall-notes/sync': ({ body }) => hallNotes.syncRecords(body),
     'POST /hall-analyses/sync': ({ body }) => hallAnalyses.syncRecords(body),
   };
   return { api, sessions, estimates, hallAnalyses, medalAdjustments, user };

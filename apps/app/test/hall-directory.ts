@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeSearchText } from '@rokuscope/shared';
+import { hashValue } from '@/utils/hash-value';
 import { FAKE_POSITION } from './adapters/location.fake';
 
 const METERS_PER_DEGREE = 111_195;
@@ -17,16 +20,41 @@ export function buildHall(id, distanceM, overrides) {
     pachinkoCount: null,
     isLocationApproximate: false,
     isClosed: false,
+    isUnconfirmed: false,
     installedModels: [],
     confirmationDates: {},
     ...overrides,
   };
 }
 
-export function mockListHandler(...items) {
-  return jest.fn(() => ({ items, nextCursor: null }));
+export function buildFavorite({ id: hallId, name: hallName }) {
+  return { id: randomUUID(), hallId, hallName };
 }
 
-export function getLastParams(handler) {
-  return handler.mock.lastCall[0].params;
+export function buildNote(hall, overrides) {
+  const fields = {
+    eventDayDigits: [],
+    otherEventDays: '',
+    lotteryTime: null,
+    rates: '',
+    dataUrl: null,
+    text: '',
+  };
+  return { ...buildFavorite(hall), ...fields, ...overrides };
+}
+
+/** Returns a handler of GET /halls/directory. It sends no body for the current version, as a 304 response does. */
+export function mockDirectory(...listedHalls) {
+  const halls = listedHalls.map((hall) => ({
+    modelIds: [],
+    keywords: '',
+    searchText: [hall.name, hall.address].map(normalizeSearchText).join(' '),
+    ...hall,
+  }));
+  const version = String(hashValue(halls));
+  return jest.fn(({ headers }) => (headers['If-None-Match'] === `"${version}"` ? '' : { version, halls }));
+}
+
+export function mockListHandler(...items) {
+  return jest.fn(() => ({ items, nextCursor: null }));
 }

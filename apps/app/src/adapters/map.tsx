@@ -29,6 +29,7 @@ export type MapViewProps = {
   camera: MapCamera | undefined;
   halls: Marker[];
   selection?: Coordinates;
+  station?: Coordinates;
   userPosition?: Coordinates;
   hasLatinLabels: boolean;
   /** Receives undefined for a press beside the markers. */
@@ -48,6 +49,7 @@ function MapView({
   camera,
   halls,
   selection,
+  station,
   userPosition,
   hasLatinLabels,
   onSelect,
@@ -123,6 +125,9 @@ function MapView({
       </GeoJSONSource>
       <GeoJSONSource id="selection" data={createMarkerCollection([selection])}>
         {renderLayers('selection')}
+      </GeoJSONSource>
+      <GeoJSONSource id="station" data={createMarkerCollection([station])}>
+        {renderLayers('station')}
       </GeoJSONSource>
       <GeoJSONSource id="user" data={createMarkerCollection([userPosition])}>
         {renderLayers('user')}

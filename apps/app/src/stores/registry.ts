@@ -13,9 +13,11 @@ import { hallAnalysisCollection, hallAnalysisSync } from './hall-analysis/hall-a
 import { dayTotalsCollection, hallFitCollection } from './hall-analysis/history-cache';
 import { seatListsValue } from './hall-analysis/seat-lists';
 import { starredUnitCollection } from './hall-analysis/starred-units';
-import { markerPageCollection } from './halls/hall-markers';
-import { favoriteHallCollection, recentHallCollection } from './halls/halls';
 import { hallDefaultsCollection } from './play-sessions/hall-defaults';
+import { convertLegacyFavorites, removeLegacyMarkers } from './halls/convert-legacy-halls';
+import { hallFavoriteCollection, hallFavoriteSync } from './halls/hall-favorites';
+import { hallNoteCollection, hallNoteSync } from './halls/hall-notes';
+import { recentHallCollection } from './halls/recent-halls';
 import { estimateSync, playSessionSync } from './play-sessions/play-session-sync';
 import { playSessionCollection } from './play-sessions/play-sessions';
 import { draftCollection } from './posts/drafts';
@@ -23,18 +25,25 @@ import { deviceValue } from './settings/device';
 import { savedImageCollection } from './settings/saved-images';
 
 /** In the order in which they run. Sessions come before their estimates. */
-export const COLLECTION_SYNCS = [playSessionSync, estimateSync, medalAdjustmentSync, hallAnalysisSync];
+export const COLLECTION_SYNCS = [
+  playSessionSync,
+  estimateSync,
+  medalAdjustmentSync,
+  hallAnalysisSync,
+  hallFavoriteSync,
+  hallNoteSync,
+];
 
 const COLLECTIONS = [
   calmMessageCollection,
   dayTotalsCollection,
   draftCollection,
   estimateCollection,
-  favoriteHallCollection,
   hallAnalysisCollection,
   hallFitCollection,
   hallDefaultsCollection,
-  markerPageCollection,
+  hallFavoriteCollection,
+  hallNoteCollection,
   medalAdjustmentCollection,
   playSessionCollection,
   recentHallCollection,
@@ -75,6 +84,7 @@ export async function openDeviceStores(): Promise<void> {
   storageStatusStore.setState({ unreadableRecordCount: 0 });
   const storageKeys = await AsyncStorage.getAllKeys();
   await openStores('device', null, storageKeys);
+  await removeLegacyMarkers(storageKeys);
 }
 
 async function listOwnerKeys(ownerId: string | null): Promise<string[]> {
@@ -84,7 +94,9 @@ async function listOwnerKeys(ownerId: string | null): Promise<string[]> {
 
 /** Null is the guest. */
 export async function openOwnerStores(ownerId: string | null): Promise<void> {
-  await openStores('owner', ownerId, await listOwnerKeys(ownerId));
+  const storageKeys = await listOwnerKeys(ownerId);
+  await openStores('owner', ownerId, storageKeys);
+  await convertLegacyFavorites(ownerId, storageKeys);
 }
 
 /** Moves the guest's data into the stores of the account that is open. */

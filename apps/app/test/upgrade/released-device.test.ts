@@ -5,12 +5,14 @@ import { countPendingChanges, requestSync } from '@/stores/account/sync-schedule
 import { calmDraftValue } from '@/stores/calm-chat/calm-messages';
 import { lossLimitValue } from '@/stores/calm-chat/loss-limit';
 import { guideLanguageValue } from '@/stores/guide/guide-language';
+import { hallFavoriteCollection } from '@/stores/halls/hall-favorites';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { STORES } from '@/stores/registry';
 import { getDevice } from '@/stores/settings/device';
 import { filterByPeriod } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
+import { createAccountApi } from '../account-api';
 import { installFakeApi } from '../fake-api';
 import { createFakeSyncServer } from '../fake-sync-server';
 import { installIosStorage, iosStorage } from '../ios-async-storage';
@@ -24,7 +26,10 @@ import {
 
 installIosStorage();
 
-const COLLECTIONS = STORES.filter((store) => store.listLoaded);
+/** Favourites get new ids, and await their first upload. */
+const FAVORITES = [{ hallId: 'sample_shinjuku', hallName: 'サンプルホール新宿' }];
+
+const COLLECTIONS = STORES.filter((store) => store.listLoaded && store !== hallFavoriteCollection);
 
 /** Returns "<collection>/<id>" for each loaded record. */
 function listRecordKeys() {
@@ -52,6 +57,10 @@ describe.each([
 
   it('keeps every record', () => {
     expect(listRecordKeys()).toEqual(listReleasedRecordKeys(device));
+  });
+
+  it('keeps the favourites', () => {
+    expect(hallFavoriteCollection.listLoaded()).toMatchObject(FAVORITES);
   });
 
   it('has no unreadable record', () => {
@@ -106,7 +115,8 @@ it('loses nothing when the app is killed at any point of the conversion', async 
     iosStorage.restartProcess();
     await launchAndLoadAll();
     expect(listRecordKeys()).toEqual(listReleasedRecordKeys(MEMBER_DEVICE));
-    expect(await countPendingChanges()).toBe(MEMBER_DEVICE.expected.pendingCount);
+    expect(hallFavoriteCollection.listLoaded()).toMatchObject(FAVORITES);
+    expect(await countPendingChanges()).toBe(MEMBER_DEVICE.expected.pendingCount + FAVORITES.length);
     await settleWrites('');
   }
 });
@@ -122,6 +132,7 @@ describe("the first sync of a member's converted storage", () => {
     const analyses = createReleasedSyncServer('hall_analysis');
     syncSessions = jest.fn(({ body }) => sessions.syncRecords(body));
     installFakeApi({
+      ...createAccountApi().api,
       'POST /sessions/sync': syncSessions,
       'POST /stored-medal-adjustments/sync': ({ body }) => createFakeSyncServer().syncRecords(body),
       'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),

@@ -8,6 +8,7 @@ const COMMON_FIELDS = {
   openTime: '10:00',
   closeTime: '22:45',
   isLocationApproximate: false,
+  isUnconfirmed: false,
   source: 'sample',
 } as const;
 

@@ -3,6 +3,7 @@ import { Database } from '../database/database.ts';
 
 export const EXPIRING_TABLES = [
   'auth_tokens',
+  'hall_suggestions',
   'notifications',
   'rate_limits',
   'sign_in_codes',

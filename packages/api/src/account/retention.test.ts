@@ -1,6 +1,7 @@
 import { SchedulerRegistry } from '@nestjs/schedule';
 import { DAY_MS } from '@rokuscope/shared';
 import { beforeEach, expect, it } from 'vitest';
+import { createRejectedSuggestion } from '../../test/support/hall-suggestions.ts';
 import { createMember } from '../../test/support/members.ts';
 import { useFeedApp } from '../../test/support/posts.ts';
 import { requestCode } from '../../test/support/sign-in.ts';
@@ -20,7 +21,9 @@ async function listNonEmptyTablesAfter(durationMs) {
 }
 
 beforeEach(async () => {
-  await requestCode(app, (await createMember(app)).email);
+  const member = await createMember(app, { role: 'moderator' });
+  await requestCode(app, member.email);
+  await createRejectedSuggestion(app, member);
   await app.http.post('/events').send(buildEventBatch());
   await app.sendReply(await app.createPost());
 });

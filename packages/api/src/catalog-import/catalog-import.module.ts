@@ -1,5 +1,9 @@
 import { Module } from '@nestjs/common';
+import { HallDirectoryRepository } from '../halls/directory/hall-directory.repository.ts';
+import { HallsRepository } from '../halls/halls.repository.ts';
+import { StationsRepository } from '../halls/stations.repository.ts';
+import { ModelsRepository } from '../models/models.repository.ts';
 import { CatalogImportService } from './catalog-import.service.ts';
 
-@Module({ providers: [CatalogImportService], exports: [CatalogImportService] })
+@Module({ providers: [CatalogImportService, HallDirectoryRepository, HallsRepository, ModelsRepository, StationsRepository], exports: [CatalogImportService] })
 export class CatalogImportModule {}

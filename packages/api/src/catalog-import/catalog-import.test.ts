@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { useCommandService } from '../../test/support/command-service.ts';
 import { createHall } from '../../test/support/halls.ts';
 import { useTestApp } from '../../test/support/test-app.ts';
-import { importCatalog } from './import-catalog.ts';
-import { importHallFiles } from './import-hall-files.ts';
+import { CatalogImportModule } from './catalog-import.module.ts';
+import { CatalogImportService } from './catalog-import.service.ts';
 
 const app = useTestApp();
+const getImportService = useCommandService(app, CatalogImportModule, CatalogImportService);
 
 const MARUHAN_SHINJUKU_ID = 'hall_286349d353';
 
@@ -22,7 +24,7 @@ function createOverpassFile(name, lat, lon) {
 }
 
 function importFiles(files) {
-  return importHallFiles(app.database, files);
+  return getImportService().importHallFiles(files);
 }
 
 async function getHall(hallId) {
@@ -30,22 +32,31 @@ async function getHall(hallId) {
 }
 
 describe('the bundled catalogue', () => {
-  it('has 1,748 halls in 47 prefectures', async () => {
+  it('has 5,860 halls in 47 prefectures', async () => {
     const { rows } = await app.database.query(
       'SELECT count(*)::int AS halls, count(DISTINCT prefecture)::int AS prefectures FROM halls',
     );
-    expect(rows).toEqual([{ halls: 1748, prefectures: 47 }]);
+    expect(rows).toEqual([{ halls: 5860, prefectures: 47 }]);
   });
 
   it('changes no hall when it is imported again', async () => {
-    expect(await importCatalog(app.database)).toMatch(/73 models.*1748 halls \(0 added, 0 updated\)/);
+    expect(await getImportService().importCatalog()).toMatch(/73 models.*5860 halls \(0 added, 0 updated\)/);
+  });
+
+  it("leaves a hall confirmed once an operator's file has named it", async () => {
+    const text =
+      'id,name,address,lat,lng\nhall_5c5c3bac22,パチンコパーラー桃太郎,北海道上ノ国町,41.803502,140.123416';
+    expect((await getHall('hall_5c5c3bac22')).isUnconfirmed).toBe(true);
+    await importFiles({ halls: { name: 'halls.csv', text } });
+    await getImportService().importCatalog();
+    expect((await getHall('hall_5c5c3bac22')).isUnconfirmed).toBe(false);
   });
 
   it("keeps an operator's values", async () => {
     await importFiles({
       halls: createHallsFile('マルハン 新宿店,東京都新宿区新宿3-37-14,35.6903,139.7016,300'),
     });
-    await importCatalog(app.database);
+    await getImportService().importCatalog();
     expect(await getHall(MARUHAN_SHINJUKU_ID)).toMatchObject({
       name: 'マルハン 新宿店',
       lat: 35.6903,
@@ -114,6 +125,12 @@ describe('installed models', () => {
       { modelId: 'my-juggler-v', modelName: 'マイジャグラーV', units: 24 },
       { modelId: null, modelName: '架空の機種', units: null },
     ]);
+  });
+
+  it('skips a totals row', async () => {
+    const { id } = await createHall(app);
+    await importFiles({ installedModels: createModelsFile(`${id},新ハナビ,3`, `${id},合計,3`) });
+    expect((await getHall(id)).installedModels).toMatchObject([{ modelId: 'shin-hanabi' }]);
   });
 
   it('replaces the lists of the halls in the file only', async () => {

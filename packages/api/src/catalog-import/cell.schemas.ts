@@ -1,4 +1,5 @@
 import {
+  hasControlCharacters,
   JAPAN_BOUNDS,
   MAX_MACHINE_COUNT,
   parseNumber,
@@ -8,6 +9,7 @@ import {
   type Prefecture,
 } from '@rokuscope/shared';
 import { z } from 'zod';
+import { createTextSchema } from '../http/common.schemas.ts';
 
 /** `parseCell` returns undefined for an invalid value. */
 function createCellSchema<Value>(
@@ -28,6 +30,13 @@ function createDegreesCellSchema(min: number, max: number): z.ZodType<number, st
     const degrees = Number(text.replace(',', '.'));
     return degrees >= min && degrees <= max ? degrees : undefined;
   });
+}
+
+export function createNameCellSchema(maxLength: number): z.ZodString {
+  return createTextSchema(1, maxLength).refine(
+    (text) => !hasControlCharacters(text),
+    'must not contain control characters',
+  );
 }
 
 /** Accepts 東京都, 東京 and Tokyo. */

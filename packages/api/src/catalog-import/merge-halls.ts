@@ -1,23 +1,33 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { HallMatcher, hasSameName, hasSimilarName, isDuplicateEntry } from '../halls/hall-matcher.ts';
+import { hasSameName, hasSimilarName, isDuplicateEntry } from '../halls/hall-matcher.ts';
 import type { HallRecord, ListedHall } from '../halls/halls.repository.ts';
+import { SpatialIndex } from '../halls/spatial-index.ts';
 
 export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
 
 /** Whose value is kept when both the file and the directory have one. */
 export type Precedence = 'imported' | 'listed';
 
+export type MergedHalls = { addedHalls: HallRecord[]; updatedHalls: HallRecord[] };
+
+export function listSources({ source }: ImportedHall): string[] {
+  return source?.split(';') ?? [];
+}
+
+export function joinSources(...halls: ImportedHall[]): string {
+  return [...new Set(halls.flatMap(listSources))].join(';');
+}
+
 /** Stricter rules run first over the whole file, and a listed hall matches at most one entry. */
 function matchHalls(importedHalls: ImportedHall[], listedHalls: ListedHall[]): Map<ImportedHall, ListedHall> {
   const listedHallsById = new Map(listedHalls.map((hall) => [hall.id, hall]));
-  const matcher = new HallMatcher<ListedHall>();
-  for (const hall of listedHalls) matcher.add(hall);
+  const unmatchedHalls = new SpatialIndex(listedHalls);
 
   const lookups = [
     (hall: ImportedHall) => listedHallsById.get(getHallId(hall)),
     ...[isDuplicateEntry, hasSameName, hasSimilarName].map(
-      (rule) => (hall: ImportedHall) => matcher.findNearestMatch(hall, rule),
+      (rule) => (hall: ImportedHall) => unmatchedHalls.findMatches(hall, rule).at(0),
     ),
   ];
   const matches = new Map<ImportedHall, ListedHall>();
@@ -26,7 +36,7 @@ function matchHalls(importedHalls: ImportedHall[], listedHalls: ListedHall[]): M
       const listedHall = !matches.has(hall) && findListedHall(hall);
       if (!listedHall) continue;
       matches.set(hall, listedHall);
-      matcher.delete(listedHall);
+      unmatchedHalls.delete(listedHall);
     }
   }
   return matches;
@@ -57,15 +67,14 @@ function mergeHall(listed: ListedHall, imported: ImportedHall, precedence: Prece
     lat,
     lng,
     isLocationApproximate,
+    isUnconfirmed: listed.isUnconfirmed && primary.isUnconfirmed,
     openTime: primary.openTime ?? secondary.openTime,
     closeTime: primary.closeTime ?? secondary.closeTime,
     slotCount: primary.slotCount ?? secondary.slotCount,
     pachinkoCount: primary.pachinkoCount ?? secondary.pachinkoCount,
     ...getApprovedValues(listed),
   };
-  if (isDeepStrictEqual(hall, listed)) return listed;
-  const sources = [listed, imported].flatMap(({ source }) => source?.split(';') ?? []);
-  return { ...hall, source: [...new Set(sources)].join(';') };
+  return isDeepStrictEqual(hall, listed) ? listed : { ...hall, source: joinSources(listed, imported) };
 }
 
 /** Deterministic, so that an entry finds its hall again after that hall was renamed or moved. */
@@ -78,7 +87,7 @@ export function mergeHalls(
   importedHalls: ImportedHall[],
   listedHalls: ListedHall[],
   precedence: Precedence,
-): { addedHalls: HallRecord[]; updatedHalls: HallRecord[] } {
+): MergedHalls {
   const matches = matchHalls(importedHalls, listedHalls);
   return {
     addedHalls: importedHalls

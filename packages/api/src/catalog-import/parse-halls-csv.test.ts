@@ -15,6 +15,13 @@ it.each([
     'semicolons and decimal commas',
     `${HEADER.replaceAll(',', ';')}\nテストホール;東京都港区1-2;35,5;139,5;09:00;22:45;1200`,
   ],
+  ['a postal code', `${HEADER}\n${ROW.replace('東京都', '〒100-0001 東京都')}`],
+  [
+    'a postal code beside a prefecture column',
+    `${HEADER},prefecture\n${ROW.replace('東京都', '〒100-0001 東京都')},東京都`,
+  ],
+  ['times as on a sign', `${HEADER}\n${ROW.replace('09:00,22:45', 'AM9:00,午後10時45分')}`],
+  ['a totals row', `${HEADER}\n${ROW}\n合計,,,,,,1200`],
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
   [
     'spreadsheet times and numbers',
@@ -58,6 +65,8 @@ it.each([
   [ROW.replace('1200', '1.200'), 'row 3, column slot_count: "1.200" must be an integer'],
   [ROW.replace('1200', '1,200'), 'row 3, column 8: has no header'],
   [ROW.replace('22:45', 'late'), 'row 3, column close_time: "late" must be a time'],
+  [ROW.replace('22:45', '9時'), 'row 3, column close_time: "09:00" equals open_time'],
+  [ROW.replace('ホ', '\x07'), 'row 3, column name: "テスト\x07ール" must not contain control characters'],
   [ROW.replace('22:45', ''), 'row 3, column close_time: open_time and close_time must be given together'],
   [ROW.replace('テストホール', ''), 'row 3, column name: a value is required'],
   [ROW.replace('東京都', ''), 'row 3, column prefecture: a value is required'],

@@ -1,10 +1,12 @@
-import { MAX_HALL_ADDRESS_LENGTH, MAX_HALL_NAME_LENGTH, PREFECTURES } from '@rokuscope/shared';
+import { MAX_HALL_ADDRESS_LENGTH, MAX_HALL_NAME_LENGTH, parseAddress } from '@rokuscope/shared';
 import { z } from 'zod';
-import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
+import { isDuplicateEntry } from '../halls/hall-matcher.ts';
+import { SpatialIndex } from '../halls/spatial-index.ts';
 import { catalogIdSchema, createTextSchema } from '../http/common.schemas.ts';
 import {
   booleanCellSchema,
   countCellSchema,
+  createNameCellSchema,
   latitudeCellSchema,
   longitudeCellSchema,
   prefectureCellSchema,
@@ -18,9 +20,9 @@ const MAX_SOURCE_LENGTH = 300;
 
 const rowSchema = z.object({
   id: catalogIdSchema.optional(),
-  name: createTextSchema(1, MAX_HALL_NAME_LENGTH),
+  name: createNameCellSchema(MAX_HALL_NAME_LENGTH),
   prefecture: prefectureCellSchema.optional(),
-  address: createTextSchema(1, MAX_HALL_ADDRESS_LENGTH),
+  address: createNameCellSchema(MAX_HALL_ADDRESS_LENGTH),
   lat: latitudeCellSchema,
   lng: longitudeCellSchema,
   open_time: timeCellSchema.optional(),
@@ -28,6 +30,7 @@ const rowSchema = z.object({
   slot_count: countCellSchema.optional(),
   pachinko_count: countCellSchema.optional(),
   is_location_approximate: booleanCellSchema.default(false),
+  is_unconfirmed: booleanCellSchema.default(false),
   source: createTextSchema(1, MAX_SOURCE_LENGTH).default('operator'),
 });
 
@@ -46,7 +49,7 @@ const headerAliases = {
 };
 
 function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNumber: number }): ImportedHall {
-  const addressPrefecture = PREFECTURES.find((name) => row.address.startsWith(name));
+  const { prefecture: addressPrefecture, locality } = parseAddress(row.address, null);
   const prefecture = row.prefecture ?? addressPrefecture;
   if (!prefecture)
     throw createCellError(
@@ -69,12 +72,14 @@ function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNum
       row.open_time ? 'close_time' : 'open_time',
       'open_time and close_time must be given together',
     );
+  if (row.open_time && row.open_time === row.close_time)
+    throw createCellError(file, row.rowNumber, 'close_time', `"${row.close_time}" equals open_time`);
 
   return {
     id: row.id,
     name: row.name,
     prefecture,
-    address: addressPrefecture ? row.address : prefecture + row.address,
+    address: prefecture + locality,
     lat: row.lat,
     lng: row.lng,
     openTime: row.open_time ?? null,
@@ -82,20 +87,26 @@ function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNum
     slotCount: row.slot_count ?? null,
     pachinkoCount: row.pachinko_count ?? null,
     isLocationApproximate: row.is_location_approximate,
+    isUnconfirmed: row.is_unconfirmed,
     source: row.source,
   };
+}
+
+/** Reads a file in which a hall can have several rows. */
+export function parseHallVersions(file: ImportFile): ImportedHall[] {
+  return parseTable(file, { rowSchema, headerAliases }).rows.map((row) => convertRow(file, row));
 }
 
 export function parseHallsCsv(file: ImportFile): { halls: ImportedHall[]; warnings: string[] } {
   const { rows, warnings } = parseTable(file, { rowSchema, headerAliases });
   const rowNumbersById = new Map<string | undefined, number>();
-  const previousRows = new HallMatcher<ImportedHall & { rowNumber: number }>();
+  const previousRows = new SpatialIndex<ImportedHall & { rowNumber: number }>();
 
   const halls = rows.map((row) => {
     const hall = convertRow(file, row);
     const firstRowNumber = hall.id
       ? rowNumbersById.get(hall.id)
-      : previousRows.findNearestMatch(hall, isDuplicateEntry)?.rowNumber;
+      : previousRows.findMatches(hall, isDuplicateEntry).at(0)?.rowNumber;
     if (firstRowNumber)
       throw createCellError(
         file,

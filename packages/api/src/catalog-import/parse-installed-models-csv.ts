@@ -7,15 +7,14 @@ import {
 import { z } from 'zod';
 import type { InstalledModelRecord } from '../halls/halls.repository.ts';
 import type { Hall } from '../halls/halls.schemas.ts';
-import { createTextSchema } from '../http/common.schemas.ts';
-import { countCellSchema } from './cell.schemas.ts';
+import { countCellSchema, createNameCellSchema } from './cell.schemas.ts';
 import type { ImportFile } from './import-file.ts';
 import { createCellError, parseTable } from './parse-table.ts';
 
 const rowSchema = z.object({
   hall_id: z.string().optional(),
   hall: z.string().optional(),
-  model: createTextSchema(1, MAX_INSTALLED_MODEL_NAME_LENGTH),
+  model: createNameCellSchema(MAX_INSTALLED_MODEL_NAME_LENGTH),
   units: countCellSchema
     .refine((units) => units > 0, 'must be at least 1; delete the row of a removed model')
     .optional(),

@@ -1,6 +1,7 @@
 import { MAX_HALL_NAME_LENGTH, parseTime, type Prefecture } from '@rokuscope/shared';
 import { z } from 'zod';
-import { HallMatcher, isDuplicateEntry } from '../halls/hall-matcher.ts';
+import { isDuplicateEntry } from '../halls/hall-matcher.ts';
+import { SpatialIndex } from '../halls/spatial-index.ts';
 import { createTextSchema } from '../http/common.schemas.ts';
 import { latitudeCellSchema, longitudeCellSchema, parsePrefecture } from './cell.schemas.ts';
 import type { ImportFile } from './import-file.ts';
@@ -74,6 +75,7 @@ function convertElement(
     slotCount: null,
     pachinkoCount: null,
     isLocationApproximate: false,
+    isUnconfirmed: false,
     source: 'osm',
   };
 }
@@ -81,7 +83,7 @@ function convertElement(
 /** Reads an export in which each prefecture's `area` element precedes that prefecture's halls. */
 export function parseOverpassJson(file: ImportFile): { halls: ImportedHall[]; warnings: string[] } {
   const halls: ImportedHall[] = [];
-  const previousHalls = new HallMatcher<ImportedHall>();
+  const previousHalls = new SpatialIndex<ImportedHall>();
   let areaPrefecture: Prefecture | undefined;
   let skippedCount = 0;
 
@@ -93,7 +95,7 @@ export function parseOverpassJson(file: ImportFile): { halls: ImportedHall[]; wa
     } else {
       const hall = convertElement(file, element, areaPrefecture);
       // A hall is often mapped twice, as a node and as a building.
-      if (previousHalls.findNearestMatch(hall, isDuplicateEntry)) continue;
+      if (previousHalls.findMatches(hall, isDuplicateEntry).length > 0) continue;
       previousHalls.add(hall);
       halls.push(hall);
     }

@@ -1,6 +1,6 @@
+import { createStationKeyword } from '@rokuscope/shared';
 import { z } from 'zod';
 import { prefectureSchema } from '../halls/halls.schemas.ts';
-import { normalizeStationName } from '../halls/normalize-station-name.ts';
 import type { StationRecord } from '../halls/stations.repository.ts';
 import { countCellSchema, latitudeCellSchema, longitudeCellSchema } from './cell.schemas.ts';
 import { getHangulSpellings } from './hangul-spellings.ts';
@@ -28,10 +28,10 @@ export function parseStationsCsv(file: ImportFile): StationRecord[] {
     lat: row.lat,
     lng: row.lng,
     lineCount: row.line_count,
-    searchNames: [
+    keywords: [
       row.name,
       ...(row.aliases?.split(';') ?? []),
       ...(row.name_latin ? getHangulSpellings(row.name_latin) : []),
-    ].map(normalizeStationName),
+    ].map(createStationKeyword),
   }));
 }

@@ -7,6 +7,8 @@ const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_ROW_NUMBER = 20;
 const MIN_HEADER_COLUMN_COUNT = 2;
 const EMPTY_CELL_PATTERN = /^([-–—―ー]|#?n\/?a|null|不明)?$/i;
+const TOTALS_LABEL_PATTERN =
+  /^[【(]?(総?合 ?計|総 ?計|小 ?計|計|平 ?均|(grand |sub)?total|sum|average)[】):]?( ?\(.*\))?$/i;
 const PARSE_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -74,7 +76,11 @@ function parseRecords(file: ImportFile, delimiter: string): string[][] {
 }
 
 function normalizeCell(cell = ''): string | undefined {
-  const text = cell.normalize('NFKC').replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
+  const text = cell
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
   return EMPTY_CELL_PATTERN.test(text) ? undefined : text;
 }
 
@@ -90,10 +96,17 @@ export function parseTable<Schema extends z.ZodObject>(
   if (repeatedColumn)
     throw createCellError(file, headerIndex + 1, repeatedColumn, 'occurs twice in the header');
 
+  const warnings = headers
+    .filter((header, index) => header !== '' && !columns[index])
+    .map((header) => `${file.name}: ignored the unknown column "${header}"`);
   const rows = records.flatMap((record, index) => {
     const rowNumber = headerIndex + index + 2;
     const cells = record.map((cell) => normalizeCell(cell));
     if (!cells.some(Boolean) || record.join() === headers.join()) return [];
+    if (cells.some((cell) => cell && TOTALS_LABEL_PATTERN.test(cell))) {
+      warnings.push(`${file.name}: ignored the totals in row ${rowNumber}`);
+      return [];
+    }
     if (cells.slice(headers.length).some(Boolean))
       throw createCellError(
         file,
@@ -110,9 +123,5 @@ export function parseTable<Schema extends z.ZodObject>(
     const reason = values[column] === undefined ? 'a value is required' : `"${values[column]}" ${message}`;
     throw createCellError(file, rowNumber, headers[columns.indexOf(column)] ?? column, reason);
   });
-  const unknownHeaders = headers.filter((header, index) => header !== '' && !columns[index]);
-  return {
-    rows,
-    warnings: unknownHeaders.map((header) => `${file.name}: ignored the unknown column "${header}"`),
-  };
+  return { rows, warnings };
 }

@@ -1,21 +1,19 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Access } from '../access/access.decorator.ts';
 import { catalogIdSchema } from '../http/common.schemas.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
+import { HallDirectoryService } from './directory/hall-directory.service.ts';
 import {
   hallDetailSchema,
+  hallDirectorySchema,
   hallListSchema,
-  hallMarkerListSchema,
-  hallMarkerQuerySchema,
-  hallMarkerVersionSchema,
   hallSearchQuerySchema,
   nearbyHallListSchema,
   nearbyHallsQuerySchema,
   type HallDetail,
   type HallList,
-  type HallMarkerList,
-  type HallMarkerQuery,
-  type HallMarkerVersion,
   type HallSearchQuery,
   type NearbyHallList,
   type NearbyHallsQuery,
@@ -24,13 +22,16 @@ import { HallsService } from './halls.service.ts';
 
 @Controller('halls')
 export class HallsController {
-  constructor(private readonly hallsService: HallsService) {}
+  constructor(
+    private readonly hallDirectoryService: HallDirectoryService,
+    private readonly hallsService: HallsService,
+  ) {}
 
   @Get()
   @Access('guest')
   @ResponseSchema(hallListSchema)
   searchHalls(@Query({ schema: hallSearchQuerySchema }) query: HallSearchQuery): Promise<HallList> {
-    return this.hallsService.searchHalls(query);
+    return this.hallDirectoryService.searchHalls(query);
   }
 
   @Get('nearby')
@@ -39,24 +40,23 @@ export class HallsController {
   listNearbyHalls(
     @Query({ schema: nearbyHallsQuerySchema }) query: NearbyHallsQuery,
   ): Promise<NearbyHallList> {
-    return this.hallsService.listNearbyHalls(query);
+    return this.hallDirectoryService.listNearbyHalls(query);
   }
 
-  @Get('markers')
+  /** The body is serialised and compressed once per version, not per request. */
+  @Get('directory')
   @Access('guest')
-  @ResponseSchema(hallMarkerListSchema)
-  listHallMarkers(
-    @Query({ schema: hallMarkerQuerySchema }) { cursor }: HallMarkerQuery,
-  ): Promise<HallMarkerList> {
-    return this.hallsService.listMarkers(cursor);
-  }
+  @ResponseSchema(hallDirectorySchema)
+  @ApiResponse({ status: 304, description: 'If-None-Match has the current version.' })
+  async getHallDirectory(@Req() { headers }: FastifyRequest, @Res() reply: FastifyReply): Promise<void> {
+    const { version, body, gzipBody } = await this.hallDirectoryService.getEncodedDirectory();
+    const entityTag = `"${version}"`;
+    reply.header('ETag', entityTag);
+    if (headers['if-none-match']?.includes(entityTag)) return reply.status(304).send();
 
-  /** A client reads this before the pages, so that its next check detects a change during the download. */
-  @Get('markers/version')
-  @Access('guest')
-  @ResponseSchema(hallMarkerVersionSchema)
-  getHallMarkerVersion(): Promise<HallMarkerVersion> {
-    return this.hallsService.getMarkerVersion();
+    reply.type('application/json; charset=utf-8');
+    if (!headers['accept-encoding']?.includes('gzip')) return reply.send(body);
+    return reply.header('Content-Encoding', 'gzip').send(gzipBody);
   }
 
   @Get(':hallId')

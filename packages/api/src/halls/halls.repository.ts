@@ -8,8 +8,8 @@ export type HallRecord = Omit<Hall, 'isClosed'> & { source: string | null };
 
 export type ListedHall = HallRecord & Pick<HallDetail, 'isClosed' | 'confirmationDates'>;
 
-/** Has the keys of `confirmationDates`. */
-export type HallFacts = {
+/** The values that a member can correct. Has the keys of `confirmationDates`. */
+export type HallUpdate = {
   hours?: { openTime: string; closeTime: string };
   slotCount?: number;
   pachinkoCount?: number;
@@ -18,12 +18,22 @@ export type HallFacts = {
   isClosed?: boolean;
 };
 
+/**
+ * Identifies the suggestion behind each approved value, by the value's name: a key of HallUpdate, or
+ * "model:<modelName>". A later observation has a greater key.
+ */
+export type ObservationKeys = Partial<Record<string, string>>;
+
+export type HallDetailRecord = HallDetail & { observationKeys: ObservationKeys };
+
+export type ApprovedUpdate = { update: HallUpdate; observationKeys: ObservationKeys; observedOn: string };
+
 export type InstalledModelRecord = InstalledModel & { hallId: string };
 
 /** The select list of a `Hall`. */
 export const HALL_COLUMNS = `id, name, prefecture, address, lat, lng, open_time AS "openTime",
   close_time AS "closeTime", slot_count AS "slotCount", pachinko_count AS "pachinkoCount",
-  is_location_approximate AS "isLocationApproximate", is_closed AS "isClosed"`;
+  is_location_approximate AS "isLocationApproximate", is_closed AS "isClosed", is_unconfirmed AS "isUnconfirmed"`;
 
 @Injectable()
 export class HallsRepository {
@@ -36,9 +46,12 @@ export class HallsRepository {
     return rows.at(0);
   }
 
-  async listHallDetails(hallIds: string[]): Promise<HallDetail[]> {
-    const { rows } = await this.database.query<HallDetail>(
-      `SELECT ${HALL_COLUMNS}, confirmation_dates AS "confirmationDates",
+  async listHallDetails(
+    hallIds: string[],
+    queryable: Queryable = this.database,
+  ): Promise<HallDetailRecord[]> {
+    const { rows } = await queryable.query<HallDetailRecord>(
+      `SELECT ${HALL_COLUMNS}, confirmation_dates AS "confirmationDates", observation_keys AS "observationKeys",
               ARRAY(SELECT json_build_object('modelId', model_id, 'modelName', model_name, 'units', units)
                       FROM hall_models
                      WHERE hall_id = halls.id
@@ -50,19 +63,24 @@ export class HallsRepository {
     return rows;
   }
 
-  /** Stores each defined fact, with `date` as its confirmation date. */
-  async confirmFacts(transaction: Queryable, hallId: string, facts: HallFacts, date: string): Promise<void> {
-    const { hours, slotCount, pachinkoCount, position, isClosed, installedModels } = facts;
-    const dates = Object.entries(facts).flatMap(([name, value]) =>
-      value === undefined ? [] : [[name, date]],
-    );
+  /** `update` must have at least one value. Any approved observation also confirms that the hall exists. */
+  async applyUpdate(
+    transaction: Queryable,
+    hallId: string,
+    { update, observationKeys, observedOn }: ApprovedUpdate,
+  ): Promise<void> {
+    const { hours, slotCount, pachinkoCount, position, isClosed, installedModels } = update;
     await transaction.query(
       `UPDATE halls
           SET open_time = coalesce($2, open_time), close_time = coalesce($3, close_time),
               slot_count = coalesce($4, slot_count), pachinko_count = coalesce($5, pachinko_count),
               lat = coalesce($6, lat), lng = coalesce($7, lng),
               is_location_approximate = is_location_approximate AND $6 IS NULL,
-              is_closed = coalesce($8, is_closed), confirmation_dates = confirmation_dates || $9
+              is_closed = coalesce($8, is_closed), is_unconfirmed = false,
+              observation_keys = observation_keys || $9,
+              confirmation_dates = confirmation_dates || (
+                SELECT jsonb_object_agg(value_name, greatest(confirmation_dates ->> value_name, $11))
+                  FROM unnest($10::text[]) AS value_name)
         WHERE id = $1`,
       [
         hallId,
@@ -73,55 +91,68 @@ export class HallsRepository {
         position?.lat,
         position?.lng,
         isClosed,
-        JSON.stringify(Object.fromEntries(dates)),
+        JSON.stringify(observationKeys),
+        Object.keys(update),
+        observedOn,
       ],
     );
     if (installedModels)
       await this.replaceInstalledModels(
         transaction,
         installedModels.map((model) => ({ ...model, hallId })),
+        [hallId],
       );
   }
 
   /** Blocks other writers of `halls`, but no reader, until `transaction` ends. */
-  async listHallsForUpdate(transaction: Queryable): Promise<ListedHall[]> {
+  async lockHalls(transaction: Queryable): Promise<void> {
     await transaction.query('LOCK TABLE halls IN SHARE ROW EXCLUSIVE MODE');
+  }
+
+  /** Includes every operating hall within 3 km. */
+  async listNeighborHalls({ lat, lng }: Coordinates, queryable: Queryable = this.database): Promise<Hall[]> {
+    const { rows } = await queryable.query<Hall>(
+      `SELECT ${HALL_COLUMNS} FROM halls WHERE NOT is_closed AND abs(lat - $1) < 0.04 AND abs(lng - $2) < 0.04`,
+      [lat, lng],
+    );
+    return rows;
+  }
+
+  async listHallsForUpdate(transaction: Queryable): Promise<ListedHall[]> {
+    await this.lockHalls(transaction);
     const { rows } = await transaction.query<ListedHall>(
       `SELECT ${HALL_COLUMNS}, confirmation_dates AS "confirmationDates", source FROM halls ORDER BY id`,
     );
     return rows;
   }
 
-  /** Inserts in address order, so that the matches of a place name share heap pages. */
   async upsertHalls(transaction: Queryable, halls: HallRecord[]): Promise<void> {
-    const rows = halls.map((hall) => ({
-      ...hall,
-      searchName: normalizeSearchText(hall.name),
-      searchAddress: normalizeSearchText(hall.address),
-    }));
+    const rows = halls.map((hall) => ({ ...hall, searchName: normalizeSearchText(hall.name) }));
     await transaction.query(
       `INSERT INTO halls (id, name, prefecture, address, lat, lng, open_time, close_time, slot_count,
-                          pachinko_count, is_location_approximate, source, search_name, search_address)
+                          pachinko_count, is_location_approximate, source, search_name, is_unconfirmed)
        SELECT *
          FROM json_to_recordset($1) AS records (
                 id text, name text, prefecture text, address text, lat double precision, lng double precision,
                 "openTime" text, "closeTime" text, "slotCount" integer, "pachinkoCount" integer,
-                "isLocationApproximate" boolean, source text, "searchName" text, "searchAddress" text)
-        ORDER BY address
+                "isLocationApproximate" boolean, source text, "searchName" text, "isUnconfirmed" boolean)
            ON CONFLICT (id) DO UPDATE
           SET name = excluded.name, prefecture = excluded.prefecture, address = excluded.address,
               lat = excluded.lat, lng = excluded.lng,
               open_time = excluded.open_time, close_time = excluded.close_time,
               slot_count = excluded.slot_count, pachinko_count = excluded.pachinko_count,
               is_location_approximate = excluded.is_location_approximate, source = excluded.source,
-              search_name = excluded.search_name, search_address = excluded.search_address`,
+              search_name = excluded.search_name, is_unconfirmed = excluded.is_unconfirmed`,
       [JSON.stringify(rows)],
     );
   }
 
-  /** Replaces the whole list of every hall that occurs in `records`. */
-  async replaceInstalledModels(transaction: Queryable, records: InstalledModelRecord[]): Promise<void> {
-    const hallIds = [...new Set(records.map((record) => record.hallId))];
+  /** Replaces the whole list of each hall in `hallIds`. */
+  async replaceInstalledModels(
+    transaction: Queryable,
+    records: InstalledModelRecord[],
+    hallIds = records.map(({ hallId }) => hallId),
+  ): Promise<void> {
     await transaction.query('DELETE FROM hall_models WHERE hall_id = ANY ($1)', [hallIds]);
     await transaction.query(
       `INSERT INTO hall_models (hall_id, model_id, model_name, units)

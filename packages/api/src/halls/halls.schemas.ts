@@ -29,6 +29,7 @@ const hallSchema = z
     pachinkoCount: z.int().nullable(),
     isLocationApproximate: z.boolean(),
     isClosed: z.boolean(),
+    isUnconfirmed: z.boolean().describe('No recent source names the hall, so it may have closed.'),
   })
   .meta({ id: 'Hall' });
 
@@ -46,7 +47,7 @@ const confirmationDatesSchema = z
     isClosed: z.iso.date(),
   })
   .partial()
-  .meta({ id: 'ConfirmationDates', description: 'The date on which a member observed each approved fact.' });
+  .meta({ id: 'ConfirmationDates', description: 'The date on which a member observed each approved value.' });
 
 export const hallDetailSchema = hallSchema
   .extend({ installedModels: z.array(installedModelSchema), confirmationDates: confirmationDatesSchema })
@@ -58,13 +59,20 @@ const nearbyHallSchema = hallSchema.extend({ distanceM: z.int() }).meta({ id: 'N
 
 export const nearbyHallListSchema = createPageSchema(nearbyHallSchema, 'NearbyHallList');
 
-const hallMarkerSchema = hallSchema.pick({ id: true, lat: true, lng: true }).meta({ id: 'HallMarker' });
+const directoryHallSchema = hallSchema
+  .extend({
+    modelIds: z.array(z.string()).describe('The catalogued models that are installed.'),
+    searchText: z.string().describe('The normalised name and address.'),
+    keywords: z.string().describe('Other spellings and nearby stations, each preceded by a space.'),
+  })
+  .meta({ id: 'DirectoryHall' });
 
-export const hallMarkerListSchema = createPageSchema(hallMarkerSchema, 'HallMarkerList');
-
-export const hallMarkerVersionSchema = z
-  .object({ version: z.string().describe('Changes when a marker is added, moved or removed.') })
-  .meta({ id: 'HallMarkerVersion' });
+export const hallDirectorySchema = z
+  .object({
+    version: z.string().describe('The ETag, without its quotes.'),
+    halls: z.array(directoryHallSchema).describe('Every hall in address order, closed ones included.'),
+  })
+  .meta({ id: 'HallDirectory' });
 
 export const hallSearchQuerySchema = z.object({
   q: searchQuerySchema.optional(),
@@ -78,16 +86,12 @@ export const nearbyHallsQuerySchema = hallSearchQuerySchema.extend({
   lng: createDegreesSchema(180),
 });
 
-export const hallMarkerQuerySchema = hallSearchQuerySchema.pick({ cursor: true });
-
 export type Hall = z.infer<typeof hallSchema>;
 export type InstalledModel = z.infer<typeof installedModelSchema>;
 export type HallDetail = z.infer<typeof hallDetailSchema>;
 export type HallList = z.infer<typeof hallListSchema>;
 export type NearbyHallList = z.infer<typeof nearbyHallListSchema>;
-export type HallMarker = z.infer<typeof hallMarkerSchema>;
-export type HallMarkerList = z.infer<typeof hallMarkerListSchema>;
-export type HallMarkerVersion = z.infer<typeof hallMarkerVersionSchema>;
-export type HallMarkerQuery = z.infer<typeof hallMarkerQuerySchema>;
+export type DirectoryHall = z.infer<typeof directoryHallSchema>;
+export type HallDirectory = z.infer<typeof hallDirectorySchema>;
 export type HallSearchQuery = z.infer<typeof hallSearchQuerySchema>;
 export type NearbyHallsQuery = z.infer<typeof nearbyHallsQuerySchema>;

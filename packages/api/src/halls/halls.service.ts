@@ -1,21 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { getDistanceMeters, splitSearchTerms } from '@rokuscope/shared';
 import type { Queryable } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
-import { HallMarkersRepository } from './hall-markers.repository.ts';
-import { HallSearchRepository } from './hall-search.repository.ts';
-import { HallsRepository, type HallFacts, type HallRecord } from './halls.repository.ts';
-import type {
-  Hall,
-  HallDetail,
-  HallList,
-  HallMarkerList,
-  HallMarkerVersion,
-  HallSearchQuery,
-  NearbyHallList,
-  NearbyHallsQuery,
-} from './halls.schemas.ts';
+import { hasSameName } from './hall-matcher.ts';
+import {
+  HallsRepository,
+  type ApprovedUpdate,
+  type HallDetailRecord,
+  type HallRecord,
+} from './halls.repository.ts';
+import type { Hall, HallDetail } from './halls.schemas.ts';
 
 function createNotFoundError(hallId: string): ApiError {
   return new ApiError('not_found', `hallId (${hallId}) is not in the directory`);
@@ -23,11 +17,7 @@ function createNotFoundError(hallId: string): ApiError {
 
 @Injectable()
 export class HallsService {
-  constructor(
-    private readonly hallMarkersRepository: HallMarkersRepository,
-    private readonly hallsRepository: HallsRepository,
-    private readonly hallSearchRepository: HallSearchRepository,
-  ) {}
+  constructor(private readonly hallsRepository: HallsRepository) {}
 
   async getHall(hallId: string): Promise<Hall> {
     const hall = await this.hallsRepository.findHall(hallId);
@@ -48,39 +38,34 @@ export class HallsService {
     return hall;
   }
 
-  listHallDetails(hallIds: string[]): Promise<HallDetail[]> {
-    return this.hallsRepository.listHallDetails(hallIds);
+  listHallDetails(hallIds: string[], transaction?: Queryable): Promise<HallDetailRecord[]> {
+    return this.hallsRepository.listHallDetails(hallIds, transaction);
   }
 
-  /** Returns the new hall's id. */
+  /** Until `transaction` ends, no other transaction changes a hall. */
+  lockHalls(transaction: Queryable): Promise<void> {
+    return this.hallsRepository.lockHalls(transaction);
+  }
+
+  /** Throws hall_already_listed when a hall of the same name operates nearby. */
+  async validateUnlisted(newHall: Omit<HallRecord, 'id'>, transaction?: Queryable): Promise<void> {
+    const neighbors = await this.hallsRepository.listNeighborHalls(newHall, transaction);
+    const hallId = neighbors.find((hall) => hasSameName(hall, newHall))?.id;
+    if (hallId)
+      throw new ApiError('hall_already_listed', `name (${newHall.name}) matches hall (${hallId})`, {
+        hallId,
+      });
+  }
+
+  /** Returns the new hall's id. Call lockHalls first. */
   async addHall(transaction: Queryable, hall: Omit<HallRecord, 'id'>): Promise<string> {
+    await this.validateUnlisted(hall, transaction);
     const id = `hall_${randomUUID()}`;
     await this.hallsRepository.upsertHalls(transaction, [{ ...hall, id }]);
     return id;
   }
 
-  confirmFacts(transaction: Queryable, hallId: string, facts: HallFacts, date: string): Promise<void> {
-    return this.hallsRepository.confirmFacts(transaction, hallId, facts, date);
-  }
-
-  searchHalls({ q = '', ...filter }: HallSearchQuery): Promise<HallList> {
-    return this.hallSearchRepository.listHalls({ ...filter, terms: splitSearchTerms(q) });
-  }
-
-  async listNearbyHalls({ q = '', lat, lng, ...filter }: NearbyHallsQuery): Promise<NearbyHallList> {
-    const origin = { lat, lng };
-    const page = await this.hallSearchRepository.listHalls({ ...filter, origin, terms: splitSearchTerms(q) });
-    return {
-      ...page,
-      items: page.items.map((hall) => ({ ...hall, distanceM: Math.round(getDistanceMeters(origin, hall)) })),
-    };
-  }
-
-  listMarkers(cursor: string | undefined): Promise<HallMarkerList> {
-    return this.hallMarkersRepository.listMarkers(cursor);
-  }
-
-  getMarkerVersion(): Promise<HallMarkerVersion> {
-    return this.hallMarkersRepository.getVersion();
+  applyUpdate(transaction: Queryable, hallId: string, update: ApprovedUpdate): Promise<void> {
+    return this.hallsRepository.applyUpdate(transaction, hallId, update);
   }
 }

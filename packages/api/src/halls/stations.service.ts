@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { normalizeStationName } from './normalize-station-name.ts';
+import { listStationPrefixes } from '@rokuscope/shared';
 import { StationsRepository } from './stations.repository.ts';
 import type { Station, StationSearchQuery } from './stations.schemas.ts';
 
@@ -7,8 +7,7 @@ import type { Station, StationSearchQuery } from './stations.schemas.ts';
 export class StationsService {
   constructor(private readonly stationsRepository: StationsRepository) {}
 
-  async searchStations({ q, prefecture }: StationSearchQuery): Promise<Station[]> {
-    const prefix = normalizeStationName(q);
-    return prefix === '' ? [] : this.stationsRepository.listStationsByPrefix(prefix, prefecture);
+  searchStations({ q, prefecture }: StationSearchQuery): Promise<Station[]> {
+    return this.stationsRepository.listStationsByPrefix(listStationPrefixes(q), prefecture);
   }
 }

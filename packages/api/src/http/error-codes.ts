@@ -21,6 +21,7 @@ export const ERROR_STATUSES = {
   blocked_word: 422,
   location_inaccurate: 422,
   photo_unavailable: 422,
+  position_outside_prefecture: 422,
   too_far_from_hall: 422,
   ai_daily_limit_reached: 429,
   code_locked: 429,

@@ -7,7 +7,7 @@ async function getCacheControl(path) {
   return (await app.http.get(path).set(app.author.headers).expect(200)).headers['cache-control'];
 }
 
-it.each(['/me', '/halls/nearby?lat=35&lng=139', '/halls/markers/version'])(
+it.each(['/me', '/halls/nearby?lat=35&lng=139', '/halls/directory'])(
   'forbids storing the response of %s',
   async (path) => {
     expect(await getCacheControl(path)).toBe('no-store');

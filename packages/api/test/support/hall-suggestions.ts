@@ -2,6 +2,13 @@ import { beforeEach } from 'vitest';
 import { createHall } from './halls.ts';
 import { createMember } from './members.ts';
 
+export async function createRejectedSuggestion(app, { headers }) {
+  const change = { kind: 'closure', hallId: (await createHall(app)).id, isClosed: true };
+  await app.http.post('/hall-suggestions').set(headers).send(change).expect(204);
+  const { body } = await app.http.get('/me/hall-suggestions').set(headers);
+  await app.http.post(`/moderation/hall-suggestions/${body.items[0].id}/reject`).set(headers).expect(204);
+}
+
 /** Gives each test an empty queue, a new hall, a member and a moderator, and requests made as them. */
 export function useHallSuggestions(app) {
   const context = {

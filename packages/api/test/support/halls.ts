@@ -14,6 +14,7 @@ export async function createHall(app, overrides = {}) {
     slotCount: null,
     pachinkoCount: null,
     isLocationApproximate: false,
+    isUnconfirmed: false,
     source: 'test',
     ...overrides,
   };

@@ -8,7 +8,8 @@ export type QueryTerm = { text: string; keywordPrefixes: string[] };
 export const STATION_KEYWORD_SUFFIX = 'eki';
 
 /** Captures the name before the word for "station", which an exit or "around" can follow. */
-const STATION_PATTERN = /^(.+?)(?:駅|站|역|えき)(?:前|まえ|.{1,2}口|周辺|付近|近く)?$|^(.{2,}?)(?:station|sta\.?|eki)$/;
+const STATION_PATTERN =
+  /^(.+?)(?:駅|站|역|えき)(?:前|まえ|.{1,2}口|周辺|付近|近く)?$|^(.{2,}?)(?:station|sta\.?|eki)$/;
 const RAILWAY_PREFIX_PATTERN =
   /^(jr|地下鉄|東京めとろ|都営|東急|小田急|京王|京急|京成|西武|東武|相鉄|名鉄|近鉄|阪急|阪神|京阪|南海|西鉄)(?=.)/;
 const GENERIC_WORD_PATTERN = /^(ぱちんこ屋?|ぱちすろ|すろっと|ほーる|pachinko|slots?|jr|周辺|付近|近く)$/;
@@ -84,6 +85,10 @@ export function listStationPrefixes(query: string): string[] {
   const words = splitWords(query);
   const text = words.join('');
   const candidates = [text, ...words.reverse()];
-  const stationWords = [...candidates, ...listDivisions(text).map(([, ending]) => ending)].filter(findStationName);
-  return (stationWords.length > 0 ? stationWords : candidates).flatMap((word) => createTerm(word).keywordPrefixes);
+  const stationWords = [...candidates, ...listDivisions(text).map(([, ending]) => ending)].filter(
+    findStationName,
+  );
+  return (stationWords.length > 0 ? stationWords : candidates).flatMap(
+    (word) => createTerm(word).keywordPrefixes,
+  );
 }

@@ -55,7 +55,9 @@ export function romanizeKana(text: string): string {
   return text
     .replace(/([ぁ-ゖ])([ぁぃぅぇぉゃゅょ]?)/g, (_, kana: string, smallKana: string) => {
       const syllable = SYLLABLES[kana] ?? kana;
-      return smallKana ? (syllable.slice(0, -1) + SMALL_KANA[smallKana]).replace(/(sh|ch|j)y/, '$1') : syllable;
+      return smallKana
+        ? (syllable.slice(0, -1) + SMALL_KANA[smallKana]).replace(/(sh|ch|j)y/, '$1')
+        : syllable;
     })
     .replace(/っ([a-z]?)/g, '$1$1')
     .replaceAll('ー', '');

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Hall } from '@/api/generated/client';
 import { IconButton } from '@/components/ui';
-import { useRecord } from '@/hooks/use-records';
-import { favoriteHallCollection, saveFavoriteHall } from '@/stores/halls/halls';
+import { useFavoriteHallIds } from '@/hooks/halls/use-favorite-halls';
+import { addFavoriteHall, removeFavoriteHall } from '@/stores/halls/hall-favorites';
 
 type FavoriteButtonProps = { hall: Hall };
 
 export function FavoriteButton({ hall }: FavoriteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isFavorite = useRecord(favoriteHallCollection, hall.id) !== undefined;
+  const isFavorite = useFavoriteHallIds().includes(hall.id);
 
   function toggleFavorite(): void {
     void selectionAsync();
-    if (isFavorite) void favoriteHallCollection.remove(hall.id);
-    else saveFavoriteHall(hall);
+    if (isFavorite) removeFavoriteHall(hall.id);
+    else addFavoriteHall(hall);
   }
 
   return (

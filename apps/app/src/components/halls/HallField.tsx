@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/ui';
-import { saveRecentHall } from '@/stores/halls/halls';
+import { saveRecentHall } from '@/stores/halls/recent-halls';
 import { isPrivateHallId, type HallReference } from '@/utils/halls/hall-reference';
 import { HallPickerSheet } from './HallPickerSheet';
 import { SuggestPrivateHallButton } from './SuggestPrivateHallButton';
@@ -40,7 +40,7 @@ export function HallField({
       {isOpen && (
         <HallPickerSheet
           allowsPrivateHall={allowsPrivateHall}
-          isClearable={isOptional && value !== null}
+          onClear={isOptional && value ? () => selectHall(null) : undefined}
           onSelect={selectHall}
           onClose={() => setIsOpen(false)}
         />

@@ -1,55 +1,69 @@
 import type { Coordinates } from '@rokuscope/shared';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import type { Hall } from '@/api/generated/client';
-import { Notice, PagedList } from '@/components/ui';
+import { List, RefreshControl } from '@/components/ui';
 import { useMissionHallIds } from '@/hooks/cards/use-missions';
-import type { PagedListState } from '@/hooks/use-paged-list';
-import { HallListSkeleton } from './HallListSkeleton';
+import type { DirectoryState } from '@/hooks/halls/use-hall-directory';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { DirectoryPlaceholder } from './DirectoryPlaceholder';
 import { HallRow } from './HallRow';
-import { SelectedHallRow } from './SelectedHallRow';
 
 type HallListProps = {
-  list: PagedListState<Hall>;
+  directory: DirectoryState;
+  halls: Hall[] | undefined;
   origin: Coordinates | undefined;
   /** This hall is pinned above the others. */
-  selectedHallId: string | undefined;
-  header: ReactNode;
-  emptyState: ReactElement;
+  selection: Hall | undefined;
+  header: ReactElement;
+  footer: ReactElement;
+  emptyState: ReactElement | null;
 };
 
-export function HallList({ list, origin, selectedHallId, header, emptyState }: HallListProps): ReactElement {
-  const { t } = useTranslation();
+export function HallList({
+  directory,
+  halls,
+  origin,
+  selection,
+  header,
+  footer,
+  emptyState,
+}: HallListProps): ReactElement {
   const missionHallIds = useMissionHallIds();
-  const isCachedOnly = list.items !== undefined && (list.isPaused || list.error !== null);
+  const isOnline = useIsOnline();
+  const refresh = useMutation({ mutationFn: () => directory.refetch() });
+
+  function renderHall(hall: Hall): ReactElement {
+    return (
+      <HallRow
+        hall={hall}
+        origin={origin}
+        hasMission={missionHallIds.has(hall.id)}
+        isSelected={hall === selection}
+      />
+    );
+  }
+
+  function renderPlaceholder(): ReactElement | null {
+    if (!halls) return <DirectoryPlaceholder directory={directory} />;
+    return halls.length === 0 ? emptyState : null;
+  }
 
   return (
     <>
-      {selectedHallId && (
-        <SelectedHallRow
-          hallId={selectedHallId}
-          origin={origin}
-          hasMission={missionHallIds.has(selectedHallId)}
-        />
-      )}
-      <PagedList
-        list={list}
-        renderItem={(hall) =>
-          hall.id === selectedHallId ? (
-            <View />
-          ) : (
-            <HallRow hall={hall} origin={origin} hasMission={missionHallIds.has(hall.id)} />
-          )
+      {selection && renderHall(selection)}
+      <List
+        data={halls?.filter((hall) => hall !== selection) ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderHall(item)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={halls && footer}
+        refreshControl={
+          <RefreshControl refreshing={refresh.isPending && isOnline} onRefresh={refresh.mutate} />
         }
-        skeleton={<HallListSkeleton />}
-        emptyState={emptyState}
-        header={
-          <View className="gap-2">
-            {header}
-            {isCachedOnly && <Notice tone="warning" icon="cloud-offline" message={t('halls.cachedOnly')} />}
-          </View>
-        }
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       />
     </>
   );

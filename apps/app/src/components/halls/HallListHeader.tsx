@@ -3,15 +3,18 @@ import type { MachineModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Station } from '@/api/generated/client';
 import { Chip, IconButton, Text } from '@/components/ui';
-import type { HallScope } from '@/hooks/halls/use-hall-directory';
 import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
+import type { HallScope } from '@/stores/halls/hall-search';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
 
 type HallListHeaderProps = {
   scope: HallScope;
   model: MachineModel | undefined;
+  /** The station that distances are measured from. */
+  station: Station | undefined;
   hasQuery: boolean;
   hasPosition: boolean;
   onChangeScope: (scope: HallScope) => void;
@@ -20,6 +23,7 @@ type HallListHeaderProps = {
 export function HallListHeader({
   scope,
   model,
+  station,
   hasQuery,
   hasPosition,
   onChangeScope,
@@ -38,7 +42,6 @@ export function HallListHeader({
       case 'station':
         return {
           title: t('halls.nearStation', { name: getStationName(scope.origin, language) }),
-          order: t('halls.fromStation'),
         };
       case 'mapArea':
         return { title: t('halls.inMapArea'), order: t('halls.fromMapCenter') };
@@ -49,7 +52,8 @@ export function HallListHeader({
     }
   }
 
-  const { title, order } = describeScope();
+  const { title, order: scopeOrder } = describeScope();
+  const order = station ? t('halls.fromStation', { name: getStationName(station, language) }) : scopeOrder;
   // The expanded list covers the filter's chip.
   const caption = model ? t('halls.withModel', { name: getModelName(model, language) }) : order;
   return (

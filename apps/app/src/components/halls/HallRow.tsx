@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
+import { getDistanceMeters, isActiveHall, type Coordinates } from '@rokuscope/shared';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
 import { Icon, Tag, Text } from '@/components/ui';
-import { useRecord } from '@/hooks/use-records';
-import { favoriteHallCollection } from '@/stores/halls/halls';
+import { useFavoriteHallIds } from '@/hooks/halls/use-favorite-halls';
 import { formatDistance } from '@/utils/format-distance';
 import { joinDetails } from '@/utils/join-details';
 import { OpenStatusTag } from './OpenStatusTag';
 
-export type HallRowProps = {
+type HallRowProps = {
   hall: Hall;
   origin: Coordinates | undefined;
   hasMission: boolean;
@@ -22,8 +21,8 @@ export type HallRowProps = {
 export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFavorite = useRecord(favoriteHallCollection, hall.id) !== undefined;
-  const { openTime, isClosed, slotCount, pachinkoCount } = hall;
+  const isFavorite = useFavoriteHallIds().includes(hall.id);
+  const { openTime, slotCount, pachinkoCount } = hall;
   const machineCounts = joinDetails(
     Boolean(slotCount) && t('halls.slotCount', { units: slotCount }),
     Boolean(pachinkoCount) && t('halls.pachinkoCount', { units: pachinkoCount }),
@@ -51,7 +50,7 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
           {machineCounts || hall.address}
         </Text>
-        {(openTime !== null || isClosed || hasMission) && (
+        {(openTime !== null || !isActiveHall(hall) || hasMission) && (
           <View className="flex-row flex-wrap gap-1.5 pt-1">
             <OpenStatusTag hall={hall} />
             {hasMission && <Tag tone="primary" icon="gift" label={t('halls.mission')} />}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { searchHalls } from '@rokuscope/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
-import { useHallList } from '@/hooks/halls/use-hall-list';
+import { useHallDirectory } from '@/hooks/halls/use-hall-directory';
 import { useUserPosition } from '@/hooks/halls/use-user-position';
-import { setHallModelFilter } from '@/stores/halls/hall-model-filter';
+import { resetHallSearch } from '@/stores/halls/hall-search';
 import { HallRow } from './HallRow';
 
 const SHOWN_HALL_COUNT = 3;
@@ -17,25 +18,17 @@ export function HallsWithModel({ modelId }: HallsWithModelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { position } = useUserPosition({ shouldPrompt: false });
-  const {
-    items: halls,
-    error,
-    isPaused,
-    refreshList,
-  } = useHallList({ query: '', origin: position, modelId });
+  const { halls: allHalls, hasFailed, error, refetch } = useHallDirectory();
+  const halls = allHalls && searchHalls(allHalls, { origin: position, modelId });
 
   function openDirectory(): void {
-    setHallModelFilter(modelId);
+    resetHallSearch({ modelId });
     navigation.navigate('Home', { screen: 'Halls' }, { pop: true });
   }
 
   function renderHalls(): ReactNode {
     if (!halls)
-      return error || isPaused ? (
-        <ErrorState error={error} onRetry={refreshList} />
-      ) : (
-        <Skeleton className="h-24" />
-      );
+      return hasFailed ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton className="h-24" />;
     if (halls.length === 0) {
       return (
         <Card className="p-5">

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ErrorState, SectionTitle, Skeleton, Text } from '@/components/ui';
 import { useConfirmationLabel } from '@/hooks/halls/use-confirmation-label';
-import { useHall } from '@/hooks/halls/use-hall';
+import type { HallState } from '@/hooks/halls/use-hall';
 import { InstalledModelRow } from './InstalledModelRow';
 
 const COLLAPSED_MODEL_COUNT = 5;
 
-type InstalledModelsProps = { hallId: string; onSuggest: () => void };
+type InstalledModelsProps = { hallState: HallState; onSuggest: () => void };
 
-export function InstalledModels({ hallId, onSuggest }: InstalledModelsProps): ReactElement {
+export function InstalledModels({ hallState, onSuggest }: InstalledModelsProps): ReactElement {
   const { t } = useTranslation();
-  const { detail, hasFailed, error, refetch } = useHall(hallId);
+  const { detail, hasFailed, error, refetch } = hallState;
   const getConfirmationLabel = useConfirmationLabel();
   const [isExpanded, setIsExpanded] = useState(false);
 

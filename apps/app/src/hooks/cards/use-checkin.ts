@@ -10,7 +10,7 @@ import { useErrorToast } from '@/hooks/use-error-message';
 import { refreshMissions } from './use-missions';
 
 export type CheckinOutcome =
-  | { type: 'checkedIn' }
+  | { type: 'checkedIn'; position: Position }
   | { type: 'tooFar'; distanceM: number; position: Position }
   | { type: 'inaccurate'; accuracyM: number }
   | { type: LocationFailure };
@@ -28,7 +28,7 @@ async function requestCheckin(location: LocationAdapter, hallId: string): Promis
   if (typeof position === 'string') return { type: position };
   try {
     await createCheckin({ hallId, ...position });
-    return { type: 'checkedIn' };
+    return { type: 'checkedIn', position };
   } catch (error) {
     const { code, details } = getErrorResponse(error) ?? {};
     if (code === 'too_far_from_hall')
@@ -38,7 +38,8 @@ async function requestCheckin(location: LocationAdapter, hallId: string): Promis
   }
 }
 
-export function useCheckin(hallId: string): CheckinAction {
+/** `onLocate` receives each fix that was accurate enough to check in with. */
+export function useCheckin(hallId: string, onLocate: (position: Position) => void): CheckinAction {
   const { user } = useAccount();
   const { location } = useAdapters();
   const queryClient = useQueryClient();
@@ -53,10 +54,12 @@ export function useCheckin(hallId: string): CheckinAction {
 
   const mutation = useMutation({
     mutationFn: () => requestCheckin(location, hallId),
-    onSuccess: ({ type }) =>
+    onSuccess: (outcome) => {
+      if ('position' in outcome) onLocate(outcome.position);
       void notificationAsync(
-        type === 'checkedIn' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
-      ),
+        outcome.type === 'checkedIn' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
+      );
+    },
     onError: (error) => showError(error),
     onSettled: () =>
       void Promise.all([queryClient.invalidateQueries({ queryKey: ['checkins'] }), refreshMissions()]),

@@ -58,26 +58,22 @@ export function useMissionHallIds(): Set<string> {
   );
 }
 
-type RewardClaim = { claimReward: () => void; isClaiming: boolean; isSoldOut: boolean };
-
-function isSoldOutError(error: unknown): boolean {
-  return getErrorResponse(error)?.code === 'sold_out';
-}
+type RewardClaim = { claimReward: () => void; isClaiming: boolean };
 
 export function useClaimReward(missionId: string, onClaimed: (pack: OwnedPack) => void): RewardClaim {
   const showError = useErrorToast();
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: () => claimMissionReward(missionId),
     onSuccess: (pack) => {
       void notificationAsync(NotificationFeedbackType.Success);
       onClaimed(pack);
     },
     onError: (claimError) => {
-      if (isSoldOutError(claimError)) markMissionSoldOut(missionId);
+      if (getErrorResponse(claimError)?.code === 'sold_out') markMissionSoldOut(missionId);
       else showError(claimError);
     },
     // A claim whose response was lost may still have succeeded.
     onSettled: () => void Promise.all([refreshMissions(), refreshCardCollection()]),
   });
-  return { claimReward: () => mutate(), isClaiming: isPending, isSoldOut: isSoldOutError(error) };
+  return { claimReward: () => mutate(), isClaiming: isPending };
 }

@@ -1,6 +1,7 @@
 import { useRecords } from '@/hooks/use-records';
-import { favoriteHallCollection } from '@/stores/halls/halls';
+import { hallFavoriteCollection } from '@/stores/halls/hall-favorites';
 
 export function useFavoriteHallIds(): string[] {
-  return useRecords(favoriteHallCollection).map(({ id }) => id);
+  const favorites = useRecords(hallFavoriteCollection);
+  return [...new Set(favorites.map(({ hallId }) => hallId))];
 }

@@ -1,79 +1,55 @@
-import type { Coordinates, Prefecture } from '@rokuscope/shared';
-import type { Hall, HallMarker, Station } from '@/api/generated/client';
-import type { PagedListState } from '@/hooks/use-paged-list';
-import { useRecords } from '@/hooks/use-records';
-import { favoriteHallCollection } from '@/stores/halls/halls';
-import { filterHalls } from '@/utils/halls/filter-halls';
-import { removeDuplicateHalls } from '@/utils/halls/hall-reference';
-import { frameHalls, JAPAN_CAMERA, type MapCamera } from '@/utils/halls/map/camera';
-import { useHallList, useHallMarkers, useStations } from './use-hall-list';
+import { noop, queryOptions, useQuery } from '@tanstack/react-query';
+import { getHallDirectory, type DirectoryHall, type HallDirectory } from '@/api/generated/client';
+import { queryClient } from '@/api/query-client';
+import { readStoredDirectory, writeStoredDirectory } from '@/stores/halls/hall-directory';
 
-/** The halls that a search applies to. 'user' covers all of Japan when the position is unknown. */
-export type HallScope =
-  | { kind: 'user' }
-  | { kind: 'favorites' }
-  | { kind: 'prefecture'; prefecture: Prefecture }
-  | { kind: 'station'; origin: Station }
-  | { kind: 'mapArea'; origin: Coordinates };
-
-type HallDirectoryOptions = {
-  scope: HallScope;
-  query: string;
-  /** A model that the halls must have installed. */
-  modelId: string | undefined;
-  position: Coordinates | undefined;
-  isLocating: boolean;
+export type DirectoryState = {
+  /** Undefined until the first download. */
+  halls: DirectoryHall[] | undefined;
+  hasFailed: boolean;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
 };
 
-type HallDirectory = {
-  list: PagedListState<Hall>;
-  stations: Station[];
-  /** The point that distances are measured from. */
-  origin: Coordinates | undefined;
-  /** The map shows only the listed halls, and panning it leaves the list unchanged. */
-  isFiltered: boolean;
-  markers: HallMarker[];
-  camera: MapCamera | undefined;
-};
+/** The device's copy. The first screen that needs it reads it, so the launch does not. */
+export const STORED_DIRECTORY_QUERY = queryOptions({
+  queryKey: ['stored-hall-directory'],
+  // An unreadable copy is replaced by a download.
+  queryFn: () => readStoredDirectory().catch(() => null),
+  networkMode: 'always',
+  staleTime: 'static',
+  structuralSharing: false,
+  meta: { isMemoryOnly: true },
+});
 
-/** Derives the list and the map of the Halls screen from one scope and query. */
-export function useHallDirectory({
-  scope,
-  query,
-  modelId,
-  position,
-  isLocating,
-}: HallDirectoryOptions): HallDirectory {
-  const origin = 'origin' in scope ? scope.origin : position;
-  const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
-  const filter = { query, modelId, prefecture, origin };
-  const isFavorites = scope.kind === 'favorites';
-  const isSearch = query !== '' || isFavorites || prefecture !== undefined;
-  const isFiltered = isSearch || modelId !== undefined;
-  const isAwaitingOrigin = isLocating && !origin && !isSearch;
+/** Downloads the directory unless the device has its current version. Returns true after a download. */
+async function updateDirectory(): Promise<boolean> {
+  const storedDirectory = await queryClient.query(STORED_DIRECTORY_QUERY);
+  const directory: HallDirectory | '' = await getHallDirectory({
+    headers: storedDirectory ? { 'If-None-Match': `"${storedDirectory.version}"` } : {},
+    validateStatus: (status) => status === 200 || status === 304,
+  });
+  // A 304 response has no body.
+  if (!directory) return false;
+  queryClient.setQueryData(STORED_DIRECTORY_QUERY.queryKey, directory);
+  // After a failed write, the next launch downloads it again.
+  await writeStoredDirectory(directory).catch(noop);
+  return true;
+}
 
-  const serverList = useHallList(isFavorites || isAwaitingOrigin ? undefined : filter);
-  const favoriteHalls = useRecords(favoriteHallCollection);
-  const stations = useStations(isFavorites ? '' : query, prefecture);
-  const allMarkers = useHallMarkers();
-
-  const list = isFavorites ? { ...serverList, items: filterHalls(favoriteHalls, filter) } : serverList;
-  const halls = list.items ?? [];
-
-  function getCamera(): MapCamera | undefined {
-    if (isSearch) return frameHalls(halls);
-    if (scope.kind === 'mapArea' && !isFiltered) return undefined;
-    return origin ? frameHalls(halls, origin) : JAPAN_CAMERA;
-  }
-
+/** Returns every hall, and checks for a new version on mount, reconnection and each return to the foreground. */
+export function useHallDirectory(): DirectoryState {
+  const { data: directory } = useQuery(STORED_DIRECTORY_QUERY);
+  const { error, isPaused, refetch } = useQuery({
+    queryKey: ['halls', 'directory'],
+    queryFn: updateDirectory,
+    staleTime: 0,
+    meta: { isMemoryOnly: true },
+  });
   return {
-    list,
-    stations,
-    origin,
-    isFiltered,
-    markers: isFiltered
-      ? halls.filter(({ isClosed }) => !isClosed)
-      : removeDuplicateHalls([...allMarkers, ...halls]),
-    camera: getCamera(),
+    halls: directory?.halls,
+    hasFailed: directory === null && (isPaused || error !== null),
+    error,
+    refetch,
   };
 }

@@ -1,12 +1,10 @@
 import { useMutation, useQuery, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { getErrorResponse } from '@/api/api-error';
 import { getHall, type Hall, type HallDetail } from '@/api/generated/client';
-import { useRecord } from '@/hooks/use-records';
-import { favoriteHallCollection, saveFavoriteHall } from '@/stores/halls/halls';
-import { getVisitedHalls } from './use-hall-list';
+import { STORED_DIRECTORY_QUERY } from './use-hall-directory';
 
-type HallState = {
-  /** Comes from a list or the favourites until `detail` has loaded. */
+export type HallState = {
+  /** Comes from the stored directory until `detail` has loaded. */
   hall: Hall | undefined;
   detail: HallDetail | undefined;
   isMissing: boolean;
@@ -15,24 +13,22 @@ type HallState = {
   refetch: () => Promise<unknown>;
 };
 
-async function fetchHall(hallId: string): Promise<HallDetail> {
-  const hall = await getHall(encodeURIComponent(hallId));
-  if (favoriteHallCollection.get(hallId)) saveFavoriteHall(hall);
-  return hall;
-}
-
 export function useHall(hallId: string): HallState {
-  const favoriteHall = useRecord(favoriteHallCollection, hallId);
   const { data, error, isPaused, refetch } = useQuery({
     queryKey: ['halls', 'detail', hallId],
-    queryFn: () => fetchHall(hallId),
+    queryFn: () => getHall(encodeURIComponent(hallId)),
+    staleTime: 0,
+  });
+  const { data: directory, isLoading: isReadingDirectory } = useQuery({
+    ...STORED_DIRECTORY_QUERY,
+    enabled: !data,
   });
   const errorCode = getErrorResponse(error)?.code;
   return {
-    hall: data ?? favoriteHall ?? getVisitedHalls().find(({ id }) => id === hallId),
+    hall: data ?? directory?.halls.find(({ id }) => id === hallId),
     detail: data,
     isMissing: errorCode === 'not_found' || errorCode === 'validation_failed',
-    hasFailed: isPaused || error !== null,
+    hasFailed: (isPaused || error !== null) && !isReadingDirectory,
     error,
     refetch,
   };

@@ -33,6 +33,8 @@ export { moderation } from './moderation/moderation';
 export { money } from './balance/money';
 export { more } from './settings/more';
 export { notifications } from './notifications/notifications';
+export { myHall } from './halls/my-hall';
+export { mySuggestions } from './halls/my-suggestions';
 export { onboarding } from './settings/onboarding';
 export { pachinko } from './play-sessions/pachinko';
 export { photo } from './estimates/photo';

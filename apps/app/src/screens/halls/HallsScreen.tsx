@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { HallList } from '@/components/halls/HallList';
 import { HallListHeader } from '@/components/halls/HallListHeader';
@@ -11,26 +11,36 @@ import { MapListLayout } from '@/components/halls/MapListLayout';
 import { ModelFilterChip } from '@/components/halls/ModelFilterChip';
 import { NoHalls } from '@/components/halls/NoHalls';
 import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
+import { PrivateHallList } from '@/components/halls/PrivateHallList';
 import { StationSuggestions } from '@/components/halls/StationSuggestions';
+import { SuggestHallButton } from '@/components/halls/SuggestHallButton';
 import { Screen } from '@/components/ui';
-import { useHallDirectory, type HallScope } from '@/hooks/halls/use-hall-directory';
+import { useHallSearch } from '@/hooks/halls/use-hall-search';
+import { useOpenSuggestHall } from '@/hooks/halls/use-open-suggest-hall';
 import { useUserPosition } from '@/hooks/halls/use-user-position';
 import { useModel } from '@/hooks/models/use-models';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { hallModelFilterStore, setHallModelFilter } from '@/stores/halls/hall-model-filter';
+import {
+  hallSearchStore,
+  resetHallSearch,
+  updateHallSearch,
+  type HallScope,
+} from '@/stores/halls/hall-search';
+
+function filterByModel(modelId: string | undefined): void {
+  updateHallSearch({ modelId, selectedHallId: undefined });
+}
 
 export function HallsScreen(): ReactElement {
-  const modelFilter = useStore(hallModelFilterStore);
-  const [text, setText] = useState('');
-  const [scope, setScope] = useState<HallScope>({ kind: 'user' });
-  const [selectedHallId, setSelectedHallId] = useState<string>();
+  const { text, scope, modelId, selectedHallId } = useStore(hallSearchStore);
   const [isChoosingPrefecture, setIsChoosingPrefecture] = useState(false);
+  const openSuggestHall = useOpenSuggestHall();
   const debouncedText = useDebouncedValue(text);
   const query = text === '' ? '' : debouncedText.trim();
   const isFavorites = scope.kind === 'favorites';
-  const model = useModel(isFavorites ? undefined : modelFilter.modelId);
+  const model = useModel(isFavorites ? undefined : modelId);
   const { position, failure, requestPosition } = useUserPosition({ shouldPrompt: true });
-  const { list, stations, origin, isFiltered, markers, camera } = useHallDirectory({
+  const { directory, halls, stations, station, origin, isFiltered, markers, camera } = useHallSearch({
     scope,
     query,
     modelId: model?.id,
@@ -41,16 +51,9 @@ export function HallsScreen(): ReactElement {
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const choosePrefecture = (): void => setIsChoosingPrefecture(true);
 
-  function filterByModel(modelId: string | undefined): void {
-    setSelectedHallId(undefined);
-    setHallModelFilter(modelId);
-  }
-
-  function resetSearch(newScope: HallScope): void {
+  function changeScope(newScope: HallScope): void {
     Keyboard.dismiss();
-    setText('');
-    setSelectedHallId(undefined);
-    setScope(newScope);
+    resetHallSearch({ scope: newScope, modelId });
   }
 
   const map = (
@@ -59,32 +62,37 @@ export function HallsScreen(): ReactElement {
         camera={camera}
         halls={markers}
         selection={selection}
+        station={station}
         userPosition={position}
-        onSelect={setSelectedHallId}
-        onPan={isFiltered ? undefined : (center) => setScope({ kind: 'mapArea', origin: center })}
+        onSelect={(hallId) => updateHallSearch({ selectedHallId: hallId })}
+        onPan={
+          isFiltered
+            ? undefined
+            : (center) => updateHallSearch({ scope: { kind: 'mapArea', origin: center } })
+        }
       />
       <HallSearchBar
         text={text}
         prefecture={prefecture}
-        onChangeText={setText}
+        onChangeText={(newText) => updateHallSearch({ text: newText })}
         onChoosePrefecture={choosePrefecture}
       />
       {!isFavorites && <ModelFilterChip model={model} onChange={filterByModel} />}
-      <LocateButton requestPosition={requestPosition} onLocate={() => resetSearch({ kind: 'user' })} />
+      <LocateButton requestPosition={requestPosition} onLocate={() => changeScope({ kind: 'user' })} />
     </>
   );
   const listHeader = (
-    <>
+    <View className="gap-2">
       {failure && !origin && !isFiltered && (
         <LocationNotice failure={failure} onChoosePrefecture={choosePrefecture} onRetry={requestPosition} />
       )}
       {stations.length > 0 && (
         <StationSuggestions
           stations={stations}
-          onSelect={(station) => resetSearch({ kind: 'station', origin: station })}
+          onSelect={(selected) => changeScope({ kind: 'station', origin: selected })}
         />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -95,25 +103,33 @@ export function HallsScreen(): ReactElement {
           <HallListHeader
             scope={scope}
             model={model}
+            station={station}
             hasQuery={query !== ''}
             hasPosition={!failure}
-            onChangeScope={resetSearch}
+            onChangeScope={changeScope}
           />
         }
       >
         <HallList
           // A new search starts at the top of the list.
           key={JSON.stringify([scope, query, model?.id])}
-          list={list}
+          directory={directory}
+          halls={halls}
           origin={origin}
-          selectedHallId={selection?.id}
+          selection={selection}
           header={listHeader}
+          footer={
+            isFavorites ? (
+              <PrivateHallList query={query} />
+            ) : (
+              <SuggestHallButton onPress={() => openSuggestHall(query)} />
+            )
+          }
           emptyState={
             <NoHalls
-              query={query}
-              isFavorites={isFavorites}
-              onClearModelFilter={model && (() => filterByModel(undefined))}
+              hasNoFavorites={isFavorites && query === ''}
               hasStations={stations.length > 0}
+              onClearModelFilter={model && (() => filterByModel(undefined))}
             />
           }
         />
@@ -121,7 +137,9 @@ export function HallsScreen(): ReactElement {
       {isChoosingPrefecture && (
         <PrefectureSheet
           value={prefecture}
-          onSelect={(value) => setScope(value ? { kind: 'prefecture', prefecture: value } : { kind: 'user' })}
+          onSelect={(value) =>
+            updateHallSearch({ scope: value ? { kind: 'prefecture', prefecture: value } : { kind: 'user' } })
+          }
           onClose={() => setIsChoosingPrefecture(false)}
         />
       )}

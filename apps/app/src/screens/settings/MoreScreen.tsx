@@ -40,6 +40,14 @@ export function MoreScreen(): ReactElement {
           />
           {user && (
             <ListRow
+              icon="storefront"
+              tone="info"
+              title={t('mySuggestions.title')}
+              onPress={() => navigation.navigate('MySuggestions')}
+            />
+          )}
+          {user && (
+            <ListRow
               icon="person-remove"
               tone="neutral"
               title={t('moderation.blockedUsers')}

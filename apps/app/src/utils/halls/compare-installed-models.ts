@@ -34,3 +34,15 @@ export function compareInstalledModels(
     })
     .sort((left, right) => STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status));
 }
+
+export function countModelChanges(
+  comparisons: ModelComparison[],
+): Record<'addedCount' | 'removedCount' | 'changedCount', number> {
+  const countStatus = (status: ModelComparison['status']): number =>
+    comparisons.filter((comparison) => comparison.status === status).length;
+  return {
+    addedCount: countStatus('added'),
+    removedCount: countStatus('removed'),
+    changedCount: countStatus('changed'),
+  };
+}

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@rokuscope/shared';
+import { normalizeSearchText, splitSearchTerms } from '@rokuscope/shared';
 import { hashValue } from '@/utils/hash-value';
 
 const PRIVATE_ID_PREFIX = 'private_';
@@ -14,6 +14,10 @@ export function isPrivateHallId(hallId: string): boolean {
 export function createPrivateHall(name: string): HallReference {
   const hash = hashValue(normalizeSearchText(name));
   return { id: PRIVATE_ID_PREFIX + hash.toString(36), name: name.trim() };
+}
+
+export function matchesHallName({ name }: HallReference, query: string): boolean {
+  return splitSearchTerms(query).every((term) => normalizeSearchText(name).includes(term));
 }
 
 export function removeDuplicateHalls<Hall extends { id: string }>(halls: Hall[]): Hall[] {

@@ -52,6 +52,11 @@ describe('missions', () => {
     expect(await screen.findByText('Your pack is ready')).toBeOnTheScreen();
   });
 
+  it('shows "Sold out" on a completed mission before any claim', async () => {
+    await renderCards({ missions: [{ ...DONE_MISSIONS[0], stockLeft: 0 }] });
+    expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  });
+
   it('shows "Sold out" when a claim finds no stock', async () => {
     await claimAfterLastPack();
     expect(await screen.findByText('Sold out')).toBeOnTheScreen();

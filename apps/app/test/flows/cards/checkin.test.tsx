@@ -51,6 +51,14 @@ it('shows the new progress after a check-in', async () => {
   expect(await screen.findAllByLabelText('Progress: 2 of 3')).not.toHaveLength(0);
 });
 
+it("shows the distance of a refused check-in on the hall's page", async () => {
+  const { adapters } = await renderHall({ refusal: createApiError(422, 'too_far_from_hall', { distanceM: 400 }) });
+  adapters.location.getPosition.mockResolvedValue({ lat: HALL.lat + 0.0036, lng: HALL.lng, accuracyM: 10 });
+  await pressButton('Check in');
+  await pressButton('Close');
+  expect(screen.getByText('400m away')).toBeOnTheScreen();
+});
+
 it('disables the button after a check-in', async () => {
   await renderHall();
   await pressButton('Check in');

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeAdapters } from '../../fake-adapters';
-import { buildHall, mockListHandler } from '../../hall-directory';
+import { buildHall, mockDirectory } from '../../hall-directory';
 import { pressButton, typeText } from '../../interactions';
 import { renderApp } from '../../render-app';
 
 async function openPicker(adapters) {
-  const api = {
-    'GET /halls/nearby': mockListHandler(buildHall('near', 120)),
-    'GET /halls': mockListHandler(buildHall('found', 9000)),
-  };
+  const api = { 'GET /halls/directory': mockDirectory(buildHall('near', 120), buildHall('found', 9000)) };
   await renderApp({ path: 'sessions/new?modelId=my-juggler-v', api, adapters });
   await pressButton(/None/);
 }
@@ -35,6 +32,14 @@ it('offers a private hall again after it was named', async () => {
   await pressButton(/Add “駅前ホール”/);
   await pressButton(/駅前ホール/);
   expect(screen.getByRole('button', { name: /Private hall/ })).toHaveTextContent(/駅前ホール/);
+});
+
+it('finds any hall without a connection', async () => {
+  await openPicker();
+  screen.unmount();
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await pressButton(/None/);
+  expect(await screen.findByText('Hall found')).toBeOnTheScreen();
 });
 
 it('clears an optional hall', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { createApiError } from '../../fake-api';
 import { buildHallAnalysis, STRONG_ROWS } from '../../hall-analyses';
-import { buildHall, mockListHandler } from '../../hall-directory';
+import { buildHall, mockDirectory, mockListHandler } from '../../hall-directory';
 import { advanceTime, pickModel, pressButton, typeText } from '../../interactions';
 import { renderApp } from '../../render-app';
 import { buildUser } from '../../users';
@@ -27,9 +27,14 @@ async function renderAsMember({ path = 'halls/a', hall, api, records } = {}) {
 }
 
 describe('Hall detail', () => {
+  async function openForm(title) {
+    await pressButton('Suggest an edit');
+    await pressButton(title);
+  }
+
   it('sends hours that were typed without a colon', async () => {
     const { changes } = await renderAsMember();
-    await pressButton(/^Hours/);
+    await openForm(/^Hours/);
     await typeText('Opens', '9');
     await typeText('Closes', '2245');
     await pressButton('Send suggestion');
@@ -38,15 +43,23 @@ describe('Hall detail', () => {
 
   it('explains an invalid time', async () => {
     await renderAsMember({ hall: { openTime: '10:00', closeTime: '22:45' } });
-    await pressButton(/^Hours/);
+    await openForm(/^Hours/);
     await typeText('Closes', '2275');
     await pressButton('Send suggestion');
     expect(screen.getByText('Enter a time like 10:00 or 2245')).toBeOnTheScreen();
   });
 
-  it('sends only the machine count that was entered', async () => {
-    const { changes } = await renderAsMember();
-    await pressButton(/^Slot/);
+  it('explains equal opening and closing times', async () => {
+    await renderAsMember({ hall: { openTime: '10:00', closeTime: '22:45' } });
+    await openForm(/^Hours/);
+    await typeText('Closes', '10');
+    await pressButton('Send suggestion');
+    expect(screen.getByText('This is the same as the opening time')).toBeOnTheScreen();
+  });
+
+  it('sends only the machine count that was edited', async () => {
+    const { changes } = await renderAsMember({ hall: { slotCount: 300, pachinkoCount: 200 } });
+    await openForm(/^Number of machines/);
     await typeText('Slot', '１,２００');
     await pressButton('Send suggestion');
     expect(changes).toEqual([{ kind: 'machineCounts', hallId: 'a', slotCount: 1200 }]);
@@ -58,7 +71,7 @@ describe('Hall detail', () => {
         'POST /hall-suggestions': () => Promise.reject(createApiError(429, 'suggestion_limit_reached')),
       },
     });
-    await pressButton(/^Slot/);
+    await openForm(/^Number of machines/);
     await typeText('Slot', '300');
     await pressButton('Send suggestion');
     expect(screen.getByText(/today’s limit of suggestions/)).toBeOnTheScreen();
@@ -67,7 +80,7 @@ describe('Hall detail', () => {
 
   it('asks a guest to sign in', async () => {
     await renderApp({ path: 'halls/a', api: { 'GET /halls/a': () => buildHall('a', 0) } });
-    await pressButton(/^Hours/);
+    await pressButton('Suggest an edit');
     expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
   });
 
@@ -94,7 +107,7 @@ describe('Hall detail', () => {
     expect(screen.queryByRole('button', { name: /Check.in/ })).toBeNull();
   });
 
-  it('shows when a fact was last confirmed', async () => {
+  it('shows when a value was last confirmed', async () => {
     await renderAsMember({ hall: { slotCount: 300, confirmationDates: { slotCount: '2020-03-01' } } });
     expect(await screen.findByText('Last confirmed Mar 1, 2020')).toBeOnTheScreen();
   });
@@ -114,7 +127,9 @@ describe('installed models', () => {
     await pressButton('Remove テスト機');
     await addModel('my juggler v', '3');
     await pressButton('Send suggestion');
-    expect(changes).toEqual([{ kind: 'installedModels', hallId: 'a', installedModels: [JUGGLER] }]);
+    expect(changes).toEqual([
+      { kind: 'installedModels', hallId: 'a', installedModels: [JUGGLER], baseModels: [UNCATALOGUED] },
+    ]);
   });
 
   it('refuses another spelling of a listed model', async () => {
@@ -140,7 +155,8 @@ describe('installed models', () => {
         kind: 'installedModels',
         hallId: 'a',
         observedOn: analysis.date,
-        installedModels: [JUGGLER, UNCATALOGUED, pachinko],
+        installedModels: [JUGGLER, UNCATALOGUED],
+        baseModels: [{ ...JUGGLER, units: 40 }],
       },
     ]);
   });
@@ -155,7 +171,7 @@ describe('a missing hall', () => {
   it('is sent from an empty search, with the current position', async () => {
     const { changes } = await renderAsMember({
       path: 'halls',
-      api: { 'GET /halls/nearby': mockListHandler() },
+      api: { 'GET /halls/directory': mockDirectory() },
     });
     await searchText('Hall or station', '新店');
     await pressButton('Suggest a missing hall');
@@ -181,6 +197,13 @@ describe('a missing hall', () => {
     await pressButton(/Umeda Station/);
     await pressButton('Send suggestion');
     expect(changes).toMatchObject([{ address: '大阪府大阪市北区', lat: 34.7, accuracyM: null }]);
+  });
+
+  it('explains an invisible character in the name', async () => {
+    await renderAsMember({ path: 'suggest-hall' });
+    await typeText('Name, with the branch', '新\u202e店');
+    await pressButton('Send suggestion');
+    expect(screen.getByText(/invisible character/)).toBeOnTheScreen();
   });
 
   it('needs a position', async () => {

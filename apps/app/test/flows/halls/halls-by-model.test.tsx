@@ -1,16 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { setHallModelFilter } from '@/stores/halls/hall-model-filter';
-import { FAKE_POSITION } from '../../adapters/location.fake';
-import { buildHall, getLastParams, mockListHandler } from '../../hall-directory';
+import { resetHallSearch } from '@/stores/halls/hall-search';
+import { buildHall, mockDirectory } from '../../hall-directory';
 import { pressButton, setOnline } from '../../interactions';
 import { renderApp } from '../../render-app';
 
-beforeEach(() => setHallModelFilter(undefined));
+const JUGGLER_HALL = buildHall('a', 300, { modelIds: ['my-juggler-v'] });
 
-async function renderWithHalls(path, ...halls) {
-  const listHalls = mockListHandler(...halls);
-  await renderApp({ path, api: { 'GET /halls/nearby': listHalls } });
-  return listHalls;
+beforeEach(() => resetHallSearch());
+
+function renderWithHalls(path) {
+  return renderApp({
+    path,
+    api: { 'GET /halls/directory': mockDirectory(JUGGLER_HALL, buildHall('b', 100)) },
+  });
 }
 
 async function filterByMyJuggler() {
@@ -22,35 +24,32 @@ async function filterByMyJuggler() {
   await pressButton(/My Juggler V(?!I)/);
 }
 
-it('filters the directory by installed model', async () => {
-  const listHalls = await renderWithHalls('halls', buildHall('a', 100));
-  await filterByMyJuggler();
-  expect(getLastParams(listHalls)).toMatchObject({ modelId: 'my-juggler-v' });
-});
-
-it('does not answer the filter from unfiltered halls when offline', async () => {
-  await renderWithHalls('halls', buildHall('a', 100));
-  await screen.findByText('Hall a');
+it('filters the directory by installed model while offline', async () => {
+  await renderWithHalls('halls');
+  await screen.findByText('Hall b');
   await setOnline(false);
   await filterByMyJuggler();
-  expect(screen.queryByText('Hall a')).toBeNull();
+  expect(screen.getByTestId('hall-row')).toHaveTextContent(/Hall a/);
 });
 
 it('clears a filter that matches no hall', async () => {
-  setHallModelFilter('my-juggler-v');
-  const listHalls = await renderWithHalls('halls');
+  resetHallSearch({ modelId: 'tokyo-ghoul' });
+  await renderWithHalls('halls');
   await pressButton('Clear the filter');
-  expect(getLastParams(listHalls).modelId).toBeUndefined();
+  expect(screen.getAllByTestId('hall-row')).toHaveLength(2);
 });
 
 it('lists the nearest halls that have a model on its page', async () => {
-  const listHalls = await renderWithHalls('models/my-juggler-v', buildHall('a', 300));
+  await renderWithHalls('models/my-juggler-v');
   expect(await screen.findByTestId('hall-distance')).toHaveTextContent('300m');
-  expect(getLastParams(listHalls)).toMatchObject({ modelId: 'my-juggler-v', lat: FAKE_POSITION.lat });
 });
 
-it("opens the filtered directory from a model's page", async () => {
-  await renderWithHalls('models/my-juggler-v', buildHall('a', 300));
+it.each([
+  ['search', { text: 'Hall b' }],
+  ['Favourites filter', { scope: { kind: 'favorites' } }],
+])("clears an earlier %s when a model's page opens the map", async (_, search) => {
+  resetHallSearch(search);
+  await renderWithHalls('models/my-juggler-v');
   await pressButton('See on the map');
-  expect(await screen.findByText('With My Juggler V')).toBeOnTheScreen();
+  expect((await screen.findByTestId('map')).props.halls).toMatchObject([JUGGLER_HALL]);
 });

@@ -8,8 +8,12 @@ import { ResponseSchema } from '../../http/response-schema.decorator.ts';
 import {
   hallChangeSchema,
   hallSuggestionListSchema,
+  ownSuggestionListSchema,
+  ownSuggestionQuerySchema,
   type HallChange,
   type HallSuggestionList,
+  type OwnSuggestionList,
+  type OwnSuggestionQuery,
 } from './hall-suggestions.schemas.ts';
 import { HallSuggestionsService } from './hall-suggestions.service.ts';
 import { SuggestionReviewService } from './suggestion-review.service.ts';
@@ -29,6 +33,16 @@ export class HallSuggestionsController {
     @Body({ schema: hallChangeSchema }) change: HallChange,
   ): Promise<void> {
     return this.hallSuggestionsService.createSuggestion(user.id, change);
+  }
+
+  @Get('me/hall-suggestions')
+  @Access('member', { allowsBanned: true })
+  @ResponseSchema(ownSuggestionListSchema)
+  listOwnHallSuggestions(
+    @CurrentUser() user: AuthUser,
+    @Query({ schema: ownSuggestionQuerySchema }) query: OwnSuggestionQuery,
+  ): Promise<OwnSuggestionList> {
+    return this.hallSuggestionsService.listOwnSuggestions(user.id, query);
   }
 
   @Get('moderation/hall-suggestions')

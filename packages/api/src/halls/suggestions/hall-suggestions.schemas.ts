@@ -8,7 +8,7 @@ import {
 } from '@rokuscope/shared';
 import { z } from 'zod';
 import { catalogIdSchema, createTextSchema, serialIdSchema } from '../../http/common.schemas.ts';
-import { createPageSchema } from '../../http/pagination.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { hallDetailSchema, prefectureSchema } from '../halls.schemas.ts';
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
@@ -55,12 +55,19 @@ const installedModelsChangeSchema = z
         (models) => models.reduce((total, { units }) => total + (units ?? 0), 0) <= MAX_MACHINE_COUNT,
         `units must total at most ${MAX_MACHINE_COUNT}`,
       )
-      .describe("Replaces the hall's whole list."),
+      .describe('The list as it should be.'),
+    baseModels: z
+      .array(suggestedModelSchema)
+      .max(MAX_HALL_MODELS)
+      .optional()
+      .describe(
+        "The list that the member saw; the hall's current list by default. Only differences are applied.",
+      ),
     observedOn: z.iso
       .date()
       .refine((date) => date >= '2000-01-01', 'must be 2000-01-01 or later')
       .optional()
-      .describe('The date of the source table; today by default.'),
+      .describe('Marks a complete list from a data table of this date.'),
   })
   .meta({ id: 'InstalledModelsChange' });
 
@@ -105,12 +112,38 @@ const hallSuggestionSchema = z
     id: serialIdSchema,
     observedOn: z.iso.date(),
     change: hallChangeSchema,
+    mergedModels: hallDetailSchema.shape.installedModels
+      .nullable()
+      .describe('The installed models after an approval that sets them.'),
+    isOutdated: z
+      .boolean()
+      .describe('Every value has a later approved observation, so approval changes nothing.'),
     hall: hallDetailSchema.nullable().describe('The current values; null for a new hall.'),
   })
   .meta({ id: 'HallSuggestion' });
 
 export const hallSuggestionListSchema = createPageSchema(hallSuggestionSchema, 'HallSuggestionList');
 
+const ownSuggestionSchema = z
+  .object({
+    id: serialIdSchema,
+    observedOn: z.iso.date(),
+    status: z.enum(['pending', 'approved', 'rejected']),
+    kind: z.enum(hallChangeSchema.options.map(({ shape }) => shape.kind.value)),
+    change: hallChangeSchema.nullable().describe('Null once a suggestion with a position is decided.'),
+    hallId: z.string().nullable().describe('Null for a new hall that is not approved.'),
+    hallName: z.string(),
+  })
+  .meta({ id: 'OwnHallSuggestion' });
+
+export const ownSuggestionListSchema = createPageSchema(ownSuggestionSchema, 'OwnHallSuggestionList');
+
+export const ownSuggestionQuerySchema = pageQuerySchema.extend({ hallId: catalogIdSchema.optional() });
+
+export type OwnSuggestion = z.infer<typeof ownSuggestionSchema>;
+export type OwnSuggestionList = z.infer<typeof ownSuggestionListSchema>;
+export type OwnSuggestionQuery = z.infer<typeof ownSuggestionQuerySchema>;
+export type InstalledModelsChange = z.infer<typeof installedModelsChangeSchema>;
 export type HallChange = z.infer<typeof hallChangeSchema>;
 export type NewHallChange = z.infer<typeof newHallChangeSchema>;
 export type HallSuggestion = z.infer<typeof hallSuggestionSchema>;

@@ -1,14 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { getTokyoDate, MAX_POSITION_CORRECTION_M, resolveInstalledModels } from '@rokuscope/shared';
+import {
+  getTokyoDate,
+  hasControlCharacters,
+  MAX_POSITION_CORRECTION_M,
+  type Coordinates,
+  type Prefecture,
+} from '@rokuscope/shared';
 import { Clock } from '../../adapters/clock.ts';
+import { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { ModelsService } from '../../models/models.service.ts';
 import { RateLimitsService, type RateLimit } from '../../rate-limits/rate-limits.service.ts';
-import { hasSameName } from '../hall-matcher.ts';
+import { HallDirectoryService } from '../directory/hall-directory.service.ts';
 import { HallsService } from '../halls.service.ts';
 import { validateAccuracy, validatePosition } from '../validate-position.ts';
+import { convertToHallRecord, resolveChangeModels } from './hall-change.ts';
 import { HallSuggestionsRepository } from './hall-suggestions.repository.ts';
-import type { HallChange, NewHallChange } from './hall-suggestions.schemas.ts';
+import type {
+  HallChange,
+  NewHallChange,
+  OwnSuggestionList,
+  OwnSuggestionQuery,
+} from './hall-suggestions.schemas.ts';
 
 const DAILY_LIMIT: RateLimit = {
   scope: 'hall_suggestion_user_day',
@@ -17,10 +30,32 @@ const DAILY_LIMIT: RateLimit = {
   errorCode: 'suggestion_limit_reached',
 };
 
+function validateText(field: string, text: string): void {
+  if (hasControlCharacters(text))
+    throw new ApiError('validation_failed', `${field} contains a control character`, { field });
+}
+
+/** These rules are not in hallChangeSchema, which also serialises suggestions that were stored without them. */
+function validateValues(change: HallChange): void {
+  if (change.kind === 'hours' && change.openTime === change.closeTime)
+    throw new ApiError('validation_failed', `closeTime (${change.closeTime}) equals openTime`, {
+      field: 'closeTime',
+    });
+  if (change.kind === 'installedModels') {
+    for (const { modelName } of change.installedModels) validateText('modelName', modelName);
+  }
+  if (change.kind === 'newHall') {
+    validateText('name', change.name);
+    validateText('address', change.address);
+  }
+}
+
 @Injectable()
 export class HallSuggestionsService {
   constructor(
     private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly hallDirectoryService: HallDirectoryService,
     private readonly hallsService: HallsService,
     private readonly hallSuggestionsRepository: HallSuggestionsRepository,
     private readonly modelsService: ModelsService,
@@ -29,31 +64,40 @@ export class HallSuggestionsService {
 
   async createSuggestion(userId: string, request: HallChange): Promise<void> {
     const observedOn = this.getObservationDate(request);
-    await this.validateChange(request);
-    const change = await this.resolveModels(request);
+    validateValues(request);
+    await this.validateHall(request);
+    const change = await this.addBaseModels(request);
     await this.rateLimitsService.consumeLimit(DAILY_LIMIT, userId);
-    await this.hallSuggestionsRepository.upsertSuggestion(userId, change, observedOn);
+    await this.database.runMemberTransaction([userId], (transaction) =>
+      this.hallSuggestionsRepository.upsertSuggestion(transaction, { userId, change, observedOn }),
+    );
   }
 
-  /** Throws hall_already_listed when a hall of the same name operates nearby. */
-  async validateNewHall({ name, lat, lng, accuracyM }: NewHallChange): Promise<void> {
-    if (accuracyM !== null) validateAccuracy(accuracyM);
-    const newHall = { name, lat, lng, isLocationApproximate: accuracyM === null };
-    const { items: nearbyHalls } = await this.hallsService.listNearbyHalls({ lat, lng });
-    const listedHall = nearbyHalls.find((hall) => hasSameName(hall, newHall));
-    if (listedHall)
-      throw new ApiError('hall_already_listed', `name (${name}) matches hall (${listedHall.id})`, {
-        hallId: listedHall.id,
-      });
+  /** Lists the newest first. */
+  listOwnSuggestions(userId: string, query: OwnSuggestionQuery): Promise<OwnSuggestionList> {
+    return this.hallSuggestionsRepository.listUserSuggestions(userId, query);
   }
 
-  private async validateChange(change: HallChange): Promise<void> {
+  private async validateHall(change: HallChange): Promise<void> {
     if (change.kind === 'newHall') return this.validateNewHall(change);
     const isReopening = change.kind === 'closure' && !change.isClosed;
     const hall = await (isReopening
       ? this.hallsService.getHall(change.hallId)
       : this.hallsService.getOperatingHall(change.hallId));
-    if (change.kind === 'position') validatePosition(change, hall, MAX_POSITION_CORRECTION_M);
+    if (change.kind !== 'position') return;
+    validatePosition(change, hall, MAX_POSITION_CORRECTION_M);
+    await this.validatePrefecture(change, hall.prefecture);
+  }
+
+  private async validateNewHall(change: NewHallChange): Promise<void> {
+    if (change.accuracyM !== null) validateAccuracy(change.accuracyM);
+    await this.validatePrefecture(change, change.prefecture);
+    await this.hallsService.validateUnlisted(convertToHallRecord(change));
+  }
+
+  private async validatePrefecture(position: Coordinates, prefecture: Prefecture): Promise<void> {
+    if (!(await this.hallDirectoryService.isInPrefecture(position, prefecture)))
+      throw new ApiError('position_outside_prefecture', `lat and lng are outside prefecture (${prefecture})`);
   }
 
   private getObservationDate(change: HallChange): string {
@@ -64,9 +108,10 @@ export class HallSuggestionsService {
     return change.observedOn;
   }
 
-  private async resolveModels(change: HallChange): Promise<HallChange> {
+  private async addBaseModels(change: HallChange): Promise<HallChange> {
     if (change.kind !== 'installedModels') return change;
-    const models = await this.modelsService.listModels();
-    return { ...change, installedModels: resolveInstalledModels(change.installedModels, models) };
+    const baseModels =
+      change.baseModels ?? (await this.hallsService.getHallDetail(change.hallId)).installedModels;
+    return resolveChangeModels({ ...change, baseModels }, await this.modelsService.listModels());
   }
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { movePositionNorth } from '../../../test/support/cards.ts';
 import { useHallSuggestions } from '../../../test/support/hall-suggestions.ts';
+import { createHall } from '../../../test/support/halls.ts';
 import { createMember } from '../../../test/support/members.ts';
 import { useTestApp } from '../../../test/support/test-app.ts';
 
@@ -15,8 +16,8 @@ const NEW_HALL = {
   name: '新店',
   prefecture: '東京都',
   address: '東京都港区',
-  lat: 30,
-  lng: 140,
+  lat: 35.658,
+  lng: 139.751,
   accuracyM: 10,
 };
 
@@ -47,6 +48,13 @@ describe('sending', () => {
     ['10,000 units in total', { kind: 'installedModels', installedModels: [MODEL, MODEL] }],
     ['a future observedOn', { kind: 'installedModels', installedModels: [MODEL], observedOn: '2027-01-09' }],
     ['observedOn in year 0', { kind: 'installedModels', installedModels: [MODEL], observedOn: '0000-01-01' }],
+    ['equal opening and closing times', { ...HOURS, closeTime: '10:00' }],
+    ['a line break in a name', { ...NEW_HALL, name: '新\n店' }],
+    ['a direction override in a name', { ...NEW_HALL, name: '新\u202e店' }],
+    [
+      'a tab in a model name',
+      { kind: 'installedModels', installedModels: [{ ...MODEL, modelName: 'a\tb' }] },
+    ],
     ['a hall outside Japan', { ...NEW_HALL, lng: 2 }],
     ['an address in another prefecture', { ...NEW_HALL, address: '大阪府大阪市' }],
   ])('returns 400 for %s', async (_, change) => {
@@ -67,6 +75,20 @@ describe('sending', () => {
 
   it('refuses a position more than 10 km from the listed one', async () => {
     expect((await sendChange(buildPositionChange(10_001, 10))).body.code).toBe('too_far_from_hall');
+  });
+
+  it.each([
+    ['Osaka', 34.7, 135.5],
+    ['Yokohama', 35.466, 139.622],
+    ['the Pacific', 30, 140],
+  ])('refuses a Tokyo address with a position in %s', async (_, lat, lng) => {
+    expect((await sendChange({ ...NEW_HALL, lat, lng })).body.code).toBe('position_outside_prefecture');
+  });
+
+  it("refuses a corrected position outside the hall's prefecture", async () => {
+    const { id: hallId } = await createHall(app, { lat: 35.562, lng: 139.716 });
+    const response = await sendChange({ kind: 'position', hallId, lat: 35.508, lng: 139.676, accuracyM: 10 });
+    expect(response.body.code).toBe('position_outside_prefecture');
   });
 
   it('refuses the 21st suggestion of a day until midnight in Asia/Tokyo', async () => {
@@ -103,6 +125,8 @@ describe('the queue', () => {
       observedOn: '2027-01-08',
       change: { ...change, hallId: context.hall.id },
       hall: await getHall(),
+      mergedModels: null,
+      isOutdated: false,
     });
   });
 
@@ -157,7 +181,7 @@ describe('account deletion', () => {
     expect((await getQueue()).items).toEqual([]);
   });
 
-  it('keeps approved facts', async () => {
+  it('keeps approved values', async () => {
     await approveChange(HOURS);
     await deleteAccount();
     expect(await getHall()).toMatchObject({ openTime: '10:00' });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Position } from '@/adapters/location';
 import type { Hall } from '@/api/generated/client';
 import { Button } from '@/components/ui';
 import { useRequireMember } from '@/hooks/account/use-account';
@@ -7,14 +8,14 @@ import { useCheckin } from '@/hooks/cards/use-checkin';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { CheckinOutcomeSheet } from './CheckinOutcomeSheet';
 
-type CheckinButtonProps = { hall: Hall };
+type CheckinButtonProps = { hall: Hall; onLocate: (position: Position) => void };
 
 /** Fills the remaining width of a ScreenFooter. */
-export function CheckinButton({ hall }: CheckinButtonProps): ReactElement {
+export function CheckinButton({ hall, onLocate }: CheckinButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const requireMember = useRequireMember();
-  const { checkIn, isPending, isCheckedInToday, outcome, dismissOutcome } = useCheckin(hall.id);
+  const { checkIn, isPending, isCheckedInToday, outcome, dismissOutcome } = useCheckin(hall.id, onLocate);
   return (
     <>
       <Button

@@ -19,7 +19,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
   const language = useLanguage();
   const isOnline = useIsOnline();
   const navigation = useNavigation();
-  const { claimReward, isClaiming, isSoldOut } = useClaimReward(mission.id, (pack) => {
+  const { claimReward, isClaiming } = useClaimReward(mission.id, (pack) => {
     onClaimed?.();
     navigation.navigate('PackOpening', { ownedPackId: pack.id });
   });
@@ -41,6 +41,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
         </View>
         {state === 'done' && (
           <Button
+            variant={stockLeft === 0 ? 'secondary' : 'primary'}
             size="small"
             label={t('missions.claim')}
             onPress={claimReward}
@@ -63,7 +64,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
           <Chip icon="location" label={hallName} onPress={() => navigation.navigate('Hall', { hallId })} />
         </View>
       )}
-      {isSoldOut && stockLeft === 0 && (
+      {state === 'done' && stockLeft === 0 && (
         <View role="alert">
           <Notice
             tone="warning"

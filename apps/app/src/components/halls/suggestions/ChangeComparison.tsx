@@ -6,10 +6,10 @@ import { ComparisonTable } from './ComparisonTable';
 import { ModelsComparison } from './ModelsComparison';
 import { PositionComparison } from './PositionComparison';
 
-type ChangeComparisonProps = Pick<HallSuggestion, 'hall' | 'change'>;
+type ChangeComparisonProps = Pick<HallSuggestion, 'hall' | 'change' | 'mergedModels'>;
 
 /** The hall's current values beside the suggested ones. */
-export function ChangeComparison({ hall, change }: ChangeComparisonProps): ReactElement {
+export function ChangeComparison({ hall, change, mergedModels }: ChangeComparisonProps): ReactElement {
   const { t } = useTranslation();
   const formatStatus = (isClosed?: boolean): string =>
     t(isClosed ? 'hallSuggestions.closed' : 'hallSuggestions.operating');
@@ -47,7 +47,7 @@ export function ChangeComparison({ hall, change }: ChangeComparisonProps): React
       return (
         <ModelsComparison
           currentModels={hall?.installedModels ?? []}
-          suggestedModels={change.installedModels}
+          suggestedModels={mergedModels ?? change.installedModels}
         />
       );
     case 'position':

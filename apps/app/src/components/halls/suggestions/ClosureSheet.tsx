@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
 import { SuggestionSheet, type HallSheetProps } from './SuggestionSheet';
 
-/** Suggests the opposite of the hall's current status. */
-export function ClosureSheet({ hall, onClose }: HallSheetProps): ReactElement {
+type ClosureSheetProps = HallSheetProps & {
+  /** The status to suggest. */
+  isClosed: boolean;
+};
+
+export function ClosureSheet({ hall, isClosed, onClose }: ClosureSheetProps): ReactElement {
   const { t } = useTranslation();
-  const messageKey = hall.isClosed ? 'reopening' : 'closure';
+  const messageKey = isClosed ? 'closure' : 'reopening';
   return (
     <SuggestionSheet
       title={t(`hallSuggestions.${messageKey}`)}
-      onSubmit={(sendChange) => sendChange({ kind: 'closure', hallId: hall.id, isClosed: !hall.isClosed })}
+      onSubmit={(sendChange) => sendChange({ kind: 'closure', hallId: hall.id, isClosed })}
       onClose={onClose}
     >
       <Text color="textSecondary">{t(`hallSuggestions.${messageKey}Body`, { name: hall.name })}</Text>

@@ -14,10 +14,17 @@ type TimeFieldProps = { control: Control<HoursValues>; name: keyof HoursValues }
 
 function TimeField({ control, name }: TimeFieldProps): ReactElement {
   const { t } = useTranslation();
+
+  function validateTime(text: string, { openTime }: HoursValues): string | true {
+    const parsedTime = parseTypedTime(text);
+    if (parsedTime === undefined) return t('hallSuggestions.timeInvalid');
+    return name === 'openTime' || parsedTime !== parseTypedTime(openTime) || t('hallSuggestions.equalTimes');
+  }
+
   const { field, fieldState } = useController({
     control,
     name,
-    rules: { validate: (text) => parseTypedTime(text) !== undefined || t('hallSuggestions.timeInvalid') },
+    rules: { validate: validateTime, deps: 'closeTime' },
   });
   const { value, onChange } = field;
   const time = parseTypedTime(value);

@@ -1,4 +1,5 @@
 import {
+  hasControlCharacters,
   MAX_MACHINE_COUNT,
   normalizeModelName,
   parseNumber,
@@ -40,6 +41,7 @@ export function InstalledModelSheet({
   function validateName(modelName: string): string | true {
     const name = normalizeModelName(resolveEntry(modelName, null).modelName);
     if (name === '') return t('hallSuggestions.required');
+    if (hasControlCharacters(modelName.trim())) return t('hallSuggestions.controlCharacters');
     return (
       otherEntries.every((other) => normalizeModelName(other.modelName) !== name) ||
       t('hallSuggestions.duplicateModel')

@@ -18,9 +18,12 @@ type InstalledModelsFormProps = { hall: HallDetail };
 export function InstalledModelsForm({ hall }: InstalledModelsFormProps): ReactElement {
   const { t } = useTranslation();
   const suggestion = useHallSuggestion();
-  const [editedEntries, setEditedEntries] = useState<InstalledModel[]>();
+  // The hall's list can be refetched during an edit, which must stay relative to the list that it started from.
+  const [edit, setEdit] = useState<{ baseModels: InstalledModel[]; entries: InstalledModel[] }>();
   const [openEntry, setOpenEntry] = useState<InstalledModel>();
-  const entries = editedEntries ?? hall.installedModels;
+  const { baseModels, entries } = edit ?? { baseModels: hall.installedModels, entries: hall.installedModels };
+  const setEditedEntries = (editedEntries: InstalledModel[]): void =>
+    setEdit({ baseModels, entries: editedEntries });
   const getOtherEntries = ({ modelName }: InstalledModel): InstalledModel[] =>
     entries.filter((entry) => entry.modelName !== modelName);
 
@@ -36,10 +39,10 @@ export function InstalledModelsForm({ hall }: InstalledModelsFormProps): ReactEl
   return (
     <SuggestionFormLayout
       suggestion={suggestion}
-      hasInput={editedEntries !== undefined}
+      hasInput={edit !== undefined}
       isDisabled={entries.length === 0}
       onSubmit={() =>
-        suggestion.mutate({ kind: 'installedModels', hallId: hall.id, installedModels: entries })
+        suggestion.mutate({ kind: 'installedModels', hallId: hall.id, installedModels: entries, baseModels })
       }
     >
       <FlashList

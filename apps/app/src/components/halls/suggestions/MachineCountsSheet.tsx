@@ -1,5 +1,5 @@
 import { MAX_MACHINE_COUNT, parseNumber } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +7,12 @@ import type { HallChange } from '@/api/generated/client';
 import { NumberField, Text, type NumberFormValues } from '@/components/ui';
 import { SuggestionSheet, type HallSheetProps } from './SuggestionSheet';
 
+const MACHINE_KINDS = ['slot', 'pachinko'] as const;
+
+/** Sends only the edited count, which keeps a pending edit of the other. Without an edit, it confirms both. */
 export function MachineCountsSheet({ hall, onClose }: HallSheetProps): ReactElement {
   const { t } = useTranslation();
+  const [baseCounts] = useState({ slot: hall.slotCount, pachinko: hall.pachinkoCount });
   const { control, handleSubmit, setError } = useForm<NumberFormValues>({
     defaultValues: { slot: String(hall.slotCount ?? ''), pachinko: String(hall.pachinkoCount ?? '') },
   });
@@ -16,8 +20,13 @@ export function MachineCountsSheet({ hall, onClose }: HallSheetProps): ReactElem
 
   function submitCounts(sendChange: (change: HallChange) => void): void {
     void handleSubmit((values) => {
-      const slotCount = parseNumber(values.slot) ?? undefined;
-      const pachinkoCount = parseNumber(values.pachinko) ?? undefined;
+      const editedKinds = MACHINE_KINDS.filter(
+        (kind) => ![null, baseCounts[kind]].includes(parseNumber(values[kind])),
+      );
+      const sentKinds = editedKinds.length > 0 ? editedKinds : MACHINE_KINDS;
+      const [slotCount, pachinkoCount] = MACHINE_KINDS.map((kind) =>
+        sentKinds.includes(kind) ? (parseNumber(values[kind]) ?? undefined) : undefined,
+      );
       if (slotCount === undefined && pachinkoCount === undefined)
         setError('slot', { message: t('common.numberRequired') });
       else sendChange({ kind: 'machineCounts', hallId: hall.id, slotCount, pachinkoCount });
@@ -35,7 +44,7 @@ export function MachineCountsSheet({ hall, onClose }: HallSheetProps): ReactElem
         {t('hallSuggestions.countsHint')}
       </Text>
       <View className="flex-row gap-2">
-        {(['slot', 'pachinko'] as const).map((name) => (
+        {MACHINE_KINDS.map((name) => (
           <NumberField
             key={name}
             control={control}

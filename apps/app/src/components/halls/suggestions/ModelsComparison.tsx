@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { InstalledModel } from '@/api/generated/client';
 import { Button, Text } from '@/components/ui';
-import { compareInstalledModels, type ModelComparison } from '@/utils/halls/compare-installed-models';
+import { compareInstalledModels, countModelChanges } from '@/utils/halls/compare-installed-models';
 import { ComparisonTable } from './ComparisonTable';
 
 const COLLAPSED_ROW_COUNT = 8;
@@ -16,19 +16,13 @@ export function ModelsComparison({ currentModels, suggestedModels }: ModelsCompa
   const comparisons = compareInstalledModels(currentModels, suggestedModels);
   const shownComparisons = isExpanded ? comparisons : comparisons.slice(0, COLLAPSED_ROW_COUNT);
 
-  const countStatus = (status: ModelComparison['status']): number =>
-    comparisons.filter((comparison) => comparison.status === status).length;
   const formatUnits = ({ units }: InstalledModel): string =>
     units === null ? t('hallSuggestions.installed') : t('halls.units', { units });
 
   return (
     <View className="gap-2">
       <Text variant="caption" color="textSecondary">
-        {t('hallSuggestions.modelChanges', {
-          addedCount: countStatus('added'),
-          removedCount: countStatus('removed'),
-          changedCount: countStatus('changed'),
-        })}
+        {t('hallSuggestions.modelChanges', countModelChanges(comparisons))}
       </Text>
       <ComparisonTable
         rows={shownComparisons.map(({ modelName, current, suggested }) => ({

@@ -1,7 +1,9 @@
 import {
   countCharacters,
+  hasControlCharacters,
   MAX_HALL_ADDRESS_LENGTH,
   MAX_HALL_NAME_LENGTH,
+  parseAddress,
   type Prefecture,
 } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
@@ -13,7 +15,6 @@ import { PrefectureSheet } from '@/components/halls/PrefectureSheet';
 import { Card, ScreenScrollView, SelectRow, TextField } from '@/components/ui';
 import { useHallSuggestion } from '@/hooks/halls/suggestions/use-hall-suggestion';
 import { useLanguage } from '@/hooks/use-language';
-import { parseAddress } from '@/utils/halls/parse-address';
 import { getPrefectureName } from '@/utils/halls/place-names';
 import { HallPositionField } from './HallPositionField';
 import { ReviewNote } from './ReviewNote';
@@ -38,9 +39,10 @@ export function NewHallForm({ initialName }: NewHallFormProps): ReactElement {
   });
   const { isDirty, errors } = useFormState({ control });
 
-  function validateLength(text: string, max: number): string | true {
+  function validateText(text: string, max: number): string | true {
     const length = countCharacters(text.trim());
     if (length === 0) return t('hallSuggestions.required');
+    if (hasControlCharacters(text.trim())) return t('hallSuggestions.controlCharacters');
     return length <= max || t('common.textTooLong', { max, length });
   }
 
@@ -49,13 +51,13 @@ export function NewHallForm({ initialName }: NewHallFormProps): ReactElement {
     if (locality === '') return t('hallSuggestions.required');
     if (!prefecture) return t('hallSuggestions.prefectureRequired');
     if (values.prefecture && values.prefecture !== prefecture) return t('hallSuggestions.addressMismatch');
-    return validateLength(prefecture + locality, MAX_HALL_ADDRESS_LENGTH);
+    return validateText(prefecture + locality, MAX_HALL_ADDRESS_LENGTH);
   }
 
   const { field: nameField } = useController({
     control,
     name: 'name',
-    rules: { validate: (text) => validateLength(text, MAX_HALL_NAME_LENGTH) },
+    rules: { validate: (text) => validateText(text, MAX_HALL_NAME_LENGTH) },
   });
   const { field: prefectureField } = useController({
     control,

@@ -3,35 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HallSuggestion } from '@/api/generated/client';
-import { Button, Card, ListRow, Tag, Text } from '@/components/ui';
+import { Button, Card, ListRow, Notice, Text } from '@/components/ui';
 import { useSuggestionDecision } from '@/hooks/halls/suggestions/use-suggestion-queue';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDateWithWeekday } from '@/utils/hall-analysis/format-statistics';
 import { ChangeComparison } from './ChangeComparison';
-
-const KIND_TAGS = {
-  hours: { messageKey: 'halls.hours', icon: 'time', tone: 'secondary' },
-  machineCounts: { messageKey: 'hallSuggestions.machineCounts', icon: 'grid', tone: 'secondary' },
-  installedModels: { messageKey: 'halls.installedModels', icon: 'list', tone: 'secondary' },
-  position: { messageKey: 'hallSuggestions.position', icon: 'locate', tone: 'info' },
-  closure: { messageKey: 'hallSuggestions.status', icon: 'ban', tone: 'warning' },
-  newHall: { messageKey: 'hallSuggestions.newHall', icon: 'storefront', tone: 'success' },
-} as const;
+import { SuggestionKindTag } from './SuggestionKindTag';
 
 type SuggestionCardProps = { suggestion: HallSuggestion };
 
 export function SuggestionCard({
-  suggestion: { id, observedOn, hall, change },
+  suggestion: { id, observedOn, hall, change, mergedModels, isOutdated },
 }: SuggestionCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
   const { mutate, isPending, variables } = useSuggestionDecision(id);
-  const { messageKey, icon, tone } = KIND_TAGS[change.kind];
   return (
     <Card testID="hall-suggestion" className="mt-3 gap-2 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Tag tone={tone} icon={icon} label={t(messageKey)} />
+        <SuggestionKindTag kind={change.kind} />
         <Text variant="caption" color="textTertiary">
           {formatDateWithWeekday(observedOn, language)}
         </Text>
@@ -53,7 +44,8 @@ export function SuggestionCard({
           </Text>
         </View>
       )}
-      <ChangeComparison hall={hall} change={change} />
+      <ChangeComparison hall={hall} change={change} mergedModels={mergedModels} />
+      {isOutdated && <Notice tone="warning" icon="time" message={t('hallSuggestions.outdated')} />}
       <View className="flex-row gap-2 pt-1">
         {(['reject', 'approve'] as const).map((decision) => (
           <Button

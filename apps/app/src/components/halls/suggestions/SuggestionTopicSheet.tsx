@@ -13,7 +13,6 @@ const SHEETS = {
   hours: HoursSheet,
   machineCounts: MachineCountsSheet,
   position: PositionSheet,
-  closure: ClosureSheet,
 };
 
 type SuggestionTopicSheetProps = HallSheetProps & {
@@ -29,6 +28,8 @@ export function SuggestionTopicSheet({
   onClose,
 }: SuggestionTopicSheetProps): ReactElement {
   const { t } = useTranslation();
+  if (topic === 'closure' || topic === 'reopening')
+    return <ClosureSheet hall={hall} isClosed={topic === 'closure'} onClose={onClose} />;
   if (topic !== 'menu') {
     const Sheet = SHEETS[topic];
     return <Sheet hall={hall} onClose={onClose} />;

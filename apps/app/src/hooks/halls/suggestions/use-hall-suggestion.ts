@@ -5,12 +5,16 @@ import { useState } from 'react';
 import { createHallSuggestion, getHall, type HallChange } from '@/api/generated/client';
 import { useRequireMember } from '@/hooks/account/use-account';
 import { useModels } from '@/hooks/models/use-models';
+import { refreshOwnSuggestions } from './use-own-suggestions';
 
 export function useHallSuggestion(): UseMutationResult<void, Error, HallChange> {
-  return useMutation({ mutationFn: (change: HallChange) => createHallSuggestion(change) });
+  return useMutation({
+    mutationFn: (change: HallChange) => createHallSuggestion(change),
+    onSuccess: refreshOwnSuggestions,
+  });
 }
 
-/** The mutation takes a hall's slot models. A suggestion replaces the whole list, so it repeats the pachinko models. */
+/** The mutation takes a hall's slot models. They replace every listed model except the catalogued pachinko. */
 export function useSlotModelsSuggestion(
   hallId: string,
   observedOn: string,
@@ -18,20 +22,22 @@ export function useSlotModelsSuggestion(
   const models = useModels();
   return useMutation({
     mutationFn: async (slotEntries) => {
-      const pachinkoEntries = (await getHall(hallId)).installedModels.filter(({ modelId }) =>
-        models.some(({ id, kind }) => id === modelId && kind === 'pachinko'),
+      const baseModels = (await getHall(hallId)).installedModels.filter(
+        ({ modelId }) => !models.some(({ id, kind }) => id === modelId && kind === 'pachinko'),
       );
       await createHallSuggestion({
         kind: 'installedModels',
         hallId,
-        installedModels: [...slotEntries, ...pachinkoEntries],
+        installedModels: slotEntries,
+        baseModels,
         observedOn,
       });
     },
+    onSuccess: refreshOwnSuggestions,
   });
 }
 
-export type SheetTopic = 'menu' | 'hours' | 'machineCounts' | 'position' | 'closure';
+export type SheetTopic = 'menu' | 'hours' | 'machineCounts' | 'position' | 'closure' | 'reopening';
 
 /** The installed models have a screen instead of a sheet. */
 export type SuggestionTopic = SheetTopic | 'installedModels';

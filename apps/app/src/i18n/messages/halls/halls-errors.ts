@@ -25,4 +25,12 @@ export const hallsErrors = {
     ko: '오늘의 제안 한도에 도달했습니다. 일본 시간 0시에 초기화됩니다.',
     es: 'Has llegado al límite de sugerencias de hoy. Se reinicia a medianoche, hora de Japón.',
   },
+  position_outside_prefecture: {
+    ja: 'この位置は住所の都道府県の外です。住所と位置をお確かめください。',
+    en: 'This location is outside the prefecture of the address. Check both.',
+    'zh-Hans': '该位置不在地址所属的都道府县内，请确认地址和位置。',
+    'zh-Hant': '該位置不在地址所屬的都道府縣內，請確認地址和位置。',
+    ko: '이 위치는 주소의 도도부현 밖입니다. 주소와 위치를 확인해 주세요.',
+    es: 'Esta ubicación está fuera de la prefectura de la dirección. Revisa ambas.',
+  },
 } satisfies MessageCatalog;

@@ -130,14 +130,14 @@ export const legal = {
     es: 'Directorio de salas',
   },
   hallsBody: {
-    ja: '下記のオープンデータから、AIが名称をもとにホールと判定した一覧です（ODbL 1.0）。全店舗ではなく、閉店済みや位置のずれを含むことがあります。',
-    en: 'An AI picked these halls by name from the open data below, and the list is shared under ODbL 1.0. It is incomplete, and a hall may have closed or be shown in the wrong spot.',
+    ja: '下記のオープンデータをもとにした一覧です（ODbL 1.0）。一部の判定と重複の整理はAIが行いました。全店舗ではなく、閉店済みや位置のずれを含むことがあります。',
+    en: 'The list is compiled from the open data below and shared under ODbL 1.0. An AI classified some entries and duplicates. It is incomplete, and a hall may have closed or be shown in the wrong spot.',
     'zh-Hans':
-      '由AI根据名称从以下开放数据中筛选（ODbL 1.0）。并非全部店铺，可能包含已停业或位置有偏差的店铺。',
+      '根据以下开放数据整理（ODbL 1.0），部分条目和重复项由AI判定。并非全部店铺，可能包含已停业或位置有偏差的店铺。',
     'zh-Hant':
-      '由AI根據名稱從以下開放資料中篩選（ODbL 1.0）。並非全部店家，可能包含已歇業或位置有誤差的店家。',
-    ko: '아래 오픈 데이터에서 AI가 이름을 보고 매장으로 분류한 목록입니다(ODbL 1.0). 모든 점포가 있지는 않으며 폐점했거나 위치가 다를 수 있습니다.',
-    es: 'Una IA seleccionó las salas por su nombre en estos datos abiertos; la lista se ofrece bajo ODbL 1.0. Está incompleta y puede incluir salas cerradas o mal situadas.',
+      '根據以下開放資料整理（ODbL 1.0），部分項目和重複項由AI判定。並非全部店家，可能包含已歇業或位置有誤差的店家。',
+    ko: '아래 오픈 데이터로 만든 목록입니다(ODbL 1.0). 일부 항목과 중복은 AI가 판정했습니다. 모든 점포가 있지는 않으며 폐점했거나 위치가 다를 수 있습니다.',
+    es: 'La lista procede de estos datos abiertos y se ofrece bajo ODbL 1.0. Una IA clasificó algunas entradas y duplicados. Está incompleta y puede incluir salas cerradas o mal situadas.',
   },
   mapTitle: { ja: '地図', en: 'Map', 'zh-Hans': '地图', 'zh-Hant': '地圖', ko: '지도', es: 'Mapa' },
   mapBody: {

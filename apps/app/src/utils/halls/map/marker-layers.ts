@@ -3,7 +3,7 @@ import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
 import { COLORS } from '@/constants/theme';
 import { MAP_FONT } from './base-style';
 
-export type MarkerSourceId = 'halls' | 'selection' | 'user';
+export type MarkerSourceId = 'halls' | 'selection' | 'station' | 'user';
 
 export type Marker = Coordinates & { id?: string };
 
@@ -68,6 +68,7 @@ export const MARKER_LAYERS: Record<MarkerSourceId, (CircleLayerSpecification | S
       createHaloLayer('selection', COLORS.primary, 21),
       createDotLayer('selection', COLORS.primary, 10),
     ],
+    station: [createHaloLayer('station', COLORS.warning, 22), createDotLayer('station', COLORS.warning, 8)],
     user: [createHaloLayer('user', COLORS.info, 15), createDotLayer('user', COLORS.info, 6)],
   };
 

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+
+type SuggestHallButtonProps = { onPress: () => void };
+
+/** Ends a list of halls. */
+export function SuggestHallButton({ onPress }: SuggestHallButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      icon="add"
+      label={t('hallSuggestions.suggestHall')}
+      onPress={onPress}
+      className="mt-3"
+    />
+  );
+}

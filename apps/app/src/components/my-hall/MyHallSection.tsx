@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HallNotes } from '@/components/halls/notes/HallNotes';
+import { SectionTitle } from '@/components/ui';
+import type { HallReference } from '@/utils/halls/hall-reference';
+
+type MyHallSectionProps = { hall: HallReference };
+
+/** What the player has at a hall. */
+export function MyHallSection({ hall }: MyHallSectionProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2">
+      <SectionTitle title={t('myHall.title')} />
+      <HallNotes hall={hall} />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { resolveInstalledModels, type MachineModel } from '@rokuscope/shared';
+import type { HallRecord } from '../halls.repository.ts';
+import type { HallChange, NewHallChange } from './hall-suggestions.schemas.ts';
+
+export function getHallId(change: HallChange): string | null {
+  return change.kind === 'newHall' ? null : change.hallId;
+}
+
+export function convertToHallRecord({
+  kind: _kind,
+  accuracyM,
+  ...values
+}: NewHallChange): Omit<HallRecord, 'id'> {
+  return {
+    ...values,
+    openTime: null,
+    closeTime: null,
+    slotCount: null,
+    pachinkoCount: null,
+    isLocationApproximate: accuracyM === null,
+    isUnconfirmed: false,
+    source: 'member',
+  };
+}
+
+/** Gives each catalogued model its catalogue name, by which lists are compared. */
+export function resolveChangeModels(change: HallChange, models: MachineModel[]): HallChange {
+  if (change.kind !== 'installedModels') return change;
+  return {
+    ...change,
+    installedModels: resolveInstalledModels(change.installedModels, models),
+    baseModels: resolveInstalledModels(change.baseModels ?? [], models),
+  };
+}
