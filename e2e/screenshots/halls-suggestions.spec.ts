@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures.ts';
-import { HALL_INTERIOR, sendChange, test } from '../support/hall-suggestions.ts';
+import { approveSuggestions, HALL_INTERIOR, sendChange, test } from '../support/hall-suggestions.ts';
 import { SHINJUKU, waitForMap } from '../support/halls.ts';
 
 function scrollToCenter(locator) {
@@ -10,7 +10,7 @@ test('forms of a hall', async ({ page, context, t, hall, signIn, openApp, tapBut
   await signIn();
   await openApp(`/halls/${hall.id}`);
   await scrollToCenter(page.getByText(t('hallSuggestions.suggestEdit')));
-  await captureScreen('suggestions-unknown-facts');
+  await captureScreen('suggestions-unknown-details');
   await tapButton('hallSuggestions.suggestEdit');
   await captureScreen('suggestions-menu');
   await tapButton('halls.hours');
@@ -114,7 +114,7 @@ test('queue and results', async ({
   await captureScreen('suggestions-queue-new-hall');
   await page.getByRole('button', { name: hall.name }).click();
   await scrollToCenter(page.getByText(t('hallSuggestions.suggestEdit')));
-  await captureScreen('suggestions-confirmed-facts');
+  await captureScreen('suggestions-confirmed-details');
   await tapButton('common.back');
   await approveKind('hallSuggestions.status');
   await tapButton('hallSuggestions.reject');
@@ -124,6 +124,28 @@ test('queue and results', async ({
   await openApp(`/halls/${hall.id}`);
   await waitForMap(page);
   await captureScreen('suggestions-closed-hall');
+});
+
+test("a member's suggestions", async ({ page, request, t, hall, signIn, openApp, captureScreen }) => {
+  const member = await signIn();
+  await openApp('/my-suggestions');
+  await page.getByText(t('mySuggestions.emptyTitle')).waitFor();
+  await captureScreen('suggestions-own-empty');
+  const hallId = hall.id;
+  await sendChange(request, member, { hallId, kind: 'hours', openTime: '09:00', closeTime: '22:45' });
+  await approveSuggestions(request);
+  await sendChange(request, member, { hallId, kind: 'machineCounts', slotCount: 320 });
+  await sendChange(request, member, {
+    hallId,
+    kind: 'installedModels',
+    installedModels: [{ modelId: null, modelName: 'マイジャグラーV', units: 30 }],
+  });
+  await openApp('/my-suggestions');
+  await expect(page.getByTestId('own-suggestion')).toHaveCount(3);
+  await captureScreen('suggestions-own');
+  await openApp(`/halls/${hallId}`);
+  await scrollToCenter(page.getByTestId('own-suggestion').first());
+  await captureScreen('suggestions-own-at-hall');
 });
 
 test.describe('in Shinjuku', () => {

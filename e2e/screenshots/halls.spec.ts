@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { denyLocation, SHINJUKU, waitForMap } from '../support/halls.ts';
 
 const APPROXIMATE_HALL_ID = 'hall_ae826b27da';
+const UNCONFIRMED_HALL_ID = 'hall_5c5c3bac22';
 
 test.describe('with location', () => {
   test.use({ permissions: ['geolocation'], geolocation: SHINJUKU });
@@ -19,6 +20,13 @@ test.describe('with location', () => {
     await expect(page.getByTestId('hall-row').first()).toContainText('横浜');
     await waitForMap(page);
     await captureScreen('halls-search');
+    await page.getByRole('searchbox').fill('しんじゅくえき');
+    await expect(page.getByTestId('hall-row').first()).not.toContainText('横浜');
+    await waitForMap(page);
+    await captureScreen('halls-station');
+    await page.getByRole('searchbox').fill('桃太郎 上ノ国');
+    await expect(page.getByText(t('halls.unconfirmed'))).toBeVisible();
+    await captureScreen('halls-unconfirmed');
     await page.getByRole('searchbox').fill('zzzz');
     await expect(page.getByText(t('halls.noMatchTitle'))).toBeVisible();
     await captureScreen('halls-no-match');
@@ -28,7 +36,7 @@ test.describe('with location', () => {
     await tapButton('halls.expandList');
     await context.setOffline(true);
     await page.getByRole('searchbox').fill('新宿');
-    await expect(page.getByText(t('halls.cachedOnly'))).toBeVisible();
+    await expect(page.getByText(t('halls.results'))).toBeVisible();
     await captureScreen('halls-offline');
   });
 
@@ -48,13 +56,19 @@ test.describe('with location', () => {
     await captureScreen('halls-detail-open-data');
   });
 
+  test('unconfirmed hall', async ({ page, openApp, captureScreen }) => {
+    await openApp(`/halls/${UNCONFIRMED_HALL_ID}`);
+    await waitForMap(page);
+    await captureScreen('halls-detail-unconfirmed');
+  });
+
   test('picker', async ({ page, openApp, tapButton, captureScreen }) => {
     await openApp('/sessions/new?modelId=my-juggler-v');
     await tapButton('halls.notSelected');
-    await expect(page.getByText('マルハン新宿店')).toBeVisible();
+    await expect(page.getByText('サンプルホール西口')).toBeVisible();
     await captureScreen('halls-picker');
-    await page.getByRole('searchbox').fill('駅前');
-    await expect(page.getByText('マルハン新宿店')).toBeHidden();
+    await page.getByRole('searchbox').fill('らくえん');
+    await expect(page.getByText('サンプルホール西口')).toBeHidden();
     await captureScreen('halls-picker-search');
   });
 });

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { queryDatabase } from './database.ts';
 import { API_URL } from './environment.ts';
 import { test as base } from './fixtures.ts';
+import { createMember } from './members.ts';
 
 /** 400 m north of the `hall` fixture's listed position. */
 export const HALL_INTERIOR = { latitude: 35.6036, longitude: 139.6, accuracy: 10 };
 
 export const test = base.extend({
-  /** A fictional hall without facts. Afterwards it is closed, so that other tests do not find it. */
+  /** A fictional hall without hours or machines. Afterwards it is closed, so that other tests do not find it. */
   hall: async ({ context }, use) => {
     await context.grantPermissions(['geolocation']);
     await context.setGeolocation(HALL_INTERIOR);
@@ -58,4 +59,12 @@ export function sendChange(request, member, change) {
     data: change,
     failOnStatusCode: true,
   });
+}
+
+export async function approveSuggestions(request) {
+  const { headers } = await createMember(request, { role: 'moderator' });
+  const queueUrl = `${API_URL}/moderation/hall-suggestions`;
+  const { items } = await (await request.get(queueUrl, { headers })).json();
+  for (const { id } of items)
+    await request.post(`${queueUrl}/${id}/approve`, { headers, failOnStatusCode: true });
 }

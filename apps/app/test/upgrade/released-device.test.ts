@@ -12,7 +12,6 @@ import { getDevice } from '@/stores/settings/device';
 import { filterByPeriod } from '@/utils/balance/period';
 import { calculateTotals } from '@/utils/balance/totals';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
-import { createAccountApi } from '../account-api';
 import { installFakeApi } from '../fake-api';
 import { createFakeSyncServer } from '../fake-sync-server';
 import { installIosStorage, iosStorage } from '../ios-async-storage';
@@ -132,7 +131,8 @@ describe("the first sync of a member's converted storage", () => {
     const analyses = createReleasedSyncServer('hall_analysis');
     syncSessions = jest.fn(({ body }) => sessions.syncRecords(body));
     installFakeApi({
-      ...createAccountApi().api,
+      'POST /hall-favorites/sync': ({ body }) => createFakeSyncServer().syncRecords(body),
+      'POST /hall-notes/sync': ({ body }) => createFakeSyncServer().syncRecords(body),
       'POST /sessions/sync': syncSessions,
       'POST /stored-medal-adjustments/sync': ({ body }) => createFakeSyncServer().syncRecords(body),
       'POST /estimates/sync': ({ body }) => estimates.syncRecords(body),

@@ -5,5 +5,14 @@ import { StationsRepository } from '../halls/stations.repository.ts';
 import { ModelsRepository } from '../models/models.repository.ts';
 import { CatalogImportService } from './catalog-import.service.ts';
 
-@Module({ providers: [CatalogImportService, HallDirectoryRepository, HallsRepository, ModelsRepository, StationsRepository], exports: [CatalogImportService] })
+@Module({
+  providers: [
+    CatalogImportService,
+    HallDirectoryRepository,
+    HallsRepository,
+    ModelsRepository,
+    StationsRepository,
+  ],
+  exports: [CatalogImportService],
+})
 export class CatalogImportModule {}

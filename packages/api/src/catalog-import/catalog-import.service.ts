@@ -41,7 +41,10 @@ export class CatalogImportService {
 
     return this.database.runTransaction(async (transaction) => {
       const listedHalls = await this.hallsRepository.listHallsForUpdate(transaction);
-      const changes = await this.storeHalls(transaction, mergeBundledHalls(halls, previousHalls, listedHalls));
+      const changes = await this.storeHalls(
+        transaction,
+        mergeBundledHalls(halls, previousHalls, listedHalls),
+      );
       await this.hallDirectoryRepository.replaceNameSpellings(transaction, names);
       await this.modelsRepository.upsertModels(transaction, models);
       await this.stationsRepository.replaceStations(transaction, stations);
@@ -65,13 +68,17 @@ export class CatalogImportService {
         const changes = await this.storeHalls(transaction, mergeHalls(halls, listedHalls, precedence));
         report.push(...warnings, `${file.name}: ${halls.length} halls (${changes})`);
       }
-      if (files.installedModels) report.push(...(await this.importInstalledModels(transaction, files.installedModels)));
+      if (files.installedModels)
+        report.push(...(await this.importInstalledModels(transaction, files.installedModels)));
       return report;
     });
   }
 
   /** Returns the numbers of added and updated halls as text. */
-  private async storeHalls(transaction: Queryable, { addedHalls, updatedHalls }: MergedHalls): Promise<string> {
+  private async storeHalls(
+    transaction: Queryable,
+    { addedHalls, updatedHalls }: MergedHalls,
+  ): Promise<string> {
     await this.hallsRepository.upsertHalls(transaction, [...addedHalls, ...updatedHalls]);
     return `${addedHalls.length} added, ${updatedHalls.length} updated`;
   }
@@ -79,10 +86,16 @@ export class CatalogImportService {
   /** Skips the halls whose list a moderator approved. Returns the lines of a report. */
   private async importInstalledModels(transaction: Queryable, file: ImportFile): Promise<string[]> {
     const listedHalls = await this.hallsRepository.listHallsForUpdate(transaction);
-    const { records, warnings } = parseInstalledModelsCsv(file, listedHalls, await this.modelsRepository.listModels());
+    const { records, warnings } = parseInstalledModelsCsv(
+      file,
+      listedHalls,
+      await this.modelsRepository.listModels(),
+    );
     const importedHallIds = new Set(records.map(({ hallId }) => hallId));
     const skippedHallIds = new Set(
-      listedHalls.flatMap(({ id, confirmationDates }) => (importedHallIds.has(id) && confirmationDates.installedModels ? id : [])),
+      listedHalls.flatMap(({ id, confirmationDates }) =>
+        importedHallIds.has(id) && confirmationDates.installedModels ? id : [],
+      ),
     );
     const importableRecords = records.filter(({ hallId }) => !skippedHallIds.has(hallId));
     await this.hallsRepository.replaceInstalledModels(transaction, importableRecords);

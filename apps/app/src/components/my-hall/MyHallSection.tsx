@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { HallNotes } from '@/components/halls/notes/HallNotes';
 import { SectionTitle } from '@/components/ui';
 import type { HallReference } from '@/utils/halls/hall-reference';
+import { SavedDaysCard } from './SavedDaysCard';
 
 type MyHallSectionProps = { hall: HallReference };
 
@@ -13,6 +14,7 @@ export function MyHallSection({ hall }: MyHallSectionProps): ReactElement {
   return (
     <View className="gap-2">
       <SectionTitle title={t('myHall.title')} />
+      <SavedDaysCard hall={hall} />
       <HallNotes hall={hall} />
     </View>
   );

@@ -32,7 +32,7 @@ export function useMessageActions(): MessageActions {
       case 'missionDone':
         return navigation.navigate('Home', { screen: 'Cards' }, { pop: true });
       case 'suggestionDecided':
-        return navigation.navigate('Home', { screen: 'Halls' }, { pop: true });
+        return navigation.navigate('MySuggestions');
     }
   }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { HallList } from '@/components/halls/HallList';
@@ -50,6 +50,9 @@ export function HallsScreen(): ReactElement {
   const selection = markers.find(({ id }) => id === selectedHallId);
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const choosePrefecture = (): void => setIsChoosingPrefecture(true);
+
+  // Sign-out remounts the tab, and the next user must not see this search.
+  useEffect(() => resetHallSearch, []);
 
   function changeScope(newScope: HallScope): void {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HallActions } from '@/components/halls/HallActions';
-import { SuggestPrivateHallButton } from '@/components/halls/SuggestPrivateHallButton';
+import { LinkHallCard } from '@/components/my-hall/LinkHallCard';
 import { MyHallSection } from '@/components/my-hall/MyHallSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import type { HallReference } from '@/utils/halls/hall-reference';
@@ -16,7 +16,7 @@ export function PrivateHallScreen({ hall }: PrivateHallScreenProps): ReactElemen
       <ScreenScrollView>
         <MyHallSection hall={hall} />
         <HallActions hall={hall} />
-        <SuggestPrivateHallButton hallName={hall.name} />
+        <LinkHallCard privateHall={hall} />
       </ScreenScrollView>
     </Screen>
   );

@@ -52,7 +52,9 @@ it('shows the new progress after a check-in', async () => {
 });
 
 it("shows the distance of a refused check-in on the hall's page", async () => {
-  const { adapters } = await renderHall({ refusal: createApiError(422, 'too_far_from_hall', { distanceM: 400 }) });
+  const { adapters } = await renderHall({
+    refusal: createApiError(422, 'too_far_from_hall', { distanceM: 400 }),
+  });
   adapters.location.getPosition.mockResolvedValue({ lat: HALL.lat + 0.0036, lng: HALL.lng, accuracyM: 10 });
   await pressButton('Check in');
   await pressButton('Close');

@@ -10,8 +10,6 @@ import { renderScreen } from '../../render-screen';
 
 const HALL = buildHall('a', 100);
 
-beforeEach(() => resetHallSearch());
-
 async function renderHalls(records) {
   const api = { 'GET /halls/directory': mockDirectory(HALL) };
   await renderScreen(HallsScreen, { api, records });

@@ -6,8 +6,6 @@ import { renderApp } from '../../render-app';
 
 const JUGGLER_HALL = buildHall('a', 300, { modelIds: ['my-juggler-v'] });
 
-beforeEach(() => resetHallSearch());
-
 function renderWithHalls(path) {
   return renderApp({
     path,

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { resetHallSearch } from '@/stores/halls/hall-search';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { createFakeAdapters } from '../../fake-adapters';
 import { buildHall, mockDirectory, mockListHandler } from '../../hall-directory';
@@ -18,8 +17,6 @@ const STATION = {
   lat: FAR_HALL.lat + 0.001,
   lng: FAR_HALL.lng,
 };
-
-beforeEach(() => resetHallSearch());
 
 async function renderHalls({ locationResult = FAKE_POSITION, cachedPosition, handlers } = {}) {
   const adapters = createFakeAdapters();

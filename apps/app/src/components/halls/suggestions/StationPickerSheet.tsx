@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Station } from '@/api/generated/client';
 import { BottomSheet, ListRow, SearchField, Text } from '@/components/ui';
-import { useStations } from '@/hooks/halls/use-hall-list';
+import { useStations } from '@/hooks/halls/use-stations';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useLanguage } from '@/hooks/use-language';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';

@@ -347,14 +347,14 @@ export const account = {
     es: '¿Cerrar sesión?',
   },
   signOutBody: {
-    ja: '実戦記録・判別結果・ホール分析はアカウントに残り、次のログインで戻ります。\n\nこの端末だけにあるものは消えます：下書き、アプリ内の保存画像、リール写真、チャットと翻訳の履歴、お気に入り、最近のホールとそのレート。',
-    en: 'Your sessions, estimates and hall analyses stay in your account and return when you sign in.\n\nWhat is only on this phone will be erased: drafts, images saved in the app, reel photos, chat and translation history, favourites, and recent halls with their rates.',
+    ja: '実戦記録・判別結果・ホール分析・お気に入り・ホールのメモはアカウントに残り、次のログインで戻ります。\n\nこの端末だけにあるものは消えます：下書き、アプリ内の保存画像、リール写真、チャットと翻訳の履歴、最近のホールとそのレート。',
+    en: 'Your sessions, estimates, hall analyses, favourites and hall notes stay in your account and return when you sign in.\n\nWhat is only on this phone will be erased: drafts, images saved in the app, reel photos, chat and translation history, and recent halls with their rates.',
     'zh-Hans':
-      '实战记录、推测结果和店铺分析会保留在账号中，下次登录即可恢复。\n\n仅存于本机的内容将被清除：草稿、应用内保存的图片、转轮照片、聊天和翻译记录、收藏、最近的店铺及其兑换率。',
+      '实战记录、推测结果、店铺分析、收藏和店铺笔记会保留在账号中，下次登录即可恢复。\n\n仅存于本机的内容将被清除：草稿、应用内保存的图片、转轮照片、聊天和翻译记录、最近的店铺及其兑换率。',
     'zh-Hant':
-      '實戰紀錄、推測結果和店家分析會保留在帳號中，下次登入即可恢復。\n\n只存在本機的內容將被清除：草稿、應用程式內儲存的圖片、轉輪照片、聊天和翻譯紀錄、收藏、最近的店家及其兌換率。',
-    ko: '실전 기록, 판별 결과, 매장 분석은 계정에 남아 다음 로그인 때 돌아옵니다.\n\n이 기기에만 있는 항목은 삭제됩니다: 임시 저장 글, 앱에 저장한 이미지, 릴 사진, 채팅과 번역 기록, 즐겨찾기, 최근 매장과 교환율.',
-    es: 'Tus sesiones, estimaciones y análisis de salas quedan en tu cuenta y volverán cuando entres.\n\nSe borrará lo que solo está en este móvil: borradores, imágenes guardadas en la app, fotos de rodillos, historial de chat y de traducción, favoritas y salas recientes con sus tarifas.',
+      '實戰紀錄、推測結果、店家分析、收藏和店家筆記會保留在帳號中，下次登入即可恢復。\n\n只存在本機的內容將被清除：草稿、應用程式內儲存的圖片、轉輪照片、聊天和翻譯紀錄、最近的店家及其兌換率。',
+    ko: '실전 기록, 판별 결과, 매장 분석, 즐겨찾기, 매장 메모는 계정에 남아 다음 로그인 때 돌아옵니다.\n\n이 기기에만 있는 항목은 삭제됩니다: 임시 저장 글, 앱에 저장한 이미지, 릴 사진, 채팅과 번역 기록, 최근 매장과 교환율.',
+    es: 'Tus sesiones, estimaciones, análisis, salas favoritas y notas quedan en tu cuenta y volverán cuando entres.\n\nSe borrará lo que solo está en este móvil: borradores, imágenes guardadas en la app, fotos de rodillos, historial de chat y de traducción, y salas recientes con sus tarifas.',
   },
   unsyncedTitle: {
     ja: '同期できていない変更があります',
