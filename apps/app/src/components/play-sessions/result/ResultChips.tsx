@@ -99,7 +99,7 @@ export function ResultChips({ result, onChange }: ResultChipsProps): ReactElemen
       {openSheet === 'hall' && (
         <HallPickerSheet
           allowsPrivateHall
-          isClearable={result.hallId !== null}
+          onClear={result.hallId === null ? undefined : () => selectHall(null)}
           onSelect={selectHall}
           onClose={closeSheet}
         />
