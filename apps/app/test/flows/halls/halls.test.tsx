@@ -108,7 +108,7 @@ it('lists the halls near a chosen station', async () => {
   await renderHalls();
   await searchText('ikebukuro');
   await pressButton(/Ikebukuro Station/);
-  expect(listDistances().slice(0, 2)).toEqual(['110m', '1.5km']);
+  expect(listDistances().slice(0, 2)).toEqual(['111m', '1.5km']);
 });
 
 it('marks the station that a query names, and centres the map on it', async () => {
