@@ -10,9 +10,15 @@ import { useRecentSessions } from '@/hooks/play-sessions/use-play-sessions';
 import { useTokyoDate } from '@/hooks/use-current-time';
 import { useRecord } from '@/hooks/use-records';
 import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
-import { playSessionCollection, startPlaySession } from '@/stores/play-sessions/play-sessions';
+import {
+  playSessionCollection,
+  startPlaySession,
+  updatePlaySession,
+} from '@/stores/play-sessions/play-sessions';
 import { canCarryMedals } from '@/utils/balance/carry';
 import type { HallReference } from '@/utils/halls/hall-reference';
+import { setSeatEntry } from '@/utils/play-sessions/entries/hit-log';
+import type { SessionEntry } from '@/utils/play-sessions/entries/session-entry';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 import {
   createMachineSelection,
@@ -29,6 +35,8 @@ type SetupParams = {
   hallName?: string;
   unit?: number;
   startCounts?: PlaySessionSetup['startCounts'];
+  /** The ceiling counts of `unit`, from a seat comparison. */
+  seatEntry?: SessionEntry;
   previousSessionId?: string;
 };
 
@@ -79,8 +87,10 @@ export function PlaySessionSetupScreen({
 
   function startSession(setup: PlaySessionSetup): void {
     const carriedMedals = carrySource && canCarryMedals(carrySource, setup) ? carrySource.payout : 0;
-    const { id } = startPlaySession(setup, carriedMedals);
-    navigation.dispatch(StackActions.replace('PlaySession', { sessionId: id }));
+    const session = startPlaySession(setup, carriedMedals);
+    if (params?.seatEntry && setup.modelId === params.modelId && setup.unit === params.unit)
+      updatePlaySession(session.id, setSeatEntry(session, params.seatEntry));
+    navigation.dispatch(StackActions.replace('PlaySession', { sessionId: session.id }));
   }
 
   return (

@@ -1,7 +1,8 @@
 import { forecastUnits } from '@rokuscope/shared';
 import models from '@rokuscope/shared/data/models.json';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
-import { buildHallAnalysis, STRONG_ROWS } from '../../hall-analyses';
+import { getSessionCeilings } from '@/utils/play-sessions/session-ceilings';
+import { buildHallAnalysis, buildSeatList, buildStarredUnit, STRONG_ROWS } from '../../hall-analyses';
 import { pressButton, typeNumber } from '../../interactions';
 import { renderApp } from '../../render-app';
 
@@ -32,4 +33,38 @@ it("uses the hall's fit when only today's data is saved", async () => {
     shares: expect.any(Array),
     dayCount: 1,
   });
+});
+
+it('starts a starred unit from the home screen', async () => {
+  await renderApp({ records: { 'guest/starred-units': [buildStarredUnit('2027-01-22', 327)] } });
+  await pressButton('Play · No. 327');
+  await pressButton('Start counting');
+  expect(playSessionCollection.listLoaded()).toMatchObject([
+    { hallId: 'sample_shinjuku', modelId: 'my-juggler-v', unit: 327 },
+  ]);
+});
+
+it("starts a compared Juggler from its data counter's counts", async () => {
+  await renderApp({
+    path: 'seats',
+    records: { 'guest/seat-lists': { lists: [buildSeatList('2027-01-22')] } },
+  });
+  await pressButton('Sit here');
+  await pressButton('Start counting');
+  expect(playSessionCollection.listLoaded()).toMatchObject([
+    { unit: 327, startCounts: { games: 3420, big: 14, reg: 16 } },
+  ]);
+});
+
+it('starts a compared AT machine at its distances to the ceilings', async () => {
+  const model = models.find(({ id }) => id === 'basilisk-kizuna-2-tenzen');
+  const seat = { unit: 501, games: 0, big: 0, reg: 0, ceilingCount: 250, misses: 2 };
+  const list = { ...buildSeatList('2027-01-22'), modelId: model.id, seats: [seat] };
+  await renderApp({ path: 'seats', records: { 'guest/seat-lists': { lists: [list] } } });
+  await pressButton('Sit here');
+  await pressButton('Start counting');
+  expect(getSessionCeilings(playSessionCollection.listLoaded()[0], model)).toMatchObject([
+    { distance: { remaining: 83 } },
+    { distance: { remaining: 5 } },
+  ]);
 });

@@ -10,7 +10,7 @@ import { useUnitDistributions } from '@/hooks/hall-analysis/use-unit-distributio
 import { getHallDefaults } from '@/stores/play-sessions/hall-defaults';
 import { formatGames, formatRate } from '@/utils/format-number';
 import { rankSeats } from '@/utils/hall-analysis/seats/rank-seats';
-import { listSeatFields, type Seat, type SeatList } from '@/utils/hall-analysis/seats/seats';
+import { createSeatEntry, listSeatFields, type Seat, type SeatList } from '@/utils/hall-analysis/seats/seats';
 import { joinDetails } from '@/utils/join-details';
 import { MAX_COLUMN_FONT_SCALE, SEAT_COLUMN_CLASSES, SeatRow } from './SeatRow';
 
@@ -46,15 +46,16 @@ export function SeatRanking({
   );
 
   function openSetup(seat: Seat): void {
-    const startCounts = comparesSettings ? { games: seat.games, big: seat.big, reg: seat.reg } : undefined;
-    const params = {
+    const counts = comparesSettings
+      ? { startCounts: { games: seat.games, big: seat.big, reg: seat.reg } }
+      : { seatEntry: createSeatEntry(model, seat) };
+    navigation.navigate('PlaySessionSetup', {
       modelId: model.id,
       hallId: hall?.id,
       hallName: hall?.name,
       unit: seat.unit,
-      startCounts,
-    };
-    navigation.navigate('PlaySessionSetup', params);
+      ...counts,
+    });
   }
 
   function renderActions(seat: Seat): ReactElement {

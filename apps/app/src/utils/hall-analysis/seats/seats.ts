@@ -52,3 +52,16 @@ export function listSeatFields(model: SlotModel): SeatField[] {
   if (findMissesCeiling(model)) fields.push('misses');
   return fields;
 }
+
+/** Returns the play session entry that records the ceiling counts of `seat`. */
+export function createSeatEntry(
+  model: SlotModel,
+  { ceilingCount, misses }: Seat,
+): { type: 'seat'; games: number; progress: Record<string, number> } {
+  const ceilings = listCountedCeilings(model);
+  const countsGames = ceilings.at(0)?.countUnit === 'games';
+  const progress = Object.fromEntries((countsGames ? [] : ceilings).map(({ id }) => [id, ceilingCount]));
+  const missesCeiling = findMissesCeiling(model);
+  if (missesCeiling) progress[missesCeiling.id] = misses;
+  return { type: 'seat', games: countsGames ? ceilingCount : 0, progress };
+}
