@@ -1,12 +1,11 @@
 import { getCounter } from '@rokuscope/shared';
 import models from '@rokuscope/shared/data/models.json';
 import { setRangeStart } from '@/utils/play-sessions/entries/counting-range';
-import { recordHit, setSeatEntry } from '@/utils/play-sessions/entries/hit-log';
+import { recordCurrentCount, recordHit, setSeatEntry } from '@/utils/play-sessions/entries/hit-log';
 import { getHitTypes } from '@/utils/play-sessions/entries/hit-types';
 import { recordGameStep, recordTap, recordTotals } from '@/utils/play-sessions/entries/record-entries';
 import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
 import { filterValues } from '@/utils/play-sessions/entries/session-entry';
-import { appendEntry } from '@/utils/play-sessions/entries/set-entries';
 import { createCountsSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { getTrend } from '@/utils/play-sessions/trend';
 import { buildPlaySession } from './play-sessions';
@@ -55,7 +54,7 @@ export function logHit(event, games, displayedGames) {
 }
 
 export function typeCurrent(games, progress = {}) {
-  return (session) => appendEntry(session, { type: 'current', games, progress });
+  return (session) => recordCurrentCount(session, { games, ...progress });
 }
 
 export function typeSeat(games, progress = {}) {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
-import { MAX_CURRENT_GAMES } from '@/utils/play-sessions/entries/hit-log';
+import { MAX_CURRENT_GAMES, recordCurrentCount } from '@/utils/play-sessions/entries/hit-log';
 import { hasHitLog } from '@/utils/play-sessions/entries/hit-types';
 import { recordGames } from '@/utils/play-sessions/entries/record-entries';
 import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
 import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
-import { appendEntry } from '@/utils/play-sessions/entries/set-entries';
 import { getCurrentGamesLabel } from '@/utils/play-sessions/count-labels';
 import { CountFormSheet, type CountSheetProps } from './CountFormSheet';
 
@@ -24,7 +23,7 @@ export function ConfirmGamesSheet({ session, ...props }: ConfirmGamesSheetProps)
 
   function applyGames(games: number): PlayCounts {
     return isCurrentCount
-      ? appendEntry(session, { type: 'current', games, progress: {} })
+      ? recordCurrentCount(session, { games })
       : recordGames(session, games);
   }
 

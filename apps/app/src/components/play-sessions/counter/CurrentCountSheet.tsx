@@ -1,13 +1,13 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { useLanguage } from '@/hooks/use-language';
 import { getCurrentGamesLabel, getProgressLabel } from '@/utils/play-sessions/count-labels';
-import { setEntryValues, type EntryValues } from '@/utils/play-sessions/entries/entry-values';
-import { MAX_CURRENT_GAMES } from '@/utils/play-sessions/entries/hit-log';
+import type { EntryValues } from '@/utils/play-sessions/entries/entry-values';
+import { MAX_CURRENT_GAMES, recordCurrentCount } from '@/utils/play-sessions/entries/hit-log';
 import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
 import { filterValues, type PlayCounts } from '@/utils/play-sessions/entries/session-entry';
-import { appendEntry } from '@/utils/play-sessions/entries/set-entries';
 import { getSessionCeilings } from '@/utils/play-sessions/session-ceilings';
 import { CountFormSheet, type CountField, type CountSheetProps } from './CountFormSheet';
 
@@ -39,10 +39,12 @@ export function CurrentCountSheet({ session, model, ...props }: CurrentCountShee
     const changedValues = filterValues(values, (name, value) =>
       fields.some((field) => field.name === name && field.value !== value),
     );
-    return appendEntry(session, setEntryValues({ type: 'current', progress: {} }, changedValues));
+    return recordCurrentCount(session, changedValues);
   }
 
   return (
-    <CountFormSheet {...props} title={t('counter.confirmGames')} fields={fields} applyValues={applyValues} />
+    <CountFormSheet {...props} title={t('counter.confirmGames')} fields={fields} applyValues={applyValues}>
+{model.ceilings.length > 0 && <GlossaryTerm term="ceiling" />}
+</CountFormSheet>
   );
 }

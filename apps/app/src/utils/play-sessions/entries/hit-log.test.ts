@@ -65,6 +65,16 @@ it('adds no games for the first current count after typed totals', () => {
   expect(session).toMatchObject({ games: 944, big: 4 });
 });
 
+it('counts the games between two current counts after typed totals', () => {
+  const session = applyInputs(MONKEY_TURN, typeTotals({ games: 900, big: 3 }), typeCurrent(100), typeCurrent(300));
+  expect(session.games).toBe(1100);
+});
+
+it('counts a CZ that typed totals left blank from the end of those totals', () => {
+  const session = applyInputs(GHOUL, typeTotals({ games: 1800, big: 6 }), logHit('cz', 200));
+  expect(replayEntries(session).startGames).toEqual({ chanceZone: 1800 });
+});
+
 describe("a hit's hint", () => {
   const hint = { groupId: 'at-end-screen', optionId: 'kaneki' };
   const session = applyInputs(GHOUL, logHit('at', 300), editHit(0, { hint }));

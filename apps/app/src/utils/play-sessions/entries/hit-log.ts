@@ -1,8 +1,9 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { PlaySession } from '@/api/generated/client';
 import { addHintCount } from '@/utils/estimates/session-hints';
+import { setEntryValues, type EntryValues } from './entry-values';
 import { isHitOfType, type HitType } from './hit-types';
-import { listTotalGames } from './replay-entries';
+import { listTotalGames, replayEntries } from './replay-entries';
 import type { EntryLog, EntryOfType, HitEntry, PlayCounts, SessionEntry } from './session-entry';
 import { appendEntry, replaceEntry, setEntries } from './set-entries';
 
@@ -39,13 +40,27 @@ export function createHit(log: EntryLog, model: SlotModel, type: HitType): HitEn
   };
 }
 
+/** A count that typed totals left blank starts with the log, because its hits in those games are unknown. */
+function listLateRanges(log: EntryLog, { keys }: HitType): SessionEntry[] {
+  const { counts, readings } = replayEntries(log);
+  const start = readings.findLast(({ entryIndex }) => log.entries[entryIndex].type === 'totals')?.games;
+  if (start === undefined) return [];
+  return keys.filter((key) => !(key in counts)).map((key) => ({ type: 'range', key, unit: 'games', start }));
+}
+
 export function recordHit(
   log: EntryLog,
   model: SlotModel,
   type: HitType,
   gameCounts: Pick<HitEntry, 'games' | 'displayedGames'>,
 ): PlayCounts {
-  return appendEntry(log, { ...createHit(log, model, type), ...gameCounts });
+  const hit = { ...createHit(log, model, type), ...gameCounts };
+  return setEntries(log, [...log.entries, ...listLateRanges(log, type), hit]);
+}
+
+export function recordCurrentCount(log: EntryLog, values: EntryValues): PlayCounts {
+  const isBaseline = typeof values.games === 'number' && replayEntries(log).currentGames === undefined;
+  return appendEntry(log, setEntryValues({ type: 'current', progress: {}, ...(isBaseline && { isBaseline }) }, values));
 }
 
 /** Deletes the hit when `replacement` is undefined. The session's hint tallies follow the hit's hint. */

@@ -30,9 +30,10 @@ function combineEntries(left: SessionEntry, right: SessionEntry): SessionEntry |
     };
   }
   if (left.type === 'step' && right.type === 'step') return { type: 'step', games: left.games + right.games };
-  if (left.type === 'current' && right.type === 'current')
-    return { ...left, ...right, progress: { ...left.progress, ...right.progress } };
-  return undefined;
+  if (left.type !== 'current' || right.type !== 'current') return undefined;
+  // Later counts add games to a baseline, so only a lower one corrects it.
+  if (left.isBaseline && (right.games ?? 0) > (left.games ?? 0)) return undefined;
+  return { ...left, ...right, progress: { ...left.progress, ...right.progress } };
 }
 
 function hasEffect(entry: SessionEntry, entries: SessionEntry[]): boolean {
