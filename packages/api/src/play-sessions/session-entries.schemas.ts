@@ -36,8 +36,12 @@ const seatEntrySchema = z
   .describe('The current game count when the player sat down.');
 
 const currentEntrySchema = z
-  .object({ type: z.literal('current'), games: countSchema.optional(), progress: progressSchema,
- isBaseline: z.boolean().optional().describe('The current count was unknown before this entry.') })
+  .object({
+    type: z.literal('current'),
+    games: countSchema.optional(),
+    progress: progressSchema,
+    isBaseline: z.boolean().optional().describe('The current count was unknown before this entry.'),
+  })
   .describe('The current game count between two hits.');
 
 const hitEntrySchema = z.object({

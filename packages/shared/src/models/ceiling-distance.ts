@@ -1,4 +1,4 @@
-import type { Ceiling } from './ceilings.ts';
+import type { Ceiling, CeilingCountUnit } from './ceilings.ts';
 import type { SlotModel } from './machine-model.ts';
 
 export type CeilingConditions = {
@@ -25,12 +25,17 @@ export function getCeilingDistance(
   return { ceiling, count, limit, remaining: Math.max(0, limit - count) };
 }
 
+function getComparableUnit({ countUnit }: Ceiling): CeilingCountUnit {
+  return countUnit === 'displayedGames' ? 'games' : countUnit;
+}
+
 /** Compares ceilings of one unit by `remaining`, and different units by the remaining share of their limits. */
 export function findNearestCeiling(distances: CeilingDistance[]): CeilingDistance | undefined {
   return distances
     .filter(({ ceiling, remaining }) =>
       distances.every(
-        (other) => other.ceiling.countUnit !== ceiling.countUnit || other.remaining >= remaining,
+        (other) =>
+          getComparableUnit(other.ceiling) !== getComparableUnit(ceiling) || other.remaining >= remaining,
       ),
     )
     .sort((left, right) => left.remaining / left.limit - right.remaining / right.limit)[0];

@@ -22,7 +22,8 @@ type CeilingCardProps = {
   session: PlaySession;
   model: SlotModel;
   onChange: ChangeSession;
-  onEditCurrent: () => void;
+  /** `ceilingId` selects that ceiling's count instead of the games. */
+  onEditCurrent: (ceilingId?: string) => void;
 };
 
 /** The current game count and the distance to each ceiling. The nearest one in games leads. */
@@ -85,6 +86,7 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           status={status}
           hasDistance={statuses.length > 1}
           isDisabled={session.status === 'ended'}
+          onEdit={() => onEditCurrent(status.ceiling.id)}
           onIncrement={() => incrementCeiling(status.ceiling)}
         />
       ))}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Button, IconButton, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCeilingCount, getCeilingName } from '@/i18n/catalog-labels';
-import { NO_VALUE } from '@/utils/format-number';
 import { formatCeilingRule, getProgressLabel } from '@/utils/play-sessions/count-labels';
 import type { CeilingStatus } from '@/utils/play-sessions/session-ceilings';
 
@@ -13,6 +12,7 @@ type CeilingRowProps = {
   hasDistance: boolean;
   isDisabled: boolean;
   onIncrement: () => void;
+  onEdit: () => void;
 };
 
 export function CeilingRow({
@@ -20,6 +20,7 @@ export function CeilingRow({
   hasDistance,
   isDisabled,
   onIncrement,
+  onEdit,
 }: CeilingRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -34,14 +35,15 @@ export function CeilingRow({
             {formatCeilingRule(ceiling, limit, language)}
           </Text>
         </Text>
-        {hasDistance && (
+        {hasDistance && distance && (
           <Text variant="labelSmall">
-            {distance
-              ? t('ceilings.remaining', { amount: formatCeilingCount(ceiling, distance.remaining, language) })
-              : NO_VALUE}
+            {t('ceilings.remaining', { amount: formatCeilingCount(ceiling, distance.remaining, language) })}
           </Text>
         )}
       </View>
+      {ceiling.countUnit === 'points' && (
+        <IconButton icon="keypad" label={getProgressLabel(ceiling, language)} onPress={onEdit} />
+      )}
       {isTapped && (
         <Button
           variant="secondary"

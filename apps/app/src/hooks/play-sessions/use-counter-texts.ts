@@ -4,7 +4,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { getCounterCaption } from '@/i18n/catalog-labels';
 import { getCounterComment } from '@/utils/estimates/describe-evidence';
 import { formatGames, formatRate, NO_VALUE } from '@/utils/format-number';
-import { joinDetails } from '@/utils/join-details';
 import { getCounterLabel } from '@/utils/play-sessions/count-labels';
 import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
 import { getCountKey, isCustomKey } from '@/utils/play-sessions/entries/session-entry';
@@ -21,7 +20,8 @@ type CounterTexts = {
   countText: string;
   rateText: string;
   comment: string | undefined;
-  caption: string;
+  caption: string | undefined;
+  rangeText: string | undefined;
   pendingText: string | undefined;
 };
 
@@ -68,10 +68,8 @@ export function useCounterTexts(
       countText: isCounted ? String(state.counts[key]) : NO_VALUE,
       rateText: isCounted ? formatRate(trials, state.counts[key] - tapCount) : t('counter.notCounted'),
       comment: getComment(counter),
-      caption: joinDetails(
-        slotModel && getCounterCaption(slotModel, counter, language),
-        describeRange(counter),
-      ),
+      caption: slotModel && getCounterCaption(slotModel, counter, language),
+      rangeText: describeRange(counter),
       pendingText: tapCount > 0 ? t('counter.pendingTaps', { tapCount }) : undefined,
     };
   };

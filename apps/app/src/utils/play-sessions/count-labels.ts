@@ -58,8 +58,9 @@ export function getProgressLabel(
 
 /** Formats as "795G+α でAT". */
 export function formatCeilingRule(ceiling: Ceiling, limit: number, language: Language): string {
+  const limitText = formatCeilingCount(ceiling, limit, language);
   return i18n.t('ceilings.rule', {
-    limit: formatCeilingCount(ceiling, limit, language) + (ceiling.hasPlusAlpha ? '+α' : ''),
+    limit: ceiling.hasPlusAlpha ? limitText.replace(/\dG|$/, '$&+α') : limitText,
     reward: getCeilingReward(ceiling, language),
     lng: language,
   });

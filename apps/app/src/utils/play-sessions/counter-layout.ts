@@ -33,12 +33,13 @@ export type CounterLayout = {
 export function getCounterLayout(counters: Counter[], model: SlotModel | undefined): CounterLayout {
   const logged = model && hasHitLog(model) ? getHitTypes(model).flatMap(({ counter }) => counter ?? []) : [];
   const tapped = counters.filter((counter) => !logged.includes(counter));
-  const koyaku = tapped.filter(({ role }) => role === 'koyaku');
   const getDenominator = ({ denominators }: Counter): number => denominators[0] ?? MAX_PRIMARY_DENOMINATOR;
-  const primary = koyaku
-    .filter((counter) => !counter.trialsPerBig && getDenominator(counter) <= MAX_PRIMARY_DENOMINATOR)
-    .sort((left, right) => getDenominator(left) - getDenominator(right))
-    .at(0);
+  const koyaku = tapped
+    .filter(({ role }) => role === 'koyaku')
+    .sort((left, right) => getDenominator(left) - getDenominator(right));
+  const primary = koyaku.find(
+    (counter) => !counter.trialsPerBig && getDenominator(counter) <= MAX_PRIMARY_DENOMINATOR,
+  );
   return {
     logged,
     bonuses: tapped.filter(({ role }) => role !== 'koyaku'),

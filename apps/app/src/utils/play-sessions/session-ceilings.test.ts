@@ -62,6 +62,10 @@ it('restarts typed points with a hit', () => {
   expect(getRemaining('magia-record', inputs)).toEqual({ 'bonus-points': 950 });
 });
 
+it('has no distance in points that were never typed', () => {
+  expect(getRemaining('magia-record', typeCurrent(412))['bonus-points']).toBeUndefined();
+});
+
 it('has no distance after typed totals with hits', () => {
   expect(getRemaining('monkey-turn-v', typeTotals({ games: 900, big: 3 }))['at-games']).toBeUndefined();
 });

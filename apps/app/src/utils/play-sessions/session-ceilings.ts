@@ -80,7 +80,10 @@ export function getSessionCeilings(session: CeilingSession, model: SlotModel): C
     if (!hasRestarted) count = countsGames ? startCounts.games : 0;
 
     for (const [entryIndex, entry] of entries.entries()) {
-      if (countsGames && count !== undefined) count += totalGames[entryIndex + 1] - totalGames[entryIndex];
+      const addedGames = totalGames[entryIndex + 1] - totalGames[entryIndex];
+      if (countsGames && count !== undefined) count += addedGames;
+      // Every game earns points, so a count that is still 0 was not typed.
+      if (ceiling.countUnit === 'points' && count === 0 && addedGames > 0) count = undefined;
       count = getCountAfterEntry(ceiling, count, entry);
 
       // Typed totals do not say when their hits occurred.

@@ -22,9 +22,7 @@ export function ConfirmGamesSheet({ session, ...props }: ConfirmGamesSheetProps)
     : { label: gamesLabel, value: session.games };
 
   function applyGames(games: number): PlayCounts {
-    return isCurrentCount
-      ? recordCurrentCount(session, { games })
-      : recordGames(session, games);
+    return isCurrentCount ? recordCurrentCount(session, { games }) : recordGames(session, games);
   }
 
   return (

@@ -20,6 +20,8 @@ export type CountField = Partial<NumberRules> & {
 export type CountSheetProps = {
   session: PlaySession;
   machine: SessionMachine;
+  /** Default: the first field. */
+  initialFieldName?: string;
   /** Receives the changed fields of the session. */
   onSubmit: (changes: PlayCounts) => void;
   onClose: () => void;
@@ -28,7 +30,6 @@ export type CountSheetProps = {
 type CountFormSheetProps = Omit<CountSheetProps, 'session'> & {
   title: string;
   submitLabel?: string;
-  /** The first one is selected. */
   fields: CountField[];
   applyValues: (values: EntryValues) => PlayCounts;
   /** A button beside the submit button. */
@@ -44,6 +45,7 @@ export function CountFormSheet({
   title,
   submitLabel,
   fields,
+  initialFieldName = fields[0].name,
   applyValues,
   removal,
   hasOtherInput = false,
@@ -91,7 +93,7 @@ export function CountFormSheet({
   return (
     <KeypadSheet
       form={form}
-      initialField={{ name: fields[0].name }}
+      initialField={{ name: initialFieldName }}
       title={title}
       onClose={onClose}
       hasUnsavedInput={isDirty || hasOtherInput}

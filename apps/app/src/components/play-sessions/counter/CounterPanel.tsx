@@ -110,7 +110,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   return (
     <>
       {model && (!isFirstTab || isShortScreen) && (
-        <View className="px-4 pt-1">
+        <View className="px-4 py-1">
           <CounterEstimate {...tabProps} model={model} variant="compact" />
         </View>
       )}
@@ -132,7 +132,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
                 session={session}
                 model={model}
                 onChange={history.changeSession}
-                onEditCurrent={() => setSheetRequest({ type: 'current' })}
+                onEditCurrent={(fieldName) => setSheetRequest({ type: 'current', fieldName })}
               />
             )}
             <MoneyCard session={session} onChange={history.changeSession} />

@@ -3,15 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, type TextVariant } from '@/components/ui';
 import { TONES, type Tone } from '@/constants/theme';
+import { NO_VALUE } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 
 /** A small tile stacks in a column, and medium ones wrap two to a row. */
 export type CounterTileSize = 'small' | 'medium' | 'large';
 
-const SIZES: Record<CounterTileSize, { className: string; variant: TextVariant }> = {
-  small: { className: 'grow justify-between px-2.5 py-1.5', variant: 'figure' },
-  medium: { className: 'w-[40%] grow px-3 py-2', variant: 'figureLarge' },
-  large: { className: 'min-h-36 flex-[1.6] justify-between px-3 py-2.5', variant: 'figureDisplay' },
+type SizeStyle = { className: string; variant: TextVariant; rateVariant: TextVariant; iconSize: number };
+
+const SIZES: Record<CounterTileSize, SizeStyle> = {
+  small: {
+    className: 'grow justify-between px-2.5 py-1.5',
+    variant: 'figure',
+    rateVariant: 'figureTiny',
+    iconSize: 16,
+  },
+  medium: {
+    className: 'w-[40%] grow justify-between px-3 py-1.5',
+    variant: 'figureLarge',
+    rateVariant: 'figureSmall',
+    iconSize: 22,
+  },
+  large: { className: 'flex-[1.4] px-3 py-2', variant: 'figureDisplay', rateVariant: 'figure', iconSize: 48 },
 };
 
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-2';
@@ -24,8 +37,9 @@ type CounterTileProps = {
   rateText: string;
   /** What the counts say about the setting. */
   comment?: string;
-  /** How to recognise the event, and since when it is counted. */
+  /** How to recognise the event. */
   caption?: string;
+  rangeText?: string;
   pendingText?: string;
   /** Marks a tile that counts among tiles that do not. */
   hasPlusIcon?: boolean;
@@ -42,6 +56,7 @@ export function CounterTile({
   rateText,
   comment,
   caption,
+  rangeText,
   pendingText,
   hasPlusIcon = false,
   isDisabled,
@@ -49,16 +64,14 @@ export function CounterTile({
   onLongPress,
 }: CounterTileProps): ReactElement {
   const { t } = useTranslation();
-  const { className, variant } = SIZES[size];
-  const countFigure = (
-    <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
-      {countText}
-    </Text>
-  );
+  const { className, variant, rateVariant, iconSize } = SIZES[size];
+  const isLarge = size === 'large';
+  const isCounted = countText !== NO_VALUE;
+  const { content } = TONES[tone];
   return (
     <Card
       tone={isDisabled ? 'neutral' : tone}
-      aria-label={joinDetails(`${label} ${countText}`, rateText, pendingText, comment, caption)}
+      aria-label={joinDetails(`${label} ${countText}`, rateText, pendingText, comment, caption, rangeText)}
       accessibilityHint={t('counter.tileHint')}
       disabled={isDisabled}
       onPress={onPress}
@@ -66,39 +79,46 @@ export function CounterTile({
       className={className}
     >
       <View className={ROW_CLASS_NAME}>
-        <Text
-          variant={size === 'small' ? 'labelTiny' : 'labelSmall'}
-          color={TONES[tone].content}
-          className="max-w-full"
-        >
+        <Text variant={size === 'small' ? 'labelTiny' : 'labelSmall'} color={content} className="max-w-full">
           {label}
         </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textTertiary" className="grow">
+            {caption}
+          </Text>
+        )}
         {comment !== undefined && (
           <Text variant="caption" color="textSecondary">
             {comment}
           </Text>
         )}
       </View>
-      {size === 'large' && countFigure}
       <View className={ROW_CLASS_NAME}>
-        {size !== 'large' && (
-          <View className="flex-row items-center gap-1.5">
-            {hasPlusIcon && <Icon name="add-circle" size={22} color={TONES[tone].content} />}
-            {countFigure}
-          </View>
-        )}
-        <Text variant={size === 'large' ? 'figureSmall' : 'figureTiny'} color="textSecondary">
+        <View className="flex-row items-center gap-1.5">
+          {(hasPlusIcon || !isCounted) && <Icon name="add-circle" size={iconSize} color={content} />}
+          <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
+            {/* A no-break space keeps the row's height, so the first tap moves no tile. */}
+            {isCounted ? countText : '\u00a0'}
+          </Text>
+        </View>
+        <Text
+          variant={isCounted ? rateVariant : 'caption'}
+          color="textSecondary"
+          className={isLarge ? 'w-full' : undefined}
+        >
           {rateText}
         </Text>
-        {Boolean(caption || pendingText) && (
-          <Text variant="caption" color="textTertiary" className={size === 'large' ? 'max-w-full' : 'w-full'}>
-            {caption}{' '}
-            <Text variant="caption" color="warning">
-              {pendingText}
-            </Text>
-          </Text>
-        )}
       </View>
+      {(isLarge || rangeText !== undefined || pendingText !== undefined) && (
+        <View className={`${ROW_CLASS_NAME} min-h-[17px]`}>
+          <Text variant="caption" color="warning">
+            {pendingText}
+          </Text>
+          <Text variant="caption" color="textTertiary">
+            {rangeText}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { Counter } from '@rokuscope/shared';
+import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,7 +71,7 @@ export function CountersTab({
         </View>
       )}
       {primary && (
-        <View className="grow flex-row gap-2">
+        <View className={clsx('grow flex-row gap-2', secondary.length === 0 && 'max-h-64')}>
           {secondary.length > 0 && (
             <View className="flex-1 gap-2">{secondary.map((counter) => renderTile(counter, 'small'))}</View>
           )}

@@ -44,7 +44,7 @@ export function CurrentCountSheet({ session, model, ...props }: CurrentCountShee
 
   return (
     <CountFormSheet {...props} title={t('counter.confirmGames')} fields={fields} applyValues={applyValues}>
-{model.ceilings.length > 0 && <GlossaryTerm term="ceiling" />}
-</CountFormSheet>
+      {model.ceilings.length > 0 && <GlossaryTerm term="ceiling" />}
+    </CountFormSheet>
   );
 }

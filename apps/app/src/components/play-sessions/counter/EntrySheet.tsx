@@ -17,7 +17,7 @@ type EntrySheetProps = CountSheetProps & { request: EntrySheetRequest };
 export function EntrySheet({ request, ...props }: EntrySheetProps): ReactElement | undefined {
   switch (request.type) {
     case 'totals':
-      return <TotalsSheet {...props} />;
+      return <TotalsSheet {...props} initialFieldName={request.fieldName} />;
     case 'koyaku':
       return <KoyakuSheet {...props} counter={request.counter} />;
     case 'range':
@@ -31,7 +31,11 @@ export function EntrySheet({ request, ...props }: EntrySheetProps): ReactElement
     }
     default: {
       const Sheet = HIT_LOG_SHEETS[request.type];
-      return props.machine.slotModel && <Sheet {...props} model={props.machine.slotModel} />;
+      return (
+        props.machine.slotModel && (
+          <Sheet {...props} initialFieldName={request.fieldName} model={props.machine.slotModel} />
+        )
+      );
     }
   }
 }

@@ -1,8 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
-import { Button, Card, Stat, Text } from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Button, Card, Text } from '@/components/ui';
 import type { SessionMachine } from '@/hooks/play-sessions/use-machine';
 import type { ChangeSession } from '@/hooks/play-sessions/use-undoable-changes';
 import { formatNumber, formatRate } from '@/utils/format-number';
@@ -40,17 +40,22 @@ export function GamesCard({
   }
 
   return (
-    <Card className="flex-row items-center gap-1.5 py-1.5 pl-4 pr-2">
+    <Card className="flex-row items-center gap-1.5 py-1 pl-4 pr-1">
       <Pressable role="button" onPress={() => onEdit()} className="min-h-11 flex-1 active:opacity-60">
-        <Stat label={gamesLabel} value={formatNumber(session.games)} variant="figureMedium" />
-        {counters.some(({ role }) => role === 'reg') && (
+        <View className="flex-row flex-wrap gap-x-2">
           <Text variant="caption" color="textTertiary">
-            {t('counter.combinedRate')}{' '}
-            <Text variant="figureTiny" color="textSecondary">
-              {formatRate(session.games, session.big + session.reg)}
-            </Text>
+            {gamesLabel}
           </Text>
-        )}
+          {counters.some(({ role }) => role === 'reg') && (
+            <Text variant="caption" color="textTertiary">
+              {t('counter.combinedRate')}{' '}
+              <Text variant="figureTiny" color="textSecondary">
+                {formatRate(session.games, session.big + session.reg)}
+              </Text>
+            </Text>
+          )}
+        </View>
+        <Text variant="figureMedium">{formatNumber(session.games)}</Text>
       </Pressable>
       {stepSizes.map((size) => {
         const step = isSubtracting ? -size : size;

@@ -82,19 +82,21 @@ export function HitSheet({ session, model, onSubmit, onClose }: HitSheetProps): 
           </Text>
         </>
       ) : (
-        <Text
-          variant="figureDisplay"
-          color={hasInput ? 'textPrimary' : 'textTertiary'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1}
-          className="text-center"
-        >
-          {gamesText}
-          <Text variant="figureDisplay" color="textSecondary" style={{ fontSize: 22 }}>
+        <View className="flex-row items-baseline justify-center gap-1">
+          <Text
+            variant="figureDisplay"
+            color={hasInput ? 'textPrimary' : 'textTertiary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
+            className="shrink"
+          >
+            {gamesText}
+          </Text>
+          <Text variant="figureMedium" color="textSecondary">
             G
           </Text>
-        </Text>
+        </View>
       )}
       {error !== undefined && (
         <Text role="alert" variant="caption" color="error" className="text-center">

@@ -5,7 +5,7 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 /** A sheet that edits the session's entries. */
 export type EntrySheetRequest =
-  | { type: 'totals' | 'hit' | 'current' | 'seat' }
+  | { type: 'totals' | 'hit' | 'current' | 'seat'; fieldName?: string }
   | { type: 'koyaku' | 'range'; counter: Counter }
   | { type: 'entry'; entryIndex: number };
 
@@ -19,5 +19,7 @@ export type CounterTabProps = {
 };
 
 export function createEditRequest(counter: Counter): EntrySheetRequest {
-  return counter.role === 'koyaku' ? { type: 'koyaku', counter } : { type: 'totals' };
+  return counter.role === 'koyaku'
+    ? { type: 'koyaku', counter }
+    : { type: 'totals', fieldName: counter.role };
 }

@@ -111,7 +111,7 @@ export const counter = {
     es: 'Sin contar',
   },
   pendingTaps: {
-    ja: '+{{tapCount}} G数入力で反映',
+    ja: '+{{tapCount}}回 G数入力で反映',
     en: '+{{tapCount}} pending',
     'zh-Hans': '+{{tapCount}} 待计入',
     'zh-Hant': '+{{tapCount}} 待計入',

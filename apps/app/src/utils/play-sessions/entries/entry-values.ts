@@ -54,6 +54,6 @@ export function setEntryValues(entry: NumericEntry, values: EntryValues): Numeri
     case 'seat':
       return { ...entry, games: games ?? 0, progress: others };
     case 'current':
-      return { type: 'current', ...(games !== undefined && { games }), progress: others };
+      return { ...entry, games, progress: others };
   }
 }

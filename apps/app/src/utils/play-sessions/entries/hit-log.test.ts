@@ -66,7 +66,12 @@ it('adds no games for the first current count after typed totals', () => {
 });
 
 it('counts the games between two current counts after typed totals', () => {
-  const session = applyInputs(MONKEY_TURN, typeTotals({ games: 900, big: 3 }), typeCurrent(100), typeCurrent(300));
+  const session = applyInputs(
+    MONKEY_TURN,
+    typeTotals({ games: 900, big: 3 }),
+    typeCurrent(100),
+    typeCurrent(300),
+  );
   expect(session.games).toBe(1100);
 });
 

@@ -60,7 +60,10 @@ export function recordHit(
 
 export function recordCurrentCount(log: EntryLog, values: EntryValues): PlayCounts {
   const isBaseline = typeof values.games === 'number' && replayEntries(log).currentGames === undefined;
-  return appendEntry(log, setEntryValues({ type: 'current', progress: {}, ...(isBaseline && { isBaseline }) }, values));
+  return appendEntry(
+    log,
+    setEntryValues({ type: 'current', progress: {}, ...(isBaseline && { isBaseline }) }, values),
+  );
 }
 
 /** Deletes the hit when `replacement` is undefined. The session's hint tallies follow the hit's hint. */

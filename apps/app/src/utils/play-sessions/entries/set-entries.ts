@@ -33,7 +33,7 @@ function combineEntries(left: SessionEntry, right: SessionEntry): SessionEntry |
   if (left.type !== 'current' || right.type !== 'current') return undefined;
   // Later counts add games to a baseline, so only a lower one corrects it.
   if (left.isBaseline && (right.games ?? 0) > (left.games ?? 0)) return undefined;
-  return { ...left, ...right, progress: { ...left.progress, ...right.progress } };
+  return { ...left, games: right.games ?? left.games, progress: { ...left.progress, ...right.progress } };
 }
 
 function hasEffect(entry: SessionEntry, entries: SessionEntry[]): boolean {
