@@ -27,7 +27,7 @@ test('a Juggler session uses the saved analysis of its hall', async ({ page, t, 
   await analyzeTable({ page, t, openApp, tapButton });
   await openApp(`/sessions/new?modelId=my-juggler-v&${HALL_QUERY}`);
   await tapButton('playSessions.start');
-  await expect(page.getByText(t('estimate.fittedDays', { dayCount: 1 })).last()).toBeVisible();
+  await expect(page.getByText(t('estimate.fittedDays', { count: 1 })).last()).toBeVisible();
 });
 
 test('a unit starred in the forecast of a CSV file starts a session', async ({

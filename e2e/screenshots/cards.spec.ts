@@ -61,7 +61,7 @@ test('collection and missions', async ({ page, context, t, signIn, openApp, tapB
 
   await page.getByText('7 / 12').click();
   await captureScreen('cards-series');
-  await page.getByText(t('cards.oddsBody', { cardCount: 3 })).scrollIntoViewIfNeeded();
+  await page.getByText(t('cards.oddsBody', { count: 3 })).scrollIntoViewIfNeeded();
   await captureScreen('cards-odds');
   await page.getByRole('button', { name: 'No.12' }).last().click();
   await captureScreen('cards-detail');

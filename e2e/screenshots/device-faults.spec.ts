@@ -56,7 +56,7 @@ test('storage faults', async ({ page, t, openApp, captureScreen }) => {
   await expect(page.getByText(t('common.writeFailedTitle')).last()).toBeVisible();
   await captureScreen('fault-write-failed');
   await openApp('/', { 'guest/play-sessions': [{ id: 'invalid-record' }] });
-  await expect(page.getByText(t('common.unreadableRecords', { recordCount: 1 }))).toBeVisible();
+  await expect(page.getByText(t('common.unreadableRecords', { count: 1 }))).toBeVisible();
   await captureScreen('fault-unreadable-records');
 });
 

@@ -66,7 +66,7 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await textField.fill('マイジャグラーV\t101\t1200\t5000\nマイジャグラーV\t102\t800\t6100');
   await captureScreen('hall-analysis-ambiguous');
   await textField.fill('台番,G数,差枚\n101,5000,-300\n102,5.000,200\n101,4000,50\n平均,4500,-50');
-  await tapButton('hallAnalysis.linesSkipped', { lineCount: 3 });
+  await tapButton('hallAnalysis.linesSkipped', { count: 3 });
   await captureScreen('hall-analysis-skipped');
 });
 

@@ -17,7 +17,7 @@ test('model directory', async ({ page, t, openApp, tapButton, captureScreen }) =
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen('models-directory');
   await page.getByRole('tab', { name: t('models.smartAt') }).click();
-  await tapButton('models.newestFirst');
+  await tapButton('models.mostInstalledFirst');
   await captureScreen('models-directory-filtered');
   await page.getByRole('searchbox').fill('저글러');
   await captureScreen('models-directory-empty');

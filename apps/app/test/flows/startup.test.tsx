@@ -8,7 +8,7 @@ import { renderApp } from '../render-app';
 it('reports unreadable records', async () => {
   await AsyncStorage.setItem('guest/play-sessions/corrupt', '{');
   await renderApp();
-  expect(screen.getByText(/Records that could not be read: 1/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 record could not be read/)).toBeOnTheScreen();
 });
 
 it('recovers through the error boundary when storage fails to load once', async () => {

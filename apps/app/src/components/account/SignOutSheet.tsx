@@ -37,9 +37,7 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
       footer={footer}
     >
       <Text aria-live="polite" color="textSecondary">
-        {hasUnsyncedChanges
-          ? t('account.unsyncedBody', { changeCount: unsyncedCount })
-          : t('account.signOutBody')}
+        {hasUnsyncedChanges ? t('account.unsyncedBody', { count: unsyncedCount }) : t('account.signOutBody')}
       </Text>
     </BottomSheet>
   );

@@ -20,7 +20,7 @@ export function SyncStatusCard(): ReactElement {
   const { isSyncing, error, pendingCount, syncedAt } = useSyncStatus();
 
   function summarizeStatus(): StatusSummary {
-    const detail = pendingCount > 0 ? t('account.pendingChanges', { changeCount: pendingCount }) : undefined;
+    const detail = pendingCount > 0 ? t('account.pendingChanges', { count: pendingCount }) : undefined;
     if (!isOnline) return { icon: 'cloud-offline', tone: 'warning', title: t('account.syncOffline'), detail };
     if (error)
       return {

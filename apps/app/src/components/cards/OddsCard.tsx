@@ -24,7 +24,7 @@ export function OddsCard({ pack }: OddsCardProps): ReactElement {
         </View>
       ))}
       <Text variant="caption" color="textTertiary">
-        {t('cards.oddsBody', { cardCount: pack.cardsPerPack })}
+        {t('cards.oddsBody', { count: pack.cardsPerPack })}
       </Text>
     </Card>
   );

@@ -26,7 +26,7 @@ export function PackInventory({ unopenedPacks }: PackInventoryProps): ReactEleme
     );
   }
 
-  const caption = t('cards.unopened', { packCount: unopenedPacks.length });
+  const caption = t('cards.unopened', { count: unopenedPacks.length });
   if (unopenedPacks.length === 0) {
     return (
       <PackBanner caption={caption} title={t('cards.noPacks')}>

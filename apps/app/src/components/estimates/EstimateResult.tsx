@@ -16,7 +16,7 @@ import { aiConsentValue } from '@/stores/ai/ai-consent';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber, formatPercent } from '@/utils/format-number';
+import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot, isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
@@ -55,7 +55,7 @@ export function EstimateResult({
   });
   const { snapshot, probs } = estimate;
   const modelName = getModelName(model, language);
-  const gamesText = t('estimate.atGames', { games: formatNumber(snapshot.games) });
+  const gamesText = t('estimate.atGames', { count: snapshot.games });
   const isSessionModel = model.id === session.modelId;
   const isCurrent = isSessionModel && isSameSnapshot(snapshot, createSessionSnapshot(session));
   const adjustmentText = t('estimate.adjustment', {

@@ -40,7 +40,7 @@ export function StatusBanners(): ReactElement {
       {unreadableRecordCount > 0 && (
         <View className="flex-row items-center bg-warningContainer pl-4 pr-1">
           <Text variant="caption" color="warning" className="flex-1">
-            {t('common.unreadableRecords', { recordCount: unreadableRecordCount })}
+            {t('common.unreadableRecords', { count: unreadableRecordCount })}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={dismissUnreadableRecords} />
         </View>

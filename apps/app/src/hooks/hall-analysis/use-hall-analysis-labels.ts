@@ -45,7 +45,7 @@ export function useHallAnalysisLabels(): HallAnalysisLabels {
     },
     describeWarning: ({ code, rowCount = 0 }) =>
       t(`hallInput.${code}`, {
-        rowCount: formatNumber(rowCount),
+        count: rowCount,
         megabytes: MAX_TABLE_MEGABYTES,
         maxLines: formatNumber(MAX_TABLE_LINES),
         maxHalls: MAX_TABLE_HALLS,

@@ -138,12 +138,18 @@ export const common = {
     es: 'Libera espacio y toca aquí para reintentar.',
   },
   unreadableRecords: {
-    ja: '読み込めない記録が{{recordCount}}件あります。ほかの記録は無事です。',
-    en: 'Records that could not be read: {{recordCount}}. The rest are intact.',
-    'zh-Hans': '有{{recordCount}}条记录无法读取，其余记录完好。',
-    'zh-Hant': '有{{recordCount}}筆紀錄無法讀取，其餘紀錄完好。',
-    ko: '읽을 수 없는 기록이 {{recordCount}}건 있습니다. 나머지는 그대로입니다.',
-    es: 'Registros ilegibles: {{recordCount}}. El resto está intacto.',
+    ja: '読み込めない記録が{{count}}件あります。ほかの記録は無事です。',
+    en: {
+      one: '{{count}} record could not be read. The rest are intact.',
+      other: '{{count}} records could not be read. The rest are intact.',
+    },
+    'zh-Hans': '有{{count}}条记录无法读取，其余记录完好。',
+    'zh-Hant': '有{{count}}筆紀錄無法讀取，其餘紀錄完好。',
+    ko: '읽을 수 없는 기록이 {{count}}건 있습니다. 나머지는 그대로입니다.',
+    es: {
+      one: 'No se pudo leer {{count}} registro. El resto está intacto.',
+      other: 'No se pudieron leer {{count}} registros. El resto está intacto.',
+    },
   },
   numberRequired: {
     ja: '数字を入力してください',

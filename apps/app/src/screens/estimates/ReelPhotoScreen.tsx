@@ -8,7 +8,7 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
 import { useRecord } from '@/hooks/use-records';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 
 /** Without `pickedUri`, the screen starts with the camera. */
@@ -25,7 +25,7 @@ export function ReelPhotoScreen({ route }: ReelPhotoScreenProps): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('photo.title')} subtitle={getModelName(model, language)} />
+      <ScreenHeader title={t('photo.title')} subtitle={getShortModelName(model, language)} />
       {uri ? (
         <ReelPhotoReview
           session={session}

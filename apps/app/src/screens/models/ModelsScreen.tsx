@@ -78,8 +78,7 @@ export function ModelsScreen(): ReactElement {
             <SectionTitle title={t('models.modelCount', { count: options.length })} className="shrink" />
             <Chip
               icon="swap-vertical"
-              label={t('models.newestFirst')}
-              isSelected={filter.isNewestFirst}
+              label={t(filter.isNewestFirst ? 'models.newestFirst' : 'models.mostInstalledFirst')}
               onPress={() => updateFilter({ isNewestFirst: !filter.isNewestFirst })}
             />
           </View>

@@ -6,7 +6,7 @@ import { Screen, ScreenHeader } from '@/components/ui';
 import { useModel } from '@/hooks/models/use-models';
 import { usePosts } from '@/hooks/posts/use-posts';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 
 type RelatedPostsParams = { hallId?: string; hallName?: string; modelId?: string };
 
@@ -21,7 +21,7 @@ export function RelatedPostsScreen({ route }: StaticScreenProps<RelatedPostsPara
     <Screen>
       <ScreenHeader
         title={t('feed.recentPosts')}
-        subtitle={model ? getModelName(model, language) : hallName}
+        subtitle={model ? getShortModelName(model, language) : hallName}
       />
       <PostList list={posts} draftSource={route.params} />
     </Screen>

@@ -35,7 +35,7 @@ export function describeBasis(t: TFunction, model: SlotModel, distribution: Labe
   const basis = getDistributionBasis(model, distribution);
   const { isForecast, fittedDayCount: dayCount } = distribution;
   if (basis === 'fitted' && isForecast) return t('estimate.unitForecast');
-  if (basis === 'fitted' && dayCount !== undefined) return t('estimate.fittedDays', { dayCount });
+  if (basis === 'fitted' && dayCount !== undefined) return t('estimate.fittedDays', { count: dayCount });
   return t(`estimate.${basis}`);
 }
 

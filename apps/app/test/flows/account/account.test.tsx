@@ -146,7 +146,7 @@ describe('sign-out', () => {
   it('asks first when a change cannot be uploaded', async () => {
     await renderMember({ 'POST /sessions/sync': undefined });
     await confirmAccountAction('Sign out');
-    expect(screen.getByText(/Changes that could not be uploaded: 1/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 change could not be uploaded/)).toBeOnTheScreen();
     expect(await readStorage()).toContain(session.id);
   });
 

@@ -25,7 +25,7 @@ describe('missions', () => {
   it('shows progress, stock and the last minute before the deadline', async () => {
     await renderCards();
     expect(await screen.findByLabelText('Progress: 1 of 3')).toBeOnTheScreen();
-    expect(screen.getByText(/Packs left: 42 · Until Jan 31.* 23:59/)).toBeOnTheScreen();
+    expect(screen.getByText(/42 packs left · Until Jan 31.* 23:59/)).toBeOnTheScreen();
   });
 
   it("shows titles in the app's language", async () => {
@@ -67,13 +67,13 @@ describe('missions', () => {
     mission.stockLeft = 10;
     await pressButton('Estimate');
     await pressButton('Cards');
-    await screen.findByText('Packs left: 10');
+    await screen.findByText('10 packs left');
     expect(screen.queryByText('Sold out')).toBeNull();
   });
 
   it('disables claiming and opening offline', async () => {
     await renderCards({ missions: DONE_MISSIONS, unopenedPacks: [OWNED_PACK] });
-    await screen.findByText('Unopened packs: 1');
+    await screen.findByText('1 unopened pack');
     await setOnline(false);
     expect(screen.getByRole('button', { name: 'Claim' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Open pack' })).toBeDisabled();

@@ -81,7 +81,7 @@ describe('pastes', () => {
   it('keep their own warnings', async () => {
     await pasteText(`${TYPED_ROWS}\n104 Prototype 5.000 500`);
     await pasteText('201 Prototype 4000 -500');
-    expect(screen.getByText(/^Rows that could not be read: 1/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 row could not be read/)).toBeOnTheScreen();
   });
 
   it('can be removed one by one', async () => {

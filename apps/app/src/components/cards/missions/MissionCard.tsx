@@ -8,7 +8,6 @@ import { useClaimReward } from '@/hooks/cards/use-missions';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDateTime } from '@/utils/format-date';
-import { formatNumber } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import { MissionProgress } from './MissionProgress';
 
@@ -34,7 +33,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
           <Text variant="label">{mission.title[language]}</Text>
           <Text variant="caption" color="textTertiary">
             {joinDetails(
-              t('missions.stockLeft', { packCount: formatNumber(stockLeft) }),
+              t('missions.stockLeft', { count: stockLeft }),
               state === 'inProgress' && t('missions.deadline', { time: deadline }),
             )}
           </Text>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet, List, Text } from '@/components/ui';
-import { formatNumber } from '@/utils/format-number';
 import type { SkippedLine } from '@/utils/hall-analysis/table/line-reader';
 import { isRejectedRow } from '@/utils/hall-analysis/table/warnings';
 import { joinDetails } from '@/utils/join-details';
@@ -33,11 +32,7 @@ export function SkippedLinesSheet({ lines, onClose }: SkippedLinesSheetProps): R
   }
 
   return (
-    <BottomSheet
-      title={t('hallAnalysis.linesSkipped', { lineCount: formatNumber(lines.length) })}
-      onClose={onClose}
-      hasList
-    >
+    <BottomSheet title={t('hallAnalysis.linesSkipped', { count: lines.length })} onClose={onClose} hasList>
       <List
         data={[...lines.filter(isRejectedRow), ...lines.filter((line) => !isRejectedRow(line))]}
         renderItem={renderLine}

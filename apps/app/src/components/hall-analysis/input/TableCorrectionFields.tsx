@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { ModelField } from '@/components/models/ModelField';
 import { Chip, Notice, OptionRow } from '@/components/ui';
 import type { TableCorrections } from '@/hooks/hall-analysis/use-hall-table-input';
-import { formatNumber } from '@/utils/format-number';
 import { COLUMN_FIELDS } from '@/utils/hall-analysis/table/columns';
 import type { HeadingChoice } from '@/utils/hall-analysis/table/model-headings';
 import type { HallTable } from '@/utils/hall-analysis/table/parse-hall-table';
@@ -82,7 +81,7 @@ export function TableCorrectionFields({
         {skippedLines.length > 0 && (
           <Chip
             icon="eye-off-outline"
-            label={t('hallAnalysis.linesSkipped', { lineCount: formatNumber(skippedLines.length) })}
+            label={t('hallAnalysis.linesSkipped', { count: skippedLines.length })}
             onPress={() => setIsSkippedOpen(true)}
           />
         )}

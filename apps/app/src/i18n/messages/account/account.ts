@@ -307,12 +307,12 @@ export const account = {
     es: 'No se pudo sincronizar',
   },
   pendingChanges: {
-    ja: '未同期の変更 {{changeCount}}件',
-    en: 'Changes waiting: {{changeCount}}',
-    'zh-Hans': '待同步的更改：{{changeCount}}项',
-    'zh-Hant': '待同步的變更：{{changeCount}}項',
-    ko: '대기 중인 변경 {{changeCount}}건',
-    es: 'Cambios pendientes: {{changeCount}}',
+    ja: '未同期の変更 {{count}}件',
+    en: { one: '{{count}} change waiting', other: '{{count}} changes waiting' },
+    'zh-Hans': '待同步的更改：{{count}}项',
+    'zh-Hant': '待同步的變更：{{count}}項',
+    ko: '대기 중인 변경 {{count}}건',
+    es: { one: '{{count}} cambio pendiente', other: '{{count}} cambios pendientes' },
   },
   syncBody: {
     ja: '実戦記録・判別結果・ホール分析は、ログイン中のすべての端末に自動で同期されます。',
@@ -365,12 +365,20 @@ export const account = {
     es: 'Hay cambios sin sincronizar',
   },
   unsyncedBody: {
-    ja: '{{changeCount}}件の変更をアップロードできませんでした。このままログアウトすると失われます。残すには、通信できる場所でもう一度お試しください。',
-    en: 'Changes that could not be uploaded: {{changeCount}}. They will be lost if you sign out now. To keep them, try again when you have a connection.',
-    'zh-Hans': '有{{changeCount}}项更改未能上传，现在退出将会丢失。如需保留，请在联网后重试。',
-    'zh-Hant': '有{{changeCount}}項變更未能上傳，現在登出將會遺失。如需保留，請在連線後再試一次。',
-    ko: '변경 {{changeCount}}건을 업로드하지 못했습니다. 지금 로그아웃하면 사라집니다. 남기려면 연결된 뒤 다시 시도하세요.',
-    es: 'Cambios que no se pudieron subir: {{changeCount}}. Se perderán si sales ahora. Para conservarlos, inténtalo cuando tengas conexión.',
+    ja: '{{count}}件の変更をアップロードできませんでした。このままログアウトすると失われます。残すには、通信できる場所でもう一度お試しください。',
+    en: {
+      one: '{{count}} change could not be uploaded and will be lost if you sign out now. To keep it, try again when you have a connection.',
+      other:
+        '{{count}} changes could not be uploaded and will be lost if you sign out now. To keep them, try again when you have a connection.',
+    },
+    'zh-Hans': '有{{count}}项更改未能上传，现在退出将会丢失。如需保留，请在联网后重试。',
+    'zh-Hant': '有{{count}}項變更未能上傳，現在登出將會遺失。如需保留，請在連線後再試一次。',
+    ko: '변경 {{count}}건을 업로드하지 못했습니다. 지금 로그아웃하면 사라집니다. 남기려면 연결된 뒤 다시 시도하세요.',
+    es: {
+      one: 'No se pudo subir {{count}} cambio, que se perderá si sales ahora. Para conservarlo, inténtalo cuando tengas conexión.',
+      other:
+        'No se pudieron subir {{count}} cambios, que se perderán si sales ahora. Para conservarlos, inténtalo cuando tengas conexión.',
+    },
   },
   discardAndSignOut: {
     ja: '破棄してログアウト',

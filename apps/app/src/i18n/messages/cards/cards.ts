@@ -2,12 +2,12 @@ import type { MessageCatalog } from '../../message';
 
 export const cards = {
   unopened: {
-    ja: '未開封 {{packCount}}パック',
-    en: 'Unopened packs: {{packCount}}',
-    'zh-Hans': '未开封 {{packCount}} 包',
-    'zh-Hant': '未開封 {{packCount}} 包',
-    ko: '미개봉 {{packCount}}팩',
-    es: 'Sobres sin abrir: {{packCount}}',
+    ja: '未開封 {{count}}パック',
+    en: { one: '{{count}} unopened pack', other: '{{count}} unopened packs' },
+    'zh-Hans': '未开封 {{count}} 包',
+    'zh-Hant': '未開封 {{count}} 包',
+    ko: '미개봉 {{count}}팩',
+    es: { one: '{{count}} sobre sin abrir', other: '{{count}} sobres sin abrir' },
   },
   open: {
     ja: '開封する',
@@ -98,12 +98,20 @@ export const cards = {
     es: 'Probabilidades',
   },
   oddsBody: {
-    ja: '1パック{{cardCount}}枚入り。1枚ごとに抽選し、同じレアリティのカードは等確率です。同じカードが出ることもあります。',
-    en: 'Cards per pack: {{cardCount}}. Each is drawn separately, and cards of one rarity are equally likely. Duplicates are possible.',
-    'zh-Hans': '每包{{cardCount}}张。每张独立抽取，同一稀有度的卡片概率相同，可能出现重复。',
-    'zh-Hant': '每包{{cardCount}}張。每張獨立抽取，同一稀有度的卡片機率相同，可能出現重複。',
-    ko: '한 팩에 {{cardCount}}장. 한 장씩 추첨하며 같은 등급의 카드는 확률이 같습니다. 중복될 수 있습니다.',
-    es: 'Cartas por sobre: {{cardCount}}. Cada una se sortea por separado y las de igual rareza son igual de probables. Pueden repetirse.',
+    ja: '1パック{{count}}枚入り。1枚ごとに抽選し、同じレアリティのカードは等確率です。同じカードが出ることもあります。',
+    en: {
+      one: 'A pack holds {{count}} card. Each is drawn separately, and cards of one rarity are equally likely. Duplicates are possible.',
+      other:
+        'A pack holds {{count}} cards. Each is drawn separately, and cards of one rarity are equally likely. Duplicates are possible.',
+    },
+    'zh-Hans': '每包{{count}}张。每张独立抽取，同一稀有度的卡片概率相同，可能出现重复。',
+    'zh-Hant': '每包{{count}}張。每張獨立抽取，同一稀有度的卡片機率相同，可能出現重複。',
+    ko: '한 팩에 {{count}}장. 한 장씩 추첨하며 같은 등급의 카드는 확률이 같습니다. 중복될 수 있습니다.',
+    es: {
+      one: 'Un sobre trae {{count}} carta. Cada una se sortea por separado y las de igual rareza son igual de probables. Pueden repetirse.',
+      other:
+        'Un sobre trae {{count}} cartas. Cada una se sortea por separado y las de igual rareza son igual de probables. Pueden repetirse.',
+    },
   },
   rarityN: { ja: 'ノーマル', en: 'Normal', 'zh-Hans': '普通', 'zh-Hant': '普通', ko: '노멀', es: 'Normal' },
   rarityR: { ja: 'レア', en: 'Rare', 'zh-Hans': '稀有', 'zh-Hant': '稀有', ko: '레어', es: 'Rara' },

@@ -34,12 +34,12 @@ export const missions = {
     es: 'Ninguna misión exige jugar ni gastar.',
   },
   stockLeft: {
-    ja: '残り {{packCount}}パック',
-    en: 'Packs left: {{packCount}}',
-    'zh-Hans': '剩余 {{packCount}} 包',
-    'zh-Hant': '剩餘 {{packCount}} 包',
-    ko: '{{packCount}}팩 남음',
-    es: 'Sobres: {{packCount}}',
+    ja: '残り {{count}}パック',
+    en: { one: '{{count}} pack left', other: '{{count}} packs left' },
+    'zh-Hans': '剩余 {{count}} 包',
+    'zh-Hant': '剩餘 {{count}} 包',
+    ko: '{{count}}팩 남음',
+    es: { one: 'Queda {{count}} sobre', other: 'Quedan {{count}} sobres' },
   },
   deadline: {
     ja: '{{time}}まで',

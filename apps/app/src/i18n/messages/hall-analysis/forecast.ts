@@ -327,12 +327,20 @@ export const forecast = {
     },
   },
   backtestSummary: {
-    ja: '前日までのデータだけで選んだ上位5%の平均差枚。{{dayCount}}日中{{betterDayCount}}日、全体を上回りました。',
-    en: 'Average medals of the top 5%, picked from earlier days only. They beat the average on {{betterDayCount}} of {{dayCount}} days.',
-    'zh-Hans': '仅用此前数据选出的前5%机台的平均差枚。{{dayCount}}天中有{{betterDayCount}}天高于整体。',
-    'zh-Hant': '僅用此前數據選出的前5%機台的平均差枚。{{dayCount}}天中有{{betterDayCount}}天高於整體。',
-    ko: '전날까지의 데이터만으로 고른 상위 5%의 평균 차매. {{dayCount}}일 중 {{betterDayCount}}일 전체를 웃돌았습니다.',
-    es: 'Saldo medio del mejor 5%, elegido solo con días anteriores. Superó la media en {{betterDayCount}} de {{dayCount}} días.',
+    ja: '前日までのデータだけで選んだ上位5%の平均差枚。{{count}}日中{{betterDayCount}}日、全体を上回りました。',
+    en: {
+      one: 'Average medals of the top 5%, picked from earlier days only. They beat the average on {{betterDayCount}} of {{count}} day.',
+      other:
+        'Average medals of the top 5%, picked from earlier days only. They beat the average on {{betterDayCount}} of {{count}} days.',
+    },
+    'zh-Hans': '仅用此前数据选出的前5%机台的平均差枚。{{count}}天中有{{betterDayCount}}天高于整体。',
+    'zh-Hant': '僅用此前數據選出的前5%機台的平均差枚。{{count}}天中有{{betterDayCount}}天高於整體。',
+    ko: '전날까지의 데이터만으로 고른 상위 5%의 평균 차매. {{count}}일 중 {{betterDayCount}}일 전체를 웃돌았습니다.',
+    es: {
+      one: 'Saldo medio del mejor 5%, elegido solo con días anteriores. Superó la media en {{betterDayCount}} de {{count}} día.',
+      other:
+        'Saldo medio del mejor 5%, elegido solo con días anteriores. Superó la media en {{betterDayCount}} de {{count}} días.',
+    },
   },
   topMeanDiff: {
     ja: '上位候補',

@@ -65,12 +65,12 @@ export const hallAnalysis = {
     es: 'Modelo desconocido',
   },
   linesSkipped: {
-    ja: 'スキップ {{lineCount}}',
-    en: 'Skipped {{lineCount}}',
-    'zh-Hans': '已跳过 {{lineCount}}',
-    'zh-Hant': '已略過 {{lineCount}}',
-    ko: '건너뜀 {{lineCount}}',
-    es: 'Omitidas {{lineCount}}',
+    ja: 'スキップ {{count}}',
+    en: 'Skipped {{count}}',
+    'zh-Hans': '已跳过 {{count}}',
+    'zh-Hant': '已略過 {{count}}',
+    ko: '건너뜀 {{count}}',
+    es: { one: 'Omitida: {{count}}', other: 'Omitidas: {{count}}' },
   },
   line: {
     ja: '{{lineNumber}}行目',

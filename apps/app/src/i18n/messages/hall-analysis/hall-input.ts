@@ -228,12 +228,20 @@ export const hallInput = {
     es: 'Hay más de {{maxHalls}} salas. Revisa la columna de sala.',
   },
   duplicateUnits: {
-    ja: '台番が重複する{{rowCount}}行を除きました。複数の日やホールがある場合は、日付とホールの列を選んでください。',
-    en: 'Rows skipped for repeating a number: {{rowCount}}. If the data covers several days or halls, choose their columns.',
-    'zh-Hans': '已排除台号重复的{{rowCount}}行。若包含多天或多家店铺，请选择日期列和店铺列。',
-    'zh-Hant': '已排除台號重複的{{rowCount}}列。若包含多天或多家店，請選擇日期欄和店家欄。',
-    ko: '번호가 중복된 {{rowCount}}행을 제외했습니다. 여러 날이나 매장이 있다면 날짜와 매장 열을 고르세요.',
-    es: 'Filas omitidas por repetir un número: {{rowCount}}. Si hay varios días o salas, elige sus columnas.',
+    ja: '台番が重複する{{count}}行を除きました。複数の日やホールがある場合は、日付とホールの列を選んでください。',
+    en: {
+      one: '{{count}} row was skipped for repeating a number. If the data covers several days or halls, choose their columns.',
+      other:
+        '{{count}} rows were skipped for repeating a number. If the data covers several days or halls, choose their columns.',
+    },
+    'zh-Hans': '已排除台号重复的{{count}}行。若包含多天或多家店铺，请选择日期列和店铺列。',
+    'zh-Hant': '已排除台號重複的{{count}}列。若包含多天或多家店，請選擇日期欄和店家欄。',
+    ko: '번호가 중복된 {{count}}행을 제외했습니다. 여러 날이나 매장이 있다면 날짜와 매장 열을 고르세요.',
+    es: {
+      one: 'Se omitió {{count}} fila por repetir un número. Si hay varios días o salas, elige sus columnas.',
+      other:
+        'Se omitieron {{count}} filas por repetir un número. Si hay varios días o salas, elige sus columnas.',
+    },
   },
   dataPlaceholder: {
     ja: '101 マイジャグラーV 7200 +1850\n102 マイジャグラーV 3400 -620',
@@ -406,36 +414,61 @@ export const hallInput = {
     es: 'Sin encabezado, juegos y saldo se distinguieron por sus cifras. Revisa las columnas.',
   },
   unreadableRows: {
-    ja: '読めない行が{{rowCount}}行あります。理由は「スキップ」で確認できます。',
-    en: 'Rows that could not be read: {{rowCount}}. “Skipped” shows why.',
-    'zh-Hans': '有{{rowCount}}行无法读取，原因见“已跳过”。',
-    'zh-Hant': '有{{rowCount}}行無法讀取，原因見「已略過」。',
-    ko: '읽지 못한 행이 {{rowCount}}개 있습니다. 이유는 “건너뜀”에서 확인하세요.',
-    es: 'Filas que no se pudieron leer: {{rowCount}}. En «Omitidas» verás por qué.',
+    ja: '読めない行が{{count}}行あります。理由は「スキップ」で確認できます。',
+    en: {
+      one: '{{count}} row could not be read. “Skipped” shows why.',
+      other: '{{count}} rows could not be read. “Skipped” shows why.',
+    },
+    'zh-Hans': '有{{count}}行无法读取，原因见“已跳过”。',
+    'zh-Hant': '有{{count}}行無法讀取，原因見「已略過」。',
+    ko: '읽지 못한 행이 {{count}}개 있습니다. 이유는 “건너뜀”에서 확인하세요.',
+    es: {
+      one: 'No se pudo leer {{count}} fila. Abre las filas omitidas para ver por qué.',
+      other: 'No se pudieron leer {{count}} filas. Abre las filas omitidas para ver por qué.',
+    },
   },
   missingModel: {
-    ja: '機種名のない台が{{rowCount}}台あります。',
-    en: 'Rows without a model name: {{rowCount}}.',
-    'zh-Hans': '有{{rowCount}}台没有机种名。',
-    'zh-Hant': '有{{rowCount}}台沒有機種名。',
-    ko: '기종명이 없는 기기가 {{rowCount}}대 있습니다.',
-    es: 'Filas sin nombre de modelo: {{rowCount}}.',
+    ja: '機種名のない台が{{count}}台あります。',
+    en: { one: '{{count}} row has no model name.', other: '{{count}} rows have no model name.' },
+    'zh-Hans': '有{{count}}台没有机种名。',
+    'zh-Hant': '有{{count}}台沒有機種名。',
+    ko: '기종명이 없는 기기가 {{count}}대 있습니다.',
+    es: {
+      one: '{{count}} fila no tiene nombre de modelo.',
+      other: '{{count}} filas no tienen nombre de modelo.',
+    },
   },
   partlyMissingDiffs: {
-    ja: '{{rowCount}}台の差枚がありません。負け台が伏せられていると、順位は実際より良く偏ります。',
-    en: 'Machines with no medal difference: {{rowCount}}. If those are hidden losses, the ranking is biased upward.',
-    'zh-Hans': '{{rowCount}}台缺少差枚。若隐藏的是亏损机台，排名会偏高。',
-    'zh-Hant': '{{rowCount}}台缺少差枚。若隱藏的是虧損機台，排名會偏高。',
-    ko: '{{rowCount}}대의 차매가 없습니다. 진 기기가 가려졌다면 순위가 실제보다 좋게 치우칩니다.',
-    es: 'Máquinas sin saldo: {{rowCount}}. Si son pérdidas ocultas, la clasificación está sesgada al alza.',
+    ja: '{{count}}台の差枚がありません。負け台が伏せられていると、順位は実際より良く偏ります。',
+    en: {
+      one: '{{count}} machine has no medal difference. If that is a hidden loss, the ranking is biased upward.',
+      other:
+        '{{count}} machines have no medal difference. If those are hidden losses, the ranking is biased upward.',
+    },
+    'zh-Hans': '{{count}}台缺少差枚。若隐藏的是亏损机台，排名会偏高。',
+    'zh-Hant': '{{count}}台缺少差枚。若隱藏的是虧損機台，排名會偏高。',
+    ko: '{{count}}대의 차매가 없습니다. 진 기기가 가려졌다면 순위가 실제보다 좋게 치우칩니다.',
+    es: {
+      one: '{{count}} máquina no tiene saldo. Si es una pérdida oculta, la clasificación está sesgada al alza.',
+      other:
+        '{{count}} máquinas no tienen saldo. Si son pérdidas ocultas, la clasificación está sesgada al alza.',
+    },
   },
   largelyMissingDiffs: {
-    ja: '{{rowCount}}台の差枚がありません。負け台が伏せられていると順位が偏るため、差枚は使いません。',
-    en: 'Machines with no medal difference: {{rowCount}}. Hidden losses would bias the ranking, so medal differences are not used.',
-    'zh-Hans': '{{rowCount}}台缺少差枚。隐藏的亏损会使排名失真，因此不使用差枚。',
-    'zh-Hant': '{{rowCount}}台缺少差枚。隱藏的虧損會使排名失真，因此不使用差枚。',
-    ko: '{{rowCount}}대의 차매가 없습니다. 가려진 손실로 순위가 치우치므로 차매는 사용하지 않습니다.',
-    es: 'Máquinas sin saldo: {{rowCount}}. Las pérdidas ocultas sesgarían la clasificación, así que no se usan los saldos.',
+    ja: '{{count}}台の差枚がありません。負け台が伏せられていると順位が偏るため、差枚は使いません。',
+    en: {
+      one: '{{count}} machine has no medal difference. Hidden losses would bias the ranking, so medal differences are not used.',
+      other:
+        '{{count}} machines have no medal difference. Hidden losses would bias the ranking, so medal differences are not used.',
+    },
+    'zh-Hans': '{{count}}台缺少差枚。隐藏的亏损会使排名失真，因此不使用差枚。',
+    'zh-Hant': '{{count}}台缺少差枚。隱藏的虧損會使排名失真，因此不使用差枚。',
+    ko: '{{count}}대의 차매가 없습니다. 가려진 손실로 순위가 치우치므로 차매는 사용하지 않습니다.',
+    es: {
+      one: '{{count}} máquina no tiene saldo. Las pérdidas ocultas sesgarían la clasificación, así que no se usan los saldos.',
+      other:
+        '{{count}} máquinas no tienen saldo. Las pérdidas ocultas sesgarían la clasificación, así que no se usan los saldos.',
+    },
   },
   maskedDiffs: {
     ja: '差枚が0や±1に伏せられているため、差枚は使いません。',
