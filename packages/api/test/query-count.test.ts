@@ -51,6 +51,13 @@ const CASES = {
       async () => app.sendReply(post, {}, await createMember(app)),
     ];
   },
+  notifications: async () => {
+    const post = await app.createPost({}, viewer);
+    return [
+      () => listItems('/me/notifications'),
+      async () => app.sendReply(post, {}, await createMember(app)),
+    ];
+  },
   'blocked users': () => [
     () => listItems('/me/blocks'),
     async () => app.http.put(`/me/blocks/${(await createMember(app)).id}`).set(viewer.headers),
