@@ -96,6 +96,8 @@ const CASES = {
 
 /** Counts named statements, which excludes the socket relay's background queries. */
 async function measureRequest(sendRequest) {
+  // The first request may also load the model catalogue or the hall directory.
+  await sendRequest();
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   const items = await sendRequest();
   const queryCount = querySpy.mock.calls.filter(([statement]) => statement.name).length;
@@ -108,8 +110,6 @@ it.each(Object.entries(CASES))(
   async (_name, createCase) => {
     const [sendRequest, addItem] = await createCase();
     await addItem();
-    // The first search also loads the model catalogue.
-    await sendRequest();
     const { itemCount, queryCount } = await measureRequest(sendRequest);
 
     for (let index = 0; index < ADDED_ITEM_COUNT; index += 1) await addItem();

@@ -70,14 +70,14 @@ export const PRIVACY_POLICY = {
       es: 'Ubicación',
     },
     body: {
-      ja: '近くのホールの検索とチェックインのときにサーバーへ送ります。チェックインした位置は保存します。ホールの位置として提案した場所は審査まで保存し、名前を伏せてモデレーターに表示し、承認されるとホールのピンになります。バックグラウンドでは使いません。',
-      en: 'It is sent to our server to find nearby halls and to check in. The position of a check-in is stored. A position that you suggest for a hall is stored until reviewed, shown to moderators without your name, and becomes the hall’s pin if approved. Your location is never used in the background.',
+      ja: '近くのホールは端末内で探します。チェックインのときはサーバーへ送ります。チェックインした位置は保存します。ホールの位置として提案した場所は審査まで保存し、名前を伏せてモデレーターに表示し、承認されるとホールのピンになります。バックグラウンドでは使いません。',
+      en: 'Nearby halls are found on your phone. Your location is sent to our server to check in. The position of a check-in is stored. A position that you suggest for a hall is stored until reviewed, shown to moderators without your name, and becomes the hall’s pin if approved. Your location is never used in the background.',
       'zh-Hans':
-        '搜索附近店铺和签到时会发送到服务器。签到位置会被保存。你提议的店铺位置会保存至审核完毕，匿名显示给管理员，通过后成为店铺的位置。不会在后台使用。',
+        '附近店铺在本机上查找。签到时位置会发送到服务器。签到位置会被保存。你提议的店铺位置会保存至审核完毕，匿名显示给管理员，通过后成为店铺的位置。不会在后台使用。',
       'zh-Hant':
-        '搜尋附近店家和打卡時會傳送到伺服器。打卡位置會被儲存。你提議的店家位置會儲存至審核完畢，匿名顯示給管理員，通過後成為店家的位置。不會在背景使用。',
-      ko: '주변 매장 검색과 체크인 때 서버로 보냅니다. 체크인한 위치는 저장합니다. 매장 위치로 제안한 장소는 검토할 때까지 저장하고 이름 없이 운영자에게 보여 주며, 승인되면 매장의 핀이 됩니다. 백그라운드에서는 사용하지 않습니다.',
-      es: 'Se envía al servidor para buscar salas cercanas y registrar visitas. Se guarda la posición de cada visita. La que sugieras para una sala se guarda hasta su revisión, se muestra a los moderadores sin tu nombre y, si se aprueba, pasa a ser la de la sala. Nunca se usa en segundo plano.',
+        '附近店家在本機上尋找。打卡時位置會傳送到伺服器。打卡位置會被儲存。你提議的店家位置會儲存至審核完畢，匿名顯示給管理員，通過後成為店家的位置。不會在背景使用。',
+      ko: '주변 매장은 기기 안에서 찾습니다. 체크인할 때는 위치를 서버로 보냅니다. 체크인한 위치는 저장합니다. 매장 위치로 제안한 장소는 검토할 때까지 저장하고 이름 없이 운영자에게 보여 주며, 승인되면 매장의 핀이 됩니다. 백그라운드에서는 사용하지 않습니다.',
+      es: 'Las salas cercanas se buscan en tu móvil. Tu ubicación se envía al servidor para registrar visitas. Se guarda la posición de cada visita. La que sugieras para una sala se guarda hasta su revisión, se muestra a los moderadores sin tu nombre y, si se aprueba, pasa a ser la de la sala. Nunca se usa en segundo plano.',
     },
   },
   ai: {
