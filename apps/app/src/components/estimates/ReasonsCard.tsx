@@ -32,7 +32,7 @@ export function ReasonsCard({ model, snapshot, estimate }: ReasonsCardProps): Re
         <View key={title} className="flex-row items-center gap-3">
           <IconBadge size={32} {...REASON_STYLES[kind]} />
           <View className="flex-1">
-            <Text variant="figureSmall">{title}</Text>
+            <Text variant="labelSmall">{title}</Text>
             <Text variant="bodySmall" color="textSecondary">
               {explanation}
             </Text>

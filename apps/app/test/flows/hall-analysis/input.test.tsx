@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 import { createPickedFile } from '../../adapters/files.fake';
 import { buildHallAnalysis } from '../../hall-analyses';
-import { pickModel, pressButton, typeNumber, typeText } from '../../interactions';
+import { advanceTime, pickModel, pressButton, typeNumber, typeText } from '../../interactions';
 import { renderApp } from '../../render-app';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -57,6 +57,17 @@ describe('typed text', () => {
     await typeText('Machine data', TYPED_ROWS);
     await pressButton('Back');
     expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+
+  it('is saved once when Analyse is pressed twice in one tick', async () => {
+    await typeText('Machine data', TYPED_ROWS);
+    const button = screen.getByRole('button', { name: 'Analyse' });
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+    expect(hallAnalysisCollection.listLoaded()).toHaveLength(1);
   });
 
   it('is saved under the date picked in the calendar', async () => {

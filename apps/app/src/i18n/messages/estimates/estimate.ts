@@ -173,7 +173,7 @@ export const estimate = {
     es: 'Apunta a un ajuste bajo',
   },
   neutralReason: {
-    ja: '判別への影響はわずか',
+    ja: '影響はわずか',
     en: 'Changes little so far',
     'zh-Hans': '目前影响很小',
     'zh-Hant': '目前影響很小',
@@ -293,7 +293,7 @@ export const estimate = {
     es: 'Reparto: {{basis}}',
   },
   uniformCaveat: {
-    ja: '実際のホールよりかなり甘めです',
+    ja: '実際よりかなり甘め',
     en: 'Far more than real halls use',
     'zh-Hans': '远比实际店铺宽松',
     'zh-Hant': '遠比實際店家寬鬆',
@@ -301,7 +301,7 @@ export const estimate = {
     es: 'Mucho más que en las salas reales',
   },
   weakSummary: {
-    ja: '高設定を示す材料はまだなく、通常営業の配分による判定です',
+    ja: '高設定の材料はまだなく、通常営業の配分での判定です',
     en: 'Nothing yet points to a high setting; the verdict rests on an ordinary day’s settings',
     'zh-Hans': '尚无高设定的迹象，判定基于平常营业的设定分配',
     'zh-Hant': '尚無高設定的跡象，判定依據平常營業的設定分配',
@@ -309,7 +309,7 @@ export const estimate = {
     es: 'Nada indica aún un ajuste alto; el veredicto se basa en un día normal',
   },
   weakChosenSummary: {
-    ja: '高設定を示す材料はまだなく、選んだ配分による判定です',
+    ja: '高設定の材料はまだなく、選んだ配分での判定です',
     en: 'Nothing yet points to a high setting; the verdict rests on the chosen setting mix',
     'zh-Hans': '尚无高设定的迹象，判定基于所选的设定分配',
     'zh-Hant': '尚無高設定的跡象，判定依據所選的設定分配',
