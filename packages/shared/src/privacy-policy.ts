@@ -32,14 +32,14 @@ export const PRIVACY_POLICY = {
       es: 'Al iniciar sesión',
     },
     body: {
-      ja: 'メールアドレス、表示名、記録（金額とメモを含む）、ミッション、カードをサーバーに保存します。メールアドレスと記録がほかの利用者に見えることはありません。',
-      en: 'Our server stores your email address, display name, records (with amounts and notes), missions and cards. Other users never see your address or your records.',
+      ja: 'メールアドレス、表示名、記録（金額とメモを含む）、お気に入りのホールとそのメモ、ホール情報の提案、お知らせ、ミッション、カードをサーバーに保存します。メールアドレスと記録がほかの利用者に見えることはありません。',
+      en: 'Our server stores your email address, display name, records (with amounts and notes), favourite halls and hall notes, hall suggestions, notifications, missions and cards. Other users never see your address or your records.',
       'zh-Hans':
-        '服务器会保存你的邮箱、昵称、记录（含金额和备注）、任务和卡片。其他用户看不到你的邮箱和记录。',
+        '服务器会保存你的邮箱、昵称、记录（含金额和备注）、收藏的店铺及备注、店铺信息提议、通知、任务和卡片。其他用户看不到你的邮箱和记录。',
       'zh-Hant':
-        '伺服器會儲存你的電子郵件、暱稱、紀錄（含金額和備註）、任務和卡片。其他使用者看不到你的電子郵件和紀錄。',
-      ko: '이메일 주소, 표시 이름, 기록(금액과 메모 포함), 미션, 카드를 서버에 저장합니다. 이메일 주소와 기록은 다른 이용자에게 보이지 않습니다.',
-      es: 'Nuestro servidor guarda tu correo, tu nombre, tus registros (con importes y notas), misiones y cartas. Los demás usuarios nunca ven tu correo ni tus registros.',
+        '伺服器會儲存你的電子郵件、暱稱、紀錄（含金額和備註）、收藏的店家及備註、店家資訊提議、通知、任務和卡片。其他使用者看不到你的電子郵件和紀錄。',
+      ko: '이메일 주소, 표시 이름, 기록(금액과 메모 포함), 즐겨찾는 매장과 매장 메모, 매장 정보 제안, 알림, 미션, 카드를 서버에 저장합니다. 이메일 주소와 기록은 다른 이용자에게 보이지 않습니다.',
+      es: 'Nuestro servidor guarda tu correo, tu nombre, tus registros (con importes y notas), salas favoritas y sus notas, sugerencias de salas, avisos, misiones y cartas. Los demás usuarios nunca ven tu correo ni tus registros.',
     },
   },
   public: {

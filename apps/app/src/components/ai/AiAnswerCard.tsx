@@ -96,7 +96,7 @@ export function AiAnswerCard({
     >
       <View className="-mb-2 min-h-11 flex-row items-center gap-2">
         <Icon name="sparkles" size={16} color="onSecondaryContainer" />
-        <Text role="heading" variant="label" color="onSecondaryContainer" className="flex-1">
+        <Text role="heading" variant="label" color="onSecondaryContainer" className="flex-1 py-2">
           {title}
         </Text>
         {shownAnswer && (
