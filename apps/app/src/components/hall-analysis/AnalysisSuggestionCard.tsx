@@ -8,7 +8,6 @@ import { Button, Card, IconBadge, Notice, Text } from '@/components/ui';
 import { useRequireMember } from '@/hooks/account/use-account';
 import { useSlotModelsSuggestion } from '@/hooks/halls/suggestions/use-hall-suggestion';
 import { useModels } from '@/hooks/models/use-models';
-import { formatNumber } from '@/utils/format-number';
 import { countUnitsByModelName, type HallAnalysis } from '@/utils/hall-analysis/hall-analysis';
 import { isPrivateHallId } from '@/utils/halls/hall-reference';
 
@@ -51,8 +50,8 @@ export function AnalysisSuggestionCard({
       </View>
       <Text variant="bodySmall" color="textSecondary">
         {t('hallSuggestions.fromAnalysisBody', {
-          modelCount: slotEntries.length,
-          unitCount: formatNumber(namedEntries.reduce((total, { units }) => total + units, 0)),
+          models: t('models.modelCount', { count: slotEntries.length }),
+          count: namedEntries.reduce((total, { units }) => total + units, 0),
         })}
       </Text>
       <SendError error={error} />

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Station } from '@/api/generated/client';
 import { Chip, IconButton, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import type { HallScope } from '@/stores/halls/hall-search';
 import { getPrefectureName, getStationName } from '@/utils/halls/place-names';
 
@@ -55,7 +55,7 @@ export function HallListHeader({
   const { title, order: scopeOrder } = describeScope();
   const order = station ? t('halls.fromStation', { name: getStationName(station, language) }) : scopeOrder;
   // The expanded list covers the filter's chip.
-  const caption = model ? t('halls.withModel', { name: getModelName(model, language) }) : order;
+  const caption = model ? t('halls.withModel', { name: getShortModelName(model, language) }) : order;
   return (
     <View className="min-h-12 flex-row items-center gap-1 px-4 pb-2">
       <View className="flex-1">

@@ -24,8 +24,8 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
   const isFavorite = useFavoriteHallIds().includes(hall.id);
   const { openTime, slotCount, pachinkoCount } = hall;
   const machineCounts = joinDetails(
-    Boolean(slotCount) && t('halls.slotCount', { units: slotCount }),
-    Boolean(pachinkoCount) && t('halls.pachinkoCount', { units: pachinkoCount }),
+    Boolean(slotCount) && t('halls.slotCount', { count: slotCount }),
+    Boolean(pachinkoCount) && t('halls.pachinkoCount', { count: pachinkoCount }),
   );
 
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ModelPickerSheet } from '@/components/models/ModelPickerSheet';
 import { Chip } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 
 type ModelFilterChipProps = {
   model: MachineModel | undefined;
@@ -23,7 +23,7 @@ export function ModelFilterChip({ model, onChange }: ModelFilterChipProps): Reac
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-surface" />
       <Chip
         icon="funnel"
-        label={model ? getModelName(model, language) : t('halls.filterByModel')}
+        label={model ? getShortModelName(model, language) : t('halls.filterByModel')}
         isSelected={model !== undefined}
         onPress={() => setIsOpen(true)}
       />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Post } from '@/api/generated/client';
 import { useModel } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
-import { getModelName } from '@/i18n/catalog-labels';
+import { getShortModelName } from '@/i18n/catalog-labels';
 import { InlineAction } from './InlineAction';
 import { LotteryCard } from './LotteryCard';
 import { PhotoGrid } from './PhotoGrid';
@@ -37,7 +37,7 @@ export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
             <InlineAction
               icon="pricetag"
               color="onSecondaryContainer"
-              text={getModelName(model, language)}
+              text={getShortModelName(model, language)}
               onPress={() => navigation.navigate('Model', { modelId: model.id })}
             />
           )}

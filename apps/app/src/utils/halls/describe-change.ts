@@ -27,8 +27,8 @@ export function describeChange(t: TFunction, change: HallChange): string {
       return `${change.openTime}–${change.closeTime}`;
     case 'machineCounts':
       return joinDetails(
-        change.slotCount !== undefined && t('halls.slotCount', { units: change.slotCount }),
-        change.pachinkoCount !== undefined && t('halls.pachinkoCount', { units: change.pachinkoCount }),
+        change.slotCount !== undefined && t('halls.slotCount', { count: change.slotCount }),
+        change.pachinkoCount !== undefined && t('halls.pachinkoCount', { count: change.pachinkoCount }),
       );
     case 'installedModels':
       return describeModels(t, change);

@@ -245,14 +245,22 @@ export const hallSuggestions = {
     es: 'Comparte las máquinas de la sala',
   },
   fromAnalysisBody: {
-    ja: 'この表の{{modelCount}}機種・{{unitCount}}台を、ホールのスロット設置機種として提案します。送るのは機種名・台数・日付だけで、運営の確認後に公開されます。',
-    en: 'Suggest this table as the hall’s slot list (machines: {{modelCount}}, units: {{unitCount}}). Only names, counts and the date are sent, and a moderator checks them first.',
+    ja: 'この表の{{models}}・{{count}}台を、ホールのスロット設置機種として提案します。送るのは機種名・台数・日付だけで、運営の確認後に公開されます。',
+    en: {
+      one: 'Suggest this table as the hall’s slot list ({{models}}, {{count}} unit). Only names, counts and the date are sent, and a moderator checks them first.',
+      other:
+        'Suggest this table as the hall’s slot list ({{models}}, {{count}} units). Only names, counts and the date are sent, and a moderator checks them first.',
+    },
     'zh-Hans':
-      '把此表的{{modelCount}}个机种、{{unitCount}}台建议为该店的柏青嫂列表。仅发送机种名、台数和日期，审核后公开。',
+      '把此表的{{models}}、{{count}}台建议为该店的柏青嫂列表。仅发送机种名、台数和日期，审核后公开。',
     'zh-Hant':
-      '把此表的{{modelCount}}個機種、{{unitCount}}台建議為該店的柏青嫂清單。只傳送機種名稱、台數和日期，審核後公開。',
-    ko: '이 표의 {{modelCount}}개 기종, {{unitCount}}대를 매장의 슬롯 목록으로 제안합니다. 기종명, 대수, 날짜만 보내며 운영진 확인 후 공개됩니다.',
-    es: 'Sugiere esta tabla como lista de slots de la sala (máquinas: {{modelCount}}, unidades: {{unitCount}}). Solo se envían nombres, cantidades y fecha, y antes los revisa un moderador.',
+      '把此表的{{models}}、{{count}}台建議為該店的柏青嫂清單。只傳送機種名稱、台數和日期，審核後公開。',
+    ko: '이 표의 {{models}}, {{count}}대를 매장의 슬롯 목록으로 제안합니다. 기종명, 대수, 날짜만 보내며 운영진 확인 후 공개됩니다.',
+    es: {
+      one: 'Sugiere esta tabla como lista de slots de la sala ({{models}}, {{count}} unidad). Solo se envían nombres, cantidades y fecha, y antes los revisa un moderador.',
+      other:
+        'Sugiere esta tabla como lista de slots de la sala ({{models}}, {{count}} unidades). Solo se envían nombres, cantidades y fecha, y antes los revisa un moderador.',
+    },
   },
   fromAnalysis: {
     ja: '設置機種として提案',
