@@ -63,5 +63,6 @@ test('linking a private hall', async ({ page, t, openApp, tapButton, captureScre
   await captureScreen('my-hall-link-days');
   await tapButton('hallInput.merge');
   await expect(page.getByRole('button', { name: t('missions.checkIn') })).toBeVisible();
+  await page.getByText(t('myHall.likelyEvent', { date: '' })).waitFor();
   await captureScreen('my-hall-linked');
 });

@@ -122,7 +122,7 @@ test('queue and results', async ({
   await captureScreen('suggestions-queue-empty');
   await signIn();
   await openApp(`/halls/${hall.id}`);
-  await waitForMap(page);
+  await page.getByText(t('errors.hall_closed')).waitFor();
   await captureScreen('suggestions-closed-hall');
 });
 

@@ -10,6 +10,7 @@ test.describe('with location', () => {
 
   test('directory', async ({ page, context, openApp, tapButton, captureScreen, t }) => {
     await openApp('/halls');
+    await page.getByTestId('hall-row').first().waitFor();
     const map = await waitForMap(page);
     await captureScreen('halls-nearby');
     await map.click();
@@ -27,7 +28,7 @@ test.describe('with location', () => {
     await page.getByRole('searchbox').fill('桃太郎 上ノ国');
     await expect(page.getByText(t('halls.unconfirmed'))).toBeVisible();
     await captureScreen('halls-unconfirmed');
-    await page.getByRole('searchbox').fill('zzzz');
+    await page.getByRole('searchbox').fill('ミホン会館');
     await expect(page.getByText(t('halls.noMatchTitle'))).toBeVisible();
     await captureScreen('halls-no-match');
     await tapButton('halls.favorites');

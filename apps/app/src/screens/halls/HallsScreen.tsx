@@ -77,7 +77,7 @@ export function HallsScreen(): ReactElement {
       <HallSearchBar
         text={text}
         prefecture={prefecture}
-        onChangeText={(newText) => updateHallSearch({ text: newText })}
+        onChangeText={(newText) => updateHallSearch({ text: newText, selectedHallId: undefined })}
         onChoosePrefecture={choosePrefecture}
       />
       {!isFavorites && <ModelFilterChip model={model} onChange={filterByModel} />}

@@ -99,7 +99,7 @@ export function ListedHallScreen({ hallId }: ListedHallScreenProps): ReactElemen
 
   return (
     <Screen hasGlow>
-      <ScreenHeader title={hall?.name ?? t('halls.hall')} actions={hall && <FavoriteButton hall={hall} />} />
+      <ScreenHeader title={t('halls.hall')} actions={hall && <FavoriteButton hall={hall} />} />
       {renderContent()}
     </Screen>
   );

@@ -33,7 +33,7 @@ describe('notes', () => {
     await pressButton(/Add notes/);
     await pressButton('Dates ending in 7', 'checkbox');
     await pressButton('Save');
-    expect(screen.getByText('Next event Jan 27')).toBeOnTheScreen();
+    expect(screen.getByText('Event on Jan 27')).toBeOnTheScreen();
   });
 
   it('opens the data site', async () => {

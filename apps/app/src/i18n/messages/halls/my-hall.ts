@@ -98,12 +98,12 @@ export const myHall = {
     es: 'P. ej., el primer sábado',
   },
   nextEvent: {
-    ja: '次の特定日 {{date}}',
-    en: 'Next event {{date}}',
-    'zh-Hans': '下个活动日 {{date}}',
-    'zh-Hant': '下個活動日 {{date}}',
-    ko: '다음 이벤트일 {{date}}',
-    es: 'Próximo: {{date}}',
+    ja: '{{date}}は特定日',
+    en: 'Event on {{date}}',
+    'zh-Hans': '{{date}}是活动日',
+    'zh-Hant': '{{date}}是活動日',
+    ko: '{{date}} 이벤트일',
+    es: 'Especial: {{date}}',
   },
   eventToday: {
     ja: '今日は特定日',
