@@ -9,7 +9,7 @@ const FULL_EDGE_PIXELS = 1600;
 const THUMBNAIL_EDGE_PIXELS = 720;
 
 /**
- * Decoding the largest image takes about 100 MB and one of libuv's four threads, which also serve file reads.
+ * Decoding the largest image takes about 150 MB and one of libuv's four threads, which also serve file reads.
  * Further images wait in their compressed form.
  */
 export const MAX_CONCURRENT_DECODES = 2;
