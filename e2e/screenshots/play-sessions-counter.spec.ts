@@ -100,6 +100,32 @@ test('entries, a late first tap and a custom counter', async ({
   await captureScreen('counter-entry-edit');
 });
 
+test('a long Juggler day', async ({ page, context, t, openApp, tapButton, captureScreen }) => {
+  const entries = [
+    [1400, 5, 4, 240],
+    [4120, 17, 16, 721],
+    [7700, 31, 29, 1345],
+  ].map(([games, big, reg, grape]) => ({ type: 'totals', values: { games, big, reg, grape } }));
+  const session = { ...SEAT, entries, games: 7700, big: 31, reg: 29, koyaku: { grape: 1345 } };
+  await openSession(openApp, session);
+  await page.getByText('1345').click();
+  await captureScreen('counter-pending');
+  await tapButton('counter.enterCounts');
+  await typeNumber(page, 'BIG', '9999');
+  await tapButton('counter.apply');
+  await captureScreen('counter-totals-error');
+  await tapButton('common.close');
+  await captureScreen('counter-discard-input');
+  await tapButton('common.discard');
+  await context.setOffline(true);
+  await captureScreen('counter-offline');
+  await context.setOffline(false);
+  await openTab(page, t('counter.trendTab'));
+  await captureScreen('counter-trend');
+  await openSession(openApp, { ...session, status: 'ended' });
+  await captureScreen('counter-ended');
+});
+
 test('the most installed models', async ({ openApp, captureScreen }) => {
   for (const { id } of MOST_INSTALLED) {
     await openSession(openApp, { ...SEAT, modelId: id, games: 412 });

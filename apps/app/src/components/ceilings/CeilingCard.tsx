@@ -9,6 +9,7 @@ import type { ChangeSession } from '@/hooks/play-sessions/use-undoable-changes';
 import { useLanguage } from '@/hooks/use-language';
 import { formatCeilingCount } from '@/i18n/catalog-labels';
 import { formatGames, NO_VALUE } from '@/utils/format-number';
+import { formatCeilingRule } from '@/utils/play-sessions/count-labels';
 import { replayEntries } from '@/utils/play-sessions/entries/replay-entries';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import {
@@ -34,10 +35,10 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
   const currentText = currentGames === undefined ? NO_VALUE : formatGames(currentGames);
   const statuses = getSessionCeilings(session, model);
   const distances = statuses.flatMap(({ distance }) => distance ?? []);
-  const lead =
-    findNearestCeiling(
-      distances.filter(({ ceiling }) => ['games', 'displayedGames'].includes(ceiling.countUnit)),
-    ) ?? findNearestCeiling(distances);
+  const lead = findNearestCeiling(
+    distances.filter(({ ceiling }) => ['games', 'displayedGames'].includes(ceiling.countUnit)),
+  );
+  const otherStatuses = statuses.filter(({ ceiling }) => ceiling !== lead?.ceiling);
 
   function incrementCeiling(ceiling: Ceiling): void {
     void selectionAsync();
@@ -60,12 +61,17 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           <Icon name="keypad" size={15} color="textTertiary" />
         </View>
         {lead && (
-          <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant="caption" color="textTertiary">
-              {t('ceilings.distance')}
-            </Text>
-            <Text variant="heading" color="onPrimaryContainer">
-              {formatCeilingCount(lead.ceiling, lead.remaining, language)}
+          <View className="max-w-full grow items-end">
+            <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
+              <Text variant="caption" color="textTertiary">
+                {t('ceilings.distance')}
+              </Text>
+              <Text variant="heading" color="onPrimaryContainer">
+                {formatCeilingCount(lead.ceiling, lead.remaining, language)}
+              </Text>
+            </View>
+            <Text variant="caption" color="textSecondary">
+              {formatCeilingRule(lead.ceiling, lead.limit, language)}
             </Text>
           </View>
         )}
@@ -80,11 +86,10 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           <ProgressBar progress={1 - lead.remaining / lead.limit} color={COLORS.primary} height={8} />
         </View>
       )}
-      {statuses.map((status) => (
+      {otherStatuses.map((status) => (
         <CeilingRow
           key={status.ceiling.id}
           status={status}
-          hasDistance={statuses.length > 1}
           isDisabled={session.status === 'ended'}
           onEdit={() => onEditCurrent(status.ceiling.id)}
           onIncrement={() => incrementCeiling(status.ceiling)}

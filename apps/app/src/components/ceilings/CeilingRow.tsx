@@ -9,7 +9,6 @@ import type { CeilingStatus } from '@/utils/play-sessions/session-ceilings';
 
 type CeilingRowProps = {
   status: CeilingStatus;
-  hasDistance: boolean;
   isDisabled: boolean;
   onIncrement: () => void;
   onEdit: () => void;
@@ -17,7 +16,6 @@ type CeilingRowProps = {
 
 export function CeilingRow({
   status: { ceiling, limit, distance },
-  hasDistance,
   isDisabled,
   onIncrement,
   onEdit,
@@ -35,7 +33,7 @@ export function CeilingRow({
             {formatCeilingRule(ceiling, limit, language)}
           </Text>
         </Text>
-        {hasDistance && distance && (
+        {distance && (
           <Text variant="labelSmall">
             {t('ceilings.remaining', { amount: formatCeilingCount(ceiling, distance.remaining, language) })}
           </Text>

@@ -79,6 +79,7 @@ it.each([
   ['its limit while the current count is unknown', { games: 900, big: 2 }, /Ceiling · .* 1,500G/],
 ])('shows the nearest ceiling beside a quit verdict with %s', async (_, counts, expected) => {
   await renderCounter({ modelId: 'valvrave-2', hallTendency: undefined, ...counts });
+  await pressButton('Hints', 'tab');
   expect(within(screen.getByTestId('estimate-card')).getByText(expected)).toBeOnTheScreen();
 });
 

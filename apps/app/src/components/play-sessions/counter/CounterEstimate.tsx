@@ -22,7 +22,7 @@ import type { CounterTabProps } from './counter-tab';
 
 type CounterEstimateProps = CounterTabProps & {
   model: SlotModel;
-  /** 'button' is the verdict's sentence and Ask AI, which the compact card lacks. */
+  /** 'full' stands directly above the ceiling card. 'button' is the verdict's sentence and Ask AI, which the compact card lacks. */
   variant: 'full' | 'compact' | 'button';
 };
 
@@ -60,12 +60,15 @@ export function CounterEstimate({
     model,
     warning: countBonusesSinceGameEntry(session) > 1 ? t('counter.gamesOutdated') : undefined,
     onPress: () => (estimate ? openResult(session, false) : onOpenSheet({ type: 'totals' })),
-    children: estimate?.verdict === 'quit' && <NearestCeiling session={session} model={model} />,
   };
   return (
     <>
       {variant === 'full' && <LiveEstimateCard {...cardProps} onAskAi={askAi} />}
-      {variant === 'compact' && <CompactEstimateCard {...cardProps} />}
+      {variant === 'compact' && (
+        <CompactEstimateCard {...cardProps}>
+          {estimate?.verdict === 'quit' && <NearestCeiling session={session} model={model} />}
+        </CompactEstimateCard>
+      )}
       {variant === 'button' && estimate && <VerdictNote model={model} estimate={estimate} />}
       {variant === 'button' && (
         <Button

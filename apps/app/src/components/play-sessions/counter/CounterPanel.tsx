@@ -60,6 +60,8 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const tabs = listTabs(model);
   const tab = tabs.find((candidate) => candidate === selectedTab) ?? tabs[0];
   const isFirstTab = tab === tabs[0];
+  // Tiles that are tapped every few games need the room of the full card.
+  const isEstimatePinned = isShortScreen || tab !== 'hits';
 
   function tapCounter(counter: Counter, step: 1 | -1): void {
     void impactAsync(counter.role === 'koyaku' ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Heavy);
@@ -109,7 +111,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
 
   return (
     <>
-      {model && (!isFirstTab || isShortScreen) && (
+      {model && isEstimatePinned && (
         <View className="px-4 py-1">
           <CounterEstimate {...tabProps} model={model} variant="compact" />
         </View>
@@ -123,7 +125,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         {isFirstTab && (
           <View className="gap-2 px-4">
             {model ? (
-              <CounterEstimate {...tabProps} model={model} variant={isShortScreen ? 'button' : 'full'} />
+              <CounterEstimate {...tabProps} model={model} variant={isEstimatePinned ? 'button' : 'full'} />
             ) : (
               <Notice message={t('playSessions.noEstimate')} />
             )}

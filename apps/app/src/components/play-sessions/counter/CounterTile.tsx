@@ -9,23 +9,23 @@ import { joinDetails } from '@/utils/join-details';
 /** A small tile stacks in a column, and medium ones wrap two to a row. */
 export type CounterTileSize = 'small' | 'medium' | 'large';
 
-type SizeStyle = { className: string; variant: TextVariant; rateVariant: TextVariant; iconSize: number };
+type SizeStyle = { className: string; variant: TextVariant; rateVariant: TextVariant };
 
 const SIZES: Record<CounterTileSize, SizeStyle> = {
   small: {
     className: 'grow justify-between px-2.5 py-1.5',
     variant: 'figure',
     rateVariant: 'figureTiny',
-    iconSize: 16,
   },
   medium: {
     className: 'w-[40%] grow justify-between px-3 py-1.5',
     variant: 'figureLarge',
     rateVariant: 'figureSmall',
-    iconSize: 22,
   },
-  large: { className: 'flex-[1.4] px-3 py-2', variant: 'figureDisplay', rateVariant: 'figure', iconSize: 48 },
+  large: { className: 'flex-[1.4] px-3 py-2', variant: 'figureDisplay', rateVariant: 'figure' },
 };
+
+const FOUR_DIGIT_STYLE = { fontSize: 50 };
 
 const ROW_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-2';
 
@@ -64,9 +64,11 @@ export function CounterTile({
   onLongPress,
 }: CounterTileProps): ReactElement {
   const { t } = useTranslation();
-  const { className, variant, rateVariant, iconSize } = SIZES[size];
+  const { className, variant, rateVariant } = SIZES[size];
   const isLarge = size === 'large';
   const isCounted = countText !== NO_VALUE;
+  // A no-break space keeps the row's height, so the first tap moves no tile.
+  const placeholder = isLarge ? '0' : '\u00a0';
   const { content } = TONES[tone];
   return (
     <Card
@@ -95,10 +97,16 @@ export function CounterTile({
       </View>
       <View className={ROW_CLASS_NAME}>
         <View className="flex-row items-center gap-1.5">
-          {(hasPlusIcon || !isCounted) && <Icon name="add-circle" size={iconSize} color={content} />}
-          <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
-            {/* A no-break space keeps the row's height, so the first tap moves no tile. */}
-            {isCounted ? countText : '\u00a0'}
+          {(hasPlusIcon || (!isCounted && !isLarge)) && <Icon name="add-circle" size={18} color={content} />}
+          <Text
+            variant={variant}
+            color={isCounted ? 'textPrimary' : 'textTertiary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.1}
+            style={isLarge && countText.length > 3 ? FOUR_DIGIT_STYLE : undefined}
+          >
+            {isCounted ? countText : placeholder}
           </Text>
         </View>
         <Text
@@ -106,7 +114,7 @@ export function CounterTile({
           color="textSecondary"
           className={isLarge ? 'w-full' : undefined}
         >
-          {rateText}
+          {isLarge && !isCounted && !isDisabled ? t('counter.tapToCount') : rateText}
         </Text>
       </View>
       {(isLarge || rangeText !== undefined || pendingText !== undefined) && (

@@ -379,4 +379,12 @@ export const counter = {
     ko: '세고 싶은 항목은 직접 카운터를 추가할 수 있습니다.',
     es: 'Añade tu propio contador para lo que quieras contar.',
   },
+  tapToCount: {
+    ja: 'タップでカウント',
+    en: 'Tap to count',
+    'zh-Hans': '点按计数',
+    'zh-Hant': '點一下計數',
+    ko: '눌러서 카운트',
+    es: 'Toca para contar',
+  },
 } satisfies MessageCatalog;
