@@ -88,8 +88,8 @@ test('entries, a late first tap and a custom counter', async ({
   await captureScreen('counter-range');
   await tapButton('counter.addGames', { games: 10 });
   await tapButton('counter.addCustom');
-  await page.getByRole('textbox', { name: t('counter.customName') }).fill('ピエロ');
   await captureScreen('counter-custom-name');
+  await page.getByRole('textbox', { name: t('counter.customName') }).fill('ピエロ');
   await tapButton('common.save');
   await page.getByRole('button', { name: /^ピエロ/ }).click();
   await page.getByRole('radio', { name: t('counter.sinceSitDown') }).click();
@@ -111,6 +111,7 @@ test('a long Juggler day', async ({ page, context, t, openApp, tapButton, captur
   await page.getByText('1345').click();
   await captureScreen('counter-pending');
   await tapButton('counter.enterCounts');
+  await captureScreen('counter-totals');
   await typeNumber(page, 'BIG', '9999');
   await tapButton('counter.apply');
   await captureScreen('counter-totals-error');

@@ -97,7 +97,9 @@ export function CounterTile({
       </View>
       <View className={ROW_CLASS_NAME}>
         <View className="flex-row items-center gap-1.5">
-          {(hasPlusIcon || (!isCounted && !isLarge)) && <Icon name="add-circle" size={18} color={content} />}
+          {(hasPlusIcon || (!isCounted && size === 'medium')) && (
+            <Icon name="add-circle" size={18} color={content} />
+          )}
           <Text
             variant={variant}
             color={isCounted ? 'textPrimary' : 'textTertiary'}

@@ -42,10 +42,11 @@ export function GamesCard({
   return (
     <Card className="flex-row items-center gap-1.5 py-1 pl-4 pr-1">
       <Pressable role="button" onPress={() => onEdit()} className="min-h-11 flex-1 active:opacity-60">
-        <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="caption" color="textTertiary">
-            {gamesLabel}
-          </Text>
+        <Text variant="caption" color="textTertiary">
+          {gamesLabel}
+        </Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text variant="figureMedium">{formatNumber(session.games)}</Text>
           {counters.some(({ role }) => role === 'reg') && (
             <Text variant="caption" color="textTertiary">
               {t('counter.combinedRate')}{' '}
@@ -55,7 +56,6 @@ export function GamesCard({
             </Text>
           )}
         </View>
-        <Text variant="figureMedium">{formatNumber(session.games)}</Text>
       </Pressable>
       {stepSizes.map((size) => {
         const step = isSubtracting ? -size : size;
