@@ -63,6 +63,7 @@ test('balance book', async ({ page, openApp, t, tapButton, captureScreen }) => {
 test('a result without a counter', async ({ page, openApp, t, captureScreen }) => {
   await openApp('/balance', { 'guest/play-sessions': SESSIONS });
   await page.getByText('22', { exact: true }).click();
+  await captureScreen('balance-result-empty');
   await typeNumber(page, t('money.investment'), '12000');
   await typeNumber(page, t('money.payout'), '21500');
   await captureScreen('balance-result');
@@ -90,6 +91,7 @@ test('CSV import', async ({ page, openApp, tapButton, captureScreen }) => {
 
   await openApp('/balance/import');
   await tapButton('balanceCsv.chooseFile');
+  await captureScreen('balance-import-source');
   await pickFile('balanceCsv.utf8Sources');
   await captureScreen('balance-import-encoding');
   await pickFile('balanceCsv.shiftJisSources');

@@ -49,7 +49,7 @@ export function MoneyCard({
             <Stat label={t('money.cash')} value={formatYen(session.investment)} className="grow" />
             <Stat
               label={t(`money.${machineKind}Held`)}
-              value={formatNumber(session.payout)}
+              value={formatMedals(session.payout)}
               className="grow"
             />
             <Stat

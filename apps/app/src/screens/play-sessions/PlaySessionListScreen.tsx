@@ -26,6 +26,7 @@ export function PlaySessionListScreen(): ReactElement {
   const [menuSessionId, setMenuSessionId] = useState<string>();
 
   const sessions = records ?? [];
+  const isEmpty = records?.length === 0;
   const activeSessions = sessions.filter(({ status }) => status === 'active');
   const endedSessions = sessions.filter(({ status }) => status === 'ended');
   const menuSession = sessions.find(({ id }) => id === menuSessionId);
@@ -45,7 +46,7 @@ export function PlaySessionListScreen(): ReactElement {
       {activeSessions.length === 0 && <TodayCard today={today} balanceYen={todayBalanceYen} />}
       <HomeShortcuts />
       <StarredUnitsCard />
-      {sessions.length === 0 ? <EmptyHistory /> : <MonthSummaryCard />}
+      {isEmpty ? <EmptyHistory /> : <MonthSummaryCard />}
       {endedSessions.length > 0 && <SectionTitle title={t('playSessions.history')} className="mt-2" />}
     </View>
   );
@@ -58,7 +59,7 @@ export function PlaySessionListScreen(): ReactElement {
           <View className="pr-2">
             <Chip
               icon="leaf-outline"
-              label={t('playSessions.calmShortcut')}
+              label={t('calm.title')}
               onPress={() => navigation.navigate('CalmChat', {})}
             />
           </View>
@@ -85,11 +86,11 @@ export function PlaySessionListScreen(): ReactElement {
         <CardListSkeleton />
       )}
       <Button
-        size="floating"
+        size={isEmpty ? 'regular' : 'floating'}
         icon="add"
         label={t('playSessions.newSession')}
         onPress={() => navigation.navigate('PlaySessionSetup')}
-        className="absolute bottom-4 right-4"
+        className={isEmpty ? 'mx-4 my-2.5' : 'absolute bottom-4 right-4'}
       />
       {menuSession && <PlaySessionMenu session={menuSession} onClose={() => setMenuSessionId(undefined)} />}
     </Screen>

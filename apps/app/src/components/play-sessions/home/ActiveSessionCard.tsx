@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
+import { ConfirmationBanner } from '@/components/estimates/ConfirmationBanner';
+import { EstimateDetails } from '@/components/estimates/EstimateDetails';
 import { SettingStrip } from '@/components/estimates/SettingStrip';
 import { VerdictTag } from '@/components/estimates/VerdictTag';
 import { Card, Stat, Tag, Text } from '@/components/ui';
@@ -74,6 +76,9 @@ export function ActiveSessionCard({
         </Text>
         {estimate && <VerdictTag verdict={estimate.verdict} />}
       </View>
+      {slotModel && estimate && (
+        <ConfirmationBanner model={slotModel} allowedSettings={estimate.allowedSettings} />
+      )}
       {estimate && <SettingStrip probs={estimate.probs} />}
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {estimate && (
@@ -98,7 +103,12 @@ export function ActiveSessionCard({
           className="grow"
         />
       </View>
-      {slotModel && <NearestCeiling session={session} model={slotModel} />}
+      {slotModel && (
+        <View className="gap-0.5">
+          <NearestCeiling session={session} model={slotModel} />
+          {estimate && <EstimateDetails model={slotModel} estimate={estimate} />}
+        </View>
+      )}
     </Card>
   );
 }

@@ -85,7 +85,7 @@ export const money = {
     'zh-Hans': '手中代币',
     'zh-Hant': '手中代幣',
     ko: '보유 메달',
-    es: 'Fichas en mano',
+    es: 'En mano',
   },
   pachinkoHeld: {
     ja: '持ち玉',
@@ -93,7 +93,7 @@ export const money = {
     'zh-Hans': '手中钢珠',
     'zh-Hant': '手中鋼珠',
     ko: '보유 구슬',
-    es: 'Bolas en mano',
+    es: 'En mano',
   },
   slotStored: {
     ja: '貯メダル',
@@ -191,8 +191,22 @@ export const money = {
     ko: '교환',
     es: 'Canjear',
   },
-  slotStore: { ja: '貯メダル', en: 'Store', 'zh-Hans': '存币', 'zh-Hant': '存幣', ko: '적립', es: 'Guardar' },
-  pachinkoStore: { ja: '貯玉', en: 'Store', 'zh-Hans': '存珠', 'zh-Hant': '存珠', ko: '적립', es: 'Guardar' },
+  slotStore: {
+    ja: '貯メダル',
+    en: 'Store',
+    'zh-Hans': '存币',
+    'zh-Hant': '存幣',
+    ko: '적립',
+    es: 'Depositar',
+  },
+  pachinkoStore: {
+    ja: '貯玉',
+    en: 'Store',
+    'zh-Hans': '存珠',
+    'zh-Hant': '存珠',
+    ko: '적립',
+    es: 'Depositar',
+  },
   move: { ja: '台移動', en: 'Move', 'zh-Hans': '换台', 'zh-Hant': '換台', ko: '자리 이동', es: 'Moverme' },
   carryTitle: {
     ja: '{{amount}}を持ち込みます',

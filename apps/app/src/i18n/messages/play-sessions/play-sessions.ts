@@ -243,14 +243,6 @@ export const playSessions = {
     ko: '지난 기록',
     es: 'Historial',
   },
-  calmShortcut: {
-    ja: 'ひと息',
-    en: 'Calm down',
-    'zh-Hans': '歇口气',
-    'zh-Hant': '喘口氣',
-    ko: '한숨 돌리기',
-    es: 'Un respiro',
-  },
   hallAnalysisShortcut: {
     ja: 'ホール分析',
     en: 'Hall analysis',

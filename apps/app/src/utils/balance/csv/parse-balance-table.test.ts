@@ -43,6 +43,10 @@ describe("other apps' exports", () => {
     expect(parseFile('precord').rows[0].memo).toBe('一行目, 続き\n二行目');
   });
 
+  it('quotes a skipped footer without its empty cells', () => {
+    expect(parseFile('mypachi.sjis').skippedRows).toMatchObject([{ text: '作成日時 : 2026/05/04 09:00:00' }]);
+  });
+
   it('skips horse racing', () => {
     expect(parseFile('maxbet').skippedRows).toMatchObject([{ lineNumber: 3, reason: 'otherGambling' }]);
   });

@@ -32,6 +32,15 @@ function createRefusal(refusal: BalanceTable['refusal']): BalanceTable {
   return { rows: [], skippedRows: [], refusal, columns: [], sampleCells: [] };
 }
 
+/** Any number other than a time counts as an amount, so that an invalid one is reported with its row. */
+function hasDateAndAmount(cells: string[]): boolean {
+  const dateIndex = cells.findIndex(isDateLike);
+  return (
+    dateIndex >= 0 &&
+    cells.some((cell, index) => index !== dateIndex && /[0-9０-９]/.test(cell) && !cell.includes(':'))
+  );
+}
+
 /** Without a header, only a date with exactly two amounts is unambiguous. pShare adds a memo to them. */
 function inferColumns(lines: TableLine[]): BalanceColumns {
   const rows = sampleLines(lines)
@@ -88,9 +97,7 @@ export function parseBalanceTable(text: string, options: BalanceTableOptions = {
     return createRefusal('tooLarge');
 
   // Shift_JIS has one code for the backslash and the yen sign.
-  const allLines = splitLines(text.replace(/([,;\t" ][+-]?)\\(?=[+-]?\d)/g, '$1¥'), (cells) =>
-    cells.some(isDateLike),
-  );
+  const allLines = splitLines(text.replace(/([,;\t" ][+-]?)\\(?=[+-]?\d)/g, '$1¥'), hasDateAndAmount);
   const headerIndex = findHeaderIndex(allLines);
   const lines = allLines.slice(headerIndex + 1);
   const columns = options.columns ?? readHeader(allLines[headerIndex]?.cells ?? []) ?? inferColumns(lines);
