@@ -110,3 +110,24 @@ test('pachinko', async ({ openApp, tapButton, captureScreen }) => {
   await tapButton('pachinko.spinRate');
   await captureScreen('pachinko-border');
 });
+
+test('setup and the session menu', async ({ page, openApp, t, tapButton, captureScreen }) => {
+  await openApp('/sessions/new');
+  await captureScreen('day-picker');
+  await page.getByRole('searchbox', { name: t('playSessions.searchModels') }).fill('Prototype X');
+  await captureScreen('day-picker-no-match');
+
+  await openApp('/sessions/new?modelId=my-juggler-v');
+  await captureScreen('day-setup');
+  await tapButton('money.slotGapRate');
+  await page.mouse.wheel(0, 2000);
+  await captureScreen('day-setup-rates');
+  await tapButton('playSessions.start');
+  await tapButton('common.menu');
+  await captureScreen('day-menu');
+  await tapButton('playSessions.delete');
+  await captureScreen('day-delete');
+
+  await openApp(`/sessions/${ACTIVE_SESSION.id}/edit`, RECORDS);
+  await captureScreen('day-edit');
+});
