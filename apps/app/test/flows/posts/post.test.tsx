@@ -113,7 +113,9 @@ describe('replies', () => {
     );
     await typeText('Write a reply', 'Good luck');
     await pressButton('Send');
-    await waitFor(() => expect(screen.UNSAFE_getByType(FlashList).props.data.at(-1).text).toBe('Good luck'));
+    await waitFor(() =>
+      expect(screen.UNSAFE_getAllByType(FlashList).at(-1).props.data.at(-1).text).toBe('Good luck'),
+    );
   });
 
   it('asks before discarding an unsent reply', async () => {
