@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@rokuscope/shared';
 import { useState } from 'react';
 import { useTokyoDate } from '@/hooks/use-current-time';
+import { findHallByName } from '@/utils/hall-analysis/find-hall-by-name';
 import { collectInputDays, listStatedValues, type InputDay } from '@/utils/hall-analysis/input-days';
 import type { TableRow } from '@/utils/hall-analysis/table/line-reader';
 import { createPrivateHall, type HallReference } from '@/utils/halls/hall-reference';
@@ -21,11 +22,15 @@ export type InputDestination = {
   days: InputDay[];
 };
 
-/** Assigns a hall and a date to `tables`. A stated name means the first of `knownHalls` with it, or a private hall. */
+/**
+ * Assigns a hall and a date to `tables`. A stated name means the first of the player's `knownHalls` that has it,
+ * then the only one of `listedHalls`, and otherwise a private hall.
+ */
 export function useInputDestination(
   tables: TableRow[][],
   initialHall: HallReference | null,
   knownHalls: HallReference[],
+  listedHalls: HallReference[] | undefined,
 ): InputDestination {
   const today = useTokyoDate();
   const [chosenHall, setChosenHall] = useState(initialHall);
@@ -42,6 +47,7 @@ export function useInputDestination(
     return (
       hallsByName.get(name) ??
       halls.find((knownHall) => normalizeSearchText(knownHall.name) === normalizedName) ??
+      (listedHalls && findHallByName(listedHalls, name)) ??
       createPrivateHall(name)
     );
   }

@@ -7,6 +7,7 @@ import { DiscardInputGuard, Screen, ScreenHeader } from '@/components/ui';
 import { useLatestAnalyses } from '@/hooks/hall-analysis/use-hall-analyses';
 import { useHallTableInput } from '@/hooks/hall-analysis/use-hall-table-input';
 import { useInputDestination } from '@/hooks/hall-analysis/use-input-destination';
+import { useHallDirectory } from '@/hooks/halls/use-hall-directory';
 import { useRecentHalls } from '@/hooks/halls/use-recent-halls';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 
@@ -17,7 +18,13 @@ export function HallAnalysisInputScreen({ route }: HallAnalysisInputScreenProps)
   const input = useHallTableInput();
   const analyzedHalls = (useLatestAnalyses() ?? []).flatMap((analysis) => getHallReference(analysis) ?? []);
   const knownHalls = [...analyzedHalls, ...useRecentHalls()];
-  const destination = useInputDestination(input.tables, getHallReference(route.params ?? {}), knownHalls);
+  const { halls: listedHalls } = useHallDirectory();
+  const destination = useInputDestination(
+    input.tables,
+    getHallReference(route.params ?? {}),
+    knownHalls,
+    listedHalls,
+  );
   return (
     <Screen>
       <ScreenHeader title={t('hallInput.title')} />

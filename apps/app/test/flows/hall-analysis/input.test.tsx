@@ -3,6 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { hallAnalysisCollection } from '@/stores/hall-analysis/hall-analyses';
 import { createPickedFile } from '../../adapters/files.fake';
 import { buildHallAnalysis } from '../../hall-analyses';
+import { buildHall, mockDirectory } from '../../hall-directory';
 import { advanceTime, pickModel, pressButton, typeNumber, typeText } from '../../interactions';
 import { renderApp } from '../../render-app';
 
@@ -202,6 +203,17 @@ describe('saving', () => {
       hallId: 'sample_shinjuku',
       date: '2026-08-23',
     });
+  });
+
+  it.each([
+    ['the listed hall with its name', ['east'], /^east$/],
+    ['a private hall when two listed halls have its name', ['east', 'other'], /^private_/],
+  ])('files a page under %s', async (_, hallIds, expectedId) => {
+    const directory = mockDirectory(...hallIds.map((id) => buildHall(id, 0, { name: '見本ホール 東' })));
+    await renderApp({ path: 'hall-analyses/new', api: { 'GET /halls/directory': directory } });
+    await pasteText(`8/23(日) 見本ホール東\n${TYPED_ROWS}`);
+    await pressButton('Analyse');
+    expect(hallAnalysisCollection.listLoaded()[0].hallId).toMatch(expectedId);
   });
 
   it("opens the hall's page after several days", async () => {
