@@ -51,6 +51,7 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
   await tapButton('common.close');
   await tapButton('hallInput.addRow');
   await captureScreen('hall-analysis-row-form-empty');
+  await tapButton('hallInput.minus');
   await tapButton('hallAnalysis.modelName');
   await captureScreen('hall-analysis-row-model');
   await page.getByRole('searchbox').fill('マイジャグ');
@@ -58,7 +59,6 @@ test('hall analysis input', async ({ page, t, openApp, tapButton, captureScreen 
     .getByRole('button', { name: /マイジャグラーV|My Juggler V/ })
     .first()
     .click();
-  await tapButton('hallInput.minus');
   await captureScreen('hall-analysis-row-form');
   await tapButton('common.close');
 
