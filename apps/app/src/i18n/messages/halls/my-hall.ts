@@ -135,7 +135,7 @@ export const myHall = {
     'zh-Hans': '例：1,000日元46枚',
     'zh-Hant': '例：1,000日圓46枚',
     ko: '예: 1,000엔에 46매',
-    es: 'P. ej., 46 medallas por ¥1.000',
+    es: 'P. ej., 46 fichas por ¥1,000',
   },
   dataUrl: {
     ja: 'データサイトのURL',
@@ -223,7 +223,7 @@ export const myHall = {
     'zh-Hans': '将“{{source}}”的实战记录、存币、已存数据和笔记移到“{{target}}”，且无法撤销。',
     'zh-Hant': '將「{{source}}」的實戰紀錄、存幣、已存數據和筆記移到「{{target}}」，且無法復原。',
     ko: '‘{{source}}’의 실전 기록, 보관 메달, 저장한 데이터, 메모를 ‘{{target}}’ 매장으로 옮깁니다. 되돌릴 수 없습니다.',
-    es: 'Tus sesiones, medallas guardadas, días y notas de «{{source}}» pasarán a «{{target}}». No se puede deshacer.',
+    es: 'Tus sesiones, fichas guardadas, días y notas de «{{source}}» pasarán a «{{target}}». No se puede deshacer.',
   },
   moveRecords: {
     ja: '記録を移す',
