@@ -60,7 +60,7 @@ describe('likely high models', () => {
     expect(analyzeDiffs([2000, 2500, 1800, 2200]).ranking[0].isLikelyHigh).toBe(true);
   });
 
-  it('excludes an AT machine with the same figures', () => {
+  it('excludes an AT machine with the same counts', () => {
     expect(analyzeDiffs([2000, 2500, 1800, 2200], { modelName: AT_MODEL_NAME }).ranking[0].isLikelyHigh).toBe(
       false,
     );
