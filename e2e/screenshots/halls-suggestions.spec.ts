@@ -161,8 +161,9 @@ test.describe('in Shinjuku', () => {
     await tapButton('hallSuggestions.send');
     await captureScreen('suggestions-new-hall');
     await page.getByRole('radio', { name: t('hallSuggestions.nearestStation') }).click();
-    await page.getByPlaceholder(t('hallSuggestions.stationPlaceholder'), { exact: true }).click();
-    await page.keyboard.insertText('新宿');
+    await page.getByText(t('hallSuggestions.stationSearchHint')).waitFor();
+    await captureScreen('suggestions-station-empty');
+    await page.getByPlaceholder(t('hallSuggestions.stationPlaceholder'), { exact: true }).fill('新宿');
     await expect(page.getByText(t('hallSuggestions.stationSearchHint'))).toBeHidden();
     await captureScreen('suggestions-station');
   });
