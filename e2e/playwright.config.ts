@@ -45,6 +45,7 @@ export default defineConfig({
     },
     defineScreenshotProject('ja', 'ja', PHONE),
     defineScreenshotProject('en', 'en', PHONE),
+    defineScreenshotProject('zh', 'zh-Hans', PHONE),
     defineScreenshotProject('es', 'es', SMALL_PHONE),
     defineScreenshotProject('ja-large-text', 'ja', LARGE_TEXT_PHONE),
     defineScreenshotProject('es-large-text', 'es', LARGE_TEXT_PHONE),
