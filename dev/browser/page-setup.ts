@@ -27,7 +27,7 @@ const styleRules = [
       `@font-face { font-family: "${family}"; font-weight: ${weight}; src: url("${Asset.fromModule(asset).uri}"); }`,
   ),
   // A phone cannot scroll a view that clips its content; a browser can.
-  '.overflow-hidden { overflow: clip !important; }',
+  '.overflow-hidden, [style*="overflow: hidden"]:has([role=dialog]) { overflow: clip !important; }',
   'input, textarea { outline: none; }',
 ];
 document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules.join('\n') }));

@@ -29,9 +29,10 @@ test('a guest plays a whole day on storage from commit 8c8f33d', async ({ page, 
   for (const key of ['common.menu', 'playSessions.end', 'money.exchange', 'common.back'])
     await tapButton(key);
 
-  await playWholeDay({ page, t, tapButton });
+  // The device remembers an exchange rate of 5.6, which values the 600 stored medals at ¥10,714.
+  await playWholeDay({ page, t, tapButton }, '-¥4,286');
 
-  const monthLossYen = 3000 - releasedDevice.expected.totalBalanceYen;
+  const monthLossYen = 4286 - releasedDevice.expected.totalBalanceYen;
   await expect(page.getByText(`-¥${monthLossYen.toLocaleString('en-US')}`)).toBeVisible();
 });
 

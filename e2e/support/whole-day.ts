@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../apps/app/src/constants/double-tap.ts';
 import { expect } from './fixtures.ts';
 import { pressDigits, typeNumber } from './play-sessions.ts';
 
@@ -28,7 +29,7 @@ function countTaps() {
 }
 
 /** The steps of a player's evening and next day. Each begins where the previous one ends, and corrects a mistake. */
-function createSteps({ page, t, tapButton }) {
+function createSteps({ page, t, tapButton }, expectedBalance) {
   const getButton = (name) => page.getByRole('button', { name, exact: true }).last();
   const openTab = (messageKey) => page.getByRole('tab', { name: t(messageKey), exact: true }).click();
 
@@ -39,8 +40,7 @@ function createSteps({ page, t, tapButton }) {
   }
 
   async function addCash(tapCount) {
-    for (let index = 0; index < tapCount; index += 1)
-      await page.getByText('+¥1,000', { exact: true }).click();
+    for (let index = 0; index < tapCount; index += 1) await getButton('+¥1,000').click();
   }
 
   async function logHit(games) {
@@ -81,9 +81,11 @@ function createSteps({ page, t, tapButton }) {
     async starUnits() {
       for (const unit of [321, 322]) await tapButton('forecast.addStar', { unit });
       await page.getByRole('alert').last().click();
+      await page.waitForTimeout(2 * DOUBLE_TAP_INTERVAL_MS);
       await tapButton('forecast.removeStar', { unit: 321 });
       for (const key of ['common.back', 'common.back']) await tapButton(key);
       await page.clock.fastForward(NEXT_MORNING - EVENING);
+      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
       await expect(page.getByRole('button', { name: `${t('forecast.play')} · ` })).toHaveCount(1);
     },
 
@@ -126,7 +128,7 @@ function createSteps({ page, t, tapButton }) {
 
     async storeMedals() {
       await endSession('600', 'money.slotStore');
-      await expect(page.getByText('-¥8,000').last()).toBeAttached();
+      await expect(page.getByText(/^600\s?枚/).first()).toBeAttached();
     },
 
     async playPachinko() {
@@ -144,7 +146,7 @@ function createSteps({ page, t, tapButton }) {
 
     async reviewMonth() {
       await getButton(t('balance.title')).click();
-      await expect(page.getByRole('button', { name: new RegExp(`21日.*${DAY_BALANCE}`) })).toBeVisible();
+      await expect(page.getByRole('button', { name: new RegExp(`21日.*${expectedBalance}`) })).toBeVisible();
       await tapButton('common.back');
     },
   };
@@ -156,9 +158,9 @@ export async function prepareEvening(page) {
 }
 
 /** Starts and ends on the home screen. Returns the tap count of each step. */
-export async function playWholeDay(fixtures) {
+export async function playWholeDay(fixtures, expectedBalance = DAY_BALANCE) {
   const tapCounts = {};
-  for (const [name, runStep] of Object.entries(createSteps(fixtures))) {
+  for (const [name, runStep] of Object.entries(createSteps(fixtures, expectedBalance))) {
     await fixtures.page.evaluate(() => (globalThis.tapCount = 0));
     await runStep();
     tapCounts[name] = await fixtures.page.evaluate(() => globalThis.tapCount);
