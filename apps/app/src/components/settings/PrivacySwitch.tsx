@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
-import { Card, Text } from '@/components/ui';
-import { COLORS } from '@/constants/theme';
+import { Card, SwitchRow, Text } from '@/components/ui';
 
 type PrivacySwitchProps = {
   title: string;
@@ -12,20 +10,8 @@ type PrivacySwitchProps = {
 
 export function PrivacySwitch({ title, description, isOn, onChange }: PrivacySwitchProps): ReactElement {
   return (
-    <Card className="gap-2 p-4">
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" className="flex-1">
-          {title}
-        </Text>
-        <Switch
-          aria-label={title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={{ false: COLORS.textTertiary, true: COLORS.success }}
-          thumbColor={COLORS.textPrimary}
-          ios_backgroundColor={COLORS.border}
-        />
-      </View>
+    <Card className="gap-1 px-4 pb-4 pt-2">
+      <SwitchRow label={title} isOn={isOn} onChange={onChange} isHeading />
       <Text variant="bodySmall" color="textTertiary">
         {description}
       </Text>

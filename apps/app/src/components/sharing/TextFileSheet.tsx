@@ -32,7 +32,7 @@ export function TextFileSheet({
   const { t } = useTranslation();
   const { files } = useAdapters();
 
-  /** Returns the message of a refusal. */
+  /** Returns an error message when the file is rejected. */
   async function readFile(encoding: TextEncoding): Promise<string | null> {
     const file = await files.pickFile();
     if (!file) return null;
@@ -45,8 +45,14 @@ export function TextFileSheet({
     return null;
   }
 
-  const { mutate, data: refusal, variables, isPending, isError } = useMutation({ mutationFn: readFile });
-  const failure = isError ? t('textFile.readFailed') : refusal;
+  const {
+    mutate,
+    data: rejectionMessage,
+    variables,
+    isPending,
+    isError,
+  } = useMutation({ mutationFn: readFile });
+  const failure = isError ? t('textFile.readFailed') : rejectionMessage;
 
   return (
     <BottomSheet title={t('textFile.title')} onClose={onClose}>

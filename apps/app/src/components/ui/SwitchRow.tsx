@@ -3,12 +3,21 @@ import { Switch, View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { Text } from './Text';
 
-type SwitchRowProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
+type SwitchRowProps = {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isHeading?: boolean;
+};
 
-export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, isOn, onChange, isHeading = false }: SwitchRowProps): ReactElement {
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <Text variant="bodySmall" color="textSecondary" className="flex-1">
+      <Text
+        variant={isHeading ? 'label' : 'bodySmall'}
+        color={isHeading ? 'textPrimary' : 'textSecondary'}
+        className="flex-1"
+      >
         {label}
       </Text>
       <Switch

@@ -50,6 +50,7 @@ it('records an unlisted machine without an estimate', async () => {
 it('offers a model that only the refreshed catalogue has', async () => {
   const items = [{ ...bundledModels[0], id: 'new-model', nameEn: 'New Model' }];
   await renderApp({ path: 'sessions/new', api: createCatalogApi(items) });
+  await typeText('Search by name or nickname', 'New Model');
   expect(await screen.findByText('New Model')).toBeOnTheScreen();
 });
 

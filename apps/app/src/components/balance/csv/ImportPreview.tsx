@@ -63,15 +63,15 @@ export function ImportPreview({
   const newRows = useMemo(() => omitRecordedRows(table.rows, sessions), [table, sessions]);
   const recordedCount = table.rows.length - newRows.length;
   const rows = includesRecorded ? table.rows : newRows;
-  const { refusal, skippedRows } = table;
+  const { errorCode, skippedRows } = table;
 
   const header = (
     <View className="gap-3 pt-1">
-      {refusal && (
+      {errorCode && (
         <Notice
           tone="warning"
           icon="warning"
-          message={t(`balanceCsv.${refusal}`, {
+          message={t(`balanceCsv.${errorCode}`, {
             maxLines: formatNumber(MAX_BALANCE_LINES),
             maxMegabytes: MAX_BALANCE_MEGABYTES,
           })}

@@ -220,7 +220,7 @@ export const playSessions = {
     es: 'Mantener los totales',
   },
   shiftTotals: {
-    ja: '座ったときのデータに自分の分を足す',
+    ja: '打ち始めデータに自分の分を足す',
     en: 'Add my own play to the new readings',
     'zh-Hans': '在入座数据上加上我的部分',
     'zh-Hant': '在入座數據上加上我的部分',

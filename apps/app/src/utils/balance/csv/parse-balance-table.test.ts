@@ -134,7 +134,7 @@ describe('a spreadsheet', () => {
     ['amounts in another unit', ['日付,ホール,投資(千円),回収(枚)', '2026/5/1,A,9,1000']],
     ['three numbers without a header', ['2026/5/1,301,9000,21500']],
   ])('asks for the columns of %s', (_, lines) => {
-    expect(parseLines(lines)).toMatchObject({ rows: [], refusal: 'missingColumns' });
+    expect(parseLines(lines)).toMatchObject({ rows: [], errorCode: 'missingColumns' });
   });
 
   it('applies the chosen columns', () => {
@@ -146,9 +146,9 @@ describe('a spreadsheet', () => {
 });
 
 it.each(['', 'Just a sentence.'])('finds no table in %j', (text) => {
-  expect(parseBalanceTable(text).refusal).toBe('noTable');
+  expect(parseBalanceTable(text).errorCode).toBe('noTable');
 });
 
 it('refuses more than MAX_BALANCE_LINES lines', () => {
-  expect(parseBalanceTable('2026/5/1,1,0\n'.repeat(MAX_BALANCE_LINES + 1)).refusal).toBe('tooLarge');
+  expect(parseBalanceTable('2026/5/1,1,0\n'.repeat(MAX_BALANCE_LINES + 1)).errorCode).toBe('tooLarge');
 });

@@ -16,7 +16,7 @@ export type BalanceTable = {
   rows: BalanceRow[];
   skippedRows: SkippedRow[];
   /** Present when no row was read for a reason that concerns the whole text. */
-  refusal?: 'tooLarge' | 'noTable' | 'missingColumns';
+  errorCode?: 'tooLarge' | 'noTable' | 'missingColumns';
   columns: BalanceColumns;
   /** The header, if any, and the first rows. */
   sampleCells: string[][];
@@ -28,8 +28,8 @@ export type BalanceTableOptions = DateOptions &
     columns?: BalanceColumns;
   };
 
-function createRefusal(refusal: BalanceTable['refusal']): BalanceTable {
-  return { rows: [], skippedRows: [], refusal, columns: [], sampleCells: [] };
+function createErrorTable(errorCode: BalanceTable['errorCode']): BalanceTable {
+  return { rows: [], skippedRows: [], errorCode, columns: [], sampleCells: [] };
 }
 
 /** Any number other than a time counts as an amount, so that an invalid one is reported with its row. */
@@ -88,25 +88,25 @@ function findHeaderIndex(lines: TableLine[]): number {
 
 /** Reads results from a balance app's export or a spreadsheet; docs/balance.md lists the formats. Never throws. */
 export function parseBalanceTable(text: string, options: BalanceTableOptions = {}): BalanceTable {
-  if (text.length > MAX_BALANCE_MEGABYTES * 1024 * 1024) return createRefusal('tooLarge');
+  if (text.length > MAX_BALANCE_MEGABYTES * 1024 * 1024) return createErrorTable('tooLarge');
   if (
     ['\n', '\r'].some(
       (lineBreak) => text.split(lineBreak, MAX_BALANCE_LINES + 2).length > MAX_BALANCE_LINES + 1,
     )
   )
-    return createRefusal('tooLarge');
+    return createErrorTable('tooLarge');
 
   // Shift_JIS has one code for the backslash and the yen sign.
   const allLines = splitLines(text.replace(/([,;\t" ][+-]?)\\(?=[+-]?\d)/g, '$1¥'), hasDateAndAmount);
   const headerIndex = findHeaderIndex(allLines);
   const lines = allLines.slice(headerIndex + 1);
   const columns = options.columns ?? readHeader(allLines[headerIndex]?.cells ?? []) ?? inferColumns(lines);
-  if (lines.length === 0 || columns.length < 3) return createRefusal('noTable');
+  if (lines.length === 0 || columns.length < 3) return createErrorTable('noTable');
 
   const sampleCells = allLines
     .slice(Math.max(0, headerIndex), headerIndex + 1 + SAMPLE_ROW_COUNT)
     .map(({ cells }) => cells);
-  if (!hasRequiredColumns(columns)) return { ...createRefusal('missingColumns'), columns, sampleCells };
+  if (!hasRequiredColumns(columns)) return { ...createErrorTable('missingColumns'), columns, sampleCells };
 
   const indexes = Object.fromEntries(columns.flatMap((field, index) => (field ? [[field, index]] : [])));
   const format = {
