@@ -63,6 +63,7 @@ test('home, the end of a session and its summary', async ({ page, openApp, t, ta
   await captureScreen('day-money');
   await tapButton('common.close');
   await tapButton('counter.end');
+  await captureScreen('day-end-empty');
   await typeNumber(page, t('money.slotHeld'), '1568');
   await captureScreen('day-end');
   await tapButton('money.exchange');

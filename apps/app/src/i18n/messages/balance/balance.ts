@@ -268,7 +268,7 @@ export const balance = {
     'zh-Hans': '结束实战时选择存币，或登记现有余额。',
     'zh-Hant': '結束實戰時選擇存幣，或登記現有餘額。',
     ko: '실전을 끝낼 때 적립을 고르거나 현재 잔액을 등록하세요.',
-    es: 'Elige Guardar al terminar una sesión o anota lo que ya tienes.',
+    es: 'Elige Depositar al terminar una sesión o anota lo que ya tienes.',
   },
   addStored: {
     ja: '残高を登録',

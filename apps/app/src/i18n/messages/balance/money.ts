@@ -197,7 +197,7 @@ export const money = {
     'zh-Hans': '存币',
     'zh-Hant': '存幣',
     ko: '적립',
-    es: 'Guardar',
+    es: 'Depositar',
   },
   pachinkoStore: {
     ja: '貯玉',
@@ -205,7 +205,7 @@ export const money = {
     'zh-Hans': '存珠',
     'zh-Hant': '存珠',
     ko: '적립',
-    es: 'Guardar',
+    es: 'Depositar',
   },
   move: { ja: '台移動', en: 'Move', 'zh-Hans': '换台', 'zh-Hant': '換台', ko: '자리 이동', es: 'Moverme' },
   carryTitle: {
