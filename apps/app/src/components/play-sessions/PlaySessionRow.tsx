@@ -3,7 +3,11 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
+import { VerdictTag } from '@/components/estimates/VerdictTag';
 import { BalanceText, Text } from '@/components/ui';
+import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { useSessionConflict } from '@/hooks/play-sessions/use-play-sessions';
 import { useShortMachineName } from '@/hooks/play-sessions/use-session-labels';
 import { useLanguage } from '@/hooks/use-language';
@@ -23,7 +27,6 @@ type PlaySessionRowProps = {
   onLongPress?: () => void;
 };
 
-/** Reads only the session itself, so a list of rows loads no estimates. */
 export function PlaySessionRow({
   session,
   isFirst,
@@ -35,6 +38,8 @@ export function PlaySessionRow({
   const language = useLanguage();
   const name = useShortMachineName(session);
   const conflict = useSessionConflict(session);
+  const { slotModel } = useMachine(session);
+  const estimate = useSessionEstimate(session, session.games > 0 ? slotModel : undefined);
 
   function describePlay(): string | false {
     const ownGames = session.games - session.startCounts.games;
@@ -62,9 +67,15 @@ export function PlaySessionRow({
           </Text>
           <BalanceText yen={calculateBalance(session).balanceYen} />
         </View>
-        <Text variant="caption" color="textTertiary">
-          {joinDetails(formatStartTime(session, language), describePlay(), session.hallName)}
-        </Text>
+        <View className="flex-row items-center gap-3">
+          <Text variant="caption" color="textTertiary" className="flex-1">
+            {joinDetails(formatStartTime(session, language), describePlay(), session.hallName)}
+          </Text>
+          {estimate && <VerdictTag verdict={estimate.verdict} />}
+        </View>
+        {slotModel && estimate?.verdict === 'quit' && session.status === 'active' && (
+          <NearestCeiling session={session} model={slotModel} />
+        )}
       </View>
     </Pressable>
   );

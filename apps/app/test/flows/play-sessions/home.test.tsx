@@ -31,6 +31,11 @@ it("names an AT machine's ceiling beside its verdict", async () => {
   expect(screen.getByRole('button', { name: /Playing now/ })).toHaveTextContent(/795G/);
 });
 
+it("shows an ended session's verdict in its history row", async () => {
+  await renderHome({ status: 'ended', games: 6000, big: 15, reg: 8 });
+  expect(screen.getByRole('button', { name: /6,000G/ })).toHaveTextContent(/Quit/);
+});
+
 it('opens the summary of an ended session', async () => {
   await renderHome({ status: 'ended', hallId: 'hall_a', hallName: 'Hall A' });
   await pressButton('Jan 22 15:00 · Hall A');
