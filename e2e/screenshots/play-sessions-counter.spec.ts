@@ -17,13 +17,6 @@ function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** A browser can scroll the container that clips a sheet, which a phone cannot. */
-function resetSheetScroll(page) {
-  return page.getByRole('dialog').evaluate((dialog) => {
-    for (let element = dialog; element; element = element.parentElement) element.scrollTop = 0;
-  });
-}
-
 test('hit log and ceilings', async ({ page, t, openApp, tapButton, captureScreen }) => {
   await openSession(openApp, { ...SEAT, modelId: 'monkey-turn-v' });
   await captureScreen('counter-hits-empty');
@@ -121,7 +114,6 @@ test('a long Juggler day', async ({ page, context, t, openApp, tapButton, captur
   await captureScreen('counter-totals');
   await typeNumber(page, 'BIG', '9999');
   await tapButton('counter.apply');
-  await resetSheetScroll(page);
   await captureScreen('counter-totals-error');
   await tapButton('common.close');
   await captureScreen('counter-discard-input');

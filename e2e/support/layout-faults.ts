@@ -76,8 +76,8 @@ export function findLayoutFaults(messages) {
   function checkClipping({ node, element, containers, hasLineLimit, rects }) {
     const isTruncated =
       hasLineLimit && getTextRects(node).some((rect) => !containsRect(element.getBoundingClientRect(), rect));
-    const isFigure = !/\p{L}{2}/u.test(node.data);
-    if (isTruncated && element.dataset.fitsFontSize !== 'true' && (isFigure || messages.includes(node.data)))
+    const isNumeric = !/\p{L}{2}/u.test(node.data);
+    if (isTruncated && element.dataset.fitsFontSize !== 'true' && (isNumeric || messages.includes(node.data)))
       addFault('truncated', node.data);
 
     const boxes = containers

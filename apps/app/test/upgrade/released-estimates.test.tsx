@@ -51,7 +51,7 @@ it("keeps the verdict of a draft's play report", () => {
   ]);
 });
 
-it('shows a stored estimate with its figures and basis', async () => {
+it('shows a stored estimate with its values and basis', async () => {
   await renderScreen(EstimateResultScreen, { params: { estimateId: findEstimate('my-juggler-v').id } });
   expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).toHaveTextContent(
     /Keep this machine.*67%.*Setting mix: All equal/,

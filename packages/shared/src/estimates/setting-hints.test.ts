@@ -12,7 +12,7 @@ function estimateWith(input) {
 it.each([
   ['a suggestion without rates', { 'at-end-screen': { kaneki: 5, 'yomo-itori-uta': 9 } }],
   ['a confirmation with count 0', { 'at-end-screen': { anteiku: 0 } }],
-])('changes no figure for %s', (_, hintCounts) => {
+])('changes no value for %s', (_, hintCounts) => {
   expect(estimateWith({ hintCounts })).toEqual(estimateWith({}));
 });
 

@@ -45,7 +45,7 @@ export function CalendarDay({ date, balanceYen, today, onPress }: CalendarDayPro
       </Text>
       {hasSessions && (
         <Text
-          variant="figureTiny"
+          variant="numberTiny"
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit

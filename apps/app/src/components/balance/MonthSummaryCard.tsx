@@ -30,7 +30,7 @@ export function MonthSummaryCard(): ReactElement {
         <Text variant="caption" color="textTertiary">
           {joinDetails(title, t('balance.winsAndLosses', totals))}
         </Text>
-        <BalanceText yen={totals.balanceYen} variant="figureMedium" />
+        <BalanceText yen={totals.balanceYen} variant="numberMedium" />
       </View>
       {sessions.length > 0 && (
         <View aria-hidden className="w-1/3">

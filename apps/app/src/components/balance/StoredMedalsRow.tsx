@@ -24,7 +24,7 @@ export function StoredMedalsRow({ title, balance }: StoredMedalsRowProps): React
           medalCount < 0 && t('balance.storedNegative'),
         )}
         accessory={
-          <Text variant="figure" color={medalCount < 0 ? 'error' : 'textPrimary'}>
+          <Text variant="number" color={medalCount < 0 ? 'error' : 'textPrimary'}>
             {formatNumber(medalCount)}
           </Text>
         }

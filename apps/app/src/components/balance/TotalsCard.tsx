@@ -15,7 +15,7 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactElement {
   return (
     <Card tone="secondary" testID="balance-totals" className="gap-2.5 px-4 py-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <BalanceText yen={balanceYen} variant="figureLarge" />
+        <BalanceText yen={balanceYen} variant="numberLarge" />
         <RecordText totals={totals} />
       </View>
       <View className="flex-row flex-wrap gap-2 border-t border-border pt-2.5">

@@ -45,14 +45,14 @@ export function BreakOfferSheet({ session }: BreakOfferSheetProps): ReactElement
         <Stat
           label={t('calm.dailyTotal')}
           value={formatSignedYen(-offer.lossYen)}
-          variant="figureMedium"
+          variant="numberMedium"
           color="error"
           className="grow"
         />
         <Stat
           label={t('calm.yourLimit')}
           value={formatYen(offer.limitYen)}
-          variant="figureMedium"
+          variant="numberMedium"
           className="grow"
         />
       </Card>

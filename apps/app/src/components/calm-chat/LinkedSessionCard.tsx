@@ -21,7 +21,7 @@ export function LinkedSessionCard({ session }: LinkedSessionCardProps): ReactEle
           {name}
         </Text>
       </View>
-      <BalanceText yen={calculateBalance(session).balanceYen} variant="figureMedium" />
+      <BalanceText yen={calculateBalance(session).balanceYen} variant="numberMedium" />
     </Card>
   );
 }

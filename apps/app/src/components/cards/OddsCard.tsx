@@ -20,7 +20,7 @@ export function OddsCard({ pack }: OddsCardProps): ReactElement {
           <Text color="textSecondary" className="flex-1">
             {t(`cards.rarity${rarity}`)}
           </Text>
-          <Text variant="figure">{pack.rarityPercents[rarity]}%</Text>
+          <Text variant="number">{pack.rarityPercents[rarity]}%</Text>
         </View>
       ))}
       <Text variant="caption" color="textTertiary">

@@ -32,7 +32,7 @@ export function SeriesPreview({ pack }: SeriesPreviewProps): ReactElement {
             {series}
           </Text>
         </View>
-        <Text variant="figureSmall" color="onPrimaryContainer">
+        <Text variant="numberSmall" color="onPrimaryContainer">
           {owned} / {total}
         </Text>
         <Icon name="chevron-forward" size={16} color="onPrimaryContainer" />

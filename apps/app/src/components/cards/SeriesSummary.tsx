@@ -20,7 +20,7 @@ export function SeriesSummary({ pack }: SeriesSummaryProps): ReactElement {
         <Stat
           label={t(isComplete ? 'cards.complete' : 'cards.collected')}
           value={`${ownedCount}/${pack.cards.length}`}
-          variant="figureMedium"
+          variant="numberMedium"
         />
         <Stat
           label={t('cards.stock')}

@@ -57,7 +57,7 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           <Text variant="caption" color="textTertiary">
             {t('ceilings.current')}
           </Text>
-          <Text variant="figureLarge">{currentText}</Text>
+          <Text variant="numberLarge">{currentText}</Text>
           <Icon name="keypad" size={15} color="textTertiary" />
         </View>
         {lead && (

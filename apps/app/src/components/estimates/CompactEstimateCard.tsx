@@ -45,7 +45,7 @@ export function CompactEstimateCard({
         <Text variant="caption" color="textTertiary">
           {t('estimate.highProbability')}
         </Text>
-        <Text variant="figureMedium">{formatPercent(getHighProbability(estimate.probs))}</Text>
+        <Text variant="numberMedium">{formatPercent(getHighProbability(estimate.probs))}</Text>
         <View className="min-w-12 flex-1 px-1">
           <SettingStrip probs={estimate.probs} />
         </View>

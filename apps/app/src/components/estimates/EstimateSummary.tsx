@@ -36,9 +36,9 @@ export function EstimateSummary({ model, estimate, warning, children }: Estimate
           <Text variant="caption" color="textTertiary">
             {t('estimate.highProbability')}
           </Text>
-          <Text variant="figureExtraLarge">
+          <Text variant="numberExtraLarge">
             {Math.round(getHighProbability(estimate.probs) * 100)}
-            <Text variant="figureExtraLarge" style={{ fontSize: 17 }}>
+            <Text variant="numberExtraLarge" style={{ fontSize: 17 }}>
               %
             </Text>
           </Text>

@@ -24,7 +24,7 @@ export function LocalPriorCard({ model, localPrior }: LocalPriorCardProps): Reac
         {SETTINGS.map((setting, index) => (
           <Stat
             key={setting}
-            variant="figureSmall"
+            variant="numberSmall"
             color="textSecondary"
             label={t('estimate.setting', { setting: getSettingLabel(model, setting) })}
             value={model.settings.includes(setting) ? formatPercent(localPrior[index], 1) : NO_VALUE}

@@ -28,7 +28,7 @@ export function SettingBars({ model, probs }: SettingBarsProps): ReactElement {
           <View className="flex-1">
             <ProgressBar progress={probs[index] / fullScale} color={SETTING_COLORS[index]} />
           </View>
-          <Text variant="figureSmall" className="min-w-14 text-right">
+          <Text variant="numberSmall" className="min-w-14 text-right">
             {model.settings.includes(setting) ? formatPercent(probs[index], 1) : NO_VALUE}
           </Text>
         </View>

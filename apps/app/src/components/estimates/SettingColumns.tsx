@@ -27,7 +27,7 @@ export function SettingColumns({ model, probs }: SettingColumnsProps): ReactElem
             aria-label={`${t('estimate.setting', { setting: label })} ${isPresent ? formatPercent(probs[index]) : NO_VALUE}`}
             className="flex-1 items-center"
           >
-            <Text variant="figureTiny" color="textSecondary" allowFontScaling={false}>
+            <Text variant="numberTiny" color="textSecondary" allowFontScaling={false}>
               {isPresent ? Math.round(probs[index] * 100) : NO_VALUE}
             </Text>
             <View

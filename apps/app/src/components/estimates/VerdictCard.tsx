@@ -44,12 +44,12 @@ export function VerdictCard({ model, estimate, children }: VerdictCardProps): Re
       {children}
       <View className="flex-row flex-wrap gap-x-6 gap-y-1">
         <Stat
-          variant="figureMedium"
+          variant="numberMedium"
           label={t('estimate.highProbability')}
           value={formatPercent(getHighProbability(probs))}
         />
         <Stat
-          variant="figureMedium"
+          variant="numberMedium"
           label={t('estimate.expectedPayoutRate')}
           value={formatPayoutRate(expectedPayoutRate)}
           accessory={

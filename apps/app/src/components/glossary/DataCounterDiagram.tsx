@@ -19,7 +19,7 @@ export function DataCounterDiagram(): ReactElement {
           <Text variant="labelTiny" color={color}>
             {label}
           </Text>
-          <Text variant="figureLarge" color={color}>
+          <Text variant="numberLarge" color={color}>
             {value}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -25,7 +25,7 @@ export function StepCard({ stepId, stepNumber, isSpeaking }: StepCardProps): Rea
           {isSpeaking ? (
             <Icon name="volume-high" size={16} color="onPrimary" />
           ) : (
-            <Text variant="figureSmall" color="onPrimaryContainer">
+            <Text variant="numberSmall" color="onPrimaryContainer">
               {stepNumber}
             </Text>
           )}

@@ -17,7 +17,7 @@ export function CountsRow({ row, title, hasUnitNumber = false, accessory }: Coun
   return (
     <View className="mx-4 flex-row items-center gap-3 border-b border-border py-2">
       {hasUnitNumber && (
-        <Text variant="figureSmall" color="textSecondary" className="min-w-9">
+        <Text variant="numberSmall" color="textSecondary" className="min-w-9">
           {unit}
         </Text>
       )}
@@ -35,7 +35,7 @@ export function CountsRow({ row, title, hasUnitNumber = false, accessory }: Coun
             : t('hallAnalysis.unplayed')}
         </Text>
       </View>
-      <Text variant="figureSmall" color={getSignColor(diff)}>
+      <Text variant="numberSmall" color={getSignColor(diff)}>
         {formatDiff(diff)}
       </Text>
       {accessory}

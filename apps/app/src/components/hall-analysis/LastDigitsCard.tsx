@@ -31,16 +31,16 @@ export function LastDigitsCard({ lastDigits, hasDiffs }: LastDigitsCardProps): R
         aria-label={joinDetails(t('hallAnalysis.lastDigit', { digit }), describeTotals(lastDigit))}
         className="flex-row items-center gap-2"
       >
-        <Text variant="figure" color={color}>
+        <Text variant="number" color={color}>
           {digit}
         </Text>
         <View className="flex-1">
           <DivergingBar value={margins[digit]} fullScale={fullScale} isMuted={!isAboveChance} />
         </View>
-        <Text variant="figureSmall" color={color} className="min-w-12 text-right">
+        <Text variant="numberSmall" color={color} className="min-w-12 text-right">
           {formatPayoutRate(payoutRate)}
         </Text>
-        <Text variant="figureTiny" color="textTertiary" className="min-w-11 text-right">
+        <Text variant="numberTiny" color="textTertiary" className="min-w-11 text-right">
           {winCount ?? 0}/{unitCount}
         </Text>
       </View>

@@ -29,7 +29,7 @@ export function RankingRow({ model, rank, fullScale, onPress }: RankingRowProps)
     <Card onPress={onPress} className="mb-2 gap-1.5 px-4 py-3">
       <View className="flex-row flex-wrap items-center gap-x-2">
         {score !== null && (
-          <Text variant="figure" color="textTertiary">
+          <Text variant="number" color="textTertiary">
             {rank}
           </Text>
         )}

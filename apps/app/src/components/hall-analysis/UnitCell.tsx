@@ -28,13 +28,13 @@ type UnitCellProps = { unit: UnitStatistics; onPress: () => void };
 
 export function UnitCell({ unit, onPress }: UnitCellProps): ReactElement {
   const { t } = useTranslation();
-  const figure = unit.diff === null ? formatGames(unit.games) : formatDiff(unit.diff);
+  const valueText = unit.diff === null ? formatGames(unit.games) : formatDiff(unit.diff);
   return (
     <Pressable
       role="button"
       aria-label={joinDetails(
         t('playSessions.unitLabel', { unit: unit.unit }),
-        isPlayed(unit) ? figure : t('hallAnalysis.unplayed'),
+        isPlayed(unit) ? valueText : t('hallAnalysis.unplayed'),
         unit.isLikelyHigh && t('hallAnalysis.likelyHighTag'),
       )}
       onPress={() => onPress()}
@@ -51,7 +51,7 @@ export function UnitCell({ unit, onPress }: UnitCellProps): ReactElement {
         <View className="flex-row items-center gap-0.5">
           {unit.isLikelyHigh && <Icon name="star" size={10} color="warning" />}
           <Text
-            variant="figureSmall"
+            variant="numberSmall"
             color={isPlayed(unit) ? 'textPrimary' : 'textTertiary'}
             allowFontScaling={false}
           >
@@ -59,7 +59,7 @@ export function UnitCell({ unit, onPress }: UnitCellProps): ReactElement {
           </Text>
         </View>
         <Text variant="caption" allowFontScaling={false}>
-          {isPlayed(unit) ? figure.replace(',', '') : NO_VALUE}
+          {isPlayed(unit) ? valueText.replace(',', '') : NO_VALUE}
         </Text>
       </View>
     </Pressable>

@@ -26,13 +26,13 @@ export function UnitSheet({ unit, onClose }: UnitSheetProps): ReactElement {
     >
       <View className="flex-row flex-wrap gap-y-2">
         <Stat
-          variant="figureMedium"
+          variant="numberMedium"
           label={t('hallAnalysis.games')}
           value={formatGames(games)}
           className="w-1/2"
         />
         <Stat
-          variant="figureMedium"
+          variant="numberMedium"
           label={t('hallAnalysis.diff')}
           value={formatDiff(diff)}
           color={getSignColor(diff)}

@@ -102,7 +102,7 @@ export function HallDetailsCard({
               key={name}
               title={title}
               description={getConfirmationLabel(confirmationDates?.[name])}
-              accessory={<Text variant="figure">{value}</Text>}
+              accessory={<Text variant="number">{value}</Text>}
               onPress={() => onSuggest(topic)}
             />
           ))}

@@ -58,7 +58,7 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
         )}
       </View>
       {origin && (
-        <Text variant="figure" testID="hall-distance">
+        <Text variant="number" testID="hall-distance">
           {(hall.isLocationApproximate ? '~' : '') + formatDistance(getDistanceMeters(origin, hall))}
         </Text>
       )}

@@ -26,7 +26,7 @@ export function InstalledModelRow({
         {model ? getModelName(model, language) : modelName}
       </Text>
       {units !== null && (
-        <Text variant="figureSmall" color="textSecondary">
+        <Text variant="numberSmall" color="textSecondary">
           {t('halls.units', { units })}
         </Text>
       )}

@@ -23,7 +23,7 @@ export function CeilingDetails({ ceiling }: CeilingDetailsProps): ReactElement {
         <Text variant="labelSmall" color="textSecondary">
           {getCeilingName(ceiling, language)}
         </Text>
-        <Text variant="figureMedium" color="onPrimaryContainer">
+        <Text variant="numberMedium" color="onPrimaryContainer">
           {formatLimit(limit)}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function HintOptionRow({ model, option, isShaded }: HintOptionRowProps): 
           {rates.map((rate, settingIndex) => (
             <Text
               key={model.settings[settingIndex]}
-              variant="figureTiny"
+              variant="numberTiny"
               color={rate === '0' ? 'textTertiary' : 'textSecondary'}
               maxFontSizeMultiplier={1.3}
               className="flex-1 text-right"

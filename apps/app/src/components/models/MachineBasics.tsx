@@ -49,7 +49,7 @@ export function MachineBasics({ model }: MachineBasicsProps): ReactElement {
         {getPlaySteps(model).map((step, index) => (
           <View key={step} accessible className="flex-row gap-3">
             <View className="h-9 w-9 items-center justify-center rounded-full bg-secondaryContainer">
-              <Text variant="figure" color="onSecondaryContainer">
+              <Text variant="number" color="onSecondaryContainer">
                 {index + 1}
               </Text>
             </View>

@@ -28,7 +28,7 @@ export function ModelHeadlineStats({ model }: ModelHeadlineStatsProps): ReactEle
         <Stat
           key={stat.label}
           {...stat}
-          variant="figureSmall"
+          variant="numberSmall"
           color="textSecondary"
           className="min-w-[48%] max-w-full"
         />

@@ -36,7 +36,7 @@ export function PachinkoDetails({ model: { pachinko } }: PachinkoDetailsProps): 
         <Card className="px-4 pb-4 pt-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <GlossaryTerm term="border" variant="label" color="textPrimary" />
-            <Text variant="figureMedium" color="onPrimaryContainer">
+            <Text variant="numberMedium" color="onPrimaryContainer">
               {pachinko.borderSpinsPer1000Yen.toFixed(1) + (pachinko.isEstimate ? '*' : '')}
             </Text>
           </View>

@@ -54,7 +54,7 @@ export function ReelDiagram({ playTips }: ReelDiagramProps): ReactElement {
               stopNumber === 1 ? 'bg-primary' : 'border border-border bg-surfaceRaised',
             )}
           >
-            <Text variant="figureSmall" color={stopNumber === 1 ? 'onPrimary' : 'textSecondary'}>
+            <Text variant="numberSmall" color={stopNumber === 1 ? 'onPrimary' : 'textSecondary'}>
               {stopNumber}
             </Text>
           </View>

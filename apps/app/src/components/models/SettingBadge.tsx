@@ -18,7 +18,7 @@ export function SettingBadge({ model, setting, isExcluded = false }: SettingBadg
         backgroundColor: isExcluded ? COLORS.surfaceRaised : SETTING_COLORS[setting - 1],
       }}
     >
-      <Text variant="figureTiny" color={isExcluded ? 'textTertiary' : 'background'}>
+      <Text variant="numberTiny" color={isExcluded ? 'textTertiary' : 'background'}>
         {isExcluded ? '·' : getSettingLabel(model, setting)}
       </Text>
     </View>

@@ -12,8 +12,8 @@ import { SettingTable } from './SettingTable';
 /** The screen's gutters, the card's borders and padding, and the setting badge. */
 const RESERVED_WIDTH = 2 * (16 + 1 + 16) + SETTING_BADGE_SIZE;
 const COMPACT_SCREEN_WIDTH = 360;
-const COMPACT_FONT = { variant: 'figureTiny', characterWidth: 7.2 } as const;
-const REGULAR_FONT = { variant: 'figureSmall', characterWidth: 7.8 } as const;
+const COMPACT_FONT = { variant: 'numberTiny', characterWidth: 7.2 } as const;
+const REGULAR_FONT = { variant: 'numberSmall', characterWidth: 7.8 } as const;
 
 type SettingTableCardProps = {
   model: SlotModel;

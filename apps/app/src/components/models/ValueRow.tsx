@@ -18,7 +18,7 @@ export function ValueRow({ label, value, progress, barColor = 'secondary' }: Val
         <Text variant="bodySmall" color="textSecondary" className="flex-1">
           {label}
         </Text>
-        <Text variant="figureSmall">{value}</Text>
+        <Text variant="numberSmall">{value}</Text>
       </View>
       {progress !== undefined && <ProgressBar progress={progress} color={COLORS[barColor]} height={6} />}
     </View>

@@ -111,7 +111,7 @@ export function DetailsSheet({ session, onSave, onClose }: DetailsSheetProps): R
     );
   }
 
-  const timeProps = { inputMode: 'numeric', isFigure: true, className: 'flex-1' } as const;
+  const timeProps = { inputMode: 'numeric', isNumeric: true, className: 'flex-1' } as const;
   return (
     <BottomSheet
       title={t('playSessions.details')}

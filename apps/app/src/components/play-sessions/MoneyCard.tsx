@@ -65,7 +65,7 @@ export function MoneyCard({
           <View className="flex-row items-center gap-2 border-t border-border">
             <Text variant="caption" color="textSecondary" className="flex-1">
               {t(`money.${machineKind}Stored`)}{' '}
-              <Text variant="figureSmall">{formatNumber(Math.max(0, storedMedalCount))}</Text>
+              <Text variant="numberSmall">{formatNumber(Math.max(0, storedMedalCount))}</Text>
             </Text>
             <Button
               variant="plain"

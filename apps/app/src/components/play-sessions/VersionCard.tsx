@@ -42,7 +42,7 @@ export function VersionCard({ title, session, otherVersion, children }: VersionC
           <Text variant="label">{title}</Text>
           <BalanceText yen={calculateBalance(session).balanceYen} />
         </View>
-        <Text variant="figureSmall">{formatTotals(session, counters, language)}</Text>
+        <Text variant="numberSmall">{formatTotals(session, counters, language)}</Text>
         {details !== '' && (
           <Text variant="caption" color="textSecondary">
             {details}

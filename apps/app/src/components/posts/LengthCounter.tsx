@@ -17,6 +17,6 @@ export function LengthCounter({ text, maxLength }: LengthCounterProps): ReactEle
     );
   }
   return (
-    <Text variant="figureTiny" color="textTertiary" className="text-right">{`${length} / ${maxLength}`}</Text>
+    <Text variant="numberTiny" color="textTertiary" className="text-right">{`${length} / ${maxLength}`}</Text>
   );
 }

@@ -51,7 +51,7 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
           style={{ top: insets.top + 8 }}
         >
           <View className="rounded-full bg-surfaceRaised/80 px-3 py-1.5">
-            <Text variant="figureSmall">{`${currentIndex + 1} / ${sources.length}`}</Text>
+            <Text variant="numberSmall">{`${currentIndex + 1} / ${sources.length}`}</Text>
           </View>
           <IconButton
             icon="close"

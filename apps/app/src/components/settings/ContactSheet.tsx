@@ -24,7 +24,7 @@ function ContactDetails({ email }: ContactDetailsProps): ReactElement {
   return (
     <>
       <Text color="textSecondary">{t('more.contactBody')}</Text>
-      <Text selectable variant="figure" className="py-2 text-center">
+      <Text selectable variant="number" className="py-2 text-center">
         {email}
       </Text>
       <Button icon="mail" label={t('more.writeEmail')} onPress={openMailApp} />

@@ -5,7 +5,7 @@ import { Text, type TextVariant } from './Text';
 
 type BalanceTextProps = { yen: number; variant?: TextVariant };
 
-export function BalanceText({ yen, variant = 'figure' }: BalanceTextProps): ReactElement {
+export function BalanceText({ yen, variant = 'number' }: BalanceTextProps): ReactElement {
   return (
     <Text variant={variant} color={getSignColor(yen)}>
       {formatSignedYen(yen)}

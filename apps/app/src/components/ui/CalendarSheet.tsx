@@ -37,7 +37,7 @@ export function CalendarSheet({ value, maxDate, onSelect, onClose }: CalendarShe
           date > maxDate && 'opacity-30',
         )}
       >
-        <Text variant="figure" color={date === value ? 'onPrimary' : 'textPrimary'}>
+        <Text variant="number" color={date === value ? 'onPrimary' : 'textPrimary'}>
           {formatCalendarDate(date, 'd', language)}
         </Text>
       </Pressable>

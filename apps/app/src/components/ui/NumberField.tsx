@@ -31,7 +31,7 @@ export function NumberField({
       error={fieldState.error?.message}
       inputMode="numeric"
       selectTextOnFocus
-      isFigure
+      isNumeric
       {...props}
     />
   );

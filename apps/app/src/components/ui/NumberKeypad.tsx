@@ -39,7 +39,7 @@ export function NumberKeypad({ onPressKey, lastKey, action }: NumberKeypadProps)
         {key === 'backspace' ? (
           <Icon name="backspace-outline" size={24} color="textPrimary" />
         ) : (
-          <Text variant="figureMedium">{key}</Text>
+          <Text variant="numberMedium">{key}</Text>
         )}
       </Pressable>
     );

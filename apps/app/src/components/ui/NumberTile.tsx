@@ -48,7 +48,7 @@ export function NumberTile({
             {label}
           </Text>
           <Text
-            variant="figureMedium"
+            variant="numberMedium"
             color={text === '' ? 'textTertiary' : 'textPrimary'}
             numberOfLines={1}
             adjustsFontSizeToFit

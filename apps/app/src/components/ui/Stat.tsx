@@ -15,7 +15,7 @@ type StatProps = {
 export function Stat({
   label,
   value,
-  variant = 'figure',
+  variant = 'number',
   color,
   accessory,
   className,

@@ -7,7 +7,7 @@ import { TextInput, type TextInputProps } from './TextInput';
 export type TextFieldProps = TextInputProps & {
   label: string;
   error?: string;
-  isFigure?: boolean;
+  isNumeric?: boolean;
   /** Controls shown beside the input. */
   accessory?: ReactNode;
 };
@@ -15,7 +15,7 @@ export type TextFieldProps = TextInputProps & {
 export function TextField({
   label,
   error,
-  isFigure = false,
+  isNumeric = false,
   accessory,
   className,
   ...props
@@ -32,7 +32,7 @@ export function TextField({
           className={clsx(
             'flex-1 rounded-control border bg-surfaceRaised px-3 py-2.5 text-textPrimary',
             accessory ? 'min-w-[72px]' : 'min-w-0',
-            isFigure ? 'font-mono text-[17px] font-semibold' : 'font-sans text-[15px]',
+            isNumeric ? 'font-mono text-[17px] font-semibold' : 'font-sans text-[15px]',
             props.multiline ? 'min-h-24' : 'min-h-12',
             error ? 'border-error' : 'border-border focus:border-primary',
           )}

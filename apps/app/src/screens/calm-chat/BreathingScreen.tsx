@@ -31,7 +31,7 @@ export function BreathingScreen(): ReactElement {
         <View className="grow items-center justify-center gap-6">
           <BreathingCircle phase={step?.phase}>
             {step ? (
-              <Text variant="figureExtraLarge">{step.remainingSeconds}</Text>
+              <Text variant="numberExtraLarge">{step.remainingSeconds}</Text>
             ) : (
               <Icon name={isFinished ? 'checkmark' : 'leaf'} size={40} color="onSecondaryContainer" />
             )}
@@ -49,7 +49,7 @@ export function BreathingScreen(): ReactElement {
           <View className="flex-1">
             <ProgressBar progress={elapsedSeconds / EXERCISE_SECONDS} color={COLORS.secondary} height={6} />
           </View>
-          <Text variant="figureSmall" color="textTertiary" className="min-w-10 text-right">
+          <Text variant="numberSmall" color="textTertiary" className="min-w-10 text-right">
             {t('calm.seconds', { seconds: EXERCISE_SECONDS - elapsedSeconds })}
           </Text>
         </View>

@@ -110,7 +110,7 @@ export function MoreScreen(): ReactElement {
           <Text variant="wordmarkSmall" color="textSecondary">
             {APP_NAME}
           </Text>
-          <Text variant="figureTiny" color="textTertiary">
+          <Text variant="numberTiny" color="textTertiary">
             {APP_VERSION}
           </Text>
         </View>

@@ -21,7 +21,7 @@ function convertHints(modelId: string | null, settingHintIds: string[]): HintCou
   return model?.kind === 'slot' ? convertSettingHintIds(model, settingHintIds) : {};
 }
 
-/** Replaces settingHintIds with hintCounts. An ended session keeps its tendency, and therefore its figures. */
+/** Replaces settingHintIds with hintCounts. An ended session keeps its tendency, and therefore its values. */
 export function migrateHintsAndTendency({ settingHintIds, ...fields }: ReleasedSession): unknown {
   const session = { ...fields, hintCounts: convertHints(fields.modelId, settingHintIds), confirmations: [] };
   return session.status === 'active' ? removeUniformTendency(session) : session;

@@ -69,7 +69,7 @@ export function summarizeVerdict(
   );
 }
 
-/** Returns a note for a model whose counts change no figure, and undefined for any other model. */
+/** Returns a note for a model whose counts change no value, and undefined for any other model. */
 export function describeModelLimit(t: TFunction, model: SlotModel): string | undefined {
   return hasInformativeCounter(model) ? undefined : t('estimate.uninformativeCounts');
 }

@@ -6,10 +6,10 @@ import {
 } from '@rokuscope/shared';
 import type { Estimate, LabelledSnapshot } from '@/api/generated/client';
 
-/** What every screen shows for a snapshot. With `isAdjusted`, its figures include the AI's adjustment. */
+/** What every screen shows for a snapshot. With `isAdjusted`, its values include the AI's adjustment. */
 export type DisplayedEstimate = SettingEstimate & { snapshot: LabelledSnapshot; isAdjusted: boolean };
 
-/** Replaces the figures of `estimate` with those that were stored for the same snapshot. */
+/** Replaces the values of `estimate` with those that were stored for the same snapshot. */
 export function applyStoredResult(
   model: SlotModel,
   estimate: SettingEstimate,

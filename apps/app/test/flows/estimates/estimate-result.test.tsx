@@ -48,7 +48,7 @@ it('labels an answer that the AI adjusted', async () => {
 });
 
 describe('an AI adjustment', () => {
-  it('is explained with both figures', async () => {
+  it('is explained with both values', async () => {
     await askAi(() => ANSWER);
     expect(screen.getByText(/the AI moved setting 4\+ from 16% to 70%/)).toBeOnTheScreen();
   });

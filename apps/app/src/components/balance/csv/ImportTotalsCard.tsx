@@ -19,7 +19,7 @@ export function ImportTotalsCard({ rows }: ImportTotalsCardProps): ReactElement 
   return (
     <Card tone="secondary" testID="import-totals" className="gap-1 p-4">
       <Text variant="label">{t('balanceCsv.resultCount', { count: rows.length })}</Text>
-      <BalanceText yen={balanceYen} variant="figureLarge" />
+      <BalanceText yen={balanceYen} variant="numberLarge" />
       <Text variant="caption" color="textSecondary">
         {[dates[0], dates[dates.length - 1]]
           .map((date) => formatCalendarDate(date, 'PP', language))

@@ -22,7 +22,7 @@ export function MissionProgress({ mission: { count, target, state } }: MissionPr
           height={6}
         />
       </View>
-      <Text variant="figureTiny" color="textTertiary">
+      <Text variant="numberTiny" color="textTertiary">
         {count}/{target}
       </Text>
     </View>

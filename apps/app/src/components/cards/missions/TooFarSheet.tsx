@@ -32,11 +32,11 @@ export function TooFarSheet({ hall, refusal, onRetry, onClose }: TooFarSheetProp
         <Stat
           label={t('missions.distanceLabel')}
           value={distance}
-          variant="figureLarge"
+          variant="numberLarge"
           color="warning"
           className="flex-1"
         />
-        <Stat label={t('missions.rangeLabel')} value={limit} variant="figureLarge" className="flex-1" />
+        <Stat label={t('missions.rangeLabel')} value={limit} variant="numberLarge" className="flex-1" />
       </Card>
       <Text color="textSecondary">{t('missions.distance', { hallName: hall.name, distance, limit })}</Text>
       {hall.isLocationApproximate && <Notice message={t('missions.approximate')} />}

@@ -31,7 +31,7 @@ export function PackOpening({
     <>
       <View className="z-10 min-h-14 flex-row items-center justify-between px-2">
         {stage === 'revealing' && (
-          <Text variant="figure" color="textSecondary" className="absolute inset-x-0 text-center">
+          <Text variant="number" color="textSecondary" className="absolute inset-x-0 text-center">
             {cardIndex + 1} / {cards.length}
           </Text>
         )}

@@ -58,7 +58,7 @@ export function HintTile({
           <Text variant="labelSmall" className="flex-1">
             {name}
           </Text>
-          <Text variant="figureMedium" color={count > 0 ? 'textPrimary' : 'textTertiary'}>
+          <Text variant="numberMedium" color={count > 0 ? 'textPrimary' : 'textTertiary'}>
             {count}
           </Text>
         </View>

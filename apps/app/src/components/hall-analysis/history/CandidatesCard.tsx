@@ -54,14 +54,14 @@ export function CandidatesCard({
           onPress={() => onOpenUnit(unit)}
           className="min-h-[52px] flex-1 flex-row items-center gap-2 py-1.5 active:opacity-60"
         >
-          <Text variant="figure">{unit.unit}</Text>
+          <Text variant="number">{unit.unit}</Text>
           <View className="flex-1">
             <Text numberOfLines={1}>{getModelLabel(unit)}</Text>
             <Text variant="caption" color="textTertiary">
               {t(`forecast.${findMainReason(unit.terms) ?? defaultReason}Reason`)}
             </Text>
           </View>
-          <Text variant="figure" color={getSignColor(points)}>
+          <Text variant="number" color={getSignColor(points)}>
             {formatPoints(points)}
           </Text>
         </Pressable>

@@ -55,7 +55,7 @@ export function DateChartCard({ dates, selectedDate, onSelect }: DateChartCardPr
             }}
           />
         </View>
-        <Text variant="figure">{formatCalendarDate(date, 'd', language)}</Text>
+        <Text variant="number">{formatCalendarDate(date, 'd', language)}</Text>
         <Text variant="caption" color={isSelected ? 'onPrimaryContainer' : 'textTertiary'}>
           {formatCalendarDate(date, 'EEE', language)}
         </Text>

@@ -31,7 +31,7 @@ export function HeatMapPanel({ days, model, onOpenUnit }: HeatMapPanelProps): Re
   function renderDate({ date }: DayTotals): ReactElement {
     return (
       <>
-        <Text variant="figureTiny" color="textSecondary" allowFontScaling={false}>
+        <Text variant="numberTiny" color="textSecondary" allowFontScaling={false}>
           {formatCalendarDate(date, 'd', language)}
         </Text>
         <Text variant="caption" color="textTertiary" allowFontScaling={false}>

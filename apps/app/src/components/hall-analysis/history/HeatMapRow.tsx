@@ -27,7 +27,7 @@ type HeatMapColumnsProps = { label?: number; days: DayTotals[]; renderCell: (day
 export function HeatMapColumns({ label, days, renderCell }: HeatMapColumnsProps): ReactElement {
   return (
     <View className="flex-row items-center gap-0.5">
-      <Text variant="figureTiny" color="textSecondary" allowFontScaling={false} className="w-[38px]">
+      <Text variant="numberTiny" color="textSecondary" allowFontScaling={false} className="w-[38px]">
         {label}
       </Text>
       {[...days].reverse().map((day) => (

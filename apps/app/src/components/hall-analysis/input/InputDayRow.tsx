@@ -38,7 +38,7 @@ export function InputDayRow({ day, hasHallName }: InputDayRowProps): ReactElemen
           </Text>
         )}
       </View>
-      <Text variant="figureSmall" color={getSignColor(diff)}>
+      <Text variant="numberSmall" color={getSignColor(diff)}>
         {formatDiff(diff)}
       </Text>
     </View>

@@ -63,7 +63,7 @@ export function SeatRow({ rankedSeat, fields, isSelected, onSelect, actions }: S
         {fields.map((field) => (
           <Text
             key={field}
-            variant="figure"
+            variant="number"
             maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
             className={SEAT_COLUMN_CLASSES[field]}
           >
@@ -79,7 +79,7 @@ export function SeatRow({ rankedSeat, fields, isSelected, onSelect, actions }: S
           />
         </View>
         <Text
-          variant="figure"
+          variant="number"
           className={clsx('shrink text-right', rankedSeat.kind === 'distance' ? 'min-w-16' : 'min-w-9')}
         >
           {value}

@@ -30,7 +30,7 @@ export function EventDigitsField({ value, onChange }: EventDigitsFieldProps): Re
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surfaceRaised',
         )}
       >
-        <Text variant="figure" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+        <Text variant="number" color={isSelected ? 'onPrimary' : 'textSecondary'}>
           {digit}
         </Text>
       </Pressable>

@@ -113,7 +113,7 @@ export function HallNoteSheet({ note, isStored, onClose }: HallNoteSheetProps): 
         label={t('myHall.lotteryTime')}
         placeholder="--:--"
         inputMode="numeric"
-        isFigure
+        isNumeric
         validate={(text) => parseTypedTime(text) !== undefined || t('hallSuggestions.timeInvalid')}
       />
       <NoteField

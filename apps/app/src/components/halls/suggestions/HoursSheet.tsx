@@ -38,7 +38,7 @@ function TimeField({ control, name }: TimeFieldProps): ReactElement {
       placeholder="--:--"
       inputMode="numeric"
       selectTextOnFocus
-      isFigure
+      isNumeric
       accessory={COMMON_TIMES[name].map((commonTime) => (
         <Chip
           key={commonTime}

@@ -14,15 +14,15 @@ type SizeStyle = { className: string; variant: TextVariant; rateVariant: TextVar
 const SIZES: Record<CounterTileSize, SizeStyle> = {
   small: {
     className: 'grow justify-between px-2.5 py-1.5',
-    variant: 'figure',
-    rateVariant: 'figureTiny',
+    variant: 'number',
+    rateVariant: 'numberTiny',
   },
   medium: {
     className: 'w-[40%] grow justify-between px-3 py-1.5',
-    variant: 'figureLarge',
-    rateVariant: 'figureSmall',
+    variant: 'numberLarge',
+    rateVariant: 'numberSmall',
   },
-  large: { className: 'flex-[1.4] px-3 py-2', variant: 'figureDisplay', rateVariant: 'figure' },
+  large: { className: 'flex-[1.4] px-3 py-2', variant: 'numberDisplay', rateVariant: 'number' },
 };
 
 const FOUR_DIGIT_STYLE = { fontSize: 50 };

@@ -46,11 +46,11 @@ export function GamesCard({
           {gamesLabel}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <Text variant="figureMedium">{formatNumber(session.games)}</Text>
+          <Text variant="numberMedium">{formatNumber(session.games)}</Text>
           {counters.some(({ role }) => role === 'reg') && (
             <Text variant="caption" color="textTertiary">
               {t('counter.combinedRate')}{' '}
-              <Text variant="figureTiny" color="textSecondary">
+              <Text variant="numberTiny" color="textSecondary">
                 {formatRate(session.games, session.big + session.reg)}
               </Text>
             </Text>

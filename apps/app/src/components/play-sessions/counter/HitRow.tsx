@@ -47,10 +47,10 @@ export function HitRow({ model, hit, hitNumber, isNewest, onPress }: HitRowProps
       onPress={() => onPress()}
       className="min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
     >
-      <Text variant="figureTiny" color="textTertiary" className="min-w-4">
+      <Text variant="numberTiny" color="textTertiary" className="min-w-4">
         {hitNumber}
       </Text>
-      <Text variant="figure" className="min-w-14 text-right">
+      <Text variant="number" className="min-w-14 text-right">
         {formatHitGames(hit)}
       </Text>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2">

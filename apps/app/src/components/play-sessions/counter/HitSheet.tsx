@@ -84,7 +84,7 @@ export function HitSheet({ session, model, onSubmit, onClose }: HitSheetProps): 
       ) : (
         <View className="flex-row items-baseline justify-center gap-1">
           <Text
-            variant="figureDisplay"
+            variant="numberDisplay"
             color={hasInput ? 'textPrimary' : 'textTertiary'}
             numberOfLines={1}
             adjustsFontSizeToFit
@@ -93,7 +93,7 @@ export function HitSheet({ session, model, onSubmit, onClose }: HitSheetProps): 
           >
             {gamesText}
           </Text>
-          <Text variant="figureMedium" color="textSecondary">
+          <Text variant="numberMedium" color="textSecondary">
             G
           </Text>
         </View>

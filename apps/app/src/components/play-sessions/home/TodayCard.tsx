@@ -16,7 +16,7 @@ export function TodayCard({ today, balanceYen }: TodayCardProps): ReactElement {
       <Stat
         label={t('money.todayBalance')}
         value={formatSignedYen(balanceYen)}
-        variant="figureLarge"
+        variant="numberLarge"
         color={getSignColor(balanceYen)}
       />
       <Button

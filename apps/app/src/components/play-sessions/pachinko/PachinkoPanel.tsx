@@ -35,7 +35,7 @@ function CountTile({ label, count, icon, isDisabled, onPress }: CountTileProps):
       onPress={onPress}
       className="grow flex-row items-center justify-between gap-1 p-3"
     >
-      <Stat label={label} value={formatNumber(count)} variant="figureMedium" />
+      <Stat label={label} value={formatNumber(count)} variant="numberMedium" />
       {!isDisabled && <Icon name={icon} size={22} color="onSecondaryContainer" />}
     </Card>
   );

@@ -39,7 +39,7 @@ export function SegmentChartCard({ session }: SegmentChartCardProps): ReactEleme
         <View accessible role="img" aria-label={rates.join(', ')} className="flex-row items-end">
           {rates.map((rate, index) => (
             <View key={index} className="items-center" style={{ width: COLUMN_WIDTH }}>
-              <Text variant="figureTiny" color="textSecondary" allowFontScaling={false}>
+              <Text variant="numberTiny" color="textSecondary" allowFontScaling={false}>
                 {rate}
               </Text>
               <View

@@ -77,7 +77,7 @@ export function SpinRateCard({ session, onPress }: SpinRateCardProps): ReactElem
         {comparison && <Tag {...COMPARISON_STYLES[comparison]} label={t(`pachinko.${comparison}`)} />}
       </View>
       <View className="flex-row items-baseline gap-2">
-        <Text variant="figureExtraLarge">{spinRate?.rate.toFixed(1) ?? NO_VALUE}</Text>
+        <Text variant="numberExtraLarge">{spinRate?.rate.toFixed(1) ?? NO_VALUE}</Text>
         <Text variant="labelSmall" color="textSecondary">
           {t('pachinko.rateUnit')}
         </Text>

@@ -12,7 +12,7 @@ import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { SpinRateCard } from '../pachinko/SpinRateCard';
-import { FactsCard, type Fact } from './FactsCard';
+import { ValueListCard, type LabelledValue } from './ValueListCard';
 import { SlumpGraphCard } from './SlumpGraphCard';
 
 type PlayCardsProps = { session: PlaySession; onOpenCounter?: () => void };
@@ -27,7 +27,7 @@ export function PlayCards({ session, onOpenCounter }: PlayCardsProps): ReactElem
   const isSlot = session.machineKind === 'slot';
   const hintTallies = slotModel && formatHintTallies(slotModel, session.hintCounts, language);
 
-  function describeCounter(counter: Counter): Fact {
+  function describeCounter(counter: Counter): LabelledValue {
     const hitCount = getOwnCounterCount(snapshot, counter);
     const trials = counter.role === 'koyaku' ? getTrials(snapshot, counter) : ownGames;
     return {
@@ -37,7 +37,7 @@ export function PlayCards({ session, onOpenCounter }: PlayCardsProps): ReactElem
     };
   }
 
-  const facts = [
+  const rows = [
     { label: t(isSlot ? 'playSessions.ownGames' : 'pachinko.spins'), value: formatNumber(ownGames) },
     ...counters.filter((counter) => getCount(snapshot, counter) !== undefined).map(describeCounter),
     ...(hintTallies ? [{ label: t('playSessions.hints'), value: hintTallies }] : []),
@@ -52,7 +52,7 @@ export function PlayCards({ session, onOpenCounter }: PlayCardsProps): ReactElem
         </LiveEstimateCard>
       )}
       {!isSlot && <SpinRateCard session={session} />}
-      <FactsCard facts={facts} accessibilityHint={t('playSessions.openCounter')} onPress={onOpenCounter} />
+      <ValueListCard rows={rows} accessibilityHint={t('playSessions.openCounter')} onPress={onOpenCounter} />
     </>
   );
 }

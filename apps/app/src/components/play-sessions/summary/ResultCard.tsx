@@ -33,7 +33,7 @@ export function ResultCard({ session, onPress }: ResultCardProps): ReactElement 
         <Stat
           label={t('money.balance')}
           value={formatSignedYen(balanceYen)}
-          variant="figureExtraLarge"
+          variant="numberExtraLarge"
           color={getSignColor(balanceYen)}
           className="flex-1"
         />

@@ -19,7 +19,7 @@ import { DetailsSheet } from '../DetailsSheet';
 import { MoneySheet } from '../MoneySheet';
 import { PlaySessionMenu } from '../PlaySessionMenu';
 import { ResultSheet } from '../result/ResultSheet';
-import { FactsCard } from './FactsCard';
+import { ValueListCard } from './ValueListCard';
 import { PlayCards } from './PlayCards';
 import { ResultCard } from './ResultCard';
 
@@ -73,8 +73,8 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
             onOpenCounter={() => navigation.navigate('PlaySession', { sessionId })}
           />
         )}
-        <FactsCard
-          facts={details}
+        <ValueListCard
+          rows={details}
           accessibilityHint={t('playSessions.details')}
           onPress={() => setOpenSheet('details')}
         />

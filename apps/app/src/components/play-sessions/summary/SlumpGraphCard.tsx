@@ -10,7 +10,7 @@ import { getSlumpPoints } from '@/utils/play-sessions/slump-graph';
 
 function AxisLabel({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="figureTiny" color="textTertiary">
+    <Text variant="numberTiny" color="textTertiary">
       {text}
     </Text>
   );
@@ -32,7 +32,7 @@ export function SlumpGraphCard({ session, model }: SlumpGraphCardProps): ReactEl
         <Text role="heading" variant="label">
           {t('playSessions.slumpGraph')}
         </Text>
-        <Text variant="figure" color={color}>
+        <Text variant="number" color={color}>
           {t('money.slotAmount', {
             count: Math.abs(lastPoint.medals),
             amount: formatSignedNumber(lastPoint.medals),

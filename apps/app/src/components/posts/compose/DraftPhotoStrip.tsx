@@ -49,7 +49,7 @@ export function DraftPhotoStrip({
           ) : (
             <Icon name="images-outline" size={24} color="onPrimaryContainer" />
           )}
-          <Text variant="figureTiny" color="textTertiary">{`${photos.length} / ${MAX_POST_PHOTOS}`}</Text>
+          <Text variant="numberTiny" color="textTertiary">{`${photos.length} / ${MAX_POST_PHOTOS}`}</Text>
         </Pressable>
       )}
       {isDenied && (

@@ -56,7 +56,7 @@ function normalizeEntries(entries: SessionEntry[]): SessionEntry[] {
   return result;
 }
 
-/** Folds the oldest game count that is not a trend point into the next one. No derived figure changes. */
+/** Folds the oldest game count that is not a trend point into the next one. No derived value changes. */
 function compactEntries(log: EntryLog): SessionEntry[] {
   const { entries } = log;
   const { readings } = replayEntries(log);

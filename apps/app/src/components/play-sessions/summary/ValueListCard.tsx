@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 
-export type Fact = { label: string; value: string };
+export type LabelledValue = { label: string; value: string };
 
-type FactsCardProps = { facts: Fact[]; accessibilityHint: string; onPress?: () => void };
+type ValueListCardProps = { rows: LabelledValue[]; accessibilityHint: string; onPress?: () => void };
 
-export function FactsCard({ facts, accessibilityHint, onPress }: FactsCardProps): ReactElement {
+export function ValueListCard({ rows, accessibilityHint, onPress }: ValueListCardProps): ReactElement {
   return (
     <Card
       accessibilityHint={accessibilityHint}
@@ -15,7 +15,7 @@ export function FactsCard({ facts, accessibilityHint, onPress }: FactsCardProps)
       className="flex-row items-center gap-2 px-4 py-0.5"
     >
       <View className="flex-1">
-        {facts.map(({ label, value }, index) => (
+        {rows.map(({ label, value }, index) => (
           <View
             key={index}
             className={clsx(
