@@ -26,7 +26,7 @@ test('denied photo library', async ({ page, t, tapButton, signIn, openApp, captu
   await expect(page.getByText(t('photo.libraryDeniedTitle'))).toBeVisible();
   await captureScreen('fault-library-denied');
   await tapButton('common.cancel');
-  await tapButton('estimate.askAi');
+  await page.getByTestId('estimate-card').click();
   await tapButton('common.saveImage');
   await expect(page.getByText(t('common.savePermissionTitle'))).toBeVisible();
   await captureScreen('fault-save-denied');

@@ -11,7 +11,7 @@ const SEAT = {
 };
 const MOST_INSTALLED = models
   .toSorted((left, right) => right.installedUnitCount - left.installedUnitCount)
-  .slice(0, 6);
+  .slice(0, 20);
 
 function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
