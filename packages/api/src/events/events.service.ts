@@ -25,6 +25,9 @@ export class EventsService {
 
   async recordEvents(batch: UsageEventBatch, clientAddress: string): Promise<void> {
     await this.rateLimitsService.consumeAddressLimit(BATCH_LIMIT, clientAddress);
-    await this.eventsRepository.insertEvents(batch, new Date(this.clock.getCurrentDate().getTime() + RETENTION_MS));
+    await this.eventsRepository.insertEvents(
+      batch,
+      new Date(this.clock.getCurrentDate().getTime() + RETENTION_MS),
+    );
   }
 }
