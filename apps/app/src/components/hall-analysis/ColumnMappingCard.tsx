@@ -40,7 +40,7 @@ export function ColumnMappingCard<Field extends string>({
             role="button"
             aria-label={joinDetails(getColumnLabel(index), getOptionLabel(field), sampleCells[0][index])}
             onPress={() => setEditedIndex(index)}
-            className="max-w-32 gap-1.5 active:opacity-60"
+            className="max-w-40 gap-1.5 active:opacity-60"
           >
             <Tag icon="chevron-down" tone={field ? 'primary' : 'neutral'} label={getOptionLabel(field)} />
             <View className="gap-0.5 px-2.5">

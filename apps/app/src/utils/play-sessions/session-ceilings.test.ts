@@ -70,6 +70,12 @@ it('has no distance after typed totals with hits', () => {
   expect(getRemaining('monkey-turn-v', typeTotals({ games: 900, big: 3 }))['at-games']).toBeUndefined();
 });
 
+it('has no distance to a CZ ceiling after a typed total of games', () => {
+  const session = applyInputs(startSession('lycoris-recoil'), [typeTotals({ games: 412 })]);
+  const statuses = getSessionCeilings(session, getSessionModel(session));
+  expect(statuses.filter(({ distance }) => distance).map(({ ceiling }) => ceiling.event)).toEqual(['at']);
+});
+
 describe('every ceiling of the catalogue', () => {
   /** Returns "model/ceiling" for each ceiling that no type of hit takes from a count of 1 to the expected distance. */
   function listFaults(isSelected, getExpectedRemaining) {

@@ -71,13 +71,17 @@ export function getSessionCeilings(session: CeilingSession, model: SlotModel): C
   const hitTypes = getHitTypes(model);
 
   return model.ceilings.map((ceiling) => {
-    const restartKeys = hitTypes.filter((type) => isRestartedBy(ceiling, type)).flatMap(({ keys }) => keys);
+    const restartTypes = hitTypes.filter((type) => isRestartedBy(ceiling, type));
+    const restartKeys = restartTypes.flatMap(({ keys }) => keys);
+    // A total of games and first hits does not say whether a CZ occurred in those games.
+    const isRestartedByCz = restartTypes.some(({ event, keys }) => event === 'cz' && !keys.includes('big'));
     // A display that runs ahead advances by at least the real games.
     const countsGames = ceiling.countUnit === 'games' || ceiling.countUnit === 'displayedGames';
     let hasRestarted = startCounts.big + startCounts.reg > 0;
     let isAfterReg = false;
     let count: number | undefined;
-    if (!hasRestarted) count = countsGames ? startCounts.games : 0;
+    if (!hasRestarted && !(isRestartedByCz && startCounts.games > 0))
+      count = countsGames ? startCounts.games : 0;
 
     for (const [entryIndex, entry] of entries.entries()) {
       const addedGames = totalGames[entryIndex + 1] - totalGames[entryIndex];
@@ -87,7 +91,9 @@ export function getSessionCeilings(session: CeilingSession, model: SlotModel): C
       count = getCountAfterEntry(ceiling, count, entry);
 
       // Typed totals do not say when their hits occurred.
-      const hasUnloggedHit = entry.type === 'totals' && restartKeys.some((key) => entry.values[key]);
+      const hasUnloggedHit =
+        entry.type === 'totals' &&
+        ((isRestartedByCz && addedGames > 0) || restartKeys.some((key) => entry.values[key]));
       if (hasUnloggedHit) count = undefined;
       if (hasUnloggedHit || (entry.type === 'hit' && isRestartedBy(ceiling, entry))) {
         hasRestarted = true;
