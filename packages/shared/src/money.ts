@@ -68,12 +68,6 @@ export function calculateBalance(amounts: PlayAmounts): Balance {
   };
 }
 
-/** Has every key, so that spreading the result over a later state restores this one. */
-export function getAmounts(amounts: Amounts): Amounts {
-  const { investment, investmentMedals, replayedMedals, payout, isPayoutTyped, receivedYen } = amounts;
-  return { investment, investmentMedals, replayedMedals, payout, isPayoutTyped, receivedYen };
-}
-
 /** A player who needs more medals has spent the carry. A payout that the player typed is kept. */
 export function getPayoutAfterRefill({ payout, investmentMedals, isPayoutTyped }: Amounts): number {
   return !isPayoutTyped && payout === investmentMedals ? 0 : payout;
