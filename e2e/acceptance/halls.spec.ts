@@ -63,16 +63,25 @@ test.describe('with location granted', () => {
     await expect(page.getByTestId('hall-row').first()).toBeVisible();
   });
 
-  test('dragging the header up expands the list', async ({ page, openApp, t }) => {
-    await openApp('/halls');
+  for (const [distance, releaseY] of [
+    ['part of the way', 200],
+    ['past the top', 30],
+  ]) {
+    test(`dragging the header ${distance} expands the list`, async ({ page, openApp, t }) => {
+      await openApp('/halls');
+      const heading = page.getByRole('heading', { name: t('halls.nearby') });
+      // The panel is below the screen until it has been measured, and hover() would scroll the page to it.
+      await expect(heading).toBeInViewport({ ratio: 1 });
+      const { x, y } = await heading.boundingBox();
 
-    await page.getByRole('heading', { name: t('halls.nearby') }).hover({ position: { x: 20, y: 10 } });
-    await page.mouse.down();
-    await page.mouse.move(40, 160, { steps: 20 });
-    await page.mouse.up();
+      await page.mouse.move(x + 20, y + 10);
+      await page.mouse.down();
+      await page.mouse.move(x + 20, releaseY, { steps: 20 });
+      await page.mouse.up();
 
-    await expect(page.getByRole('button', { name: t('halls.collapseList') })).toBeVisible();
-  });
+      await expect(page.getByRole('button', { name: t('halls.collapseList') })).toBeVisible();
+    });
+  }
 });
 
 test.describe('with location denied', () => {

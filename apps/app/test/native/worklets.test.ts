@@ -2,15 +2,15 @@ import ts from 'typescript';
 import { describeNode, findImportSource, findNodes, parseSourceFiles } from './source-files';
 
 const WORKLET_HOOK_PATTERN = /^use(Animated(Style|Props|Reaction|ScrollHandler)|DerivedValue)$/;
+const WORKLET_PACKAGES = ['react-native-reanimated', 'react-native-worklets'];
 
 function canRunOnUiThread({ expression }) {
   const callee = expression.getText();
-  return (
-    /^Math\.|\.[gs]et$/.test(callee) || findImportSource(expression, callee) === 'react-native-reanimated'
-  );
+  return /^Math\.|\.[gs]et$/.test(callee) || WORKLET_PACKAGES.includes(findImportSource(expression, callee));
 }
 
-// A browser has one thread, so such a call throws only on a phone.
+// On a phone, a worklet throws when it calls a plain function. The browser preview has no UI thread and cannot detect
+// it.
 it('calls no plain JavaScript function from a worklet', () => {
   const workletCalls = parseSourceFiles()
     .flatMap((file) => findNodes(file, ts.isCallExpression))

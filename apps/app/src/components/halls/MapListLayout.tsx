@@ -1,8 +1,10 @@
 import Panel from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IsInSheetContext, SheetBackground } from '@/components/ui';
 
 /** Leaves the search bar visible above the expanded list. */
@@ -15,21 +17,30 @@ type MapListLayoutProps = { map: ReactNode; header: ReactNode; children: ReactNo
 /** A map above a list. The list covers the map when it is dragged up, and while the keyboard is open. */
 export function MapListLayout({ map, header, children }: MapListLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const [isExpandedByUser, setIsExpandedByUser] = useState(false);
+  const panelRef = useRef<Panel>(null);
+  const panelIndex = useSharedValue(0);
+  const [isExpanded, setIsExpanded] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isExpanded = isKeyboardVisible || isExpandedByUser;
 
-  function setExpanded(shouldExpand: boolean): void {
-    if (shouldExpand === isExpanded) return;
-    Keyboard.dismiss();
-    setIsExpandedByUser(shouldExpand);
-  }
+  // The library does not call onChange when a drag ends exactly on a snap point, as every drag past the top does.
+  useAnimatedReaction(
+    () => panelIndex.get() > 0.5,
+    (isAboveMiddle, wasAboveMiddle) => {
+      if (isAboveMiddle !== wasAboveMiddle) scheduleOnRN(setIsExpanded, isAboveMiddle);
+    },
+  );
+
+  useEffect(() => {
+    if (!isExpanded) Keyboard.dismiss();
+  }, [isExpanded]);
 
   return (
     <>
       <View className="h-[47%]">{map}</View>
       <Panel
-        index={isExpanded ? 1 : 0}
+        ref={panelRef}
+        index={isKeyboardVisible ? 1 : 0}
+        animatedIndex={panelIndex}
         snapPoints={SNAP_POINTS}
         topInset={TOP_INSET}
         enableDynamicSizing={false}
@@ -40,13 +51,12 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
         accessibilityLabel={null}
         handleComponent={null}
         backgroundComponent={SheetBackground}
-        onChange={(index) => setExpanded(index === 1)}
       >
         <View className="mt-px flex-1 rounded-t-3xl bg-surface">
           <Pressable
             role="button"
             aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
-            onPress={() => setExpanded(!isExpanded)}
+            onPress={() => panelRef.current?.snapToIndex(isExpanded ? 0 : 1)}
             className="z-10 -mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
           >
             <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
