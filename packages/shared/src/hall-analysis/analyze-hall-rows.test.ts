@@ -48,6 +48,16 @@ describe('ranking', () => {
     expect(analyzeRows([{}, { modelName: 'SﾏｲｼﾞｬｸﾞﾗｰV' }]).ranking).toMatchObject([{ unitCount: 2 }]);
   });
 
+  it('marks a score as a small sample when only one of the units has a diff', () => {
+    const otherRows = Array(20).fill({ modelName: AT_MODEL_NAME });
+    const { ranking } = analyzeRows([{ diff: 4000 }, { diff: null }, { diff: null }, ...otherRows]);
+    expect(ranking[0]).toMatchObject({ score: 500, unitCount: 3, isSmallSample: true });
+  });
+
+  it('measures the sample by all played units when none has a diff', () => {
+    expect(analyzeDiffs([null, null, null]).ranking[0].isSmallSample).toBe(false);
+  });
+
   it('leaves unplayed units out', () => {
     const unplayed = { games: 0, diff: 0 };
     const { ranking } = analyzeRows([{ diff: 800 }, unplayed, { ...unplayed, modelName: AT_MODEL_NAME }]);

@@ -3,7 +3,7 @@ import type { SlotModel } from '../models/machine-model.ts';
 import { isTotalGamesAType } from './bonus-likelihoods.ts';
 import type { ModelGroup } from './group-rows.ts';
 import { isPlayed, type HallRow } from './hall-rows.ts';
-import { sumPlayTotals, type PlayTotals } from './play-totals.ts';
+import { selectSampleRows, sumPlayTotals, type PlayTotals } from './play-totals.ts';
 import { analyzeUnit, type UnitStatistics } from './unit-statistics.ts';
 
 export type ModelStatistics = PlayTotals & {
@@ -28,7 +28,7 @@ const A_TYPE_VARIANCE = 300;
 const EXTENDED_A_TYPE_VARIANCE = 600;
 const AT_VARIANCE = 2500;
 
-/** Stricter than a single test would need, because a hall has dozens of models. */
+/** Higher than the threshold of a single test, because the test is repeated for each of a hall's dozens of models. */
 const MIN_STANDARD_ERRORS = 2.5;
 
 function getMean(values: number[]): number | null {
@@ -40,7 +40,10 @@ function getAssumedVariance(model: SlotModel | undefined): number {
   return model.machineType === 'A' ? A_TYPE_VARIANCE : EXTENDED_A_TYPE_VARIANCE;
 }
 
-/** The units' own scatter replaces the assumed variance when it is larger, so one outlier cannot dominate. */
+/**
+ * True when the total diff is at least MIN_STANDARD_ERRORS standard errors above 0. It uses the larger of the
+ * assumed and the observed variance, so that one outlier cannot make the result true.
+ */
 function isPayoutAboveChance(
   model: SlotModel | undefined,
   playedRows: HallRow[],
@@ -49,7 +52,7 @@ function isPayoutAboveChance(
   const totalDiff = totals.diff ?? 0;
   let squaredResiduals = 0;
   for (const { games, diff } of playedRows) {
-    // A missing diff is usually a hidden loss.
+    // Sources usually omit a diff to hide a loss, so a total without it is biased upward.
     if (diff === null) return false;
     squaredResiduals += (diff - (totalDiff * games) / totals.games) ** 2;
   }
@@ -62,7 +65,8 @@ export function calculateModelStatistics({ model, modelName, rows }: ModelGroup)
   const units = rows.map((row) => analyzeUnit(row, model)).sort((left, right) => left.unit - right.unit);
   const playedUnits = units.filter(isPlayed);
   const totals = sumPlayTotals(playedUnits);
-  const isSmallSample = totals.unitCount < MIN_SAMPLE_UNITS || totals.games < MIN_SAMPLE_GAMES;
+  const sample = sumPlayTotals(selectSampleRows(playedUnits));
+  const isSmallSample = sample.unitCount < MIN_SAMPLE_UNITS || sample.games < MIN_SAMPLE_GAMES;
   return {
     ...totals,
     modelId: model?.id ?? null,

@@ -14,6 +14,16 @@ export type PlayTotals = {
   payoutRate: number | null;
 };
 
+/**
+ * Returns the played rows from which the means are computed: those with a diff, or all of them when none has one.
+ * A sample's size must be measured on these rows.
+ */
+export function selectSampleRows<Row extends Pick<HallRow, 'games' | 'diff'>>(rows: Row[]): Row[] {
+  const playedRows = rows.filter(isPlayed);
+  const rowsWithDiff = playedRows.filter(({ diff }) => diff !== null);
+  return rowsWithDiff.length > 0 ? rowsWithDiff : playedRows;
+}
+
 export function sumPlayTotals(rows: Pick<HallRow, 'games' | 'diff'>[]): PlayTotals {
   const playedRows = rows.filter(isPlayed);
   let games = 0;

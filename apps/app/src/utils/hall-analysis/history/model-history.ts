@@ -1,13 +1,19 @@
-import { sumPlayTotals, type DayTotals, type HallRow, type PlayTotals } from '@rokuscope/shared';
+import {
+  selectSampleRows,
+  sumPlayTotals,
+  type DayTotals,
+  type HallRow,
+  type PlayTotals,
+} from '@rokuscope/shared';
 import type { ModelIdentity } from './history-day';
 
-/** Below this many games, luck moves even an A-type's payout rate by over 2.5 points. */
+/** With fewer games, the standard error of the payout rate exceeds 2.5 percentage points even for an A-type. */
 const MIN_SAMPLE_GAMES = 50_000;
 
 export type ModelHistory = ModelIdentity & {
   totals: PlayTotals;
   isSmallSample: boolean;
-  /** Aligned with the days; null where the model has no diff. */
+  /** One entry per day, newest first; null when the model has no diff on that day. */
   dailyMeanDiffs: (number | null)[];
 };
 
@@ -35,11 +41,11 @@ export function summarizeModels(days: DayTotals[]): ModelHistory[] {
     }
   });
   return Array.from(entries.values(), ({ model, dailyRows }) => {
-    const totals = sumPlayTotals(dailyRows.flat());
+    const allRows = dailyRows.flat();
     return {
       ...model,
-      totals,
-      isSmallSample: totals.games < MIN_SAMPLE_GAMES,
+      totals: sumPlayTotals(allRows),
+      isSmallSample: sumPlayTotals(selectSampleRows(allRows)).games < MIN_SAMPLE_GAMES,
       dailyMeanDiffs: dailyRows.map((rows) => sumPlayTotals(rows).meanDiff),
     };
   })
