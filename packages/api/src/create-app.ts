@@ -23,6 +23,8 @@ export async function createApp(
     new FastifyAdapter({
       bodyLimit: MAX_BODY_BYTES,
       trustProxy: config.TRUST_PROXY ?? false,
+      // No module uses Express-style middleware, whose plugin would still run on every request.
+      skipMiddie: true,
       logger: shouldLogRequests,
       ...REQUEST_LOG_OPTIONS,
     }),
