@@ -56,15 +56,28 @@ it("starts a compared Juggler from its data counter's counts", async () => {
   ]);
 });
 
-it('starts a compared AT machine at its distances to the ceilings', async () => {
-  const model = models.find(({ id }) => id === 'basilisk-kizuna-2-tenzen');
-  const seat = { unit: 501, games: 0, big: 0, reg: 0, ceilingCount: 250, misses: 2 };
-  const list = { ...buildSeatList('2027-01-22'), modelId: model.id, seats: [seat] };
-  await renderApp({ path: 'seats', records: { 'guest/seat-lists': { lists: [list] } } });
-  await pressButton('Sit here');
-  await pressButton('Start counting');
-  expect(getSessionCeilings(playSessionCollection.listLoaded()[0], model)).toMatchObject([
-    { distance: { remaining: 83 } },
-    { distance: { remaining: 5 } },
-  ]);
+describe('a compared AT machine', () => {
+  async function startSeat(modelId, counts) {
+    const model = models.find(({ id }) => id === modelId);
+    const seat = { unit: 501, games: 0, big: 0, reg: 0, misses: 0, ...counts };
+    const list = { ...buildSeatList('2027-01-22'), modelId, seats: [seat] };
+    await renderApp({ path: 'seats', records: { 'guest/seat-lists': { lists: [list] } } });
+    await pressButton('Sit here');
+    await pressButton('Start counting');
+    return getSessionCeilings(playSessionCollection.listLoaded()[0], model);
+  }
+
+  it('starts at its distances to the ceilings', async () => {
+    expect(await startSeat('basilisk-kizuna-2-tenzen', { ceilingCount: 250, misses: 2 })).toMatchObject([
+      { distance: { remaining: 83 } },
+      { distance: { remaining: 5 } },
+    ]);
+  });
+
+  it('starts at the full distance to a shorter ceiling that its count has long passed', async () => {
+    expect(await startSeat('koukaku-kidoutai', { ceilingCount: 800 })).toMatchObject([
+      { limit: 999, distance: { remaining: 199 } },
+      { limit: 550, distance: { remaining: 550 } },
+    ]);
+  });
 });

@@ -9,7 +9,7 @@ import {
   type PlaySessionSnapshot,
   type SlotModel,
 } from '@rokuscope/shared';
-import { findMissesCeiling, getMaxCeilingCount, listCountedCeilings, type Seat } from './seats';
+import { findMissesCeiling, isCeilingOverrun, listCountedCeilings, type Seat } from './seats';
 
 /** `score` is P(setting ≥ 4) for an estimate, and the completed share of the nearest ceiling for a distance. */
 export type RankedSeat = { seat: Seat; score: number } & (
@@ -20,7 +20,7 @@ export type RankedSeat = { seat: Seat; score: number } & (
 
 type Distribution = Pick<PlaySessionSnapshot, 'hallTendency' | 'settingDistribution'>;
 
-function estimateSeat(model: SlotModel, seat: Seat, distribution: Distribution): RankedSeat {
+function scoreSeatBySetting(model: SlotModel, seat: Seat, distribution: Distribution): RankedSeat {
   const { unit, games, big, reg } = seat;
   if (games > 0 && !getBonusLikelihoods(model, { unit, games, big, reg, modelName: model.name, diff: null }))
     return { seat, kind: 'implausible', score: 0 };
@@ -35,19 +35,21 @@ function estimateSeat(model: SlotModel, seat: Seat, distribution: Distribution):
   return { seat, kind: 'estimate', score: getHighProbability(probs), payoutRate: expectedPayoutRate };
 }
 
-function measureSeat(model: SlotModel, seat: Seat): RankedSeat {
+function scoreSeatByCeiling(model: SlotModel, seat: Seat): RankedSeat {
+  const countedCeilings = listCountedCeilings(model);
+  const knownCeilings = countedCeilings.filter((ceiling) => !isCeilingOverrun(ceiling, seat.ceilingCount));
   const missesCeiling = findMissesCeiling(model);
   const distance = findNearestCeiling([
-    ...listCountedCeilings(model).map((ceiling) => getCeilingDistance(ceiling, seat.ceilingCount)),
+    ...knownCeilings.map((ceiling) => getCeilingDistance(ceiling, seat.ceilingCount)),
     ...(missesCeiling ? [getCeilingDistance(missesCeiling, seat.misses)] : []),
   ]);
-  // A deferred reward does not restart the count, so only such a ceiling can be far exceeded.
-  const isOverrun = seat.ceilingCount > getMaxCeilingCount(model) && !distance?.ceiling.isRewardDeferred;
-  if (!distance || isOverrun) return { seat, kind: 'implausible', score: 0 };
+  const isCountTooHigh = countedCeilings.length > 0 && knownCeilings.length === 0;
+  const hasTooManyMisses = missesCeiling !== undefined && seat.misses > missesCeiling.limit;
+  if (!distance || isCountTooHigh || hasTooManyMisses) return { seat, kind: 'implausible', score: 0 };
   return { seat, kind: 'distance', distance, score: 1 - distance.remaining / distance.limit };
 }
 
-/** Returns the best seat first. */
+/** Sorts by descending score, with the implausible seats last. */
 export function rankSeats(
   model: SlotModel,
   seats: Seat[],
@@ -56,11 +58,12 @@ export function rankSeats(
   return seats
     .map((seat) =>
       hasHallBonusCounts(model)
-        ? estimateSeat(model, seat, getDistribution(seat.unit))
-        : measureSeat(model, seat),
+        ? scoreSeatBySetting(model, seat, getDistribution(seat.unit))
+        : scoreSeatByCeiling(model, seat),
     )
     .sort(
       (left, right) =>
+        Number(left.kind === 'implausible') - Number(right.kind === 'implausible') ||
         right.score - left.score ||
         right.seat.ceilingCount - left.seat.ceilingCount ||
         right.seat.misses - left.seat.misses,

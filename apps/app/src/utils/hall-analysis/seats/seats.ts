@@ -1,6 +1,7 @@
 import { CEILING_COUNT_UNITS, hasHallBonusCounts, type Ceiling, type SlotModel } from '@rokuscope/shared';
 import { z } from 'zod';
 
+/** A count can exceed a ceiling's limit by this factor, because the reward can start some games later. */
 const CEILING_OVERRUN_FACTOR = 1.15;
 
 /** A field that listSeatFields does not return for the model is 0. */
@@ -22,12 +23,15 @@ export const seatListSchema = z.object({
   seats: z.array(seatSchema),
 });
 
-/** The data counter of an empty machine. */
+/** The counts that the data counter of an unoccupied machine shows. */
 export type Seat = z.infer<typeof seatSchema>;
 export type SeatField = keyof Seat;
 export type SeatList = z.infer<typeof seatListSchema>;
 
-/** Returns the ceilings that count games or, for a model without one, those of its first other unit except misses. */
+/**
+ * Returns the ceilings to which `ceilingCount` applies: those whose countUnit comes first in CEILING_COUNT_UNITS,
+ * ignoring 'misses'.
+ */
 export function listCountedCeilings({ ceilings }: SlotModel): Ceiling[] {
   const countUnit = CEILING_COUNT_UNITS.find(
     (candidate) => candidate !== 'misses' && ceilings.some((ceiling) => ceiling.countUnit === candidate),
@@ -35,9 +39,18 @@ export function listCountedCeilings({ ceilings }: SlotModel): Ceiling[] {
   return ceilings.filter((ceiling) => ceiling.countUnit === countUnit);
 }
 
-/** Returns the largest count that a machine shows before its ceiling, including the games of the lead-in. */
+/** Returns the largest `ceilingCount` that a machine usually shows. */
 export function getMaxCeilingCount(model: SlotModel): number {
   return CEILING_OVERRUN_FACTOR * Math.max(0, ...listCountedCeilings(model).map(({ limit }) => limit));
+}
+
+/**
+ * True when the machine would have reached `ceiling` well before `ceilingCount`. The ceiling's own count must then
+ * have restarted at an event that did not restart `ceilingCount`, such as a CZ, and is unknown. A deferred reward
+ * does not restart the count, so its ceiling can be exceeded by any amount.
+ */
+export function isCeilingOverrun(ceiling: Ceiling, ceilingCount: number): boolean {
+  return !ceiling.isRewardDeferred && ceilingCount > CEILING_OVERRUN_FACTOR * ceiling.limit;
 }
 
 export function findMissesCeiling({ ceilings }: SlotModel): Ceiling | undefined {
@@ -60,7 +73,12 @@ export function createSeatEntry(
 ): { type: 'seat'; games: number; progress: Record<string, number> } {
   const ceilings = listCountedCeilings(model);
   const countsGames = ceilings.at(0)?.countUnit === 'games';
-  const progress = Object.fromEntries((countsGames ? [] : ceilings).map(({ id }) => [id, ceilingCount]));
+  const progress: Record<string, number> = {};
+  for (const ceiling of ceilings) {
+    // An unknown count is recorded as 0, so that the session never shows the ceiling as nearer than it is.
+    if (isCeilingOverrun(ceiling, ceilingCount)) progress[ceiling.id] = 0;
+    else if (!countsGames) progress[ceiling.id] = ceilingCount;
+  }
   const missesCeiling = findMissesCeiling(model);
   if (missesCeiling) progress[missesCeiling.id] = misses;
   return { type: 'seat', games: countsGames ? ceilingCount : 0, progress };
