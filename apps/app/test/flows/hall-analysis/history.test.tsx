@@ -38,12 +38,12 @@ describe('forecast', () => {
     expect(await screen.findByRole('button', { name: 'Model pays well here' })).toHaveTextContent(/^2Alpha/);
   });
 
-  it('shows how its past picks did', async () => {
+  it('shows the result of the backtest', async () => {
     await renderHistory();
     expect(await screen.findByText(/beat the average on 14 of 14 days/)).toBeOnTheScreen();
   });
 
-  it('says how many more days its record needs', async () => {
+  it('says how many more days the backtest needs', async () => {
     await renderHistory([buildDay(20), buildDay(21)]);
     expect(await screen.findByText(/^Save 12 more days/)).toBeOnTheScreen();
   });
@@ -60,6 +60,11 @@ describe('forecast', () => {
     expect(starredUnitCollection.listLoaded()).toMatchObject([
       { date: '2027-01-27', unit: 2, modelName: 'Alpha' },
     ]);
+  });
+
+  it('warns about old data of the shown group when another group has newer days', async () => {
+    await renderHistory([buildHallAnalysis({ date: '2027-01-02' }), buildDay(21)]);
+    expect(await screen.findByText(/^The latest data is 20 days old/)).toBeOnTheScreen();
   });
 
   it('says what is missing when no group has usable rows', async () => {

@@ -1,4 +1,10 @@
-import { forecastFromHistory, getAgeInDays, MAX_FORECAST_DAYS, type ForecastGroup } from '@rokuscope/shared';
+import {
+  forecastFromHistory,
+  getAgeInDays,
+  MAX_FORECAST_DAYS,
+  selectForecastDays,
+  type ForecastGroup,
+} from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +60,8 @@ export function ForecastPanel({
     );
   }
 
-  const age = getAgeInDays(days[0].date, today);
+  const [newestUsedDay] = selectForecastDays(days, date, group);
+  const age = getAgeInDays(newestUsedDay.date, today);
   const [topUnit] = forecast.units;
   const previewDays = days.slice(0, HEAT_MAP_DAY_COUNT);
   const previewUnits = forecast.units
