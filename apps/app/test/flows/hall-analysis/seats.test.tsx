@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SeatComparisonScreen } from '@/screens/hall-analysis/SeatComparisonScreen';
 import { seatListsValue } from '@/stores/hall-analysis/seat-lists';
 import { buildHallAnalysis, buildSeatList } from '../../hall-analyses';
-import { pickModel, pressKeys } from '../../interactions';
+import { pickModel, pressButton, pressKeys } from '../../interactions';
 import { renderScreen } from '../../render-screen';
 
 async function typeSeat(...numbers) {
@@ -27,7 +27,7 @@ describe('Jugglers', () => {
     expect(getSeatRows()[0]).toHaveTextContent(/^327/);
   });
 
-  it("shows the bank's total", () => {
+  it('shows the totals of all seats', () => {
     expect(screen.getByText(/^2 machines: 7,470G · REG.1\/298\.8/)).toBeOnTheScreen();
   });
 
@@ -39,6 +39,12 @@ describe('Jugglers', () => {
   it('ranks a mistyped seat last', async () => {
     await typeSeat(328, 126, 9, 9);
     expect(getSeatRows()[2]).toHaveTextContent(/^328.*—$/);
+  });
+
+  it('clears the list after confirmation', async () => {
+    await pressButton('Clear the list');
+    await pressButton('Delete');
+    expect(screen.queryAllByTestId('seat-row')).toEqual([]);
   });
 
   it('keeps the list while another model is compared', async () => {

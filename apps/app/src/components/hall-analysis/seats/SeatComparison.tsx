@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { HallField } from '@/components/halls/HallField';
 import { ModelField } from '@/components/models/ModelField';
 import {
-  Button,
   Card,
   ConfirmSheet,
   DiscardInputGuard,
@@ -41,7 +40,7 @@ export function SeatComparison({
   const isComparable = listSeatFields(model).length > 1;
   const instructionsKey = hasHallBonusCounts(model) ? 'seats.bonusInstructions' : 'seats.ceilingInstructions';
 
-  /** Typing a listed unit again updates it. */
+  /** Replaces the seat that is being edited, and any listed seat with the same unit number. */
   function saveSeat(seat: Seat): void {
     changeSeats([...seats.filter(({ unit }) => unit !== seat.unit && unit !== draft.editedUnit), seat]);
     setDraft(EMPTY_SEAT_DRAFT);
@@ -57,6 +56,9 @@ export function SeatComparison({
     changeSeats([]);
   }
 
+  const clearButton = seats.length > 0 && (
+    <IconButton icon="trash-outline" label={t('seats.clear')} onPress={() => setIsConfirmingClear(true)} />
+  );
   const keypadButton = isComparable && (
     <IconButton
       icon={isKeypadOpen ? 'keypad' : 'keypad-outline'}
@@ -70,7 +72,12 @@ export function SeatComparison({
       <ScreenHeader
         title={t('seats.title')}
         subtitle={joinDetails(getShortModelName(model, language), hall?.name)}
-        actions={keypadButton}
+        actions={
+          <>
+            {clearButton}
+            {keypadButton}
+          </>
+        }
       />
       <ScreenScrollView>
         {seats.length > 0 && (
@@ -85,14 +92,7 @@ export function SeatComparison({
           <ModelField modelId={model.id} kinds={['slot']} onSelect={({ modelId }) => changeModel(modelId)} />
           <HallField value={hall} onChange={changeHall} allowsPrivateHall isOptional />
         </Card>
-        {seats.length > 0 ? (
-          <Button
-            variant="plain"
-            size="small"
-            label={t('seats.clear')}
-            onPress={() => setIsConfirmingClear(true)}
-          />
-        ) : (
+        {seats.length === 0 && (
           <Notice
             tone={isComparable ? 'neutral' : 'warning'}
             message={t(isComparable ? instructionsKey : 'seats.notComparable')}

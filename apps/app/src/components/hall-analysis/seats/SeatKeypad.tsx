@@ -13,13 +13,14 @@ import {
 } from '@/utils/hall-analysis/seats/seat-draft';
 import { listSeatFields, type Seat, type SeatField } from '@/utils/hall-analysis/seats/seats';
 
+/** These widths fit "327", "3,420" and two bonus counts of two digits on a 360-point screen at a font scale of 1.3. */
 const TILE_CLASSES: Record<SeatField, string> = {
-  unit: 'flex-[16]',
-  games: 'flex-[21]',
-  big: 'flex-[12]',
-  reg: 'flex-[12]',
-  ceilingCount: 'flex-[21]',
-  misses: 'flex-[16]',
+  unit: 'flex-[18]',
+  games: 'flex-[26]',
+  big: 'flex-[14]',
+  reg: 'flex-[14]',
+  ceilingCount: 'flex-[26]',
+  misses: 'flex-[20]',
 };
 
 type SeatKeypadProps = {
@@ -53,7 +54,7 @@ export function SeatKeypad({
 
   return (
     <View className="gap-2 rounded-t-3xl border-t border-border bg-surface px-4 pb-2 pt-3">
-      <View className="flex-row gap-1.5">
+      <View className="flex-row gap-1">
         {fields.map((field) => (
           <NumberTile
             key={field}
