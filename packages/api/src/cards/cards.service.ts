@@ -35,7 +35,10 @@ export class CardsService {
     return image;
   }
 
-  /** Takes one pack from the stock, or throws sold_out. A repeated `reward` returns the first pack. */
+  /**
+   * Takes one pack from the stock, or throws sold_out. Repeating the call with the same `reward` returns the same
+   * pack.
+   */
   async grantPack(transaction: Queryable, reward: PackReward): Promise<OwnedPack> {
     const isInserted = await this.packsRepository.insertOwnedPack(
       transaction,
@@ -43,7 +46,7 @@ export class CardsService {
       this.clock.getCurrentDate(),
     );
     const ownedPack = await this.packsRepository.getOwnedPack(transaction, reward);
-    // Every claim of the series waits for this row lock, so it is taken last.
+    // decrementStock locks the card_packs row, which blocks other claims until the commit, so it runs last.
     if (isInserted && !(await this.packsRepository.decrementStock(transaction, reward.packId)))
       throw new ApiError('sold_out', `stockLeft of pack (${reward.packId}) is 0`);
     return ownedPack;

@@ -66,7 +66,10 @@ export class PacksRepository {
     );
   }
 
-  /** Returns the pack's definition to the one caller that opens it, and undefined to every other. */
+  /**
+   * Sets opened_at and returns the pack's definition. Returns undefined when the pack is already opened or does not
+   * belong to `userId`.
+   */
   async markPackOpened(
     transaction: Queryable,
     userId: string,

@@ -12,7 +12,7 @@ import type { Caller } from '../rate-limits/caller.ts';
 import { createHallSummaryPrompt } from './hall-ranking.prompt.ts';
 import type { HallAnalysisRequest, HallAnalysisResponse, HallFindings } from './hall-ranking.schemas.ts';
 
-/** A modelId that is neither in the catalogue nor named by the request serves as its own name. */
+/** A row's modelId is used as its modelName when it is neither a catalogue id nor a key of unlistedModelNames. */
 function createHallRows(
   { rows, unlistedModelNames = {} }: HallAnalysisRequest,
   models: MachineModel[],

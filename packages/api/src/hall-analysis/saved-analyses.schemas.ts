@@ -4,7 +4,8 @@ import { documentSync } from '../sync/document-sync.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { bonusCountSchema, diffSchema, gamesSchema, unitSchema } from './hall-ranking.schemas.ts';
 
-// The app validates every cell of a loaded table, and integer bounds would multiply that time.
+// The app validates every cell with this schema when it loads a table, and range checks would make that several times
+// slower. Only uploads are checked against boundedTableSchema.
 const numbersSchema = z.array(z.number());
 const nullableNumbersSchema = z.array(z.number().nullable());
 

@@ -13,11 +13,13 @@ import type { UnitStatistics } from './unit-statistics.ts';
 export type HallStatistics = {
   diffs: DiffAssessment;
   totals: PlayTotals;
-  /** Played models, by score. Those without one follow, by highProbability and then by games per unit. */
+  /**
+   * Played models by descending score. Models with a null score follow, by highProbability and then games per unit.
+   */
   ranking: ModelStatistics[];
   /** In ascending unit order, unplayed units included. */
   units: UnitStatistics[];
-  /** Most probable first. */
+  /** Sorted by descending P(setting ≥ 4). */
   likelyHighUnits: UnitStatistics[];
   lastDigits: LastDigitStatistics[];
   adjacentRuns: UnitStatistics[][];

@@ -2,7 +2,10 @@ import { expandLogWeights, getBinomialLogLikelihood, normalizeLogWeights } from 
 import { isAType, type SlotModel } from '../models/machine-model.ts';
 import type { HallRow } from './hall-rows.ts';
 
-/** A bonus total beyond this factor of setting 1's expectation, plus the margin, is a data error. */
+/**
+ * big + reg is treated as a data error when it differs from setting 1's expected count by more than a factor of
+ * MAX_BONUS_FACTOR plus BONUS_MARGIN bonuses.
+ */
 const MAX_BONUS_FACTOR = 3;
 const BONUS_MARGIN = 5;
 
@@ -15,7 +18,10 @@ export function hasHallBonusCounts(model: SlotModel): boolean {
   return isTotalGamesAType(model) && !model.hasHallCounterMismatch;
 }
 
-/** Returns the normalised likelihood of settings 1-6, or null unless `row` is a played A-type with BB and RB. */
+/**
+ * Returns the normalised likelihood of settings 1-6. Returns null unless hasHallBonusCounts(model) is true and the
+ * row has games above 0 and plausible `big` and `reg` counts.
+ */
 export function getBonusLikelihoods(model: SlotModel, { games, big, reg }: HallRow): number[] | null {
   if (
     !hasHallBonusCounts(model) ||

@@ -14,7 +14,10 @@ export type DiffAssessment = {
 
 const MAX_MISSING_SHARE = 0.2;
 
-/** Some sources mask only the losses, so a large minority of diffs at 0 or ±1 is masking too. */
+/**
+ * A source can hide diffs by printing 0 or ±1, sometimes for losses only. Diffs count as masked when all of them
+ * have those values, or at least MIN_MASKED_SHARE and MIN_MASKED_COUNT of them.
+ */
 const MIN_MASKED_SHARE = 0.3;
 const MIN_MASKED_COUNT = 10;
 

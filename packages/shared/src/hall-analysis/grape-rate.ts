@@ -14,8 +14,8 @@ const REQUIRED_CONSTANTS = [
 ];
 
 /**
- * Returns x in the grape rate 1/x, taking as grapes all medals paid that bonuses, replays and cherries do not
- * explain. Returns null when `model` lacks a constant, or `row` lacks a count or has too few games.
+ * Returns x in the grape rate 1/x. The medals paid that are not due to bonuses, replays or cherries are counted as
+ * grapes. Returns null when `model` lacks a payout constant, or the row lacks a count or has too few games.
  */
 export function deriveGrapeDenominator(model: SlotModel, { games, diff, big, reg }: HallRow): number | null {
   const payouts = model.medalPayouts;

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '../text/normalize-search-text.ts';
 const PREFIX_PATTERN = /^(すますろ|ぱちすろ|すろっと|すまーと沖すろ|aslot\+|slot|lb|l|s)+/;
 const SUFFIX_PATTERN = /(kt|(25|30)φ?)$/;
 
-/** A nickname or reading in parentheses. A year or version there can mean another model, so only kana match. */
+/** A nickname or reading in parentheses. Only kana match, because a year or version can identify another model. */
 const NICKNAME_PATTERN = /\([ぁ-んァ-ヶー]+\)/;
 
 const matchersByCatalog = new WeakMap<MachineModel[], ModelMatcher>();
@@ -19,7 +19,10 @@ export function normalizeModelName(name: string): string {
   return normalizeSearchText(name).replace(/[!?.()]/g, '');
 }
 
-/** Removes what sources add or omit, and replaces the obsolete kana of ヱヴァンゲリヲン. */
+/**
+ * Removes the prefixes, suffixes and "with" that only some sources write, and replaces the obsolete kana of
+ * ヱヴァンゲリヲン.
+ */
 function getBaseName(normalizedName: string): string {
   return normalizedName
     .replace(PREFIX_PATTERN, '')

@@ -41,7 +41,7 @@ describe('on simulated halls', { timeout: 120_000 }, () => {
       'one model entirely on setting 6',
       { banks: MIXED_BANKS, getSetting: (_, { id }) => (id === 'king-hanahana' ? 6 : undefined) },
     ],
-  ])('calls out a pattern on at most 1 in 20 days without one: %s', (_, hall) => {
+  ])('reports a pattern on at most 1 in 20 days without one: %s', (_, hall) => {
     expect(getDayShare({ ...hall, dayCount: 1000 }, hasPattern)).toBeLessThanOrEqual(0.05);
   });
 

@@ -21,7 +21,10 @@ function sumDeviations(units: RankedUnit[]): number {
   return sumValues(units.map(({ deviation }) => deviation));
 }
 
-/** Compares the digit's rank sum with its exact variance when ranks are permuted within each model. */
+/**
+ * Tests the summed `deviation` of the units that end in `digit` against its exact variance under a random
+ * permutation of the ranks within each model.
+ */
 function isDigitAboveChance(models: RankedModel[], digit: number): boolean {
   let total = 0;
   let variance = 0;
@@ -67,7 +70,10 @@ function isAboveRunPercentile({ percentile, statistics: { diff } }: RankedUnit):
   return percentile >= MIN_RUN_PERCENTILE && (diff === null || diff > 0);
 }
 
-/** Returns runs of strong adjacent units, strongest first; none unless strong units cluster beyond chance. */
+/**
+ * Returns the runs of adjacent high-ranked units, by descending summed `deviation`. Returns [] unless the ranks of
+ * neighbours are significantly correlated over the whole hall.
+ */
 export function findAdjacentRuns(units: UnitStatistics[], models: RankedModel[]): UnitStatistics[][] {
   const unitNumbers = new Set(units.map(({ unit }) => unit));
   if (!isAdjacencyAboveChance(models, unitNumbers)) return [];

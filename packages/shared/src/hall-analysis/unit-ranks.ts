@@ -6,7 +6,9 @@ export type RankedUnit = {
   statistics: UnitStatistics;
   /** From 0 (the model's weakest unit) to 1 (its strongest). Tied units share their mean percentile. */
   percentile: number;
-  /** percentile² minus its mean over the model. Squaring weights the top, where high settings are. */
+  /**
+   * percentile² minus its mean over the model. Squaring gives more weight to the top ranks, where high settings are.
+   */
   deviation: number;
 };
 
@@ -31,8 +33,8 @@ function getPercentiles(values: number[]): number[] {
 }
 
 /**
- * Ranks one model's played units against each other, keeping their order. Without a pattern every arrangement of
- * these ranks is equally likely, whatever the model's volatility or average setting.
+ * Assigns percentiles to one model's played units, and returns them in the order of `modelUnits`. Under the null
+ * hypothesis every permutation of the ranks is equally likely, whatever the model's variance or mean setting.
  */
 export function rankUnits(modelUnits: UnitStatistics[]): RankedModel {
   const usesProbs = modelUnits.some(({ probs }) => probs !== null);

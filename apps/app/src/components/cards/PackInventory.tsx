@@ -10,7 +10,7 @@ import { PackBanner } from './PackBanner';
 
 type PackInventoryProps = { unopenedPacks: OwnedPack[] };
 
-/** The oldest unopened pack, or the next step towards one. */
+/** Shows the oldest unopened pack. Without one, it prompts a guest to sign in and a member to find a hall. */
 export function PackInventory({ unopenedPacks }: PackInventoryProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();

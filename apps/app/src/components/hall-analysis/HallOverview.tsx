@@ -9,7 +9,7 @@ import { TotalsRow } from './TotalsRow';
 
 type HallOverviewProps = { statistics: HallStatistics; actions?: FindingActions };
 
-/** What precedes the ranking, on screen and in the exported image. */
+/** The day's totals, warnings and findings, shown above the ranking on screen and in the exported image. */
 export function HallOverview({ statistics, actions }: HallOverviewProps): ReactElement {
   return (
     <>

@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils/join-details';
 
 const BREAK_EVEN_RATE = 100;
 
-/** In percentage points of payout rate. */
+/** The smallest distance from BREAK_EVEN_RATE, in percentage points, that can fill a bar. */
 const MIN_FULL_SCALE = 10;
 
 type LastDigitsCardProps = { lastDigits: LastDigitStatistics[]; hasDiffs: boolean };
@@ -18,8 +18,10 @@ export function LastDigitsCard({ lastDigits, hasDiffs }: LastDigitsCardProps): R
   const { t } = useTranslation();
   const { describeTotals } = useHallAnalysisLabels();
   const strongDigits = lastDigits.filter(({ isAboveChance }) => isAboveChance);
-  const margins = lastDigits.map(({ payoutRate }) => (payoutRate ?? BREAK_EVEN_RATE) - BREAK_EVEN_RATE);
-  const fullScale = Math.max(MIN_FULL_SCALE, ...margins.map(Math.abs));
+  const rateDeviations = lastDigits.map(
+    ({ payoutRate }) => (payoutRate ?? BREAK_EVEN_RATE) - BREAK_EVEN_RATE,
+  );
+  const fullScale = Math.max(MIN_FULL_SCALE, ...rateDeviations.map(Math.abs));
 
   function renderDigit(lastDigit: LastDigitStatistics): ReactElement {
     const { digit, payoutRate, winCount, unitCount, isAboveChance } = lastDigit;
@@ -35,7 +37,7 @@ export function LastDigitsCard({ lastDigits, hasDiffs }: LastDigitsCardProps): R
           {digit}
         </Text>
         <View className="flex-1">
-          <DivergingBar value={margins[digit]} fullScale={fullScale} isMuted={!isAboveChance} />
+          <DivergingBar value={rateDeviations[digit]} fullScale={fullScale} isMuted={!isAboveChance} />
         </View>
         <Text variant="numberSmall" color={color} className="min-w-12 text-right">
           {formatPayoutRate(payoutRate)}

@@ -17,7 +17,7 @@ function MoveAnalysisSheet({ analysis, onClose }: MoveAnalysisSheetProps): React
   const navigation = useNavigation();
   const [hall, setHall] = useState({ id: analysis.hallId, name: analysis.hallName });
   const [date, setDate] = useState(analysis.date);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isOverlapSheetOpen, setIsOverlapSheetOpen] = useState(false);
   const isChanged = hall.id !== analysis.hallId || date !== analysis.date;
 
   async function moveAnalysis(resolution: OverlapResolution): Promise<void> {
@@ -27,12 +27,14 @@ function MoveAnalysisSheet({ analysis, onClose }: MoveAnalysisSheetProps): React
   }
 
   function submitChange(): void {
-    if (listHallDays(hall.id).some((day) => day.date === date)) setIsAsking(true);
+    if (listHallDays(hall.id).some((day) => day.date === date)) setIsOverlapSheetOpen(true);
     else void moveAnalysis('merge');
   }
 
-  if (isAsking)
-    return <SavedDaysSheet dates={[date]} onSelect={moveAnalysis} onClose={() => setIsAsking(false)} />;
+  if (isOverlapSheetOpen)
+    return (
+      <SavedDaysSheet dates={[date]} onSelect={moveAnalysis} onClose={() => setIsOverlapSheetOpen(false)} />
+    );
   return (
     <BottomSheet
       title={t('hallAnalysis.changeDestination')}

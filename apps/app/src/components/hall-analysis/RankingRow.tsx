@@ -8,10 +8,10 @@ import { formatPercent } from '@/utils/format-number';
 import { formatDiff } from '@/utils/hall-analysis/format-statistics';
 import { MeansRow } from './MeansRow';
 
-/** In medals per 1,000 games. Keeps a flat day from filling the bars. */
+/** The smallest score that can fill a bar, in medals per 1,000 games. It keeps small scores from looking large. */
 const MIN_FULL_SCALE = 200;
 
-/** Small samples have extreme scores, so they do not set the scale. */
+/** Returns the score that fills a bar. Small samples are excluded, because their scores are often extreme. */
 export function getScoreScale(ranking: ModelStatistics[]): number {
   return Math.max(
     MIN_FULL_SCALE,

@@ -19,7 +19,7 @@ type UnitListPanelProps = {
   onOpenUnit: (unit: UnitStatistics) => void;
 };
 
-/** Shows the units as the floor's grid, or as a list in any other order. */
+/** Shows the units as a grid when they are sorted by unit number, and otherwise as a list. */
 export function UnitListPanel({ units, hasDiffs, onShowAll, onOpenUnit }: UnitListPanelProps): ReactElement {
   const { t } = useTranslation();
   const { getModelLabel } = useHallAnalysisLabels();

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Rarity } from '@/api/generated/client';
 import { FLIP_DELAY_MS } from '@/constants/cards';
 
-/** Pulses at shrinking intervals before an SR card flips. */
+/** When the haptic pulses play before an SR card flips, measured from the card's mount. */
 const SR_PULSE_TIMES_MS = [300, 750, 1050, 1270, 1430];
 
 /** Returns true once the card is face up, and plays the haptics of its rarity. */

@@ -38,7 +38,7 @@ async function requestCheckin(location: LocationAdapter, hallId: string): Promis
   }
 }
 
-/** `onLocate` receives each fix that was accurate enough to check in with. */
+/** `onLocate` receives the position when the server has accepted its accuracy, even if the hall was too far away. */
 export function useCheckin(hallId: string, onLocate: (position: Position) => void): CheckinAction {
   const { user } = useAccount();
   const { location } = useAdapters();

@@ -19,7 +19,7 @@ export function refreshMissions(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: QUERY_KEY });
 }
 
-export function markMissionSoldOut(missionId: string): void {
+function markMissionSoldOut(missionId: string): void {
   queryClient.setQueryData<MissionList>(
     QUERY_KEY,
     (list) =>
@@ -32,7 +32,10 @@ export function markMissionSoldOut(missionId: string): void {
   );
 }
 
-/** Posts and other members' claims change missions while another screen is shown. */
+/**
+ * Refetches the missions, because the member's posts and other members' claims change them while the screen is
+ * hidden.
+ */
 function refreshOnFocus(): void {
   void queryClient.invalidateQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
 }

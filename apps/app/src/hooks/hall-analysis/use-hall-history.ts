@@ -26,13 +26,15 @@ export function useSavedDayCount(hallId: string): number {
   return useHallDays(hallId).length;
 }
 
-/** While `isLoading`, `history` is still that of the previous `savedDays`. A failure reaches the error boundary. */
+/**
+ * While `isLoading` is true, `history` is the result for the previous `savedDays`. A failed load throws in render.
+ */
 export function useHallHistory(savedDays: SavedDay[]): {
   history: LoadedHistory | undefined;
   isLoading: boolean;
 } {
   const models = useModels();
-  // A string keeps its identity when loading a table re-creates `savedDays`.
+  // The effect depends on this string, because `savedDays` is a new array each time a table is loaded.
   const groupsKey = savedDays.map(({ group }) => group).join('\n');
   const [result, setResult] = useState<{ groupsKey: string; history: LoadedHistory }>();
   const [error, setError] = useState<unknown>();
@@ -62,7 +64,9 @@ export function useHallOutlook(hallId: string): { dayCount: number; nextEventDat
   };
 }
 
-/** Returns undefined while the backtest is running, which it does after the screen has been drawn. */
+/**
+ * Returns undefined until the backtest has finished. It starts after the first render, so that it does not delay it.
+ */
 export function useBacktest(days: DayTotals[], group: ForecastGroup): Backtest | undefined {
   const models = useModels();
   const [result, setResult] = useState<{ days: DayTotals[]; group: ForecastGroup; backtest: Backtest }>();

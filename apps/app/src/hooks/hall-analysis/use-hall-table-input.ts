@@ -12,7 +12,9 @@ import {
 } from '@/utils/hall-analysis/table/parse-hall-table';
 import { runInSlices } from '@/utils/run-in-slices';
 
-/** A native text input lays out all of its text on every change, so a longer text becomes a paste. */
+/**
+ * A longer text is moved from the input into `pastes`, because a native input lays out all its text on every change.
+ */
 const MAX_EDITABLE_LENGTH = 4000;
 
 export type TableCorrections = {
@@ -94,7 +96,7 @@ export function useHallTableInput(): HallTableInput {
   }
 
   function changeText(nextText: string): void {
-    // Corrections are kept through edits, except an edit of the first line, which usually means another table.
+    // The corrections are reset when the first line changes, because that usually means the text is another table.
     const nextCorrections = nextText.split('\n', 1)[0] === text.split('\n', 1)[0] ? corrections : {};
     const isTooLong = nextText.length > MAX_EDITABLE_LENGTH;
     if (isTooLong) addPaste(nextText, undefined, nextCorrections);

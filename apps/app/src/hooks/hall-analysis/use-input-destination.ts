@@ -7,7 +7,10 @@ import type { TableRow } from '@/utils/hall-analysis/table/line-reader';
 import { createPrivateHall, type HallReference } from '@/utils/halls/hall-reference';
 
 export type InputDestination = {
-  /** `hall` and `date` apply to every row, unless the input states several; then only to rows that state none. */
+  /**
+   * `hall` applies to every row when the input states at most one hall name, and otherwise only to the rows that
+   * state none. The same holds for `date`.
+   */
   hall: HallReference | null;
   date: string;
   changeHall: (hall: HallReference | null) => void;
@@ -23,8 +26,8 @@ export type InputDestination = {
 };
 
 /**
- * Assigns a hall and a date to `tables`. A stated name means the first of the player's `knownHalls` that has it,
- * then the only one of `listedHalls`, and otherwise a private hall.
+ * Assigns a hall and a date to each of `tables`. A stated hall name resolves to the first match in `knownHalls`, or
+ * else to its only match in `listedHalls`, or else to a new private hall.
  */
 export function useInputDestination(
   tables: TableRow[][],

@@ -15,15 +15,18 @@ import type { HallReference } from '@/utils/halls/hall-reference';
 export type SeatListState = {
   list: SeatList;
   changeSeats: (seats: Seat[]) => void;
-  /** Takes the seats along, unless the other hall has its own. */
+  /** Moves the current seats to `hall`, unless that hall already has seats for this model. */
   changeHall: (hall: HallReference | null) => void;
-  /** Each model keeps its own seats. */
+  /** Switches to the list of `modelId`. The current model's list stays stored. */
   changeModel: (modelId: string | null) => void;
 };
 
 type Selection = Partial<Pick<SeatList, 'hall' | 'modelId'>>;
 
-/** Opens today's list for `initialSelection`. What that leaves undefined comes from the latest list or `defaultHall`. */
+/**
+ * Returns today's seat list for `initialSelection`. An undefined hall or modelId is taken from today's most recently
+ * saved list. Without such a list, the hall is `defaultHall`.
+ */
 export function useSeatList(initialSelection: Selection, defaultHall: HallReference | null): SeatListState {
   const date = useTokyoDate();
   const lists = (useStoredValue(seatListsValue)?.lists ?? []).filter((list) => list.date === date);

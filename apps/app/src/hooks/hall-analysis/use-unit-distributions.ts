@@ -7,12 +7,15 @@ import {
 } from '@rokuscope/shared';
 import { useHallDays, useHallHistory } from './use-hall-history';
 
-/** `isForecast` is absent when the hall's only saved Juggler days are not earlier than the date. */
+/**
+ * `isForecast` is true when `shares` is a forecast from days before the date. It is absent when no such day is
+ * saved, and `shares` is then the hall's fitted distribution.
+ */
 export type UnitDistribution = FittedDistribution & { isForecast?: boolean };
 
 /**
  * Returns a function that gives a unit's setting distribution on `date`, from its hall's saved days. The function
- * returns null while they are loading, when they have no Juggler, and when `model` is no Juggler.
+ * returns null while the days are loading, when they contain no Juggler, and when `model` is not a Juggler.
  */
 export function useUnitDistributions(
   hallId: string | null,

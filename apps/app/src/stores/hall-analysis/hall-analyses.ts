@@ -75,7 +75,8 @@ export async function saveHallDay(
     date,
     table: packRows(isMerged ? mergeRows(unpackRows(saved.table), rows) : rows),
     summary: isMerged ? null : summary,
-    // The later analysis counts, so this one must be later even when another device's clock is ahead.
+    // The latest createdAt of a hall and date wins, so it must exceed saved.createdAt even if that device's clock is
+    // ahead.
     createdAt: new Date(Math.max(Date.now(), saved ? Date.parse(saved.createdAt) + 1 : 0)).toISOString(),
   };
   const isStored = await hallAnalysisCollection.save(analysis);
@@ -83,7 +84,9 @@ export async function saveHallDay(
   return { analysisId: analysis.id, isStored };
 }
 
-/** Saves one day per task, so that a year of days does not freeze the screen. Returns the new analysis ids. */
+/**
+ * Yields to the event loop between days, so that saving a year does not block the UI. Returns the new analysis ids.
+ */
 export async function saveHallDays(days: HallDayRows[], resolution: OverlapResolution): Promise<string[]> {
   const analysisIds: string[] = [];
   for (const day of days) {

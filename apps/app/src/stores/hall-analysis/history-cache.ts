@@ -15,7 +15,10 @@ import { hashValue } from '@/utils/hash-value';
 import { runInSlices, yieldToEventLoop } from '@/utils/run-in-slices';
 import { hallAnalysisCollection } from './hall-analyses';
 
-/** The id is the analysis's group. `day` is not validated: only the code that has this `cacheVersion` reads it. */
+/**
+ * The id is the analysis's group key. `day` is not validated, because it is read only when `cacheVersion` equals the
+ * current version.
+ */
 export const dayTotalsCollection = new RecordCollection({
   name: 'hall-day-totals',
   scope: 'owner',
@@ -23,14 +26,17 @@ export const dayTotalsCollection = new RecordCollection({
   getGroups: ({ id }) => [id],
 });
 
-/** The id is the hall's. `inputHash` covers the fitted days and the cache version. */
+/** The id is the hall id. `inputHash` is a hash of the cache version and the group keys of the fitted days. */
 export const hallFitCollection = new RecordCollection({
   name: 'hall-fits',
   scope: 'owner',
   schema: z.object({ id: z.string(), inputHash: z.number(), shares: z.array(z.number()).nullable() }),
 });
 
-/** Returns the groups of each hall's newest days. The extra day serves a forecast for a date that is already saved. */
+/**
+ * Returns the group keys of each hall's newest MAX_FORECAST_DAYS + 1 days. The extra day is needed when the
+ * forecast's target date is itself saved, because a forecast uses only earlier days.
+ */
 function listCacheableGroups(): Set<string> {
   const dayCounts = new Map<string, number>();
   const groups = new Set<string>();
@@ -80,8 +86,8 @@ async function getOrFitShares(
 }
 
 /**
- * Returns the totals of one hall's `groups`, which are newest first. It reads a day's table only when its totals
- * are not cached, one day per task. Resolves to undefined once `signal` is aborted.
+ * Returns the totals of one hall's `groups`, which are newest first. It loads a day's table only when its totals are
+ * not cached, and yields to the event loop for each such day. Resolves to undefined once `signal` is aborted.
  */
 export async function loadHallHistory(
   groups: string[],

@@ -10,7 +10,7 @@ export function listOverlappingDates(sourceHallId: string, targetHallId: string)
   return listHallDays(sourceHallId).flatMap(({ date }) => (targetDates.has(date) ? date : []));
 }
 
-/** Moves a saved day to another hall or date. Returns the new analysis id, or undefined when the day stays. */
+/** Moves a saved day to another hall or date. Returns the new analysis id, or undefined when nothing was moved. */
 export async function moveHallDay(
   source: HallDay,
   target: { hall: HallReference; date: string },

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@rokuscope/shared';
 import type { HallReference } from '@/utils/halls/hall-reference';
 
-/** Normalising the directory's thousands of names is too slow to repeat for each day of an input. */
+/** Caches the normalised names, because normalising thousands of them for each day of an input is too slow. */
 const namesByHallList = new WeakMap<HallReference[], string[]>();
 
 /** Returns undefined unless exactly one hall has `name`, ignoring width, case and spaces. */

@@ -40,7 +40,7 @@ export function unpackRows(table: RowColumns): HallRow[] {
   }));
 }
 
-/** Counts unplayed units too. */
+/** Returns the number of units per model name, unplayed units included. */
 export function countUnitsByModelName(table: RowColumns): { modelName: string; units: number }[] {
   const entries = table.modelNames.map((modelName) => ({ modelName, units: 0 }));
   for (const index of table.modelIndex) entries[index].units += 1;

@@ -7,7 +7,10 @@ import type { TableRow } from './table/line-reader';
 /** The rows that will be saved under one hall and date. `hall` is null until the player has chosen one. */
 export type InputDay = { hall: HallReference | null; date: string; rows: HallRow[] };
 
-/** Returns the distinct values of `field` in `tables`, each of which holds rows of one stated hall and date. */
+/**
+ * Returns the distinct values of `field`. It reads only each table's first row, because a table has one hall and
+ * date.
+ */
 export function listStatedValues(tables: TableRow[][], field: 'date' | 'hallName'): string[] {
   return [...new Set(tables.flatMap(([row]) => row[field] ?? []))];
 }

@@ -1,6 +1,9 @@
 import type { HallRow } from '@rokuscope/shared';
 
-/** Counts from different times of day must not be mixed, so only a row with equal games fills in missing counts. */
+/**
+ * Fills the missing counts of `later` from `earlier` only when their games are equal. Otherwise the rows were
+ * recorded at different times of day, and their counts must not be mixed.
+ */
 function mergeRow(earlier: HallRow, later: HallRow): HallRow {
   const modelName = later.modelName || earlier.modelName;
   if (earlier.games !== later.games) return { ...later, modelName };

@@ -1,14 +1,14 @@
 import { isSameHallDay, type HallAnalysis, type HallDay } from './hall-analysis';
 
-/** `group` loads the day's analysis. */
+/** `group` is the key with which hallAnalysisCollection loads the day's analysis. */
 export type SavedDay = HallDay & { group: string };
 
 /** What to do with new rows for a hall and date that are already saved. */
 export type OverlapResolution = 'merge' | 'replace' | 'skip';
 
 /**
- * The groups list the saved days without loading their tables. A record's table never changes, so `createdAt`
- * makes the group a cache key for anything computed from the table.
+ * Returns the analysis's group key, from which the saved days can be listed without loading their tables. A record's
+ * table never changes, so a key that includes `createdAt` is also a cache key for results computed from the table.
  */
 export function getAnalysisGroup({ date, hallId, createdAt }: HallAnalysis): string {
   return `${date}/${hallId}/${createdAt}`;
@@ -19,7 +19,9 @@ export function parseAnalysisGroup(group: string): SavedDay {
   return { group, date: parts[0], hallId: parts.slice(1, -1).join('/') };
 }
 
-/** `groups` and the result are newest first. When two devices saved one hall and date, the later analysis counts. */
+/**
+ * `groups` and the result are newest first. Of several analyses of one hall and date, only the latest is returned.
+ */
 export function listSavedDays(groups: string[]): SavedDay[] {
   return groups
     .map(parseAnalysisGroup)

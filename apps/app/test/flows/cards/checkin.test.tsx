@@ -21,10 +21,10 @@ const HALL = {
   confirmationDates: {},
 };
 
-async function renderHall({ refusal, hall, missions = [buildMission()], ...options } = {}) {
+async function renderHall({ checkinError, hall, missions = [buildMission()], ...options } = {}) {
   let checkins = [];
   const createCheckin = jest.fn(() => {
-    if (refusal) throw refusal;
+    if (checkinError) throw checkinError;
     checkins = [{ id: 'checkin', hallId: HALL.id }];
     missions[0].count += 1;
     return checkins[0];
@@ -51,9 +51,9 @@ it('shows the new progress after a check-in', async () => {
   expect(await screen.findAllByLabelText('Progress: 2 of 3')).not.toHaveLength(0);
 });
 
-it("shows the distance of a refused check-in on the hall's page", async () => {
+it("shows the distance of a rejected check-in on the hall's page", async () => {
   const { adapters } = await renderHall({
-    refusal: createApiError(422, 'too_far_from_hall', { distanceM: 400 }),
+    checkinError: createApiError(422, 'too_far_from_hall', { distanceM: 400 }),
   });
   adapters.location.getPosition.mockResolvedValue({ lat: HALL.lat + 0.0036, lng: HALL.lng, accuracyM: 10 });
   await pressButton('Check in');
@@ -72,16 +72,16 @@ it.each([
   ['too_far_from_hall', { distanceM: 400 }, 'You are 400m from Test Hall. Get within 150m to check in.'],
   ['location_inaccurate', { accuracyM: 250 }, /about 250m.*Move to the entrance/s],
   ['already_checked_in', undefined, 'You have already checked in here today.'],
-])('explains the refusal %s', async (code, details, expectedText) => {
-  await renderHall({ refusal: createApiError(422, code, details) });
+])('explains the error %s', async (code, details, expectedText) => {
+  await renderHall({ checkinError: createApiError(422, code, details) });
   await pressButton('Check in');
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it("mentions a hall's approximate position in the distance refusal", async () => {
+it("mentions a hall's approximate position when the distance is too large", async () => {
   await renderHall({
     hall: { isLocationApproximate: true },
-    refusal: createApiError(422, 'too_far_from_hall', { distanceM: 400 }),
+    checkinError: createApiError(422, 'too_far_from_hall', { distanceM: 400 }),
   });
   await pressButton('Check in');
   expect(await screen.findByText(/even when you are inside/)).toBeOnTheScreen();
@@ -99,10 +99,9 @@ it.each([
   expect(createCheckin).not.toHaveBeenCalled();
 });
 
-it('disables check-in under the offline banner', async () => {
+it('disables check-in offline', async () => {
   await renderHall();
   await setOnline(false);
-  expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
 });
 

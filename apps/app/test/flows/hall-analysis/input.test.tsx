@@ -54,7 +54,7 @@ describe('typed text', () => {
     expect(screen.getByText('At least 3 played machines are needed')).toBeOnTheScreen();
   });
 
-  it('is not discarded without a question', async () => {
+  it('is not discarded without confirmation', async () => {
     await typeText('Machine data', TYPED_ROWS);
     await pressButton('Back');
     expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
@@ -195,7 +195,7 @@ describe('saving', () => {
     ]);
   });
 
-  it("files a page under its title's hall and date", async () => {
+  it("saves a page under its title's hall and date", async () => {
     await renderApp({ path: 'hall-analyses/new', records: { 'guest/hall-analyses': [buildHallAnalysis()] } });
     await pasteText(`8/23(日) サンプルホール新宿\n${TYPED_ROWS}`);
     await pressButton('Analyse');
@@ -208,7 +208,7 @@ describe('saving', () => {
   it.each([
     ['the listed hall with its name', ['east'], /^east$/],
     ['a private hall when two listed halls have its name', ['east', 'other'], /^private_/],
-  ])('files a page under %s', async (_, hallIds, expectedId) => {
+  ])('saves a page under %s', async (_, hallIds, expectedId) => {
     const directory = mockDirectory(...hallIds.map((id) => buildHall(id, 0, { name: '見本ホール 東' })));
     await renderApp({ path: 'hall-analyses/new', api: { 'GET /halls/directory': directory } });
     await pasteText(`8/23(日) 見本ホール東\n${TYPED_ROWS}`);

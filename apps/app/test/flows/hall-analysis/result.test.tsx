@@ -57,7 +57,7 @@ describe('result', () => {
   });
 
   it.each(['Numbers ending in 7', 'Nos. 111–115 · Tokyo Ghoul'])(
-    'calls out the pattern "%s"',
+    'shows the pattern "%s"',
     async (expectedText) => {
       await renderAnalysis({ rows: PATTERNED_ROWS });
       await pressButton('Patterns', 'tab');

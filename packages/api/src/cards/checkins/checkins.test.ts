@@ -23,7 +23,7 @@ it('accepts a check-in just inside 150 m with an accuracy of 100 m', async () =>
   expect(response).toMatchObject({ status: 201, body: { hallId: hall.id, at: '2027-01-08T03:00:00.000Z' } });
 });
 
-it('refuses a check-in just outside 150 m and reports the distance', async () => {
+it('rejects a check-in just outside 150 m and reports the distance', async () => {
   const response = await checkIn(app, member, hall, movePositionNorth(hall, 150.1));
 
   expect(response).toMatchObject({
@@ -32,7 +32,7 @@ it('refuses a check-in just outside 150 m and reports the distance', async () =>
   });
 });
 
-it('refuses an accuracy above 100 m', async () => {
+it('rejects an accuracy above 100 m', async () => {
   const response = await checkIn(app, member, hall, { accuracyM: 100.1 });
 
   expect(response).toMatchObject({
@@ -41,7 +41,7 @@ it('refuses an accuracy above 100 m', async () => {
   });
 });
 
-it.each([{ lat: 36 }, { accuracyM: 500 }])('records nothing after the refusal of %j', async (overrides) => {
+it.each([{ lat: 36 }, { accuracyM: 500 }])('records nothing after rejecting %j', async (overrides) => {
   const mission = await createMission(app);
 
   await checkIn(app, member, hall, overrides);
@@ -58,7 +58,7 @@ it.each([
   ],
   ['2027-01-08T00:00:00+09:00', '2027-01-08T23:59:59.999+09:00', { status: 409 }],
   ['2027-01-08T23:59:59.999+09:00', '2027-01-09T00:00:00+09:00', { status: 201 }],
-])('after a check-in at %s, answers one at %s with %j', async (firstTime, secondTime, expected) => {
+])('after a check-in at %s, responds to one at %s with %j', async (firstTime, secondTime, expected) => {
   app.clock.setTime(firstTime);
   await checkIn(app, member, hall);
   app.clock.setTime(secondTime);
@@ -80,15 +80,20 @@ it('counts one of 10 concurrent check-ins', async () => {
   expect((await getMission(app, member, mission)).count).toBe(1);
 });
 
-it('lists a check-in until midnight in Asia/Tokyo', async () => {
+it("lists today's check-in", async () => {
   await checkIn(app, member, hall);
-  expect(await listTodaysCheckins()).toMatchObject([{ hallId: hall.id }]);
 
+  expect(await listTodaysCheckins()).toMatchObject([{ hallId: hall.id }]);
+});
+
+it('stops listing a check-in at midnight in Asia/Tokyo', async () => {
+  await checkIn(app, member, hall).expect(201);
   app.clock.setTime('2027-01-09T00:00:00+09:00');
+
   expect(await listTodaysCheckins()).toEqual([]);
 });
 
-it('refuses a guest', async () => {
+it('rejects a guest', async () => {
   expect((await checkIn(app, { headers: {} }, hall)).status).toBe(401);
 });
 
@@ -103,7 +108,7 @@ it.each([{ lat: 91 }, { lng: '139' }, { accuracyM: -1 }, { accuracyM: null }, { 
   },
 );
 
-it('refuses a check-in at a hall that has closed down', async () => {
+it('rejects a check-in at a hall that has closed down', async () => {
   await app.database.query('UPDATE halls SET is_closed = true WHERE id = $1', [hall.id]);
 
   expect(await checkIn(app, member, hall)).toMatchObject({ status: 409, body: { code: 'hall_closed' } });

@@ -9,7 +9,7 @@ type MissionReferences = { hasPack: boolean; isHallApproximate: boolean | null }
 
 @Injectable()
 export class CardImportRepository {
-  /** Claimed packs stay deducted. Returns false when `stockTotal` is below their number. */
+  /** Sets stock_left to `stockTotal` minus the packs already claimed. Returns false when that would be negative. */
   async upsertPack(transaction: Queryable, pack: Omit<PackDefinition, 'cards'>): Promise<boolean> {
     const { rowCount } = await transaction.query(
       `INSERT INTO card_packs AS stored (id, series, stock_total, stock_left, cards_per_pack, rarity_percents)

@@ -40,7 +40,7 @@ export class CardImportService {
     if (!result.success) throw new Error(z.prettifyError(result.error));
     const { packs, missions } = result.data;
 
-    // Rendering precedes the transaction, whose lock on the stock blocks claims.
+    // The images are rendered before the transaction, because its lock on the card_packs rows blocks claims.
     const imagesByPack = await Promise.all(packs.map((pack) => renderImages(pack, imageDirectory)));
     await this.database.runTransaction(async (transaction) => {
       for (const [index, pack] of packs.entries())

@@ -61,7 +61,7 @@ it.each([
   ['rarities that have cards', (cards) => ({ cards: cards.slice(1) })],
   ['is repeated', (cards) => ({ cards: [...cards, cards[0]] })],
   ['image (absent.svg)', (cards) => ({ cards: cards.map((card) => ({ ...card, image: 'absent.svg' })) })],
-])('refuses a pack with the message "%s"', async (expectedMessage, getOverrides) => {
+])('rejects a pack with the message "%s"', async (expectedMessage, getOverrides) => {
   const pack = buildPack();
 
   await expect(runImport({ packs: [{ ...pack, ...getOverrides(pack.cards) }] })).rejects.toThrow(
@@ -101,7 +101,7 @@ describe('after a claim', () => {
     ['omits cards', { packs: [{ ...pack, cards: buildPack().cards }] }],
     ['belongs to another pack', { packs: [buildPack({ cards: pack.cards })] }],
     ['has progress', { missions: [{ ...mission, target: 2 }] }],
-  ])('refuses a change with the message "%s"', async (expectedMessage, input) => {
+  ])('rejects a change with the message "%s"', async (expectedMessage, input) => {
     await expect(runImport(input)).rejects.toThrow(expectedMessage);
   });
 });

@@ -48,13 +48,13 @@ it('leaves a sold-out mission done without a reward', async () => {
   expect((await getCollection(app, member)).unopenedPacks).toEqual([]);
 });
 
-it('refuses a mission that only another member has completed', async () => {
+it('rejects a mission that only another member has completed', async () => {
   const response = await claimReward(app, await createMember(app), await createCompletedMission(10));
 
   expect(response).toMatchObject({ status: 409, body: { code: 'mission_not_done' } });
 });
 
-it('refuses a mission in progress', async () => {
+it('rejects a mission in progress', async () => {
   const mission = await createMission(app, { target: 2 });
   await app.database.query(`INSERT INTO mission_progress VALUES ($1, $2, 1, 'inProgress')`, [
     member.id,

@@ -6,7 +6,9 @@ export type MissionEvent = {
   userId: string;
   hallId: string;
   time: Date;
-  /** The kinds that the event advances. A mission counts each distinct key once. */
+  /**
+   * The event's deduplication key for each mission kind that it advances. A mission counts each distinct key once.
+   */
   keysByKind: Partial<Record<MissionKind, string>>;
 };
 

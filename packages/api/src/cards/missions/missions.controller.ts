@@ -12,7 +12,7 @@ import { MissionsService } from './missions.service.ts';
 export class MissionsController {
   constructor(private readonly missionsService: MissionsService) {}
 
-  /** The app marks halls from this list and keeps it offline, so it has one page. */
+  /** Not paginated, because the app needs the whole list to mark the halls that have missions, also offline. */
   @Get()
   @Access('guest')
   @ResponseSchema(missionListSchema)

@@ -5,7 +5,7 @@ import { runToCompletion } from '../run-to-completion.ts';
 import { backtestForecast } from './backtest.ts';
 import { summarizeHallDay } from './day-totals.ts';
 
-/** Unit 2 has each of `diffs` in turn, from May 1, and unit 1 the opposite. */
+/** Creates one day per entry of `diffs`, from May 1. Unit 2 has that diff, and unit 1 has its negation. */
 function runBacktest(diffs) {
   const days = diffs.map((diff, index) => {
     const rows = [
@@ -20,7 +20,7 @@ function runBacktest(diffs) {
 it.each([
   [1, 13],
   [13, 1],
-])('with %i days, asks for %i more', (dayCount, missingDayCount) => {
+])('with %i days, reports %i missing days', (dayCount, missingDayCount) => {
   expect(runBacktest(Array(dayCount).fill(500))).toEqual({ status: 'tooFewDays', missingDayCount });
 });
 
@@ -35,7 +35,7 @@ it('reports top units that beat their group every day', () => {
   });
 });
 
-it('reports top units that fell short every day', () => {
+it('reports top units that were below their group every day', () => {
   expect(runBacktest([...Array(7).fill(5000), ...Array(7).fill(-100)]).status).toBe('belowMean');
 });
 
@@ -43,7 +43,7 @@ it("does not use a day's own result to pick its units", () => {
   expect(runBacktest([...Array(13).fill(100), -7600]).topMeanDiff).toBe(-1000);
 });
 
-it('attributes a small gain amid large swings to chance', () => {
+it('reports a small gain with a large variance as withinChance', () => {
   const diffs = [...Array(7).fill(5000), 900, -800, 900, -800, 900, -800, 900];
   expect(runBacktest(diffs).status).toBe('withinChance');
 });

@@ -24,7 +24,7 @@ const MIN_EARLIER_DAYS = 7;
 const MIN_SCORED_DAYS = 7;
 const MAX_SCORED_DAYS = 30;
 
-/** Student's t for a two-sided 5% test on MIN_SCORED_DAYS days. */
+/** The critical value of Student's t for a two-sided 5% test with MIN_SCORED_DAYS − 1 degrees of freedom. */
 const MIN_STANDARD_ERRORS = 2.45;
 
 function getMean(values: number[]): number {
@@ -77,7 +77,7 @@ export function* backtestForecast(
     .slice(0, -MIN_EARLIER_DAYS)
     .filter(({ hasReliableDiffs }) => hasReliableDiffs)
     .slice(0, MAX_SCORED_DAYS);
-  // One fit, to the days before the first test day, replaces a slow fit for each test day.
+  // Fitting for each test day would be slow, so the distribution is fitted once, to the days before the oldest one.
   const fitDays = days.filter(({ date }) => date < (testDays.at(-1)?.date ?? ''));
   const fit = group === 'juggler' ? yield* fitHallDistribution(fitDays, models) : null;
   const history = { days, hallSettingDistribution: fit?.shares ?? null };

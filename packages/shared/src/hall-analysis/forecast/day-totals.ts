@@ -22,17 +22,23 @@ export type ModelDay = {
   modelKey: string;
   modelId: string | null;
   modelName: string;
-  /** Has an entry for each group that the model belongs to. `excludedUnits` were played, but are not usable. */
+  /**
+   * Has an entry for each group that the model belongs to. `excludedUnits` lists the played units that gave no
+   * evidence, because their diff or bonus counts are missing or implausible.
+   */
   sums: Partial<Record<ForecastGroup, EvidenceSums & { excludedUnits: number[] }>>;
-  /** The other arrays are aligned with `units`. */
+  /** Unit numbers. `games`, `diffs` and the arrays in `bonuses` use the same indexes. */
   units: number[];
   games: number[];
   diffs: (number | null)[];
-  /** Absent when the hall's BB and RB are not the catalogue's. */
+  /** Absent unless hasHallBonusCounts is true for the model. */
   bonuses?: { big: (number | null)[]; reg: (number | null)[] };
 };
 
-/** What the forecast and the history need of one day. It depends on no other day, and survives JSON. */
+/**
+ * One day's input to the forecast and the history screens. It depends on no other day and is JSON-serialisable, so
+ * it can be cached.
+ */
 export type DayTotals = {
   date: string;
   totals: PlayTotals;
@@ -47,7 +53,7 @@ export const BASE_PAYOUT_RATE = 99.5;
 
 const JUGGLER_HALF_WEIGHT_GAMES = 15_000;
 const GAMES_PER_DIFF_WEIGHT = 75_000;
-const MAX_DOUBTFUL_DIFF_SHARE = 0.1;
+const MAX_MISSING_OR_MASKED_SHARE = 0.1;
 
 type RowEvidence = Pick<EvidenceSums, 'weight' | 'evidence'>;
 
@@ -135,8 +141,8 @@ function sumGroups(models: ModelDay[]): DayTotals['sums'] {
 
 export function summarizeHallDay(date: string, rows: HallRow[], matchModel: ModelMatcher): DayTotals {
   const playedRows = rows.filter(isPlayed);
-  const doubtfulCount = playedRows.filter(({ diff }) => diff === null || Math.abs(diff) <= 1).length;
-  const hasReliableDiffs = doubtfulCount <= MAX_DOUBTFUL_DIFF_SHARE * playedRows.length;
+  const missingOrMaskedCount = playedRows.filter(({ diff }) => diff === null || Math.abs(diff) <= 1).length;
+  const hasReliableDiffs = missingOrMaskedCount <= MAX_MISSING_OR_MASKED_SHARE * playedRows.length;
   const usableRows = removeUnusableDiffs(rows, assessDiffs(rows));
   const models = groupRowsByModel(usableRows, matchModel).map((group) =>
     summarizeModel(group, hasReliableDiffs),

@@ -50,7 +50,7 @@ function* readJugglerRows(days: DayTotals[]): Generator<HallRow[]> {
   }
 }
 
-/** Returns the steps that fit the Juggler setting distribution to `days`, which are newest first. */
+/** Returns a generator that fits the Juggler setting distribution to `days`, which are newest first. */
 export function fitHallDistribution(
   days: DayTotals[],
   models: MachineModel[],

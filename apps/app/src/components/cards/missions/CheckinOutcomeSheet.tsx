@@ -33,7 +33,7 @@ export function CheckinOutcomeSheet({
     case 'checkedIn':
       return <CheckinSuccessSheet hall={hall} onClose={onClose} />;
     case 'tooFar':
-      return <TooFarSheet hall={hall} refusal={outcome} onRetry={onRetry} onClose={onClose} />;
+      return <TooFarSheet hall={hall} outcome={outcome} onRetry={onRetry} onClose={onClose} />;
     case 'denied':
       return (
         <PermissionSheet title={t('halls.denied')} message={t('missions.deniedBody')} onClose={onClose} />

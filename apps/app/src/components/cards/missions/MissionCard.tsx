@@ -23,7 +23,7 @@ export function MissionCard({ mission, hasHallLink = false, onClaimed }: Mission
     navigation.navigate('PackOpening', { ownedPackId: pack.id });
   });
   const { state, stockLeft, hallId, hallName } = mission;
-  // endsAt is exclusive, so midnight reads as 23:59 on the last day.
+  // endsAt is exclusive, so 1 ms is subtracted to show a midnight deadline as 23:59 on the last valid day.
   const deadline = formatDateTime(new Date(Date.parse(mission.endsAt) - 1), language);
 
   return (

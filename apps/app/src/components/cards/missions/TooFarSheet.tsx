@@ -9,18 +9,18 @@ import { formatDistance } from '@/utils/format-distance';
 
 type TooFarSheetProps = {
   hall: Hall;
-  refusal: Extract<CheckinOutcome, { type: 'tooFar' }>;
+  outcome: Extract<CheckinOutcome, { type: 'tooFar' }>;
   onRetry: () => void;
   onClose: () => void;
 };
 
-/** A check-in that was refused because of the distance to the hall. */
-export function TooFarSheet({ hall, refusal, onRetry, onClose }: TooFarSheetProps): ReactElement {
+/** Explains a check-in that the server rejected with too_far_from_hall. */
+export function TooFarSheet({ hall, outcome, onRetry, onClose }: TooFarSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isCorrectingPosition, setIsCorrectingPosition] = useState(false);
   if (isCorrectingPosition) return <PositionSheet hall={hall} onClose={onClose} />;
 
-  const distance = formatDistance(refusal.distanceM);
+  const distance = formatDistance(outcome.distanceM);
   const limit = formatDistance(MAX_CHECKIN_DISTANCE_M);
   return (
     <BottomSheet
@@ -40,7 +40,7 @@ export function TooFarSheet({ hall, refusal, onRetry, onClose }: TooFarSheetProp
       </Card>
       <Text color="textSecondary">{t('missions.distance', { hallName: hall.name, distance, limit })}</Text>
       {hall.isLocationApproximate && <Notice message={t('missions.approximate')} />}
-      {refusal.distanceM <= MAX_POSITION_CORRECTION_M && (
+      {outcome.distanceM <= MAX_POSITION_CORRECTION_M && (
         <Card className="px-4 py-1">
           <ListRow
             icon="locate"

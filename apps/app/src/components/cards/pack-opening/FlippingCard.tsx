@@ -18,24 +18,24 @@ type FlippingCardProps = { card: DrawnCard; width: number; isFaceUp: boolean };
 
 export function FlippingCard({ card, width, isFaceUp }: FlippingCardProps): ReactElement {
   const { rarity } = card;
-  const entry = useAnimationProgress(ENTRY_DURATION_MS, { easing: EASE_OUT });
-  const shake = useAnimationProgress(FLIP_DELAY_MS.SR, { isRunning: rarity === 'SR' });
-  const flip = useAnimationProgress(FLIP_DURATION_MS, { isRunning: isFaceUp, easing: EASE_OUT });
+  const entryProgress = useAnimationProgress(ENTRY_DURATION_MS, { easing: EASE_OUT });
+  const shakeProgress = useAnimationProgress(FLIP_DELAY_MS.SR, { isRunning: rarity === 'SR' });
+  const flipProgress = useAnimationProgress(FLIP_DURATION_MS, { isRunning: isFaceUp, easing: EASE_OUT });
 
   const containerStyle = useAnimatedStyle(() => ({
     transform: [
-      { scale: 0.85 + 0.15 * entry.get() + 0.08 * Math.sin(flip.get() * Math.PI) },
-      // The frequency and the amplitude grow, and the angle ends at 0.
-      { rotate: `${Math.sin(shake.get() ** 2 * 20 * Math.PI) * shake.get() * 3.5}deg` },
+      { scale: 0.85 + 0.15 * entryProgress.get() + 0.08 * Math.sin(flipProgress.get() * Math.PI) },
+      // The shake's frequency and amplitude increase with its progress. The angle is 0 when the progress is 1.
+      { rotate: `${Math.sin(shakeProgress.get() ** 2 * 20 * Math.PI) * shakeProgress.get() * 3.5}deg` },
     ],
   }));
   const backStyle = useAnimatedStyle(() => ({
-    opacity: flip.get() < 0.5 ? 1 : 0,
-    transform: [{ perspective: PERSPECTIVE }, { rotateY: `${flip.get() * 180}deg` }],
+    opacity: flipProgress.get() < 0.5 ? 1 : 0,
+    transform: [{ perspective: PERSPECTIVE }, { rotateY: `${flipProgress.get() * 180}deg` }],
   }));
   const faceStyle = useAnimatedStyle(() => ({
-    opacity: flip.get() < 0.5 ? 0 : 1,
-    transform: [{ perspective: PERSPECTIVE }, { rotateY: `${(flip.get() - 1) * 180}deg` }],
+    opacity: flipProgress.get() < 0.5 ? 0 : 1,
+    transform: [{ perspective: PERSPECTIVE }, { rotateY: `${(flipProgress.get() - 1) * 180}deg` }],
   }));
 
   return (

@@ -11,7 +11,7 @@ import { FlippingCard } from './FlippingCard';
 
 type RevealStageProps = { card: DrawnCard; cardWidth: number; isLast: boolean; onNext: () => void };
 
-/** Reveals one card. Remount it for the next. */
+/** Reveals one card. The parent must change `key` for the next card, because the flip runs once per mount. */
 export function RevealStage({ card, cardWidth, isLast, onNext }: RevealStageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();

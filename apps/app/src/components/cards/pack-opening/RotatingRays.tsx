@@ -8,11 +8,11 @@ const ROTATION_DURATION_MS = 40_000;
 type RotatingRaysProps = { size: number; color: string; entryDurationMs?: number };
 
 export function RotatingRays({ size, color, entryDurationMs = 500 }: RotatingRaysProps): ReactElement {
-  const entry = useAnimationProgress(entryDurationMs);
-  const rotation = useAnimationProgress(ROTATION_DURATION_MS, { isLooping: true });
+  const entryProgress = useAnimationProgress(entryDurationMs);
+  const rotationProgress = useAnimationProgress(ROTATION_DURATION_MS, { isLooping: true });
   const style = useAnimatedStyle(() => ({
-    opacity: entry.get(),
-    transform: [{ rotate: `${rotation.get() * 360}deg` }, { scale: 0.6 + 0.4 * entry.get() }],
+    opacity: entryProgress.get(),
+    transform: [{ rotate: `${rotationProgress.get() * 360}deg` }, { scale: 0.6 + 0.4 * entryProgress.get() }],
   }));
   return (
     <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, style]}>

@@ -21,37 +21,40 @@ type TearingPackProps = { width: number; isTearing: boolean };
 
 /** A line of light cuts the seal, the seal flies off, and the cards rise while the wrapper falls. */
 export function TearingPack({ width, isTearing }: TearingPackProps): ReactElement {
-  const hover = useAnimationProgress(HOVER_DURATION_MS, { isLooping: true });
-  const tear = useAnimationProgress(TEAR_DURATION_MS, { isRunning: isTearing });
+  const hoverProgress = useAnimationProgress(HOVER_DURATION_MS, { isLooping: true });
+  const tearProgress = useAnimationProgress(TEAR_DURATION_MS, { isRunning: isTearing });
 
   const hoverStyle = useAnimatedStyle(() => {
-    const offset = Math.sin(hover.get() * 2 * Math.PI) * (1 - tear.get());
+    const offset = Math.sin(hoverProgress.get() * 2 * Math.PI) * (1 - tearProgress.get());
     return { transform: [{ translateY: offset * 6 }, { rotate: `${offset}deg` }] };
   });
   const lineStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(tear.get(), [0, 0.03, 0.35, 0.5], [0, 1, 1, 0], 'clamp'),
-    transform: [{ scaleX: interpolate(tear.get(), [0, 0.3], [0.01, 1], 'clamp') }],
+    opacity: interpolate(tearProgress.get(), [0, 0.03, 0.35, 0.5], [0, 1, 1, 0], 'clamp'),
+    transform: [{ scaleX: interpolate(tearProgress.get(), [0, 0.3], [0.01, 1], 'clamp') }],
   }));
   const sealStyle = useAnimatedStyle(() => {
-    const flight = interpolate(tear.get(), [0.3, 0.6], [0, 1], 'clamp');
+    const sealProgress = interpolate(tearProgress.get(), [0.3, 0.6], [0, 1], 'clamp');
     return {
-      opacity: 1 - flight ** 2,
+      opacity: 1 - sealProgress ** 2,
       transform: [
-        { translateX: flight * width * 0.6 },
-        { translateY: -flight * width * 0.4 },
-        { rotate: `${interpolate(tear.get(), [0, 0.3, 0.6], [0, 12, 55], 'clamp')}deg` },
+        { translateX: sealProgress * width * 0.6 },
+        { translateY: -sealProgress * width * 0.4 },
+        { rotate: `${interpolate(tearProgress.get(), [0, 0.3, 0.6], [0, 12, 55], 'clamp')}deg` },
       ],
     };
   });
   const cardStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: interpolate(tear.get(), [0.38, 0.6, 0.72, 1], [0, -0.4, -0.44, 0], 'clamp') * width },
-      { scale: interpolate(tear.get(), [0.8, 1], [1, 1.2], 'clamp') },
+      {
+        translateY:
+          interpolate(tearProgress.get(), [0.38, 0.6, 0.72, 1], [0, -0.4, -0.44, 0], 'clamp') * width,
+      },
+      { scale: interpolate(tearProgress.get(), [0.8, 1], [1, 1.2], 'clamp') },
     ],
   }));
   const bodyStyle = useAnimatedStyle(() => {
-    const fall = interpolate(tear.get(), [0.55, 0.92], [0, 1], 'clamp') ** 2;
-    return { opacity: 1 - fall ** 2, transform: [{ translateY: fall * width * 1.6 }] };
+    const fallProgress = interpolate(tearProgress.get(), [0.55, 0.92], [0, 1], 'clamp') ** 2;
+    return { opacity: 1 - fallProgress ** 2, transform: [{ translateY: fallProgress * width * 1.6 }] };
   });
 
   return (

@@ -16,7 +16,7 @@ import { StarButton } from './StarButton';
 const INITIAL_UNIT_COUNT = 3;
 const UNIT_PAGE_SIZE = 7;
 
-/** Units further down are no candidates; the heat map lists them all. */
+/** Lower-ranked units are not shown as candidates. The heat map lists every unit. */
 const MAX_UNIT_COUNT = 31;
 
 type CandidatesCardProps = {

@@ -14,7 +14,10 @@ import { joinDetails } from '@/utils/join-details';
 const MIN_BAR_HEIGHT = 8;
 const MAX_BAR_HEIGHT = 52;
 
-/** In points. Keeps the noise between ordinary days from filling the chart. */
+/**
+ * The smallest score range of the chart, in percentage points. It keeps noise between ordinary days from looking
+ * large.
+ */
 const MIN_SCORE_RANGE = 2 * MIN_EVENT_DATE_SCORE;
 
 type DateChartCardProps = { dates: ScoredDate[]; selectedDate: string; onSelect: (date: string) => void };

@@ -23,7 +23,7 @@ function getCellColor(row: HallRow | undefined): string {
 
 type HeatMapColumnsProps = { label?: number; days: DayTotals[]; renderCell: (day: DayTotals) => ReactNode };
 
-/** Lays out `days`, which are newest first, from the oldest on the left. */
+/** Renders one cell per day, with the oldest on the left. `days` is newest first. */
 export function HeatMapColumns({ label, days, renderCell }: HeatMapColumnsProps): ReactElement {
   return (
     <View className="flex-row items-center gap-0.5">

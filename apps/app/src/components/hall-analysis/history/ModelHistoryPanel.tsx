@@ -13,12 +13,15 @@ import { MeansRow } from '../MeansRow';
 const CHART_DAY_COUNT = 30;
 const CHART_HEIGHT = 40;
 
-/** In medals per unit. All models share it, so that their bars can be compared. */
+/**
+ * The mean diff that fills a bar, in medals per unit. It is the same for all models, so that their bars are
+ * comparable.
+ */
 const FULL_SCALE_DIFF = 1500;
 
 type DailyBarsProps = { meanDiffs: (number | null)[]; isMuted: boolean };
 
-/** Draws `meanDiffs`, which are newest first, from the right. */
+/** Draws one bar per day, with the newest on the right. `meanDiffs` is newest first. */
 function DailyBars({ meanDiffs, isMuted }: DailyBarsProps): ReactElement {
   return (
     <Svg

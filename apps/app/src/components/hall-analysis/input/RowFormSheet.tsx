@@ -27,7 +27,10 @@ type RowFormSheetProps = {
   onClose: () => void;
 };
 
-/** Stays open after each row, prepared for the next unit of the same model. A listed unit keeps its own model. */
+/**
+ * Stays open after a row is added, and prefills the next unit number and the same model. A unit number that is in
+ * `existingRows` defaults to that row's model.
+ */
 export function RowFormSheet({ previousRow, existingRows, onAdd, onClose }: RowFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm<NumberFormValues>({ defaultValues: createFormValues(previousRow) });

@@ -22,16 +22,19 @@ export function SaveDaysFooter({ days, isParsing }: SaveDaysFooterProps): ReactE
   const { describeWarning } = useHallAnalysisLabels();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
+  const [showsInputError, setShowsInputError] = useState(false);
+  const [isOverlapSheetOpen, setIsOverlapSheetOpen] = useState(false);
   const savedKeys = new Set(useSavedDays().map(({ date, hallId }) => `${date}/${hallId}`));
   const isSaved = ({ date, hall }: InputDay): boolean => savedKeys.has(`${date}/${hall?.id}`);
   const overlappingDays = days.filter(isSaved);
   const validDays = days.filter((day) => hasEnoughRows(day) || isSaved(day));
   const savableDays = validDays.flatMap(({ hall, ...day }) => (hall ? { ...day, hall } : []));
 
-  /** Goes back instead when the previous screen is already that page. */
-  function openPage(
+  /**
+   * Replaces this screen with the route `name`, or goes back when the previous route is already `name` for that
+   * hall.
+   */
+  function openScreen(
     name: 'HallAnalyses' | 'HallHistory',
     params?: { hallId: string; hallName: string },
   ): void {
@@ -50,8 +53,8 @@ export function SaveDaysFooter({ days, isParsing }: SaveDaysFooterProps): ReactE
     }
     if (analysisIds.length > 0) showToast('success', t('hallInput.daysSaved', { count: analysisIds.length }));
     const { id: hallId, name: hallName } = savableDays[0].hall;
-    if (savableDays.every(({ hall }) => hall.id === hallId)) openPage('HallHistory', { hallId, hallName });
-    else openPage('HallAnalyses');
+    if (savableDays.every(({ hall }) => hall.id === hallId)) openScreen('HallHistory', { hallId, hallName });
+    else openScreen('HallAnalyses');
   }
 
   const { mutate, isPending, isError } = useMutation({
@@ -60,7 +63,7 @@ export function SaveDaysFooter({ days, isParsing }: SaveDaysFooterProps): ReactE
   });
 
   function saveDays(resolution: OverlapResolution): void {
-    setIsAsking(false);
+    setIsOverlapSheetOpen(false);
     mutate(resolution, { onSuccess: openResult });
   }
 
@@ -73,13 +76,13 @@ export function SaveDaysFooter({ days, isParsing }: SaveDaysFooterProps): ReactE
 
   function submitDays(): void {
     const hasError = findInputError() !== undefined;
-    setHasSubmitted(hasError);
+    setShowsInputError(hasError);
     if (hasError) return;
-    if (overlappingDays.length > 0) setIsAsking(true);
+    if (overlappingDays.length > 0) setIsOverlapSheetOpen(true);
     else saveDays('merge');
   }
 
-  const inputError = hasSubmitted ? findInputError() : undefined;
+  const inputError = showsInputError ? findInputError() : undefined;
   const error = isError ? t('common.writeFailedTitle') : inputError;
   const isBatch = days.length > 1;
   return (
@@ -98,12 +101,12 @@ export function SaveDaysFooter({ days, isParsing }: SaveDaysFooterProps): ReactE
           className="flex-1"
         />
       </ScreenFooter>
-      {isAsking && (
+      {isOverlapSheetOpen && (
         <SavedDaysSheet
           dates={overlappingDays.map(({ date }) => date)}
           canReplace={overlappingDays.every(hasEnoughRows)}
           onSelect={saveDays}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsOverlapSheetOpen(false)}
         />
       )}
     </>

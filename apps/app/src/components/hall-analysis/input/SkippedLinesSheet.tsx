@@ -10,7 +10,7 @@ const MAX_QUOTED_LENGTH = 20;
 
 type SkippedLinesSheetProps = { lines: SkippedLine[]; onClose: () => void };
 
-/** Lists the unreadable rows first, and then the lines that never were rows. */
+/** Lists the rejected unit rows first, and then the page text and summary lines. */
 export function SkippedLinesSheet({ lines, onClose }: SkippedLinesSheetProps): ReactElement {
   const { t } = useTranslation();
 

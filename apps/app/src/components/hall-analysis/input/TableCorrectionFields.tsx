@@ -11,7 +11,7 @@ import { ColumnMappingCard } from '../ColumnMappingCard';
 import { TableWarnings } from '../TableWarnings';
 import { SkippedLinesSheet } from './SkippedLinesSheet';
 
-/** More than any hall's unlisted models. It bounds the screen for a text that is no hall table. */
+/** Limits the checkboxes when the text is not a hall table. A real table has fewer unlisted models than this. */
 const MAX_HEADING_COUNT = 50;
 
 type TableCorrectionFieldsProps = {
@@ -20,7 +20,9 @@ type TableCorrectionFieldsProps = {
   onCorrect: (corrections: TableCorrections) => void;
 };
 
-/** One text's warnings, and the questions that its parser could not decide. */
+/**
+ * One text's warnings, and the controls with which the player corrects its columns, headings and missing model name.
+ */
 export function TableCorrectionFields({
   table,
   corrections,

@@ -12,7 +12,10 @@ import type { RankedSeat } from '@/utils/hall-analysis/seats/rank-seats';
 import type { SeatField } from '@/utils/hall-analysis/seats/seats';
 import { joinDetails } from '@/utils/join-details';
 
-/** The header uses the same widths. Their text is capped at MAX_COLUMN_FONT_SCALE, so that the columns stay aligned. */
+/**
+ * Shared by the rows and the header. Their font scale is capped at MAX_COLUMN_FONT_SCALE, so that the text fits
+ * these widths and the columns stay aligned.
+ */
 export const SEAT_COLUMN_CLASSES: Record<SeatField, string> = {
   unit: 'min-w-10',
   games: 'min-w-[52px] text-right',

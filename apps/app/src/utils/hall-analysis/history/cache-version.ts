@@ -1,7 +1,7 @@
 import { isJuggler, type MachineModel, type SlotModel } from '@rokuscope/shared';
 import { hashValue } from '@/utils/hash-value';
 
-/** Raise it with any change to the results of summarizeHallDay, fitHallDistribution or the model matcher. */
+/** Increment this whenever the results of summarizeHallDay, fitHallDistribution or the model matcher change. */
 const METHOD_VERSION = 1;
 
 const versionsByCatalog = new WeakMap<MachineModel[], number>();

@@ -9,7 +9,7 @@ import {
   type ForecastGroup,
 } from '@rokuscope/shared';
 
-/** Covers every last digit and each weekday twice. */
+/** Two weeks, which include each weekday twice and normally every last digit of the day of the month. */
 const COMING_DATE_COUNT = 14;
 
 export type ScoredDate = { date: string; score: number; terms: DateTerms; isLikelyEvent: boolean };

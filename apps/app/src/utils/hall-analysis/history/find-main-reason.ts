@@ -1,7 +1,7 @@
-/** In percentage points of payout rate. A smaller term is not worth naming. */
+/** In percentage points of payout rate. A smaller term is not shown as a reason. */
 const MIN_REASON_POINTS = 0.05;
 
-/** Returns the name of the term that raises a score most. */
+/** Returns the key of the largest term, or undefined when no term reaches MIN_REASON_POINTS. */
 export function findMainReason<Term extends string>(terms: Record<Term, number>): Term | undefined {
   return (Object.keys(terms) as Term[])
     .filter((term) => terms[term] >= MIN_REASON_POINTS)

@@ -26,6 +26,6 @@ it('accepts a longer number after a backspace', () => {
   expect(typeKeys('100<1', 999).draft).toMatchObject({ texts: { unit: '1001' } });
 });
 
-it('refuses more bonuses than games', () => {
+it('rejects more bonuses than games', () => {
   expect(typeKeys('327>5>99').draft).toMatchObject({ field: 'games', isInvalid: true });
 });

@@ -12,7 +12,7 @@ export type SeatDraft = {
   hasTyped: boolean;
   /** The last attempt to submit had more bonuses than games. */
   isInvalid?: boolean;
-  /** The listed seat that the draft replaces. */
+  /** The unit number of the listed seat that is being edited. */
   editedUnit?: number;
 };
 
@@ -22,7 +22,8 @@ export const EMPTY_SEAT_DRAFT: SeatDraft = { texts: {}, field: 'unit', hasTyped:
 
 const MAX_DIGIT_COUNT = 5;
 
-// These only decide when the keypad advances. After a backspace, a larger number can still be typed.
+// These bounds only decide when the keypad advances to the next field. A player can return to the field with
+// backspace and type a larger number.
 const MAX_USUAL_GAMES = 11_000;
 const MIN_USUAL_GAMES_PER_BONUS = 100;
 const BONUS_MARGIN = 5;
@@ -45,7 +46,10 @@ function getUsualMaximum({ field, texts }: SeatDraft, model: SlotModel): number 
   return Number(texts.games || MAX_USUAL_GAMES) / MIN_USUAL_GAMES_PER_BONUS + BONUS_MARGIN;
 }
 
-/** True when a further digit is unlikely. A unit number is complete at the length of the previous one. */
+/**
+ * True when another digit would exceed the field's usual maximum. A unit number is complete when it has as many
+ * digits as `previousUnit`.
+ */
 function isFieldComplete(draft: SeatDraft, model: SlotModel, previousUnit: number | undefined): boolean {
   const text = draft.texts[draft.field] ?? '';
   if (draft.field === 'unit') return text !== '0' && text.length === previousUnit?.toString().length;

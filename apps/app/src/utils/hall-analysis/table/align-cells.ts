@@ -2,7 +2,7 @@ import { isBlank, isName, isNumeric } from './cells';
 import type { ColumnMapping } from './columns';
 import type { TableLine } from './split-lines';
 
-/** As in "Funky Juggler 2". */
+/** A number that can end a model name, as in "Funky Juggler 2". */
 const SEQUEL_NUMBER_PATTERN = /^[1-9]\d?$/;
 const SIGN_PATTERN = /^[▲△+±]$/;
 const UNIT_PREFIX_PATTERN = /^no\.$/i;
@@ -33,7 +33,10 @@ function joinMinusSign(cells: string[], diffIndex: number): string[] {
   return hasDetachedSign ? joinCells(cells, diffIndex - 1, diffIndex + 1) : cells;
 }
 
-/** A typed row ends with its diff, or with diff, BB and RB. A dash before two numbers is therefore a placeholder. */
+/**
+ * Joins a detached minus sign to the diff. A typed row ends with the diff, or with diff, BB and RB, so a dash is a
+ * sign when 1 or 3 cells follow it. Before 2 cells, it stands for a missing diff.
+ */
 function joinTypedMinusSign(cells: string[]): string[] {
   const dashIndex = cells.findLastIndex((cell) => DASH_PATTERN.test(cell));
   const followsGames =
@@ -51,7 +54,7 @@ export function joinTypedCells(line: TableLine): TableLine {
 
   const end = cells.findLastIndex(isName) + 1;
   const values = cells.slice(end);
-  // A typed row has two or four values after the name, so a third or fifth belongs to the name.
+  // A typed row has 2 or 4 values after the name. When there are 3 or 5, the first can be the end of the name.
   const hasSequelNumber =
     start === 1 &&
     [3, 5].includes(values.length) &&
@@ -60,7 +63,10 @@ export function joinTypedCells(line: TableLine): TableLine {
   return { ...line, cells: joinCells(cells, start, hasSequelNumber ? end + 1 : end) };
 }
 
-/** Joins the cells by which a space-separated line exceeds `columns` into the diff and the model name. */
+/**
+ * Reduces a space-separated line with more cells than `columns`, by joining a detached minus sign to the diff and
+ * the words of the model name into one cell.
+ */
 function joinExtraCells(sourceCells: string[], columns: ColumnMapping): string[] {
   const start = columns.indexOf('modelName');
   const diffColumn = columns.indexOf('diff');

@@ -8,7 +8,9 @@ const UNIT_PREFIX_PATTERN = /^(no\.?|#) ?(?=\d+$)/i;
 const RATING_MARKS_PATTERN = /^[▲△◯○〇◎●☆★■◆▼\s]+/;
 const UNIT_COUNT_PATTERN = /\s*([([【]全?\d+台[)\]】]|\s全?\d+台)$/;
 
-/** Apply it after splitting: NFKC turns a full-width comma into a separator. */
+/**
+ * Call this only after the line is split into cells, because NFKC turns a full-width comma into the delimiter ",".
+ */
 export function normalizeCell(cell: string): string {
   if (VISIBLE_ASCII_PATTERN.test(cell)) return cell;
   return cell

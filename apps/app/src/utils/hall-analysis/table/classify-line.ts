@@ -9,7 +9,7 @@ type LineKind =
 
 export type ClassifiedLine = LineKind & { line: TableLine };
 
-/** No hall table is wider; the bound keeps column inference and the preview small. */
+/** A line with more cells is treated as text, which bounds the cost of column inference and of the preview. */
 const MAX_CELL_COUNT = 60;
 
 const SUMMARY_CELL_PATTERN =

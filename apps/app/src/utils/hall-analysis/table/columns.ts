@@ -17,8 +17,9 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 export type ColumnMapping = (ColumnField | null)[];
 
 /**
- * Whole labels only: BB確率 is not BB, and 平均差枚 is not 差枚. Of two columns for one field, the one whose label
- * comes first here is used. Each list ends with the app's own column names.
+ * Space-separated labels for each field. A header cell must equal a label, so BB確率 does not match BB. When two
+ * columns match one field, the one whose label is listed first is used. The lists include the app's own column names
+ * in every language.
  */
 const HEADER_LABELS: Record<ColumnField, string> = {
   unit: '台番 台番号 台no 番台 unit unitnumber unitno machinenumber machineno daban 台号 台號 번호 número numero number',

@@ -6,7 +6,7 @@ const DATE_PATTERN =
 const COMPACT_DATE_PATTERN = /^(20\d\d)(\d\d)(\d\d)$/;
 const BARE_DATE_PATTERN = /^\d{1,2}[-/.]\d{1,2}$/;
 
-/** Within six years, a month and day fall on each weekday at most twice. */
+/** How many years, counting back from the current one, are searched for a date that states no year. */
 const SEARCHED_YEAR_COUNT = 6;
 
 function createDate(year: number, month: number, day: number): Date | undefined {

@@ -13,7 +13,10 @@ export type Layout = {
   columns: ColumnMapping;
   sampleCells: string[][];
   basis: ColumnBasis;
-  /** The line of the first header when the headings above it are titles; otherwise 0. */
+  /**
+   * Headings above this line number are page titles. It is the first header's line, or 0 when there is no header or
+   * a model heading precedes each header.
+   */
   firstTableLineNumber: number;
   /** Applies the layout to any line of the text. */
   adaptLine: (entry: ClassifiedLine) => ClassifiedLine;
@@ -66,7 +69,10 @@ export function findLayout(entries: ClassifiedLine[], chosenColumns: ColumnMappi
   };
 }
 
-/** True for a hall's list of days: no unit column, and each row starts with another date and names no model. */
+/**
+ * True when the text lists a hall's totals per day instead of its units: no header has a unit column, and most rows
+ * start with a distinct date and name no model.
+ */
 export function areDailyTotals(entries: ClassifiedLine[]): boolean {
   if (entries.some((entry) => entry.kind === 'header' && entry.columns.includes('unit'))) return false;
   const lines = listNumberLines(entries);

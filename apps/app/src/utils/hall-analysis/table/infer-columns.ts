@@ -42,7 +42,10 @@ function matchesPayoutRates(samples: string[][], gamesIndex: number, diffIndex: 
   return isMajority(rateErrors, (error) => error <= PAYOUT_RATE_TOLERANCE);
 }
 
-/** Diff is the only column with signs, or else the one that reproduces a payout rate column. */
+/**
+ * Returns the index of the only column with signed numbers, or else of the column that reproduces the table's payout
+ * rates when it is read as the diff.
+ */
 function findDiffIndex(samples: string[][], countIndexes: number[]): number | undefined {
   const signedIndexes = countIndexes.filter((index) => samples.some((cells) => isSigned(cells[index] ?? '')));
   if (signedIndexes.length === 1) return signedIndexes[0];
@@ -68,7 +71,8 @@ export function inferColumns(samples: string[][]): { columns: ColumnMapping; bas
   const modelIndex = findColumns(isName)
     .sort((left, right) => new Set(values[left]).size - new Set(values[right]).size)
     .pop();
-  // Counts come in pairs: games and diff, then BB and RB. A sparse unpaired column stems from malformed rows.
+  // Count columns come in pairs: games and diff, then BB and RB. An unpaired last column that is at least half empty
+  // comes from malformed rows and is ignored.
   const isLastColumnSparse =
     numberIndexes.length % 2 === 1 &&
     values[numberIndexes[numberIndexes.length - 1]].length <= samples.length / 2;

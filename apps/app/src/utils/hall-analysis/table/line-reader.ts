@@ -16,7 +16,7 @@ export type SkippedLine = RowError & { lineNumber: number; text: string };
 
 type LineReaderOptions = HeadingOptions & {
   today: string;
-  /** Headings above this line are the page's titles, unless the catalogue has them. */
+  /** A heading above this line number is a page title, unless it is the name of a model in the catalogue. */
   firstTableLineNumber: number;
 };
 
@@ -24,12 +24,15 @@ const MAX_SKIPPED_TEXT_LENGTH = 120;
 
 /** Reads each row under the header, model heading and title that last preceded it. */
 export class LineReader {
-  /** By date and hall name, and then by unit number. */
+  /** The outer key is "date/hallName", and the inner key is the unit number. */
   readonly rowsByDay = new Map<string, Map<number, TableRow>>();
   readonly skippedLines: SkippedLine[] = [];
   readonly headingChoices = new Map<string, HeadingChoice>();
 
-  /** The text fields of the next row. An empty cell keeps the value, as below a spreadsheet's merged cell. */
+  /**
+   * The current value of each text field. An empty cell leaves it unchanged, because a spreadsheet exports a merged
+   * cell only in its first row.
+   */
   private readonly texts: Record<TextField, string> = { modelName: '', date: '', hallName: '' };
   private readonly datesByText = new Map<string, string | undefined>();
   private pendingHeadings: Heading[] = [];
@@ -56,7 +59,7 @@ export class LineReader {
     }
   }
 
-  /** Call it after the last line. */
+  /** Must be called after the last line. Records the unused headings as skipped and sorts skippedLines. */
   finishText(): void {
     for (const { line } of this.pendingHeadings) this.skipLine(line, { reason: 'notARow' });
     this.skippedLines.sort((left, right) => left.lineNumber - right.lineNumber);

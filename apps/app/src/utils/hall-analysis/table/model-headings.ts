@@ -14,7 +14,9 @@ export type HeadingOptions = {
 
 const PAGE_TEXT_PATTERN = /^[※*-]|データ|一覧|スポンサー|広告|ランキング|ページ|戻る/;
 
-/** Only the last lines above a row can be its model. The bound keeps a page's menu out of the questions. */
+/**
+ * Only this many headings directly above a row can name its model, so the player is not asked about a page's menu.
+ */
 const MAX_CANDIDATE_COUNT = 3;
 
 /**

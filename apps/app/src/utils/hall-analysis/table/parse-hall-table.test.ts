@@ -209,20 +209,20 @@ describe('limits', () => {
     expect(skippedLines).toMatchObject([{ lineNumber: 27_002 }]);
   });
 
-  it('refuses more than 500,000 lines', () => {
+  it('rejects more than 500,000 lines', () => {
     expect(parseHallTable('1\n'.repeat(500_001)).warnings).toEqual([{ code: 'tooManyRows' }]);
   });
 
-  it('refuses more than 50 halls', () => {
+  it('rejects more than 50 halls', () => {
     const lines = Array.from({ length: 51 }, (_, index) => `Hall ${index},1,5000`);
     expect(parseLines(['店舗,台番,G数', ...lines]).warnings).toEqual([{ code: 'tooManyHalls' }]);
   });
 
-  it('refuses 20,001 rows of one day', () => {
+  it('rejects 20,001 rows of one day', () => {
     expect(parseLines(createLines(20_001))).toMatchObject({ rows: [], warnings: [{ code: 'tooManyRows' }] });
   });
 
-  it('refuses more than 60 MB of UTF-8', () => {
+  it('rejects more than 60 MB of UTF-8', () => {
     expect(parseHallTable('あ'.repeat(21_000_000)).warnings).toEqual([{ code: 'textTooLarge' }]);
   });
 });

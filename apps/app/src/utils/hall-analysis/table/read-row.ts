@@ -29,7 +29,10 @@ const RANGES: Partial<Record<ColumnField, { min: number; max: number }>> = {
 /** Wins out of units, such as "4/6", which only a model's summary has. */
 const WIN_RATIO_PATTERN = /^\d+\/\d+$/;
 
-/** An unquoted thousands separator or an omitted value shifts the cells, which must then not be read by index. */
+/**
+ * True when the cells cannot be read by column index, because an unquoted thousands separator has added a cell or an
+ * omitted value has removed one.
+ */
 function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
   const hasExtraCells = cells.length > columns.length && !cells.slice(columns.length).every(isBlank);
   const endsAfterBig =
@@ -43,7 +46,8 @@ function areCellsShifted(cells: string[], columns: ColumnMapping): boolean {
 
 /** Returns an error unless `cells` line up with `columns`. */
 export function findAlignmentError(cells: string[], columns: ColumnMapping): RowError | undefined {
-  // Words in the unit column and in another number column mean another table of the page.
+  // A line belongs to another table of the page when its unit cell is not a number and another number column has a
+  // word.
   const isOtherTable =
     !isNumeric(cells[columns.indexOf('unit')] ?? '') &&
     columns.some(

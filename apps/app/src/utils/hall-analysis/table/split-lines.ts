@@ -7,11 +7,11 @@ export type TableLine = {
   cells: string[];
   /** The cells before normalizeCell, empty ones included. */
   rawCells: string[];
-  /** A model name may then span several cells. */
+  /** True when the delimiter is a space, in which case a model name can span several cells. */
   isSpaceSeparated: boolean;
 };
 
-/** True when `cells` look like a data row, which decides between delimiters. */
+/** Returns true when `cells` look like a data row. A delimiter is chosen by whether its cells pass this test. */
 type RowTest = (cells: string[]) => boolean;
 
 const SPACE = ' ';
@@ -25,7 +25,9 @@ const SAMPLE_LINE_COUNT = 200;
 /** A long text is split about this many characters at a time. */
 const CHUNK_LENGTH = 60_000;
 
-/** An open quote that spans more lines than this is prose, not a cell. */
+/**
+ * A quotation mark that is not closed within this many lines is treated as prose, not as the start of a quoted cell.
+ */
 const MAX_CELL_LINE_COUNT = 20;
 
 /** Returns up to SAMPLE_LINE_COUNT evenly spaced items. */
@@ -44,7 +46,10 @@ function findLineDelimiter(line: string, isRow: RowTest): string | undefined {
   });
 }
 
-/** Papa Parse's own detection reads the first ten lines, which in a pasted page are menus. */
+/**
+ * Returns the delimiter that most sampled lines use. Papa Parse's own detection reads only the first ten lines,
+ * which in a pasted page are menus.
+ */
 function findTableDelimiter(text: string, isRow: RowTest): string {
   const linesWithNumbers = text.split('\n').filter((line) => /[0-9０-９]/.test(line));
   const votes = sampleLines(linesWithNumbers).map((line) => findLineDelimiter(line, isRow));
@@ -53,7 +58,7 @@ function findTableDelimiter(text: string, isRow: RowTest): string {
 }
 
 function splitRecords(text: string, delimiter: string): string[][] {
-  // A writer that quotes cells has already protected its thousands separators.
+  // When the text has quoted cells, thousands separators are inside the quotes, so "," is a safe delimiter.
   if (delimiter === ', ' && text.includes('"')) return splitRecords(text.replaceAll(', "', ',"'), ',');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors.length === 0) return data;
@@ -74,7 +79,10 @@ function createLine(lineNumber: number, record: string[], delimiter: string): Ta
   };
 }
 
-/** Typed rows may each use another delimiter than the table's. */
+/**
+ * When `record` is not a data row under `tableDelimiter`, tries the other delimiters, because typed rows can mix
+ * them.
+ */
 function splitLine(lineNumber: number, record: string[], tableDelimiter: string, isRow: RowTest): TableLine {
   const line = createLine(lineNumber, record, tableDelimiter);
   if (isRow(line.cells)) return line;
@@ -87,7 +95,9 @@ function countQuotes(text: string): number {
   return text.split('"').length - 1;
 }
 
-/** Returns the index after the first line break that ends a chunk from `start` outside a quoted cell. */
+/**
+ * Returns the index after the first line break that is at least CHUNK_LENGTH past `start` and outside a quoted cell.
+ */
 function findChunkEnd(text: string, start: number): number {
   const lineBreakPattern = /\r\n?|\n/g;
   lineBreakPattern.lastIndex = start + CHUNK_LENGTH;

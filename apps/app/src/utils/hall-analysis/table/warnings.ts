@@ -27,7 +27,7 @@ export type HallTableWarning = {
   rowCount?: number;
 };
 
-/** `rows` belong to one hall and date. */
+/** Returns the per-day limit that `rows` exceed, if any. `rows` must belong to one hall and date. */
 export function findExceededLimit(rows: HallRow[]): 'tooManyRows' | 'tooManyModels' | undefined {
   if (rows.length > MAX_HALL_ROWS) return 'tooManyRows';
   return new Set(rows.map(({ modelName }) => modelName)).size > MAX_HALL_MODELS ? 'tooManyModels' : undefined;
@@ -56,7 +56,7 @@ export function getLineWarnings(skippedLines: SkippedLine[]): HallTableWarning[]
   return warnings.filter(({ rowCount }) => rowCount > 0);
 }
 
-/** False for a line that never was a unit's row. */
+/** True for a unit's row that could not be used; false for page text and summary lines. */
 export function isRejectedRow({ reason }: SkippedLine): boolean {
   return reason !== 'notARow' && reason !== 'summary';
 }
