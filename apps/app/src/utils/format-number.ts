@@ -1,7 +1,10 @@
 export const NO_VALUE = '—';
 
-/** Below this denominator, settings differ only in the second decimal. */
+/** A denominator below this gets two decimals, because the rates of adjacent settings can be equal at one decimal. */
 const FREQUENT_DENOMINATOR = 20;
+
+/** Probabilities whose exact sum is 1 can add up to slightly less in floating point. */
+const FLOAT_TOLERANCE = 1e-9;
 
 const numberFormat = new Intl.NumberFormat('en-US');
 
@@ -26,8 +29,10 @@ export function formatSignedYen(yen: number): string {
   return getSign(yen) + formatYen(Math.abs(yen));
 }
 
-export function formatPercent(probability: number, fractionDigits = 0): string {
-  return `${(probability * 100).toFixed(fractionDigits)}%`;
+/** A `ratio` below 1 is never rounded up to 100%, which would claim certainty or a break-even payout. */
+export function formatPercent(ratio: number, fractionDigits = 0): string {
+  const maxPercent = ratio < 1 - FLOAT_TOLERANCE ? 100 - 10 ** -fractionDigits : Infinity;
+  return `${Math.min(ratio * 100, maxPercent).toFixed(fractionDigits)}%`;
 }
 
 /** Formats games ÷ count as 1/x.x. */
