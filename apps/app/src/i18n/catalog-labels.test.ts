@@ -79,6 +79,11 @@ it.each([
   expect(`${getCeilingName(ceiling, 'ja')} ${formatCeilingCount(ceiling, count, 'ja')}`).toBe(expected);
 });
 
+it('translates the event of a miss ceiling', () => {
+  const ceiling = { countUnit: 'misses', event: 'bonus', countUnitLabelJa: 'エピソードボーナス' };
+  expect(getCeilingName(ceiling, 'en')).not.toMatch(JAPANESE_PATTERN);
+});
+
 it('says that a deferred reward needs another hit', () => {
   expect(getCeilingReward({ reward: 'at', isRewardDeferred: true }, 'en')).toBe('AT on the next hit');
 });

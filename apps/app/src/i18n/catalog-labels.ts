@@ -31,7 +31,7 @@ export function getCatalogLabel({ labelJa }: { labelJa: string }, language: Lang
   return translateLabel(labelJa, language);
 }
 
-/** Returns the medals that the counted event pays, by which a beginner recognises it. */
+/** Returns a caption with the number of medals that the counter's event pays, or undefined when it is unknown. */
 export function getCounterCaption(
   model: Pick<SlotModel, 'medalPayouts'>,
   { key, role }: Pick<Counter, 'key' | 'role'>,
@@ -42,7 +42,7 @@ export function getCounterCaption(
   return i18n.t(role === 'koyaku' ? 'catalog.koyakuPayout' : 'catalog.bonusPayout', { count, lng: language });
 }
 
-/** A name without a translation follows the translated kind. */
+/** Returns the translated name. If there is no translation, returns "<translated kind> · <Japanese name>". */
 export function getHintGroupName({ kind, nameJa }: HintGroup, language: Language): string {
   const name = translateLabel(nameJa, language);
   const isTranslated = language === 'ja' || !name.startsWith(nameJa.split('（')[0]);
@@ -69,7 +69,7 @@ function describeSettings(model: SlotModel, settings: number[], language: Langua
   return t('catalog.settingList', { settings: labels.join(language === 'ja' ? '・' : '/') });
 }
 
-/** Returns undefined for an option of which only the rates are known. */
+/** Returns undefined when `option` has no `meaning`, which is the case when only its rates are known. */
 export function getHintMeaning(
   model: SlotModel,
   option: Omit<HintOption, 'id' | 'nameJa'>,
@@ -93,7 +93,10 @@ export function getHintMeaning(
 export function getCeilingName({ countUnit, countUnitLabelJa, event }: Ceiling, language: Language): string {
   const t = i18n.getFixedT(language);
   const eventName = event === 'normalPlay' ? '' : t(`catalog.${event}`);
-  if (countUnit === 'misses') return t('catalog.missCeiling', { event: countUnitLabelJa ?? eventName });
+  if (countUnit === 'misses') {
+    const missedEvent = countUnitLabelJa ? translateLabel(countUnitLabelJa, language) : eventName;
+    return t('catalog.missCeiling', { event: missedEvent });
+  }
   if (event === 'normalPlay' || countUnit === 'cycles') return t(`catalog.${countUnit}Ceiling`);
   return t('catalog.eventCeiling', { event: eventName });
 }
