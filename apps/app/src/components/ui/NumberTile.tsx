@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatNumber, NO_VALUE } from '@/utils/format-number';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export type NumberTileProps = {
@@ -58,11 +59,7 @@ export function NumberTile({
         </Pressable>
         {accessory}
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }

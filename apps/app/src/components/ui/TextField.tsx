@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -40,11 +41,7 @@ export function TextField({
         />
         {accessory}
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }

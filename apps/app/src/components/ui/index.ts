@@ -13,6 +13,7 @@ export * from './DiscardInputGuard';
 export * from './DivergingBar';
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './FieldError';
 export * from './FormScrollView';
 export * from './Icon';
 export * from './IconBadge';
