@@ -145,10 +145,17 @@ describe('POST /sessions/sync with a session at revision 1', () => {
     expect(await downloadRecords()).toMatchObject([{ big: 12 }]);
   });
 
-  it('lets a banned member download but not upload', async () => {
-    await app.database.query('UPDATE users SET banned = true WHERE id = $1', [member.id]);
-    expect((await syncChanges([buildEdit({ big: 13 }, 1)])).code).toBe('banned');
-    expect(await downloadRecords()).toMatchObject([{ big: 12 }]);
+  describe('for a banned member', () => {
+    beforeEach(() => app.database.query('UPDATE users SET banned = true WHERE id = $1', [member.id]));
+
+    it('stores no change', async () => {
+      expect((await syncChanges([buildEdit({ big: 13 }, 1)])).code).toBe('banned');
+      expect(await downloadRecords()).not.toMatchObject([{ big: 13 }]);
+    });
+
+    it('returns the stored records', async () => {
+      expect(await downloadRecords()).toMatchObject([{ big: 12 }]);
+    });
   });
 
   it('accepts a deletion but no new record when the quota is full', async () => {
