@@ -89,13 +89,37 @@ it('does not remove a model that baseModels lacks', async () => {
   expect(await getUnitsByName()).toEqual({ 甲: 1, 乙: 2 });
 });
 
-describe('an older observation', () => {
-  it('does not replace the list of a newer table', async () => {
-    await approveChange(buildListChange({ 甲: 1 }, { observedOn: '2027-01-05' }));
-    await approveChange(buildListChange({ 乙: 2 }, { observedOn: '2026-12-20' }));
+describe.each([
+  ['older', [0, 1]],
+  ['newer', [1, 0]],
+])('a newer data table, with the %s suggestion approved first,', (_, approvalOrder) => {
+  const PACHINKO = { modelId: 'p-evangelion-15', modelName: 'エヴァ15', units: 20 };
+
+  async function approveWithNewerTable(olderChange) {
+    const suggestions = [await queueAsNewMember(olderChange)];
+    app.clock.setTime('2027-01-10T12:00:00+09:00');
+    suggestions.push(await queueAsNewMember(buildListChange({ 甲: 1 }, { observedOn: '2027-01-10' })));
+    await approveInOrder(...approvalOrder.map((index) => suggestions[index]));
+  }
+
+  it.each([
+    ['table', { observedOn: '2026-12-20' }],
+    ['edit', {}],
+  ])('excludes a model that only an older %s has', async (_kind, overrides) => {
+    await approveWithNewerTable(buildListChange({ 乙: 2 }, overrides));
     expect(await getUnitsByName()).toEqual({ 甲: 1 });
   });
 
+  it('keeps a catalogued pachinko that an older edit adds', async () => {
+    await approveWithNewerTable({ kind: 'installedModels', installedModels: [PACHINKO] });
+    expect((await getHall()).installedModels).toMatchObject([
+      { modelId: PACHINKO.modelId },
+      { modelName: '甲' },
+    ]);
+  });
+});
+
+describe('an older observation', () => {
   it('does not remove or recount a model that was added later', async () => {
     await approveChange(buildListChange({ 甲: 1, 乙: 2 }));
     await approveChange(buildListChange({ 乙: 9, 丙: 3 }, { observedOn: '2027-01-07' }));

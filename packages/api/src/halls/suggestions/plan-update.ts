@@ -1,3 +1,4 @@
+import type { MachineModel } from '@rokuscope/shared';
 import type { ApprovedUpdate, HallDetailRecord, HallUpdate } from '../halls.repository.ts';
 import type { InstalledModel } from '../halls.schemas.ts';
 import type { SuggestionRecord } from './hall-suggestions.repository.ts';
@@ -26,30 +27,45 @@ function getSuggestedValues(change: Exclude<HallChange, InstalledModelsChange>):
   }
 }
 
-function indexByValueName(models: InstalledModel[]): Map<string, InstalledModel> {
-  return new Map(models.map((model) => [`model:${model.modelName}`, model]));
+function getValueName(modelName: string): string {
+  return `model:${modelName}`;
 }
 
-/** An edit observes the models that it changes. A data table, and a list sent unchanged, observe all of theirs. */
+function indexByValueName(models: InstalledModel[]): Map<string, InstalledModel> {
+  return new Map(models.map((model) => [getValueName(model.modelName), model]));
+}
+
+/**
+ * An edit sets the models that differ from baseModels, and an unchanged list sets all of its models. A data table
+ * (a change with observedOn) is complete: it sets or removes every model except the catalogued pachinko.
+ */
 function planModels(
   change: InstalledModelsChange,
   currentModels: InstalledModel[],
+  catalog: MachineModel[],
   isLatest: (valueName: string) => boolean,
 ): PlannedValues {
   const isTable = change.observedOn !== undefined;
-  if (isTable && !isLatest('installedModels')) return { update: {}, valueNames: [] };
+  const hasNewerTable = !isLatest('installedModels');
+  if (isTable && hasNewerTable) return { update: {}, valueNames: [] };
 
+  const pachinkoNames = new Set(
+    catalog.filter(({ kind }) => kind === 'pachinko').map(({ name }) => getValueName(name)),
+  );
   const base = indexByValueName(change.baseModels ?? []);
   const suggested = indexByValueName(change.installedModels);
-  const allNames = [...new Set([...suggested.keys(), ...base.keys()])];
-  const editedNames = allNames.filter((name) => base.get(name)?.units !== suggested.get(name)?.units);
-  const valueNames = (isTable || editedNames.length === 0 ? allNames : editedNames).filter(isLatest);
-
   const merged = indexByValueName(currentModels);
+  const currentSlotNames = [...merged.keys()].filter((name) => !pachinkoNames.has(name));
+  const allNames = [...new Set([...suggested.keys(), ...base.keys(), ...(isTable ? currentSlotNames : [])])];
+  const editedNames = allNames.filter((name) => base.get(name)?.units !== suggested.get(name)?.units);
+  const valueNames = (isTable || editedNames.length === 0 ? allNames : editedNames).filter(
+    (name) => isLatest(name) && (!hasNewerTable || pachinkoNames.has(name)),
+  );
+
   for (const name of valueNames) {
     const model = suggested.get(name);
     if (!model) merged.delete(name);
-    // Adding a model without a count keeps the count that another member gave.
+    // An added model with null units does not overwrite the units that another suggestion has set.
     else if (model.units !== null || base.has(name) || !merged.has(name)) merged.set(name, model);
   }
   return {
@@ -70,12 +86,13 @@ function planValues(values: HallUpdate, isLatest: (valueName: string) => boolean
 export function planUpdate(
   { id, change, observedOn }: SuggestionRecord,
   hall: CurrentValues,
+  catalog: MachineModel[],
 ): ApprovedUpdate | undefined {
   const observationKey = `${observedOn}/${id.padStart(SUGGESTION_ID_LENGTH, '0')}`;
   const isLatest = (valueName: string): boolean => observationKey > (hall.observationKeys[valueName] ?? '');
   const { update, valueNames } =
     change.kind === 'installedModels'
-      ? planModels(change, hall.installedModels, isLatest)
+      ? planModels(change, hall.installedModels, catalog, isLatest)
       : planValues(getSuggestedValues(change), isLatest);
   if (valueNames.length === 0) return undefined;
   return {

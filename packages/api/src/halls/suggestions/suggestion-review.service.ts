@@ -30,9 +30,10 @@ function resolveModels(suggestion: SuggestionRecord, models: MachineModel[]): Su
 function describeSuggestion(
   suggestion: SuggestionRecord,
   hall: HallDetailRecord | undefined,
+  models: MachineModel[],
 ): HallSuggestion {
   const { id, observedOn, change } = suggestion;
-  const plan = hall && planUpdate(suggestion, hall);
+  const plan = hall && planUpdate(suggestion, hall, models);
   return {
     id,
     observedOn,
@@ -67,13 +68,14 @@ export class SuggestionReviewService {
         describeSuggestion(
           resolveModels(suggestion, models),
           halls.find(({ id }) => id === getHallId(suggestion.change)),
+          models,
         ),
       ),
       nextCursor,
     };
   }
 
-  /** Approvals run one at a time, so each merges into the result of the previous one. */
+  /** lockHalls serialises approvals, so that each merges into the result of the previous one. */
   async approveSuggestion(suggestionId: string): Promise<void> {
     const models = await this.modelsService.listModels();
     await this.decideSuggestion(suggestionId, 'approved', async (transaction, suggestion) => {
@@ -84,7 +86,7 @@ export class SuggestionReviewService {
           ? await this.hallsService.addHall(transaction, convertToHallRecord(change))
           : change.hallId;
       const [hall] = await this.listHalls([hallId], models, transaction);
-      const plan = planUpdate(resolveModels(suggestion, models), hall);
+      const plan = planUpdate(resolveModels(suggestion, models), hall, models);
       if (plan) await this.hallsService.applyUpdate(transaction, hallId, plan);
       return hallId;
     });
