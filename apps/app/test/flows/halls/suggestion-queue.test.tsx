@@ -1,4 +1,7 @@
+import { dehydrate } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
+import { queryClient } from '@/api/query-client';
+import { persistOptions } from '@/api/query-persistence';
 import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { buildHall } from '../../hall-directory';
 import { pressButton } from '../../interactions';
@@ -11,7 +14,7 @@ const HALL = buildHall('a', 0, {
 });
 const HOURS = { kind: 'hours', hallId: 'a', openTime: '09:00', closeTime: '22:45' };
 
-/** The server accepts only `decision`, which empties the queue. */
+/** Only the route of `decision` has a handler, and a request to it empties the queue. */
 async function renderQueue(change, decision = 'approve') {
   let items = [{ id: '1', observedOn: '2027-01-08', hall: HALL, change }];
   await renderScreen(ModerationScreen, {
@@ -36,6 +39,12 @@ it('shows the models that a suggestion would remove', async () => {
     installedModels: [{ modelId: null, modelName: 'New', units: 2 }],
   });
   expect(await screen.findByLabelText('Old: Current ×4, Suggested Removed')).toBeOnTheScreen();
+});
+
+it("does not persist a member's position while the queue is open", async () => {
+  await renderQueue({ kind: 'position', hallId: 'a', lat: 35.123456, lng: 139.7, accuracyM: 10 });
+  await screen.findByTestId('hall-suggestion');
+  expect(JSON.stringify(dehydrate(queryClient, persistOptions.dehydrateOptions))).not.toContain('35.123456');
 });
 
 it.each([
