@@ -1,17 +1,17 @@
-import { getDistanceMeters, type Coordinates } from '@rokuscope/shared';
+import type { Coordinates } from '@rokuscope/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
 import { Tag, Text } from '@/components/ui';
-import { formatDistance } from '@/utils/format-distance';
+import { formatHallDistance } from '@/utils/halls/format-hall-distance';
 import { OpenStatusTag } from './OpenStatusTag';
 
 type HallHeadingProps = { hall: Hall; userPosition: Coordinates | undefined };
 
 export function HallHeading({ hall, userPosition }: HallHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const distance = userPosition && formatDistance(getDistanceMeters(userPosition, hall));
+  const distance = userPosition && formatHallDistance(userPosition, hall);
   return (
     <View className="gap-1">
       <Text role="heading" variant="headline" selectable>

@@ -1,10 +1,4 @@
-import {
-  countCharacters,
-  getDistanceMeters,
-  MAX_HALL_NAME_LENGTH,
-  normalizeSearchText,
-  searchHalls,
-} from '@rokuscope/shared';
+import { countCharacters, MAX_HALL_NAME_LENGTH, normalizeSearchText, searchHalls } from '@rokuscope/shared';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +8,7 @@ import { useHallDirectory } from '@/hooks/halls/use-hall-directory';
 import { useRecentHalls } from '@/hooks/halls/use-recent-halls';
 import { useUserPosition } from '@/hooks/halls/use-user-position';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { formatDistance } from '@/utils/format-distance';
+import { formatHallDistance } from '@/utils/halls/format-hall-distance';
 import {
   createPrivateHall,
   isPrivateHallId,
@@ -32,7 +26,7 @@ export type HallPickerProps = {
   allowsPrivateHall: boolean;
   initialText?: string;
   onSelect: (hall: HallReference) => void;
-  /** Offers "No hall". */
+  /** When set, the picker shows a "No hall" row that calls it. */
   onClear?: () => void;
   onSuggestHall: (hallName: string) => void;
 };
@@ -67,7 +61,7 @@ export function HallPicker({
   function describeHall(hall: Hall): string {
     return joinDetails(
       hall.isUnconfirmed && t('halls.unconfirmed'),
-      position && formatDistance(getDistanceMeters(position, hall)),
+      position && formatHallDistance(position, hall),
       hall.address,
     );
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getDistanceMeters, isActiveHall, type Coordinates } from '@rokuscope/shared';
+import { isActiveHall, type Coordinates } from '@rokuscope/shared';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import type { Hall } from '@/api/generated/client';
 import { Icon, Tag, Text } from '@/components/ui';
 import { useFavoriteHallIds } from '@/hooks/halls/use-favorite-halls';
-import { formatDistance } from '@/utils/format-distance';
+import { formatHallDistance } from '@/utils/halls/format-hall-distance';
 import { joinDetails } from '@/utils/join-details';
 import { OpenStatusTag } from './OpenStatusTag';
 
@@ -59,7 +59,7 @@ export function HallRow({ hall, origin, hasMission, isSelected = false }: HallRo
       </View>
       {origin && (
         <Text variant="number" testID="hall-distance">
-          {(hall.isLocationApproximate ? '~' : '') + formatDistance(getDistanceMeters(origin, hall))}
+          {formatHallDistance(origin, hall)}
         </Text>
       )}
       <Icon name="chevron-forward" size={16} color="textTertiary" />

@@ -4,8 +4,10 @@ import { buildHall, mockDirectory } from '../../hall-directory';
 import { pressButton, typeText } from '../../interactions';
 import { renderApp } from '../../render-app';
 
+const HALLS = [buildHall('near', 120), buildHall('found', 9000, { isLocationApproximate: true })];
+
 async function openPicker(adapters) {
-  const api = { 'GET /halls/directory': mockDirectory(buildHall('near', 120), buildHall('found', 9000)) };
+  const api = { 'GET /halls/directory': mockDirectory(...HALLS) };
   await renderApp({ path: 'sessions/new?modelId=my-juggler-v', api, adapters });
   await pressButton(/None/);
 }
@@ -15,6 +17,11 @@ it('selects a nearby hall', async () => {
   await pressButton(/Hall near/);
   expect(screen.queryByText('Choose a hall')).toBeNull();
   expect(screen.getByRole('button', { name: /Hall near/ })).toBeOnTheScreen();
+});
+
+it('marks the distance to an approximate position', async () => {
+  await openPicker();
+  expect(await screen.findByRole('button', { name: /Hall found/ })).toHaveTextContent(/~9\.0km/);
 });
 
 it('searches by name without asking for location permission', async () => {
