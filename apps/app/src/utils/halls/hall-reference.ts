@@ -20,6 +20,11 @@ export function matchesHallName({ name }: HallReference, query: string): boolean
   return splitSearchTerms(query).every((term) => normalizeSearchText(name).includes(term));
 }
 
+/** Keeps the first entry of each id. */
 export function removeDuplicateHalls<Hall extends { id: string }>(halls: Hall[]): Hall[] {
-  return [...new Map(halls.map((hall) => [hall.id, hall])).values()];
+  const hallsById = new Map<string, Hall>();
+  for (const hall of halls) {
+    if (!hallsById.has(hall.id)) hallsById.set(hall.id, hall);
+  }
+  return [...hallsById.values()];
 }
