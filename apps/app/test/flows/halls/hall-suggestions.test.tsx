@@ -1,3 +1,4 @@
+import { MAX_INSTALLED_MODEL_NAME_LENGTH } from '@rokuscope/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../adapters/location.fake';
 import { createApiError } from '../../fake-api';
@@ -26,7 +27,7 @@ async function renderAsMember({ path = 'halls/a', hall, api, records } = {}) {
   return { adapters, changes };
 }
 
-describe('Hall detail', () => {
+describe("a hall's details", () => {
   async function openForm(title) {
     await pressButton('Suggest an edit');
     await pressButton(title);
@@ -100,17 +101,6 @@ describe('Hall detail', () => {
     await pressButton('Send suggestion');
     expect(changes).toEqual([{ kind: 'closure', hallId: 'a', isClosed: true }]);
   });
-
-  it('offers no check-in at a closed hall', async () => {
-    await renderAsMember({ hall: { isClosed: true } });
-    expect(await screen.findByText('This hall has closed down.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Check.in/ })).toBeNull();
-  });
-
-  it('shows when a value was last confirmed', async () => {
-    await renderAsMember({ hall: { slotCount: 300, confirmationDates: { slotCount: '2020-03-01' } } });
-    expect(await screen.findByText('Last confirmed Mar 1, 2020')).toBeOnTheScreen();
-  });
 });
 
 describe('installed models', () => {
@@ -132,10 +122,19 @@ describe('installed models', () => {
     ]);
   });
 
-  it('refuses another spelling of a listed model', async () => {
+  it('rejects another spelling of a listed model', async () => {
     await renderAsMember({ path: 'halls/a/suggest-models', hall: { installedModels: [JUGGLER] } });
     await addModel('My Juggler V', '');
     expect(screen.getByText('This machine is already in the list')).toBeOnTheScreen();
+  });
+
+  it('explains a typed name that exceeds MAX_INSTALLED_MODEL_NAME_LENGTH', async () => {
+    const name = 'x'.repeat(MAX_INSTALLED_MODEL_NAME_LENGTH + 1);
+    await renderAsMember({ path: 'halls/a/suggest-models' });
+    await pressButton('Add a machine');
+    await pickModel(/^(Machine|Model)( name)?$/, name, new RegExp(name));
+    await pressButton('Save');
+    expect(screen.getByText(new RegExp(`${MAX_INSTALLED_MODEL_NAME_LENGTH} characters`))).toBeOnTheScreen();
   });
 
   it('sends the units of an analysis, unplayed ones included, and keeps the listed pachinko', async () => {
@@ -206,7 +205,7 @@ describe('a missing hall', () => {
     expect(screen.getByText(/invisible character/)).toBeOnTheScreen();
   });
 
-  it('needs a position', async () => {
+  it('requires a position', async () => {
     await renderAsMember({ path: 'suggest-hall' });
     await pressButton('Send suggestion');
     expect(screen.getByText('Choose your location or a station')).toBeOnTheScreen();

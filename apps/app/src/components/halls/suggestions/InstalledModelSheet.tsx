@@ -1,5 +1,7 @@
 import {
+  countCharacters,
   hasControlCharacters,
+  MAX_INSTALLED_MODEL_NAME_LENGTH,
   MAX_MACHINE_COUNT,
   normalizeModelName,
   parseNumber,
@@ -42,6 +44,9 @@ export function InstalledModelSheet({
     const name = normalizeModelName(resolveEntry(modelName, null).modelName);
     if (name === '') return t('hallSuggestions.required');
     if (hasControlCharacters(modelName.trim())) return t('hallSuggestions.controlCharacters');
+    const length = countCharacters(modelName.trim());
+    if (length > MAX_INSTALLED_MODEL_NAME_LENGTH)
+      return t('common.textTooLong', { max: MAX_INSTALLED_MODEL_NAME_LENGTH, length });
     return (
       otherEntries.every((other) => normalizeModelName(other.modelName) !== name) ||
       t('hallSuggestions.duplicateModel')
