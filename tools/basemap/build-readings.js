@@ -7,11 +7,14 @@ import { tokenizer } from './tokenizer.js';
 
 const DATA_DIRECTORY = join(import.meta.dirname, '../../packages/api/data');
 const PREFECTURE_COUNT = 47;
-const DIVIDED_NAME_PATTERN = /^(.+市)(.+区)$|^(.+?郡)(.+[町村])$/;
+const COMPOUND_NAME_PATTERN = /^(.+市)(.+区)$|^(.+?郡)(.+[町村])$/;
 
-/** Splits a ward from its city, and a town from its district. The parent's reading is common to all its parts. */
+/**
+ * Returns [name, reading] pairs, with a ward split from its city and a town from its district. The parent's reading is
+ * the longest prefix that ends with `suffix` and that all of its municipalities share.
+ */
 function splitMunicipality({ name, kana }, municipalities) {
-  const [parentName, childName] = DIVIDED_NAME_PATTERN.exec(name)?.slice(1).filter(Boolean) ?? [];
+  const [parentName, childName] = COMPOUND_NAME_PATTERN.exec(name)?.slice(1).filter(Boolean) ?? [];
   if (!parentName) return [[name, kana]];
 
   const siblings = municipalities.filter((sibling) => sibling.name.startsWith(parentName));
@@ -38,7 +41,7 @@ function listOfficialReadings() {
   );
 }
 
-/** IPADIC's readings of the words in the bundled halls. A single kanji has too many readings. */
+/** Returns IPADIC's readings of the words in halls.csv, except single kanji, which have too many readings. */
 function listDictionaryReadings() {
   return parse(readFileSync(join(DATA_DIRECTORY, 'halls.csv')), { columns: true })
     .flatMap(({ name, address }) => [...tokenizer.tokenize(name), ...tokenizer.tokenize(address)])

@@ -11,7 +11,10 @@ function getDistance({ location: from }, { location: to }) {
   return Math.hypot((to.lng - from.lng) * LONGITUDE_SCALE, to.lat - from.lat);
 }
 
-/** A line lists its branches one after another; the step from one branch to the next passes other stations. */
+/**
+ * A line lists its branches consecutively. A step is taken as a jump between branches when another station lies
+ * between `from` and `to`.
+ */
 function isBranchChange(from, to, stations) {
   const limit = getDistance(from, to) * BRANCH_DISTANCE_RATIO;
   return stations.some((station) => getDistance(from, station) < limit && getDistance(station, to) < limit);

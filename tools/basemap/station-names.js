@@ -49,7 +49,7 @@ function listDictionaryReadings(name) {
     .map((entry) => entry[READING_INDEX]);
 }
 
-/** A one-character token is usually part of its neighbour's word, such as 前 in 都庁前. */
+/** A one-character token is usually part of the adjacent word, such as 前 in 都庁前. */
 function isWordBoundary(previousText, text) {
   return text.length > 1 && (previousText.length > 1 || HYPHENATED_PREFIX_PATTERN.test(previousText));
 }

@@ -85,8 +85,8 @@ describe('halls', () => {
   });
 
   it.each([
-    ['an annex next door', 'テストホール スロット館', 30.6, 30.6003],
-    ['a namesake 2 km away', 'テストホール', 30.8, 30.818],
+    ['an annex 30 m away', 'テストホール スロット館', 30.6, 30.6003],
+    ['a hall of the same name 2 km away', 'テストホール', 30.8, 30.818],
   ])('adds %s as a separate hall', async (_description, name, listedLat, importedLat) => {
     await createHall(app, { lat: listedLat, lng: 140 });
     const [summary] = await importFiles({ halls: createHallsFile(`${name},東京都港区,${importedLat},140,`) });

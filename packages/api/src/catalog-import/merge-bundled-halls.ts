@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { HallRecord, ListedHall } from '../halls/halls.repository.ts';
 import { joinSources, listSources, mergeHalls, type ImportedHall, type MergedHalls } from './merge-halls.ts';
 
-/** The fields of a group are corrected together. */
+/** A group is corrected only when all of its fields equal those of one previous version. */
 const FIELD_GROUPS = [['name'], ['prefecture', 'address'], ['lat', 'lng', 'isLocationApproximate']] as const;
 
-/** True when a member's approved suggestion or an operator's file has named the hall. */
+/** True when `listed` has an approved suggestion, or a source that none of `bundledVersions` has. */
 function hasOtherSource(listed: ListedHall, bundledVersions: ImportedHall[]): boolean {
   const bundledSources = bundledVersions.flatMap(listSources);
   return (

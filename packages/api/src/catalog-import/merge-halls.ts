@@ -6,7 +6,7 @@ import { SpatialIndex } from '../halls/spatial-index.ts';
 
 export type ImportedHall = Omit<HallRecord, 'id'> & { id?: string };
 
-/** Whose value is kept when both the file and the directory have one. */
+/** The record whose value is kept when both the imported and the listed hall have one. */
 export type Precedence = 'imported' | 'listed';
 
 export type MergedHalls = { addedHalls: HallRecord[]; updatedHalls: HallRecord[] };
@@ -19,7 +19,10 @@ export function joinSources(...halls: ImportedHall[]): string {
   return [...new Set(halls.flatMap(listSources))].join(';');
 }
 
-/** Stricter rules run first over the whole file, and a listed hall matches at most one entry. */
+/**
+ * Applies each lookup, strictest first, to every unmatched imported hall before it tries the next lookup. A listed
+ * hall that has been matched is excluded from later name lookups.
+ */
 function matchHalls(importedHalls: ImportedHall[], listedHalls: ListedHall[]): Map<ImportedHall, ListedHall> {
   const listedHallsById = new Map(listedHalls.map((hall) => [hall.id, hall]));
   const unmatchedHalls = new SpatialIndex(listedHalls);
@@ -77,7 +80,10 @@ function mergeHall(listed: ListedHall, imported: ImportedHall, precedence: Prece
   return isDeepStrictEqual(hall, listed) ? listed : { ...hall, source: joinSources(listed, imported) };
 }
 
-/** Deterministic, so that an entry finds its hall again after that hall was renamed or moved. */
+/**
+ * Derives a missing id from the name and position, so that importing the same row again finds its hall by id, even
+ * after that hall was renamed or moved.
+ */
 function getHallId({ id, name, lat, lng }: ImportedHall): string {
   return id ?? `hall_${createHash('sha256').update(`${name} ${lat} ${lng}`).digest('hex').slice(0, 12)}`;
 }

@@ -92,7 +92,7 @@ function convertRow(file: ImportFile, row: z.output<typeof rowSchema> & { rowNum
   };
 }
 
-/** Reads a file in which a hall can have several rows. */
+/** Like parseHallsCsv, but allows several rows with one id, as previous-halls.csv has. */
 export function parseHallVersions(file: ImportFile): ImportedHall[] {
   return parseTable(file, { rowSchema, headerAliases }).rows.map((row) => convertRow(file, row));
 }

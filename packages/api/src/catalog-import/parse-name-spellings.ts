@@ -9,7 +9,7 @@ const FORMAT = {
   headerAliases: { spellings: ['readings'] },
 };
 
-/** A place is listed by its kanji. A chain can be listed by any of its spellings, and each finds the others. */
+/** Maps each place name to its readings, and each spelling of a chain to all spellings of that chain. */
 export function parseNameSpellings(placeFile: ImportFile, chainFile: ImportFile): NameSpellings[] {
   const chainRows = parseTable(chainFile, FORMAT).rows.flatMap((row) => {
     const spellings = [row.name, ...row.spellings];

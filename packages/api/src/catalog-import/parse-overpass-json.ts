@@ -23,7 +23,7 @@ const positionSchema = z.object({
 });
 const nameSchema = z.object({ name: createTextSchema(1, MAX_HALL_NAME_LENGTH) });
 
-type Element = z.output<typeof elementSchema>;
+type OsmElement = z.output<typeof elementSchema>;
 
 function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, location: string): Value {
   const result = schema.safeParse(value);
@@ -32,7 +32,7 @@ function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, location
   throw new Error(`${location}, field ${path.join('.') || '(root)'}: ${message}`);
 }
 
-function parseElements(file: ImportFile): Element[] {
+function parseElements(file: ImportFile): OsmElement[] {
   let json: unknown;
   try {
     json = JSON.parse(file.text);
@@ -45,13 +45,13 @@ function parseElements(file: ImportFile): Element[] {
   return elements;
 }
 
-function getName({ tags }: Element): string | undefined {
+function getName({ tags }: OsmElement): string | undefined {
   return tags['name:ja'] || tags.name;
 }
 
 function convertElement(
   file: ImportFile,
-  element: Element,
+  element: OsmElement,
   areaPrefecture: Prefecture | undefined,
 ): ImportedHall {
   const { tags } = element;

@@ -44,7 +44,7 @@ function identifyColumns(
   );
 }
 
-/** The header may follow title rows, and it determines the delimiter. */
+/** Returns the first delimiter and row index with at least MIN_HEADER_COLUMN_COUNT known column names. */
 function findHeader(
   file: ImportFile,
   format: TableFormat<z.ZodObject>,

@@ -20,7 +20,7 @@ function getCoreName({ name }: HallIdentity): string {
   return searchName.replace(GENERIC_WORD_PATTERN, '') || searchName;
 }
 
-/** Two entries of one file that describe the same hall. */
+/** True when two entries have the same normalised name and lie within DUPLICATE_RADIUS_M. */
 export const isDuplicateEntry: MatchRule = (left, right) =>
   getDistanceMeters(left, right) <= DUPLICATE_RADIUS_M &&
   normalizeSearchText(left.name) === normalizeSearchText(right.name);

@@ -8,7 +8,7 @@ export type HallRecord = Omit<Hall, 'isClosed'> & { source: string | null };
 
 export type ListedHall = HallRecord & Pick<HallDetail, 'isClosed' | 'confirmationDates'>;
 
-/** The values that a member can correct. Has the keys of `confirmationDates`. */
+/** The values that a member can correct. Its keys are also the keys of `confirmationDates`. */
 export type HallUpdate = {
   hours?: { openTime: string; closeTime: string };
   slotCount?: number;
@@ -19,8 +19,8 @@ export type HallUpdate = {
 };
 
 /**
- * Identifies the suggestion behind each approved value, by the value's name: a key of HallUpdate, or
- * "model:<modelName>". A later observation has a greater key.
+ * Maps a value's name (a key of HallUpdate, or "model:<modelName>") to "<observedOn>/<suggestion id>" of the approved
+ * suggestion that set it. A later observation has a greater string. "installedModels" has that of the latest data table.
  */
 export type ObservationKeys = Partial<Record<string, string>>;
 
@@ -63,7 +63,7 @@ export class HallsRepository {
     return rows;
   }
 
-  /** `update` must have at least one value. Any approved observation also confirms that the hall exists. */
+  /** `update` must have at least one value. Also clears is_unconfirmed, because a member has observed the hall. */
   async applyUpdate(
     transaction: Queryable,
     hallId: string,
@@ -109,7 +109,7 @@ export class HallsRepository {
     await transaction.query('LOCK TABLE halls IN SHARE ROW EXCLUSIVE MODE');
   }
 
-  /** Includes every operating hall within 3 km. */
+  /** Returns the halls that are not closed within 0.04 degrees, which is more than 3 km throughout Japan. */
   async listNeighborHalls({ lat, lng }: Coordinates, queryable: Queryable = this.database): Promise<Hall[]> {
     const { rows } = await queryable.query<Hall>(
       `SELECT ${HALL_COLUMNS} FROM halls WHERE NOT is_closed AND abs(lat - $1) < 0.04 AND abs(lng - $2) < 0.04`,

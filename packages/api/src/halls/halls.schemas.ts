@@ -7,10 +7,10 @@ export const prefectureSchema = z.enum(PREFECTURES).meta({ id: 'Prefecture' });
 
 export const searchQuerySchema = createTextSchema(0, MAX_HALL_QUERY_LENGTH);
 
-/** z.coerce alone would read an empty parameter as 0. Rounding prevents a floating-point underflow error in SQL. */
+/** z.coerce.number() would read an empty parameter as 0. */
 function createDegreesSchema(limit: number): z.ZodType<number> {
   return z.preprocess(
-    (value) => (typeof value === 'string' && value.trim() !== '' ? Number(Number(value).toFixed(9)) : value),
+    (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
     z.number().min(-limit).max(limit),
   );
 }

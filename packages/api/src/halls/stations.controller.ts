@@ -13,7 +13,7 @@ import { StationsService } from './stations.service.ts';
 export class StationsController {
   constructor(private readonly stationsService: StationsService) {}
 
-  /** Suggestions for a search field, so the list has one page. */
+  /** Returns at most one page, because the results are a search field's suggestions. */
   @Get()
   @Access('guest')
   @ResponseSchema(stationListSchema)

@@ -4,10 +4,10 @@ import { romanizeKana } from '../text/romanize-kana.ts';
 /** A term matches a hall when `text` occurs in its name or address, or a keyword starts with one of `keywordPrefixes`. */
 export type QueryTerm = { text: string; keywordPrefixes: string[] };
 
-/** Ends the keyword of every station, so that 新宿, 新宿駅 and しんじゅくえき are all prefixes of one. */
+/** The suffix of every station keyword, so that the keywords of しんじゅく and しんじゅくえき are both prefixes of shinjukueki. */
 export const STATION_KEYWORD_SUFFIX = 'eki';
 
-/** Captures the name before the word for "station", which an exit or "around" can follow. */
+/** Captures the text before a word for "station": 新宿 in 新宿駅, 新宿駅東口 and 新宿駅周辺. */
 const STATION_PATTERN =
   /^(.+?)(?:駅|站|역|えき)(?:前|まえ|.{1,2}口|周辺|付近|近く)?$|^(.{2,}?)(?:station|sta\.?|eki)$/;
 const RAILWAY_PREFIX_PATTERN =
@@ -15,8 +15,8 @@ const RAILWAY_PREFIX_PATTERN =
 const GENERIC_WORD_PATTERN = /^(ぱちんこ屋?|ぱちすろ|すろっと|ほーる|pachinko|slots?|jr|周辺|付近|近く)$/;
 
 const MIN_PART_LENGTH = 2;
-/** Bounds the number of passes over the directory for a query without matches. */
-const MAX_DIVIDED_QUERY_LENGTH = 30;
+/** A longer query is not split, because each split costs one pass over the directory. */
+const MAX_SPLIT_QUERY_LENGTH = 30;
 
 /** Spells normalised text in Latin letters, and folds the variants of Hepburn: Ōmiya and Oomiya; Namba and Nanba. */
 export function createKeyword(text: string): string {
@@ -45,7 +45,7 @@ function createTerm(text: string): QueryTerm {
   return { text, keywordPrefixes: [...new Set(keywordPrefixes)].filter((prefix) => prefix !== '') };
 }
 
-/** A final 店 is dropped, since many names are listed without it. */
+/** Drops generic words unless the query has no others, and each word's final 店, which many listed names lack. */
 function splitWords(query: string): string[] {
   const text = query
     .normalize('NFKC')
@@ -56,21 +56,21 @@ function splitWords(query: string): string[] {
   return specificWords.length > 0 ? specificWords : words;
 }
 
-function listDivisions(text: string): string[][] {
-  if (text.length > MAX_DIVIDED_QUERY_LENGTH) return [];
+function listTwoPartSplits(text: string): string[][] {
+  if (text.length > MAX_SPLIT_QUERY_LENGTH) return [];
   return Array.from({ length: text.length }, (_, index) => [text.slice(0, index), text.slice(index)]).filter(
     (parts) => parts.every((part) => part.length >= MIN_PART_LENGTH),
   );
 }
 
 /**
- * Returns the ways to divide `query` into terms, most literal first. Japanese is typed without spaces (エスパス渋谷),
- * and a Latin name with them (shin osaka).
+ * Returns the term lists to try, in order: the words as typed; the words joined, for a name typed with spaces
+ * (shin osaka); and every split into two terms, for two names typed without a space (エスパス渋谷).
  */
 export function listQueryInterpretations(query: string): QueryTerm[][] {
   const words = splitWords(query);
   const text = words.join('');
-  return [words, ...(words.length > 1 ? [[text]] : []), ...listDivisions(text)].map((parts) =>
+  return [words, ...(words.length > 1 ? [[text]] : []), ...listTwoPartSplits(text)].map((parts) =>
     parts.map(createTerm),
   );
 }
@@ -85,7 +85,7 @@ export function listStationPrefixes(query: string): string[] {
   const words = splitWords(query);
   const text = words.join('');
   const candidates = [text, ...words.reverse()];
-  const stationWords = [...candidates, ...listDivisions(text).map(([, ending]) => ending)].filter(
+  const stationWords = [...candidates, ...listTwoPartSplits(text).map(([, ending]) => ending)].filter(
     findStationName,
   );
   return (stationWords.length > 0 ? stationWords : candidates).flatMap(

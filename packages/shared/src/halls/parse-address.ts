@@ -1,6 +1,6 @@
 import { PREFECTURES, type Prefecture } from './prefectures.ts';
 
-/** What map apps and websites put before an address. */
+/** Matches the country and the postal code that map apps and websites put before an address. */
 const POSTAL_PREFIX_PATTERN = /^(日本国?[、,\s]\s*)?(〒?\s*\d{3}[-‐–—−ー\s]?\d{4}[、,]?\s*)?/;
 
 /** Splits a typed or pasted address. `defaultPrefecture` applies when it names none. */

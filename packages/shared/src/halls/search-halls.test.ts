@@ -48,13 +48,16 @@ it('matches a keyword only from its start', () => {
   expect(findIds([FAR_HALL], { query: 'じゅく' })).toEqual([]);
 });
 
-it('does not take a station for the ward of the same name', () => {
+it('does not match a ward by the station of the same name', () => {
   const stationHall = buildHall('station', { keywords: ' 新宿eki' });
   expect(findIds([FAR_HALL, stationHall], { query: '新宿駅' })).toEqual(['station']);
 });
 
-it('divides a query without spaces only when nothing matches it whole', () => {
-  const namedHall = buildHall('named', { searchText: 'まるはん新宿' });
+it('splits a query without spaces into two terms', () => {
   expect(findIds([FAR_HALL], { query: 'マルハン新宿' })).toEqual(['far']);
+});
+
+it('does not split a query that has a match', () => {
+  const namedHall = buildHall('named', { searchText: 'まるはん新宿' });
   expect(findIds([FAR_HALL, namedHall], { query: 'マルハン新宿' })).toEqual(['named']);
 });

@@ -8,7 +8,7 @@ export type SearchableHall = Coordinates & {
   isUnconfirmed: boolean;
   /** The catalogued models that are installed. */
   modelIds: string[];
-  /** normalizeSearchText of the name and of the address. */
+  /** The name and the address, each passed through normalizeSearchText, joined by a space. */
   searchText: string;
   /** Results of createKeyword, each preceded by a space. */
   keywords: string;

@@ -1,6 +1,6 @@
 const VOWELS = 'aiueo';
 
-/** The rows of the syllabary by consonant, in the order of VOWELS. */
+/** The kana of each consonant, in the order of VOWELS. '-' marks a syllable that is irregular or does not exist. */
 const KANA_ROWS = {
   '': 'あいうえお',
   k: 'かきくけこ',

@@ -20,7 +20,7 @@ type HallDetailsCardProps = {
   onSuggest: (topic: SuggestionTopic) => void;
 };
 
-/** The map, and those of the hours and machine counts that are known. */
+/** Shows the hall's position on a map, and its hours and machine counts unless they are null. */
 export function HallDetailsCard({
   hall,
   confirmationDates,

@@ -54,7 +54,7 @@ export function HallListHeader({
 
   const { title, order: scopeOrder } = describeScope();
   const order = station ? t('halls.fromStation', { name: getStationName(station, language) }) : scopeOrder;
-  // The expanded list covers the filter's chip.
+  // The caption names the filtered model, because the expanded list hides ModelFilterChip.
   const caption = model ? t('halls.withModel', { name: getShortModelName(model, language) }) : order;
   return (
     <View className="min-h-12 flex-row items-center gap-1 px-4 pb-2">

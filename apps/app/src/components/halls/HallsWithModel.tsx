@@ -13,7 +13,7 @@ const SHOWN_HALL_COUNT = 3;
 
 type HallsWithModelProps = { modelId: string };
 
-/** A section of a model's page: the nearest halls that have it, or any while the position is unknown. */
+/** Lists the halls that have `modelId` installed: nearest first, or in address order while the position is unknown. */
 export function HallsWithModel({ modelId }: HallsWithModelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

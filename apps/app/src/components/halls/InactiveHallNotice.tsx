@@ -7,7 +7,7 @@ import type { SuggestionTopic } from '@/hooks/halls/suggestions/use-hall-suggest
 
 type InactiveHallNoticeProps = { hall: Hall; onSuggest: (topic: SuggestionTopic) => void };
 
-/** For a hall that is closed or unconfirmed. */
+/** Says that `hall` is closed or unconfirmed, with buttons that suggest its actual status. */
 export function InactiveHallNotice({ hall: { isClosed }, onSuggest }: InactiveHallNoticeProps): ReactElement {
   const { t } = useTranslation();
   const topics = isClosed ? (['reopening'] as const) : (['reopening', 'closure'] as const);

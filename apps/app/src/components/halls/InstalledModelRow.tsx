@@ -10,7 +10,7 @@ import { getModelName } from '@/i18n/catalog-labels';
 
 type InstalledModelRowProps = { installedModel: InstalledModel; onPress?: () => void };
 
-/** Without `onPress`, it opens the model's page, which only a catalogued model has. */
+/** Without `onPress`, a catalogued model's row opens its page, and an uncatalogued model's row is not pressable. */
 export function InstalledModelRow({
   installedModel: { modelId, modelName, units },
   onPress,

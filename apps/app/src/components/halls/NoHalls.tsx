@@ -9,7 +9,7 @@ type NoHallsProps = {
   onClearModelFilter: (() => void) | undefined;
 };
 
-/** An EmptyState would push the buttons after it below the fold, under the map of a small phone. */
+/** Uses Notice, because the taller EmptyState would push the list's footer off the screen of a small phone. */
 export function NoHalls({ hasNoFavorites, hasStations, onClearModelFilter }: NoHallsProps): ReactElement {
   const { t } = useTranslation();
   if (hasNoFavorites)

@@ -18,7 +18,7 @@ const REGIONS = [
 
 type PrefectureSheetProps = {
   value: Prefecture | undefined;
-  /** Omits the choice of all Japan. */
+  /** Hides the chip for all of Japan, which selects undefined. */
   isRequired?: boolean;
   onSelect: (prefecture: Prefecture | undefined) => void;
   onClose: () => void;

@@ -4,7 +4,6 @@ import { Button } from '@/components/ui';
 
 type SuggestHallButtonProps = { onPress: () => void };
 
-/** Ends a list of halls. */
 export function SuggestHallButton({ onPress }: SuggestHallButtonProps): ReactElement {
   const { t } = useTranslation();
   return (

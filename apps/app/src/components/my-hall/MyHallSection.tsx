@@ -9,7 +9,7 @@ import { SavedDaysCard } from './SavedDaysCard';
 
 type MyHallSectionProps = { hall: HallReference };
 
-/** What the player has at a hall. */
+/** Shows the player's own results, saved days and notes for `hall`. */
 export function MyHallSection({ hall }: MyHallSectionProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -12,7 +12,7 @@ type AccuratePosition = {
   failure: PositionFailure | undefined;
 };
 
-/** Takes a fresh fix that is as accurate as a check-in needs. */
+/** Requests a new position, and fails with 'inaccurate' when its accuracyM exceeds MAX_CHECKIN_ACCURACY_M. */
 export function useAccuratePosition(): AccuratePosition {
   const { location } = useAdapters();
   const { mutate, data, isPending } = useMutation({

@@ -11,10 +11,10 @@ export type DirectoryState = {
   refetch: () => Promise<unknown>;
 };
 
-/** The device's copy. The first screen that needs it reads it, so the launch does not. */
+/** Reads the stored directory when a screen first uses it, which keeps the read out of the app's launch. */
 export const STORED_DIRECTORY_QUERY = queryOptions({
   queryKey: ['stored-hall-directory'],
-  // An unreadable copy is replaced by a download.
+  // After a read error the data is null, so updateDirectory downloads the directory again.
   queryFn: () => readStoredDirectory().catch(() => null),
   networkMode: 'always',
   staleTime: 'static',

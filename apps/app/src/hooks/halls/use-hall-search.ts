@@ -13,7 +13,7 @@ import { useFavoriteHallIds } from './use-favorite-halls';
 import { useHallDirectory, type DirectoryState } from './use-hall-directory';
 import { useStations } from './use-stations';
 
-/** Without a limit, the end of the nearby list would be the hall at the other end of Japan. */
+/** Limits a list that has an origin but no filter, which would otherwise contain every hall in Japan. */
 const NEARBY_HALL_COUNT = 50;
 const FRAMED_RESULT_COUNT = 10;
 
@@ -35,7 +35,7 @@ type HallSearchResult = {
   station: Station | undefined;
   /** The point that distances are measured from. */
   origin: Coordinates | undefined;
-  /** The map shows only the listed halls, and panning it leaves the list unchanged. */
+  /** True with a query, a model, a prefecture or the favourites. `markers` is then limited to `halls`. */
   isFiltered: boolean;
   markers: Hall[];
   camera: MapCamera | undefined;
@@ -43,8 +43,8 @@ type HallSearchResult = {
 
 /** Of the stations that share the best match's name, returns the nearest. */
 function chooseStation(stations: Station[], position: Coordinates | undefined): Station | undefined {
-  const namesakes = stations.filter(({ name }) => name === stations[0].name);
-  return (position ? sortByDistance(namesakes, position) : namesakes).at(0);
+  const sameNameStations = stations.filter(({ name }) => name === stations[0].name);
+  return (position ? sortByDistance(sameNameStations, position) : sameNameStations).at(0);
 }
 
 /** Derives the list and the map of the Halls screen from one scope and query. */
@@ -82,7 +82,7 @@ export function useHallSearch({
     return origin && !isFiltered ? results.slice(0, NEARBY_HALL_COUNT) : results;
   }, [allHalls, favoriteIds, isAwaitingOrigin, isFavorites, isFiltered, modelId, origin, prefecture, query]);
 
-  // A new array would send every marker to the native map again.
+  // Memoised, because each new `markers` array is sent to the native map in full.
   const markedHalls = isFiltered ? halls : allHalls;
   const markers = useMemo(() => markedHalls?.filter(isActiveHall) ?? [], [markedHalls]);
 

@@ -4,7 +4,10 @@ import { useUserPosition } from './use-user-position';
 
 type LatestPosition = { position: Position | undefined; reportPosition: (position: Position) => void };
 
-/** Returns the player's position. One that is reported, such as a check-in's, applies until the screen's next fix. */
+/**
+ * Returns the player's position. A position passed to reportPosition, such as a check-in's, overrides it until
+ * useUserPosition returns a different one.
+ */
 export function useLatestPosition(): LatestPosition {
   const { position } = useUserPosition({ shouldPrompt: false });
   const [report, setReport] = useState<{ position: Position; replacedPosition: Position | undefined }>();

@@ -6,7 +6,9 @@ import { recentHallCollection } from '@/stores/halls/recent-halls';
 import { removeDuplicateHalls, type HallReference } from '@/utils/halls/hall-reference';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 
-/** Returns the halls that the player picked or played at, latest first, and then those with a star or a note. */
+/**
+ * Returns the halls that the player picked or played at, latest first, then the favourites and the halls with a note.
+ */
 export function useRecentHalls(): HallReference[] {
   const pickedHalls = useRecords(recentHallCollection);
   const favorites = useRecords(hallFavoriteCollection);

@@ -2,7 +2,7 @@ import { DAY_MS, type Prefecture } from '@rokuscope/shared';
 import { useQuery } from '@tanstack/react-query';
 import { searchStations, type Station } from '@/api/generated/client';
 
-/** Stations only add to the hall results, so a failure returns none. */
+/** Returns an empty array while loading and after a failure, because hall search works without stations. */
 export function useStations(query: string, prefecture: Prefecture | undefined): Station[] {
   const { data } = useQuery({
     queryKey: ['stations', query, prefecture],

@@ -20,16 +20,19 @@ function applyResult(state: PositionState, result: Position | LocationFailure): 
     : { position: result };
 }
 
-/** Takes a fix whenever the screen becomes visible. With `shouldPrompt`, it asks for permission the first time. */
+/**
+ * Requests the position whenever the screen becomes visible. With `shouldPrompt`, the first request asks for
+ * permission.
+ */
 export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): UserPosition {
   const { location } = useAdapters();
   const [state, setState] = useState<PositionState>({});
-  const isPromptDue = useRef(shouldPrompt);
+  const isPromptPending = useRef(shouldPrompt);
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isVisible = useIsFocused() && isAppActive;
 
   async function updatePosition(options: { shouldPrompt: boolean }): Promise<Position | LocationFailure> {
-    isPromptDue.current = false;
+    isPromptPending.current = false;
     // A fresh fix can take many seconds indoors.
     const cachedPosition = await location.getCachedPosition();
     if (cachedPosition) setState((previous) => (previous.position ? previous : { position: cachedPosition }));
@@ -40,7 +43,7 @@ export function useUserPosition({ shouldPrompt }: { shouldPrompt: boolean }): Us
 
   // The system prompt itself deactivates the app, so prompting on every activation would loop.
   const refreshPosition = useEffectEvent((hasPermission: boolean) => {
-    if (hasPermission || isPromptDue.current) void updatePosition({ shouldPrompt: !hasPermission });
+    if (hasPermission || isPromptPending.current) void updatePosition({ shouldPrompt: !hasPermission });
     else setState((previous) => (previous.failure ? previous : { failure: 'denied' }));
   });
 

@@ -51,7 +51,7 @@ export function HallsScreen(): ReactElement {
   const prefecture = scope.kind === 'prefecture' ? scope.prefecture : undefined;
   const choosePrefecture = (): void => setIsChoosingPrefecture(true);
 
-  // Sign-out remounts the tab, and the next user must not see this search.
+  // Resets the search on unmount. Sign-out remounts the tab, so the next user does not see this search.
   useEffect(() => resetHallSearch, []);
 
   function changeScope(newScope: HallScope): void {

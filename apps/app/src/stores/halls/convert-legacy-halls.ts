@@ -4,15 +4,15 @@ import { getStorageKey, removeKeys } from '@/storage/storage-keys';
 import { flushWrites } from '@/storage/storage-writer';
 import { addFavoriteHall } from './hall-favorites';
 
-/** Version 1.0 stored the map's markers, which the directory replaces. */
+/** Removes the map markers that version 1.0 stored. Markers now come from the hall directory. */
 export function removeLegacyMarkers(storageKeys: readonly string[]): Promise<void> {
   const prefix = getStorageKey('device', 'hall-marker-pages', null);
   return removeKeys(storageKeys.filter((key) => key.startsWith(prefix)));
 }
 
 /**
- * Version 1.0 stored a copy of each favourite hall under its hall id, and sync needs a UUID. The stores of `ownerId`
- * must be open. It copies before it removes, so it can be interrupted.
+ * Converts the favourites of version 1.0, which are keyed by hall id, to records with the UUID that sync requires.
+ * The stores of `ownerId` must be open. The old keys are removed last, so an interrupted call can be repeated.
  */
 export async function convertLegacyFavorites(
   ownerId: string | null,

@@ -3,12 +3,12 @@ import type { DirectoryHall, HallDirectory } from '@/api/generated/client';
 import { parseEnvelope } from '@/storage/record-format';
 import { getStorageKey, splitIntoBatches, writeEntries } from '@/storage/storage-keys';
 
-/** Rows omit the field names, which are half of a hall's JSON. */
+/** Each row has one hall's values in the order of `fields`. This halves the size of the JSON. */
 type DirectoryPart = { directoryVersion: string; partCount: number; fields: string[]; rows: unknown[][] };
 
 const KEY_PREFIX = `${getStorageKey('device', 'hall-directory', null)}#`;
 
-/** Raise it when the app needs a field that stored directories lack. */
+/** Increment it when the app needs a field that stored directories lack; other versions are downloaded again. */
 const FORMAT_VERSION = 1;
 
 /** About 300 kB. Android cannot read an AsyncStorage entry of more than 2 MB. */

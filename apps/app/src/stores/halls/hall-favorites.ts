@@ -5,7 +5,7 @@ import { RecordCollection } from '@/storage/record-collection';
 import { CollectionSync } from '@/sync/collection-sync';
 import type { HallReference } from '@/utils/halls/hall-reference';
 
-/** A hall that was starred on two devices has two records. */
+/** A hall has two records when two devices each added it before syncing. */
 export const hallFavoriteCollection = new RecordCollection<HallFavorite>({
   name: 'hall-favorites',
   scope: 'owner',

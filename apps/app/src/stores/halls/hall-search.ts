@@ -14,14 +14,14 @@ type HallSearch = { text: string; scope: HallScope; modelId?: string; selectedHa
 
 const EMPTY_SEARCH: HallSearch = { text: '', scope: { kind: 'user' } };
 
-/** The state of the Halls tab. A model's page sets it too. */
+/** The search state of the Halls tab. It is a store because HallsWithModel sets it from a model's page. */
 export const hallSearchStore = createStore(() => EMPTY_SEARCH);
 
 export function updateHallSearch(fields: Partial<HallSearch>): void {
   hallSearchStore.setState(fields);
 }
 
-/** Clears every field that `fields` omits. */
+/** Sets `fields`, and resets every other field to its initial value. */
 export function resetHallSearch(fields: Partial<HallSearch> = {}): void {
   hallSearchStore.setState({ ...EMPTY_SEARCH, ...fields }, true);
 }

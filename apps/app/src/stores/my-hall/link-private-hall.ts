@@ -12,7 +12,7 @@ export async function linkPrivateHall(
   listedHall: HallReference,
   resolution: OverlapResolution,
 ): Promise<void> {
-  // This record keeps the private hall in the player's list for as long as it has a saved day.
+  // Keeps privateHall reachable in PrivateHallList in case some of its saved days are not moved.
   saveRecentHall(privateHall);
   moveHallNotes(privateHall.id, listedHall);
   await moveHallRecords(privateHall.id, listedHall);

@@ -18,7 +18,7 @@ function getStatus(
   return current.units === suggested.units ? 'unchanged' : 'changed';
 }
 
-/** Pairs the lists by name. Removals come first, since an incomplete table causes them by mistake. */
+/** Pairs the models by modelName. Removals are sorted first, because an incomplete data table causes false removals. */
 export function compareInstalledModels(
   currentModels: InstalledModel[],
   suggestedModels: InstalledModel[],

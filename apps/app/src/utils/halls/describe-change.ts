@@ -20,7 +20,7 @@ function describeModels(t: TFunction, { baseModels = [], installedModels }: Inst
     .join('\n');
 }
 
-/** Returns the suggested values as text. A position has none. */
+/** Returns the suggested values as text, or an empty string for a position. */
 export function describeChange(t: TFunction, change: HallChange): string {
   switch (change.kind) {
     case 'hours':

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@rokuscope/shared';
 
-/** The longest gap is from February 20 to March 10. */
+/** Exceeds the longest interval between two dates with the same last digit, February 20 to March 10. */
 const MAX_EVENT_INTERVAL_DAYS = 20;
 const WEB_URL_PATTERN = /https?:\/\/[^\s/.]+\.\S+/i;
 const BARE_ADDRESS_PATTERN = /^[\w-]+(\.[\w-]+)*\.[a-z]{2,}([/?#]\S*)?$/i;
@@ -12,11 +12,11 @@ export function findNextEventDate(digits: number[], today: string): string | und
   ).find((date) => digits.includes(Number(date.at(-1))));
 }
 
-/** Reads a web address, typed without its scheme or pasted with a page title. Other schemes are never returned. */
+/** Extracts an http or https URL from `text`, which may include a page title or omit the scheme. */
 export function parseWebUrl(text: string): string | undefined {
   const address = text.normalize('NFKC').trim();
   const url = WEB_URL_PATTERN.exec(address)?.[0];
-  // Android matches a scheme by case.
+  // Android's intent filters are case-sensitive, so the scheme must be in lower case.
   if (url) return url.replace(/^https?/i, (scheme) => scheme.toLowerCase());
   return BARE_ADDRESS_PATTERN.test(address) ? `https://${address}` : undefined;
 }

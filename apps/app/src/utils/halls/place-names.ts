@@ -10,7 +10,7 @@ export function getPrefectureName(prefecture: Prefecture, language: Language): s
   return usesLatinPlaceNames(language) ? PREFECTURE_LATIN_NAMES[prefecture] : prefecture;
 }
 
-/** Omits the 駅 that ends some tram stops' names, because the messages add it. */
+/** Removes a final 駅, which some tram stops' names have, because the messages append the word for station. */
 export function getStationName({ name, nameLatin }: Station, language: Language): string {
   return (usesLatinPlaceNames(language) && nameLatin) || name.replace(/駅$/, '');
 }

@@ -30,14 +30,14 @@ it('lists the halls after a relaunch without a connection', async () => {
   expect(await screen.findByText('Hall a')).toBeOnTheScreen();
 });
 
-it('keeps its copy when the server has the same version', async () => {
+it('does not download the directory when the server has the same version', async () => {
   await renderHalls();
   screen.unmount();
   const api = await renderHalls();
   expect(api['GET /halls/directory'].mock.results).toMatchObject([{ value: '' }]);
 });
 
-it('is not read at launch', async () => {
+it('does not read the stored directory at launch', async () => {
   await renderHalls();
   screen.unmount();
   AsyncStorage.getItem.mockClear();
@@ -45,7 +45,7 @@ it('is not read at launch', async () => {
   expect(AsyncStorage.getItem).not.toHaveBeenCalledWith(expect.stringContaining('hall-directory'));
 });
 
-it('stays out of the persisted query cache', async () => {
+it('excludes the directory from the persisted query cache', async () => {
   await renderApp({ path: 'halls', api: { 'GET /halls/directory': mockDirectory(HALL) } });
   await advanceTime(3000);
   expect(await AsyncStorage.getItem('query-cache')).not.toContain('Hall a');

@@ -8,7 +8,7 @@ import { renderApp } from '../../render-app';
 const NEAR_HALL = buildHall('near', 120);
 const FAR_HALL = buildHall('far', 1500, { keywords: ' ikebukuroeki' });
 const OSAKA_HALL = buildHall('osaka', 400_000, { prefecture: '大阪府' });
-const UNCONFIRMED_HALL = buildHall('doubtful', 50, { isUnconfirmed: true });
+const UNCONFIRMED_HALL = buildHall('unconfirmed', 50, { isUnconfirmed: true });
 const STATION = {
   id: 1,
   name: '池袋',
@@ -119,11 +119,11 @@ it('marks the station that a query names, and centres the map on it', async () =
 
 it('finds an unconfirmed hall by name, with a label', async () => {
   await renderHalls();
-  await searchText('doubtful');
+  await searchText('unconfirmed');
   expect(screen.getByTestId('hall-row')).toHaveTextContent(/May have closed/);
 });
 
-it('ends a list of results with a way to suggest a hall', async () => {
+it('ends a list of results with the button that suggests a hall', async () => {
   await renderHalls();
   await searchText('far');
   expect(screen.getByRole('button', { name: 'Suggest a missing hall' })).toBeOnTheScreen();

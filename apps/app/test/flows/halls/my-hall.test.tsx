@@ -42,7 +42,7 @@ describe('notes', () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/a');
   });
 
-  it('explains a link that is no web address', async () => {
+  it('explains a link that is not a web URL', async () => {
     await renderHall();
     await pressButton(/Add notes/);
     await typeText('Link to its data site', 'tel:110');
@@ -64,7 +64,7 @@ describe('notes', () => {
   });
 });
 
-it('removes a star that two devices added', async () => {
+it('removes a favourite that two devices added', async () => {
   await renderHall({ 'guest/hall-favorites': [buildFavorite(HALL), buildFavorite(HALL)] });
   await pressButton('Remove from favourites');
   expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();

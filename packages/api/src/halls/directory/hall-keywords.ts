@@ -2,7 +2,7 @@ import { createKeyword, getDistanceMeters, normalizeSearchText, type Coordinates
 import type { Hall } from '../halls.schemas.ts';
 import { SpatialIndex } from '../spatial-index.ts';
 
-/** `name` is a result of normalizeSearchText, and each spelling one of createKeyword. */
+/** `name` has passed through normalizeSearchText, and each of `spellings` through createKeyword. */
 export type NameSpellings = { name: string; spellings: string[] };
 
 export type StationKeywords = Coordinates & { keywords: string[] };
@@ -14,10 +14,10 @@ const MAX_NEAREST_STATION_DISTANCE_M = 3000;
 const SINGLE_SCRIPT_WORD_PATTERN = /[ァ-ヶー]{2,}|[ぁ-んー]{2,}|[a-z]{2,}/gi;
 const GENERIC_WORD_PATTERN = /パチンコ|パチスロ|スロット|パーラー/g;
 
-/** Derives the words that find a hall although its name and address do not contain them. */
+/** Builds a hall's search keywords: romanised words of its name, other spellings of places and chains, and stations. */
 export class HallKeywordBuilder {
   private readonly keywordsByName = new Map<string, string[]>();
-  /** The lengths of the names that start with two given characters, in descending order. */
+  /** Maps the first two characters of a name to the lengths of all names with that prefix, longest first. */
   private readonly nameLengthsByPrefix = new Map<string, number[]>();
   private readonly stations: SpatialIndex<StationKeywords>;
 
@@ -64,7 +64,7 @@ export class HallKeywordBuilder {
       .find((name) => this.keywordsByName.has(name));
   }
 
-  /** Uses the nearest station, and every other within walking distance. */
+  /** Uses the nearest station within MAX_NEAREST_STATION_DISTANCE_M, and all stations within WALKING_DISTANCE_M. */
   private listStationKeywords(hall: Hall): string[] {
     return this.stations
       .findMatches(hall, (_, station) => getDistanceMeters(hall, station) <= MAX_NEAREST_STATION_DISTANCE_M)

@@ -6,14 +6,17 @@ export type ReferencePoint = Coordinates & { prefecture: Prefecture };
 /** Near a border, the nearest reference point can lie on its other side. */
 const BORDER_TOLERANCE_FACTOR = 2;
 const BORDER_TOLERANCE_M = 1500;
-/** Includes the inhabited islands that have neither a station nor a listed hall, except the remotest. */
+/** Large enough for most inhabited islands that have neither a station nor a listed hall. */
 const MAX_REFERENCE_DISTANCE_M = 100_000;
 
 function getNearestDistance(position: Coordinates, points: ReferencePoint[]): number {
   return points.reduce((nearestM, point) => Math.min(nearestM, getDistanceMeters(position, point)), Infinity);
 }
 
-/** Approximates the prefecture's border, and accepts a position that is close to it on either side. */
+/**
+ * True when the nearest of `points` in `prefecture` is not much farther from `position` than the nearest in any
+ * prefecture. A position just across a border therefore passes.
+ */
 export function isInPrefecture(
   position: Coordinates,
   prefecture: Prefecture,

@@ -23,7 +23,7 @@ export function convertToHallRecord({
   };
 }
 
-/** Gives each catalogued model its catalogue name, by which lists are compared. */
+/** Replaces each catalogued model's name with its catalogue name, because planUpdate compares lists by modelName. */
 export function resolveChangeModels(change: HallChange, models: MachineModel[]): HallChange {
   if (change.kind !== 'installedModels') return change;
   return {

@@ -16,8 +16,9 @@ export class HallSuggestionsRepository {
   constructor(private readonly database: Database) {}
 
   /**
-   * Merges into the member's pending suggestion of the same hall and kind, which gets a new id, so that a moderator
-   * cannot approve values that they have not seen. Each edit of the installed models has its own row.
+   * Merges `change` into the member's pending suggestion of the same hall and kind, if there is one. The merged row
+   * gets a new id, so that a moderator cannot approve values that they have not seen. Changes of the kinds
+   * installedModels and newHall always insert a row.
    */
   async upsertSuggestion(
     transaction: Queryable,

@@ -106,7 +106,7 @@ export const hallChangeSchema = z
   ])
   .meta({ id: 'HallChange' });
 
-/** Names no member, because a position is a member's location. */
+/** Has no user id, because a suggested position reveals where its sender was. */
 const hallSuggestionSchema = z
   .object({
     id: serialIdSchema,

@@ -35,7 +35,9 @@ function validateText(field: string, text: string): void {
     throw new ApiError('validation_failed', `${field} contains a control character`, { field });
 }
 
-/** These rules are not in hallChangeSchema, which also serialises suggestions that were stored without them. */
+/**
+ * These rules are not in hallChangeSchema, because that schema also serialises stored suggestions that predate them.
+ */
 function validateValues(change: HallChange): void {
   if (change.kind === 'hours' && change.openTime === change.closeTime)
     throw new ApiError('validation_failed', `closeTime (${change.closeTime}) equals openTime`, {

@@ -8,7 +8,7 @@ import { PositionComparison } from './PositionComparison';
 
 type ChangeComparisonProps = Pick<HallSuggestion, 'hall' | 'change' | 'mergedModels'>;
 
-/** The hall's current values beside the suggested ones. */
+/** Shows the hall's current values beside the suggested ones. */
 export function ChangeComparison({ hall, change, mergedModels }: ChangeComparisonProps): ReactElement {
   const { t } = useTranslation();
   const formatStatus = (isClosed?: boolean): string =>

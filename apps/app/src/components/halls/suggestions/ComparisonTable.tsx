@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 import { NO_VALUE } from '@/utils/format-number';
+
 const VALUE_CLASSES = 'min-w-[26%] max-w-[38%] text-right';
 
 export type ComparisonRow = {

@@ -14,11 +14,11 @@ const NEW_ENTRY: InstalledModel = { modelId: null, modelName: '', units: null };
 
 type InstalledModelsFormProps = { hall: HallDetail };
 
-/** An unchanged list can be sent too, which confirms it. */
+/** Sending the list without an edit is allowed, and confirms the current list. */
 export function InstalledModelsForm({ hall }: InstalledModelsFormProps): ReactElement {
   const { t } = useTranslation();
   const suggestion = useHallSuggestion();
-  // The hall's list can be refetched during an edit, which must stay relative to the list that it started from.
+  // The first edit fixes baseModels. Otherwise a model that a later refetch of `hall` adds would be sent as a removal.
   const [edit, setEdit] = useState<{ baseModels: InstalledModel[]; entries: InstalledModel[] }>();
   const [openEntry, setOpenEntry] = useState<InstalledModel>();
   const { baseModels, entries } = edit ?? { baseModels: hall.installedModels, entries: hall.installedModels };

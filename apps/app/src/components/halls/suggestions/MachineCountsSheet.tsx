@@ -9,7 +9,10 @@ import { SuggestionSheet, type HallSheetProps } from './SuggestionSheet';
 
 const MACHINE_KINDS = ['slot', 'pachinko'] as const;
 
-/** Sends only the edited count, which keeps a pending edit of the other. Without an edit, it confirms both. */
+/**
+ * Omits an unedited count, so that it does not overwrite the member's pending suggestion for that count. When neither
+ * count is edited, it sends both to confirm them.
+ */
 export function MachineCountsSheet({ hall, onClose }: HallSheetProps): ReactElement {
   const { t } = useTranslation();
   const [baseCounts] = useState({ slot: hall.slotCount, pachinko: hall.pachinkoCount });

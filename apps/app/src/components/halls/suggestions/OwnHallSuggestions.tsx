@@ -10,7 +10,7 @@ const SHOWN_SUGGESTION_COUNT = 3;
 
 type OwnHallSuggestionsProps = { hallId: string };
 
-/** A section of a hall's page. It renders nothing when the member has suggested nothing there. */
+/** Lists the member's newest suggestions about `hallId`. Renders nothing when there are none. */
 export function OwnHallSuggestions({ hallId }: OwnHallSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

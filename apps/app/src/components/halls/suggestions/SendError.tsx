@@ -13,7 +13,8 @@ export function SendError({ error, className }: SendErrorProps): ReactElement | 
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   if (!error) return null;
-  // The listed hall may be an unconfirmed one, which the member did not find on the map.
+  // hall_already_listed has the id of the matching hall. The button links to it, because an unconfirmed hall is not on
+  // the map.
   const listedHallId = getErrorResponse(error)?.details?.hallId;
   return (
     <View role="alert" className={className}>

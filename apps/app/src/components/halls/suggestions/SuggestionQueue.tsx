@@ -10,7 +10,7 @@ export function SuggestionQueue(): ReactElement {
   return (
     <PagedList
       list={queue}
-      // The key keeps a pending decision from passing to another suggestion when the row is recycled.
+      // The key remounts a recycled row, which would otherwise show the previous suggestion's pending request.
       renderItem={(suggestion) => <SuggestionCard key={suggestion.id} suggestion={suggestion} />}
       skeleton={<Skeleton className="mt-3 h-64" />}
       emptyState={

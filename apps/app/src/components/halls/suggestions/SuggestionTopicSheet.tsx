@@ -20,7 +20,7 @@ type SuggestionTopicSheetProps = HallSheetProps & {
   onSelect: (topic: SuggestionTopic) => void;
 };
 
-/** The form of `topic`, or the menu of topics. */
+/** Renders the form for `topic`, or the list of topics when `topic` is 'menu'. */
 export function SuggestionTopicSheet({
   hall,
   topic,

@@ -14,7 +14,10 @@ export function useHallSuggestion(): UseMutationResult<void, Error, HallChange> 
   });
 }
 
-/** The mutation takes a hall's slot models. They replace every listed model except the catalogued pachinko. */
+/**
+ * Suggests the mutation's argument as the hall's complete list of slot models on `observedOn`. baseModels omits the
+ * catalogued pachinko models, so that the suggestion does not remove them.
+ */
 export function useSlotModelsSuggestion(
   hallId: string,
   observedOn: string,
@@ -39,7 +42,7 @@ export function useSlotModelsSuggestion(
 
 export type SheetTopic = 'menu' | 'hours' | 'machineCounts' | 'position' | 'closure' | 'reopening';
 
-/** The installed models have a screen instead of a sheet. */
+/** 'installedModels' opens the SuggestModels screen; every other topic opens a sheet. */
 export type SuggestionTopic = SheetTopic | 'installedModels';
 
 type SuggestionTopicState = {

@@ -14,7 +14,7 @@ export function useOwnSuggestions(): PagedListState<OwnHallSuggestion> {
   return usePagedList({ queryKey: QUERY_KEY, fetchPage: (cursor) => listOwnHallSuggestions({ cursor }) });
 }
 
-/** Returns the member's newest suggestions about a hall. They only add to its page, so a failure returns none. */
+/** Returns the first page of the member's suggestions about `hallId`, or an empty array when none has loaded. */
 export function useOwnHallSuggestions(hallId: string): OwnHallSuggestion[] {
   const { user } = useAccount();
   const { data } = useQuery({

@@ -8,7 +8,7 @@ export const NEIGHBORHOOD_ZOOM = 14.2;
 
 /** At the equator, with MapLibre's 512-point tiles. */
 const METERS_PER_POINT_AT_ZOOM_0 = 78_271;
-/** The part of the map that the search field and the list leave visible on a small phone. */
+/** The radius of the map area that the search field and the list leave uncovered on a small phone. */
 const VISIBLE_RADIUS_POINTS = 100;
 const FRAMED_HALL_COUNT = 4;
 /** Beyond this distance from every hall, the origin is probably abroad, where the map is blank. */
@@ -28,7 +28,10 @@ function getMidrange(values: number[]): number {
   return (Math.min(...values) + Math.max(...values)) / 2;
 }
 
-/** Frames the first of `halls` around `origin`, or all of them when there is no origin. */
+/**
+ * Centres on `origin` and zooms to show the first FRAMED_HALL_COUNT of `halls`, which must be sorted by distance.
+ * Shows all `halls` when `origin` is undefined or beyond MAX_ORIGIN_DISTANCE_M.
+ */
 export function frameHalls(halls: Coordinates[], origin?: Coordinates): MapCamera | undefined {
   if (halls.length === 0) return origin && frameAround(origin, [origin]);
   if (origin && getDistanceMeters(origin, halls[0]) < MAX_ORIGIN_DISTANCE_M)
