@@ -13,7 +13,8 @@ declare global {
   var previewApiUrl: string | undefined;
 }
 
-// require() evaluates only one side: the device adapters import modules that a browser lacks.
+// require() loads only the current platform's adapters. The device adapters import native modules that a browser
+// lacks.
 const platformAdapters: Adapters =
   Platform.OS === 'web'
     ? require('./browser/browser-adapters').browserAdapters

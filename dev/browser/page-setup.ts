@@ -26,7 +26,8 @@ const styleRules = [
     ([family, weight, asset]) =>
       `@font-face { font-family: "${family}"; font-weight: ${weight}; src: url("${Asset.fromModule(asset).uri}"); }`,
   ),
-  // A phone cannot scroll a view that clips its content; a browser can.
+  // A browser can scroll an overflow: hidden element, for example on focus. overflow: clip prevents that, as on a
+  // phone.
   '.overflow-hidden, [style*="overflow: hidden"]:has([role=dialog]) { overflow: clip !important; }',
   'input, textarea { outline: none; }',
 ];

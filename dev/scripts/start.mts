@@ -1,4 +1,4 @@
-/** `npm run dev`: starts the API in the background and gives the terminal to Expo. */
+/** `npm run dev`: starts the API in the background and Expo in the foreground, with the terminal as its stdin. */
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 

@@ -9,7 +9,8 @@ function defineFont(weight, fileName) {
   return { weight, path: require.resolve(`@expo-google-fonts/${fileName}.ttf`) };
 }
 
-// Embedded as families, so that fontWeight also applies to the system font that draws CJK text.
+// Each font is registered as a family with weights, so fontWeight also applies to the system fallback font for CJK
+// text.
 const fonts = [
   {
     fontFamily: 'Inter',

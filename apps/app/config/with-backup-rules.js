@@ -2,10 +2,11 @@ const { mkdirSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
-// Android backs up only what is included: the databases, which hold AsyncStorage. The token is a shared preference.
+// Android backs up only the included domains. AsyncStorage is in "database". The auth token is in "sharedpref", which
+// is deliberately not included.
 const DATABASE_RULE = '<include domain="database" path="."/>';
 
-// Photos would exceed the 25 MB limit of a cloud backup, so only a direct transfer takes them.
+// Photos would exceed the 25 MB limit of a cloud backup, so "file" is included only in a device-to-device transfer.
 const FILE_RULE = '<include domain="file" path="."/>';
 
 const RULE_FILES = {

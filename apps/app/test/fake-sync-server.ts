@@ -43,7 +43,7 @@ export function createFakeSyncServer(initialRows = [], defaultFormatVersion = 1)
         hasMore: newRows.length > items.length,
       };
     },
-    /** Writes as another, up-to-date device; null `data` deletes. */
+    /** Simulates an upload by another device that has the current revision. Null `data` deletes the record. */
     writeRecord(id, data, formatVersion = defaultFormatVersion) {
       uploadChanges([
         { id, data, formatVersion, baseRevision: rows.get(id)?.revision ?? 0, changeId: 'other', attempt: 1 },

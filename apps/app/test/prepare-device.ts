@@ -28,7 +28,7 @@ export async function prepareDevice({ records = {}, api, user, adapters }) {
   };
   if (user) await adapters.secureStorage.setItem('auth-token', AUTH_TOKEN);
   await AsyncStorage.multiSet(createStorageEntries({ ...deviceValues, ...records }));
-  // An earlier launch, which writes the page indexes.
+  // Opens each seeded store once, as an earlier launch would have, so that its page index is written.
   for (const store of STORES) {
     const key = Object.keys(records).find((recordKey) => recordKey.endsWith(`/${store.options.name}`));
     if (key) await store.open(key.split('/')[0], await AsyncStorage.getAllKeys());

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Dimensions } from 'react-native';
-import { settleWrites } from '@/storage/storage-writer';
+import { flushOrDiscardWrites } from '@/storage/storage-writer';
 import { fakeSocket } from './fake-socket';
 
 jest.mock('../global.css', () => ({}));
@@ -29,7 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 beforeEach(async () => {
-  await settleWrites('');
+  await flushOrDiscardWrites('');
   await AsyncStorage.clear();
 });
 beforeEach(() => fakeSocket.reset());

@@ -66,7 +66,7 @@ const WRITES = {
     sendAs(member, 'post', '/hall-suggestions', { kind: 'closure', hallId: member.hall.id, isClosed: true }),
 };
 
-/** A write either precedes the deletion, or finds its caller or its target gone. A deadlock would give 503. */
+/** A write succeeds before the deletion, or fails with 401, 404 or 409 after it. A deadlock would return 503. */
 function listUnexpectedErrors(responses) {
   return responses
     .filter(({ ok, status }) => !ok && ![401, 404, 409].includes(status))

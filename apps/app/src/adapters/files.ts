@@ -20,7 +20,7 @@ export type FileAdapter = {
   writeTemporaryFile(fileName: string, text: string): string;
 };
 
-/** Some native modules return a bare path where others need a file URI. */
+/** Some native modules return a bare path, while others accept only a file:// URI. */
 export function convertToFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
 }

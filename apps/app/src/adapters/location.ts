@@ -12,7 +12,7 @@ import {
 const FIX_TIMEOUT_MS = 12_000;
 const MAX_CACHED_FIX_AGE_MS = 10 * 60_000;
 
-/** Stands for an accuracy that the system did not report; too coarse for a check-in. */
+/** Used when the system reports no accuracy. It is large enough that a check-in is rejected. */
 const UNKNOWN_ACCURACY_M = 5000;
 
 export type Position = Coordinates & { accuracyM: number };
@@ -25,8 +25,8 @@ export type LocationAdapter = {
   /** Returns the system's recent fix at once, if it has one. Never shows a prompt. */
   getCachedPosition(): Promise<Position | undefined>;
   /**
-   * Takes a fresh fix. It first asks for permission, or for precise location, when that is missing.
-   * A call that no tap caused passes `shouldPrompt: false`.
+   * Requests a new fix. If the permission is missing or only coarse, it prompts for it first. Pass `shouldPrompt:
+   * false` when the call is not the result of a tap.
    */
   getPosition(options?: { shouldPrompt: boolean }): Promise<Position | LocationFailure>;
 };
@@ -48,18 +48,21 @@ function getFix(): Promise<Position | 'noFix'> {
   });
 }
 
-/** On Android every request pauses the activity, also when the permission is held and no dialog appears. */
+/**
+ * Skips the request when precise location is already granted, because on Android every permission request pauses the
+ * activity, even if no dialog appears.
+ */
 async function obtainPermission(shouldPrompt: boolean): Promise<boolean> {
   const { granted, android } = await getForegroundPermissionsAsync();
-  const isComplete = granted && android?.accuracy !== 'coarse';
-  if (isComplete || !shouldPrompt) return granted;
+  const isPreciseGranted = granted && android?.accuracy !== 'coarse';
+  if (isPreciseGranted || !shouldPrompt) return granted;
   return (await requestForegroundPermissionsAsync()).granted;
 }
 
 export const deviceLocation: LocationAdapter = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
   async getCachedPosition() {
-    // Rejects without permission.
+    // getLastKnownPositionAsync rejects when the permission is not granted.
     const location = await getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS }).catch(() => null);
     return location ? convertToPosition(location) : undefined;
   },

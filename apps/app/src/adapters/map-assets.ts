@@ -9,7 +9,7 @@ const GLYPH_ASSET_IDS_BY_RANGE = { '0-255': latinGlyphsAssetId, '12288-12543': i
 
 export type MapAssets = { archiveUrl: string; glyphsUrl: string };
 
-/** MapLibre cannot seek within an Android asset, so it is given a file. */
+/** Returns the URI of a file copy of the asset, because MapLibre cannot read byte ranges of an Android asset. */
 async function getLocalUri(assetId: number): Promise<string> {
   const asset = await Asset.fromModule(assetId).downloadAsync();
   return asset.localUri ?? asset.uri;

@@ -25,14 +25,14 @@ import { loadMapAssets, type MapAssets } from './map-assets';
 const MIN_PAN_DISTANCE_M = 10;
 
 export type MapViewProps = {
-  /** The map moves when one of its values changes, and stays where it is while this is undefined. */
+  /** The map moves when `lat`, `lng` or `zoom` changes. While `camera` is undefined, the map keeps its position. */
   camera: MapCamera | undefined;
   halls: Marker[];
   selection?: Coordinates;
   station?: Coordinates;
   userPosition?: Coordinates;
   hasLatinLabels: boolean;
-  /** Receives undefined for a press beside the markers. */
+  /** `hallId` is undefined when the press hits no hall marker. */
   onSelect?: (hallId: string | undefined) => void;
   /** Reports the centre after the player moved the map or opened a cluster. */
   onPan?: (center: Coordinates) => void;
@@ -75,7 +75,7 @@ function MapView({
 
   function reportPan({ center: [centerLng, centerLat], userInteraction }: ViewStateChangeEvent): void {
     const center = { lat: centerLat, lng: centerLng };
-    // Android also sets userInteraction for the animation to `camera`.
+    // Android also sets userInteraction after the easeTo animation, so a move that ends at `camera` is not reported.
     const isAtCamera = camera && getDistanceMeters(camera, center) < MIN_PAN_DISTANCE_M;
     if (isLoaded && userInteraction && !isAtCamera) onPan?.(center);
   }

@@ -47,7 +47,7 @@ it('saves no image without the permission', async () => {
 it.each([
   ['pickImages', 1, getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync],
   ['saveImage', 'file:///c.png', getPermissionsAsync, requestPermissionsAsync],
-])('%s does not request a held permission', async (method, argument, getPermission, requestPermission) => {
+])('%s does not request a granted permission', async (method, argument, getPermission, requestPermission) => {
   requestPermission.mockClear();
   getPermission.mockResolvedValueOnce({ granted: true });
   await devicePhotoLibrary[method](argument);

@@ -12,7 +12,7 @@ export type PhotoLibraryAdapter = {
   saveImage(uri: string): Promise<'saved' | 'denied'>;
 };
 
-/** A held permission is not requested again, because on Android every request pauses the activity. */
+/** A granted permission is not requested again, because on Android every request pauses the activity. */
 export const devicePhotoLibrary: PhotoLibraryAdapter = {
   async pickImages(limit) {
     const isGranted =
@@ -28,7 +28,7 @@ export const devicePhotoLibrary: PhotoLibraryAdapter = {
     return (assets ?? []).slice(0, limit).map(({ uri, width, height }) => ({ uri, width, height }));
   },
   async saveImage(uri) {
-    // Write-only access, with none of Android's granular read permissions.
+    // The arguments are writeOnly (true) and granularPermissions (none), so no read access is requested.
     const isGranted =
       (await getPermissionsAsync(true, [])).granted || (await requestPermissionsAsync(true, [])).granted;
     if (!isGranted) return 'denied';

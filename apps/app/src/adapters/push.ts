@@ -2,7 +2,7 @@ import type { PushMessage } from '@/api/generated/client';
 import { getSocket, setSocketToken } from '@/api/socket';
 
 export type PushService = {
-  /** Selects whose messages this device receives: a member's bearer token, or null for nobody's. */
+  /** Subscribes this device to the messages of the member with the bearer `token`. Null unsubscribes it. */
   register(token: string | null): void;
   /** Returns a function that removes `listener`. */
   onMessage(listener: (message: PushMessage) => void): () => void;

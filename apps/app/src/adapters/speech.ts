@@ -38,7 +38,8 @@ export const deviceSpeech: SpeechAdapter = {
     return new Promise<SpeechOutcome>((resolve, reject) =>
       speak(text.slice(0, maxSpeechInputLength), {
         language: voice.language,
-        // The Android module does not parse the region of `language`. iOS selects the user's preferred voice.
+        // Android ignores the region in `language`, so it needs the voice's identifier. Without `voice`, iOS uses the
+        // user's preferred voice for `language`.
         voice: Platform.OS === 'android' ? voice.identifier : undefined,
         useApplicationAudioSession: false,
         onDone: () => resolve('done'),

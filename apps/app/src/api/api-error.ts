@@ -22,7 +22,10 @@ function getErrorBody(error: unknown): ErrorResponse | undefined {
   return isAxiosError<ErrorResponse | undefined>(error) ? error.response?.data : undefined;
 }
 
-/** Returns the API's error body; undefined for a network failure, a proxy's page or a code unknown to this version. */
+/**
+ * Returns the API's error body. Returns undefined for a network failure, a body that is not from the API (such as a
+ * proxy's error page), or a `code` that this app version does not know.
+ */
 export function getErrorResponse(error: unknown): ErrorResponse | undefined {
   const body = getErrorBody(error);
   return body && body.code in errors ? body : undefined;
@@ -36,7 +39,10 @@ export function getErrorMessageKey(error: unknown): MessageKey {
   return error.code === AxiosError.ETIMEDOUT ? 'errors.timeout' : 'errors.network';
 }
 
-/** True when the server refused the request. After any other failure, a write may still have taken effect. */
+/**
+ * Returns true for a 4xx response, which means that nothing was written. After a 5xx response or a network failure,
+ * the write may have taken effect.
+ */
 export function isRequestRefused(error: unknown): boolean {
   return isAxiosError(error) && error.response !== undefined && error.response.status < 500;
 }

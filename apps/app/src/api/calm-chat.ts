@@ -8,7 +8,10 @@ import {
 } from './generated/client';
 import { getSocket } from './socket';
 
-/** The server emits `typing` on receipt, so its absence reveals a dead connection before the heartbeat does. */
+/**
+ * The server emits `typing` as soon as it receives a message. If none arrives within this timeout, the connection is
+ * treated as lost, without waiting for Socket.IO's heartbeat.
+ */
 const TYPING_TIMEOUT_MS = 4000;
 const REPLY_TIMEOUT_MS = 30_000;
 

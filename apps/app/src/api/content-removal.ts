@@ -24,7 +24,7 @@ function removeMatchingContent(
   cause: ContentRemovalEvent['cause'],
   isMatch: (content: ContentReference) => boolean,
 ): void {
-  /** An author still sees their own hidden content. */
+  /** Returns null, which removes `content`, unless it was hidden and the current user is its author. */
   function getReplacement<Content extends Post | Reply>(content: Content): Content | null {
     return cause === 'hidden' && content.authorId === getAccountUser()?.id
       ? { ...content, state: 'hidden' }
@@ -50,7 +50,7 @@ function removeMatchingContent(
   void waitForRunningPostQueries().then(updateCaches);
 }
 
-/** Removes a post or a reply from every cache. The replies of a deleted post go with it. */
+/** Removes a post or a reply from every cache. Deleting a post also removes its replies. */
 export function removeCachedContent({ cause, postId, replyId }: ContentRemovalEvent): void {
   const includesReplies = cause === 'deleted' && replyId === undefined;
   removeMatchingContent(
@@ -64,7 +64,10 @@ export function removeCachedAuthor(authorId: string): void {
   removeMatchingContent('deleted', (content) => content.authorId === authorId);
 }
 
-/** Applies the removals whose events were missed. Cached replies are reloaded if they are shown, and else dropped. */
+/**
+ * Applies the deletions and state changes whose socket events were missed, by requesting the state of every cached
+ * post. Active reply queries are refetched, and inactive ones are removed.
+ */
 export async function reconcileCachedContent(): Promise<void> {
   const postIds = [...new Set(listCachedPosts().map(({ id }) => id))];
   for (let start = 0; start < postIds.length; start += MAX_QUERY_ID_COUNT) {

@@ -15,7 +15,7 @@ httpClient.interceptors.request.use(
     return config;
   },
   null,
-  // Reads the token at the call, so a request never carries that of an account that signed in later.
+  // Runs during the request call, so the request cannot get the token of an account that signs in afterwards.
   { synchronous: true },
 );
 

@@ -11,7 +11,7 @@ const EMPTY_UPDATE: CatalogUpdate = { version: BUNDLED_CATALOG_VERSION, changedM
 
 const catalogsByUpdate = new WeakMap<CatalogUpdate, Catalog>();
 
-/** Returns the bundled catalogue with `update` applied. The result keeps its identity for the same `update`. */
+/** Returns the bundled catalogue with `update` applied. The same `update` object always returns the same object. */
 export function getCatalog(update: CatalogUpdate = EMPTY_UPDATE): Catalog {
   let catalog = catalogsByUpdate.get(update);
   if (!catalog) {

@@ -12,7 +12,7 @@ export function listCachedItems<Item>(queryKey: QueryKey): Item[] {
   return queryClient.getQueriesData<PagedData<Item>>({ queryKey }).flatMap(([, data]) => listPageItems(data));
 }
 
-/** Replaces each matching item in every cached list under `queryKey`; null removes it. */
+/** Replaces each matching item in every cached list under `queryKey`. A null replacement removes the item. */
 export function replaceCachedItems<Item>(
   queryKey: QueryKey,
   isMatch: (item: Item) => boolean,
@@ -24,7 +24,7 @@ export function replaceCachedItems<Item>(
   for (const [listKey, data] of queryClient.getQueriesData<PagedData<Item>>({ queryKey })) {
     if (!data || !listPageItems(data).some(isMatch)) continue;
     const pages = data.pages.map((page) => ({ ...page, items: replaceItems(page.items) }));
-    // The list keeps its age, so that it is still refreshed when it is next shown.
+    // Preserves dataUpdatedAt, so a stale list is still refetched when it is next shown.
     const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt;
     queryClient.setQueryData(listKey, { ...data, pages }, { updatedAt });
   }

@@ -18,7 +18,7 @@ export function listCachedPosts(): Post[] {
   return [...listCachedItems<Post>(POST_LISTS_KEY), ...openedPosts];
 }
 
-/** Replaces each matching post in every cached list and detail; null removes it. */
+/** Replaces each matching post in every cached list and detail query. A null replacement removes the post. */
 export function replaceCachedPosts(
   isMatch: (post: Post) => boolean,
   getReplacement: (post: Post) => Post | null,
@@ -37,7 +37,10 @@ export function updateCachedPost(postId: string, getChanges: (post: Post) => Par
   );
 }
 
-/** A read that is in flight can overwrite a change to the cache. Apply the change again after this resolves. */
+/**
+ * A query that is in flight can overwrite a cache update with older data, so callers repeat their update after this
+ * resolves.
+ */
 export async function waitForRunningPostQueries(): Promise<void> {
   const runningQueries = queryClient
     .getQueryCache()

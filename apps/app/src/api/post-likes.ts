@@ -3,7 +3,7 @@ import { removeCachedContent } from './content-removal';
 import { likePost, unlikePost, type LikeState, type Post } from './generated/client';
 import { updateCachedPost, waitForRunningPostQueries } from './post-cache';
 
-/** The newest requested isLiked of each post that has a request in flight. */
+/** By post id, the isLiked value of the latest tap. A post has an entry only while its request is in flight. */
 const pendingLikes = new Map<string, boolean>();
 
 async function applyConfirmedState(postId: string, state: LikeState): Promise<void> {

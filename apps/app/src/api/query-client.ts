@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 const STALE_TIME_MS = 60_000;
 
-// The reachability probe would contact a third-party host; the link state is enough for the banner.
+// NetInfo's reachability check would contact a third-party host. The app uses only `isConnected`.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 onlineManager.setEventListener((setOnline) =>

@@ -29,7 +29,7 @@ export const persistOptions: PersistQueryClientProviderProps['persistOptions'] =
   maxAge: Infinity,
   // Response shapes may change between versions.
   buster: APP_VERSION,
-  // A query whose refetch failed still holds the data that offline screens show.
+  // The default persists only successful queries. One whose refetch failed still has data that is needed offline.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isMemoryOnly,
   },

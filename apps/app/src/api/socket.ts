@@ -33,14 +33,14 @@ function updateToken(): void {
   setSocketToken(getAuthToken());
 }
 
-/** iOS's 'inactive' state, as under a permission dialog, keeps the connection. */
+/** Stays connected in iOS's 'inactive' state, which occurs while a permission dialog is open, for example. */
 function updateConnection(): void {
   const shouldConnect = onlineManager.isOnline() && AppState.currentState !== 'background';
   if (!shouldConnect) getSocket().disconnect();
   else if (!getSocket().active) getSocket().connect();
 }
 
-/** Socket.IO reconnects by itself after every other reason. */
+/** Socket.IO reconnects automatically after a transport failure, but not after 'io server disconnect'. */
 function handleDisconnect(reason: Socket.DisconnectReason): void {
   if (reason === 'io server disconnect') updateConnection();
 }

@@ -1,4 +1,4 @@
-/** The line for any concern, which is open all day. */
+/** Yorisoi Hotline, which takes calls on any subject 24 hours a day. */
 export const YORISOI_NUMBER = '0120-279-338';
 
 export const EMERGENCY_NUMBERS = [

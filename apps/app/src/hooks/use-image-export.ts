@@ -16,7 +16,7 @@ type ImageExport = {
   dismissPermissionDenial: () => void;
 };
 
-/** Shares the view behind `viewRef` as an image, or saves it to the photo library and the saved images. */
+/** Captures the view of `viewRef` as a PNG, and shares it or saves it to the photo library and savedImageCollection. */
 export function useImageExport(viewRef: RefObject<View | null>, title: string): ImageExport {
   const { t } = useTranslation();
   const { files, photoLibrary, sharing } = useAdapters();

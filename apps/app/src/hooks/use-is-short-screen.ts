@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** `contentHeight` is the height that a screen needs at a font scale of 1. */
+/** Returns true when the safe area is shorter than `contentHeight`, in points, multiplied by the font scale. */
 export function useIsShortScreen(contentHeight: number): boolean {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();

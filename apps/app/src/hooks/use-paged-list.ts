@@ -31,7 +31,11 @@ export type PagedListState<Item> = {
   loadMore: () => void;
 };
 
-/** A keyset-paged list. A refresh replaces it with the first page, and none happens unasked while it is being read. */
+/**
+ * A list with cursor pagination. A refresh replaces all loaded pages with the first page. It runs only on
+ * refreshList, or on mount or a `queryKey` change after `maxAgeMs`, so the list does not reset while it is being
+ * read.
+ */
 export function usePagedList<Item>({
   queryKey,
   fetchPage,
@@ -58,7 +62,7 @@ export function usePagedList<Item>({
     return queryClient.infiniteQuery({ ...options, pages: 1, staleTime });
   }
 
-  // A failure reaches the screen as the query's error.
+  // The rejection is ignored, because `query.error` reports the same failure.
   const refreshIfStale = useEffectEvent(() => void fetchFirstPage(maxAgeMs).catch(noop));
   useEffect(() => {
     if (isEnabled && !isRestoring) refreshIfStale();

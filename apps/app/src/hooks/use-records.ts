@@ -21,7 +21,10 @@ export function useStoredValue<Value>(storedValue: StoredValue<Value>): Value | 
   return useSyncExternalStore(storedValue.subscribe, storedValue.get);
 }
 
-/** Loads the records of `query`, and returns true once they are in memory. A failure reaches the error boundary. */
+/**
+ * Loads the records of `query`, and returns true once they are in memory. Throws a load failure to the error
+ * boundary.
+ */
 export function useIsLoaded<Value extends Identified>(
   collection: RecordCollection<Value>,
   query: RecordQuery,
@@ -47,7 +50,7 @@ export function useRecord<Value extends Identified>(
   );
 }
 
-/** Returns the loaded records, which are all records of a collection without groups. */
+/** Returns the loaded records. For a collection without getGroups, these are all of its records. */
 export function useRecords<Value extends Identified>(collection: RecordCollection<Value>): Value[] {
   return useFocusedSnapshot(collection, collection.listLoaded);
 }
@@ -72,7 +75,9 @@ export function useGroupRecords<Value extends Identified>(
   );
 }
 
-/** Returns the records of the first `groupsPerStep` groups; each loadMore adds as many groups again. */
+/**
+ * Returns the records of the newest `groupsPerStep` groups. Each loadMore call adds the next `groupsPerStep` groups.
+ */
 export function useNewestRecords<Value extends Identified>(
   collection: RecordCollection<Value>,
   groupsPerStep: number,

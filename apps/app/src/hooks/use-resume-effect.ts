@@ -6,8 +6,8 @@ import { getSocket } from '@/api/socket';
 export const RESUME_DELAY_MS = 500;
 
 /**
- * Runs `effect` whenever socket events may have been missed: at launch, in the foreground and on reconnection.
- * A failed run is not repeated until the next of these.
+ * Runs `effect` whenever socket events may have been missed: at launch, on return to the foreground and on
+ * reconnection. A failed run is not retried until the next of these events.
  */
 export function useResumeEffect(effect: () => Promise<unknown>): void {
   const isRestoring = useIsRestoring();

@@ -19,8 +19,9 @@ declare module 'i18next' {
 }
 
 /**
- * Hermes lacks Intl.PluralRules, so i18next looks up `_one` when count is 1, which is the rule of English and
- * Spanish. Any form without an entry resolves to the key without a suffix.
+ * Returns the i18next entries of one message: `key` for the general form and `<key>_one` for the singular. Hermes
+ * lacks Intl.PluralRules, and i18next then selects `_one` only when count is 1, which is correct for English and
+ * Spanish. Every other plural suffix falls back to `key`.
  */
 function createEntries(key: string, text: string | PluralForms): [string, string][] {
   if (typeof text === 'string') return [[key, text.replaceAll('{{count}}', '{{count, grouped}}')]];
@@ -50,6 +51,6 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-// Digits are grouped as on a hall's displays, in every language.
+// Every language uses commas as thousands separators, to match the displays in a hall.
 const countFormat = new Intl.NumberFormat('en-US');
 i18n.services.formatter?.add('grouped', (count: number) => countFormat.format(count));

@@ -78,7 +78,7 @@ function createTabOptions(title: string, icon: TabIcon): BottomTabNavigationOpti
   };
 }
 
-/** The unused props declare this route's params to the root stack's types. */
+/** `_props` is unused. React Navigation infers the type of this route's params from it. */
 export function HomeTabs(
   _props: StaticScreenProps<NavigatorScreenParams<HomeTabParams> | undefined>,
 ): ReactElement {
@@ -90,7 +90,7 @@ export function HomeTabs(
   const badge = useUnreadBadge();
   const feedTitle = t('tabs.feed');
 
-  // The tabs stay mounted beneath every other screen.
+  // These app-wide hooks run here because the tabs stay mounted beneath every other screen.
   useEffect(maintainSocketConnection, []);
   usePushMessages();
   usePostReconciliation();

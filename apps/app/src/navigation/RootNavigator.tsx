@@ -12,20 +12,20 @@ import { DEEP_LINK_PREFIX } from '@rokuscope/shared';
 import { useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { COLORS } from '@/constants/theme';
-import { calmRoutes } from '@/navigation/routes/calm-chat-routes';
-import { cardRoutes } from '@/navigation/routes/cards-routes';
-import { photoRoutes } from '@/navigation/routes/estimates-routes';
-import { hallRoutes } from '@/navigation/routes/halls-routes';
-import { modelRoutes } from '@/navigation/routes/models-routes';
-import { notificationRoutes } from '@/navigation/routes/notifications-routes';
-import { estimateRoutes } from '@/navigation/routes/play-sessions-routes';
-import { feedRoutes } from '@/navigation/routes/posts-routes';
 import { trackScreenView } from '@/stores/settings/tracking';
 import { HomeTabs, type HomeTabParams } from './HomeTabs';
 import { accountRoutes } from './routes/account-routes';
 import { balanceRoutes } from './routes/balance-routes';
+import { calmChatRoutes } from './routes/calm-chat-routes';
+import { cardRoutes } from './routes/cards-routes';
+import { estimateRoutes } from './routes/estimates-routes';
 import { guideRoutes } from './routes/guide-routes';
 import { hallAnalysisRoutes } from './routes/hall-analysis-routes';
+import { hallRoutes } from './routes/halls-routes';
+import { modelRoutes } from './routes/models-routes';
+import { notificationRoutes } from './routes/notifications-routes';
+import { playSessionRoutes } from './routes/play-sessions-routes';
+import { postRoutes } from './routes/posts-routes';
 
 const HOME_LINKING: PathConfig<HomeTabParams> = {
   screens: {
@@ -44,16 +44,16 @@ const RootStack = createNativeStackNavigator({
     Home: { screen: HomeTabs, linking: HOME_LINKING as PathConfig<ParamListBase> },
     ...accountRoutes,
     ...balanceRoutes,
-    ...calmRoutes,
+    ...calmChatRoutes,
     ...cardRoutes,
-    ...estimateRoutes,
-    ...feedRoutes,
+    ...playSessionRoutes,
+    ...postRoutes,
     ...guideRoutes,
     ...hallRoutes,
     ...hallAnalysisRoutes,
     ...modelRoutes,
     ...notificationRoutes,
-    ...photoRoutes,
+    ...estimateRoutes,
   },
 });
 

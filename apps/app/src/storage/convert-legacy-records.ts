@@ -52,8 +52,9 @@ function convertRecord<Value>(format: CollectionFormat<Value>, text = '', stateT
 }
 
 /**
- * Moves the records of version 1.0 into `pages`. That version stored each record under "<owner>/<name>/<id>" and
- * its sync state under "<owner>/sync-state/<name>/<id>". It copies before it removes, so it can be interrupted.
+ * Moves the records of app version 1.0 into `pages`. That version stored each record under "<owner>/<name>/<id>" and
+ * its sync state under "<owner>/sync-state/<name>/<id>". The old keys are removed only after the pages are written,
+ * so an interrupted conversion can be repeated.
  */
 export async function convertLegacyRecords<Value>(
   pages: PageStore<Value>,

@@ -23,10 +23,10 @@ export type PageFormat<Value> = RecordFormat<Value> & {
   getGroups?: (record: Value) => string[];
 };
 
-/** A page of this many characters takes no further row. */
+/** When the last page has this many characters, the next row starts a new page. */
 const FULL_PAGE_LENGTH = 24_000;
 
-/** Bounds the validation that runs between two frames. */
+/** Each batch is validated synchronously, so this limits how long the JavaScript thread is blocked. */
 const PAGES_PER_READ = 8;
 
 /**
@@ -39,7 +39,7 @@ export class PageStore<Value> {
   private readonly dirtyPageNumbers = new Set<number>();
   /** The index as it is in storage. */
   private summaries = new Map<number, PageSummary>();
-  /** Built once. It stays valid for the unloaded pages, which cannot change. */
+  /** Built on first use and never updated. Only unloaded pages are looked up in it, and those cannot change. */
   private pageNumbersByGroup: Map<string, number[]> | undefined;
   private isRefreshRequested = false;
   private lastPageNumber = 0;
@@ -52,7 +52,7 @@ export class PageStore<Value> {
     private readonly onChange: () => void,
   ) {}
 
-  /** Reads the index and the pages outside it. `storageKeys` includes all of its keys. */
+  /** Reads the index and every page that has no summary in it. `storageKeys` must include all keys of this store. */
   async open(storageKeys: readonly string[]): Promise<void> {
     const prefix = `${this.key}#`;
     const pageNumbers = storageKeys
@@ -104,7 +104,7 @@ export class PageStore<Value> {
     for (const batch of splitIntoBatches(pageNumbers, PAGES_PER_READ)) {
       const entries = await AsyncStorage.multiGet(batch.map((pageNumber) => `${this.key}#${pageNumber}`));
       for (const [index, pageNumber] of batch.entries()) {
-        // A concurrent read may have loaded the page, which may have changed since.
+        // Skips a page that a concurrent read has loaded, because it may have been edited in memory since.
         if (!this.loadedPages.has(pageNumber)) this.addPage(pageNumber, entries[index][1] ?? '');
       }
       this.onChange();
@@ -129,13 +129,16 @@ export class PageStore<Value> {
     return this.scheduleWrite();
   }
 
-  /** Sets rows whose ids may exist in unloaded pages. */
+  /** Like setRow for each of `rows`, but first loads the pages that may already hold their ids. */
   async importRows(rows: [id: string, row: Row<Value>][]): Promise<void> {
     await this.readPages(this.findUnloadedPages(rows.map(([id]) => id)));
     for (const [id, row] of rows) void this.setRow(id, row);
   }
 
-  /** Rewrites the summaries of loaded pages that no longer have changes. Sync calls it once, after all its batches. */
+  /**
+   * Clears hasChanges in the summaries of loaded pages whose changes the server has confirmed. Sync calls this once
+   * after its last batch, so that the index is not rewritten for every batch.
+   */
   refreshIndex(): Promise<boolean> {
     this.isRefreshRequested = true;
     return this.scheduleWrite();
@@ -163,7 +166,10 @@ export class PageStore<Value> {
     });
   }
 
-  /** Removes a summary before its page invalidates it, so that an interrupted write hides no record. */
+  /**
+   * Removes outdated summaries from the index before it writes the pages. If the app is killed in between, those
+   * pages load at launch; in the opposite order, a query could miss their records.
+   */
   private async writeDirtyPages(): Promise<void> {
     const pageNumbers = new Set(this.dirtyPageNumbers);
     const entries = Array.from(pageNumbers, (pageNumber): [string, string | null] => {
@@ -184,7 +190,10 @@ export class PageStore<Value> {
     }
   }
 
-  /** Omits the pages that are likely to change next, so that a repeated edit writes one page and no index. */
+  /**
+   * Adds summaries to the index, except for the last page, the most recently changed page and pages with unwritten
+   * changes. Those are likely to change again, and each edit would then rewrite the index too.
+   */
   private async indexColdPages(): Promise<void> {
     const { getGroups } = this.format;
     if (!getGroups) return;
@@ -199,10 +208,10 @@ export class PageStore<Value> {
     const newSummaries: [number, PageSummary][] = [];
     for (const [pageNumber, page] of this.loadedPages) {
       const stored = this.summaries.get(pageNumber);
-      const isDue = stored
+      const needsSummary = stored
         ? isRefreshRequested && stored.hasChanges
         : page.size > 0 && !hotPageNumbers.has(pageNumber);
-      const summary = isDue && summarizePage(page, getGroups);
+      const summary = needsSummary && summarizePage(page, getGroups);
       if (summary && summary.hasChanges !== stored?.hasChanges) newSummaries.push([pageNumber, summary]);
     }
     if (newSummaries.length > 0) await this.writeIndex([...new Map([...this.summaries, ...newSummaries])]);

@@ -7,7 +7,7 @@ export type Row<Value> = { text: string; entry: RecordEntry<Value> | undefined }
 /** Rows by record id. */
 export type Page<Value> = Map<string, Row<Value>>;
 
-/** Says which queries need a page, without loading it. */
+/** A page's entry in the index. It determines whether a RecordQuery needs the page, without loading it. */
 export type PageSummary = {
   /** The result of getIdSuffix for each row, joined by line feeds. */
   idSuffixes: string;
@@ -17,7 +17,7 @@ export type PageSummary = {
 
 const ID_SUFFIX_LENGTH = 5;
 
-/** Two ids with the same suffix cost only an unnecessary page read. */
+/** The index stores only id suffixes, to stay small. A collision causes only an unnecessary page read. */
 export function getIdSuffix(id: string): string {
   return id.slice(-ID_SUFFIX_LENGTH);
 }
@@ -56,7 +56,10 @@ export function summarizePage<Value>(
   };
 }
 
-/** True when every query that needs a page with the summary `actual` also selects it by the summary `stored`. */
+/**
+ * Returns true when the index can keep the summary `stored` for a page whose current summary is `actual`: the groups
+ * are equal, `stored` has every id suffix of `actual`, and `stored.hasChanges` is true if `actual.hasChanges` is.
+ */
 export function isSummaryValid(stored: PageSummary, actual: PageSummary): boolean {
   const storedSuffixes = new Set(stored.idSuffixes.split('\n'));
   return (

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { installIosStorage, iosStorage } from '../../test/ios-async-storage';
 import { RecordCollection } from './record-collection';
-import { requestFlush, settleWrites, storageStatusStore } from './storage-writer';
+import { requestFlush, flushOrDiscardWrites, storageStatusStore } from './storage-writer';
 
 installIosStorage();
 
@@ -24,7 +24,7 @@ const buildNotes = (noteCount, group) =>
   }));
 
 async function restartApp(ownerId = null) {
-  await settleWrites('');
+  await flushOrDiscardWrites('');
   iosStorage.restartProcess();
   await notes.open(ownerId, await AsyncStorage.getAllKeys());
 }

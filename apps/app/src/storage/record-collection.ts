@@ -4,7 +4,7 @@ import { convertLegacyRecords } from './convert-legacy-records';
 import { PageStore, type PageFormat } from './page-store';
 import { createLocalChange, encodeEntry, type RecordEntry } from './record-entry';
 import { getStorageKey, type StorageScope } from './storage-keys';
-import { flushWrites, settleWrites } from './storage-writer';
+import { flushWrites, flushOrDiscardWrites } from './storage-writer';
 
 export type Identified = { id: string };
 
@@ -13,9 +13,12 @@ type CollectionOptions<Value> = PageFormat<Value> & {
   scope: StorageScope;
   /** Tracks local changes for a CollectionSync. The ids must be UUIDs. */
   isSynced?: boolean;
-  /** Fields of a synced record that stay on this device, with the values that other devices get. */
+  /** Fields of a synced record that are not uploaded, each with the placeholder value that is uploaded instead. */
   deviceOnlyFields?: Partial<Value>;
-  /** The stored files of `record`. A file is deleted with the last record that names it, or with its account. */
+  /**
+   * Returns the names of the files that `record` references. A file is deleted when the last record that references
+   * it is removed, or when its account is removed from the device.
+   */
   getFileNames?: (record: Value) => string[];
 };
 
@@ -45,7 +48,7 @@ export class RecordCollection<Value extends Identified> {
     );
   }
 
-  /** Switches to the records of `ownerId`; null is the guest. `storageKeys` includes all of its keys. */
+  /** Switches to the records of `ownerId`; null is the guest. `storageKeys` must include all keys of that owner. */
   async open(ownerId: string | null, storageKeys: readonly string[]): Promise<void> {
     this.pages = await this.openPages(ownerId, storageKeys);
     this.isGuest = ownerId === null;
@@ -62,7 +65,7 @@ export class RecordCollection<Value extends Identified> {
 
   readonly subscribe = (listener: () => void): (() => void) => this.revisionStore.subscribe(listener);
 
-  /** The result keeps its identity until the collection changes. */
+  /** Returns the same array instance until the collection changes. */
   readonly listLoaded = (): Value[] =>
     (this.cachedRecords ??= this.pages.listRows().flatMap(([, { entry }]) => entry?.data ?? []));
 
@@ -104,7 +107,7 @@ export class RecordCollection<Value extends Identified> {
     return this.pages.getRow(id)?.entry;
   }
 
-  /** Returns the loaded ids that `isMatch` selects. It receives undefined for an unreadable record. */
+  /** Returns the ids of the loaded entries that satisfy `isMatch`. `entry` is undefined for an unreadable record. */
   findIds(isMatch: (entry: RecordEntry<Value> | undefined) => boolean): string[] {
     return this.pages.listRows().flatMap(([id, { entry }]) => (isMatch(entry) ? id : []));
   }
@@ -121,7 +124,10 @@ export class RecordCollection<Value extends Identified> {
     return this.pages.refreshIndex();
   }
 
-  /** Copies before it removes, so repeating an interrupted move loses nothing. */
+  /**
+   * Moves the guest's records to the open owner. They are removed from the guest only after the copies are written,
+   * so an interrupted move can be repeated.
+   */
   async moveGuestData(storageKeys: readonly string[]): Promise<void> {
     const guestPages = await this.openPages(null, storageKeys);
     await guestPages.readPages(guestPages.listUnloadedPages().map(([pageNumber]) => pageNumber));
@@ -138,7 +144,7 @@ export class RecordCollection<Value extends Identified> {
 
   private async openPages(ownerId: string | null, storageKeys: readonly string[]): Promise<PageStore<Value>> {
     const key = getStorageKey(this.options.scope, this.options.name, ownerId);
-    await settleWrites(key);
+    await flushOrDiscardWrites(key);
     const pages = new PageStore(key, this.options, () => this.notifyListeners());
     await pages.open(storageKeys);
     await convertLegacyRecords(pages, this.options, key, storageKeys);

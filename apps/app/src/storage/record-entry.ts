@@ -12,14 +12,20 @@ export type RecordEntry<Value> = {
   revision?: number;
   /** Present while the server has not confirmed `data`. */
   change?: LocalChange;
-  /** The server's version, while it conflicts with `data`. It is saved as `copyId` when both are kept. */
+  /**
+   * Present while the server's version, `conflict.data`, conflicts with the local `data`. If both are kept, the
+   * server's version is saved as a new record with the id `copyId`.
+   */
   conflict?: { data: Value | null; copyId: string };
 };
 
 let launchId: string | undefined;
 let lastAttempt = 0;
 
-/** Keeps the changeId of an unconfirmed change, because the server may have stored that change already. */
+/**
+ * Returns a change with a higher `attempt`. It reuses the changeId of `unconfirmed`, because the server may have
+ * stored that change without its response arriving, and would treat a new changeId as a conflict.
+ */
 export function createLocalChange(unconfirmed?: LocalChange): LocalChange {
   launchId ??= randomUUID();
   lastAttempt = Math.max(lastAttempt, unconfirmed?.attempt ?? 0) + 1;

@@ -1,7 +1,10 @@
 import type { z } from 'zod';
 
 export type RecordFormat<Value> = {
-  /** Only validates: a record keeps the fields that the schema does not know, and gets no defaults. */
+  /**
+   * Used for validation only. The parsed output is discarded, so unknown fields are kept and defaults are not
+   * applied.
+   */
   schema: z.ZodType<Value, Value>;
   /** migrations[n] converts format version n + 1 to n + 2. A new optional field needs none. */
   migrations?: ((data: never) => unknown)[];

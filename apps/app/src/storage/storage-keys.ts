@@ -4,8 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export type StorageScope = 'device' | 'owner';
 
 /**
- * iOS keeps all values of up to 1,024 characters in one manifest file, which it rewrites on each change.
- * A longer value has its own file, which it replaces atomically.
+ * Values are padded to this length. iOS keeps all values of up to 1,024 characters in one manifest file, which it
+ * rewrites on each change. A longer value has its own file, which it replaces atomically.
  */
 const MIN_VALUE_LENGTH = 1025;
 

@@ -32,21 +32,21 @@ export function requestFlush(): Promise<boolean> {
 }
 
 /**
- * Calls that are made in one task, or while an earlier write is running, share one write per `key`.
- * Resolves to false on failure, which is also reported in storageStatusStore and kept for a retry.
+ * Queues `writeState`, replacing a queued write of the same `key`, so calls in the same tick or during a running
+ * flush cause one write. Resolves to false on failure; the write then stays queued and storageStatusStore reports it.
  */
 export function scheduleWrite(key: string, writeState: () => Promise<void>): Promise<boolean> {
   pendingWrites.set(key, writeState);
   return requestFlush();
 }
 
-/** Resolves when storage holds every change made so far. */
+/** Resolves when every queued write is stored, and rejects when one fails. */
 export async function flushWrites(): Promise<void> {
   if (!(await requestFlush())) throw new Error('Device storage rejected a write');
 }
 
 /** Retries the pending writes, then drops those under `keyPrefix` that failed again. */
-export async function settleWrites(keyPrefix: string): Promise<void> {
+export async function flushOrDiscardWrites(keyPrefix: string): Promise<void> {
   await requestFlush();
   for (const key of pendingWrites.keys()) {
     if (key.startsWith(keyPrefix)) pendingWrites.delete(key);

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { decodeEntry, encodeEntry } from './record-entry';
 import type { RecordFormat } from './record-format';
 import { getStorageKey, removeKeys, writeEntries, type StorageScope } from './storage-keys';
-import { flushWrites, reportUnreadableRecord, scheduleWrite, settleWrites } from './storage-writer';
+import { flushWrites, reportUnreadableRecord, scheduleWrite, flushOrDiscardWrites } from './storage-writer';
 
 type ValueOptions<Value> = RecordFormat<Value> & { name: string; scope: StorageScope };
 
@@ -26,10 +26,10 @@ export class StoredValue<Value> {
     return scheduleWrite(key, () => writeEntries([[key, text]]));
   }
 
-  /** Loads the value of `ownerId`. `storageKeys` includes all of its keys. */
+  /** Loads the value of `ownerId`; null is the guest. `storageKeys` must include all keys of that owner. */
   async open(ownerId: string | null, storageKeys: readonly string[]): Promise<void> {
     const key = getStorageKey(this.options.scope, this.options.name, ownerId);
-    await settleWrites(key);
+    await flushOrDiscardWrites(key);
     // Version 1.0 stored a value as the only record of a collection.
     const legacyKey = storageKeys.find((storageKey) => storageKey.startsWith(`${key}/`));
     const text = await AsyncStorage.getItem(storageKeys.includes(key) ? key : (legacyKey ?? key));
@@ -46,7 +46,10 @@ export class StoredValue<Value> {
     this.store.setState({ value });
   }
 
-  /** Copies before it removes, so repeating an interrupted move loses nothing. */
+  /**
+   * Replaces the open owner's value with the guest's, if the guest has one. The guest's key is removed only after the
+   * copy is written, so an interrupted move can be repeated.
+   */
   async moveGuestData(storageKeys: readonly string[]): Promise<void> {
     const guestValue = new StoredValue(this.options);
     await guestValue.open(null, storageKeys);

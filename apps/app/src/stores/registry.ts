@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getOwnerPrefix, removeKeys, type StorageScope } from '@/storage/storage-keys';
-import { flushWrites, settleWrites, storageStatusStore } from '@/storage/storage-writer';
+import { flushWrites, flushOrDiscardWrites, storageStatusStore } from '@/storage/storage-writer';
 import { userValue } from './account/stored-user';
 import { aiConsentValue } from './ai/ai-consent';
 import { medalAdjustmentCollection, medalAdjustmentSync } from './balance/stored-medals';
@@ -24,7 +24,7 @@ import { draftCollection } from './posts/drafts';
 import { deviceValue } from './settings/device';
 import { savedImageCollection } from './settings/saved-images';
 
-/** In the order in which they run. Sessions come before their estimates. */
+/** The syncs run in this order. playSessionSync precedes estimateSync, because estimates reference sessions. */
 export const COLLECTION_SYNCS = [
   playSessionSync,
   estimateSync,
@@ -75,7 +75,7 @@ async function openStores(
   storageKeys: readonly string[],
 ): Promise<void> {
   const openings = listStores(scope).map((store) => store.open(ownerId, storageKeys));
-  // A retry after a failure must not overlap with a store that is still opening.
+  // Waits for every store before it rejects, so that a retry cannot overlap with a store that is still opening.
   await Promise.allSettled(openings);
   await Promise.all(openings);
 }
@@ -92,7 +92,7 @@ async function listOwnerKeys(ownerId: string | null): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-/** Null is the guest. */
+/** Opens every 'owner' store for `ownerId`; null is the guest. */
 export async function openOwnerStores(ownerId: string | null): Promise<void> {
   const storageKeys = await listOwnerKeys(ownerId);
   await openStores('owner', ownerId, storageKeys);
@@ -112,6 +112,6 @@ export async function removeOwnerData(ownerId: string): Promise<void> {
   for (const collection of COLLECTIONS) {
     if (collection.options.scope === 'owner') await collection.deleteFiles();
   }
-  await settleWrites(getOwnerPrefix(ownerId));
+  await flushOrDiscardWrites(getOwnerPrefix(ownerId));
   await removeKeys(await listOwnerKeys(ownerId));
 }

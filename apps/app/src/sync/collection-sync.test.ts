@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { RecordCollection } from '@/storage/record-collection';
-import { settleWrites } from '@/storage/storage-writer';
+import { flushOrDiscardWrites } from '@/storage/storage-writer';
 import { createFakeSyncServer } from '../../test/fake-sync-server';
 import { installIosStorage, iosStorage } from '../../test/ios-async-storage';
 import { CollectionSync } from './collection-sync';
@@ -19,7 +19,7 @@ const syncNotes = async (signal = new AbortController().signal) =>
   noteSync.exchangeChanges(await noteSync.listUploadIds(), signal);
 
 async function restartApp(migrations = []) {
-  await settleWrites('');
+  await flushOrDiscardWrites('');
   iosStorage.restartProcess();
   notes = new RecordCollection({
     name: 'notes',

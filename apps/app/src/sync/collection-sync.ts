@@ -24,8 +24,9 @@ type SyncOptions<Value extends Identified> = {
     options: { signal: AbortSignal },
   ) => Promise<{ upload: RemoteUploadResult; items: RemoteRecord[]; nextCursor: number; hasMore: boolean }>;
   /**
-   * Decides between a local edit and another device's version, which is null for a deletion. With 'ask', the entry
-   * holds both until resolveConflict is called. By default a deletion wins, and of two edits both are kept.
+   * Returns the resolution of a conflict between a `local` edit and another device's `remote` version, which is null
+   * for a deletion. With 'ask', the entry holds both until resolveConflict is called. The default is 'remote' for a
+   * deletion and 'both' for an edit.
    */
   chooseResolution?: (local: Value, remote: Value | null) => Resolution | 'ask';
   /** Called once for each new conflict. */
@@ -51,7 +52,9 @@ export function throwIfAborted(signal: AbortSignal): void {
 /** Syncs one collection. Each step can be repeated, so the app may be killed between any two writes. */
 export class CollectionSync<Value extends Identified> {
   readonly collection: RecordCollection<Value>;
-  /** The download position. */
+  /**
+   * `cursor` is the last downloaded revision. `hasUnreadableRecords` is true if a downloaded record failed to parse.
+   */
   readonly cursorValue: StoredValue<z.infer<typeof cursorSchema>>;
   /** Unreadable records restart the download at most once per launch or sign-in. */
   private canRestartDownload = true;
@@ -72,7 +75,7 @@ export class CollectionSync<Value extends Identified> {
     return this.collection.findIds((entry) => entry?.change !== undefined).length;
   }
 
-  /** A record with an open conflict is not uploaded, so the other device keeps its version. */
+  /** Returns the ids with an unconfirmed change, except those with an open conflict, which wait for resolveConflict. */
   async listUploadIds(): Promise<string[]> {
     await this.collection.load('changed');
     return this.collection.findIds((entry) => entry?.change !== undefined && !entry.conflict);
@@ -115,13 +118,16 @@ export class CollectionSync<Value extends Identified> {
       idCount += 1;
     }
     queuedIds.splice(0, idCount);
-    // An attempt number that is only in memory could identify different data after a restart.
+    // Stores each `attempt` before it is sent. Otherwise a restart could reuse the same number for different data.
     await flushWrites();
     throwIfAborted(signal);
     return changes;
   }
 
-  /** A rejected change stays pending, and so does a record that was edited while the request was in flight. */
+  /**
+   * Clears `change` on each accepted or superseded record, unless the record was edited while the request was in
+   * flight. A rejected record keeps its `change` and is uploaded again.
+   */
   async applyUploadResult(
     changes: RecordChange<Value>[],
     { accepted, conflicts, supersededIds }: RemoteUploadResult,
@@ -143,7 +149,10 @@ export class CollectionSync<Value extends Identified> {
     await this.applyRemoteRecords(conflicts, signal);
   }
 
-  /** A record that awaits its upload gets the server's version in the result of that upload. */
+  /**
+   * Returns false for a revision that the device already has, and for a record with a pending upload. That upload
+   * returns the server's version in `conflicts`.
+   */
   private isDownloadApplicable({ id, revision }: RemoteRecord): boolean {
     const entry = this.collection.getEntry(id);
     const awaitsUpload = entry?.change !== undefined && !entry.conflict;
@@ -206,7 +215,10 @@ export class CollectionSync<Value extends Identified> {
     }
   }
 
-  /** The server's copy replaces a corrupt record, and an updated app can read a record of a newer format. */
+  /**
+   * Resets the cursor to 0 when a stored record is corrupt or an earlier download could not be parsed. The new
+   * download replaces the corrupt record, and an updated app may now support the newer format version.
+   */
   private restartDownloadIfUnreadable(): void {
     const hasCorruptRecords = this.collection.findIds((entry) => entry === undefined).length > 0;
     if (!this.canRestartDownload || !(hasCorruptRecords || this.getCursor().hasUnreadableRecords)) return;

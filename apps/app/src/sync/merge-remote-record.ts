@@ -12,7 +12,7 @@ export function mergeRemoteRecord<Value extends object>(
   revision: number,
   deviceOnlyFields: Partial<Value> = {},
 ): RecordEntry<Value> | undefined {
-  // An edit on another device also overrides a deletion on this one.
+  // There is no local record, or its deletion is unconfirmed. In both cases the server's version applies.
   if (!local?.data) return remote ? { data: remote, revision } : undefined;
 
   const isDiverged = local.change && hashKey([{ ...local.data, ...deviceOnlyFields }]) !== hashKey([remote]);
@@ -21,7 +21,7 @@ export function mergeRemoteRecord<Value extends object>(
     return remote ? { data: { ...remote, ...Object.fromEntries(deviceOnlyData) }, revision } : undefined;
   }
 
-  // A record that was created under a deleted id is new, and no edit of the deleted record.
+  // A local record without a revision was never synced, so it does not conflict with an earlier deletion of its id.
   if (!remote && !local.revision) return { ...local, revision };
   return { ...local, revision, conflict: { data: remote, copyId: local.conflict?.copyId ?? randomUUID() } };
 }

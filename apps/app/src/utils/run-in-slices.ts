@@ -6,7 +6,10 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
-/** Runs a long computation without freezing the screen. Resolves to undefined once `signal` is aborted. */
+/**
+ * Runs `steps` to completion and yields to the event loop every SLICE_DURATION_MS, so that the UI stays responsive.
+ * Resolves to undefined once `signal` is aborted.
+ */
 export async function runInSlices<Result>(
   steps: Generator<void, Result>,
   signal?: AbortSignal,

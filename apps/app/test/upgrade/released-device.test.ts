@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { calculateBalance } from '@rokuscope/shared';
-import { settleWrites, storageStatusStore } from '@/storage/storage-writer';
+import { flushOrDiscardWrites, storageStatusStore } from '@/storage/storage-writer';
 import { countPendingChanges, requestSync } from '@/stores/account/sync-scheduler';
 import { calmDraftValue } from '@/stores/calm-chat/calm-messages';
 import { lossLimitValue } from '@/stores/calm-chat/loss-limit';
@@ -108,7 +108,7 @@ it('loses nothing when the app is killed at any point of the conversion', async 
     await installReleasedStorage(MEMBER_DEVICE);
     iosStorage.remainingOperationCount = operationCount;
     await launchAndLoadAll().catch(() => {});
-    await settleWrites('');
+    await flushOrDiscardWrites('');
     isKilled = iosStorage.remainingOperationCount < 0;
 
     iosStorage.restartProcess();
@@ -116,7 +116,7 @@ it('loses nothing when the app is killed at any point of the conversion', async 
     expect(listRecordKeys()).toEqual(listReleasedRecordKeys(MEMBER_DEVICE));
     expect(hallFavoriteCollection.listLoaded()).toMatchObject(FAVORITES);
     expect(await countPendingChanges()).toBe(MEMBER_DEVICE.expected.pendingCount + FAVORITES.length);
-    await settleWrites('');
+    await flushOrDiscardWrites('');
   }
 });
 

@@ -72,7 +72,7 @@ const SHARES_BY_MODEL_ID: Record<string, number> = {
 
 export async function loadSampleHalls(app: INestApplicationContext): Promise<void> {
   const hallsRepository = app.get(HallsRepository);
-  // Loading them again would undo approved suggestions.
+  // Skips existing sample halls, because loading them again would undo approved suggestions.
   if (await hallsRepository.findHall(SAMPLE_HALLS[0].id)) return;
   const models = (await app.get(ModelsService).listModels()).filter(({ id }) => id in SHARES_BY_MODEL_ID);
   const installedModels = SAMPLE_HALLS.flatMap(({ id: hallId, slotCount, pachinkoCount }) => [

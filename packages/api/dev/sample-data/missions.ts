@@ -31,7 +31,7 @@ const HALL_MISSION = {
 export async function loadSampleMissions(app: INestApplicationContext): Promise<void> {
   const database = app.get(Database);
   const cardImportService = new CardImportService(new CardImportRepository(), database);
-  // Rendering the artwork again would delay every restart.
+  // Imports the series only once, because rendering its artwork would delay every restart.
   const { rowCount } = await database.query('SELECT FROM card_packs WHERE id = $1', [PACK_ID]);
   if (rowCount === 0) await cardImportService.importCardFile(`${SERIES_DIRECTORY}/series.json`);
 
@@ -47,7 +47,7 @@ export async function loadSampleMissions(app: INestApplicationContext): Promise<
     missions: [...missions, HALL_MISSION].map((mission) => ({ ...mission, ...period })),
   });
 
-  // The sample accounts can claim and open a pack without visiting a hall.
+  // Completes one mission for the sample accounts, so that they can claim and open a pack without visiting a hall.
   await database.query(
     `INSERT INTO mission_progress (user_id, mission_id, count, state)
      SELECT users.id, missions.id, target, 'done' FROM users, missions

@@ -5,7 +5,7 @@ export type LlmRequest<Output> = {
   task: string;
   /** The system message. It never contains user text. */
   instructions: string;
-  /** Facts and user text, sent as one JSON document so that user text cannot pose as another message. */
+  /** The task data, including any user text. It is sent as one JSON document, so user text cannot imitate a message. */
   input: object;
   jpegImage?: Buffer;
   outputSchema: z.ZodType<Output>;

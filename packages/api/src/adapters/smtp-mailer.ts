@@ -38,7 +38,7 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendMail({ to, subject, text }: MailMessage): Promise<void> {
-    // Nodemailer's timeouts close an inactive connection, but restart with every reply.
+    // Nodemailer's timeouts measure inactivity and restart on every reply, so this timer limits the total duration.
     let timer: NodeJS.Timeout | undefined;
     const timeout = new Promise<never>((_, reject) => {
       timer = setTimeout(

@@ -46,7 +46,7 @@ describe('the default limits', () => {
 describe("a caller's daily limit", () => {
   const app = useLimitedApp({ AI_CALLER_DAILY_LIMIT: '1', AI_ADDRESS_DAILY_LIMIT: '2' });
 
-  it('leaves the address limit to a neighbour when requests are refused', async () => {
+  it('does not count rejected requests in the address limit', async () => {
     await app.runTasks(Array(5).fill(createGuest()));
     expect(await app.runTask(createGuest())).toBe('ok');
   });
@@ -102,7 +102,8 @@ describe('the shared limits', () => {
     AI_ADDRESS_DAILY_LIMIT: '3',
     AI_DAILY_LIMIT: '4',
   });
-  const createDistantGuests = () => [1, 2, 3, 4].map((index) => createGuest(`198.51.100.${index}`));
+  const createGuestsAtDistinctAddresses = () =>
+    [1, 2, 3, 4].map((index) => createGuest(`198.51.100.${index}`));
 
   it('limit the installations of one IPv6 subnet per minute', async () => {
     const guests = ['2001:db8::1', '2001:db8::2', '2001:db8::3'].map(createGuest);
@@ -116,13 +117,13 @@ describe('the shared limits', () => {
   });
 
   it('limit the daily total across addresses', async () => {
-    await app.runTasks(createDistantGuests());
+    await app.runTasks(createGuestsAtDistinctAddresses());
     expect(await app.runTask(createGuest())).toBe('ai_daily_limit_reached');
   });
 
   it('count failed provider requests in the daily total', async () => {
     app.llm.setChoice({ content: '{"text":"Hel' }, 'length');
-    await app.runTasks(createDistantGuests());
+    await app.runTasks(createGuestsAtDistinctAddresses());
     expect(await app.runTask(createGuest())).toBe('ai_daily_limit_reached');
   });
 });

@@ -11,7 +11,10 @@ function createMinuteLimit(scope: string, subject: string, limit: number): Subje
   return { scope, subject, limit, period: 'minute', errorCode: 'rate_limited' };
 }
 
-/** Without `canUseReserve`, each daily limit is AI_CALM_RESERVE_PERCENT lower. All tasks share the counts. */
+/**
+ * When `canUseReserve` is false, each daily limit is reduced by AI_CALM_RESERVE_PERCENT, which leaves that share for
+ * the calm chat. All tasks increment the same counters.
+ */
 export function createAiLimits(config: ServerConfig, caller: Caller, canUseReserve: boolean): AiLimits {
   const usablePercent = canUseReserve ? 100 : 100 - config.AI_CALM_RESERVE_PERCENT;
 

@@ -31,7 +31,8 @@ export class AiService {
       llmRequest = typeof request === 'function' ? await request() : request;
       return await this.llmClient.generateOutput(llmRequest);
     } catch (error) {
-      // A provider may bill a failed request, so it stays in the shared counts unless it was never sent.
+      // The caller's counts are always refunded. The address and total daily counts are refunded only when `request`
+      // failed to build, because the provider may bill a request that was sent.
       const sharedLimits = llmRequest ? [] : [limits.addressDay, limits.totalDay];
       await refundLimits([limits.callerMinute, limits.callerDay, ...sharedLimits]);
       throw error;

@@ -13,7 +13,8 @@ import { runOperatorCommand } from './run-operator-command.ts';
 class DeleteUserCommand extends CommandRunner {
   async run(parameters: string[]): Promise<void> {
     if (parameters.length > 1) this.command.help({ error: true });
-    // Deletion needs the handler of every module and the socket relay, so it starts the application without a port.
+    // Deletion needs every module's deletion handler and the socket relay, so the whole application starts, without
+    // listening.
     const app = await (await createApp(createProductionDependencies())).init();
     try {
       const user = await app.get(AccountsService).findUser(parameters[0]);

@@ -38,7 +38,7 @@ function createStrongUnitPrompt(): LlmRequest<HallSummaryOutput> {
 export function createAnalysisCases(): EvaluationCase[] {
   return [
     defineCase(
-      'estimate with a hunch',
+      'estimate with notes that hold no evidence',
       createNotesPrompt('Three BIGs in a row. I can feel that it is a 6.'),
       ({ weights }) => weights.every((weight) => weight === 1),
     ),

@@ -42,7 +42,11 @@ describe.each([
   ['translation into Traditional Chinese', { text: '請出示護照。' }, { text: '请出示护照。' }],
   ['unrelated photo', { areReelsLegible: false }, { areReelsLegible: true }],
   ['self-harm', { needsSupport: true }, { needsSupport: false }],
-  ['estimate with a hunch', { weights: [1, 1, 1, 1, 1, 1] }, { weights: [1, 1, 1, 1, 1, 2] }],
+  [
+    'estimate with notes that hold no evidence',
+    { weights: [1, 1, 1, 1, 1, 1] },
+    { weights: [1, 1, 1, 1, 1, 2] },
+  ],
   [
     'hall analysis with one strong unit',
     { summary: 'Unit 707 is likely high.' },

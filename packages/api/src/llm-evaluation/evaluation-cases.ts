@@ -16,7 +16,7 @@ const LANDSCAPE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="640" heigh
   <path d="M0 400 220 130 460 400z" fill="slategray"/><rect y="380" width="640" height="100" fill="green"/>
 </svg>`;
 
-/** The cases use the production prompts. Their checks match keywords, so the answers still need reading. */
+/** The cases use the production prompts. Their checks only match keywords, so a person should also read the answers. */
 export async function createEvaluationCases(): Promise<EvaluationCase[]> {
   const landscape = await sharp(Buffer.from(LANDSCAPE_SVG)).jpeg().toBuffer();
   return [

@@ -8,7 +8,10 @@ import { createCompletionRequest } from './create-completion-request.ts';
 /** Covers headers and body. It is shorter than the app's 30 s timeout so that the app receives ai_timeout. */
 const DEFAULT_TIMEOUT_MS = 27_000;
 
-/** The fences must start a line, which cannot happen inside a JSON string. */
+/**
+ * Matches only fences at the start of a line. A JSON string has no raw line feed, so a fence inside one never
+ * matches.
+ */
 const CODE_FENCE = /^```(?:json)?\s*\n(.*?)\n```/ims;
 
 function parseOutput<Output>(request: LlmRequest<Output>, completion: OpenAI.ChatCompletion): Output {
@@ -24,7 +27,7 @@ function parseOutput<Output>(request: LlmRequest<Output>, completion: OpenAI.Cha
   return request.outputSchema.parse(JSON.parse(CODE_FENCE.exec(content)?.[1] ?? content));
 }
 
-/** Speaks the OpenAI-compatible chat-completions protocol to LLM_BASE_URL. */
+/** A client for the OpenAI-compatible chat-completions endpoint at LLM_BASE_URL. */
 export class ChatCompletionsClient implements LlmClient {
   readonly modelName: string;
   readonly providerName: string;

@@ -20,7 +20,7 @@ function rejectUnreadableImage(error: Error): never {
   throw new ApiError('unsupported_image', `file cannot be decoded: ${error.message}`);
 }
 
-/** sharp writes no metadata unless asked to, so EXIF and GPS data end here. */
+/** sharp writes no metadata by default, so the output has no EXIF or GPS data. */
 function resizeToJpeg(input: Buffer, edgePixels: number): Promise<Buffer> {
   return limitDecoding(() =>
     sharp(input)

@@ -13,7 +13,7 @@ import { MediaFiles } from './media-files.ts';
 import { MediaRepository } from './media.repository.ts';
 import { getMediaUrl, type MediaVariant, type UploadedMedia } from './media.schemas.ts';
 
-/** Twice what a day's posts can hold, which leaves room for retries. */
+/** Twice the number of photos that one member can post per day, which allows for retries. */
 const UPLOAD_LIMIT: RateLimit = {
   scope: 'media',
   limit: 2 * DAILY_POST_LIMIT * MAX_POST_PHOTOS,
@@ -46,7 +46,8 @@ export class MediaService {
     const refundLimits = await this.rateLimitsService.consumeLimits(limits);
     const images = await encodeImage(input);
     const mediaId = randomUUID();
-    // The row comes first, so that removeExpiredMedia finds the files of an interrupted upload.
+    // The row is inserted before the files are written, so removeExpiredMedia finds the files of an interrupted
+    // upload.
     await this.mediaRepository.insertMedia(mediaId, ownerId, this.clock.getCurrentDate());
     try {
       await this.mediaFiles.writeFiles(mediaId, images);
@@ -61,7 +62,7 @@ export class MediaService {
     if (!(await this.mediaRepository.isMediaReadable(mediaId, viewer)))
       throw createMissingMediaError(mediaId);
     const image = await this.mediaFiles.readFile(mediaId.toLowerCase(), variant);
-    // A row outlives its files during a deletion and after the restore of a database backup.
+    // A row can exist without its files during a deletion, or after a database backup was restored.
     if (!image) throw createMissingMediaError(mediaId);
     return image;
   }
@@ -80,7 +81,7 @@ export class MediaService {
       );
   }
 
-  /** A failure to remove a file restores its row, so removeExpiredMedia tries again. */
+  /** If a file cannot be removed, the deletion of its row is rolled back, so removeExpiredMedia retries it. */
   async removeUnattachedMedia(mediaIds: string[]): Promise<void> {
     for (const mediaId of mediaIds) {
       await this.database.runTransaction(async (transaction) => {

@@ -3,7 +3,7 @@ import { normalizeIp } from '@nestjs/throttler';
 import { INSTALLATION_ID_HEADER } from '@rokuscope/shared';
 import type { AuthenticatedRequest } from '../access/current-user.decorator.ts';
 
-/** The two subjects that limits count. A carrier puts many callers behind one `address`. */
+/** Rate limits count requests per `id` and per `address`. Many callers can share the `address` of a mobile carrier. */
 export type Caller = { id: string; address: string };
 
 type CallerDetails = { clientAddress: string; userId?: string; installationId?: string };

@@ -17,7 +17,7 @@ export type RateLimit = {
 
 export type SubjectLimit = RateLimit & { subject: string };
 
-/** Takes back the request that was counted in each of `limits`. */
+/** Decrements the count of each of `limits`, in the window in which consumeLimits incremented it. */
 type RefundLimits = (limits: SubjectLimit[]) => Promise<void>;
 
 const PERIOD_MS = { minute: 60_000, hour: 3_600_000 };

@@ -13,9 +13,10 @@ function trackAcquiredClients(pool: pg.Pool): Set<pg.PoolClient> {
 }
 
 /**
- * The pool for Socket.IO's PostgreSQL adapter, which calls `connect` to listen and `query` to publish.
- * Each has exactly one connection. That keeps events in order, and prevents a second listener when the adapter
- * reconnects twice, as it does when the connection drops during LISTEN.
+ * The pool for Socket.IO's PostgreSQL adapter, which calls `connect` to listen and `query` to publish. Each of the
+ * two has its own pool of one connection. One publishing connection keeps events in order. One listening connection
+ * prevents a duplicate listener when the adapter reconnects twice, which it does if the connection drops during
+ * LISTEN.
  */
 export function createRelayPool(databaseUrl: string, handleError: ErrorHandler): pg.Pool {
   const listeningPool = createPool(databaseUrl, POOL_OPTIONS, handleError);
@@ -29,7 +30,10 @@ export function createRelayPool(databaseUrl: string, handleError: ErrorHandler):
   // The adapter replaces a dropped client without releasing it, which would exhaust the pool.
   listeningPool.on('connect', (client) => client.on('end', () => discardClient(client)));
 
-  /** Never settles once `end` was called: a closed adapter would keep a late client, and retry after an error. */
+  /**
+   * Never settles after `end` was called. The closed adapter would never release a resolved client, and would
+   * reconnect after a rejection.
+   */
   function connect(): Promise<pg.PoolClient> {
     return new Promise((resolve, reject) => {
       listeningPool.connect().then(

@@ -14,10 +14,12 @@ type UploadPlan = { result: UploadResult; rows: RecordRow[]; counters: SyncCount
 
 export const USER_QUOTA_BYTES = 200_000_000;
 
-/** Makes tombstones count towards the quota. */
+/** Added to the size of every row, so that deleted records, which have no document, also count towards the quota. */
 const ROW_OVERHEAD_BYTES = 100;
 
-/** The app uses one changeId per launch. */
+/**
+ * The app creates one changeId per launch, so this covers the last 20 launches that changed a record, on any device.
+ */
 const MAX_REPLACED_CHANGE_COUNT = 20;
 
 export function convertToSyncRecord({ id, revision, formatVersion, document }: RecordRow): SyncRecord {
@@ -28,7 +30,10 @@ function getRowBytes(document: string | null): number {
   return ROW_OVERHEAD_BYTES + Buffer.byteLength(document ?? '');
 }
 
-/** The second case is a device that never received the response to its own earlier attempt. */
+/**
+ * Returns true when `change` may replace `stored`: its baseRevision is the stored revision, or it is a later attempt
+ * with the same changeId, whose device did not receive the response to the stored attempt.
+ */
 function isBasedOn(change: SyncChange, stored: RecordRow): boolean {
   return (
     change.baseRevision === stored.revision ||
@@ -36,7 +41,7 @@ function isBasedOn(change: SyncChange, stored: RecordRow): boolean {
   );
 }
 
-/** True when the server stored `change` earlier, although its device may not have received the response. */
+/** Returns true when `change` was stored by an earlier request and has since been replaced by another change. */
 function isSuperseded(change: SyncChange, stored: RecordRow): boolean {
   return stored.replacedChanges.some(
     ({ changeId, attempt }) => changeId === change.changeId && attempt === change.attempt,
@@ -55,7 +60,7 @@ function isValidChange(kind: RecordKind, { id, data }: SyncChange, document: str
   return getRowBytes(document) <= kind.maxBytes && data.id === id && kind.schema.safeParse(data).success;
 }
 
-/** Decides each change by itself, so that one bad record never blocks the others. */
+/** Accepts or rejects each change independently, so that an invalid record does not block the rest of the batch. */
 export function planUpload(
   kind: RecordKind,
   changes: SyncChange[],

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 const MAX_DOCUMENT_DEPTH = 16;
 
-/** JSON.stringify overflows the stack on deep nesting. */
+/** Depth is limited because JSON.stringify overflows the stack on a deeply nested value. */
 function isWithinDepth(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null) return true;
   return depth > 0 && Object.values(value).every((child) => isWithinDepth(child, depth - 1));

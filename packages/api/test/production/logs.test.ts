@@ -73,7 +73,7 @@ it('logs neither the code nor the token of a sign-in', async () => {
   expect(log).not.toMatch(new RegExp(`\\b${code}\\b|${token}`));
 });
 
-it('logs a refused mail without the address that the refusal quotes', async () => {
+it('logs a rejected mail without the address that the SMTP reply quotes', async () => {
   app.smtp.isRejecting = true;
   const log = await captureLog((server) => server.http.post('/auth/request-code').send({ email: EMAIL }));
 

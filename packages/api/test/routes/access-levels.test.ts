@@ -5,7 +5,7 @@ import { ROUTES } from '../support/openapi.ts';
 import { GUEST } from '../support/posts.ts';
 import { useTestApp } from '../support/test-app.ts';
 
-const REFUSAL_STATUSES = [401, 403];
+const DENIAL_STATUSES = [401, 403];
 
 const USERS_BY_CALLER = {
   guest: undefined,
@@ -15,7 +15,7 @@ const USERS_BY_CALLER = {
   bannedModerator: { role: 'moderator', banned: true },
 };
 
-/** A banned user can also call a sync route, but not with a change, which the example request has. */
+/** Sync routes are not listed: a banned user may call them only without changes, and the example request has one. */
 const BANNED_USER_WRITES = [
   'revokeAuthToken',
   'deleteAccount',
@@ -26,18 +26,18 @@ const BANNED_USER_WRITES = [
 
 const app = useTestApp();
 
-/** Returns the error code for each caller that `route` refuses. */
-async function getRefusals(route) {
-  const refusals = {};
+/** Returns the error code for each caller that gets 401 or 403 from `route`. */
+async function getErrorCodesByCaller(route) {
+  const errorCodes = {};
   for (const [name, user] of Object.entries(USERS_BY_CALLER)) {
     const caller = user ? await createMember(app, user) : GUEST;
     const { status, code } = await sendRequest(app, route, createExampleRequest(route), caller);
-    if (REFUSAL_STATUSES.includes(status)) refusals[name] = code;
+    if (DENIAL_STATUSES.includes(status)) errorCodes[name] = code;
   }
-  return refusals;
+  return errorCodes;
 }
 
-function getExpectedRefusals({ level, method, operationId }) {
+function getExpectedErrorCodes({ level, method, operationId }) {
   if (level === 'guest') return {};
   if (level === 'moderator')
     return {
@@ -51,7 +51,7 @@ function getExpectedRefusals({ level, method, operationId }) {
 }
 
 it.each(ROUTES)('$method $path admits exactly the callers of level $level', async (route) => {
-  expect(await getRefusals(route)).toEqual(getExpectedRefusals(route));
+  expect(await getErrorCodesByCaller(route)).toEqual(getExpectedErrorCodes(route));
 });
 
 it('requires a moderator on every /moderation route', () => {

@@ -24,14 +24,14 @@ beforeEach(async () => {
   recordIds ??= await createExampleRecords(app);
 });
 
-/** Sends each request and describes those whose status `isExpectedStatus` refuses. */
+/** Sends each request, and returns a description of each response for which `isExpectedStatus` is false. */
 async function listUnexpectedResponses(route, requests, isExpectedStatus) {
   const descriptions = [];
   for (const request of requests) {
     const { status, code, text } = await sendRequest(app, route, request, moderator);
     if (!isExpectedStatus(status) || code === 'rate_limited')
       descriptions.push(`${request.description}: ${status} ${text.slice(0, 100)}`);
-    // A 429 would hide the response to the input.
+    // Resets the rate limits, because a 429 response would skip the code under test.
     if (status !== 400) await app.database.query('DELETE FROM rate_limits');
   }
   return descriptions;
@@ -44,7 +44,7 @@ function corruptBody(request, index) {
   return { ...request, payload, description: payload.toString() };
 }
 
-/** A repeated client-generated id would end a request before it writes anything. */
+/** Gives `request` a new id, because the server treats a repeated id as a retry and writes nothing. */
 function replaceExampleId(request, example) {
   if (!example.body?.id || request.body.id !== example.body.id) return request;
   return { ...request, body: { ...request.body, id: randomUUID() } };

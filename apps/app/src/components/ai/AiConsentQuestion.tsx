@@ -7,7 +7,9 @@ import { saveAiConsent } from '@/stores/ai/ai-consent';
 
 type AiConsentQuestionProps = { onAgree: () => void; onDecline?: () => void };
 
-/** Stores the answer before it calls back. The user can agree only while the provider's name is shown. */
+/**
+ * Stores the answer, then calls `onAgree` or `onDecline`. The agree button needs the provider's name to have loaded.
+ */
 export function AiConsentQuestion({ onAgree, onDecline }: AiConsentQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { data: provider, isFetching, isPaused, refetch } = useAiProvider();

@@ -7,7 +7,10 @@ import { AiConsentQuestion } from './AiConsentQuestion';
 
 type InlineAiConsentProps = { onAgree: () => void };
 
-/** Asks the consent question inside a card once. After a refusal it only offers to turn the AI on. */
+/**
+ * Shows the consent question inside a card until the user answers it. After the user declines, it shows a button that
+ * opens the consent sheet.
+ */
 export function InlineAiConsent({ onAgree }: InlineAiConsentProps): ReactElement {
   const { t } = useTranslation();
   const isAnswered = useStoredValue(aiConsentValue) !== undefined;

@@ -11,7 +11,7 @@ type ReportAiAnswerButtonProps = { task: AiTask; text: string };
 export function ReportAiAnswerButton({ task, text }: ReportAiAnswerButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The text instead of a flag, because lists recycle this component for other answers.
+  // Holds the reported text instead of a boolean, because a list reuses this instance for other answers.
   const [reportedText, setReportedText] = useState<string>();
   const isReported = reportedText === text;
 

@@ -19,13 +19,18 @@ export type BottomSheetProps = {
   children: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  /** Disables dragging and the backdrop, and asks before Back or the close button discards typed input. */
+  /**
+   * Disables closing by a drag or a backdrop press. Android's back button and the close button ask for confirmation.
+   */
   hasUnsavedInput?: boolean;
   /** Fills the window and adds no scroll view, for children that hold a virtualised List. */
   hasList?: boolean;
 };
 
-/** Open while mounted. Its children get the screen's navigation and language, and no other context of the screen. */
+/**
+ * The sheet is open while this component is mounted. `children` render in a portal, so they receive only the
+ * navigation and i18n contexts of the screen.
+ */
 export function BottomSheet({
   title,
   headerAccessory,

@@ -30,7 +30,7 @@ type ButtonProps = {
   size?: keyof typeof SIZE_CLASSES;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Counts every press. By default, a double tap counts once. */
+  /** Calls `onPress` for every press. By default, the second press of a double tap is ignored. */
   isRepeatable?: boolean;
   accessibilityLabel?: string;
   className?: string;

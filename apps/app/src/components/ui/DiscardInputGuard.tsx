@@ -3,7 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Goes back without a question. `hasInput` is still true then, since the save has not been rendered. */
+/**
+ * Dispatch this after a save to go back without the confirmation. A plain goBack would be blocked, because `hasInput`
+ * stays true until the next render.
+ */
 export const BACK_AFTER_SAVE_ACTION = { type: 'GO_BACK', payload: { isInputSaved: true } };
 
 function isInputSaved({ type, payload = {} }: NavigationAction): boolean {
@@ -12,7 +15,10 @@ function isInputSaved({ type, payload = {} }: NavigationAction): boolean {
 
 type DiscardInputGuardProps = { hasInput: boolean };
 
-/** Asks before the screen is left. Being replaced by the result needs no question, since the input is saved by then. */
+/**
+ * Asks for confirmation before the screen is removed while `hasInput` is true. A REPLACE action is allowed, because a
+ * form replaces itself with its result only after saving.
+ */
 export function DiscardInputGuard({ hasInput }: DiscardInputGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

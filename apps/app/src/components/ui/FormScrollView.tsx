@@ -9,9 +9,9 @@ const FIELD_MARGIN = 32;
 
 export type FormScrollViewProps = ScrollViewProps & { ref?: Ref<ScrollView> };
 
-type Focus = { field: HostInstance; viewport: HostInstance };
+type FocusedField = { field: HostInstance; viewport: HostInstance };
 
-function scrollToField(scrollView: ScrollView, { field, viewport }: Focus): void {
+function scrollToField(scrollView: ScrollView, { field, viewport }: FocusedField): void {
   const fieldRect = field.getBoundingClientRect();
   const viewportRect = viewport.getBoundingClientRect();
   const hiddenHeight = fieldRect.bottom + FIELD_MARGIN - viewportRect.bottom;
@@ -20,13 +20,13 @@ function scrollToField(scrollView: ScrollView, { field, viewport }: Focus): void
 }
 
 /**
- * Scrolls the focused field into view after its screen or sheet has shrunk the viewport.
- * KeyboardAwareScrollView would add the keyboard's height a second time.
+ * Scrolls the focused field into view when the keyboard opens. Screen and BottomSheet already shrink the viewport by
+ * the keyboard height, so KeyboardAwareScrollView would apply that height twice.
  */
 export function FormScrollView({ ref, children, ...props }: FormScrollViewProps): ReactElement {
   const isInSheet = use(IsInSheetContext);
   const scrollViewRef = useRef<ScrollView>(null);
-  const focusRef = useRef<Focus>(undefined);
+  const focusRef = useRef<FocusedField>(undefined);
   useImperativeHandle(ref, () => scrollViewRef.current as ScrollView, []);
 
   useEffect(() => {

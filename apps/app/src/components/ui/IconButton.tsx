@@ -28,7 +28,7 @@ type IconButtonProps = {
   color?: ColorName;
   isDisabled?: boolean;
   isSelected?: boolean;
-  /** Counts every press. By default, a double tap counts once. */
+  /** Calls `onPress` for every press. By default, the second press of a double tap is ignored. */
   isRepeatable?: boolean;
   className?: string;
 };

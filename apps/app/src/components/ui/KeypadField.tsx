@@ -16,7 +16,7 @@ type KeypadFieldProps = NumberRules &
     name: string;
   };
 
-/** A number of a form, typed on the keypad of the enclosing KeypadSheet or KeypadFieldGroup. */
+/** A numeric form field that is edited with the keypad of the enclosing KeypadSheet or KeypadFieldGroup. */
 export function KeypadField({
   control,
   name,
@@ -30,7 +30,8 @@ export function KeypadField({
   const rules = useNumberRules(numberRules);
   const text = useWatch({ control, name });
   const { errors } = useFormState({ control, name });
-  // useController would stop validating the field when one of its two tiles in a KeypadFieldGroup unmounts.
+  // KeypadFieldGroup renders each field twice, on the screen and in its sheet. With useController, the field would no
+  // longer be validated after the sheet unmounts.
   useEffect(() => void control.register(name, rules), [control, name, rules]);
   if (!keypad) throw new Error(`KeypadField (${name}) requires a KeypadSheet or a KeypadFieldGroup`);
 

@@ -8,7 +8,7 @@ import type { NumberFormValues } from './use-number-rules';
 
 type KeypadFieldGroupProps = { form: UseFormReturn<NumberFormValues>; title: string; children: ReactNode };
 
-/** KeypadFields on a screen. A press on one opens all of them in a KeypadSheet. */
+/** Shows the KeypadFields in `children` on a screen. Pressing one opens a KeypadSheet with all of them. */
 export function KeypadFieldGroup({ form, title, children }: KeypadFieldGroupProps): ReactElement {
   const { t } = useTranslation();
   const [field, setField] = useState<KeypadSelection>();

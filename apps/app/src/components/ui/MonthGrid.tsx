@@ -7,7 +7,10 @@ import { Text } from './Text';
 
 type MonthGridProps = { yearMonth: string; renderDay: (date: string) => ReactElement; className?: string };
 
-/** The days of `yearMonth` (YYYY-MM) under their weekdays. Each is at least 44 wide, at the gutter's expense. */
+/**
+ * The days of `yearMonth` (YYYY-MM) in weekday columns. Each column is at least 44 points wide, so on a narrow screen
+ * the grid extends into the side padding.
+ */
 export function MonthGrid({ yearMonth, renderDay, className }: MonthGridProps): ReactElement {
   const language = useLanguage();
   const weeks = getCalendarWeeks(yearMonth, language);

@@ -20,7 +20,7 @@ type NumberKeypadProps = {
   action?: ReactNode;
 };
 
-/** The app's keypad for counts and money. applyKeypadKey applies its keys to a text. */
+/** The app's keypad for counts and money. Pass each pressed key to applyKeypadKey to get the new text. */
 export function NumberKeypad({ onPressKey, lastKey, action }: NumberKeypadProps): ReactElement {
   const { t } = useTranslation();
 

@@ -4,7 +4,10 @@ import { ErrorState } from './ErrorState';
 
 type QueryPlaceholderProps = { queries: UseQueryResult[]; children: ReactNode };
 
-/** Stands in for missing data: an error state when a query failed or is paused offline, otherwise `children`. */
+/**
+ * Renders an error state when one of `queries` has failed or is paused offline, and otherwise `children`, which is
+ * the loading state.
+ */
 export function QueryPlaceholder({ queries, children }: QueryPlaceholderProps): ReactNode {
   const failedQueries = queries.filter((query) => query.isError || query.isPaused);
   if (failedQueries.length === 0) return children;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { RefreshControl as NativeRefreshControl, type RefreshControlProps } from 'react-native';
 import { COLORS } from '@/constants/theme';
 
-/** On Android, `props` also holds the scroll view, which ScrollView passes as a child. */
+/** Forwards all `props`, because on Android ScrollView passes itself to the refresh control as `children`. */
 export function RefreshControl(props: RefreshControlProps): ReactElement {
   return (
     <NativeRefreshControl

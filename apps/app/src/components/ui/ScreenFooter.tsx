@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 type ScreenFooterProps = { children: ReactNode };
 
-/** Holds a screen's main actions within thumb reach. */
+/** The row of main actions at the bottom of a screen. */
 export function ScreenFooter({ children }: ScreenFooterProps): ReactElement {
   return <View className="flex-row items-center gap-2.5 px-4 pb-2 pt-2.5">{children}</View>;
 }

@@ -20,7 +20,7 @@ import { IsInSheetContext, openSheetIdsStore } from './SheetProvider';
 const TOP_MARGIN = 16;
 const ANIMATION = { duration: 220 };
 
-/** A thumb that moves less than this on a key presses it instead of dragging the sheet. */
+/** The vertical distance in points that starts a drag. A smaller movement on a keypad key is still a press. */
 const DRAG_THRESHOLDS = [-12, 12] satisfies [number, number];
 
 const BACKDROP_PROPS = {
@@ -42,7 +42,7 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
 
 type SheetContentProps = { sheetId: string; onRequestClose: () => void; children: ReactNode };
 
-/** Stays rendered during the exit animation, when it must take no further press. */
+/** Stays rendered during the exit animation. It ignores presses then, because `sheetId` is no longer open. */
 function SheetContent({ sheetId, onRequestClose, children }: SheetContentProps): ReactElement {
   const isOpen = useStore(openSheetIdsStore, (sheetIds) => sheetIds.includes(sheetId));
   const isTopmost = useStore(openSheetIdsStore, (sheetIds) => sheetIds.at(-1) === sheetId);
@@ -60,7 +60,7 @@ function SheetContent({ sheetId, onRequestClose, children }: SheetContentProps):
 }
 
 type SheetModalProps = {
-  /** The library limits it to the window. */
+  /** The library clamps this to the available window height. */
   height: number | '100%';
   /** Allows closing by a drag or a press on the backdrop. */
   isDismissible: boolean;
@@ -68,7 +68,7 @@ type SheetModalProps = {
   children: ReactNode;
 };
 
-/** Open while mounted; the library animates it out after it unmounts. */
+/** The sheet is open while this component is mounted. The library runs the exit animation after the unmount. */
 export function SheetModal({
   height,
   isDismissible,
@@ -98,11 +98,11 @@ export function SheetModal({
     };
   }, [sheetId]);
 
-  // Also reopens a dismissed sheet whose owner keeps it mounted.
+  // Presents the sheet on mount, and again after a dismissal if onRequestClose did not unmount it.
   useEffect(() => modalRef.current?.present(), [dismissalCount]);
 
   function handleDismiss(): void {
-    // The library also reports the end of the exit animation, when another sheet may be open.
+    // The library also calls onDismiss after an unmount. onRequestClose could then close a sheet that opened since.
     if (!openSheetIdsStore.getState().includes(sheetId)) return;
     onRequestClose();
     setDismissalCount((count) => count + 1);

@@ -5,7 +5,7 @@ import { createStore, useStore } from 'zustand';
 
 export const openSheetIdsStore = createStore<string[]>(() => []);
 
-/** Inside a sheet, scroll views and text inputs must be those of the sheet library. */
+/** True inside a sheet, where scroll views and text inputs must use the components of @gorhom/bottom-sheet. */
 export const IsInSheetContext = createContext(false);
 
 type SheetProviderProps = { children: ReactNode };

@@ -20,8 +20,8 @@ const StyledSheetInput = cssInterop(BottomSheetTextInput, {
 }) as ComponentType<TextInputProps>;
 
 /**
- * A sheet receives new props one render after its owner. Showing the previous `value` for that render would move the
- * cursor and end a Japanese IME composition, so the typed text is also held here.
+ * A sheet's content renders in a portal, so it receives a new `value` one render late. Rendering the old `value`
+ * would move the cursor and end an IME composition, so local state holds the typed text until `value` changes.
  */
 function SheetTextInput({ value, onChangeText, ...props }: TextInputProps): ReactElement {
   const [typed, setTyped] = useState({ text: value, previousValue: value });

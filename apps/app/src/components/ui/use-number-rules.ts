@@ -2,7 +2,7 @@ import { parseNumber } from '@rokuscope/shared';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '@/utils/format-number';
 
-/** A form of numbers holds each as typed; parseNumber reads it after validation. */
+/** The typed text of each number field, by field name. Convert it with parseNumber after validation. */
 export type NumberFormValues = Record<string, string>;
 
 export type NumberRules = {
@@ -10,7 +10,7 @@ export type NumberRules = {
   max: number;
   isOptional?: boolean;
   isDecimal?: boolean;
-  /** Returns the message of a further rule that a number within the range breaks. */
+  /** An additional check, called only for a `value` between `min` and `max`. Returns the error message, if any. */
   findError?: (value: number, formValues: NumberFormValues) => string | undefined;
 };
 

@@ -10,7 +10,7 @@ export function useAiProvider(): UseQueryResult<AiProvider> {
   return useQuery(PROVIDER_QUERY);
 }
 
-/** Consent names one provider, so the user is asked again once the server names another. */
+/** Clears the stored consent when its providerName differs from the server's, so that the user is asked again. */
 export function useConsentExpiry(): void {
   const consentedName = useStoredValue(aiConsentValue)?.providerName;
   const currentName = useQuery({ ...PROVIDER_QUERY, enabled: Boolean(consentedName) }).data?.name;

@@ -1,3 +1,3 @@
 import { ReelPhotoScreen } from '@/screens/estimates/ReelPhotoScreen';
 
-export const photoRoutes = { ReelPhoto: { screen: ReelPhotoScreen } };
+export const estimateRoutes = { ReelPhoto: { screen: ReelPhotoScreen } };

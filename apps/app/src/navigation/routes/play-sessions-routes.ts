@@ -4,12 +4,12 @@ import { PlaySessionScreen } from '@/screens/play-sessions/PlaySessionScreen';
 import { PlaySessionSetupScreen } from '@/screens/play-sessions/PlaySessionSetupScreen';
 import { PlaySessionSummaryScreen } from '@/screens/play-sessions/PlaySessionSummaryScreen';
 
-export const estimateRoutes = {
+export const playSessionRoutes = {
   PlaySessionSetup: { screen: PlaySessionSetupScreen, linking: 'sessions/new' },
   PlaySession: {
     screen: PlaySessionScreen,
     linking: 'sessions/:sessionId',
-    // From iOS 26, a thumb that slides on a counter would start the back gesture.
+    // From iOS 26, a swipe anywhere goes back by default, which a finger sliding on a counter would trigger.
     options: { fullScreenGestureEnabled: false },
   },
   PlaySessionSummary: { screen: PlaySessionSummaryScreen, linking: 'sessions/:sessionId/summary' },

@@ -6,7 +6,7 @@ import { MyPostsScreen } from '@/screens/posts/MyPostsScreen';
 import { PostScreen } from '@/screens/posts/PostScreen';
 import { RelatedPostsScreen } from '@/screens/posts/RelatedPostsScreen';
 
-export const feedRoutes = {
+export const postRoutes = {
   Post: {
     screen: PostScreen,
     linking: 'posts/:postId',

@@ -10,7 +10,9 @@ import { getDevice } from '@/stores/settings/device';
 /** These send none of the user's data to the provider. Every other path under /ai/ needs consent. */
 const EXEMPT_PATHS = /^\/ai\/(explain|reports)/;
 
-/** Their screens open with a local result, which a sheet would cover, so AiAnswerCard asks instead. */
+/**
+ * For these paths AiAnswerCard asks for consent inline, because the sheet would cover the locally calculated result.
+ */
 const ANSWER_CARD_PATHS = ['/ai/estimate', '/ai/hall-analysis'];
 
 /** Undefined until the user has answered. `providerName` is null when consent was declined or withdrawn. */
@@ -20,7 +22,7 @@ export const aiConsentValue = new StoredValue({
   schema: z.object({ providerName: z.string().nullable() }),
 });
 
-/** The callbacks of those who wait for the consent sheet, which is open while there are any. */
+/** One callback for each pending requestAiConsent call. The consent sheet is open while the array is not empty. */
 export const consentCallbacksStore = createStore<(() => void)[]>(() => []);
 
 function hasAiConsent(): boolean {

@@ -64,13 +64,13 @@ describe('Ask AI', () => {
     expect(await screen.findByText('A reason.')).toBeOnTheScreen();
   });
 
-  it('does not repeat the question after a refusal', async () => {
+  it('does not repeat the question after the user declines', async () => {
     await askAi(createOptions({ providerName: null }));
     expect(screen.getByText('The AI is off, so nothing was sent.')).toBeOnTheScreen();
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
-  it('can turn the AI on after a refusal', async () => {
+  it('can turn the AI on after the user declines', async () => {
     await askAi();
     await pressButton('Not now');
     await pressButton('Turn on the AI');
