@@ -4,6 +4,8 @@ import {
   logHit,
   SLOT_MODELS,
   startSession,
+  stepGames,
+  tapCounter,
   typeCurrent,
   typeSeat,
   typeTotals,
@@ -24,7 +26,7 @@ it('leaves 383 games on Monkey Turn V at 412', () => {
   expect(getRemaining('monkey-turn-v', typeCurrent(412))['at-games']).toBe(383);
 });
 
-it('leaves 83 after a setting change', () => {
+it('leaves 83 games at 412 after a setting change', () => {
   expect(getRemaining('monkey-turn-v', changeSetting, typeCurrent(412))['at-games']).toBe(83);
 });
 
@@ -76,9 +78,49 @@ it('has no distance to a CZ ceiling after a typed total of games', () => {
   expect(statuses.filter(({ distance }) => distance).map(({ ceiling }) => ceiling.event)).toEqual(['at']);
 });
 
+it('has no distance after first hits that were tapped instead of logged', () => {
+  const remaining = getRemaining('monkey-turn-v', stepGames(700), tapCounter('firstHit', 2));
+  expect(remaining['at-games']).toBeUndefined();
+});
+
+describe('a count below the one at sitting down', () => {
+  const seat = typeSeat(400, { 'at-cycles': 4 });
+
+  it('restarts a ceiling in games', () => {
+    expect(getRemaining('monkey-turn-v', seat, typeCurrent(50))['at-games']).toBe(745);
+  });
+
+  it('leaves the cycles unknown', () => {
+    expect(getRemaining('monkey-turn-v', seat, typeCurrent(50))['at-cycles']).toBeUndefined();
+  });
+
+  it('ends the shortened ceiling', () => {
+    expect(getRemaining('monkey-turn-v', changeSetting, seat, typeCurrent(50))['at-games']).toBe(745);
+  });
+
+  it('restarts the count between ATs when it belongs to a CZ', () => {
+    expect(getRemaining('tokyo-ghoul', typeSeat(400), logHit('cz', 50))['at-games']).toBe(1150);
+  });
+
+  it('has no effect once a higher count replaces it', () => {
+    const inputs = [seat, typeCurrent(45), tapCounter('fiveMedalKoyaku'), typeCurrent(450)];
+    expect(getRemaining('monkey-turn-v', inputs)).toEqual({ 'at-games': 345, 'at-cycles': 2 });
+  });
+});
+
+it('attributes a count below that of a logged CZ to the CZ', () => {
+  expect(getRemaining('karakuri-circus', logHit('cz', 500), logHit('cz', 300))).toMatchObject({
+    'at-games': 1700,
+    'cz-misses': 2,
+  });
+});
+
 describe('every ceiling of the catalogue', () => {
-  /** Returns "model/ceiling" for each ceiling that no type of hit takes from a count of 1 to the expected distance. */
-  function listFaults(isSelected, getExpectedRemaining) {
+  /**
+   * Sets each selected ceiling's count to 1 and logs one hit. Returns "modelId/ceilingId" for the ceilings where no
+   * hit type gives the expected remaining count.
+   */
+  function listFailingCeilings(isSelected, getExpectedRemaining) {
     return SLOT_MODELS.flatMap((model) =>
       model.ceilings
         .filter(isSelected)
@@ -95,7 +137,7 @@ describe('every ceiling of the catalogue', () => {
 
   it('can be restarted by a hit', () => {
     expect(
-      listFaults(
+      listFailingCeilings(
         () => true,
         ({ limit }) => limit,
       ),
@@ -104,7 +146,7 @@ describe('every ceiling of the catalogue', () => {
 
   it('in misses can be advanced by a hit', () => {
     expect(
-      listFaults(
+      listFailingCeilings(
         ({ countUnit }) => countUnit === 'misses',
         ({ limit }) => limit - 2,
       ),
@@ -113,6 +155,6 @@ describe('every ceiling of the catalogue', () => {
 
   it('with afterRegLimit is shortened by a REG', () => {
     const getLimit = ({ afterRegLimit }) => afterRegLimit;
-    expect(listFaults(getLimit, getLimit)).toEqual([]);
+    expect(listFailingCeilings(getLimit, getLimit)).toEqual([]);
   });
 });

@@ -8,8 +8,14 @@ import {
   type SlotModel,
 } from '@rokuscope/shared';
 import { getHitTypes, type HitType } from './entries/hit-types';
-import { listTotalGames } from './entries/replay-entries';
-import type { HitEntry, HitEvent, PlayCounts, SessionEntry } from './entries/session-entry';
+import { listTotalGames, replayEntries } from './entries/replay-entries';
+import {
+  listEntryKeys,
+  type HitEntry,
+  type HitEvent,
+  type PlayCounts,
+  type SessionEntry,
+} from './entries/session-entry';
 import { appendEntry } from './entries/set-entries';
 import type { PlaySession } from './play-session';
 
@@ -20,7 +26,10 @@ export type CeilingStatus = { ceiling: Ceiling; limit: number; distance?: Ceilin
 
 const BONUS_EVENTS: HitEvent[] = ['bonus', 'big', 'reg'];
 
-/** A model whose ceilings depend on BIG or REG logs REG separately, so its other bonuses are BIGs. */
+/**
+ * The hit events that match each ceiling event. `big` includes 'bonus', because a model with a BIG or REG ceiling
+ * logs REG as 'reg', so its 'bonus' hits are BIGs.
+ */
 const HIT_EVENTS: Record<CeilingEvent, HitEvent[]> = {
   normalPlay: [...BONUS_EVENTS, 'at'],
   at: ['at'],
@@ -33,8 +42,9 @@ const HIT_EVENTS: Record<CeilingEvent, HitEvent[]> = {
 };
 
 /**
- * Sources do not always say whether a greater win restarts a count. It is assumed to, because the opposite error
- * would show a ceiling as nearer than it is.
+ * True when `hit` resets the count towards the ceiling. Sources do not always say whether a greater win does, such
+ * as an AT for a CZ ceiling. It is assumed to, because the opposite error would show a ceiling as nearer than it
+ * is.
  */
 function isRestartedBy({ countUnit, event, reward }: Ceiling, hit: HitType): boolean {
   if (hit.event === 'at') return true;
@@ -63,11 +73,18 @@ function getCountAfterEntry(
   return entry.progress[ceiling.id] ?? (entry.type === 'seat' ? games : (count ?? games));
 }
 
+/** True when `entry` adds to one of `keys` without a game count for the hit, as typed totals and taps do. */
+function hasUntimedHit(entry: SessionEntry, keys: string[]): boolean {
+  if (entry.type === 'totals') return keys.some((key) => entry.values[key]);
+  return entry.type === 'taps' && listEntryKeys(entry).some((key) => keys.includes(key));
+}
+
 /** Returns the status of each of the model's ceilings, in the catalogue's order. */
 export function getSessionCeilings(session: CeilingSession, model: SlotModel): CeilingStatus[] {
   if (model.ceilings.length === 0) return [];
   const { startCounts, entries, isSettingChanged } = session;
   const totalGames = [startCounts.games, ...listTotalGames(session)];
+  const { unloggedHitIndexes } = replayEntries(session);
   const hitTypes = getHitTypes(model);
 
   return model.ceilings.map((ceiling) => {
@@ -75,7 +92,7 @@ export function getSessionCeilings(session: CeilingSession, model: SlotModel): C
     const restartKeys = restartTypes.flatMap(({ keys }) => keys);
     // A total of games and first hits does not say whether a CZ occurred in those games.
     const isRestartedByCz = restartTypes.some(({ event, keys }) => event === 'cz' && !keys.includes('big'));
-    // A display that runs ahead advances by at least the real games.
+    // A displayed game count advances by at least the real games, so they are added to it too.
     const countsGames = ceiling.countUnit === 'games' || ceiling.countUnit === 'displayedGames';
     let hasRestarted = startCounts.big + startCounts.reg > 0;
     let isAfterReg = false;
@@ -86,16 +103,20 @@ export function getSessionCeilings(session: CeilingSession, model: SlotModel): C
     for (const [entryIndex, entry] of entries.entries()) {
       const addedGames = totalGames[entryIndex + 1] - totalGames[entryIndex];
       if (countsGames && count !== undefined) count += addedGames;
-      // Every game earns points, so a count that is still 0 was not typed.
+      // Every game earns points, so a count of 0 becomes unknown as soon as games are added.
       if (ceiling.countUnit === 'points' && count === 0 && addedGames > 0) count = undefined;
+      // An unlogged hit may be of any type, so it is assumed to restart every ceiling.
+      if (unloggedHitIndexes.has(entryIndex)) {
+        count = undefined;
+        hasRestarted = true;
+        isAfterReg = false;
+      }
       count = getCountAfterEntry(ceiling, count, entry);
 
-      // Typed totals do not say when their hits occurred.
-      const hasUnloggedHit =
-        entry.type === 'totals' &&
-        ((isRestartedByCz && addedGames > 0) || restartKeys.some((key) => entry.values[key]));
-      if (hasUnloggedHit) count = undefined;
-      if (hasUnloggedHit || (entry.type === 'hit' && isRestartedBy(ceiling, entry))) {
+      const isCountUnknown =
+        hasUntimedHit(entry, restartKeys) || (entry.type === 'totals' && isRestartedByCz && addedGames > 0);
+      if (isCountUnknown) count = undefined;
+      if (isCountUnknown || (entry.type === 'hit' && isRestartedBy(ceiling, entry))) {
         hasRestarted = true;
         isAfterReg = entry.type === 'hit' && entry.event === 'reg';
       }

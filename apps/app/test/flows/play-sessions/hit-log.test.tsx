@@ -25,7 +25,7 @@ describe('on Monkey Turn V', () => {
     expect(screen.getByLabelText(/^AT first hit 2 · 1\/194\.5/)).toBeOnTheScreen();
   });
 
-  it('refuses an impossible game count', async () => {
+  it('rejects a game count above 9,999', async () => {
     await logHit('45600', 'AT first hit');
     expect(screen.getByText('Enter a value from 0 to 9,999')).toBeOnTheScreen();
   });
@@ -74,6 +74,14 @@ it('continues the misses from sitting down part-way', async () => {
   expect(screen.getByText('3 misses left')).toBeOnTheScreen();
 });
 
+it('keeps the start games when only the cycles at sitting down are typed', async () => {
+  await renderCounter({ modelId: 'monkey-turn-v', games: 400, startCounts: { games: 400, big: 0, reg: 0 } });
+  await pressButton(/^Sat down part-way/);
+  await typeNumber('Cycles done since AT', '2');
+  await pressButton('Apply');
+  expect(screen.getByText('395G')).toBeOnTheScreen();
+});
+
 it.each([
   ['its distance', { games: 700 }, /To ceiling 800G/],
   ['its limit while the current count is unknown', { games: 900, big: 2 }, /Ceiling · .* 1,500G/],
@@ -85,9 +93,9 @@ it.each([
 
 it('renders the counter of every slot in the catalogue', async () => {
   const { id } = await renderCounter({ games: 600, big: 2 });
-  const faultyIds = SLOT_MODELS.map((model) => model.id).filter((modelId) => {
+  const failingIds = SLOT_MODELS.map((model) => model.id).filter((modelId) => {
     act(() => updatePlaySession(id, { modelId }));
     return !screen.queryByLabelText(/ 2 · 1\/300\.0/) || screen.queryByText(/undefined|NaN|{{/);
   });
-  expect(faultyIds).toEqual([]);
+  expect(failingIds).toEqual([]);
 }, 120_000);

@@ -16,11 +16,25 @@ export type CountState = {
   /** The games since the machine's count last restarted. Typed totals leave it unknown. */
   currentGames?: number;
   readings: Reading[];
+  /** The indexes of the entries whose current count shows that a hit before them was not logged. */
+  unloggedHitIndexes: Set<number>;
+};
+
+type Baseline = {
+  games: number;
+  currentGames?: number;
+  /** True when a logged hit set the baseline. A lower count then means that this hit restarted the count. */
+  isAtHit?: boolean;
+  /** The index that was added to `unloggedHitIndexes` for a count below this baseline. */
+  unloggedHitIndex?: number;
 };
 
 type ReplayState = CountState & {
-  /** The total and the current count at the last hit, from which the next current count adds games. */
-  baseline: { games: number; currentGames?: number };
+  /**
+   * The total and the current count at the last hit, seat or totals entry. A later current count sets the total to
+   * `games` plus its distance from `currentGames`.
+   */
+  baseline: Baseline;
   hasHitLog: boolean;
 };
 
@@ -29,17 +43,30 @@ function setBaseline(state: ReplayState, currentGames: number | undefined): void
   state.baseline = { games: state.games, currentGames };
 }
 
-/** Before the first hit of the day, the current count equals the total. */
+/** Sets the baseline's current count to the total while the day has no hit, and otherwise to unknown. */
 function inferBaseline(state: ReplayState): void {
   const hasHits = state.hasHitLog || state.counts.big + state.counts.reg > 0;
   setBaseline(state, hasHits ? undefined : state.games);
 }
 
-/** A count below the baseline has restarted in between. */
+/** If `currentGames` is below the baseline's, the machine's count has restarted, so all of it is added. */
 function advanceCurrentGames(state: ReplayState, currentGames: number): void {
   const { games, currentGames: baselineGames = 0 } = state.baseline;
   state.games = games + (currentGames >= baselineGames ? currentGames - baselineGames : currentGames);
   state.currentGames = currentGames;
+}
+
+/** Records the first count below the baseline. A later count that is not below it shows that one to be a typo. */
+function detectUnloggedHit(state: ReplayState, currentGames: number, entryIndex: number): void {
+  const { baseline, unloggedHitIndexes } = state;
+  if (baseline.isAtHit) return;
+  if (currentGames < (baseline.currentGames ?? 0)) {
+    baseline.unloggedHitIndex ??= entryIndex;
+    unloggedHitIndexes.add(baseline.unloggedHitIndex);
+  } else if (baseline.unloggedHitIndex !== undefined) {
+    unloggedHitIndexes.delete(baseline.unloggedHitIndex);
+    baseline.unloggedHitIndex = undefined;
+  }
 }
 
 function incrementCounts(target: Record<string, number>, counts: Record<string, number>): void {
@@ -54,7 +81,7 @@ function applyTotals(state: ReplayState, { games, ...counts }: TypedTotals): voi
       delete state.startGames[key];
       continue;
     }
-    // While taps are pending, the difference belongs to them.
+    // A typed count first corrects the pending taps, so the confirmed count changes only when they reach 0.
     if (state.pendingCounts[key] > 0)
       state.pendingCounts[key] = Math.max(0, state.pendingCounts[key] + count - state.counts[key]);
     state.counts[key] = count;
@@ -69,6 +96,7 @@ function applyHit(state: ReplayState, { games, keys, restartsCount }: HitEntry):
     for (const key of keys) incrementCounts(state.counts, { [key]: 1 });
   }
   setBaseline(state, restartsCount ? 0 : state.currentGames);
+  state.baseline.isAtHit = true;
   state.hasHitLog = true;
 }
 
@@ -109,7 +137,10 @@ export function hasGameCount(entry: SessionEntry): boolean {
   return entry.type !== 'seat' && 'games' in entry && entry.games !== undefined;
 }
 
-/** Confirms the pending taps of each koyaku whose count fits in its games, and stores the confirmed totals. */
+/**
+ * Confirms the pending taps of each koyaku whose count does not exceed its trials, and appends the confirmed totals
+ * to `readings`.
+ */
 function addReading(state: ReplayState, entryIndex: number, startCounts: BonusCounts): void {
   const counts = { ...state.counts };
   for (const key in state.pendingCounts) {
@@ -120,10 +151,10 @@ function addReading(state: ReplayState, entryIndex: number, startCounts: BonusCo
   state.readings.push({ entryIndex, games: state.games, counts });
 }
 
-/** One render reads the state of the same entries many times. */
+/** Caches replayEntries, which one render calls many times with the same `entries`. */
 const statesByEntries = new WeakMap<SessionEntry[], { startCounts: BonusCounts; state: CountState }>();
 
-/** Needs no machine model: each entry names the counts that it changes. */
+/** Derives the totals by applying `entries` in order. The result is cached and must not be mutated. */
 export function replayEntries({ startCounts, entries }: EntryLog): CountState {
   const cached = statesByEntries.get(entries);
   if (cached?.startCounts === startCounts) return cached.state;
@@ -135,11 +166,14 @@ export function replayEntries({ startCounts, entries }: EntryLog): CountState {
     pendingCounts: {},
     startGames: {},
     readings: [],
+    unloggedHitIndexes: new Set(),
     baseline: { games },
     hasHitLog: false,
   };
   inferBaseline(state);
   entries.forEach((entry, entryIndex) => {
+    if ((entry.type === 'current' || entry.type === 'hit') && entry.games !== undefined)
+      detectUnloggedHit(state, entry.games, entryIndex);
     applyEntry(state, entry, startCounts);
     if (hasGameCount(entry)) addReading(state, entryIndex, startCounts);
   });
@@ -157,13 +191,18 @@ export function listTotalGames(log: EntryLog): number[] {
 }
 
 /**
- * The bonuses counted since the last game count, whose games are probably missing. A game count without any bonus
- * is ignored: the player is then copying the hall's counter.
+ * Returns the bonuses counted since the last game count, whose games are probably not entered yet. Returns 0 when
+ * that game count had no bonus, because the player is then probably copying the hall's data counter.
  */
 export function countBonusesSinceGameEntry(log: EntryLog): number {
   const { counts, readings } = replayEntries(log);
   const { big, reg } = readings.at(-1)?.counts ?? log.startCounts;
   return big + reg > 0 ? counts.big + counts.reg - big - reg : 0;
+}
+
+/** True when the estimate includes at least two bonuses without their games, and is therefore too high. */
+export function isEstimateInflated(log: EntryLog): boolean {
+  return countBonusesSinceGameEntry(log) > 1;
 }
 
 export function isGameCountOutdated(log: EntryLog): boolean {
