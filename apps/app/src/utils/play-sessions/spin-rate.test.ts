@@ -39,6 +39,25 @@ describe('calculateSpinRate', () => {
     ).toBe(18);
   });
 
+  it('assigns cash that is entered during a jackpot to the spins before it', () => {
+    expect(
+      getRate([
+        ['jackpot', 180, 8000],
+        ['resume', 0, 10_000, 1500],
+      ]),
+    ).toBe(18);
+  });
+
+  it('omits the spins after a jackpot whose resume reading was deleted', () => {
+    expect(
+      getRate([
+        ['jackpot', 36, 2000],
+        ['spins', 190, 2000, 1500],
+        ['spins', 208, 2000, 1250],
+      ]),
+    ).toBe(18);
+  });
+
   it("omits the previous player's spins", () => {
     expect(getRate([['spins', 436, 2000]], { startCounts: { games: 400, big: 0, reg: 0 }, games: 436 })).toBe(
       18,

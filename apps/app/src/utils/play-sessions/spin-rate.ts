@@ -1,4 +1,10 @@
-import { convertYenToMedals, DEFAULT_BALL_RATES, getOwnMedals, sumValues } from '@rokuscope/shared';
+import {
+  convertYenToMedals,
+  DEFAULT_BALL_RATES,
+  getOwnMedals,
+  sumValues,
+  type MedalRates,
+} from '@rokuscope/shared';
 import type { SpinReading } from '@/api/generated/client';
 import type { PlaySession } from './play-session';
 
@@ -23,12 +29,15 @@ export function createSpinReading(
   return { type, displayedSpins, investment, ownBalls: getOwnMedals(session), heldBalls: payout };
 }
 
-/** The state on sitting down. */
+/** Returns the implicit reading at sitting down, which precedes `spinReadings`. */
 export function getStartReading({ startCounts }: PlaySession): SpinReading {
   return { type: 'resume', displayedSpins: startCounts.games, investment: 0, ownBalls: 0, heldBalls: 0 };
 }
 
-/** App version 1.0 stored totals only. They make one reading, unless a jackpot added an unknown number of balls. */
+/**
+ * App version 1.0 stored totals instead of `spinReadings`. They convert to one reading, or to none after a jackpot,
+ * whose balls are unknown.
+ */
 export function getSpinReadings(session: PlaySession): SpinReading[] {
   const { spinReadings, games, big, startCounts } = session;
   if (spinReadings) return spinReadings;
@@ -42,7 +51,10 @@ export function isJackpotInProgress(session: PlaySession): boolean {
   return lastReading ? lastReading.type === 'jackpot' : session.big > session.startCounts.big;
 }
 
-/** The balls that went into the machine between two readings. Totals that were corrected downwards cap a reading. */
+/**
+ * Returns the balls spent between two readings. A reading's cash and own balls are capped at the session's, which
+ * the player may have corrected downwards since.
+ */
 export function countUsedBalls(session: PlaySession, earlier: SpinReading, later: SpinReading): number {
   const countNetBalls = ({ investment, ownBalls, heldBalls }: SpinReading): number =>
     convertYenToMedals(Math.min(investment, session.investment), session.lendingRate) +
@@ -59,16 +71,29 @@ export function countPendingBalls(session: PlaySession): number {
     : countUsedBalls(session, lastReading, createSpinReading(session, 'spins', 0));
 }
 
-/** Spins that were entered before their balls join the next segment, or else take the pending balls. */
+/** Cash and own balls that are entered during a jackpot count as spent before it, because a jackpot pays balls. */
+function addJackpotSpending(reading: SpinReading, nextReading: SpinReading | undefined): SpinReading {
+  return reading.type === 'jackpot' && nextReading?.type === 'resume'
+    ? { ...reading, investment: nextReading.investment, ownBalls: nextReading.ownBalls }
+    : reading;
+}
+
+/**
+ * Spins between two readings that cost nothing are added to the next segment. If there is none, they form a last
+ * segment whose cost is countPendingBalls.
+ */
 export function listSpinSegments(session: PlaySession): SpinSegment[] {
   const readings = [getStartReading(session), ...getSpinReadings(session)];
   const getCostYen = (ballCount: number): number => (Math.max(0, ballCount) * 1000) / session.lendingRate;
   const segments: SpinSegment[] = [];
   let spinCount = 0;
   for (const [index, reading] of readings.entries()) {
-    if (reading.type === 'resume') continue;
-    spinCount += Math.max(0, reading.displayedSpins - readings[index - 1].displayedSpins);
-    const costYen = getCostYen(countUsedBalls(session, readings[index - 1], reading));
+    const previous = readings[index - 1];
+    if (reading.type === 'resume' || previous.type === 'jackpot') continue;
+    spinCount += Math.max(0, reading.displayedSpins - previous.displayedSpins);
+    const costYen = getCostYen(
+      countUsedBalls(session, previous, addJackpotSpending(reading, readings[index + 1])),
+    );
     if (costYen === 0) continue;
     segments.push({ spinCount, costYen });
     spinCount = 0;
@@ -103,10 +128,17 @@ export function scaleBorder(catalogBorder: number, lendingRate: number): number 
   return (catalogBorder * lendingRate) / DEFAULT_BALL_RATES.lendingRate;
 }
 
+/** Returns the border for balls bought with cash. It exceeds `equalBorder` where a hall pays less than it charges. */
+export function getCashBorder(equalBorder: number, { lendingRate, exchangeRate }: MedalRates): number {
+  return equalBorder * Math.max(1, (exchangeRate * 10) / lendingRate);
+}
+
+/** The true border lies between `border` and `maxBorder`, depending on the share of play with won balls. */
 export function compareWithBorder(
   { lowerBound, upperBound }: SpinRate,
   border: number,
+  maxBorder = border,
 ): 'above' | 'below' | 'undecided' {
-  if (lowerBound > border) return 'above';
+  if (lowerBound > maxBorder) return 'above';
   return upperBound < border ? 'below' : 'undecided';
 }

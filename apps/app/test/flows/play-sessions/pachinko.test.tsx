@@ -1,7 +1,7 @@
 import models from '@rokuscope/shared/data/models.json';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressKeys, typeNumber } from '../../interactions';
-import { renderSession } from '../../render-session';
+import { renderCounter } from '../../render-counter';
 
 const MODEL = models.find(({ pachinko }) => pachinko?.borderSpinsPer1000Yen);
 
@@ -9,7 +9,7 @@ const getRateCard = () => screen.getByTestId('spin-rate-card');
 
 function renderPachinko(overrides) {
   const machine = { modelId: MODEL.id, modelName: MODEL.name, machineKind: 'pachinko' };
-  return renderSession({ ...machine, lendingRate: 250, exchangeRate: 25, investment: 10_000, ...overrides });
+  return renderCounter({ ...machine, lendingRate: 250, exchangeRate: 25, investment: 10_000, ...overrides });
 }
 
 async function enterReading(buttonName, spins, heldBalls) {
@@ -47,6 +47,18 @@ it.each([
   await pressButton('Save');
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
+
+it.each([
+  [25, 'Above the border'],
+  [28, 'Too close to tell'],
+])(
+  'compares a rate 10%% over the equal-exchange border at an exchangeRate of %i',
+  async (exchangeRate, expected) => {
+    const games = Math.round(MODEL.pachinko.borderSpinsPer1000Yen * 1.1 * 100);
+    await renderPachinko({ exchangeRate, games, investment: 100_000 });
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
 
 it('requires the current balls of a player who holds some', async () => {
   await renderPachinko({ investmentMedals: 1250, payout: 1250 });

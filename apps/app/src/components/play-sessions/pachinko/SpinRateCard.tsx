@@ -10,6 +10,7 @@ import {
   calculateSpinRate,
   compareWithBorder,
   countPendingBalls,
+  getCashBorder,
   type SpinRate,
 } from '@/utils/play-sessions/spin-rate';
 
@@ -53,7 +54,9 @@ export function SpinRateCard({ session, onPress }: SpinRateCardProps): ReactElem
   const catalogBorder = useCatalogBorder(session);
   const border = session.borderSpinRate ?? catalogBorder;
   const spinRate = calculateSpinRate(session);
-  const comparison = spinRate && border !== undefined ? compareWithBorder(spinRate, border) : undefined;
+  const maxBorder = session.borderSpinRate ?? (catalogBorder && getCashBorder(catalogBorder, session));
+  const comparison =
+    spinRate && border !== undefined ? compareWithBorder(spinRate, border, maxBorder) : undefined;
   const pendingBalls = session.status === 'active' ? countPendingBalls(session) : 0;
 
   function getBorderLabel(): string {
