@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Settlement } from '@rokuscope/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, KeypadSheet, type NumberFormValues } from '@/components/ui';
+import { useMachine } from '@/hooks/play-sessions/use-machine';
 import { saveHallDefaults } from '@/stores/play-sessions/hall-defaults';
-import { endPlaySession } from '@/stores/play-sessions/play-sessions';
+import { endPlaySession, updatePlaySession } from '@/stores/play-sessions/play-sessions';
 import { createAmountValues, readAmountValues } from '@/utils/balance/amount-form';
+import { isGameCountOutdated } from '@/utils/play-sessions/entries/replay-entries';
+import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { AmountFields } from './AmountFields';
+import { ConfirmGamesSheet } from './counter/ConfirmGamesSheet';
 
 type EndSessionSheetProps = {
   session: PlaySession;
@@ -18,11 +22,23 @@ type EndSessionSheetProps = {
   onEnded?: (settlement: Settlement) => void;
 };
 
+/** Asks for an outdated game count first, and then for the amounts and the settlement. */
 export function EndSessionSheet({ session, onClose, onEnded }: EndSessionSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm<NumberFormValues>({ defaultValues: createAmountValues(session) });
   const { isDirty } = useFormState({ control: form.control });
+  const machine = useMachine(session);
+  const [isConfirmingGames, setIsConfirmingGames] = useState(
+    () => session.machineKind === 'slot' && isGameCountOutdated(session),
+  );
+  // saveGames changes updatedAt, which is the end time of a session that was left open overnight.
+  const [initialUpdatedAt] = useState(session.updatedAt);
+
+  function saveGames(counts: PlayCounts): void {
+    updatePlaySession(session.id, counts);
+    setIsConfirmingGames(false);
+  }
 
   function openNextScreen(settlement: Settlement): void {
     navigation.navigate('Home', undefined, { pop: true });
@@ -36,7 +52,7 @@ export function EndSessionSheet({ session, onClose, onEnded }: EndSessionSheetPr
       form.setError('receivedYen', { message: t('money.receivedNeedsExchange') });
       return;
     }
-    endPlaySession(session, { ...amounts, settlement });
+    endPlaySession({ ...session, updatedAt: initialUpdatedAt }, { ...amounts, settlement });
     saveHallDefaults({ ...session, ...amounts });
     onClose();
     (onEnded ?? openNextScreen)(settlement);
@@ -50,6 +66,18 @@ export function EndSessionSheet({ session, onClose, onEnded }: EndSessionSheetPr
         label={label}
         onPress={form.handleSubmit((values) => endSession(values, settlement))}
         className="h-[52px] shrink grow"
+      />
+    );
+  }
+
+  if (isConfirmingGames) {
+    return (
+      <ConfirmGamesSheet
+        session={session}
+        machine={machine}
+        submitLabel={t('counter.next')}
+        onSubmit={saveGames}
+        onClose={onClose}
       />
     );
   }

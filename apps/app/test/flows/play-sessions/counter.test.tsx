@@ -1,43 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
-import { pressButton, setOnline, typeNumber } from '../../interactions';
+import { pressButton, setOnline, typeNumber, typeText } from '../../interactions';
+import { renderCounter } from '../../render-counter';
 import { renderSession } from '../../render-session';
 
 const COUNTS = { games: 3000, big: 12, reg: 10 };
 
-it('shows a rate as 1/x.x and a count of 0 as a dash', async () => {
-  await renderSession({ games: 3000, big: 12 });
-  expect(screen.getByLabelText(/^BIG 12 · 1\/250\.0/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^REG 0 · —/)).toBeOnTheScreen();
+it.each([
+  ['1/x.x', /^BIG 12 · 1\/250\.0/],
+  ['a dash for a count of 0', /^REG 0 · —/],
+])('shows a rate as %s', async (_, expected) => {
+  await renderCounter({ games: 3000, big: 12 });
+  expect(screen.getByLabelText(expected)).toBeOnTheScreen();
 });
 
 it('shows the combined bonus rate', async () => {
-  await renderSession(COUNTS);
+  await renderCounter(COUNTS);
   expect(screen.getByText('Combined 1/136.4')).toBeOnTheScreen();
 });
 
 it('restores "not counted" when the first tap of a koyaku is undone', async () => {
-  await renderSession();
+  await renderCounter();
   await pressButton(/^Grape/);
   await pressButton('Undo');
   expect(screen.getByLabelText(/^Grape — · Not counted/)).toBeOnTheScreen();
 });
 
-it('tells a beginner what a koyaku pays', async () => {
-  await renderSession();
+it('shows the payout of a koyaku on its tile', async () => {
+  await renderCounter();
   expect(screen.getByLabelText(/^Grape .*Pays 8/)).toBeOnTheScreen();
 });
 
 it('subtracts in subtract mode', async () => {
-  await renderSession(COUNTS);
+  await renderCounter(COUNTS);
   await pressButton('Subtract mode');
   await pressButton(/BIG 12/);
   expect(screen.getByLabelText(/BIG 11/)).toBeOnTheScreen();
 });
 
 it('lets the player change the game count at which a koyaku was started', async () => {
-  await renderSession({ ...COUNTS, koyaku: { grape: 200 } });
+  await renderCounter({ ...COUNTS, koyaku: { grape: 200 } });
   fireEvent(screen.getByLabelText(/^Grape/), 'longPress');
   await typeNumber('Counting since game', '1800');
   await pressButton('Apply');
@@ -49,7 +52,7 @@ it.each([
   ['REG', '3001', 'This is more than Total games (3,000)'],
   ['Solo REG', '11', 'The breakdown adds up to more than your own REG'],
 ])('names the cause when %s is typed as %s', async (label, text, message) => {
-  await renderSession(COUNTS);
+  await renderCounter(COUNTS);
   await pressButton('Enter counts');
   await typeNumber(label, text);
   await pressButton('Apply');
@@ -57,13 +60,13 @@ it.each([
 });
 
 it('asks for the game count when a bonus is tapped before any game', async () => {
-  await renderSession();
+  await renderCounter();
   await pressButton(/^BIG/);
   expect(screen.getByText('Enter the game count')).toBeOnTheScreen();
 });
 
 it('labels an AT machine with normal-play games and first hits, without REG', async () => {
-  await renderSession({ modelId: 'tokyo-ghoul' });
+  await renderCounter({ modelId: 'tokyo-ghoul' });
   expect(screen.getByText('Normal-play games 0G')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^AT first hit/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^REG/)).toBeNull();
@@ -96,9 +99,30 @@ it.each([
   ['large text', { height: 844, fontScale: 1.3 }],
 ])('keeps the estimate outside the scrolling counters with %s', async (_, size) => {
   Dimensions.set({ window: { width: 375, scale: 2, ...size } });
-  await renderSession({ games: 3000, big: 12, reg: 10 });
+  await renderSession(COUNTS);
   const scrolledTexts = screen
     .UNSAFE_getAllByType(ScrollView)
     .flatMap((view) => within(view).queryAllByTestId('estimate-card'));
   expect(scrolledTexts).not.toContain(screen.getByTestId('estimate-card'));
+});
+
+describe('a note over the length limit, after a change of tab', () => {
+  const note = 'a'.repeat(501);
+
+  beforeEach(async () => {
+    await renderSession();
+    await pressButton('Notes & photo', 'tab');
+    await typeText('Machine behaviour', note);
+    await pressButton('Counters', 'tab');
+  });
+
+  it('is still in its field', async () => {
+    await pressButton('Notes & photo', 'tab');
+    expect(screen.getByLabelText('Machine behaviour')).toHaveDisplayValue(note);
+  });
+
+  it('makes Back ask before discarding', async () => {
+    await pressButton('Back');
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
 });

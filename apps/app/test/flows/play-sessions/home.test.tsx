@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../interactions';
+import { applyInputs, tapCounter } from '../../counting';
 import { buildPlaySession } from '../../play-sessions';
 import { renderApp } from '../../render-app';
 
@@ -29,6 +30,11 @@ it("leads with the active session and today's balance", async () => {
 it("names an AT machine's ceiling beside its verdict", async () => {
   await renderHome({ modelId: 'monkey-turn-v', games: 3000, big: 6 });
   expect(screen.getByRole('button', { name: /Playing now/ })).toHaveTextContent(/795G/);
+});
+
+it('warns when bonuses were tapped after the last game count', async () => {
+  await renderHome(applyInputs(buildPlaySession({ games: 1000, big: 4, reg: 3 }), tapCounter('reg', 6)));
+  expect(screen.getByRole('button', { name: /Playing now/ })).toHaveTextContent(/Update the game count/);
 });
 
 it("shows an ended session's verdict in its history row", async () => {

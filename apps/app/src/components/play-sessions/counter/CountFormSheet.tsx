@@ -22,7 +22,7 @@ export type CountSheetProps = {
   machine: SessionMachine;
   /** Default: the first field. */
   initialFieldName?: string;
-  /** Receives the changed fields of the session. */
+  /** Receives the changed fields of the session. The caller closes the sheet. */
   onSubmit: (changes: PlayCounts) => void;
   onClose: () => void;
 };
@@ -60,17 +60,12 @@ export function CountFormSheet({
   const { isDirty } = useFormState({ control: form.control });
   const findCountError = useCountValidation(machine);
 
-  function submitChanges(changes: PlayCounts): void {
-    onClose();
-    onSubmit(changes);
-  }
-
   function submitValues(texts: NumberFormValues): void {
     const changes = applyValues(parseEntryValues(texts));
     const error = findCountError(changes);
     if (error)
       form.setError(error.fieldName in texts ? error.fieldName : fields[0].name, { message: error.message });
-    else submitChanges(changes);
+    else onSubmit(changes);
   }
 
   const footer = (
@@ -79,7 +74,7 @@ export function CountFormSheet({
         <Button
           variant="danger"
           label={removal.label}
-          onPress={() => submitChanges(removal.applyRemoval())}
+          onPress={() => onSubmit(removal.applyRemoval())}
           className="flex-1"
         />
       )}

@@ -11,10 +11,7 @@ import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
 import { findContradiction } from '@/utils/estimates/session-hints';
-import {
-  countBonusesSinceGameEntry,
-  isGameCountOutdated,
-} from '@/utils/play-sessions/entries/replay-entries';
+import { isEstimateInflated, isGameCountOutdated } from '@/utils/play-sessions/entries/replay-entries';
 import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
 import { createSessionSnapshot } from '@/utils/play-sessions/session-snapshot';
 import { ConfirmGamesSheet } from './ConfirmGamesSheet';
@@ -22,7 +19,10 @@ import type { CounterTabProps } from './counter-tab';
 
 type CounterEstimateProps = CounterTabProps & {
   model: SlotModel;
-  /** 'full' stands directly above the ceiling card. 'button' is the verdict's sentence and Ask AI, which the compact card lacks. */
+  /**
+   * 'full' is shown directly above CeilingCard, so it omits NearestCeiling. 'button' renders the verdict's note and
+   * Ask AI, which 'compact' omits.
+   */
   variant: 'full' | 'compact' | 'button';
 };
 
@@ -51,6 +51,7 @@ export function CounterEstimate({
   }
 
   function saveGamesAndAskAi(counts: PlayCounts): void {
+    setIsConfirmingGames(false);
     onChange(() => counts);
     openResult(counts, true);
   }
@@ -58,7 +59,7 @@ export function CounterEstimate({
   const cardProps = {
     session,
     model,
-    warning: countBonusesSinceGameEntry(session) > 1 ? t('counter.gamesOutdated') : undefined,
+    warning: isEstimateInflated(session) ? t('counter.gamesOutdated') : undefined,
     onPress: () => (estimate ? openResult(session, false) : onOpenSheet({ type: 'totals' })),
   };
   return (

@@ -16,10 +16,8 @@ import { listCustomCounters } from '@/utils/play-sessions/custom-counters';
 import { isLateFirstTap } from '@/utils/play-sessions/entries/counting-range';
 import { hasHitLog } from '@/utils/play-sessions/entries/hit-types';
 import { recordTap } from '@/utils/play-sessions/entries/record-entries';
-import { isGameCountOutdated } from '@/utils/play-sessions/entries/replay-entries';
 import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
-import { ConfirmGamesSheet } from './ConfirmGamesSheet';
 import type { EntrySheetRequest } from './counter-tab';
 import { CounterEstimate } from './CounterEstimate';
 import { CounterFooter } from './CounterFooter';
@@ -30,7 +28,7 @@ import { HitsTab } from './HitsTab';
 import { NotesTab } from './NotesTab';
 import { TrendPanel } from './TrendPanel';
 
-const CONTENT_HEIGHT = 750;
+const MIN_FULL_LAYOUT_HEIGHT = 750;
 
 type PanelTab = 'hits' | 'counters' | 'koyaku' | 'hints' | 'notes' | 'notesAndPhoto' | 'trend' | 'entries';
 
@@ -50,17 +48,17 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
     counters: [...catalogMachine.counters, ...listCustomCounters(session)],
   };
   const model = machine.slotModel;
-  const isShortScreen = useIsShortScreen(CONTENT_HEIGHT);
+  const isShortScreen = useIsShortScreen(MIN_FULL_LAYOUT_HEIGHT);
   const history = useUndoableChanges(session);
   const [selectedTab, setSelectedTab] = useState<PanelTab>();
   const [sheetRequest, setSheetRequest] = useState<EntrySheetRequest>();
-  const [endStep, setEndStep] = useState<'games' | 'money'>();
+  const [isEnding, setIsEnding] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const tabs = listTabs(model);
   const tab = tabs.find((candidate) => candidate === selectedTab) ?? tabs[0];
   const isFirstTab = tab === tabs[0];
-  // Tiles that are tapped every few games need the room of the full card.
+  // The compact card is pinned instead of the full card wherever the content needs the height.
   const isEstimatePinned = isShortScreen || tab !== 'hits';
 
   function tapCounter(counter: Counter, step: 1 | -1): void {
@@ -70,12 +68,8 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   }
 
   function saveCounts(counts: PlayCounts): void {
+    setSheetRequest(undefined);
     history.changeSession(() => counts);
-  }
-
-  function saveFinalGames(counts: PlayCounts): void {
-    saveCounts(counts);
-    setEndStep('money');
   }
 
   function selectTab(nextTab: PanelTab): void {
@@ -83,7 +77,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
-  /** On a short screen, keeps the counters in reach and lets the cards above them scroll away. */
+  /** On a short screen, scrolls to the end so that the counter tiles are visible. */
   function scrollToCounters(): void {
     if (!isShortScreen || tab !== 'counters' || session.status !== 'active') return;
     scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -165,7 +159,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         session={session}
         history={history}
         action={tabs.includes('hits') ? hitAction : totalsAction}
-        onEnd={() => setEndStep(isGameCountOutdated(session) ? 'games' : 'money')}
+        onEnd={() => setIsEnding(true)}
       />
       {sheetRequest && (
         <EntrySheet
@@ -176,16 +170,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
           onClose={() => setSheetRequest(undefined)}
         />
       )}
-      {endStep === 'games' && (
-        <ConfirmGamesSheet
-          session={session}
-          machine={machine}
-          submitLabel={t('counter.next')}
-          onSubmit={saveFinalGames}
-          onClose={() => setEndStep(undefined)}
-        />
-      )}
-      {endStep === 'money' && <EndSessionSheet session={session} onClose={() => setEndStep(undefined)} />}
+      {isEnding && <EndSessionSheet session={session} onClose={() => setIsEnding(false)} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ const FIELD_NAMES = ['realGames', 'displayedGames'] as const;
 
 type HitSheetProps = CountSheetProps & { model: SlotModel };
 
-/** A type button saves. Without digits it saves the current count, as for an AT that follows its CZ. */
+/** Pressing a hit type saves the hit. With no digits typed it uses the current count, as for an AT after its CZ. */
 export function HitSheet({ session, model, onSubmit, onClose }: HitSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -40,7 +40,6 @@ export function HitSheet({ session, model, onSubmit, onClose }: HitSheetProps): 
     if (Math.max(games ?? 0, displayedGames ?? 0) > MAX_CURRENT_GAMES)
       return setError(t('common.numberOutOfRange', { min: 0, max: formatNumber(MAX_CURRENT_GAMES) }));
     void impactAsync(ImpactFeedbackStyle.Heavy);
-    onClose();
     onSubmit(recordHit(session, model, type, { games, displayedGames }));
   }
 

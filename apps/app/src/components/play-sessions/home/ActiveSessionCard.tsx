@@ -17,6 +17,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLanguage } from '@/hooks/use-language';
 import { formatNumber, formatPercent, formatSignedYen, NO_VALUE } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
+import { isEstimateInflated } from '@/utils/play-sessions/entries/replay-entries';
 import { formatStartTime } from '@/utils/play-sessions/format-start-time';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { getSessionDate } from '@/utils/play-sessions/session-times';
@@ -30,8 +31,8 @@ function ElapsedTimeTag({ session }: { session: PlaySession }): ReactElement {
   const formatDuration = useDurationFormat();
   const nowMs = useCurrentTime();
   const minutes = Math.max(0, Math.floor((nowMs - Date.parse(session.startedAt)) / 60_000));
-  const isOfToday = getSessionDate(session) === getTokyoDate(new Date(nowMs));
-  const time = isOfToday ? formatDuration(minutes) : formatStartTime(session, language);
+  const isToday = getSessionDate(session) === getTokyoDate(new Date(nowMs));
+  const time = isToday ? formatDuration(minutes) : formatStartTime(session, language);
   return <Tag tone="primary" label={joinDetails(t('playSessions.active'), time)} />;
 }
 
@@ -107,6 +108,11 @@ export function ActiveSessionCard({
         <View className="gap-0.5">
           <NearestCeiling session={session} model={slotModel} />
           {estimate && <EstimateDetails model={slotModel} estimate={estimate} />}
+          {estimate && isEstimateInflated(session) && (
+            <Text variant="caption" color="warning">
+              {t('counter.gamesOutdated')}
+            </Text>
+          )}
         </View>
       )}
     </Card>
