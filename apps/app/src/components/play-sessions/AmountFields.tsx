@@ -23,7 +23,8 @@ export function AmountFields({ session, form, hasReceivedYen }: AmountFieldsProp
   const { control } = form;
   const { machineKind } = session;
   const [isEditingRates, setIsEditingRates] = useState(false);
-  const amounts = useWatch({ control, compute: (values) => readAmountValues(session, values) });
+  const typedAmounts = useWatch({ control, compute: (values) => readAmountValues(session, values) });
+  const amounts = hasReceivedYen ? typedAmounts : { ...typedAmounts, receivedYen: undefined };
   const balance = amounts.lendingRate > 0 && amounts.exchangeRate > 0 ? calculateBalance(amounts) : undefined;
   const isMedalCountKnown = amounts.payout > 0 || !amounts.receivedYen;
 

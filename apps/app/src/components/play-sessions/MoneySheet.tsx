@@ -20,9 +20,8 @@ export function MoneySheet({ session, onSave, onClose }: MoneySheetProps): React
   const form = useForm<NumberFormValues>({ defaultValues: createAmountValues(session) });
   const { isDirty } = useFormState({ control: form.control });
   const isEnded = session.status === 'ended';
-  const [settlement, setSettlement] = useState<Settlement | undefined>(
-    isEnded ? (session.settlement ?? 'exchange') : undefined,
-  );
+  const storedSettlement = isEnded ? (session.settlement ?? 'exchange') : undefined;
+  const [settlement, setSettlement] = useState<Settlement | undefined>(storedSettlement);
 
   function saveAmounts(values: NumberFormValues): void {
     const amounts = readAmountValues(
@@ -40,7 +39,7 @@ export function MoneySheet({ session, onSave, onClose }: MoneySheetProps): React
       initialField={{ name: 'payout' }}
       title={t('money.title')}
       onClose={onClose}
-      hasUnsavedInput={isDirty}
+      hasUnsavedInput={isDirty || settlement !== storedSettlement}
       footer={<Button label={t('common.save')} onPress={form.handleSubmit(saveAmounts)} />}
     >
       {isEnded && (

@@ -36,21 +36,43 @@ it('shows the final estimate', async () => {
   expect(screen.getByTestId('estimate-card')).toHaveTextContent(/\d+%/);
 });
 
-it('shares an image without the memo', async () => {
-  const { adapters } = await renderSummary({ memo: 'Private' });
+it('shares an image titled with the machine name', async () => {
+  const { adapters } = await renderSummary();
   await pressButton('Share');
   expect(adapters.sharing.shareImage).toHaveBeenCalledWith('file:///cache/capture.png', 'My Juggler V');
+});
+
+it('omits the memo from the shared image', async () => {
+  await renderSummary({ memo: 'Private' });
+  await pressButton('Share');
   expect(screen.getByTestId('exported-image', { includeHiddenElements: true })).not.toHaveTextContent(
     /Private/,
   );
 });
 
-it('takes the cash received afterwards', async () => {
+it('recalculates the balance when the cash received is entered', async () => {
   await renderSummary();
   fireEvent.press(getResultCard());
   await typeNumber('Cash received (¥)', '27500');
   await pressButton('Save');
   expect(getResultCard()).toHaveTextContent(/\+¥12,500/);
+});
+
+describe('changing the settlement from exchange to store', () => {
+  beforeEach(async () => {
+    await renderSummary({ receivedYen: 30_000 });
+    fireEvent.press(getResultCard());
+    await pressButton('Store');
+  });
+
+  it('previews the balance without the cash received', () => {
+    expect(screen.getByText('+¥13,000')).toBeOnTheScreen();
+  });
+
+  it('makes Close ask before discarding', async () => {
+    await pressButton('Close');
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
 });
 
 it('edits a result that has no counter', async () => {
