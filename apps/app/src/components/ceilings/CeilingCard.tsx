@@ -27,7 +27,7 @@ type CeilingCardProps = {
   onEditCurrent: (ceilingId?: string) => void;
 };
 
-/** The current game count and the distance to each ceiling. The nearest one in games leads. */
+/** Shows the current game count and each ceiling. The nearest ceiling in games has the progress bar. */
 export function CeilingCard({ session, model, onChange, onEditCurrent }: CeilingCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -35,10 +35,10 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
   const currentText = currentGames === undefined ? NO_VALUE : formatGames(currentGames);
   const statuses = getSessionCeilings(session, model);
   const distances = statuses.flatMap(({ distance }) => distance ?? []);
-  const lead = findNearestCeiling(
+  const nearest = findNearestCeiling(
     distances.filter(({ ceiling }) => ['games', 'displayedGames'].includes(ceiling.countUnit)),
   );
-  const otherStatuses = statuses.filter(({ ceiling }) => ceiling !== lead?.ceiling);
+  const otherStatuses = statuses.filter(({ ceiling }) => ceiling !== nearest?.ceiling);
 
   function incrementCeiling(ceiling: Ceiling): void {
     void selectionAsync();
@@ -60,18 +60,18 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           <Text variant="numberLarge">{currentText}</Text>
           <Icon name="keypad" size={15} color="textTertiary" />
         </View>
-        {lead && (
+        {nearest && (
           <View className="max-w-full grow items-end">
             <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
               <Text variant="caption" color="textTertiary">
                 {t('ceilings.distance')}
               </Text>
               <Text variant="heading" color="onPrimaryContainer">
-                {formatCeilingCount(lead.ceiling, lead.remaining, language)}
+                {formatCeilingCount(nearest.ceiling, nearest.remaining, language)}
               </Text>
             </View>
             <Text variant="caption" color="textSecondary">
-              {formatCeilingRule(lead.ceiling, lead.limit, language)}
+              {formatCeilingRule(nearest.ceiling, nearest.limit, language)}
             </Text>
           </View>
         )}
@@ -81,9 +81,9 @@ export function CeilingCard({ session, model, onChange, onEditCurrent }: Ceiling
           </Text>
         )}
       </Pressable>
-      {lead && (
+      {nearest && (
         <View className="pb-1">
-          <ProgressBar progress={1 - lead.remaining / lead.limit} color={COLORS.primary} height={8} />
+          <ProgressBar progress={1 - nearest.remaining / nearest.limit} color={COLORS.primary} height={8} />
         </View>
       )}
       {otherStatuses.map((status) => (

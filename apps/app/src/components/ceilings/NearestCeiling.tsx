@@ -11,7 +11,7 @@ import { getNearestSessionCeiling, getSessionCeilings } from '@/utils/play-sessi
 
 type NearestCeilingProps = { session: PlaySession; model: SlotModel };
 
-/** One line for a quit verdict. While the current count is unknown, it states the first ceiling without a distance. */
+/** Shows the nearest ceiling beside a verdict. While no count is known, shows the first ceiling without a distance. */
 export function NearestCeiling({ session, model }: NearestCeilingProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -81,7 +81,7 @@ export function DetailsSheet({ session, onSave, onClose }: DetailsSheetProps): R
 
   function saveDetails(values: DetailsValues): void {
     const details = readValues(values);
-    // An unedited start keeps its seconds, which order the sessions of one minute.
+    // The form has no seconds, so an unedited startedAt is kept: it orders sessions that start in the same minute.
     onSave(
       dirtyFields.date || dirtyFields.startTime ? details : { ...details, startedAt: session.startedAt },
     );

@@ -7,21 +7,14 @@ import { Button, Card, Icon, Stat, Text } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import { useRunningTotals } from '@/hooks/balance/use-running-totals';
 import { useMedalFormat } from '@/hooks/play-sessions/use-session-labels';
-import { updatePlaySession } from '@/stores/play-sessions/play-sessions';
+import type { ChangeSession } from '@/hooks/play-sessions/use-undoable-changes';
 import { formatNumber, formatSignedYen, formatYen, NO_VALUE } from '@/utils/format-number';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { MoneySheet } from './MoneySheet';
 
-type MoneyCardProps = {
-  session: PlaySession;
-  /** Saves the fields that `update` returns for the stored session. */
-  onChange?: (update: (session: PlaySession) => Partial<PlaySession>) => void;
-};
+type MoneyCardProps = { session: PlaySession; onChange: ChangeSession };
 
-export function MoneyCard({
-  session,
-  onChange = (update) => updatePlaySession(session.id, update(session)),
-}: MoneyCardProps): ReactElement {
+export function MoneyCard({ session, onChange }: MoneyCardProps): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const { machineKind } = session;

@@ -44,7 +44,7 @@ export function PlaySessionEditor({ session: storedSession }: PlaySessionEditorP
   const session = machine
     ? { ...keepApplicableCounts(storedSession, counters, slotModel), ...machine }
     : storedSession;
-  const dropsValues = countRecordedValues(session) < countRecordedValues(storedSession);
+  const removesValues = countRecordedValues(session) < countRecordedValues(storedSession);
   const [ambiguousSetup, setAmbiguousSetup] = useState<PlaySessionSetup>();
 
   function selectMachine(selection: MachineSelection): void {
@@ -68,7 +68,7 @@ export function PlaySessionEditor({ session: storedSession }: PlaySessionEditorP
         initialSetup={session}
         submitLabel={t('common.save')}
         onSubmit={submitSetup}
-        warning={dropsValues ? t('playSessions.machineChangeWarning') : undefined}
+        warning={removesValues ? t('playSessions.machineChangeWarning') : undefined}
         isHidden={isChangingMachine}
         onChangeMachine={() => setIsChangingMachine(true)}
       />

@@ -50,7 +50,7 @@ type PlaySessionFormProps = {
   onSubmit: (setup: PlaySessionSetup) => void;
   /** A new session defaults to the hall's fitted distribution. */
   isNew?: boolean;
-  /** Keeps the input, and the question on leaving, while something else fills the screen. */
+  /** Hides the form without unmounting it, so its input and its DiscardInputGuard stay. */
   isHidden?: boolean;
   warning?: string;
   /** The ended session whose medals the player is carrying. */
@@ -91,7 +91,8 @@ export function PlaySessionForm({
   function changeHall(nextHall: HallReference | null): void {
     if (nextHall?.id === hall?.id) return;
     hallSetup.changeHall(nextHall);
-    // Only a new session that leaves one hall for another has rates that belong elsewhere.
+    // If nextHall has no stored rates, the fields keep their values, except when a new session had another hall:
+    // the values are then that hall's rates.
     applyHallRates(nextHall?.id ?? null, isNew && hall ? 'default' : 'current');
   }
 

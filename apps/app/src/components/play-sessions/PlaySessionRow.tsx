@@ -73,6 +73,7 @@ export function PlaySessionRow({
           </Text>
           {estimate && <VerdictTag verdict={estimate.verdict} />}
         </View>
+        {/* An ended session's ceiling distance is out of date and no longer affects a decision. */}
         {slotModel && estimate?.verdict === 'quit' && session.status === 'active' && (
           <NearestCeiling session={session} model={slotModel} />
         )}

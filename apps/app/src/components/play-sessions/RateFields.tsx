@@ -34,7 +34,7 @@ export function RateFields({
   const rates = useWatch({ control, compute: parseNumberFields });
   const fieldProps = { control, min: 1, max: MAX_RATE, isDecimal: true, className: 'flex-1' };
 
-  /** No hall pays more for a medal than it charges, so such rates would turn breaking even into a win. */
+  /** Rejects an `exchangeRate` that values a medal above its lending price, which would show breaking even as a win. */
   function findExchangeError(exchangeRate: number, formValues: NumberFormValues): string | undefined {
     const minRate = (parseNumber(formValues.lendingRate) ?? 0) / 10;
     return exchangeRate < minRate ? t('money.exchangeBelowLending', { minRate }) : undefined;

@@ -18,7 +18,10 @@ type HallSetup = {
   changeTendency: (choice: DistributionChoice) => void;
 };
 
-/** The hall and tendency of a session form. A session keeps its stored fit until the player chooses again or changes the unit. */
+/**
+ * Holds the hall and tendency of a session form. A stored `fittedDistribution` is kept until the player changes the
+ * hall or the tendency. A forecast is also replaced when the unit or the model changes.
+ */
 export function useHallSetup(
   initialSetup: PlaySessionSetup & { startedAt?: string },
   model: SlotModel | undefined,

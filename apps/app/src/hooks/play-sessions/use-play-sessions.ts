@@ -17,7 +17,7 @@ const GROUPS_PER_STEP = 2;
 const RECENT_GROUP_COUNT = 4;
 const MAX_RECENT_MACHINES = 5;
 
-/** What another device did. A 'copy' is the second version of a conflict that app version 1.0 found. */
+/** `cause` is the other device's change, or 'copy' for a conflict copy that app version 1.0 stored. */
 export type SessionConflict = { cause: 'edit' | 'deletion' | 'copy'; otherVersion?: PlaySession };
 
 /** Loads a session and its estimates. */

@@ -10,7 +10,10 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 /** `fallback` names the rates that apply at a hall that has none remembered. */
 type ApplyHallRates = (hallId: string | null, fallback: 'current' | 'default') => void;
 
-/** Keeps the rate fields of a session form in step with its kind of machine and its carry. */
+/**
+ * Resets the form's rate fields when `machineKind` or `carrySource` changes. Returns the function to call when the
+ * hall changes.
+ */
 export function useSetupRates(
   form: UseFormReturn<Record<string, string>>,
   { hallId: currentHallId, machineKind }: Pick<PlaySession, 'hallId' | 'machineKind'>,
@@ -32,7 +35,7 @@ export function useSetupRates(
 
   const updateRates = useEffectEvent(() => {
     const carryRates = findCarryRates(currentHallId);
-    // Medal rates say nothing about balls, so a machine of the other kind replaces even typed rates.
+    // Medal and ball rates differ, so a change of machineKind replaces even typed rates.
     if (previousKindRef.current !== machineKind)
       resetRates(carryRates ?? getHallDefaults({ hallId: currentHallId, machineKind }));
     else if (carryRates && !areRatesTyped) resetRates(carryRates);

@@ -23,7 +23,7 @@ function hasValues(session: PlaySession, values: Partial<PlaySession>): boolean 
   );
 }
 
-/** Saves changes to any fields of `session`. One can be undone until its fields are edited elsewhere. */
+/** Saves changes to `session`. A change can be undone only while its fields still hold the values that it set. */
 export function useUndoableChanges(session: PlaySession): UndoableChanges {
   // The handlers read stores instead of props and state, because two taps can arrive before the next render.
   const [changesStore] = useState(() => createStore<Change[]>(() => []));

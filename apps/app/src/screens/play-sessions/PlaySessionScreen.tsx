@@ -29,7 +29,7 @@ export function PlaySessionScreen({ route }: StaticScreenProps<{ sessionId: stri
           <CounterPanel session={session} />
         )}
       </OversizedNotesProvider>
-      {/* The key repeats the loss-limit check when money changes; a counter tap does not. */}
+      {/* A new key remounts the sheet, so the loss limit is checked when the balance changes, not on each tap. */}
       {isFocused && <BreakOfferSheet key={calculateBalance(session).balanceYen} session={session} />}
     </Screen>
   );

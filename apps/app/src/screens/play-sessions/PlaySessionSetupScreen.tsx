@@ -29,7 +29,7 @@ import { getSessionDate } from '@/utils/play-sessions/session-times';
 
 type SetupParams = {
   modelId?: string;
-  /** Names a slot outside the catalogue. */
+  /** The name of a slot that is not in the catalogue. */
   modelName?: string;
   hallId?: string;
   hallName?: string;

@@ -27,7 +27,10 @@ function getRecordId({ hallId, machineKind }: HallDefaultsKey): string {
   return `${hallId ?? 'no-hall'}:${machineKind}`;
 }
 
-/** Returns the rates and tendency last used at a hall, or `fallback` on a first visit. An event day lasts one day. */
+/**
+ * Returns the rates and tendency last used at a hall, or `fallback` on a first visit. The 'high' tendency describes
+ * an event day, so it applies only on the date when it was saved.
+ */
 export function getHallDefaults(
   key: HallDefaultsKey,
   fallback = FIRST_VISIT_DEFAULTS[key.machineKind],

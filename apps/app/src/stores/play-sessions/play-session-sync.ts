@@ -27,7 +27,7 @@ export const estimateSync = new CollectionSync({
   },
 });
 
-/** Assigns the guest's sessions to `ownerId` and uploads them. What a failure leaves over is pending as usual. */
+/** Assigns the guest's sessions to `ownerId` and uploads them. After a failure, the next sync uploads the rest. */
 export async function importGuestSessions(ownerId: string, signal: AbortSignal): Promise<void> {
   const guestSessions = (await playSessionSync.listUploadIds())
     .flatMap((id) => playSessionCollection.get(id) ?? [])

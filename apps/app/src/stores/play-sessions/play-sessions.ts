@@ -37,7 +37,7 @@ export const playSessionCollection = new RecordCollection<PlaySession>({
   ],
 });
 
-/** The player still holds `carriedMedals`, so they are both spent and paid out, and the balance starts at 0. */
+/** `carriedMedals` sets both `investmentMedals` and `payout`, so the balance starts at 0. */
 export function startPlaySession(setup: PlaySessionSetup, carriedMedals = 0): PlaySession {
   const session = {
     ...createPlaySession(randomUUID(), setup, new Date().toISOString()),
@@ -68,7 +68,7 @@ export function endPlaySession(session: PlaySession, changes: Partial<PlaySessio
   updatePlaySession(session.id, { ...changes, status: 'ended', endedAt: getEndTime(session, new Date()) });
 }
 
-/** Takes the settled medals back in hand. A payout that was typed only in yen becomes its value in medals. */
+/** Clears the settlement. If `payout` is 0, `receivedYen` is converted to medals, so the balance is kept. */
 export function resumePlaySession(sessionId: string): void {
   const session = playSessionCollection.get(sessionId);
   if (!session) return;

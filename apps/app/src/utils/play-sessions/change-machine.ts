@@ -4,13 +4,13 @@ import { getCountKey, isCustomKey, type SessionEntry } from './entries/session-e
 import { filterCountKeys } from './entries/set-entries';
 import type { PlaySession } from './play-session';
 
-/** Hints and ceilings belong to one model. */
+/** Removes the hint and ceiling ids from `entry`, because they are valid for one model only. */
 function removeModelReferences(entry: SessionEntry): SessionEntry {
   if (entry.type === 'hit') return { ...entry, hint: undefined };
   return entry.type === 'seat' || entry.type === 'current' ? { ...entry, progress: {} } : entry;
 }
 
-/** Returns the counts and hints of `session` that also exist on a machine with `counters`. */
+/** Returns `session` without its hints and without the counts that `counters` lacks, unless `model` is its own. */
 export function keepApplicableCounts(
   session: PlaySession,
   counters: Counter[],
@@ -29,7 +29,7 @@ export function keepApplicableCounts(
   };
 }
 
-/** The number of bonus counts, koyaku and hints that hold a value. */
+/** Counts the values that a machine change can remove: a non-zero `reg`, koyaku, hint groups and confirmations. */
 export function countRecordedValues({ reg, koyaku, hintCounts, confirmations }: PlaySession): number {
   return Math.sign(reg) + Object.keys(koyaku).length + Object.keys(hintCounts).length + confirmations.length;
 }

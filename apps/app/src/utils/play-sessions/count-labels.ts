@@ -43,7 +43,7 @@ export function formatHitGames({ games }: HitEntry): string {
   return games === undefined ? NO_VALUE : formatGames(games);
 }
 
-/** Names the count towards `ceiling`, as the label of its field. */
+/** Returns the label of the field that takes the count towards a ceiling. */
 export function getProgressLabel(
   { countUnit, countUnitLabelJa, event }: Ceiling,
   language: Language,
@@ -66,7 +66,7 @@ export function formatCeilingRule(ceiling: Ceiling, limit: number, language: Lan
   });
 }
 
-/** On a machine whose display runs ahead, the label asks for the real games. */
+/** Returns "Real games" when `model` also displays a game count that advances faster than the games played. */
 export function getCurrentGamesLabel(t: TFunction, model: SlotModel | undefined): string {
   return t(model && hasDisplayedGames(model) ? 'hits.realGames' : 'hits.currentGames');
 }

@@ -18,7 +18,7 @@ export function getSessionCounters(machineKind: MachineKind, model: SlotModel | 
   return model?.counters ?? GENERIC_COUNTERS[machineKind];
 }
 
-/** A rarer event never gets the large tile. */
+/** A koyaku with a larger denominator is never the primary counter, which has the large tile. */
 const MAX_PRIMARY_DENOMINATOR = 200;
 
 /** `logged` counters derive from the hit log; the others are tapped. */
@@ -29,7 +29,10 @@ export type CounterLayout = {
   primary: Counter | undefined;
 };
 
-/** The primary counter is the most frequent koyaku of ordinary games, or else the first custom counter. */
+/**
+ * `primary` is the koyaku with the smallest denominator, excluding those counted during BIG. A custom counter has
+ * no denominator and sorts at MAX_PRIMARY_DENOMINATOR.
+ */
 export function getCounterLayout(counters: Counter[], model: SlotModel | undefined): CounterLayout {
   const logged = model && hasHitLog(model) ? getHitTypes(model).flatMap(({ counter }) => counter ?? []) : [];
   const tapped = counters.filter((counter) => !logged.includes(counter));

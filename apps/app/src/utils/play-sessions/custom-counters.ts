@@ -13,7 +13,7 @@ const CUSTOM_KEYS = Array.from(
 
 type CustomCounters = Pick<PlaySession, 'customCounters'>;
 
-/** A custom counter is a koyaku without rates, so it enters no estimate. */
+/** Returns the custom counters as koyaku without denominators. The estimate ignores them. */
 export function listCustomCounters({ customCounters = [] }: CustomCounters): Counter[] {
   return customCounters.map(({ key, name }) => ({ key, labelJa: name, role: 'koyaku', denominators: [] }));
 }

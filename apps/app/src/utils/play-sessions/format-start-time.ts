@@ -5,17 +5,17 @@ import { formatDate } from '@/utils/format-date';
 import type { PlaySession } from './play-session';
 import { formatClockTime, getSessionDate, hasStartTime } from './session-times';
 
-type Started = Pick<PlaySession, 'startedAt'>;
+type SessionStart = Pick<PlaySession, 'startedAt'>;
 
 /** Formats the Asia/Tokyo date and, when the session has one, the time. */
-export function formatStartTime(session: Started, language: Language): string {
+export function formatStartTime(session: SessionStart, language: Language): string {
   const date = getSessionDate(session);
   const dateText = formatDate(parseISO(date), language);
   return hasStartTime(session) ? `${dateText} ${formatClockTime(session.startedAt, date)}` : dateText;
 }
 
 /** Formats the Asia/Tokyo date with its weekday. */
-export function formatStartDate(session: Started, language: Language): string {
+export function formatStartDate(session: SessionStart, language: Language): string {
   const date = getSessionDate(session);
   return `${formatDate(parseISO(date), language)} (${formatCalendarDate(date, 'EEE', language)})`;
 }

@@ -56,7 +56,7 @@ export function isConflictCopy(session: PlaySession): boolean {
   return session.conflictOriginId !== undefined;
 }
 
-/** Drops every other field of a whole session. */
+/** Returns only the setup fields of `session`, which may be a complete PlaySession. */
 export function getSetup(session: PlaySessionSetup): PlaySessionSetup {
   return playSessionSetupSchema.parse(session);
 }

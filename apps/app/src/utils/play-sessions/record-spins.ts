@@ -6,7 +6,7 @@ function countJackpots(readings: SpinReading[]): number {
   return readings.filter(({ type }) => type === 'jackpot').length;
 }
 
-/** Returns the changed fields. The totals move by as much as the readings change. */
+/** Returns `changes` plus the totals, with `games` and `big` adjusted by the difference in spins and jackpots. */
 function setSpinReadings(
   session: PlaySession,
   changes: Partial<PlaySession> & { spinReadings: SpinReading[] },
@@ -20,7 +20,7 @@ function setSpinReadings(
   return { ...recordTotals(session, totals), ...changes };
 }
 
-/** The reading's cash and held balls become the session's. */
+/** Appends `reading` and copies its `investment` and `heldBalls` to the session's amounts. */
 export function appendSpinReading(session: PlaySession, reading: SpinReading): Partial<PlaySession> {
   return setSpinReadings(session, {
     spinReadings: [...getSpinReadings(session), reading],
@@ -30,7 +30,10 @@ export function appendSpinReading(session: PlaySession, reading: SpinReading): P
   });
 }
 
-/** Deletes the reading when `replacement` is undefined. Amounts that the last reading set follow its correction. */
+/**
+ * Deletes the reading when `replacement` is undefined. For the last reading of an active session, `investment` and
+ * `payout` are updated too if they still equal that reading's amounts.
+ */
 export function replaceSpinReading(
   session: PlaySession,
   index: number,

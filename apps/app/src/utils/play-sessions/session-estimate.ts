@@ -11,7 +11,7 @@ function hasSameInput(estimate: EstimateInput, { sessionId, modelId, snapshot }:
   return (
     estimate.sessionId === sessionId &&
     estimate.modelId === modelId &&
-    // Compared first, so that a counter tap does not serialise every stored snapshot.
+    // Comparing games first avoids serialising every stored snapshot on each counter tap.
     estimate.snapshot.games === snapshot.games &&
     isSameSnapshot(estimate.snapshot, snapshot)
   );

@@ -11,7 +11,10 @@ export function getSessionDate({ startedAt }: Pick<PlaySession, 'startedAt'>): s
   return getTokyoDate(new Date(startedAt));
 }
 
-/** A session left open overnight or resumed on a later day ends at its last known time on its own day. */
+/**
+ * Returns `now` if it is on the session's start date, and otherwise `updatedAt` if that is. The fallback is the
+ * previous `endedAt`, or `startedAt`.
+ */
 export function getEndTime({ startedAt, endedAt, updatedAt }: PlaySession, now: Date): string {
   const startDate = getSessionDate({ startedAt });
   return (
@@ -30,7 +33,7 @@ export function getPlayedMinutes(session: PlaySession): number {
     : 0;
 }
 
-/** Returns the ISO time `minutes` after the start of `date` in Asia/Tokyo. A result without times starts at 0. */
+/** Returns the ISO time `minutes` after midnight of `date` in Asia/Tokyo. Midnight itself means "no start time". */
 export function createTokyoTime(date: string, minutes = 0): string {
   return new Date(getTokyoDayRange(new Date(date)).start.getTime() + minutes * MINUTE_MS).toISOString();
 }

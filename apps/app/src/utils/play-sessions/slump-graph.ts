@@ -3,7 +3,7 @@ import { listHits } from './entries/hit-log';
 import { replayEntries } from './entries/replay-entries';
 import type { PlaySession } from './play-session';
 
-/** A game takes three medals, so a higher cost means that the entries are incomplete. */
+/** A game costs at most three medals, so a higher average means that the entries are incomplete. */
 const MAX_MEDALS_PER_GAME = 3;
 
 const MIN_READING_COUNT = 3;
@@ -11,7 +11,7 @@ const MIN_READING_COUNT = 3;
 /** A medal count after `games` of the player's own games. */
 export type SlumpPoint = { games: number; medals: number };
 
-/** The medals won so far, before and after each hit. Every hit but a CZ must have its medals. */
+/** Returns the medals won so far, before and after each hit, or no points if a hit other than a CZ lacks `medals`. */
 function listHitWinnings(session: PlaySession): SlumpPoint[] {
   const hits = listHits(session);
   if (hits.some(({ hit }) => hit.medals === undefined && hit.event !== 'cz')) return [];

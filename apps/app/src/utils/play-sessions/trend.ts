@@ -33,7 +33,7 @@ export function getTrend(session: PlaySession, model: SlotModel): TrendPoint[] {
   const earlierStates = [start, ...readingsByInterval.values()]
     .filter(({ games }) => games < state.games)
     .map(({ games, counts }) => {
-      // A count that was later corrected downwards cannot have been higher before.
+      // Cap each count at its current value, which the player may have corrected downwards since.
       const correctedCounts = Object.entries(counts)
         .filter(([key]) => isBonusKey(key) || (key in state.counts && games > (state.startGames[key] ?? 0)))
         .map(([key, count]) => [key, Math.min(count, state.counts[key])]);

@@ -90,12 +90,12 @@ describe('a custom counter', () => {
     expect(screen.getByLabelText(/^Clown 1 · 1\/100\.0/)).toBeOnTheScreen();
   });
 
-  it('refuses a name that is taken', async () => {
+  it('rejects a duplicate name', async () => {
     await addCounter('Grape');
     expect(screen.getByText('A counter already has this name')).toBeOnTheScreen();
   });
 
-  it('leaves no count to the next one when it is deleted', async () => {
+  it('starts uncounted when it reuses the key of a deleted counter', async () => {
     await pressButton(/^Clown/);
     fireEvent(screen.getByLabelText(/^Clown/), 'longPress');
     await pressButton('Delete');

@@ -59,7 +59,7 @@ async function resolveConflict(...labels) {
   for (const label of [/Choose$/, ...labels]) await pressButton(label);
 }
 
-/** Expects one session per BIG count on both sides, each with one estimate. */
+/** Expects the device and the server to hold one session for each of `bigCounts`, and as many estimates. */
 async function expectConvergence(bigCounts) {
   await syncTwice();
   const summarizeRecords = (sessions, estimates) => ({

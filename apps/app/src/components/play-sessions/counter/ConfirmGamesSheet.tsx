@@ -11,7 +11,7 @@ import { CountFormSheet, type CountSheetProps } from './CountFormSheet';
 
 type ConfirmGamesSheetProps = CountSheetProps & { submitLabel: string };
 
-/** Asks for the number that the player reads off the machine: the current count with a hit log, else the total. */
+/** Asks for the current game count if the model has a hit log and that count is known, and otherwise for the total. */
 export function ConfirmGamesSheet({ session, ...props }: ConfirmGamesSheetProps): ReactElement {
   const { t } = useTranslation();
   const { slotModel, gamesLabel } = props.machine;

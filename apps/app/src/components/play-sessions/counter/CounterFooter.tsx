@@ -19,7 +19,7 @@ type CounterFooterProps = {
   onEnd: () => void;
 };
 
-/** Holds what is pressed all day. */
+/** Undo, add cash, the panel's main `action` and End. An ended session has only Resume. */
 export function CounterFooter({ session, history, action, onEnd }: CounterFooterProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();

@@ -41,7 +41,7 @@ type CounterTileProps = {
   caption?: string;
   rangeText?: string;
   pendingText?: string;
-  /** Marks a tile that counts among tiles that do not. */
+  /** Marks the tile that increments on a tap when the tiles beside it open a sheet. */
   hasPlusIcon?: boolean;
   isDisabled: boolean;
   onPress: () => void;

@@ -18,8 +18,8 @@ export function CustomCounterSheet({ counters, onSubmit, onClose }: CustomCounte
     const length = countCharacters(name);
     if (length > MAX_COUNTER_NAME_LENGTH)
       return t('common.textTooLong', { max: MAX_COUNTER_NAME_LENGTH, length });
-    const isTaken = counters.some((counter) => getCounterLabel(counter, language) === name);
-    return isTaken ? t('counter.customNameTaken') : undefined;
+    const isDuplicate = counters.some((counter) => getCounterLabel(counter, language) === name);
+    return isDuplicate ? t('counter.customNameTaken') : undefined;
   }
 
   function submitName(): void {

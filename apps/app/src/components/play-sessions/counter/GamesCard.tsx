@@ -18,7 +18,7 @@ type GamesCardProps = {
   isSubtracting: boolean;
   onChange: ChangeSession;
   onEdit: () => void;
-  /** Follows the step buttons. */
+  /** Rendered after the step buttons. */
   children: ReactNode;
 };
 
@@ -31,7 +31,7 @@ export function GamesCard({
   children,
 }: GamesCardProps): ReactElement {
   const { t } = useTranslation();
-  // A hit log adds up the games itself.
+  // With a hit log, the total derives from the hits and the current count, so there are no step buttons.
   const stepSizes = slotModel && hasHitLog(slotModel) ? [] : GAME_STEPS;
 
   function applyStep(step: number): void {

@@ -11,7 +11,7 @@ import { createEditRequest, type CounterTabProps } from './counter-tab';
 import { CounterTile } from './CounterTile';
 import { HitRow } from './HitRow';
 
-/** Only these are rendered again on a tap, however long the day is. */
+/** Older hits are collapsed, so the rows rendered per tap do not grow with the session. */
 const RECENT_HIT_COUNT = 5;
 
 type HitsTabProps = CounterTabProps & { model: SlotModel };

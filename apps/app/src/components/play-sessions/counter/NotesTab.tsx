@@ -5,7 +5,7 @@ import { createSessionSnapshot, findSnapshotError } from '@/utils/play-sessions/
 import type { CounterTabProps } from './counter-tab';
 import { NotesPanel } from './NotesPanel';
 
-/** The reel photo leads only on a machine with reach patterns. */
+/** ReelPhotoCard comes first on an A-type machine, which has reach patterns, and last on the others. */
 export function NotesTab({ session, machine: { slotModel }, onOpenSheet }: CounterTabProps): ReactElement {
   if (!slotModel) return <NotesPanel session={session} />;
 

@@ -10,7 +10,7 @@ import type { CountSheetProps } from './CountFormSheet';
 
 type RangeQuestionSheetProps = CountSheetProps & { counter: Counter };
 
-/** Follows a late first tap. Closing it keeps the default, which is to count from sitting down. */
+/** Opens after a tap for which isLateFirstTap is true. Closing it keeps the default range, from sitting down. */
 export function RangeQuestionSheet({
   session,
   counter,

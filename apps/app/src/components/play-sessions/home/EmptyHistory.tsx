@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ListRow, ListSection } from '@/components/ui';
 
-/** Takes the place of the history before the first session, and offers a beginner the guide. */
+/** Shown instead of the history while there is no session, with a link to the guide. */
 export function EmptyHistory(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

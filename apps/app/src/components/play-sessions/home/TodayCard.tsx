@@ -7,7 +7,7 @@ import { NewResultSheet } from '../result/NewResultSheet';
 
 type TodayCardProps = { today: string; balanceYen: number };
 
-/** Leads the home screen while no session is active. */
+/** The home screen's first card while no session is active. */
 export function TodayCard({ today, balanceYen }: TodayCardProps): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);

@@ -42,7 +42,7 @@ function CountTile({ label, count, icon, isDisabled, onPress }: CountTileProps):
 }
 
 /** A reading at an `index` past the last one is new. */
-type OpenSheet =
+type SheetRequest =
   { type: 'border' | 'end' } | { type: 'reading'; readingType: SpinReading['type']; index: number };
 
 type PachinkoPanelProps = { session: PlaySession };
@@ -51,7 +51,7 @@ export function PachinkoPanel({ session }: PachinkoPanelProps): ReactElement {
   const { t } = useTranslation();
   const history = useUndoableChanges(session);
   const { changeSession } = history;
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const [sheet, setSheet] = useState<SheetRequest>();
   const readings = getSpinReadings(session);
   const isEnded = session.status === 'ended';
   const nextType = isJackpotInProgress(session) ? 'resume' : 'spins';
@@ -68,7 +68,7 @@ export function PachinkoPanel({ session }: PachinkoPanelProps): ReactElement {
     );
   }
 
-  /** Only the first jackpot of a run ends normal play, so only it takes a reading. */
+  /** A jackpot in normal play opens a reading. A further jackpot before normal play resumes only increments `big`. */
   function addJackpot(): void {
     if (nextType === 'spins') openReading('jackpot');
     else

@@ -20,7 +20,7 @@ const MAX_DISPLAYED_SPINS = 9999;
 type SpinReadingSheetProps = {
   session: PlaySession;
   type: SpinReading['type'];
-  /** The position of the reading; one past the last for a new one. */
+  /** The index in `spinReadings`. It equals their length for a new reading. */
   index: number;
   onSave: (reading: SpinReading) => void;
   onDelete: () => void;

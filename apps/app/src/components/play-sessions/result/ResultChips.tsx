@@ -47,7 +47,7 @@ function MachineChip({ machine, ...props }: MachineChipProps): ReactElement {
 
 type ResultChipsProps = { result: PlaySession; onChange: (fields: Partial<PlaySession>) => void };
 
-/** The optional facts of a result. A second press on a hall or machine clears it. */
+/** Selects a result's optional hall, machine and details. Pressing the selected hall or machine clears it. */
 export function ResultChips({ result, onChange }: ResultChipsProps): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'hall' | 'machine' | 'details'>();

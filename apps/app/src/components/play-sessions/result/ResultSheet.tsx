@@ -22,7 +22,7 @@ type ResultSheetProps = {
   onClose: () => void;
 };
 
-/** Edits a result that has no counter. Only its two amounts are required. */
+/** Edits a result that has no counter. At least one of its two amounts is required. */
 export function ResultSheet({ result, onAddAnother, onClose }: ResultSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();

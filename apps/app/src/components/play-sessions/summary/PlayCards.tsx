@@ -32,7 +32,7 @@ export function PlayCards({ session, onOpenCounter }: PlayCardsProps): ReactElem
     const trials = counter.role === 'koyaku' ? getTrials(snapshot, counter) : ownGames;
     return {
       label: getCatalogLabel(counter, language),
-      // A pachinko count includes the jackpots within a run, which take no normal spins.
+      // Pachinko shows no rate, because its count includes consecutive jackpots, which use no normal-play spins.
       value: joinDetails(formatNumber(hitCount), isSlot && hitCount > 0 && formatRate(trials, hitCount)),
     };
   }

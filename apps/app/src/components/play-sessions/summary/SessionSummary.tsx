@@ -30,7 +30,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const name = useShortMachineName(session);
-  const isOfToday = useTokyoDate() === getSessionDate(session);
+  const isToday = useTokyoDate() === getSessionDate(session);
   const [openSheet, setOpenSheet] = useState<'menu' | 'amounts' | 'details'>();
   const { id: sessionId, isResultOnly, hallName, unit } = session;
   const date = formatStartDate(session, language);
@@ -82,7 +82,7 @@ export function SessionSummary({ session }: SessionSummaryProps): ReactElement {
       {/* The image omits the hall, unit, tags and memo. */}
       <ImageExportFooter
         title={name}
-        secondaryAction={isOfToday && !isResultOnly ? nextMachineAction : undefined}
+        secondaryAction={isToday && !isResultOnly ? nextMachineAction : undefined}
       >
         <View>
           <Text variant="headline">{name}</Text>

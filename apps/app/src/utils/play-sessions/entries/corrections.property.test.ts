@@ -31,7 +31,7 @@ function deleteLastEntry(session) {
 }
 
 /** Checks that a mistake and its correction, inserted anywhere in a day, change no derived result. */
-function assertNoTrace(session, inputArbitrary, mistakeArbitrary) {
+function assertResultsUnchanged(session, inputArbitrary, mistakeArbitrary) {
   const deriveAll = (result) => [deriveResults(result), getSessionCeilings(result, getSessionModel(result))];
   const dayArbitrary = fc.array(inputArbitrary, { maxLength: 25, size: 'max' });
   const property = fc.property(dayArbitrary, fc.nat(), mistakeArbitrary, (inputs, position, mistake) => {
@@ -90,9 +90,9 @@ describe('on a Juggler', () => {
         (session) => replaceStartCounts(session, START_COUNTS),
       ]),
     ],
-  ])('%s equals clean input', (_, mistakeArbitrary) => {
+  ])('%s changes no derived result', (_, mistakeArbitrary) => {
     expect.hasAssertions();
-    assertNoTrace(startSession('my-juggler-v', START_COUNTS), inputArbitrary, mistakeArbitrary);
+    assertResultsUnchanged(startSession('my-juggler-v', START_COUNTS), inputArbitrary, mistakeArbitrary);
   });
 });
 
@@ -109,8 +109,8 @@ describe('with a hit log', () => {
   it.each([
     ['a deleted hit', hitArbitrary.map((input) => [input, deleteLastEntry])],
     ['a subtracted tap', fc.constant([tapCounter('commonBell'), tapCounter('commonBell', -1)])],
-  ])('%s equals clean input', (_, mistakeArbitrary) => {
+  ])('%s changes no derived result', (_, mistakeArbitrary) => {
     expect.hasAssertions();
-    assertNoTrace(startSession('lycoris-recoil'), inputArbitrary, mistakeArbitrary);
+    assertResultsUnchanged(startSession('lycoris-recoil'), inputArbitrary, mistakeArbitrary);
   });
 });

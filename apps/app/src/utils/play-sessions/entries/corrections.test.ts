@@ -88,7 +88,7 @@ describe('a typed count of a koyaku with a late start', () => {
     typeTotals({ games }),
   ];
 
-  it('leaves no trace when it is retyped', () => {
+  it('changes no derived result when it is retyped', () => {
     const inputs = countGrapes(125, 3200);
     expect(playSession(inputs, typeTotals({ grape: 12 }), typeTotals({ grape: 125 }))).toEqual(
       playSession(inputs),

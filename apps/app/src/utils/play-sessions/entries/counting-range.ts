@@ -3,7 +3,7 @@ import { replayEntries } from './replay-entries';
 import type { EntryLog, PlayCounts } from './session-entry';
 import { setEntries } from './set-entries';
 
-/** At this expectation, the chance of no hit is under 2%. */
+/** When 4 hits are expected, the probability of none is under 2%. */
 const MAX_EXPECTED_HITS_BEFORE_FIRST = 4;
 
 /** Assumed for a custom counter, whose rate is unknown. */
@@ -12,7 +12,10 @@ const DEFAULT_DENOMINATOR = 100;
 /** A number is a game count or, for an in-BIG koyaku, the player's own BIGs before counting. */
 export type RangeStart = 'sitDown' | 'now' | number;
 
-/** True when a tap would be the first of `counter`, and too late for it to have been counted since sitting down. */
+/**
+ * True when `counter` is a koyaku with no count yet, although more than MAX_EXPECTED_HITS_BEFORE_FIRST were
+ * expected since sitting down. The player has then probably only just started to count it.
+ */
 export function isLateFirstTap(log: EntryLog, counter: Counter): boolean {
   const { games, counts } = replayEntries(log);
   if (counter.role !== 'koyaku' || counter.subsetOf || counter.key in counts) return false;

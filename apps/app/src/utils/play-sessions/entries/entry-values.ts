@@ -1,7 +1,7 @@
 import { parseNumber } from '@rokuscope/shared';
 import { addCounts, filterValues, type HitEntry, type SessionEntry, type TypedTotals } from './session-entry';
 
-/** A hit has more than numbers, and an editor of its own. */
+/** An entry whose editable fields are all numbers. HitEditSheet edits hits. */
 export type NumericEntry = Exclude<SessionEntry, HitEntry>;
 
 /** Numbers by field name: "games", "start", a count key or a ceiling id. Null is a blank field. */

@@ -90,14 +90,14 @@ describe("a hit's hint", () => {
     });
   });
 
-  it('leaves the tally with the hit', () => {
+  it('is removed from hintCounts when the hit is deleted', () => {
     expect(replaceHit(session, 0).hintCounts).toEqual({});
   });
 });
 
-it('offers the first hit first on every model with a hit log', () => {
-  const faultyModels = SLOT_MODELS.filter(hasHitLog).filter(
+it('lists the first-hit type at index 0 on every model with a hit log', () => {
+  const failingModels = SLOT_MODELS.filter(hasHitLog).filter(
     (model) => getHitTypes(model)[0].keys[0] !== 'big',
   );
-  expect(faultyModels.map(({ id }) => id)).toEqual([]);
+  expect(failingModels.map(({ id }) => id)).toEqual([]);
 });

@@ -19,7 +19,10 @@ export function listHits(log: EntryLog): LoggedHit[] {
   );
 }
 
-/** Follows the last hit of `type`. At first, only a CZ without a ceiling in real games leaves the count running. */
+/**
+ * Returns `restartsCount` of the last hit of `type`. Without such a hit it is true, except for a CZ that is neither
+ * the first-hit counter nor the event of a ceiling in real games.
+ */
 function getDefaultRestart({ entries }: EntryLog, model: SlotModel, type: HitType): boolean {
   const previous = entries.findLast(
     (entry): entry is HitEntry => entry.type === 'hit' && isHitOfType(entry, type),
@@ -40,7 +43,10 @@ export function createHit(log: EntryLog, model: SlotModel, type: HitType): HitEn
   };
 }
 
-/** A count that typed totals left blank starts with the log, because its hits in those games are unknown. */
+/**
+ * Returns a range entry for each of `keys` that the last typed totals left blank. The range starts at the game
+ * count of those totals, because the number of such hits before it is unknown.
+ */
 function listLateRanges(log: EntryLog, { keys }: HitType): SessionEntry[] {
   const { counts, readings } = replayEntries(log);
   const start = readings.findLast(({ entryIndex }) => log.entries[entryIndex].type === 'totals')?.games;
@@ -83,7 +89,7 @@ export function getSeatEntry({ entries }: EntryLog): EntryOfType<'seat'> | undef
   return entries.find((entry) => entry.type === 'seat');
 }
 
-/** The state at sitting down precedes every other entry, whenever it is typed. */
+/** Replaces the seat entry. It is always stored at index 0, even when it is typed after other entries. */
 export function setSeatEntry(log: EntryLog, seat: SessionEntry): PlayCounts {
   return setEntries(log, [seat, ...log.entries.filter(({ type }) => type !== 'seat')]);
 }

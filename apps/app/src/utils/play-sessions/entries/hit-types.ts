@@ -5,7 +5,7 @@ import type { HitEntry, HitEvent } from './session-entry';
 /** `counter` is undefined for an event that only a ceiling depends on. */
 export type HitType = Pick<HitEntry, 'event' | 'keys'> & { counter?: Counter };
 
-/** The counters besides the first hit that are wins; every other one is tapped like a koyaku. */
+/** The counters that are logged as hits, apart from firstHit. A counter that is not listed is tapped. */
 const EVENTS_BY_COUNTER_KEY: Record<string, HitEvent | undefined> = {
   big: 'big',
   reg: 'reg',
@@ -24,7 +24,10 @@ export function hasHitLog(model: SlotModel): boolean {
   return model.gameBasis === 'normalGames' || model.ceilings.length > 0;
 }
 
-/** A label that names neither a bonus nor an AT is classified by the events that the model has beside it. */
+/**
+ * Classifies the firstHit counter by `labelJa`. A generic label means a bonus if the model has a bonus ceiling or a
+ * separate AT counter, and otherwise an AT.
+ */
 function getFirstHitEvent({ counters, ceilings }: SlotModel, { labelJa }: Counter): HitEvent {
   const otherEvents = counters.map(({ key }) => EVENTS_BY_COUNTER_KEY[key]);
   if (labelJa.includes('ボーナス')) return 'bonus';
@@ -39,7 +42,7 @@ function getCounterEvent(model: SlotModel, counter: Counter): HitEvent | undefin
   return counter.key === 'firstHit' ? getFirstHitEvent(model, counter) : EVENTS_BY_COUNTER_KEY[counter.key];
 }
 
-/** Returns the events that the log must tell apart to follow `ceiling`. */
+/** Returns the hit events that must be logged to calculate the count towards the ceiling. */
 function listRequiredEvents({ event, countUnit, reward, afterRegLimit }: Ceiling): HitEvent[] {
   const events: HitEvent[] = [];
   if (event === 'cz' || event === 'bonusOrCz') events.push('cz');
@@ -49,7 +52,7 @@ function listRequiredEvents({ event, countUnit, reward, afterRegLimit }: Ceiling
   return events;
 }
 
-/** Returns the types of hit that the player can log, starting with the first hit. */
+/** Returns the hit types that the player can log. The first-hit counter (初当り) is at index 0. */
 export function getHitTypes(model: SlotModel): HitType[] {
   const counterTypes = model.counters.flatMap((counter) => {
     const event = getCounterEvent(model, counter);
@@ -66,7 +69,7 @@ export function isHitOfType(hit: HitType, type: HitType): boolean {
   return hit.event === type.event && hit.keys[0] === type.keys[0];
 }
 
-/** True when the machine's own display runs ahead of the games played. */
+/** True when the machine displays a game count that advances faster than the games played. */
 export function hasDisplayedGames({ ceilings }: SlotModel): boolean {
   return ceilings.some(({ countUnit }) => countUnit === 'displayedGames');
 }

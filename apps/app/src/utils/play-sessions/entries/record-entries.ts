@@ -13,8 +13,9 @@ import {
 import { appendEntry, replaceEntry, setEntries } from './set-entries';
 
 /**
- * Typed values correct the last entry when it holds totals or a game step. A game count together with other counts
- * is a new reading instead, and one below the earlier entries is kept apart, so that retyping it restores them.
+ * True when the typed values replace the last entry instead of being appended. Counts without `games` replace a
+ * totals entry. `games` alone replaces a totals or step entry, unless it is below the total before that entry: such
+ * a value is probably a typo, and appending it keeps the last entry for when it is retyped.
  */
 function isCorrection(log: EntryLog, { games, ...counts }: TypedTotals): boolean {
   const type = log.entries.at(-1)?.type;
@@ -52,7 +53,10 @@ export function recordTotals(log: EntryLog, totals: TypedTotals): PlayCounts {
   return appendTotals(log, Object.fromEntries(values));
 }
 
-/** Records a typed game count. An unchanged one confirms the taps since the last. */
+/**
+ * Records a typed game count. While the count is outdated, an unchanged `games` is recorded too, which confirms the
+ * taps since the previous game count.
+ */
 export function recordGames(log: EntryLog, games: number): PlayCounts {
   const isConfirmation = games === replayEntries(log).games && isGameCountOutdated(log);
   return isConfirmation
@@ -60,7 +64,7 @@ export function recordGames(log: EntryLog, games: number): PlayCounts {
     : appendTotals(log, { games });
 }
 
-/** Takes `amount` games off the newest game counts, so the taps after them stay pending. */
+/** Subtracts `amount` by editing the newest game counts. Appending an entry would confirm the pending taps. */
 function subtractGames(log: EntryLog, amount: number): PlayCounts {
   const reading = replayEntries(log).readings.at(-1);
   if (!reading || amount <= 0) return setEntries(log, log.entries);
@@ -119,7 +123,8 @@ export function recordTap(log: PlayCounts, counters: Counter[], counter: Counter
     const isAllowed = canSubtract(log, replayEntries(log).counts, counters, counter);
     return (isAllowed ? keys : []).reduce(subtractTap, setEntries(log, log.entries));
   }
-  // The trials of a subset are its parent's events, and those of an in-BIG koyaku the player's own BIGs.
+  // A tap is deferred when its trials are games that are not entered yet. A subset's trials are its parent's
+  // events, and an in-BIG koyaku's trials come from the player's own BIGs, so both are already known.
   const hasOwnTrials =
     counter.subsetOf !== undefined || (counter.trialsPerBig !== undefined && log.big > log.startCounts.big);
   const field = counter.role === 'koyaku' && !hasOwnTrials ? 'deferred' : 'immediate';

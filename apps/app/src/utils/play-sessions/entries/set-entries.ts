@@ -10,7 +10,7 @@ import {
   type SessionEntry,
 } from './session-entry';
 
-/** Above this length, old entries are combined, which bounds the time and the bytes of a tap. */
+/** Above this length, old entries are combined, which limits the replay time and the bytes written per tap. */
 const MAX_DETAILED_ENTRIES = 240;
 
 const TREND_INTERVAL_GAMES = 200;
@@ -31,7 +31,7 @@ function combineEntries(left: SessionEntry, right: SessionEntry): SessionEntry |
   }
   if (left.type === 'step' && right.type === 'step') return { type: 'step', games: left.games + right.games };
   if (left.type !== 'current' || right.type !== 'current') return undefined;
-  // Later counts add games to a baseline, so only a lower one corrects it.
+  // After a baseline, a higher count adds games and must stay separate. A lower count corrects the baseline.
   if (left.isBaseline && (right.games ?? 0) > (left.games ?? 0)) return undefined;
   return { ...left, games: right.games ?? left.games, progress: { ...left.progress, ...right.progress } };
 }
@@ -56,7 +56,7 @@ function normalizeEntries(entries: SessionEntry[]): SessionEntry[] {
   return result;
 }
 
-/** Folds the oldest game count that is not a trend point into the next one. No derived value changes. */
+/** Merges the oldest game count that is not a trend point into the next one. No derived value changes. */
 function compactEntries(log: EntryLog): SessionEntry[] {
   const { entries } = log;
   const { readings } = replayEntries(log);
