@@ -27,7 +27,7 @@ test('check 5: a search for a hall lists only matching posts, newest first', asy
   await page.getByRole('searchbox', { name: t('feed.search') }).fill(hall.name);
 
   await expect(page.getByTestId('post-row')).toHaveCount(2);
-  // The list recycles its rows, so their order is in their positions and not in the DOM.
+  // Compares y coordinates, because FlashList recycles rows and their DOM order is arbitrary.
   const [newer, older] = await Promise.all(
     ['は満席', 'Feed test: attached'].map((text) => page.getByText(text).boundingBox()),
   );

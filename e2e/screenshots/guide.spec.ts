@@ -4,7 +4,7 @@ import { guide } from '../../apps/app/src/i18n/messages/guide/guide.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { installSpeechEngine } from '../support/speech.ts';
 
-/** Fits all steps of the longest topic. */
+/** A viewport that is tall enough for all steps of the longest topic. */
 const TOPIC_VIEWPORT_HEIGHT = 1500;
 
 test('guide topics', async ({ page, viewport, t, tapButton, openApp, captureScreen }) => {

@@ -20,7 +20,7 @@ function getDate(dayOffset) {
   return getTokyoDate(new Date(Date.now() + dayOffset * DAY_MS));
 }
 
-/** Dates with the last digit of the day after tomorrow are event days. Other days have 60% of the play. */
+/** An event day's date ends in the same digit as the day after tomorrow. Other days have 60% of its games. */
 function buildAnalyses(dayCount, latestOffset = -1) {
   const random = createRandom(20_270_107);
   return Array.from({ length: dayCount }, (_, index) => {

@@ -1,9 +1,9 @@
 import { expect, test } from '../support/fixtures.ts';
 
-/** Fits the longest model page. */
+/** A viewport that is tall enough for the longest model page. */
 const PAGE_VIEWPORT_HEIGHT = 3000;
 
-/** Together they have every kind of section. */
+/** Each kind of section appears on the page of at least one of these models. */
 const MODEL_IDS = ['my-juggler-v', 'king-hanahana', 'tokyo-ghoul', 'valvrave-2', 'sengoku-otome-5'];
 
 function scrollToHeading(page, name) {

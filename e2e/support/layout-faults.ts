@@ -5,7 +5,7 @@
 export function findLayoutFaults(messages) {
   const MIN_TARGET_SIZE = 44;
   const TOLERANCE = 1;
-  // A switch has the size that the phone's system gives it.
+  // Switches are exempt from the minimum size, because the operating system sizes them.
   const TARGET_SELECTOR =
     'button, a, input:not([role=switch]), textarea, [role=button], [role=tab], [role=link], [role=radio], [role=checkbox]';
 
@@ -26,7 +26,7 @@ export function findLayoutFaults(messages) {
     const range = new Range();
     range.setStart(node, index);
     range.setEnd(node, index + text.length);
-    // The middle of a line box holds the glyphs; the rest is leading.
+    // Only the vertical middle of a line box is compared, because its top and bottom hold no glyphs.
     return [...range.getClientRects()]
       .filter(({ width }) => width > 0)
       .map(({ x, y, width, height }) => new DOMRect(x, y + height * 0.2, width, height * 0.6));

@@ -46,7 +46,7 @@ function playBlock(random, model, settingIndex, row) {
   return medals;
 }
 
-/** Players leave a losing unit sooner than a winning one. */
+/** Simulates one unit's day. Play stops with a higher probability while the unit's diff is negative. */
 function simulateUnit(random, model, unit, setting) {
   const settingIndex = model.settings.findLastIndex((candidate) => candidate <= setting);
   const expectedDiff = (model.payoutRates[settingIndex] / 100 - 1) * 3 * BLOCK_GAMES;

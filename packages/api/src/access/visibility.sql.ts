@@ -6,7 +6,7 @@ export const VIEWER_ID = '(SELECT $1::uuid)';
 
 export const BLOCKED_USER_IDS = `ARRAY(SELECT blocked_id FROM user_blocks WHERE blocker_id = ${VIEWER_ID})`;
 
-/** Hidden content is visible to its author only, and nothing by an author whom the viewer has blocked is. */
+/** Excludes rows whose author the viewer has blocked, and hidden rows unless the viewer is their author. */
 export function createVisibilityCondition(table: 'posts' | 'replies'): string {
   return `(${table}.state <> 'hidden' OR ${table}.author_id = ${VIEWER_ID})
       AND ${table}.author_id <> ALL (${BLOCKED_USER_IDS})`;

@@ -7,7 +7,7 @@ export const CONNECTION_OPTIONS: pg.PoolConfig = {
   keepAliveInitialDelayMillis: 30_000,
 };
 
-/** For the server's pools, in milliseconds. Operator commands run without them, since an import can take longer. */
+/** Timeouts of the server's pools, in milliseconds. Operator commands omit them, since an import can take longer. */
 export const SERVER_TIMEOUTS: pg.PoolConfig = {
   statement_timeout: 10_000,
   // Enforced by the client, for when PostgreSQL does not respond at all.

@@ -4,7 +4,7 @@ import type { LlmRequest } from '../adapters/llm-client.ts';
 import { createInstructions, LANGUAGE_NAMES } from '../llm/create-instructions.ts';
 import type { TranslationRequest } from './translations.schemas.ts';
 
-/** Spanish needs several times the characters of Chinese. */
+/** A translation can be several times as long as its source, for example from Chinese into Spanish. */
 const MAX_EXPANSION_RATIO = 6;
 
 const outputSchema = z.object({

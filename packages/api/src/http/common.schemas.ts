@@ -6,10 +6,10 @@ export const languageSchema = z.enum(LANGUAGES).meta({ id: 'Language' });
 /** The id of an imported record, such as a model or a hall. */
 export const catalogIdSchema = z.string().regex(/^[\w-]{1,64}$/);
 
-/** The value of a bigint identity column, in which 18 digits always fit. */
+/** The value of a bigint identity column. The limit of 18 digits prevents an overflow in PostgreSQL. */
 export const serialIdSchema = z.string().regex(/^\d{1,18}$/);
 
-/** Trimmed user text, measured as the app measures it. PostgreSQL cannot store NUL or a lone surrogate. */
+/** Trimmed user text, with the app's length rule. It rejects NUL and lone surrogates, which PostgreSQL cannot store. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()

@@ -19,7 +19,7 @@ const RECENT_SCAN_ROW_COUNT = 10_000;
 /** Formatting the time here is several times cheaper than parsing and formatting it in Node.js. */
 const CREATED_AT_ISO = `to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** reply_count is the same for every viewer, so the replies are counted only for one who has blocked someone. */
+/** reply_count includes replies by blocked users, so the replies are recounted when the viewer has a block. */
 const VISIBLE_REPLY_COUNT = `
   CASE WHEN ${BLOCKED_USER_IDS} = '{}' THEN reply_count
        ELSE (SELECT count(*)::int FROM replies
@@ -47,7 +47,7 @@ function createHallsListSql(condition: string, hallIds: string): string {
 }
 
 /**
- * Scans the newest rows, which fills the page for a common term, and reads the index only when that does not.
+ * Scans the newest RECENT_SCAN_ROW_COUNT rows, and reads the search index only when they do not fill the page.
  * MATERIALIZED keeps the planner from serving the last step with an ordered scan of the whole table.
  * As with VIEWER_ID, the subquery around each parameter lets PostgreSQL reuse one generic plan.
  */

@@ -7,7 +7,7 @@ import { FeedRepository } from './feed.repository.ts';
 import { createPostSearch } from './post-search.ts';
 import type { FeedPost, PostPage, PostQuery, PostState } from './posts.schemas.ts';
 
-/** Reading the catalogue takes longer than a search, and only an import changes it. */
+/** The models are cached, because reading them takes longer than a search and only import:catalog changes them. */
 const MODEL_CACHE_DURATION_MS = 60_000;
 
 export function createMissingPostError(postId: string): ApiError {

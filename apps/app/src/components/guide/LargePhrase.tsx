@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { getPhraseFontSize, splitPhrase } from '@/utils/guide/phrase-layout';
 
-/** The screen's gutters and the card's padding. */
+/** The width in points that the screen's gutters and the card's padding take from a line. */
 const RESERVED_WIDTH = 2 * (16 + 20);
 const SPACE_WIDTH_EM = 0.28;
 

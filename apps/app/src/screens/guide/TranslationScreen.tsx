@@ -45,7 +45,7 @@ export function TranslationScreen(): ReactElement {
         }
       />
       {hasHistory ? (
-        // The key returns the list to its top when a translation arrives.
+        // A new translation changes the key, which remounts the list at scroll offset 0.
         <FlashList
           key={translations[0].id}
           data={translations}

@@ -8,7 +8,7 @@ import { deviceValue, getDevice } from './device';
 
 export const FLUSH_DELAY_MS = 30_000;
 
-/** Held in memory only. A batch that cannot be sent is dropped. */
+/** Events are queued in memory only, and a batch whose request fails is discarded. */
 let queuedEvents: UsageEvent[] = [];
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,7 +32,7 @@ function flushEvents(): void {
 function trackEvent(event: Omit<UsageEvent, 'occurredAt'>): void {
   if (!getDevice().trackingAllowed) return;
   queuedEvents.push({ ...event, occurredAt: new Date().toISOString() });
-  // After a crash the user is likely to close the app before the timer fires.
+  // Sends an error at once, because the user may close the app before the batch timer fires.
   if (event.type === 'render_error' || queuedEvents.length === USAGE_EVENT_BATCH_SIZE) flushEvents();
   else flushTimer ??= setTimeout(flushEvents, FLUSH_DELAY_MS);
 }

@@ -2,7 +2,7 @@ import { STAFF_PHRASE_IDS } from '@/constants/guide';
 import { guide } from '@/i18n/messages';
 import { getPhraseFontSize, splitPhrase } from './phrase-layout';
 
-/** On a phone that is 320 points wide. */
+/** The line width on a phone that is 320 points wide. */
 const LINE_WIDTH = 248;
 
 it.each([

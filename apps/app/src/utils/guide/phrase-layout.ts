@@ -19,7 +19,7 @@ function splitAfter(text: string, pattern: RegExp): string[] {
     .filter((part) => part.trim() !== '');
 }
 
-/** Returns the sentences of `text`, each as the words between which a line may break. A word keeps its space. */
+/** Splits `text` into sentences, and each sentence into words. A word includes its trailing space. */
 export function splitPhrase(text: string): string[][] {
   return splitAfter(text, SENTENCE_END_PATTERN).map((sentence) => splitAfter(sentence, WORD_END_PATTERN));
 }

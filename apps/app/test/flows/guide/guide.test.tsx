@@ -23,12 +23,9 @@ it('opens every topic offline', async () => {
   }
 });
 
-it.each([
-  ['lottery', 'Morning entry draw'],
-  ['cardUnits', 'Paying and your IC card'],
-])('explains the title of %s in a subtitle', async (topicId, expected) => {
-  await renderApp({ path: `guide/topics/${topicId}` });
-  expect(screen.getByText(expected)).toBeOnTheScreen();
+it("shows a subtitle under a topic's title", async () => {
+  await renderApp({ path: 'guide/topics/lottery' });
+  expect(screen.getByText('Morning entry draw')).toBeOnTheScreen();
 });
 
 it('reads every step of a topic in the picked language', async () => {

@@ -39,7 +39,7 @@ export const EQUIPMENT_SHAPES = {
       <Rect x={-26} y={36} width={52} height={10} rx={3} fill={background} />
     </>
   ),
-  /** Covers the reels of a machine with the same position and scale. */
+  /** An overlay for the reels of a slot machine layer. Give it that layer's position and scale. */
   sevens: (
     <>
       {reels}
@@ -64,7 +64,7 @@ export const EQUIPMENT_SHAPES = {
       <Circle cx={23} cy={38} r={4.5} fill={textPrimary} />
     </>
   ),
-  /** These two cover a pachinkoMachine with the same position and scale. */
+  /** The next two shapes are overlays for a pachinkoMachine layer. Give them that layer's position and scale. */
   leftBallPath: (
     <Stroke d="M-8 -39q-18 6-16 28M-28 -15l4 5 4-5M14 29q6-5 13-3M24 23l4 3-4 3" color={success} />
   ),
