@@ -23,7 +23,9 @@ type PhotoGridProps = { content: Pick<Post, 'photos' | 'state'> };
 export function PhotoGrid({ content: { photos, state } }: PhotoGridProps): ReactElement | null {
   const { t } = useTranslation();
   const getPhotoSource = usePhotoSource(state);
-  const [openIndex, setOpenIndex] = useState<number>();
+  // A URL instead of an index, so that the viewer closes when a list recycles this grid for another post.
+  const [openPhotoUrl, setOpenPhotoUrl] = useState<string>();
+  const openIndex = photos.findIndex((url) => url === openPhotoUrl);
   if (photos.length === 0) return null;
 
   return (
@@ -38,7 +40,7 @@ export function PhotoGrid({ content: { photos, state } }: PhotoGridProps): React
               key={index}
               role="button"
               aria-label={t('feed.photo', { number: index + 1 })}
-              onPress={() => setOpenIndex(index)}
+              onPress={() => setOpenPhotoUrl(photos[index])}
               className="flex-1 items-center justify-center bg-surfaceRaised active:opacity-70"
             >
               <Icon name="image-outline" color="textTertiary" />
@@ -51,11 +53,11 @@ export function PhotoGrid({ content: { photos, state } }: PhotoGridProps): React
           ))}
         </View>
       ))}
-      {openIndex !== undefined && (
+      {openIndex >= 0 && (
         <PhotoViewer
           sources={photos.map(getPhotoSource)}
           initialIndex={openIndex}
-          onClose={() => setOpenIndex(undefined)}
+          onClose={() => setOpenPhotoUrl(undefined)}
         />
       )}
     </View>

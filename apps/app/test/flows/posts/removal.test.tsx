@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createApiError } from '../../fake-api';
 import { advanceTime, pressButton } from '../../interactions';
 import {
@@ -13,7 +13,7 @@ import {
   returnToForeground,
 } from '../../posts';
 
-const HIDING = { cause: 'hidden', postId: 'post' };
+const POST_HIDDEN_EVENT = { cause: 'hidden', postId: 'post' };
 const PERSISTENCE_DELAY_MS = 2500;
 
 async function renderFeed(api, posts = [buildPost()]) {
@@ -30,12 +30,12 @@ describe('while connected', () => {
   it('removes a hidden post from the persisted cache', async () => {
     await renderFeed();
     expect(await readPersistedCache()).toContain('First post');
-    await receiveEvent('content:removed', HIDING);
+    await receiveEvent('content:removed', POST_HIDDEN_EVENT);
     expect(await readPersistedCache()).not.toContain('First post');
   });
 
   it.each([
-    ['content:removed', HIDING],
+    ['content:removed', POST_HIDDEN_EVENT],
     ['content:removed', { cause: 'deleted', postId: 'post' }],
     ['author:removed', { authorId: 'author' }],
   ])('removes a post from the feed on %s %j', async (event, payload) => {
@@ -46,20 +46,31 @@ describe('while connected', () => {
 
   it('still shows a hidden post to its author', async () => {
     await renderFeed({}, [buildPost({ authorId: MEMBER.id })]);
-    await receiveEvent('content:removed', HIDING);
+    await receiveEvent('content:removed', POST_HIDDEN_EVENT);
     expect(screen.getByTestId('post-row')).toHaveTextContent(/First post.*Only you can see this/);
+  });
+
+  it("closes a hidden post's photo viewer when its row is recycled for another post", async () => {
+    const posts = Array.from({ length: 20 }, (_, index) =>
+      buildPost({ id: `post-${index}`, photos: [`/media/${index}`] }),
+    );
+    await renderFeed({}, posts);
+    fireEvent.press(screen.getAllByLabelText('Photo 1')[0]);
+    expect(screen.getByText('1 / 1')).toBeOnTheScreen();
+    await receiveEvent('content:removed', { cause: 'hidden', postId: 'post-0' });
+    expect(screen.queryByText('1 / 1')).toBeNull();
   });
 
   it('replaces an open post that is hidden', async () => {
     await renderPost();
-    await receiveEvent('content:removed', HIDING);
+    await receiveEvent('content:removed', POST_HIDDEN_EVENT);
     expect(screen.getByText('This post is unavailable')).toBeOnTheScreen();
   });
 
   it('removes a hidden reply and keeps its post', async () => {
     await renderPost({}, { api: { 'GET /posts/post/replies': () => buildPage([buildReply()]) } });
     await screen.findByText('First reply');
-    await receiveEvent('content:removed', { ...HIDING, replyId: 'reply' });
+    await receiveEvent('content:removed', { ...POST_HIDDEN_EVENT, replyId: 'reply' });
     expect(screen.getByText(/^First/)).toHaveTextContent('First post');
   });
 });
