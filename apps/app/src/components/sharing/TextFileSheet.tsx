@@ -5,7 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { BottomSheet, ListRow, Notice } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useAdapters } from '@/hooks/use-adapters';
-import { decodeText, type TextEncoding } from '@/utils/decode-text';
+import { decodeTextInSteps, type TextEncoding } from '@/utils/decode-text';
+import { runInSlices } from '@/utils/run-in-slices';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -16,7 +17,7 @@ const ENCODINGS = [
 
 type TextFileSheetProps = {
   maxMegabytes: number;
-  /** Names the programs that write each encoding. Default: spreadsheet programs. */
+  /** The title of each encoding's row: the programs that write that encoding. Default: spreadsheet programs. */
   sourceNames?: Record<TextEncoding, string>;
   onRead: (text: string, fileName: string) => void;
   onClose: () => void;
@@ -32,13 +33,13 @@ export function TextFileSheet({
   const { t } = useTranslation();
   const { files } = useAdapters();
 
-  /** Returns an error message when the file is rejected. */
+  /** Resolves to an error message when the file is rejected, and to null when it is read or the picker is cancelled. */
   async function readFile(encoding: TextEncoding): Promise<string | null> {
     const file = await files.pickFile();
     if (!file) return null;
     if (file.byteCount > maxMegabytes * MEGABYTE) return t('textFile.tooLarge', { maxMegabytes });
 
-    const text = decodeText(await file.readBytes(), encoding);
+    const text = await runInSlices(decodeTextInSteps(await file.readBytes(), encoding));
     if (text === undefined) return t('textFile.wrongEncoding');
     onClose();
     onRead(text, file.name);
@@ -52,11 +53,11 @@ export function TextFileSheet({
     isPending,
     isError,
   } = useMutation({ mutationFn: readFile });
-  const failure = isError ? t('textFile.readFailed') : rejectionMessage;
+  const errorMessage = isError ? t('textFile.readFailed') : rejectionMessage;
 
   return (
     <BottomSheet title={t('textFile.title')} onClose={onClose}>
-      {failure && <Notice tone="error" icon="alert-circle" message={failure} />}
+      {errorMessage && <Notice tone="error" icon="alert-circle" message={errorMessage} />}
       <View>
         {ENCODINGS.map(({ encoding, title, sourcesKey }) => (
           <ListRow

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { BalanceImportScreen } from '@/screens/balance/BalanceImportScreen';
 import { BalanceScreen } from '@/screens/balance/BalanceScreen';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { createPickedFile } from '../../adapters/files.fake';
-import { pressButton } from '../../interactions';
+import { advanceTime, pressButton } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
 import { renderScreen } from '../../render-screen';
 
@@ -40,7 +40,7 @@ it('suggests the other encoding for unreadable text', async () => {
   expect(screen.getByText(/Try the other choice/)).toBeOnTheScreen();
 });
 
-it('refuses an oversized file', async () => {
+it('rejects an oversized file', async () => {
   await pickFile({ name: 'huge.csv', byteCount: 2 ** 30 }, /UTF-8/);
   expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
 });
@@ -54,6 +54,15 @@ it('asks for a missing year', async () => {
   await pasteTable('日付,投資,回収\n5月1日,9000,0');
   await pressButton('2025');
   expect(screen.getByTestId('import-totals')).toHaveTextContent(/May 1, 2025/);
+});
+
+it('disables the import until the table is parsed with the changed year', async () => {
+  await pasteTable('日付,投資,回収\n5月1日,9000,0');
+  await pressButton('2025');
+  fireEvent.press(screen.getByRole('button', { name: '2024' }));
+  expect(screen.getByRole('button', { name: 'Import 1 result' })).toBeDisabled();
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Import 1 result' })).toBeEnabled();
 });
 
 it('reads a column that the player assigns', async () => {

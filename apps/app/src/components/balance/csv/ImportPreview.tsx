@@ -2,14 +2,23 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ColumnMappingCard } from '@/components/hall-analysis/ColumnMappingCard';
-import { Button, Chip, List, Notice, ScreenFooter, SectionTitle, Text } from '@/components/ui';
+import {
+  Button,
+  CardListSkeleton,
+  Chip,
+  List,
+  Notice,
+  ScreenFooter,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
+import { useBalanceTable } from '@/hooks/balance/use-balance-table';
 import { useTokyoDate } from '@/hooks/use-current-time';
 import { BALANCE_FIELDS } from '@/utils/balance/csv/columns';
 import { omitRecordedRows } from '@/utils/balance/csv/import-rows';
 import {
   MAX_BALANCE_LINES,
   MAX_BALANCE_MEGABYTES,
-  parseBalanceTable,
   type BalanceTableOptions,
 } from '@/utils/balance/csv/parse-balance-table';
 import type { BalanceRow, SkippedRow } from '@/utils/balance/csv/read-row';
@@ -59,8 +68,10 @@ export function ImportPreview({
   const today = useTokyoDate();
   const [options, setOptions] = useState<BalanceTableOptions>({});
   const [includesRecorded, setIncludesRecorded] = useState(false);
-  const table = useMemo(() => parseBalanceTable(text, { ...options, today }), [text, options, today]);
-  const newRows = useMemo(() => omitRecordedRows(table.rows, sessions), [table, sessions]);
+  const { table, isParsing } = useBalanceTable(text, options);
+  const newRows = useMemo(() => (table ? omitRecordedRows(table.rows, sessions) : []), [table, sessions]);
+  if (!table) return <CardListSkeleton />;
+
   const recordedCount = table.rows.length - newRows.length;
   const rows = includesRecorded ? table.rows : newRows;
   const { errorCode, skippedRows } = table;
@@ -104,7 +115,7 @@ export function ImportPreview({
         <ColumnMappingCard
           fields={BALANCE_FIELDS}
           getFieldLabel={(field) => t(`balanceTable.${field}`)}
-          columns={table.columns}
+          columns={options.columns ?? table.columns}
           sampleCells={table.sampleCells}
           onChange={(columns) => setOptions({ ...options, columns })}
         />
@@ -129,7 +140,7 @@ export function ImportPreview({
         <Button
           label={t('balanceCsv.importCount', { count: rows.length })}
           isDisabled={rows.length === 0}
-          isLoading={isImporting}
+          isLoading={isImporting || isParsing}
           onPress={() => onImport(rows)}
           className="flex-1"
         />

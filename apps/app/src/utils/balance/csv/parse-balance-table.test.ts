@@ -1,15 +1,21 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { decodeText } from '@/utils/decode-text';
-import { MAX_BALANCE_LINES, parseBalanceTable } from './parse-balance-table';
+import { runToCompletion } from '@rokuscope/shared';
+import { decodeTextInSteps } from '@/utils/decode-text';
+import { MAX_BALANCE_LINES, parseBalanceTableInSteps } from './parse-balance-table';
 
 const HEADER = '日付,投資,回収';
+
+function parseBalanceTable(text, options) {
+  return runToCompletion(parseBalanceTableInSteps(text, options));
+}
 
 function parseFile(fileName) {
   const bytes = readFileSync(
     path.join(__dirname, '../../../../test/balance-files', `balance-${fileName}.csv`),
   );
-  return parseBalanceTable(decodeText(bytes, fileName.endsWith('.sjis') ? 'shift_jis' : 'utf-8'));
+  const encoding = fileName.endsWith('.sjis') ? 'shift_jis' : 'utf-8';
+  return parseBalanceTable(runToCompletion(decodeTextInSteps(bytes, encoding)));
 }
 
 function parseLines(lines, options) {
@@ -149,6 +155,11 @@ it.each(['', 'Just a sentence.'])('finds no table in %j', (text) => {
   expect(parseBalanceTable(text).errorCode).toBe('noTable');
 });
 
-it('refuses more than MAX_BALANCE_LINES lines', () => {
+it('rejects more than MAX_BALANCE_LINES lines', () => {
   expect(parseBalanceTable('2026/5/1,1,0\n'.repeat(MAX_BALANCE_LINES + 1)).errorCode).toBe('tooLarge');
+});
+
+it('yields repeatedly while it reads a long table', () => {
+  const steps = [...parseBalanceTableInSteps('2026/5/1,1000,0\n'.repeat(1000))];
+  expect(steps.length).toBeGreaterThan(10);
 });

@@ -1,5 +1,5 @@
 import { isBlank } from '@/utils/hall-analysis/table/cells';
-import { sampleLines, splitLines, type TableLine } from '@/utils/hall-analysis/table/split-lines';
+import { iterateLines, sampleLines, type TableLine } from '@/utils/hall-analysis/table/split-lines';
 import { hasRequiredColumns, readHeader, type BalanceColumns } from './columns';
 import { isDateLike, type DateOptions } from './parse-date';
 import { parseYen, readRow, type BalanceRow, type RowFormat, type SkippedRow } from './read-row';
@@ -11,6 +11,7 @@ export const MAX_BALANCE_LINES = 60_000;
 
 const HEADER_SEARCH_LINE_COUNT = 50;
 const SAMPLE_ROW_COUNT = 3;
+const LINES_PER_STEP = 100;
 
 export type BalanceTable = {
   rows: BalanceRow[];
@@ -32,7 +33,7 @@ function createErrorTable(errorCode: BalanceTable['errorCode']): BalanceTable {
   return { rows: [], skippedRows: [], errorCode, columns: [], sampleCells: [] };
 }
 
-/** Any number other than a time counts as an amount, so that an invalid one is reported with its row. */
+/** Any cell with a digit and no colon counts as an amount, so that readRow can report an invalid amount. */
 function hasDateAndAmount(cells: string[]): boolean {
   const dateIndex = cells.findIndex(isDateLike);
   return (
@@ -41,7 +42,10 @@ function hasDateAndAmount(cells: string[]): boolean {
   );
 }
 
-/** Without a header, only a date with exactly two amounts is unambiguous. pShare adds a memo to them. */
+/**
+ * Infers the columns of a table without a header. Investment and payout are assigned only when exactly two amount
+ * columns follow the date. The next column is then the memo, as in pShare's export.
+ */
 function inferColumns(lines: TableLine[]): BalanceColumns {
   const rows = sampleLines(lines)
     .map(({ cells }) => cells)
@@ -65,39 +69,61 @@ function inferColumns(lines: TableLine[]): BalanceColumns {
   return columns;
 }
 
-/** pRecord writes hours or minutes under one label. Balance ÷ hourly result decides, or else the largest value. */
-function findDurationUnit(
+/**
+ * Returns 60 when the duration column holds hours and 1 when it holds minutes; pRecord uses one label for both.
+ * Balance ÷ hourly result gives a row's hours. Without those columns, any duration above 24 means minutes.
+ */
+function findDurationUnitMinutes(
   lines: TableLine[],
-  { duration, balance = -1, hourly = -1 }: RowFormat['indexes'],
+  { duration, balance, hourly }: RowFormat['indexes'],
 ): number {
   if (duration === undefined) return 60;
-  for (const { cells } of lines) {
-    const hours = (parseYen(cells[balance] ?? '') ?? 0) / Number(cells[hourly]?.replace(/[¥,円]/g, ''));
-    const ratio = Number(cells[duration]) / hours;
-    if (Number.isFinite(ratio) && ratio > 0) return Math.abs(ratio - 60) < Math.abs(ratio - 1) ? 1 : 60;
+  if (balance !== undefined && hourly !== undefined) {
+    for (const { cells } of lines) {
+      const hours = (parseYen(cells[balance] ?? '') ?? 0) / Number(cells[hourly]?.replace(/[¥,円]/g, ''));
+      const ratio = Number(cells[duration]) / hours;
+      if (Number.isFinite(ratio) && ratio > 0) return Math.abs(ratio - 60) < Math.abs(ratio - 1) ? 1 : 60;
+    }
   }
   return lines.some(({ cells }) => Number(cells[duration]) > 24) ? 1 : 60;
 }
 
-/** A summary above the table can name some of the same fields, so a header with the required ones wins. */
+/** Prefers a line with all required fields, because a summary above the table can also name some. -1 without a header. */
 function findHeaderIndex(lines: TableLine[]): number {
   const headers = lines.slice(0, HEADER_SEARCH_LINE_COUNT).map(({ cells }) => readHeader(cells));
   const completeIndex = headers.findIndex((columns) => columns && hasRequiredColumns(columns));
   return completeIndex >= 0 ? completeIndex : headers.findIndex(Boolean);
 }
 
-/** Reads results from a balance app's export or a spreadsheet; docs/balance.md lists the formats. Never throws. */
-export function parseBalanceTable(text: string, options: BalanceTableOptions = {}): BalanceTable {
-  if (text.length > MAX_BALANCE_MEGABYTES * 1024 * 1024) return createErrorTable('tooLarge');
-  if (
-    ['\n', '\r'].some(
-      (lineBreak) => text.split(lineBreak, MAX_BALANCE_LINES + 2).length > MAX_BALANCE_LINES + 1,
-    )
-  )
-    return createErrorTable('tooLarge');
+function isTooLarge(text: string): boolean {
+  if (text.length > MAX_BALANCE_MEGABYTES * 1024 * 1024) return true;
+  // A final line break adds one empty element.
+  const maxElementCount = MAX_BALANCE_LINES + 1;
+  return ['\n', '\r'].some(
+    (lineBreak) => text.split(lineBreak, maxElementCount + 1).length > maxElementCount,
+  );
+}
 
-  // Shift_JIS has one code for the backslash and the yen sign.
-  const allLines = splitLines(text.replace(/([,;\t" ][+-]?)\\(?=[+-]?\d)/g, '$1¥'), hasDateAndAmount);
+/** Shift_JIS encodes the yen sign with the backslash's byte, so a backslash before an amount is a yen sign. */
+function restoreYenSigns(text: string): string {
+  return text.replace(/([,;\t" ][+-]?)\\(?=[+-]?\d)/g, '$1¥');
+}
+
+/**
+ * Reads results from a balance app's export or a spreadsheet; docs/balance.md lists the formats. Yields after every
+ * LINES_PER_STEP lines, for runInSlices. Never throws.
+ */
+export function* parseBalanceTableInSteps(
+  text: string,
+  options: BalanceTableOptions = {},
+): Generator<void, BalanceTable> {
+  if (isTooLarge(text)) return createErrorTable('tooLarge');
+
+  const allLines: TableLine[] = [];
+  for (const line of iterateLines(restoreYenSigns(text), hasDateAndAmount)) {
+    allLines.push(line);
+    if (allLines.length % LINES_PER_STEP === 0) yield;
+  }
   const headerIndex = findHeaderIndex(allLines);
   const lines = allLines.slice(headerIndex + 1);
   const columns = options.columns ?? readHeader(allLines[headerIndex]?.cells ?? []) ?? inferColumns(lines);
@@ -113,10 +139,11 @@ export function parseBalanceTable(text: string, options: BalanceTableOptions = {
     ...options,
     indexes,
     columnCount: columns.length,
-    durationUnitMinutes: findDurationUnit(lines, indexes),
+    durationUnitMinutes: findDurationUnitMinutes(lines, indexes),
   };
   const table: BalanceTable = { rows: [], skippedRows: [], columns, sampleCells };
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
+    if (index % LINES_PER_STEP === 0) yield;
     const result = readRow(line, format);
     if ('reason' in result) table.skippedRows.push(result);
     else table.rows.push(result);

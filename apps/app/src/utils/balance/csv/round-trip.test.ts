@@ -1,10 +1,11 @@
+import { runToCompletion } from '@rokuscope/shared';
 import models from '@rokuscope/shared/data/models.json';
 import { buildPlaySession } from '../../../../test/play-sessions';
 import { createResultSession } from '../result-session';
 import { calculateTotals } from '../totals';
 import { formatBalanceCsv } from './format-balance-csv';
 import { convertRowsToResults, omitRecordedRows } from './import-rows';
-import { parseBalanceTable } from './parse-balance-table';
+import { parseBalanceTableInSteps } from './parse-balance-table';
 
 const RATES = { lendingRate: 46, exchangeRate: 5.6 };
 
@@ -21,8 +22,12 @@ const SESSIONS = [
   { machineKind: 'pachinko', modelName: 'Prototype', lendingRate: 250, exchangeRate: 28, investment: 5000 },
 ].map((overrides) => buildPlaySession({ status: 'ended', ...overrides }));
 
+function parseRows(text) {
+  return runToCompletion(parseBalanceTableInSteps(text)).rows;
+}
+
 function importText(text, knownHalls = []) {
-  return convertRowsToResults(parseBalanceTable(text).rows, models, knownHalls).map(createResultSession);
+  return convertRowsToResults(parseRows(text), models, knownHalls).map(createResultSession);
 }
 
 describe('an export', () => {
@@ -77,7 +82,7 @@ describe('an import', () => {
 
   it('omits as many equal rows as are recorded', () => {
     const line = '2026/5/1,,,1000,0\n';
-    const { rows } = parseBalanceTable(HEADER + line.repeat(3));
+    const rows = parseRows(HEADER + line.repeat(3));
     expect(omitRecordedRows(rows, importText(HEADER + line.repeat(2)))).toHaveLength(1);
   });
 });
