@@ -8,7 +8,7 @@ import { COLLECTION_SYNCS } from '@/stores/registry';
 /** Edits are collected for this long before they are uploaded. */
 export const UPLOAD_DELAY_MS = 10_000;
 
-/** Also the retry delay after a failure. */
+/** The interval between full syncs in the foreground. A failed sync is retried at the same interval. */
 export const POLL_INTERVAL_MS = 120_000;
 
 export type SyncStatus = {
@@ -49,16 +49,17 @@ async function syncCollections(mode: SyncMode, signal: AbortSignal): Promise<voi
 async function runSync(mode: SyncMode, signal: AbortSignal): Promise<void> {
   if (!getAccountUser() || signal.aborted) return;
 
-  let outcome: Partial<SyncStatus> = {};
+  let statusChanges: Partial<SyncStatus> = {};
   if (onlineManager.isOnline()) {
     syncStatusStore.setState({ isSyncing: true });
-    outcome = await syncCollections(mode, signal).then(
-      () => ({ error: null, syncedAt: new Date().toISOString() }),
+    statusChanges = await syncCollections(mode, signal).then(
+      // An 'upload' run may skip the collection that failed, so only a 'full' run counts as a successful sync.
+      () => (mode === 'full' ? { error: null, syncedAt: new Date().toISOString() } : {}),
       (error: unknown) => ({ error }),
     );
   }
   const pendingCount = await countPendingChanges().catch(() => syncStatusStore.getState().pendingCount);
-  if (!signal.aborted) syncStatusStore.setState({ ...outcome, isSyncing: false, pendingCount });
+  if (!signal.aborted) syncStatusStore.setState({ ...statusChanges, isSyncing: false, pendingCount });
 }
 
 /** Queues a run after the current one. Never rejects: a failure is reported in syncStatusStore. */
@@ -82,7 +83,7 @@ function restartSync(): void {
 export function startSyncScheduler(): () => void {
   let uploadTimer: ReturnType<typeof setTimeout> | undefined;
 
-  /** The only sync work that a counter tap causes. */
+  /** Runs on every edit, including each counter tap, so it only starts the timer when none is running. */
   function scheduleUpload(): void {
     uploadTimer ??= setTimeout(() => {
       uploadTimer = undefined;

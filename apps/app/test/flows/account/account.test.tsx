@@ -82,6 +82,14 @@ describe('sync', () => {
     await pressButton(/Mika/);
     expect(screen.getByText('Could not sync')).toBeOnTheScreen();
   });
+
+  it('keeps showing a failed download after an upload that skips its collection', async () => {
+    await renderMember({ 'POST /estimates/sync': undefined });
+    await pressButton(/Mika/);
+    setBigCount(13);
+    await advanceTime(UPLOAD_DELAY_MS);
+    expect(screen.getByText('Could not sync')).toBeOnTheScreen();
+  });
 });
 
 describe('after a 401', () => {
