@@ -1,15 +1,14 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, List, ListRow, SearchField, SectionTitle, Text } from '@/components/ui';
+import { EmptyState, ListRow, SectionTitle, Text } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useRecentMachines } from '@/hooks/play-sessions/use-play-sessions';
-import { NO_MODEL_FILTER, type ModelFilter } from '@/utils/models/filter-models';
+import { NO_MODEL_FILTER } from '@/utils/models/filter-models';
 import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
 import type { MachineKind, MachineSelection } from '@/utils/play-sessions/play-session';
-import { ModelCategoryTabs } from './ModelCategoryTabs';
 import { ModelRow } from './ModelRow';
+import { SearchableModelList } from './SearchableModelList';
 
 const MACHINE_KINDS: MachineKind[] = ['slot', 'pachinko'];
 
@@ -27,18 +26,12 @@ export function ModelPicker({
   allowsUnlisted = false,
 }: ModelPickerProps): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<MachineOption>>(null);
   const [filter, setFilter] = useState(NO_MODEL_FILTER);
   const models = useModels().filter(({ kind }) => kinds.includes(kind));
   const recentMachines = useRecentMachines().filter(
     ({ modelId, machineKind }) => kinds.includes(machineKind) && (allowsUnlisted || modelId !== null),
   );
   const query = filter.query.trim();
-
-  function updateFilter(changes: Partial<ModelFilter>): void {
-    setFilter({ ...filter, ...changes });
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   function renderOption({ item: { model, selection, section } }: { item: MachineOption }): ReactElement {
     const onPress = (): void => onSelect(selection);
@@ -70,36 +63,22 @@ export function ModelPicker({
   );
 
   return (
-    <>
-      <SearchField
-        value={filter.query}
-        onChangeText={(text) => updateFilter({ query: text })}
-        placeholder={t('playSessions.searchModels')}
-        className="mx-4 mb-1"
-      />
-      <ModelCategoryTabs
-        models={models}
-        category={filter.category}
-        onChange={(category) => updateFilter({ category })}
-      />
-      <List
-        ref={listRef}
-        data={listMachineOptions(models, recentMachines, filter)}
-        renderItem={renderOption}
-        keyExtractor={({ selection }) =>
-          selection.modelId ?? `${selection.machineKind}:${selection.modelName}`
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('playSessions.noModelTitle')}
-            message={t(allowsUnlisted ? 'playSessions.noModelBody' : 'models.noMatchBody')}
-          />
-        }
-        ListFooterComponent={
-          <View className="p-4">{allowsUnlisted && (query === '' ? unlistedHint : unlistedOptions)}</View>
-        }
-      />
-    </>
+    <SearchableModelList
+      models={models}
+      filter={filter}
+      onChangeFilter={setFilter}
+      data={listMachineOptions(models, recentMachines, filter)}
+      renderItem={renderOption}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title={t('playSessions.noModelTitle')}
+          message={t(allowsUnlisted ? 'playSessions.noModelBody' : 'models.noMatchBody')}
+        />
+      }
+      ListFooterComponent={
+        <View className="p-4">{allowsUnlisted && (query === '' ? unlistedHint : unlistedOptions)}</View>
+      }
+    />
   );
 }

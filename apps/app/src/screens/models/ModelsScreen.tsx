@@ -1,38 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModelCard } from '@/components/models/ModelCard';
-import { ModelCategoryTabs } from '@/components/models/ModelCategoryTabs';
-import {
-  Chip,
-  EmptyState,
-  IconButton,
-  List,
-  Screen,
-  ScreenHeader,
-  SearchField,
-  SectionTitle,
-} from '@/components/ui';
+import { SearchableModelList } from '@/components/models/SearchableModelList';
+import { Chip, EmptyState, IconButton, Screen, ScreenHeader, SectionTitle } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useRecentMachines } from '@/hooks/play-sessions/use-play-sessions';
-import { NO_MODEL_FILTER, type ModelFilter } from '@/utils/models/filter-models';
+import { NO_MODEL_FILTER } from '@/utils/models/filter-models';
 import { listMachineOptions, type MachineOption } from '@/utils/models/list-machine-options';
 
 export function ModelsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<MachineOption>>(null);
   const [filter, setFilter] = useState(NO_MODEL_FILTER);
   const models = useModels();
   const recentMachines = useRecentMachines().filter(({ modelId }) => models.some(({ id }) => id === modelId));
   const options = listMachineOptions(models, filter.isNewestFirst ? [] : recentMachines, filter);
-
-  function updateFilter(changes: Partial<ModelFilter>): void {
-    setFilter({ ...filter, ...changes });
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   function renderOption({ item: { model, section } }: { item: MachineOption }): ReactElement {
     return (
@@ -57,21 +41,11 @@ export function ModelsScreen(): ReactElement {
           />
         }
       />
-      <SearchField
-        value={filter.query}
-        onChangeText={(query) => updateFilter({ query })}
-        placeholder={t('playSessions.searchModels')}
-        className="mx-4 mb-1"
-      />
-      <ModelCategoryTabs
+      <SearchableModelList
         models={models}
-        category={filter.category}
-        onChange={(category) => updateFilter({ category })}
-      />
-      <List
-        ref={listRef}
+        filter={filter}
+        onChangeFilter={setFilter}
         data={options}
-        keyExtractor={({ selection }) => selection.modelId ?? selection.modelName}
         renderItem={renderOption}
         ListHeaderComponent={
           <View className="flex-row items-center justify-between gap-2 px-4 pb-1">
@@ -79,7 +53,7 @@ export function ModelsScreen(): ReactElement {
             <Chip
               icon="swap-vertical"
               label={t(filter.isNewestFirst ? 'models.newestFirst' : 'models.mostInstalledFirst')}
-              onPress={() => updateFilter({ isNewestFirst: !filter.isNewestFirst })}
+              onPress={() => setFilter({ ...filter, isNewestFirst: !filter.isNewestFirst })}
             />
           </View>
         }
@@ -88,7 +62,7 @@ export function ModelsScreen(): ReactElement {
             icon="search"
             title={t('playSessions.noModelTitle')}
             message={t('models.noMatchBody')}
-            action={{ label: t('models.showAll'), onPress: () => updateFilter(NO_MODEL_FILTER) }}
+            action={{ label: t('models.showAll'), onPress: () => setFilter(NO_MODEL_FILTER) }}
           />
         }
       />
