@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { closeConsentSheet, saveAiConsent } from '@/stores/ai/ai-consent';
 import { estimateCollection } from '@/stores/estimates/estimates';
 import { createFakeAdapters } from '../../fake-adapters';
 import { createApiError } from '../../fake-api';
@@ -115,6 +116,14 @@ it('keeps the photo for a retry after a failure', async () => {
   await attachLibraryPhoto();
   await pressButton('Try again');
   expect(await screen.findByText('Reach pattern: yes')).toBeOnTheScreen();
+});
+
+it('says that nothing was sent when the player does not consent to the AI', async () => {
+  await openPhotoTab();
+  act(() => saveAiConsent(null));
+  await attachLibraryPhoto();
+  act(closeConsentSheet);
+  expect(await screen.findByText('The AI is off, so nothing was sent.')).toBeOnTheScreen();
 });
 
 it('disables the judgement offline', async () => {

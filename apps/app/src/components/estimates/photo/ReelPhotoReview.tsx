@@ -5,6 +5,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AiConsentError } from '@/api/api-error';
 import { Button, IconButton, Notice, ScreenFooter } from '@/components/ui';
 import { usePhotoJudgement } from '@/hooks/estimates/use-photo-judgement';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -13,13 +14,14 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 type ReelPhotoReviewProps = { session: PlaySession; model: SlotModel; uri: string; onRetake?: () => void };
 
-/** Shows a photo before it leaves the phone, and keeps it for a retry when the judgement fails. */
+/** Shows the photo for confirmation before it is uploaded, and keeps it for a retry when the request fails. */
 export function ReelPhotoReview({ session, model, uri, onRetake }: ReelPhotoReviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const { mutate, isPending, error } = usePhotoJudgement(session, model);
+  const isRequestError = isAxiosError(error) || error instanceof AiConsentError;
   const idleLabel = t(error ? 'common.retry' : 'photo.attach');
 
   function submitPhoto(): void {
@@ -41,10 +43,7 @@ export function ReelPhotoReview({ session, model, uri, onRetake }: ReelPhotoRevi
       </View>
       <View aria-live="polite" className="gap-3 px-4 pt-3">
         {error && (
-          <Notice
-            tone="warning"
-            message={isAxiosError(error) ? getErrorMessage(error) : t('photo.unreadable')}
-          />
+          <Notice tone="warning" message={isRequestError ? getErrorMessage(error) : t('photo.unreadable')} />
         )}
       </View>
       <ScreenFooter>
