@@ -103,7 +103,7 @@ export const aiReports = {
     en: 'Calm chat',
     'zh-Hans': '冷静聊天',
     'zh-Hant': '冷靜聊天',
-    ko: '진정 채팅',
+    ko: '쉬어가기 채팅',
     es: 'Chat de calma',
   },
   'task.translate': {
