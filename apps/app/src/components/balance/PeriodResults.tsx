@@ -44,7 +44,12 @@ export function PeriodResults({
   }
 
   const emptyNotice = (
-    <Notice tone="secondary" icon="calendar" title={t('balance.emptyTitle')} message={t('balance.emptyBody')}>
+    <Notice
+      tone="secondary"
+      icon="calendar"
+      title={t('balance.emptyTitle')}
+      message={t(period.unit === 'month' ? 'balance.emptyBody' : 'balance.emptyWithoutCalendarBody')}
+    >
       <Button
         variant="secondary"
         size="small"

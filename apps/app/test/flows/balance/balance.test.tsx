@@ -55,6 +55,12 @@ it('shows the empty state for a period without sessions', async () => {
   expect(screen.getByText('No sessions in this period')).toBeOnTheScreen();
 });
 
+it('refers to the Month tab in an empty year, which has no calendar', async () => {
+  await renderScreen(BalanceScreen);
+  await pressButton('Year', 'tab');
+  expect(screen.getByText(/^Choose Month/)).toBeOnTheScreen();
+});
+
 it('opens a session from its calendar day', async () => {
   await renderApp({ path: 'balance', records });
   await pressButton('February 1st, 2027 · -¥1,786');

@@ -124,6 +124,14 @@ export const balance = {
     ko: '달력의 날짜를 누르면 수지만 입력할 수 있습니다.',
     es: 'Toca un día del calendario para anotar su resultado.',
   },
+  emptyWithoutCalendarBody: {
+    ja: '「月」を選び、カレンダーの日付をタップすると入力できます。',
+    en: 'Choose Month, then tap a day to enter its result.',
+    'zh-Hans': '选择“月”，再点按日期即可输入收支。',
+    'zh-Hant': '選擇「月」，再點按日期即可輸入收支。',
+    ko: '‘월’을 선택한 뒤 날짜를 누르면 수지를 입력할 수 있습니다.',
+    es: 'Elige Mes y toca un día para anotar su resultado.',
+  },
   monthBalance: {
     ja: '{{month}}の収支',
     en: '{{month}} balance',
