@@ -53,6 +53,20 @@ describe('POST /reports', () => {
   });
 });
 
+describe('a report with the reason authorBlocked', () => {
+  it('queues the post', async () => {
+    await app.sendReport({ ...target, reason: 'authorBlocked' });
+    expect(await listQueue()).toMatchObject([
+      { postId: post.id, reasons: [{ reason: 'authorBlocked', reportCount: 1 }] },
+    ]);
+  });
+
+  it('does not count towards hiding the post', async () => {
+    await app.createReports({ ...target, reason: 'authorBlocked' }, 5);
+    expect(await app.listTexts()).toEqual([post.text]);
+  });
+});
+
 describe('a hidden post', () => {
   beforeEach(async () => {
     await app.createReports(target, 5);

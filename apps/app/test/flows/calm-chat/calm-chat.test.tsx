@@ -44,7 +44,7 @@ async function receiveError(code, details) {
   await advanceTime();
 }
 
-async function dropSocket() {
+async function disconnectSocket() {
   act(() => fakeSocket.setReachable(false));
   await advanceTime();
 }
@@ -62,7 +62,7 @@ describe('transports', () => {
 
   it('uses HTTP while the socket is disconnected', async () => {
     await renderChat();
-    await dropSocket();
+    await disconnectSocket();
     await sendMessage('Hello');
     expect(screen.getByText('HTTP reply')).toBeOnTheScreen();
     expect(fakeSocket.emit).not.toHaveBeenCalled();
@@ -72,7 +72,7 @@ describe('transports', () => {
     await renderChat();
     await sendMessage('Hello');
     await receiveEvent('typing');
-    await dropSocket();
+    await disconnectSocket();
     await receiveReply();
     expect(screen.getAllByText(/^Hello$| reply$/).map(({ props }) => props.children)).toEqual([
       'Hello',
@@ -106,7 +106,7 @@ describe('transports', () => {
   it('retries a failed message without duplicating it', async () => {
     const handleRequest = await renderChat();
     handleRequest.mockRejectedValueOnce(createApiError(502, 'ai_unavailable'));
-    await dropSocket();
+    await disconnectSocket();
     await sendMessage('Hello');
     await pressButton('Resend');
     expect(screen.getAllByText('Hello')).toHaveLength(1);
@@ -187,7 +187,7 @@ describe('messages', () => {
 });
 
 describe('a message without a reply', () => {
-  const UNCONSENTED = { records: { 'device/ai-consent': undefined } };
+  const NO_CONSENT_OPTIONS = { records: { 'device/ai-consent': undefined } };
 
   it('gets the help lines offline, whatever it says', async () => {
     await renderApp({ path: 'calm' });
@@ -204,14 +204,14 @@ describe('a message without a reply', () => {
   });
 
   it('gets the help lines without consent, and is not sent', async () => {
-    const handleRequest = await renderChat(UNCONSENTED);
+    const handleRequest = await renderChat(NO_CONSENT_OPTIONS);
     await sendMessage('Hello');
     expect(screen.getByText(/0120-279-338/)).toBeOnTheScreen();
     expect([fakeSocket.emit.mock.calls, handleRequest.mock.calls]).toEqual([[], []]);
   });
 
   it('is sent once the user agrees', async () => {
-    await renderChat(UNCONSENTED);
+    await renderChat(NO_CONSENT_OPTIONS);
     await sendMessage('Hello');
     await pressButton('Agree');
     expect(getSocketRequest()).toMatchObject({ text: 'Hello', installationId: 'device' });

@@ -39,7 +39,7 @@ describe('the Feed tab', () => {
   it.each([
     ['in the foreground', returnToForeground],
     ['on a push message', ({ push }) => act(() => push.emitMessage(buildNotification().message))],
-  ])('learns of a notification %s', async (_trigger, triggerRefresh) => {
+  ])('loads a new notification %s', async (_trigger, triggerRefresh) => {
     const notifications = [];
     const { adapters } = await renderInbox(notifications, 'more');
     await returnToForeground();
@@ -48,7 +48,7 @@ describe('the Feed tab', () => {
     expect(await screen.findByLabelText('Feed, 1 unread')).toBeOnTheScreen();
   });
 
-  it('loses its mark once the inbox was opened', async () => {
+  it('has no badge once the inbox was opened', async () => {
     await renderInbox([buildNotification()], 'feed');
     await pressButton('Inbox, 1 unread');
     await advanceTime();

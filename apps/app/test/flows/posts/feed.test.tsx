@@ -22,7 +22,7 @@ async function renderFeed(listPosts = jest.fn(() => buildPage([buildPost()])), {
   return listPosts;
 }
 
-function announcePost(overrides) {
+function receiveNewPostEvent(overrides) {
   const { id, authorId, hallId, modelId, tag } = NEWER_POST;
   return receiveEvent('post:new', { id, authorId, hallId, modelId, tag, ...overrides });
 }
@@ -70,7 +70,7 @@ it('loads newer posts on pull to refresh', async () => {
 
 it('defers a new post until the pill is pressed', async () => {
   (await renderFeed()).mockReturnValue(buildPage([NEWER_POST, buildPost()]));
-  await announcePost();
+  await receiveNewPostEvent();
   expect(screen.queryByText('Newer post')).toBeNull();
   await pressButton('New posts');
   expect(await screen.findByText('Newer post')).toBeOnTheScreen();
@@ -78,7 +78,7 @@ it('defers a new post until the pill is pressed', async () => {
 
 it('shows the pill without a request', async () => {
   const listPosts = (await renderFeed()).mockClear();
-  await announcePost();
+  await receiveNewPostEvent();
   expect(screen.getByText('New posts')).toBeOnTheScreen();
   expect(listPosts).not.toHaveBeenCalled();
 });
@@ -86,20 +86,20 @@ it('shows the pill without a request', async () => {
 it("shows no pill for a blocked author's post", async () => {
   const blockedUsers = [{ id: 'blocked', displayName: 'Blocked' }];
   await renderFeed(undefined, { user: MEMBER, api: { 'GET /me/blocks': () => buildPage(blockedUsers) } });
-  await announcePost({ authorId: 'blocked' });
+  await receiveNewPostEvent({ authorId: 'blocked' });
   expect(screen.queryByText('New posts')).toBeNull();
 });
 
 it('shows no pill for a post with another tag', async () => {
   await renderFeed();
   await pressButton('Lottery', 'tab');
-  await announcePost();
+  await receiveNewPostEvent();
   expect(screen.queryByText('New posts')).toBeNull();
 });
 
-it('withdraws the pill when the new post is deleted', async () => {
+it('removes the pill when the new post is deleted', async () => {
   await renderFeed();
-  await announcePost();
+  await receiveNewPostEvent();
   await receiveEvent('content:removed', { cause: 'deleted', postId: NEWER_POST.id });
   expect(screen.queryByText('New posts')).toBeNull();
 });
@@ -154,7 +154,7 @@ it.each([
   expect(screen.getByTestId('post-row')).toHaveTextContent(expectedText);
 });
 
-it("forgets a member's search when the token is rejected", async () => {
+it("clears a member's search when the token is rejected", async () => {
   const api = { 'POST /posts/post/like': () => Promise.reject(createApiError(401, 'unauthorized')) };
   await renderFeed(undefined, { user: MEMBER, api });
   await typeText('Search by hall or model', '新宿');
@@ -186,7 +186,7 @@ describe('the favourites filter', () => {
     ['other', 0],
   ])('for a new post at hall (%s), shows %i pill', async (hallId, expectedCount) => {
     await renderFavorites(['first']);
-    await announcePost({ hallId });
+    await receiveNewPostEvent({ hallId });
     expect(screen.queryAllByText('New posts')).toHaveLength(expectedCount);
   });
 });

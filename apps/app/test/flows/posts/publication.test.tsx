@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { draftCollection } from '@/stores/posts/drafts';
@@ -43,7 +44,7 @@ describe('Back during a slow request', () => {
     expect(draftCollection.listLoaded()).toEqual([]);
   });
 
-  it('reports a refusal', async () => {
+  it('says Not sent when the server rejects the post', async () => {
     await leaveWhileSending(createFailingHandler(createApiError(429, 'post_limit_reached')));
     await advanceTime(RESPONSE_DELAY_MS);
     expect(screen.getByText(/Not sent/)).toBeOnTheScreen();
@@ -112,4 +113,11 @@ it.each([
   await pressButton(finalTag);
   await pressButton('Publish');
   expect(createPost.mock.lastCall[0].body.lottery).toEqual(expectedLottery);
+});
+
+it('erases the open draft when the account was deleted on another device', async () => {
+  await writeDraft(createFailingHandler(createApiError(401, 'account_deleted')));
+  await pressButton('Publish');
+  await advanceTime(2000);
+  expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('Full house');
 });

@@ -21,6 +21,15 @@ it("omits a blocked author's replies", async () => {
   expect(await app.listReplies(post, app.reader)).toEqual([]);
 });
 
+it("omits a blocked author's replies from replyCount, for the blocker only", async () => {
+  const post = await app.createPost({}, app.reader);
+  await app.sendReply(post, {}, app.author);
+  await app.sendReply(post, {}, app.reader);
+  await blockUser(app.author.id);
+  const posts = [await app.getPost(post, app.reader), await app.getPost(post)];
+  expect(posts.map(({ replyCount }) => replyCount)).toEqual([1, 2]);
+});
+
 it('lists a user once after a repeated block', async () => {
   await blockUser(app.author.id);
   await blockUser(app.author.id).expect(204);
@@ -35,8 +44,9 @@ it('restores the posts after an unblock', async () => {
   expect(await app.listTexts({}, app.reader)).toEqual(['Text']);
 });
 
-it('returns 404 unless userId is another user', async () => {
-  expect([(await blockUser(randomUUID())).status, (await blockUser(app.reader.id)).status]).toEqual([
-    404, 404,
-  ]);
+it.each([
+  ['an unknown user', () => randomUUID()],
+  ['the caller', () => app.reader.id],
+])('returns 404 when userId is %s', async (_, getUserId) => {
+  expect((await blockUser(getUserId())).status).toBe(404);
 });

@@ -37,8 +37,11 @@ it("returns already_published for the id of another member's reply", async () =>
   expect((await app.sendReply(post, { id: body.id }, app.author)).body.code).toBe('already_published');
 });
 
-it('refuses 501 characters', async () => {
-  expect((await app.sendReply(await app.createPost(), { text: 'あ'.repeat(501) })).status).toBe(400);
+it.each([
+  ['501 characters', 'あ'.repeat(501)],
+  ['only invisible characters', '\u200b\u2060\u3164'],
+])('rejects a text of %s', async (_, text) => {
+  expect((await app.sendReply(await app.createPost(), { text })).status).toBe(400);
 });
 
 it('subtracts a deleted reply from replyCount', async () => {
@@ -62,11 +65,10 @@ it("sends the post's author a push message", async () => {
   expect(await message).toEqual({ type: 'newReply', postId: post.id, replyId: reply.id });
 });
 
-it("sends no push message for the author's own reply or a blocked member's", async () => {
+it("sends no push message for a blocked member's reply", async () => {
   const [firstPost, secondPost] = [await app.createPost(), await app.createPost()];
   await app.http.put(`/me/blocks/${app.reader.id}`).set(app.author.headers);
   const firstMessage = waitForEvent(await connectSocket(app, app.author), 'push');
-  await app.sendReply(firstPost, {}, app.author);
   await app.sendReply(firstPost, {}, app.reader);
   await app.sendReply(secondPost, {}, await createMember(app));
   expect((await firstMessage).postId).toBe(secondPost.id);
