@@ -9,8 +9,9 @@ import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { describeBasis } from '@/utils/estimates/describe-estimate';
+import { formatProbability } from '@/utils/estimates/format-probability';
 import { formatDateTime } from '@/utils/format-date';
-import { formatGames, formatPercent } from '@/utils/format-number';
+import { formatGames } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import { VerdictTag } from './VerdictTag';
 
@@ -26,7 +27,7 @@ function EstimateRow({ estimate, sessionModelId, onPress }: EstimateRowProps): R
     <ListRow
       title={joinDetails(
         formatGames(snapshot.games),
-        `${t('estimate.highProbability')} ${formatPercent(getHighProbability(probs))}`,
+        `${t('estimate.highProbability')} ${formatProbability(getHighProbability(probs))}`,
       )}
       description={joinDetails(
         modelId !== sessionModelId && getModelName(model, language),
@@ -47,7 +48,7 @@ function EstimateRow({ estimate, sessionModelId, onPress }: EstimateRowProps): R
 
 type EstimateHistoryProps = {
   sessionId: string;
-  /** A row of another model names that model. */
+  /** The row of an estimate for a different model shows that model's name. */
   model: SlotModel;
   excludedEstimateId?: string;
   onOpen: (estimateId: string) => void;

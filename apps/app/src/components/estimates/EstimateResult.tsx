@@ -15,8 +15,8 @@ import { getModelName, getShortModelName } from '@/i18n/catalog-labels';
 import { aiConsentValue } from '@/stores/ai/ai-consent';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
+import { formatProbability } from '@/utils/estimates/format-probability';
 import { formatDateTime } from '@/utils/format-date';
-import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot, isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
@@ -59,11 +59,11 @@ export function EstimateResult({
   const isSessionModel = model.id === session.modelId;
   const isCurrent = isSessionModel && isSameSnapshot(snapshot, createSessionSnapshot(session));
   const adjustmentText = t('estimate.adjustment', {
-    before: formatPercent(getHighProbability(deviceEstimate.probs)),
-    after: formatPercent(getHighProbability(probs)),
+    before: formatProbability(getHighProbability(deviceEstimate.probs)),
+    after: formatProbability(getHighProbability(probs)),
   });
   const isAiDeclined = useStoredValue(aiConsentValue)?.providerName === null;
-  const needsAttention = error !== null && !isAiDeclined;
+  const isAiCardFirst = error !== null && !isAiDeclined;
   const verdictCard = (
     <VerdictCard model={model} estimate={applyStoredResult(model, deviceEstimate, estimate)}>
       {estimate.verdict === 'quit' && isSessionModel && <NearestCeiling session={session} model={model} />}
@@ -97,8 +97,8 @@ export function EstimateResult({
         subtitle={joinDetails(getShortModelName(model, language), gamesText)}
       />
       <ScreenScrollView>
-        {/* In its usual position, a failure or question would be below the fold of a small phone. */}
-        {needsAttention && aiCommentCard}
+        {/* An error or consent prompt comes first, so that a small phone shows it without scrolling. */}
+        {isAiCardFirst && aiCommentCard}
         {!isCurrent && <Notice icon="time" message={t('estimate.earlierEstimate')} />}
         <ReachJudgementCard estimate={estimate} />
         {verdictCard}
@@ -111,7 +111,7 @@ export function EstimateResult({
           )}
         </Card>
         <Disclaimer />
-        {!needsAttention && aiCommentCard}
+        {!isAiCardFirst && aiCommentCard}
         <ReasonsCard model={model} snapshot={snapshot} estimate={deviceEstimate} />
         <LocalPriorCard model={model} localPrior={deviceEstimate.localPrior} />
         <EstimateHistory

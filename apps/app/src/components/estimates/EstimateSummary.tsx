@@ -10,6 +10,7 @@ import {
   summarizeVerdict,
 } from '@/utils/estimates/describe-estimate';
 import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
+import { formatProbabilityDigits } from '@/utils/estimates/format-probability';
 import { ConfirmationBanner } from './ConfirmationBanner';
 import { EstimateDetails } from './EstimateDetails';
 import { SettingColumns } from './SettingColumns';
@@ -37,7 +38,7 @@ export function EstimateSummary({ model, estimate, warning, children }: Estimate
             {t('estimate.highProbability')}
           </Text>
           <Text variant="numberExtraLarge">
-            {Math.round(getHighProbability(estimate.probs) * 100)}
+            {formatProbabilityDigits(getHighProbability(estimate.probs))}
             <Text variant="numberExtraLarge" style={{ fontSize: 17 }}>
               %
             </Text>

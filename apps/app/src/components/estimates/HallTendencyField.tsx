@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, SelectRow } from '@/components/ui';
 import { describeBasis } from '@/utils/estimates/describe-estimate';
-import { formatPercent } from '@/utils/format-number';
+import { formatProbability } from '@/utils/estimates/format-probability';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
@@ -22,7 +22,7 @@ export type DistributionChoice = Pick<PlaySession, 'hallTendency' | 'fittedDistr
 type HallTendencyFieldProps = {
   model: SlotModel;
   value: DistributionChoice;
-  /** Listed before the presets. */
+  /** A distribution fitted from hall data. When present, it is the first option. */
   offeredDistribution: PlaySession['fittedDistribution'];
   onChange: (choice: DistributionChoice) => void;
 };
@@ -49,14 +49,15 @@ export function HallTendencyField({
   function describeShares(shares: number[]): string {
     const modelShares = shares.map((share, index) => (model.settings.includes(index + 1) ? share : 0));
     return t('estimate.tendencyShare', {
-      percent: formatPercent(getHighProbability(normalizeWeights(modelShares))),
+      percent: formatProbability(getHighProbability(normalizeWeights(modelShares))),
     });
   }
 
   function selectOption(option: HallTendency | 'fitted'): void {
     if (option === 'fitted')
       onChange({ hallTendency: value.hallTendency, fittedDistribution: offeredDistribution });
-    // The default is stored as absent, because the hall's next model may have another default.
+    // The model's default is stored as undefined, because the choice is reused for other models at the same hall,
+    // whose default may differ.
     else
       onChange({ hallTendency: option === defaultTendency ? undefined : option, fittedDistribution: null });
   }

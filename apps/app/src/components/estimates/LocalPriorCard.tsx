@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Stat, Text } from '@/components/ui';
-import { formatPercent, NO_VALUE } from '@/utils/format-number';
+import { formatProbability } from '@/utils/estimates/format-probability';
+import { NO_VALUE } from '@/utils/format-number';
 
 type LocalPriorCardProps = { model: SlotModel; localPrior: number[] };
 
@@ -27,7 +28,7 @@ export function LocalPriorCard({ model, localPrior }: LocalPriorCardProps): Reac
             variant="numberSmall"
             color="textSecondary"
             label={t('estimate.setting', { setting: getSettingLabel(model, setting) })}
-            value={model.settings.includes(setting) ? formatPercent(localPrior[index], 1) : NO_VALUE}
+            value={model.settings.includes(setting) ? formatProbability(localPrior[index], 1) : NO_VALUE}
             className="w-[33%]"
           />
         ))}

@@ -12,7 +12,8 @@ import {
   summarizeVerdict,
 } from '@/utils/estimates/describe-estimate';
 import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
-import { formatPayoutRate, formatPercent } from '@/utils/format-number';
+import { formatProbability } from '@/utils/estimates/format-probability';
+import { formatPayoutRate } from '@/utils/format-number';
 import { ConfirmationBanner } from './ConfirmationBanner';
 import { VERDICT_STYLES } from './VerdictTag';
 
@@ -46,7 +47,7 @@ export function VerdictCard({ model, estimate, children }: VerdictCardProps): Re
         <Stat
           variant="numberMedium"
           label={t('estimate.highProbability')}
-          value={formatPercent(getHighProbability(probs))}
+          value={formatProbability(getHighProbability(probs))}
         />
         <Stat
           variant="numberMedium"

@@ -1,6 +1,7 @@
 import {
   getCounter,
   getDistributionBasis,
+  getHighProbability,
   hasInformativeCounter,
   MIN_VERDICT_GAMES,
   type Language,
@@ -20,7 +21,7 @@ type LabelledDistribution = Pick<
   'hallTendency' | 'settingDistribution' | 'fittedDayCount' | 'isForecast'
 >;
 
-/** Compares the displayed value, which has one decimal. */
+/** Rounds `payoutRate` to one decimal first, so that a rate displayed as 100.0% is not labelled as under 100%. */
 export function isBelowBreakEven(payoutRate: number): boolean {
   return Number(payoutRate.toFixed(1)) < 100;
 }
@@ -56,16 +57,19 @@ export function describeUndecidedCause(
 export function summarizeVerdict(
   t: TFunction,
   model: SlotModel,
-  { verdict, evidenceStrength, snapshot }: DisplayedEstimate,
+  { verdict, evidenceStrength, snapshot, probs, startingHighProbability }: DisplayedEstimate,
 ): string {
   if (snapshot.games < MIN_VERDICT_GAMES)
     return t('estimate.tooFewGamesSummary', { games: MIN_VERDICT_GAMES });
   if (verdict === 'undecided') return t('estimate.mistypedSummary');
-  if (evidenceStrength !== 'weak') return t(`estimate.${verdict}Summary`);
+  if (evidenceStrength === 'weak') {
+    const isDefaultBasis = getDistributionBasis(model, snapshot) === 'default';
+    return t(isDefaultBasis ? 'estimate.weakSummary' : 'estimate.weakChosenSummary');
+  }
+  // evidenceStrength has no direction, and the sentences of 'keep' and 'continue' would hide a fall in P(≥4).
+  const isAgainstHigh = getHighProbability(probs) < startingHighProbability;
   return t(
-    getDistributionBasis(model, snapshot) === 'default'
-      ? 'estimate.weakSummary'
-      : 'estimate.weakChosenSummary',
+    isAgainstHigh && verdict !== 'quit' ? 'estimate.againstHighSummary' : `estimate.${verdict}Summary`,
   );
 }
 

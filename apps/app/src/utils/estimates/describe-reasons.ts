@@ -9,11 +9,12 @@ import {
 } from '@rokuscope/shared';
 import type { TFunction } from 'i18next';
 import { getCatalogLabel, getHintMeaning } from '@/i18n/catalog-labels';
-import { formatNumber, formatPercent, formatPreciseRate } from '@/utils/format-number';
+import { formatNumber, formatPreciseRate } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { DescriptionContext } from './describe-estimate';
 import { formatSettings } from './describe-evidence';
 import { formatAllowedSettings, formatHintName } from './describe-hints';
+import { formatProbability } from './format-probability';
 
 export type Reason = {
   kind: Evidence['direction'] | 'excluded' | 'reference' | 'confirmation' | 'hint' | 'shift';
@@ -21,7 +22,7 @@ export type Reason = {
   explanation: string;
 };
 
-const UNUSED_KINDS = {
+const KINDS_BY_UNUSED_STATUS = {
   outlier: 'excluded',
   mistyped: 'excluded',
   correlated: 'reference',
@@ -34,7 +35,7 @@ function describeCounter({ model, t, language }: DescriptionContext, evidence: E
   const rateText = count === 0 ? `0/${formatNumber(trials)}` : formatPreciseRate(trials / count);
   const title = `${getCatalogLabel(counter, language)} ${counter.subsetOf ? `×${count}` : rateText}`;
   if (status !== 'used')
-    return { kind: UNUSED_KINDS[status], title, explanation: t(`estimate.${status}Reason`) };
+    return { kind: KINDS_BY_UNUSED_STATUS[status], title, explanation: t(`estimate.${status}Reason`) };
 
   const nearestText =
     nearestSettings.length > 0 &&
@@ -60,7 +61,7 @@ function describeShift(
   { startingHighProbability, probs, evidenceStrength }: SettingEstimate,
 ): Reason {
   const [start, end] = [startingHighProbability, getHighProbability(probs)].map((value) =>
-    formatPercent(value),
+    formatProbability(value),
   );
   return {
     kind: 'shift',
@@ -69,7 +70,10 @@ function describeShift(
   };
 }
 
-/** Returns the confirmations, the counters by influence, the other hints and the overall shift. */
+/**
+ * Returns, in this order: confirmations, counters by descending |logLikelihoodRatio|, other hints, and the change in
+ * P(≥4).
+ */
 export function describeReasons(
   context: DescriptionContext,
   { hintCounts, allowedSettings }: PlaySessionSnapshot,

@@ -33,11 +33,15 @@ describe.each([LiveEstimateCard, CompactEstimateCard])('%p', (Card) => {
     );
   });
 
-  it('leads with a confirmation below 500 games', async () => {
+  it('shows a confirmation first below 500 games', async () => {
     const session = { modelId: 'tokyo-ghoul', games: 200, big: 1, hintCounts: { trophy: { rainbow: 1 } } };
     expect(await renderCard(Card, session)).toHaveTextContent(
       /^.?[^%]*setting 6.*Setting 4\+100%.?Undecided/i,
     );
+  });
+
+  it('shows 99% instead of 100% while no hint excludes the low settings', async () => {
+    expect(await renderCard(Card, { games: 9000, big: 45, reg: 56 })).toHaveTextContent(/^Setting 4\+99%/);
   });
 
   it('names a mistyped counter', async () => {
@@ -63,9 +67,15 @@ describe.each([LiveEstimateCard, CompactEstimateCard])('%p', (Card) => {
   });
 });
 
-it('says what a verdict with weak evidence rests on', async () => {
+it('names the setting distribution as the basis of a verdict with weak evidence', async () => {
   expect(await renderCard(LiveEstimateCard, VALVRAVE)).toHaveTextContent(
     /Nothing yet points to a high setting; the verdict rests on an ordinary day’s settings/,
+  );
+});
+
+it('says that the evidence is against a high setting beside a continue verdict', async () => {
+  expect(await renderCard(LiveEstimateCard, { games: 3000, big: 11, reg: 7 })).toHaveTextContent(
+    /Continue for now.*Moderate evidence.*The data leans against a high setting/,
   );
 });
 

@@ -73,6 +73,14 @@ export const estimate = {
     ko: '아직 고설정인지 저설정인지 알 수 없습니다',
     es: 'Aún no destaca un ajuste alto ni bajo',
   },
+  againstHighSummary: {
+    ja: 'データは高設定に否定的です',
+    en: 'The data leans against a high setting',
+    'zh-Hans': '数据不支持高设定',
+    'zh-Hant': '數據不支持高設定',
+    ko: '데이터는 고설정에 부정적입니다',
+    es: 'Los datos no favorecen un ajuste alto',
+  },
   quitSummary: {
     ja: '低設定の可能性が高いです',
     en: 'A low setting is likely',
