@@ -6,7 +6,7 @@ export const DISPLAY_NAME_MAX_LENGTH = 20;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
-/** The maximum number of changes of one kind in a sync request. */
+/** The maximum number of changed records of one collection in a sync request. */
 export const SYNC_BATCH_SIZE = 100;
 
 export const USAGE_EVENT_BATCH_SIZE = 50;

@@ -28,7 +28,7 @@ export const MAX_LOTTERY_NUMBER = 9999;
 /** The maximum number of ids in one query parameter. It keeps a URL below the 8 KB that proxies accept. */
 export const MAX_QUERY_ID_COUNT = 100;
 
-/** App version 1.0 did not record which distribution the player chose, so such a report has the basis 'unknown'. */
+/** 'unknown' marks a report from app version 1.0, which did not record the player's setting distribution. */
 export const PLAY_REPORT_BASES = [...DISTRIBUTION_BASES, 'unknown'] as const;
 
 type PlayReport = BonusCounts &

@@ -17,7 +17,7 @@ export class AccountsController {
     private readonly authTokensService: AuthTokensService,
   ) {}
 
-  /** The app calls this on launch, so a token expires only on a device that is no longer used. */
+  /** Also restarts the token's lifetime. The app calls this on launch, so only an unused device's token expires. */
   @Get()
   @Access('member')
   @ResponseSchema(userSchema)

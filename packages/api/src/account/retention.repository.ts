@@ -24,7 +24,10 @@ export class RetentionRepository {
     }
   }
 
-  /** Returns true when the batch was full. Every instance runs this at the same time, hence SKIP LOCKED. */
+  /**
+   * Returns true when the batch was full, so more expired rows may remain. SKIP LOCKED keeps server instances, which
+   * all run this at the same time, from waiting for each other.
+   */
   private async deleteBatch(table: string, now: Date): Promise<boolean> {
     const { rowCount } = await this.database.query(
       `DELETE FROM ${table}

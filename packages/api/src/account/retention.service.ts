@@ -3,7 +3,7 @@ import { Cron, CronExpression } from '@nestjs/schedule';
 import { Clock } from '../adapters/clock.ts';
 import { RetentionRepository } from './retention.repository.ts';
 
-/** Deletes personal data that has outlived its purpose. */
+/** Deletes the rows of EXPIRING_TABLES whose expires_at has passed. */
 @Injectable()
 export class RetentionService {
   constructor(

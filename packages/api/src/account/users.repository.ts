@@ -57,8 +57,8 @@ export class UsersRepository {
   }
 
   /**
-   * Waits for the user's member transactions and blocks new ones. Deletions run one at a time, because two of them
-   * can share any number of rows, such as mutual likes and blocks.
+   * Locks the user's row, which waits for the user's running member transactions and blocks new ones. The advisory
+   * lock runs deletions one at a time, because two deletions could deadlock on shared rows, such as mutual likes.
    */
   async lockUserForDeletion(transaction: Queryable, id: string): Promise<void> {
     await transaction.query(`SELECT pg_advisory_xact_lock(hashtext('account deletion'))`);

@@ -12,7 +12,10 @@ import { CalmChatService } from './calm-chat.service.ts';
 export class CalmChatGateway {
   constructor(private readonly calmChatService: CalmChatService) {}
 
-  /** Emits on the sender's socket itself: an emit to a room would relay the text through PostgreSQL. */
+  /**
+   * Emits on `socket` directly, because the Socket.IO adapter would pass an emit to a room, with its chat text,
+   * through PostgreSQL.
+   */
   @SubscribeMessage('message')
   async handleMessage(
     @MessageBody({ schema: calmRequestSchema }) request: CalmRequest,

@@ -4,7 +4,7 @@ import type { Caller } from '../rate-limits/caller.ts';
 import type { CalmReply, CalmRequest } from './calm-chat.schemas.ts';
 import { createCalmPrompt } from './calm.prompt.ts';
 
-/** Serves both transports. It is stateless: chat text is neither stored nor logged. */
+/** Used by both the HTTP route and the socket gateway. Chat text is neither stored nor logged. */
 @Injectable()
 export class CalmChatService {
   constructor(private readonly aiService: AiService) {}

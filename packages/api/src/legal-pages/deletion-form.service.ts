@@ -12,7 +12,10 @@ import type { TextKey } from './legal-pages.texts.ts';
 
 const fieldSchema = z.string().max(1000);
 
-/** Accepts mistyped values, so that the page can explain them. The first step has no `code`. */
+/**
+ * Accepts an invalid email or code, so that submitForm can answer with an HTML page instead of a JSON error. `code`
+ * is absent in the first step.
+ */
 export const deletionFormSchema = z.object({
   email: fieldSchema.overwrite(normalizeEmail),
   code: fieldSchema.overwrite((code) => code.normalize('NFKC').replace(/\s/g, '')).optional(),
@@ -20,17 +23,16 @@ export const deletionFormSchema = z.object({
 
 export type DeletionForm = z.infer<typeof deletionFormSchema>;
 
-type FormPage = { step: keyof typeof DELETION_TEMPLATES; problemKey?: TextKey };
+type FormPage = { step: keyof typeof DELETION_TEMPLATES; errorKey?: TextKey };
 
-/** `minutes` is the wait until a limit resets. */
-type FormResult = FormPage & { status: number; minutes?: number };
+type FormResult = FormPage & { status: number; retryAfterMinutes?: number };
 
 const PAGES_BY_ERROR_CODE: Partial<Record<ErrorCode, FormPage>> = {
-  code_invalid: { step: 'code', problemKey: 'codeInvalid' },
-  code_expired: { step: 'email', problemKey: 'codeExpired' },
-  code_locked: { step: 'email', problemKey: 'codeExpired' },
-  mail_unavailable: { step: 'email', problemKey: 'mailUnavailable' },
-  rate_limited: { step: 'email', problemKey: 'rateLimited' },
+  code_invalid: { step: 'code', errorKey: 'codeInvalid' },
+  code_expired: { step: 'email', errorKey: 'codeExpired' },
+  code_locked: { step: 'email', errorKey: 'codeExpired' },
+  mail_unavailable: { step: 'email', errorKey: 'mailUnavailable' },
+  rate_limited: { step: 'email', errorKey: 'rateLimited' },
 };
 
 @Injectable()
@@ -42,7 +44,7 @@ export class DeletionFormService {
   ) {}
 
   async submitForm({ email, code }: DeletionForm, lang: Language, caller: Caller): Promise<FormResult> {
-    if (!isValidEmail(email)) return { status: 400, step: 'email', problemKey: 'emailInvalid' };
+    if (!isValidEmail(email)) return { status: 400, step: 'email', errorKey: 'emailInvalid' };
     try {
       if (code !== undefined) return await this.confirmDeletion(email, code, caller);
       await this.authService.requestCode({ email, lang }, 'accountDeletion', caller);
@@ -51,8 +53,8 @@ export class DeletionFormService {
       if (!(error instanceof ApiError)) throw error;
       const page = PAGES_BY_ERROR_CODE[error.code];
       if (!page) throw error;
-      const minutes = Math.ceil(Number(error.details?.retryAfterSeconds ?? 0) / 60);
-      return { ...page, status: error.status, minutes };
+      const retryAfterMinutes = Math.ceil(Number(error.details?.retryAfterSeconds ?? 0) / 60);
+      return { ...page, status: error.status, retryAfterMinutes };
     }
   }
 
@@ -60,7 +62,7 @@ export class DeletionFormService {
   private async confirmDeletion(email: string, code: string, caller: Caller): Promise<FormResult> {
     await this.authService.redeemCode({ email, code }, caller);
     const user = await this.accountsService.findUser(email);
-    if (!user) return { status: 404, step: 'email', problemKey: 'noAccount' };
+    if (!user) return { status: 404, step: 'email', errorKey: 'noAccount' };
     await this.accountDeletionService.deleteAccount(user.id);
     return { status: 200, step: 'deleted' };
   }

@@ -30,13 +30,14 @@ export class DeletionPageController {
     @CurrentCaller() caller: Caller,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<string> {
-    const { status, step, problemKey, minutes } = await this.deletionFormService.submitForm(
+    const { status, step, errorKey, retryAfterMinutes } = await this.deletionFormService.submitForm(
       form,
       lang,
       caller,
     );
-    const problem = problemKey && Mustache.render(LEGAL_PAGE_TEXTS[problemKey][lang], { minutes });
+    const errorMessage =
+      errorKey && Mustache.render(LEGAL_PAGE_TEXTS[errorKey][lang], { minutes: retryAfterMinutes });
     reply.type(HTML_CONTENT_TYPE).status(status);
-    return renderPage('deletionTitle', DELETION_TEMPLATES[step], lang, { email: form.email, problem });
+    return renderPage('deletionTitle', DELETION_TEMPLATES[step], lang, { email: form.email, errorMessage });
   }
 }

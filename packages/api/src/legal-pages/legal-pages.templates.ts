@@ -51,7 +51,7 @@ export const PRIVACY_TEMPLATE = `
 
 const DELETION_INTRODUCTION = `
 <p>{{texts.deletionBody}}</p>
-{{#problem}}<p role="alert">{{problem}}</p>{{/problem}}`;
+{{#errorMessage}}<p role="alert">{{errorMessage}}</p>{{/errorMessage}}`;
 
 export const DELETION_TEMPLATES = {
   email: `${DELETION_INTRODUCTION}

@@ -34,7 +34,7 @@ export class ModerationRepository {
     return rowCount === 1;
   }
 
-  /** Omits blocks: they queue content for review, but allege no violation and so never hide it. */
+  /** Excludes the reason 'authorBlocked', which queues content for review but does not count towards hiding it. */
   async countOpenReports(transaction: Queryable, { postId, replyId }: ReportTarget): Promise<number> {
     const { rows } = await transaction.query<{ count: number }>(
       `SELECT count(*)::int FROM reports

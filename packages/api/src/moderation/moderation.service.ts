@@ -26,16 +26,11 @@ export class ModerationService {
   createReport(report: ReportRequest, reporterId: string): Promise<void> {
     const targetId = report.replyId ?? report.postId;
     return this.database.runMemberTransaction([reporterId], async (transaction) => {
-      if ((await this.lockVisibleTarget(transaction, report, reporterId)) === reporterId)
+      const authorId = await this.lockVisibleTarget(transaction, report, reporterId);
+      if (authorId === reporterId)
         throw new ApiError('forbidden', `target (${targetId}) belongs to the reporter`);
-      if (
-        !(await this.moderationRepository.insertReport(
-          transaction,
-          report,
-          reporterId,
-          this.clock.getCurrentDate(),
-        ))
-      )
+      const createdAt = this.clock.getCurrentDate();
+      if (!(await this.moderationRepository.insertReport(transaction, report, reporterId, createdAt)))
         throw new ApiError('already_reported', `target (${targetId}) already has a report by this member`);
       await this.rateLimitsService.consumeLimit(REPORT_LIMIT, reporterId, transaction);
 
@@ -52,7 +47,7 @@ export class ModerationService {
     return this.moderationRepository.listReportedContent(cursor);
   }
 
-  /** Requires an open report, so a decision on an outdated queue cannot reverse another moderator's. */
+  /** Throws not_found when `target` has no open report, so a moderator with a stale queue cannot reverse a decision. */
   closeReports(target: ReportTarget, status: ClosedReportStatus): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       await this.postsService.lockPost(transaction, target.postId);

@@ -36,7 +36,7 @@ export class NotificationsRepository {
     return createPage(rows, 'id');
   }
 
-  /** The marker never moves back, nor past the user's newest notification. */
+  /** Moves the read marker to the user's newest notification whose id is at most `lastReadId`. It never decreases. */
   async updateReadMarker(userId: string, lastReadId: string): Promise<void> {
     await this.database.query(
       `UPDATE users

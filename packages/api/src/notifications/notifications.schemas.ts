@@ -3,7 +3,7 @@ import { serialIdSchema } from '../http/common.schemas.ts';
 import { localizedTextSchema } from '../http/localized-text.schema.ts';
 import { createPageSchema } from '../http/pagination.ts';
 
-/** What a notification says. It is also the payload of the socket event `push`. */
+/** The content of a notification, and the payload of the socket event `push`. */
 const pushMessageSchema = z
   .discriminatedUnion('type', [
     z.object({ type: z.literal('newReply'), postId: z.string(), replyId: z.string() }),

@@ -4,7 +4,7 @@ import { createSubstringPattern, getNgrams } from '../database/text-search.ts';
 export type PostSearch = {
   /** One LIKE pattern per term. */
   patterns: string[];
-  /** The terms that match each model's names, each preceded by a space. */
+  /** By model id, the search terms that match the model's names, joined into one string with a space before each. */
   termsByModelId: Record<string, string>;
   /** A tsquery over create_post_lexemes that requires, for each term, its n-grams or a model that it matches. */
   indexQuery: string;

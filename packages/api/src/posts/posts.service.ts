@@ -16,7 +16,7 @@ import { PostEventsService } from './post-events.service.ts';
 import { PostsRepository, type NewPost } from './posts.repository.ts';
 import type { ContentState, FeedPost, LikeState, PostRequest } from './posts.schemas.ts';
 
-/** Counted apart from the posts, so a deletion does not restore the allowance. */
+/** The count is a rate limit and not a count of post rows, so deleting a post does not decrease it. */
 const POST_LIMIT: RateLimit = {
   scope: 'post',
   limit: DAILY_POST_LIMIT,

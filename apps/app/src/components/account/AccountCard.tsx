@@ -6,7 +6,7 @@ import { BrandMark, Button, Card, Icon, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/account/use-account';
 import { AccountSummary } from './AccountSummary';
 
-/** Leads a member to the account screen and a guest to sign-in. */
+/** Opens the account screen for a member, and the sign-in screen for a guest. */
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -30,7 +30,7 @@ export function CodeInput({ hasError, onChange }: CodeInputProps): ReactElement 
   const { t } = useTranslation();
   const inputRef = useRef<OtpInputRef>(null);
 
-  // The library would reject a pasted code that has spaces or full-width digits.
+  // Replaces OtpInput's own change handler, which rejects a pasted code that has spaces or full-width digits.
   function setDigits(text: string): void {
     inputRef.current?.setValue(text.normalize('NFKC').replace(/\D/g, ''));
   }

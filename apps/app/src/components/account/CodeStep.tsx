@@ -39,7 +39,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
       onSuccess: onSignedIn,
       onError: (error) => {
         void notificationAsync(NotificationFeedbackType.Error);
-        // After a network failure the same code can be sent again.
+        // Only a code_* error means that the code is unusable. After any other error it is kept for a retry.
         if (getErrorResponse(error)?.code.startsWith('code_')) clearCode();
       },
     });

@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { useCodeRequest } from '@/hooks/account/use-sign-in';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { FactRow } from './FactRow';
+import { BenefitRow } from './BenefitRow';
 import { SignInHeading } from './SignInHeading';
 
 type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => void };
@@ -66,9 +66,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           </View>
         )}
         <Card className="mt-2 gap-3 p-4">
-          <FactRow icon="sync" tone="info" text={t('account.benefitSync')} />
-          <FactRow icon="chatbubbles" tone="secondary" text={t('account.benefitPosts')} />
-          <FactRow icon="albums" tone="warning" text={t('account.benefitCards')} />
+          <BenefitRow icon="sync" tone="info" text={t('account.benefitSync')} />
+          <BenefitRow icon="chatbubbles" tone="secondary" text={t('account.benefitPosts')} />
+          <BenefitRow icon="albums" tone="warning" text={t('account.benefitCards')} />
         </Card>
         <Text variant="caption" color="textTertiary" className="text-center">
           {t('account.emailFootnote')}

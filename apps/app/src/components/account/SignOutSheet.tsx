@@ -10,7 +10,7 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
   const { uploadAndSignOut, discardAndSignOut, unsyncedCount, isPending } = useSignOut();
   const hasUnsyncedChanges = unsyncedCount > 0;
 
-  // The discard button appears above the other two, so that a double tap cannot reach it.
+  // The discard button is added above the other two, so the second tap of a double tap on Sign out cannot hit it.
   const footer = (
     <>
       {hasUnsyncedChanges && (

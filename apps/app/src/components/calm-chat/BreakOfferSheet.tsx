@@ -8,7 +8,10 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 
 type BreakOfferSheetProps = { session: PlaySession };
 
-/** Checks the loss limit once per mount. It is an overlay, so the counter tiles keep their positions. */
+/**
+ * Offers a break when the daily loss limit is reached. The limit is checked on mount only, so the parent changes
+ * `key` to check it again. It is a sheet, not a banner, so that the counter tiles do not move.
+ */
 export function BreakOfferSheet({ session }: BreakOfferSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import { formatDateTime } from '@/utils/format-date';
 import { ChatBubble } from './ChatBubble';
 import { MessageReply } from './MessageReply';
 
-/** A message shows its time when it follows the previous one by more than this. */
+/** A message has a timestamp when more than this time has passed since the previous message. */
 const TIMESTAMP_GAP_MS = 30 * 60_000;
 
 type MessageListProps = { chat: CalmChat };
@@ -22,7 +22,7 @@ export function MessageList({
   const newestMessage = messages[messages.length - 1];
   const hasNewestFailed = failure?.messageId === newestMessage.id;
 
-  // The newest row grows when its reply or the help lines appear.
+  // Scrolls to the end again when the newest row grows by its reply or by the support notice.
   useEffect(() => {
     void listRef.current?.scrollToEnd();
   }, [newestMessage, hasNewestFailed]);
@@ -52,7 +52,7 @@ export function MessageList({
   }
 
   return (
-    // The keyboard and a growing draft reduce the height; the newest message stays visible.
+    // onLayout keeps the newest message visible when the keyboard or a multi-line draft makes the list shorter.
     <View className="flex-1" onLayout={() => listRef.current?.scrollToEnd({ animated: false })}>
       <FlashList
         ref={listRef}

@@ -32,7 +32,10 @@ type MessageReplyProps = {
   onResend: () => void;
 };
 
-/** What follows a message. Without an AI reply it always includes the help lines, whatever the message says. */
+/**
+ * Shows the AI's reply to `message`, or the typing indicator while it is pending. A message that got no reply shows a
+ * resend control and the support notice, even when needsSupport is false.
+ */
 export function MessageReply({
   message: { replyText, needsSupport },
   isPending,

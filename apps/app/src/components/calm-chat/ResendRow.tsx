@@ -12,7 +12,7 @@ export function ResendRow({ error, canResend, onResend }: ResendRowProps): React
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
-  const cause = error ? getErrorMessage(error) : t('calm.noReply');
+  const failureMessage = error ? getErrorMessage(error) : t('calm.noReply');
 
   async function resendMessage(): Promise<void> {
     if (await requestAiConsent()) onResend();
@@ -21,7 +21,7 @@ export function ResendRow({ error, canResend, onResend }: ResendRowProps): React
   return (
     <View className="flex-row items-center gap-3">
       <Text role="alert" variant="caption" color="textTertiary" className="flex-1 text-right">
-        {isOnline ? cause : t('calm.offline')}
+        {isOnline ? failureMessage : t('calm.offline')}
       </Text>
       <Button
         variant="secondary"

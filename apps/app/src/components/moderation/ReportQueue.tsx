@@ -10,7 +10,7 @@ export function ReportQueue(): ReactElement {
   return (
     <PagedList
       list={queue}
-      // The key keeps an open confirmation from passing to other content when the row is recycled.
+      // The key remounts a recycled row, so that an open Hide confirmation cannot apply to other content.
       renderItem={(content) => <ReportedContentCard key={content.id} content={content} />}
       skeleton={<Skeleton className="mt-3 h-48" />}
       emptyState={

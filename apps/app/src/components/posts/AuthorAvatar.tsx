@@ -7,7 +7,7 @@ const AVATAR_TONES: Tone[] = ['secondary', 'warning', 'success', 'info', 'primar
 
 type AuthorAvatarProps = { userId: string; name: string };
 
-/** The colour derives from the user's id, so it survives a rename. */
+/** The colour is derived from `userId`, so it stays the same when `name` changes. */
 export function AuthorAvatar({ userId, name }: AuthorAvatarProps): ReactElement {
   const { container, content } = TONES[AVATAR_TONES[userId.charCodeAt(0) % AVATAR_TONES.length]];
   return (

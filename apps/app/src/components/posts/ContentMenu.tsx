@@ -10,7 +10,7 @@ import { ReportSheet } from './ReportSheet';
 export type ContentMenuState = { content: Post | Reply; step: 'menu' | 'report' | 'block' | 'delete' };
 
 type ContentMenuProps = {
-  /** Held by the screen, so that a step can open after sign-in has closed the menu. */
+  /** The screen owns this state, because the menu unmounts while a guest signs in and then reopens at `step`. */
   state: ContentMenuState;
   onChange: (state: ContentMenuState | undefined) => void;
   onTranslate: (contentId: string) => void;

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 
 type LengthCounterProps = { text: string; maxLength: number };
 
-/** Counts as the server does. TextInput's maxLength would count UTF-16 units and cut pasted text. */
+/** Counts code points, as the server does. TextInput's maxLength would count UTF-16 units and truncate pasted text. */
 export function LengthCounter({ text, maxLength }: LengthCounterProps): ReactElement {
   const { t } = useTranslation();
   const length = countCharacters(text.trim());

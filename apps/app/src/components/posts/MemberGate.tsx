@@ -6,7 +6,7 @@ import { useAccount } from '@/hooks/account/use-account';
 
 type MemberGateProps = { children: ReactElement };
 
-/** Asks for sign-in in place of `children`, as after a deep link or an expired token. */
+/** Shows `children` to a member and a sign-in prompt to a guest, who can arrive by a deep link or a token's expiry. */
 export function MemberGate({ children }: MemberGateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

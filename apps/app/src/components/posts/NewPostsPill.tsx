@@ -6,7 +6,7 @@ import { PRIMARY_GLOW_STYLE } from '@/constants/theme';
 
 type NewPostsPillProps = { onPress: () => void };
 
-/** Floats over the top of its parent, so the list beneath does not move. */
+/** Positioned absolutely at the top of its parent, so the list does not move when it appears. */
 export function NewPostsPill({ onPress }: NewPostsPillProps): ReactElement {
   const { t } = useTranslation();
   return (

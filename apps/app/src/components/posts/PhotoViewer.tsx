@@ -29,7 +29,7 @@ export function PhotoViewer({ sources, initialIndex, onClose }: PhotoViewerProps
     >
       {/* On Android, a Modal is a separate window and needs its own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.scrim }}>
-        {/* Keeps taps from the post's row, which renders this viewer. */}
+        {/* Stops a tap from bubbling to the PostRow that renders this viewer, which would open the post. */}
         <Pressable accessible={false} className="flex-1">
           <Gallery
             data={sources}

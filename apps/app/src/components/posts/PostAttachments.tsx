@@ -16,7 +16,7 @@ export function PostAttachments({ post }: PostAttachmentsProps): ReactElement {
   const { hallId, hallName, modelId, playReport, lottery } = post;
   const navigation = useNavigation();
   const language = useLanguage();
-  // A play report already names the model.
+  // The model link is omitted when there is a play report, because PlayReportCard shows the name.
   const model = useModel(playReport ? null : modelId);
   return (
     <>

@@ -10,17 +10,17 @@ import type { PagedListState } from '@/hooks/use-paged-list';
 import { PostRow } from './PostRow';
 import { PostSkeleton } from './PostSkeleton';
 
-const COMPOSE_BUTTON_CLEARANCE = 88;
+const COMPOSE_BUTTON_AREA_HEIGHT = 88;
 
 type PostListProps = {
   list: PagedListState<Post>;
   emptyState?: ReactElement;
-  /** Attached to a post that is composed from this list. */
+  /** The initial hall and model of a draft that the Compose button creates. */
   draftSource?: DraftSource;
   ref?: Ref<FlashListRef<Post>>;
 };
 
-/** Posts, under the floating Compose button. */
+/** A paged list of posts with a floating Compose button. */
 export function PostList({ list, emptyState, draftSource, ref }: PostListProps): ReactElement {
   const { t } = useTranslation();
   const openCompose = useOpenCompose(draftSource);
@@ -36,7 +36,7 @@ export function PostList({ list, emptyState, draftSource, ref }: PostListProps):
             <EmptyState icon="chatbubbles" title={t('feed.emptyTitle')} message={t('feed.emptyBody')} />
           )
         }
-        bottomPadding={COMPOSE_BUTTON_CLEARANCE}
+        bottomPadding={COMPOSE_BUTTON_AREA_HEIGHT}
       />
       <View className="absolute bottom-4 right-4 rounded-full" style={PRIMARY_GLOW_STYLE}>
         <IconButton variant="primary" icon="create" label={t('feed.compose')} onPress={openCompose} />

@@ -14,7 +14,10 @@ const MAX_LINE_COUNT = 8;
 
 type PostRowProps = { post: Post };
 
-/** The row is not one accessibility element, so screen readers reach its buttons; the reply button opens the post. */
+/**
+ * The row has accessible={false}, so that a screen reader can focus the buttons inside it. A screen reader user opens
+ * the post with the reply button.
+ */
 export function PostRow({ post }: PostRowProps): ReactElement {
   const navigation = useNavigation();
   const openPost = (): void => navigation.navigate('Post', { postId: post.id });

@@ -12,12 +12,12 @@ const SHOWN_POST_COUNT = 3;
 
 type RecentPostsProps = { hall?: { id: string; name: string }; modelId?: string };
 
-/** A section of a hall's or a model's page. */
+/** The newest posts about `hall` or `modelId`, as a section of that hall's or model's screen. */
 export function RecentPosts({ hall, modelId }: RecentPostsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const subject = { hallId: hall?.id, hallName: hall?.name, modelId };
-  const openCompose = useOpenCompose(subject);
+  const draftSource = { hallId: hall?.id, hallName: hall?.name, modelId };
+  const openCompose = useOpenCompose(draftSource);
   const { items, error, isPaused, refreshList } = usePosts({ hall: hall?.id, model: modelId });
 
   function renderPosts(): ReactNode {
@@ -56,7 +56,7 @@ export function RecentPosts({ hall, modelId }: RecentPostsProps): ReactElement {
             variant="secondary"
             size="small"
             label={t('feed.seeAll')}
-            onPress={() => navigation.navigate('RelatedPosts', subject)}
+            onPress={() => navigation.navigate('RelatedPosts', draftSource)}
             className="flex-1"
           />
         )}

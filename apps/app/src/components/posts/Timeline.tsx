@@ -10,7 +10,7 @@ import { PostList } from './PostList';
 
 type TimelineProps = { filter: FeedFilter; emptyState: ReactElement | undefined };
 
-/** The feed's posts. Newer ones wait behind a pill, so that the list does not move while it is being read. */
+/** The feed's posts. Newer posts load only when NewPostsPill is pressed, so the list does not move while it is read. */
 export function Timeline({ filter, emptyState }: TimelineProps): ReactElement {
   const posts = usePosts(filter);
   const { hasNewPosts, dismissNewPosts } = useNewPosts(filter, posts.items);

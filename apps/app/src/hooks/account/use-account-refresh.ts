@@ -26,7 +26,7 @@ export function useAccountRefresh(): void {
   useEffect(
     () =>
       subscribeToTokenRejection((error) => {
-        // Any other 401 can come from an expired token or a proxy, and the account's records must survive it.
+        // Only account_deleted erases the records. Any other 401 can come from an expired token or a proxy.
         if (getErrorResponse(error)?.code === 'account_deleted') {
           showToast('info', i18n.t('errors.account_deleted'));
           void removeAccount(secureStorage);

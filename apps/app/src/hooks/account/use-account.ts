@@ -22,7 +22,7 @@ export function useRequireMember(): (action: () => void) => void {
   };
 }
 
-/** Counts the returns to guest mode since mounting: sign-outs, deletions and rejected tokens. */
+/** Returns how often the user became a guest since mounting, by sign-out, account deletion or a rejected token. */
 export function useSignOutCount(): number {
   const [signOutCount, setSignOutCount] = useState(0);
   useEffect(

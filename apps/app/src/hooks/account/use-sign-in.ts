@@ -29,7 +29,10 @@ function getDeadline(): number {
   return Date.now() + RESEND_DELAY_SECONDS * 1000;
 }
 
-/** Counts against a deadline, because timers stop while the user is in the mail app. */
+/**
+ * Computes remainingSeconds from a deadline instead of counting ticks, because timers are suspended while the user is
+ * in the mail app.
+ */
 export function useResendCountdown(): { remainingSeconds: number; restartCountdown: () => void } {
   const [deadline, setDeadline] = useState(getDeadline);
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);

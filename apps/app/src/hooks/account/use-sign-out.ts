@@ -29,7 +29,8 @@ export function useSignOut(): SignOut {
     mutationFn: async () => {
       const headers = { Authorization: `Bearer ${getAuthToken()}` };
       await removeAccount(secureStorage);
-      // Offline, the token is only deleted from the device, and expires on the server.
+      // A failure is ignored so that sign-out works offline. The token then stays valid on the server until it
+      // expires.
       revokeAuthToken({ headers }).catch(() => {});
     },
     onSuccess: () => showToast('success', t('account.signedOut')),

@@ -14,7 +14,7 @@ import {
 } from '@/stores/calm-chat/calm-messages';
 
 const MUTATION_KEY = ['calm-reply'];
-const MONTHS_PER_STEP = 3;
+const MONTHS_PER_PAGE = 3;
 
 export type CalmChat = {
   messages: CalmMessage[];
@@ -30,7 +30,7 @@ export type CalmChat = {
 /** A message is stored before it is sent, and its reply is stored even when the screen has closed by then. */
 export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   const language = useLanguage();
-  const { records, loadMore } = useNewestRecords(calmMessageCollection, MONTHS_PER_STEP);
+  const { records, loadMore } = useNewestRecords(calmMessageCollection, MONTHS_PER_PAGE);
   const [pendingMessageId] = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
     select: ({ state }) => (state.variables as CalmMessage).id,
@@ -38,7 +38,8 @@ export function useCalmChat(sessionLossYen: number | undefined): CalmChat {
   const { mutate, error, variables } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: (message: CalmMessage) => {
-      // The socket bypasses the HTTP client's consent check and headers.
+      // A socket request does not pass the HTTP client's interceptors, which check consent and add the installation
+      // id.
       assertAiConsent();
       const installationId = getGuestInstallationId();
       const { id, text, lang } = message;

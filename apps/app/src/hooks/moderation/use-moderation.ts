@@ -32,7 +32,7 @@ export function useReportDecision({
   return useMutation({
     mutationFn: (decision: ReportDecision) => DECISION_REQUESTS[decision]({ postId, replyId }),
     onError: (error: Error) => showError(error),
-    // A failure also refreshes the queue: another moderator may have decided first.
+    // The queue is reloaded after an error too, because not_found means that another moderator has decided first.
     onSettled: () => queryClient.invalidateQueries({ queryKey: POSTS_KEY }),
   });
 }

@@ -8,7 +8,7 @@ type MessageActions = {
   openMessage: (message: PushMessage) => void;
 };
 
-/** The text and the destination of a message, for its toast and its inbox row. */
+/** Returns functions that give a push message's text and open its screen. The toast and the inbox row share them. */
 export function useMessageActions(): MessageActions {
   const { t } = useTranslation();
   const language = useLanguage();

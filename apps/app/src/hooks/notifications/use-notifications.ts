@@ -31,7 +31,7 @@ export function useUnreadBadge(): string | undefined {
   return unreadCount > MAX_SHOWN_UNREAD_COUNT ? `${MAX_SHOWN_UNREAD_COUNT}+` : String(unreadCount);
 }
 
-/** Returns the ids that were unread. */
+/** Marks `lastReadId` and all older notifications as read. Returns the ids of the cached ones that were unread. */
 async function markReadUpTo(lastReadId: string): Promise<string[]> {
   const isNewlyRead = ({ id, isRead }: InboxNotification): boolean =>
     !isRead && Number(id) <= Number(lastReadId);
@@ -44,7 +44,7 @@ async function markReadUpTo(lastReadId: string): Promise<string[]> {
   return ids;
 }
 
-/** Marks `notifications` as read while the screen is focused. Returns the ids that this visit has marked. */
+/** Marks `notifications` as read while the screen is focused. Returns the ids marked since mounting. */
 export function useReadMarker(notifications: InboxNotification[] | undefined): string[] {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();

@@ -49,7 +49,7 @@ export function useContentActions(content: Post | Reply, onSuccess: () => void):
   async function blockAuthor(): Promise<void> {
     await blockContentAuthor(content.authorId, { postId, replyId });
     removeCachedAuthor(content.authorId);
-    // Reply counts change too.
+    // The server omits a blocked author's replies from replyCount, so the remaining posts are reloaded.
     void queryClient.invalidateQueries({ queryKey: POSTS_KEY });
   }
 

@@ -13,7 +13,7 @@ import { createSessionReport } from '@/utils/posts/session-report';
 import { sortNewestFirst } from '@/utils/sort-newest-first';
 import { showToast } from '@/utils/toast';
 
-/** Either a stored draft, or the initial attachments of a new one. */
+/** `draftId` selects a stored draft. When no draft has that id, the other fields give the attachments of a new one. */
 export type DraftSource = {
   draftId?: string;
   hallId?: string;
@@ -31,7 +31,10 @@ function getClosingMessageKey({ id, isUnconfirmed }: Draft): MessageKey {
   return isUnconfirmed ? 'compose.unconfirmedTitle' : 'compose.savedAsDraft';
 }
 
-/** The draft being edited. On unmount, an empty draft is removed, and a toast tells the state of any other. */
+/**
+ * Returns the draft being edited. On unmount, an empty draft is removed. For any other unpublished draft, a toast
+ * says whether it is saved, still being sent or unconfirmed.
+ */
 export function useEditedDraft({ draftId, sessionId, ...attachments }: DraftSource): Draft {
   const { t } = useTranslation();
   const models = useModels();

@@ -31,7 +31,10 @@ export function usePostActions(post: Post): PostActions {
   };
 }
 
-/** Translates `text` into the app's language once. Each attempt uses the AI allowance, so none is automatic. */
+/**
+ * Translates `text` into the UI language. Each request counts against the AI limit, so it is never retried or
+ * refetched automatically.
+ */
 export function useTranslatedText(text: string): UseQueryResult<TranslationResponse> {
   const lang = useLanguage();
   return useQuery({
@@ -40,7 +43,7 @@ export function useTranslatedText(text: string): UseQueryResult<TranslationRespo
     staleTime: 'static',
     networkMode: 'always',
     retry: false,
-    // A stored translation would outlive the removal of its post.
+    // Not persisted, because the translation would stay on the device after its post is removed.
     meta: { isMemoryOnly: true },
   });
 }

@@ -7,7 +7,7 @@ import { useResumeEffect } from '@/hooks/use-resume-effect';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { reconcileDrafts } from '@/stores/posts/draft-publication';
 
-/** Keeps the cached posts and the drafts in agreement with the server while the app runs. */
+/** Removes deleted and hidden content from the cache, and removes the drafts that turn out to be published. */
 export function usePostReconciliation(): void {
   useSocketEvent<ContentRemovalEvent>('content:removed', (event) => {
     removeCachedContent(event);

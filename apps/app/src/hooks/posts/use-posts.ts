@@ -23,7 +23,7 @@ import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
 const LIST_MAX_AGE_MS = 30_000;
 
-/** Search results are not kept for offline use, where they would displace the feed. */
+/** Unused search results are dropped after this time, so that they do not replace the feed in the persisted cache. */
 const SEARCH_GC_TIME_MS = 60_000;
 
 export type PostFilter = Omit<ListPostsParams, 'cursor'>;
@@ -51,7 +51,7 @@ export function useReplies(postId: string): PagedListState<Reply> {
   });
 }
 
-/** Also brings the cached lists up to date with the result. */
+/** Fetches a post and updates its rows in the cached lists. Returns null, and removes them, when it is unavailable. */
 async function fetchPost(postId: string): Promise<Post | null> {
   try {
     const post = await getPost(postId);

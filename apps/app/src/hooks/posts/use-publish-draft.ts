@@ -22,8 +22,9 @@ type DraftPublication = {
 };
 
 /**
- * Stores the draft and sends it. `onDone` runs once it is published, or after storing it when offline.
- * Unmounting aborts the uploads. It cannot recall a post that is already being sent, so that ends in a toast.
+ * publishDraft stores `draft`, uploads its photos and sends it. `onDone` runs once the post is published, or once the
+ * draft is stored when the device is offline. Unmounting aborts the uploads, but not a POST /posts that has started;
+ * a toast then shows its result.
  */
 export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublication {
   const { t } = useTranslation();
@@ -64,7 +65,7 @@ export function usePublishDraft(draft: Draft, onDone: () => void): DraftPublicat
       await saveDraft(draft);
       if (!onlineManager.isOnline()) return;
       await uploadAndSend(draft.photoUrls, signal).catch((cause: unknown) => {
-        // The server removes an upload that stays unused for a day.
+        // photo_unavailable means that an earlier upload expired after a day, so every photo is uploaded again.
         if (getErrorResponse(cause)?.code !== 'photo_unavailable') throw cause;
         return uploadAndSend({}, signal);
       });

@@ -18,7 +18,10 @@ export type ReplyForm = {
   errorMessage: string | undefined;
 };
 
-/** The id changes only once the server is known to have the reply, so neither a retry nor an edit posts twice. */
+/**
+ * replyId is renewed only after the server has confirmed a reply with that id, so resending after a lost response
+ * cannot post twice, even when the text was edited.
+ */
 export function useReplyForm(postId: string, onSent: (replyId: string) => void): ReplyForm {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

@@ -27,7 +27,7 @@ export function useScrollToReply(
   );
   useEffect(() => {
     if (!isLoaded) return;
-    // The scroll view gets its new content size in the frame in which the rows are rendered.
+    // Waits one frame, because the scroll view does not have its new content size until the rows are laid out.
     const frame = requestAnimationFrame(() => scrollToReply());
     return () => cancelAnimationFrame(frame);
   }, [replyId, isLoaded]);

@@ -6,7 +6,7 @@ import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 import { ProfileStep } from '@/components/account/ProfileStep';
 import { Screen, ScreenHeader } from '@/components/ui';
-import { settleInterruptedAction } from '@/stores/account/interrupted-action';
+import { resumeInterruptedAction } from '@/stores/account/interrupted-action';
 import { showToast } from '@/utils/toast';
 
 type SignInStep = { name: 'email' | 'code'; email: string } | { name: 'profile'; generatedName: string };
@@ -16,8 +16,8 @@ export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
 
-  // Unmounting covers every way out: the buttons, the back gesture and Android's back button.
-  useEffect(() => settleInterruptedAction, []);
+  // Runs on unmount, so that it covers every way to leave: the buttons, the back gesture and Android's back button.
+  useEffect(() => resumeInterruptedAction, []);
 
   function finishSignIn({ user, isNewUser }: SignInResponse): void {
     if (isNewUser) return setStep({ name: 'profile', generatedName: user.displayName });

@@ -9,7 +9,8 @@ import type { DraftSource } from '@/hooks/posts/use-drafts';
 
 export function ComposeScreen({ route }: StaticScreenProps<DraftSource | undefined>): ReactElement {
   const { t } = useTranslation();
-  // Held here, so that the form reopens the same draft when the member has had to sign in again.
+  // The id is state of the screen, because MemberGate unmounts the form when the token expires. After sign-in, the
+  // form reopens the same draft.
   const [newDraftId] = useState(() => randomUUID());
   return (
     <Screen>

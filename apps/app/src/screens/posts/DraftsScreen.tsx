@@ -11,10 +11,10 @@ export function DraftsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drafts = useDrafts();
-  const [deletedDraftId, setDeletedDraftId] = useState<string>();
+  const [draftIdToDelete, setDraftIdToDelete] = useState<string>();
 
   function deleteDraft(draftId: string): void {
-    setDeletedDraftId(undefined);
+    setDraftIdToDelete(undefined);
     void draftCollection.remove(draftId);
   }
 
@@ -36,20 +36,20 @@ export function DraftsScreen(): ReactElement {
             <DraftCard
               draft={item}
               onEdit={() => navigation.navigate('Compose', { draftId: item.id })}
-              onDelete={() => setDeletedDraftId(item.id)}
+              onDelete={() => setDraftIdToDelete(item.id)}
             />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4 }}
         />
       )}
-      {deletedDraftId !== undefined && (
+      {draftIdToDelete !== undefined && (
         <ConfirmSheet
           title={t('compose.deleteTitle')}
           message={t('feed.deleteBody')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => deleteDraft(deletedDraftId)}
-          onClose={() => setDeletedDraftId(undefined)}
+          onConfirm={() => deleteDraft(draftIdToDelete)}
+          onClose={() => setDraftIdToDelete(undefined)}
         />
       )}
     </Screen>

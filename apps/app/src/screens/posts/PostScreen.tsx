@@ -25,7 +25,8 @@ export function PostScreen({ route }: StaticScreenProps<PostParams>): ReactEleme
   const navigation = useNavigation();
   const postQuery = usePost(postId);
   const post = postQuery.data;
-  // Held here because a 401 resets every query, which unmounts the thread.
+  // The form is state of the screen, because a 401 resets every query, which unmounts PostThread and would lose the
+  // typed reply.
   const replyForm = useReplyForm(postId, (sentId) =>
     navigation.dispatch(CommonActions.setParams({ replyId: sentId })),
   );

@@ -27,7 +27,7 @@ export async function restoreAccount(secureStorage: SecureStorageAdapter): Promi
   accountStore.setState({ user: null, token: null });
   await openDeviceStores();
   const user = userValue.get();
-  // The iOS keychain outlives an uninstallation, so a token without a stored user is ignored.
+  // The iOS keychain keeps the token after the app is uninstalled, so a token without a stored user is ignored.
   if (!user) return openOwnerStores(null);
 
   // An unreadable keychain must not prevent the launch; the user signs in again.
@@ -35,16 +35,17 @@ export async function restoreAccount(secureStorage: SecureStorageAdapter): Promi
   await (token === null ? switchToGuest(secureStorage) : activateAccount({ user, token }));
 }
 
-/** The guest's records become the account's. */
+/** Stores the token and the user, opens the account's stores and moves the guest's records into them. */
 export async function switchToAccount(secureStorage: SecureStorageAdapter, account: Account): Promise<void> {
   await secureStorage.setItem(TOKEN_KEY, account.token);
   await userValue.set(account.user);
   await activateAccount(account);
-  // A guest's cache is public data. Keeping it until the refetch keeps the interrupted screen mounted.
+  // The guest's cache holds only public data, so it is invalidated instead of cleared. Clearing it would unmount the
+  // content of the screen that asked for sign-in.
   void queryClient.invalidateQueries();
 }
 
-/** Leaves the account's records in its partition, where its next sign-in finds them. */
+/** Deletes the token and opens the guest's stores. The account's records stay on the device for its next sign-in. */
 export async function switchToGuest(secureStorage: SecureStorageAdapter): Promise<void> {
   accountStore.setState({ user: null, token: null });
   await clearQueryCache();
@@ -57,7 +58,7 @@ export async function switchToGuest(secureStorage: SecureStorageAdapter): Promis
 export async function removeAccount(secureStorage: SecureStorageAdapter): Promise<void> {
   const user = getAccountUser();
   if (!user) return;
-  // Clearing the token first stops a running sync from writing to the partition.
+  // Clearing the token first aborts a running sync, which could otherwise write records after their removal.
   accountStore.setState({ user: null, token: null });
   await removeOwnerData(user.id);
   await switchToGuest(secureStorage);

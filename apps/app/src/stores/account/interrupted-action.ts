@@ -7,7 +7,7 @@ export function setInterruptedAction(action: () => void): void {
 }
 
 /** Runs the action that led to the sign-in screen, or discards it when the user is still a guest. */
-export function settleInterruptedAction(): void {
+export function resumeInterruptedAction(): void {
   const action = interruptedAction;
   interruptedAction = undefined;
   if (getAccountUser()) action?.();

@@ -12,7 +12,7 @@ const calmMessageSchema = z.object({
   text: z.string(),
   at: z.iso.datetime(),
   lang: z.enum(LANGUAGES),
-  /** The AI's answer is part of the message's record, so a repeated request cannot add a second one. */
+  /** Null until the AI replies. A repeated request overwrites it, so a message never has two replies. */
   replyText: z.string().nullable(),
   needsSupport: z.boolean(),
 });
@@ -51,7 +51,7 @@ export function addCalmMessage(text: string, lang: Language): CalmMessage {
   return message;
 }
 
-/** Discards a reply whose message was cleared, or belongs to an account that has signed out. */
+/** Does nothing when the message was cleared, or belongs to an account that has signed out. */
 export function saveCalmReply({ messageId, text, needsSupport }: CalmReply): void {
   const message = calmMessageCollection.get(messageId);
   if (!message) return;

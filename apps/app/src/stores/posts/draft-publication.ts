@@ -10,7 +10,7 @@ import { draftCollection, updateStoredDraft, type Draft } from './drafts';
 
 type PublicationState = 'sending' | 'published';
 
-/** By draft id. A request outlives the Compose screen that started it. */
+/** The state of each draft, by id. It is global, because a request continues after its Compose screen has closed. */
 export const publicationStore = createStore<Record<string, PublicationState | undefined>>(() => ({}));
 
 export function getPublicationState(draftId: string): PublicationState | undefined {
@@ -58,7 +58,10 @@ async function findPost(postId: string): Promise<Post | undefined> {
   });
 }
 
-/** Asks whether the draft's id is a post. A draft that was edited after it was published is kept. */
+/**
+ * Looks up the post with `draftId`, and removes the draft when the post has the same content. When the post is
+ * missing or the draft was edited since, the draft is kept and isUnconfirmed is cleared.
+ */
 async function reconcileDraft(draftId: string): Promise<void> {
   const post = await findPost(draftId);
   const draft = draftCollection.get(draftId);
@@ -69,7 +72,7 @@ async function reconcileDraft(draftId: string): Promise<void> {
   await updateStoredDraft(draftId, { isUnconfirmed: false });
 }
 
-/** Skips a draft whose request is in flight, since its response will tell the outcome. */
+/** Reconciles the drafts that `isMatch` selects, except those in the state 'sending', which sendDraft resolves. */
 export async function reconcileDrafts(isMatch: (draft: Draft) => boolean): Promise<void> {
   for (const { id } of draftCollection.listLoaded().filter(isMatch)) {
     if (getPublicationState(id) !== 'sending') await reconcileDraft(id);

@@ -27,7 +27,7 @@ const draftSchema = z.object({
   playReport: playReportSchema.nullable(),
   /** Sent only while the tag is lottery. */
   lottery: z.object({ drawnNumber: z.int().nullable(), entrantCount: z.int().nullable() }).optional(),
-  /** True from the start of a request to publish until the server has told its outcome. */
+  /** True from the start of POST /posts until the app knows whether the post exists. */
   isUnconfirmed: z.boolean().optional(),
   updatedAt: z.iso.datetime(),
 });
@@ -42,7 +42,7 @@ export const draftCollection = new RecordCollection({
   getFileNames: (draft) => draft.photosLocal,
 });
 
-/** The result is stored by its first saveDraft. */
+/** Returns a new draft without storing it. saveDraft stores it. */
 export function createDraft({
   id = randomUUID(),
   hallId = null,

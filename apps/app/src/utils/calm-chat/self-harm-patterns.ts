@@ -146,5 +146,5 @@ const NOT_WAKING: PatternSet = {
   es: [/\b(no|nunca) (quiero |quisiera )?(volver a |me )?despertar|\bdormir(me)? para siempre/],
 };
 
-/** A missed statement costs more than a needless notice, so these patterns accept some false matches. */
+/** These patterns accept some false positives, because missing a statement is worse than showing a needless notice. */
 export const SELF_HARM_PATTERNS = [WISH_TO_DIE, METHODS, PREPARATIONS, FAREWELLS, BEING_A_BURDEN, NOT_WAKING];

@@ -77,7 +77,10 @@ export class AuthService {
     return { token: await this.authTokensService.issueToken(user.id), user, isNewUser };
   }
 
-  /** Sockets are authenticated on the handshake, so they are closed; those of the user's other devices reconnect. */
+  /**
+   * Revokes `token` and closes all of the user's sockets, because a socket's token is checked only at the handshake.
+   * The user's other devices reconnect with their own tokens.
+   */
   async signOutUser(userId: string, token: string): Promise<void> {
     await this.authTokensService.revokeToken(token);
     this.realtimeService.disconnectUser(userId);

@@ -18,8 +18,11 @@ export class SignInCodesRepository {
     );
   }
 
-  /** Counts the attempt before the code is compared, so that concurrent attempts get distinct counts. */
-  async countAttempt(email: string, now: Date): Promise<CodeAttempt | undefined> {
+  /**
+   * Called before the code is compared, so that concurrent attempts get distinct counts. Returns undefined when
+   * `email` has no unexpired code.
+   */
+  async incrementAttemptCount(email: string, now: Date): Promise<CodeAttempt | undefined> {
     const { rows } = await this.database.query<CodeAttempt>(
       `UPDATE sign_in_codes
           SET attempt_count = attempt_count + 1

@@ -11,7 +11,7 @@ const MAX_ATTEMPT_COUNT = 5;
 const SALT_BYTES = 16;
 const HASH_BYTES = 32;
 
-/** A fast hash of one of a million codes could be reversed within the code's lifetime. */
+/** Uses scrypt because there are only a million codes: a fast hash could be brute-forced before the code expires. */
 function hashCode(code: string, salt: Buffer): Promise<Buffer> {
   return promisify<string, Buffer, number, Buffer>(scrypt)(code, salt, HASH_BYTES);
 }
@@ -48,7 +48,10 @@ export class SignInCodesService implements OnModuleInit {
 
   /** Throws unless `code` is the current, unused code for `email`. */
   async redeemCode(email: string, code: string): Promise<void> {
-    const attempt = await this.signInCodesRepository.countAttempt(email, this.clock.getCurrentDate());
+    const attempt = await this.signInCodesRepository.incrementAttemptCount(
+      email,
+      this.clock.getCurrentDate(),
+    );
     if (!attempt) throw new ApiError('code_expired', 'email has no unexpired code');
 
     const remainingAttempts = MAX_ATTEMPT_COUNT - attempt.attemptCount;

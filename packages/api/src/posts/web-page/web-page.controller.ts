@@ -16,7 +16,7 @@ import { WEB_PAGE_TEXTS } from './web-page.texts.ts';
 
 const DATE_FORMAT = { dateStyle: 'medium', timeStyle: 'short', timeZone: 'Asia/Tokyo' } as const;
 
-/** The target of a shared link. Messengers neither link nor preview a custom URL scheme. */
+/** Serves the HTML page that a shared link opens. Messaging apps neither link nor preview the app's own URL scheme. */
 @Controller()
 export class WebPageController {
   constructor(private readonly feedService: FeedService) {}

@@ -11,7 +11,7 @@ import { SessionReportSheet } from './SessionReportSheet';
 
 type DraftAttachmentFieldsProps = { draft: Draft; onChange: (changes: Partial<Draft>) => void };
 
-/** The optional hall, model and play report. A play report belongs to its model, so another model removes it. */
+/** The fields for the hall, model and play report. Changing or clearing the model removes the play report. */
 export function DraftAttachmentFields({ draft, onChange }: DraftAttachmentFieldsProps): ReactElement {
   const { hallId, hallName, modelId, playReport } = draft;
   const { t } = useTranslation();

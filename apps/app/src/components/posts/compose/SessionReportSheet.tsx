@@ -14,7 +14,7 @@ import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionReport, type SessionReport } from '@/utils/posts/session-report';
 
-/** An older session is posted from its own menu. */
+/** The sheet lists only this many of the newest sessions. An older one can be posted from its own screen. */
 const RECENT_SESSION_COUNT = 20;
 
 type SessionRowProps = { session: PlaySession; onPress: () => void };

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { IconBadge, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 
-type FactRowProps = { icon: IconName; tone: Tone; text: string };
+type BenefitRowProps = { icon: IconName; tone: Tone; text: string };
 
-export function FactRow({ icon, tone, text }: FactRowProps): ReactElement {
+export function BenefitRow({ icon, tone, text }: BenefitRowProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <IconBadge icon={icon} tone={tone} size={36} />
