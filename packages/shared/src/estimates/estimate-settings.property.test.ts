@@ -29,16 +29,19 @@ function createSnapshot(model, { games, factors, hallTendency, hintIndex }) {
 }
 
 const maxCounterCount = Math.max(...slotModels.map(({ counters }) => counters.length));
-const factor = fc.oneof(fc.double({ min: 0.9, max: 1.1, noNaN: true }), fc.integer({ min: 0, max: 1000 }));
-const input = fc.record({
+const factorArbitrary = fc.oneof(
+  fc.double({ min: 0.9, max: 1.1, noNaN: true }),
+  fc.integer({ min: 0, max: 1000 }),
+);
+const inputArbitrary = fc.record({
   games: fc.integer({ min: 0, max: MAX_GAMES }),
-  factors: fc.array(factor, { minLength: maxCounterCount, maxLength: maxCounterCount }),
+  factors: fc.array(factorArbitrary, { minLength: maxCounterCount, maxLength: maxCounterCount }),
   hallTendency: fc.constantFrom(...HALL_TENDENCIES),
   hintIndex: fc.nat(50),
 });
 
 it.each(slotModels)('$id gives six finite probabilities that sum to 1', (model) => {
-  const property = fc.property(input, (values) => {
+  const property = fc.property(inputArbitrary, (values) => {
     const { probs } = estimateSettings(model, createSnapshot(model, values));
     expect(probs.filter((value) => value >= 0 && value <= 1)).toHaveLength(6);
     expect(sumValues(probs)).toBeCloseTo(1, 9);

@@ -1,16 +1,15 @@
 import { expect, it } from 'vitest';
 import { getModel } from '../../test/catalog.ts';
-import { findNearestCeiling, getCeilingDistance, getNearestGamesCeiling } from './ceiling-distance.ts';
+import { findNearestCeiling, getCeilingDistance } from './ceiling-distance.ts';
 
-const MONKEY_TURN = getModel('monkey-turn-v');
-const [GAMES_CEILING, CYCLES_CEILING] = MONKEY_TURN.ceilings;
+const [GAMES_CEILING, CYCLES_CEILING] = getModel('monkey-turn-v').ceilings;
 
 it('leaves 383 games on Monkey Turn V at 412', () => {
-  expect(getNearestGamesCeiling(MONKEY_TURN, 412).remaining).toBe(383);
+  expect(getCeilingDistance(GAMES_CEILING, 412).remaining).toBe(383);
 });
 
 it('uses resetLimit after a setting change', () => {
-  expect(getNearestGamesCeiling(MONKEY_TURN, 412, { isAfterReset: true }).remaining).toBe(83);
+  expect(getCeilingDistance(GAMES_CEILING, 412, { isAfterReset: true }).remaining).toBe(83);
 });
 
 it('uses afterRegLimit after a REG', () => {
@@ -21,10 +20,6 @@ it('uses afterRegLimit after a REG', () => {
 
 it('leaves 0 past the limit', () => {
   expect(getCeilingDistance(GAMES_CEILING, 810).remaining).toBe(0);
-});
-
-it('returns undefined for a model without a ceiling', () => {
-  expect(getNearestGamesCeiling(getModel('my-juggler-v'), 412)).toBeUndefined();
 });
 
 it('compares ceilings of one unit by the remaining count', () => {

@@ -1,5 +1,4 @@
 import type { Ceiling, CeilingCountUnit } from './ceilings.ts';
-import type { SlotModel } from './machine-model.ts';
 
 export type CeilingConditions = {
   /** The count has not restarted since a setting change. */
@@ -29,7 +28,7 @@ function getComparableUnit({ countUnit }: Ceiling): CeilingCountUnit {
   return countUnit === 'displayedGames' ? 'games' : countUnit;
 }
 
-/** Compares ceilings of one unit by `remaining`, and different units by the remaining share of their limits. */
+/** Compares ceilings with the same unit by `remaining`, and those with different units by `remaining` ÷ `limit`. */
 export function findNearestCeiling(distances: CeilingDistance[]): CeilingDistance | undefined {
   return distances
     .filter(({ ceiling, remaining }) =>
@@ -39,14 +38,4 @@ export function findNearestCeiling(distances: CeilingDistance[]): CeilingDistanc
       ),
     )
     .sort((left, right) => left.remaining / left.limit - right.remaining / right.limit)[0];
-}
-
-/** Returns the nearest ceiling that counts real games, when `games` have passed since the last hit of any type. */
-export function getNearestGamesCeiling(
-  model: SlotModel,
-  games: number,
-  conditions?: CeilingConditions,
-): CeilingDistance | undefined {
-  const ceilings = model.ceilings.filter(({ countUnit }) => countUnit === 'games');
-  return findNearestCeiling(ceilings.map((ceiling) => getCeilingDistance(ceiling, games, conditions)));
 }

@@ -33,7 +33,7 @@ it('shows the net medals of the typed amounts', async () => {
   expect(screen.getByText('+540')).toBeOnTheScreen();
 });
 
-it('refuses to store medals for which cash was received', async () => {
+it('rejects Store when receivedYen is entered', async () => {
   await renderSession({ payout: 1000 });
   await pressButton('End');
   await typeNumber('Cash received (¥)', '17500');
@@ -41,7 +41,7 @@ it('refuses to store medals for which cash was received', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Clear this, or choose Exchange');
 });
 
-it('takes ball rates when a slot session becomes a pachinko session', async () => {
+it('switches to ball rates when a slot session becomes a pachinko session', async () => {
   await renderSession({ payout: 2500 });
   for (const name of ['Menu', 'Edit session details', 'Change']) await pressButton(name);
   fireEvent.changeText(screen.getByRole('searchbox'), 'Prototype X');

@@ -16,7 +16,7 @@ async function startResult(options) {
   await pressKeys('10000');
 }
 
-it('takes a payout in medals', async () => {
+it('accepts a payout in medals', async () => {
   await startResult();
   await typeNumber('Out', '1000');
   await pressButton('medals', 'tab');
@@ -25,14 +25,14 @@ it('takes a payout in medals', async () => {
   expect(screen.getByLabelText(`${DAY} · +¥7,857`)).toBeOnTheScreen();
 });
 
-it('refuses a result without any amount', async () => {
+it('rejects a result without any amount', async () => {
   await renderScreen(BalanceScreen);
   await pressButton(DAY);
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
 });
 
-it('takes no result on a future day', async () => {
+it('disables a future day', async () => {
   await renderScreen(BalanceScreen);
   expect(screen.getByLabelText('January 23rd, 2027')).toBeDisabled();
 });
@@ -51,7 +51,7 @@ it('asks before discarding a typed amount', async () => {
   expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
 });
 
-it('takes a recent hall and machine from their chips', async () => {
+it('selects a recent hall and machine from their chips', async () => {
   const visit = buildPlaySession({ status: 'ended', hallId: 'hall_a', hallName: 'Hall A' });
   await startResult({ records: { 'guest/play-sessions': [visit] } });
   for (const name of ['Hall A', 'My Juggler V', 'Save']) await pressButton(name);

@@ -140,7 +140,7 @@ it('shows a dash for a setting that the model lacks', async () => {
   expect(screen.getAllByRole('listitem')[2]).toHaveTextContent('Setting 3—');
 });
 
-it('shows a refusal and leaves the counters unchanged', async () => {
+it('shows an ai_refused error and leaves the counters unchanged', async () => {
   const { session } = await askAi(() => Promise.reject(createApiError(422, 'ai_refused')));
   expect(await screen.findByText('The AI declined to answer this.')).toBeOnTheScreen();
   expect(playSessionCollection.get(session.id)).toMatchObject(session);

@@ -52,8 +52,17 @@ it.each([
   ['2027-01-07', undefined],
 ])('on 2027-01-08, turns an event day saved on %s into %s', async (savedOn, expected) => {
   jest.setSystemTime(new Date('2027-01-08T18:00:00+09:00'));
-  const terms = { id: 'no-hall:slot', hallTendency: 'high', lendingRate: 50, exchangeRate: 5, savedOn };
-  await renderApp({ path: 'sessions/new?modelId=king-hanahana', records: { 'guest/hall-terms': [terms] } });
+  const hallDefaults = {
+    id: 'no-hall:slot',
+    hallTendency: 'high',
+    lendingRate: 50,
+    exchangeRate: 5,
+    savedOn,
+  };
+  await renderApp({
+    path: 'sessions/new?modelId=king-hanahana',
+    records: { 'guest/hall-terms': [hallDefaults] },
+  });
   await pressButton('Start counting');
   expect(playSessionCollection.listLoaded()[0].hallTendency).toBe(expected);
 });

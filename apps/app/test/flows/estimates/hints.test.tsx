@@ -35,7 +35,7 @@ it('updates the estimate from a group with rates', async () => {
   expect(screen.getByTestId('estimate-card')).toHaveTextContent(/33%.*Moderate evidence/);
 });
 
-it('leaves no trace of a subtracted tally', async () => {
+it('removes a hint from hintCounts when its count returns to 0', async () => {
   await openHints();
   await pressInGroup('side-lamp', /^Red/, 2);
   await pressInGroup('side-lamp', 'Subtract one from Red', 2);
@@ -57,7 +57,7 @@ it.each([
   expect(getGroup(groupId)).toHaveTextContent(expected);
 });
 
-it('takes a confirmation on a model without hints', async () => {
+it('accepts a confirmation on a model without hints', async () => {
   await openHints({ modelId: 'my-juggler-v' });
   await pressButton(/Add a hint that is not listed/);
   await pressButton(/even/i);
