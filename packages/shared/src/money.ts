@@ -10,7 +10,7 @@ export const SETTLEMENTS = ['exchange', 'store', 'move'] as const;
 
 export type Settlement = (typeof SETTLEMENTS)[number];
 
-/** On a pachinko machine, every medal is a ball. */
+/** On a pachinko machine, the medal fields count balls. */
 export type Amounts = {
   /** Cash spent, in yen. */
   investment: number;
@@ -20,7 +20,7 @@ export type Amounts = {
   replayedMedals?: number;
   /** Medals in hand. */
   payout: number;
-  /** Absent while `payout` is only the prefilled carry. */
+  /** True once the player has typed `payout`. Until then, `payout` is prefilled with `investmentMedals`. */
   isPayoutTyped?: boolean;
   /** The cash received for `payout`. It overrides the value at `exchangeRate`. */
   receivedYen?: number;
@@ -49,12 +49,12 @@ export function convertMedalsToYen(medals: number, exchangeRate: number): number
   return Math.round((medals * 100) / exchangeRate);
 }
 
-/** The medals that were put into a machine without being bought there. */
+/** Returns the carried and replayed medals, which the player did not buy at this machine. */
 export function getOwnMedals({ investmentMedals, replayedMedals = 0 }: Amounts): number {
   return investmentMedals + replayedMedals;
 }
 
-/** Own medals are valued at `exchangeRate`, which is what the player could have received for them. */
+/** Carried and replayed medals are valued at `exchangeRate`, the cash that the player could have received for them. */
 export function calculateBalance(amounts: PlayAmounts): Balance {
   const { investment, payout, receivedYen, lendingRate, exchangeRate } = amounts;
   const ownMedals = getOwnMedals(amounts);
@@ -68,7 +68,10 @@ export function calculateBalance(amounts: PlayAmounts): Balance {
   };
 }
 
-/** A player who needs more medals has spent the carry. A payout that the player typed is kept. */
+/**
+ * Returns `payout` after the player adds cash or replays medals: 0 when it is still the prefilled `investmentMedals`,
+ * which must have run out, and otherwise unchanged.
+ */
 export function getPayoutAfterRefill({ payout, investmentMedals, isPayoutTyped }: Amounts): number {
   return !isPayoutTyped && payout === investmentMedals ? 0 : payout;
 }

@@ -38,7 +38,7 @@ export const snapshotSchema = bonusCountsSchema
   })
   .meta({ id: 'PlaySessionSnapshot' });
 
-/** Both of a play session's notes, with their labels. */
+/** Fits `machineNotes` and `hallNotes`, plus the labels that the app puts before them. */
 const MAX_COMBINED_NOTES_LENGTH = 2 * MAX_NOTE_LENGTH + 100;
 
 export const estimateRequestSchema = z

@@ -8,7 +8,7 @@ const countSchema = z.int().min(0);
 const countsByKeySchema = z.record(z.string(), countSchema);
 const bonusCountsSchema = z.object({ games: countSchema, big: countSchema, reg: countSchema });
 
-/** A PlaySessionSnapshot without the limits of an AI request, because the app validates its storage with it. */
+/** Like snapshotSchema without its upper bounds, because the app validates its stored estimates with this schema. */
 const savedSnapshotSchema = bonusCountsSchema
   .extend({
     koyaku: countsByKeySchema,

@@ -16,7 +16,7 @@ export class ModelsService {
     return catalog;
   }
 
-  /** Requests share the result, so it must not be mutated. */
+  /** The result is cached and shared between requests, so callers must not mutate it. */
   async listModels(): Promise<MachineModel[]> {
     return (await this.getCatalog()).models;
   }

@@ -14,7 +14,7 @@ export type SettingEstimate = {
   /** The displayed probabilities: the counts, the setting distribution and the hints combined. */
   probs: number[];
   verdict: Verdict;
-  /** A percentage. */
+  /** The mean of the model's `payoutRates`, weighted by `probs`, as a percentage. */
   expectedPayoutRate: number;
   /** P(setting ≥ 4) from the setting distribution alone. */
   startingHighProbability: number;
@@ -33,7 +33,7 @@ function selectLogLikelihoods(observations: Observation[], statuses: Observation
     .map(({ logLikelihoods }) => logLikelihoods);
 }
 
-/** Returns the six probabilities of the product of `logFactors`, each aligned with the model's `settings`. */
+/** Sums `logFactors`, each aligned with the model's `settings`, and returns the probabilities of settings 1-6. */
 function combineLogFactors(model: SlotModel, logFactors: number[][]): number[] {
   const totals = model.settings.map((_, settingIndex) =>
     sumValues(logFactors.map((logFactor) => logFactor[settingIndex])),

@@ -28,7 +28,7 @@ const MIN_SETTING_DIVERGENCE = 0.5;
 const MODERATE_ODDS_FACTOR = 2;
 const STRONG_ODDS_FACTOR = 6;
 
-/** False when no count can change `probs`. */
+/** False when every counter has `isStreaky`, so that no count can change `probs`. */
 export function hasInformativeCounter(model: SlotModel): boolean {
   return model.counters.some(({ isStreaky }) => !isStreaky);
 }
@@ -53,7 +53,7 @@ function findNearestSettings(model: SlotModel, { counter, count, trials, status 
   return model.settings.filter((_, settingIndex) => distances[settingIndex] === minimum);
 }
 
-/** Sibling subsets describe one split of their parent, so they share one ratio. */
+/** Counters with the same `subsetOf` are informative only together, so each returns the sum of their ratios. */
 function getLogLikelihoodRatio(observation: Observation, observations: Observation[]): number {
   if (observation.status !== 'used') return 0;
   const { subsetOf } = observation.counter;

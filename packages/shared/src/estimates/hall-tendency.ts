@@ -24,7 +24,7 @@ export type DistributionInput = {
   settingDistribution?: number[];
 };
 
-/** Jugglers and Hanahanas. */
+/** Matches the names of the Juggler and Hanahana series, whose default preset is 'typical'. */
 const TYPICAL_SERIES_PATTERN = /ジャグラー|ハナハナ/;
 
 export function getDefaultHallTendency(model: SlotModel): HallTendency {

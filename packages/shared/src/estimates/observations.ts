@@ -53,7 +53,7 @@ function getBinomialLikelihood(
   };
 }
 
-/** A subset is conditional on its parent, whose events are already in the likelihood. */
+/** Returns the likelihood of `counter` given the count of `parent`, whose events are already in the likelihood. */
 function getSubsetLikelihood(
   model: SlotModel,
   snapshot: PlaySessionSnapshot,
@@ -65,7 +65,8 @@ function getSubsetLikelihood(
   if (getSubsetCounters(model.counters, parent.key).length === 1) {
     return getBinomialLikelihood(counter, count, getOwnCounterCount(snapshot, parent), shares);
   }
-  // Exhaustive subsets: a parent event outside all of them has an unknown type and adds nothing.
+  // Sibling subsets cover all of the parent's events, so an event that the player counted in none of them has an
+  // unknown type and adds no term.
   return { status: 'used', logLikelihoods: shares.map((share) => count * Math.log(share)) };
 }
 
@@ -76,7 +77,7 @@ export function getSettingDivergence(counter: Counter, trials: number): number {
   return trials * (high * Math.log(high / low) + (1 - high) * Math.log((1 - high) / (1 - low)));
 }
 
-/** Leaves only the most informative member of each correlated group `used`. */
+/** Sets `status` to 'correlated' on every member of a correlated group except the one with the largest divergence. */
 function markCorrelated(observations: Observation[]): void {
   const bestByGroup = new Map<string, Observation>();
   for (const observation of observations) {

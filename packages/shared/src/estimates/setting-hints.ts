@@ -7,7 +7,7 @@ export type HintCounts = Record<string, Record<string, number>>;
 
 export type HintInput = {
   hintCounts?: HintCounts;
-  /** The settings left by the confirmations that the player entered because the catalogue lacks them. */
+  /** The settings that remain possible after the confirmations that the player entered manually. */
   allowedSettings?: number[];
 };
 
@@ -15,7 +15,7 @@ export type HintReference = { groupId: string; optionId: string };
 export type Hint = { group: HintGroup; option: HintOption };
 export type HintTally = Hint & { count: number };
 
-/** Which part of a group enters the estimate. */
+/** What a hint group contributes to the estimate: its options' rates, only its confirming options, or nothing. */
 export type HintGroupEffect = 'rates' | 'confirmations' | 'none';
 
 export function findHint(model: SlotModel, { groupId, optionId }: HintReference): Hint | undefined {

@@ -15,7 +15,7 @@ type CountInput = BonusCounts & {
   startCounts?: BonusCounts;
   /** Games observed per counter key. Default: games - startCounts.games. */
   koyakuGames?: Record<string, number>;
-  /** The player's own BIGs before a counter with `trialsPerBig` was first counted. Default: 0. */
+  /** The player's BIGs before counting of a `trialsPerBig` counter began. They add no trials. Default: 0. */
   unobservedBig?: number;
 };
 

@@ -8,7 +8,7 @@ export const MIN_VERDICT_GAMES = 500;
 export const KEEP_THRESHOLD = 0.6;
 export const QUIT_THRESHOLD = 0.7;
 
-/** Keeps a sum that equals a threshold from missing it by floating-point error. */
+/** Absorbs floating-point error, so that a sum equal to a threshold reaches it. */
 const TOLERANCE = 1e-9;
 
 export function getVerdict(probs: number[], games: number): Verdict {

@@ -16,7 +16,10 @@ export type ModelAnalysis = {
   breakEvenSetting: number | undefined;
 };
 
-/** Returns the trials at which one threshold lies ACCURACY_Z_SCORE deviations from both expected counts. */
+/**
+ * Returns the number of trials at which the expected counts of the lowest and highest setting are each
+ * ACCURACY_Z_SCORE standard deviations from a threshold between them.
+ */
 function getRequiredTrials({ denominators }: Counter): number {
   const low = 1 / denominators[0];
   const high = 1 / denominators[denominators.length - 1];

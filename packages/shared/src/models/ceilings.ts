@@ -27,9 +27,9 @@ export type Ceiling = {
   countUnit: CeilingCountUnit;
   /** The machine's own name for the unit. */
   countUnitLabelJa?: string;
-  /** What restarts the count, or `normalPlay` when sources do not say. For `misses`, what failed. */
+  /** The event that restarts the count; `normalPlay` when sources name none. For `misses`, the event that failed. */
   event: CeilingEvent;
-  /** The maximum over all modes. For `misses`, the attempt after this many succeeds. */
+  /** The maximum count over all of the machine's modes. For `misses`, the attempt after `limit` failures succeeds. */
   limit: number;
   /** The maximum after a setting change. */
   resetLimit?: number;
@@ -37,10 +37,10 @@ export type Ceiling = {
   afterRegLimit?: number;
   /** The reward can start a few games after the limit. */
   hasPlusAlpha: boolean;
-  /** The least reward. */
+  /** The smallest reward that the ceiling guarantees. */
   reward: CeilingReward;
   /** The reward applies to the next CZ or bonus. */
   isRewardDeferred: boolean;
-  /** Sources behind the least supported number. */
+  /** The smallest number of sources among `limit`, `resetLimit` and `afterRegLimit`. */
   sourceCount: number;
 };

@@ -22,11 +22,11 @@ export type HintOption = {
   /** Absent when only `probabilities` are known. */
   meaning?: HintMeaning;
   strength?: HintStrength;
-  /** With `confirms`: the settings that remain possible. */
+  /** Set when `meaning` is 'confirms': the settings that remain possible. */
   allowedSettings?: number[];
   /** The confirmation has one source, or a source calls it presumed. */
   isPresumed?: boolean;
-  /** With `suggestsSettings`. It excludes no setting. */
+  /** Set when `meaning` is 'suggestsSettings'. It excludes no setting. */
   suggestedSettings?: number[];
   /** Aligned with the model's `settings`, and conditional on one of the group's options occurring. */
   probabilities?: number[];
@@ -41,6 +41,6 @@ export type HintGroup = {
   options: HintOption[];
   /** Every option has `probabilities`. */
   hasRates: boolean;
-  /** Sources carry the rates over from an earlier model. */
+  /** True when the sources copied `probabilities` from an earlier model of the series. */
   isEstimate?: boolean;
 };

@@ -55,7 +55,7 @@ export type SlotModel = ModelIdentity & {
   hintGroups: HintGroup[];
   ceilings: Ceiling[];
   playTips?: PlayTips;
-  /** The BB and RB of a hall's data counter differ from the `big` and `reg` counters. */
+  /** True when a hall's data counter counts other events as BB and RB than the `big` and `reg` counters do. */
   hasHallCounterMismatch?: boolean;
   medalPayouts?: Record<string, number>;
 };
@@ -84,7 +84,7 @@ export function isAType({ machineType }: MachineModel): boolean {
 
 /** True for a machine that holds its medals or balls as a number instead of dispensing them. */
 export function isSmartMachine({ machineType, name }: MachineModel): boolean {
-  // An A-type's `machineType` does not say so; the prefix of its name does.
+  // The `machineType` of a smart A-type does not start with 'smart', so the prefix of `name` is checked too.
   return machineType.startsWith('smart') || /^(スマスロ|L)/.test(name);
 }
 

@@ -18,7 +18,7 @@ export type AimSymbol = (typeof AIM_SYMBOLS)[number];
 /** An absent field is unknown. */
 export type PlayTips = {
   stopOrder?: StopOrder;
-  /** Another order is, or may be, penalised. */
+  /** True when an order other than `stopOrder` is, or may be, penalised. */
   hasOrderPenalty?: boolean;
   /** The symbol to aim for on the first reel. */
   aimSymbol?: AimSymbol;

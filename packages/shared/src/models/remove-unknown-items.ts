@@ -43,7 +43,7 @@ function filterHintOptions(group: HintGroup): HintGroup {
     ({ meaning, strength }) => isKnownValue(HINT_MEANINGS, meaning) && isKnownValue(HINT_STRENGTHS, strength),
   );
   if (options.length === group.options.length) return group;
-  // The rates assume that every option can be tallied.
+  // `probabilities` are conditional on every option being counted, so they are invalid once an option is removed.
   return {
     ...group,
     hasRates: false,

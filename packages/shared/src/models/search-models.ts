@@ -4,7 +4,7 @@ import { MAKERS } from './makers.ts';
 
 type SearchKeys = { names: string[]; makerNames: string[] };
 
-/** Normalisation dominates a search, which runs on every keystroke. Catalogue entries are never mutated. */
+/** Caches the normalised names, because a search runs on every keystroke. Catalogue entries are never mutated. */
 const keysByModel = new WeakMap<MachineModel, SearchKeys>();
 
 function normalizeNames(names: (string | null | undefined)[]): string[] {

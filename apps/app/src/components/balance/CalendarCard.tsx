@@ -9,7 +9,7 @@ type OpenSheet = { type: 'sessions' | 'newResult'; date: string };
 
 type CalendarCardProps = { yearMonth: string; today: string; days: BalanceGroup[] };
 
-/** A day with sessions opens them; any other past day takes a new result at once. */
+/** Pressing a day opens its sessions, or the form for a new result when it has none. */
 export function CalendarCard({ yearMonth, today, days }: CalendarCardProps): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet>();
   const daysByDate = new Map(days.map((day) => [day.key, day]));

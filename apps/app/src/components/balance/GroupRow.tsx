@@ -5,7 +5,7 @@ import { BalanceText, Card, DivergingBar, Icon, Text } from '@/components/ui';
 import { useGroupTitle } from '@/hooks/balance/use-group-title';
 import type { BalanceGroup, Grouping } from '@/utils/balance/groups';
 import { formatPercent } from '@/utils/format-number';
-import { RecordText } from './RecordText';
+import { WinLossText } from './WinLossText';
 
 type GroupRowProps = {
   group: BalanceGroup;
@@ -30,7 +30,7 @@ export function GroupRow({ group, grouping, scaleYen, onPress }: GroupRowProps):
       </View>
       <DivergingBar value={balanceYen} fullScale={scaleYen} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <RecordText totals={group.totals} />
+        <WinLossText totals={group.totals} />
         {returnRate !== null && (
           <Text variant="caption" color="textSecondary">
             {t('balance.returnRate')} {formatPercent(returnRate, 1)}

@@ -8,7 +8,7 @@ import { StoredMedalsSheet } from './StoredMedalsSheet';
 
 type StoredMedalsRowProps = { title: string; balance: StoredMedals };
 
-/** A press corrects the balance. */
+/** Pressing the row opens a sheet to correct `balance`. */
 export function StoredMedalsRow({ title, balance }: StoredMedalsRowProps): ReactElement {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);

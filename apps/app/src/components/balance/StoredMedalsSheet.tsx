@@ -19,9 +19,9 @@ type AccountSelection = Omit<MedalAccount, 'lendingRate'>;
 const INITIAL_SELECTION: AccountSelection = { hallId: null, hallName: null, machineKind: 'slot' };
 
 type StoredMedalsSheetProps = {
-  /** The current balances, from which the typed count differs by the saved adjustment. */
+  /** The current balances. The saved adjustment is the typed count minus the account's current balance. */
   balances: StoredMedals[];
-  /** Without it, the player also chooses the hall and rate. */
+  /** When undefined, the sheet also asks for the hall, machine kind and lending rate. */
   editedBalance?: StoredMedals;
   onClose: () => void;
 };

@@ -5,7 +5,7 @@ import { BalanceText, Card, Stat } from '@/components/ui';
 import { getSignColor } from '@/constants/theme';
 import type { BalanceTotals } from '@/utils/balance/totals';
 import { formatPercent, formatSignedYen, formatYen, NO_VALUE } from '@/utils/format-number';
-import { RecordText } from './RecordText';
+import { WinLossText } from './WinLossText';
 
 type TotalsCardProps = { totals: BalanceTotals };
 
@@ -16,7 +16,7 @@ export function TotalsCard({ totals }: TotalsCardProps): ReactElement {
     <Card tone="secondary" testID="balance-totals" className="gap-2.5 px-4 py-3">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <BalanceText yen={balanceYen} variant="numberLarge" />
-        <RecordText totals={totals} />
+        <WinLossText totals={totals} />
       </View>
       <View className="flex-row flex-wrap gap-2 border-t border-border pt-2.5">
         <View className="grow gap-2">

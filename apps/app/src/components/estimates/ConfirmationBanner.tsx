@@ -8,7 +8,7 @@ import { formatAllowedSettings } from '@/utils/estimates/describe-hints';
 
 type ConfirmationBannerProps = { model: SlotModel; allowedSettings: number[] };
 
-/** Names what the confirming hints leave. Renders nothing while they exclude no setting. */
+/** Shows `allowedSettings`. Renders nothing when it holds all of the model's settings. */
 export function ConfirmationBanner({ model, allowedSettings }: ConfirmationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();

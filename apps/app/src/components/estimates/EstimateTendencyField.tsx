@@ -15,7 +15,7 @@ type EstimateTendencyFieldProps = {
   onEstimate: (estimateId: string) => void;
 };
 
-/** Changes the setting distribution of a session whose input is valid, and estimates it again. */
+/** Changes the setting distribution of `session` and stores a new estimate. The session's snapshot must be valid. */
 export function EstimateTendencyField({
   session,
   model,

@@ -10,7 +10,9 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { EstimateSummary } from './EstimateSummary';
 import { MissingEstimate } from './MissingEstimate';
 
-/** The minimum height is about that of a summary, so the counters below hardly move when there is no estimate. */
+/**
+ * The minimum height is about that of EstimateSummary, so the counters below keep their position without an estimate.
+ */
 const BODY_CLASS_NAME = 'min-h-[132px] justify-center gap-1';
 
 export type EstimateCardProps = {

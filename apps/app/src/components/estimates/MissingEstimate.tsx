@@ -9,7 +9,7 @@ import type { Confirmation } from '@/utils/estimates/session-hints';
 
 type MissingEstimateProps = { model: SlotModel; contradiction: Confirmation[] };
 
-/** Says why a session has no estimate: the hints of `contradiction` or, when that is empty, the game count. */
+/** Lists the hints in `contradiction`. When it is empty, asks for the game count instead. */
 export function MissingEstimate({ model, contradiction }: MissingEstimateProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();

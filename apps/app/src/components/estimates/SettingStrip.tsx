@@ -4,7 +4,7 @@ import { SETTING_COLORS } from '@/constants/theme';
 
 type SettingStripProps = { probs: number[] };
 
-/** One bar divided by the six probabilities. */
+/** A stacked bar with one segment per setting, whose width is proportional to its probability. */
 export function SettingStrip({ probs }: SettingStripProps): ReactElement {
   return (
     <View aria-hidden className="h-2 flex-row gap-0.5 overflow-hidden rounded-full">

@@ -7,7 +7,7 @@ import { DataCounterDiagram } from './DataCounterDiagram';
 
 type GlossaryDefinitionProps = { term: GlossaryTermId };
 
-/** In other languages it starts with the Japanese term, which is what a hall displays. */
+/** Unless the language is Japanese, the definition starts with the Japanese term, which is what a hall displays. */
 export function GlossaryDefinition({ term }: GlossaryDefinitionProps): ReactElement {
   const { t, i18n } = useTranslation();
   return (

@@ -8,7 +8,7 @@ import { getCatalogLabel } from '@/i18n/catalog-labels';
 import { formatNumber } from '@/utils/format-number';
 import { ValueRow } from './ValueRow';
 
-/** About the most games that fit between opening and closing. */
+/** The approximate maximum number of games between a hall's opening and closing time. */
 const FULL_DAY_GAMES = 9000;
 
 type AnalysisNotesCardProps = { model: SlotModel };

@@ -5,7 +5,6 @@ import { ModelPicker, type ModelPickerProps } from './ModelPicker';
 
 export type ModelPickerSheetProps = ModelPickerProps & { onClear?: () => void; onClose: () => void };
 
-/** Closes on selection. */
 export function ModelPickerSheet({
   onSelect,
   onClear,

@@ -8,7 +8,7 @@ import { SettingTables } from './SettingTables';
 
 type SlotDetailsProps = { model: SlotModel };
 
-/** An A-type is judged by its rates, so they come first; an AT machine by its ceilings and hints. */
+/** Shows the setting tables before the hints for an A-type, and after the ceilings and hints for any other model. */
 export function SlotDetails({ model }: SlotDetailsProps): ReactElement {
   const playTips = model.playTips && <PlayTipsCard playTips={model.playTips} />;
   if (isAType(model)) {

@@ -7,7 +7,7 @@ import { useImageExport } from '@/hooks/use-image-export';
 
 type ImageExportFooterProps = {
   title: string;
-  /** Takes the place of Save image. */
+  /** Replaces the Save image button. */
   secondaryAction?: { label: string; onPress: () => void };
   children: ReactNode;
 };

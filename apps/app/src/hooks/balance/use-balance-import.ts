@@ -18,7 +18,7 @@ type BalanceImport = {
   removeImport: (importedAt: string) => void;
 };
 
-/** Reads the sessions after each change instead of subscribing, which would list them all for every saved row. */
+/** Reloads the sessions once after an import or undo. A subscription would list them all again for every saved row. */
 export function useBalanceImport(): BalanceImport {
   const { t } = useTranslation();
   const models = useModels();

@@ -8,7 +8,10 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 /** Each is undefined while it is loading. */
 type RunningTotals = { dayBalanceYen: number | undefined; storedMedalCount: number | undefined };
 
-/** Follows every change of `session`. The other sessions are read when the screen gains focus, never on a tap. */
+/**
+ * Returns the day's balance and the stored medals, including the current amounts of `session`. The other sessions are
+ * loaded only when the screen gains focus or the session's medal account or `startedAt` changes.
+ */
 export function useRunningTotals(session: PlaySession): RunningTotals {
   const isFocused = useIsFocused();
   const [otherYen, setOtherYen] = useState<number>();

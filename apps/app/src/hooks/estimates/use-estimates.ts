@@ -22,7 +22,7 @@ export function useStoredEstimates(sessionId: string): Estimate[] | undefined {
   return estimates && sortNewestFirst(estimates, ({ createdAt }) => createdAt);
 }
 
-/** Returns the one current estimate that every screen shows; undefined without `model` or for inconsistent input. */
+/** Returns the session's current estimate; undefined without `model` or while its counts or hints are inconsistent. */
 export function useSessionEstimate(
   session: PlaySession,
   model: SlotModel | undefined,

@@ -6,7 +6,7 @@ import { useLanguage } from '@/hooks/use-language';
 
 function useCatalogUpdate(): CatalogUpdate | undefined {
   const { data } = useQuery({
-    // An update applies only to the bundled catalogue that it was compared with.
+    // The key includes BUNDLED_CATALOG_VERSION, because a cached update holds only the differences from that version.
     queryKey: ['catalog-update', BUNDLED_CATALOG_VERSION],
     queryFn: ({ client, queryKey }) => fetchCatalogUpdate(client.getQueryData<CatalogUpdate>(queryKey)),
     staleTime: DAY_MS,

@@ -6,7 +6,7 @@ import { ALL_TIME, filterByPeriod } from '@/utils/balance/period';
 import { createResultSession, type ResultFields } from '@/utils/balance/result-session';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
-/** Bounds the work between two frames, and the size of one write. */
+/** Sessions per storage write. The screen can render between two batches. */
 const BATCH_SIZE = 500;
 
 /** Returns every session that counts in the balance book. */
@@ -15,7 +15,7 @@ export async function loadAllSessions(): Promise<PlaySession[]> {
   return filterByPeriod(playSessionCollection.listLoaded(), ALL_TIME);
 }
 
-/** Rejects when storage refuses a write. The results saved until then can be undone like a whole import. */
+/** Rejects when a storage write fails. The results saved until then share `importedAt`, so undoImport removes them. */
 export async function importResults(results: Omit<ResultFields, 'id'>[]): Promise<void> {
   const importedAt = new Date().toISOString();
   for (const batch of splitIntoBatches(results, BATCH_SIZE)) {

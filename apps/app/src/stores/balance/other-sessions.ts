@@ -12,7 +12,7 @@ import { medalAdjustmentCollection } from './stored-medals';
 
 // These functions scan every loaded session, so they must not run on a counter tap.
 
-/** On a conflict copy, the player's current amounts count in place of its origin's. */
+/** Omits `session` and, when it is a conflict copy, its origin, so that the two are not both counted. */
 async function loadOtherSessions(session: PlaySession, group: string): Promise<PlaySession[]> {
   await playSessionCollection.load({ groups: [group] });
   return playSessionCollection

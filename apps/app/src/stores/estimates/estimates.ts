@@ -8,7 +8,7 @@ import { findNewestEstimate } from '@/utils/play-sessions/session-estimate';
 
 export type { Estimate };
 
-/** A prefix of the id keeps the index small. Two sessions can therefore share a group. */
+/** Uses a prefix of `sessionId` to keep the index small. Sessions can share a group, so callers must filter by id. */
 export function getEstimateGroup(sessionId: string): string {
   return sessionId.slice(0, 6);
 }
@@ -63,7 +63,7 @@ export function updateEstimate(estimateId: string, changes: Partial<Estimate>): 
   if (estimate) void estimateCollection.save({ ...estimate, ...changes });
 }
 
-/** Returns the id of the estimate that holds `photo`: a copy of `estimate` when that already has one. */
+/** Saves `photo` in `estimate`, or in a copy when `estimate` already has a photo. Returns the saved estimate's id. */
 export function attachReelPhoto(
   estimate: Estimate,
   photo: Pick<Estimate, 'photoUrl' | 'reachJudgement' | 'reachReason'>,
@@ -81,7 +81,10 @@ export async function loadSessionEstimates(sessionIds: string[]): Promise<Estima
   return estimateCollection.listLoaded().filter(({ sessionId }) => selectedIds.has(sessionId));
 }
 
-/** Records `modelId` in the session's estimates from app version 1.0, which otherwise follow the session's model. */
+/**
+ * Sets `modelId` on the session's estimates that lack one (app version 1.0), so that they keep their model when the
+ * session's model changes.
+ */
 export async function assignEstimateModel(sessionId: string, modelId: string): Promise<void> {
   for (const estimate of await loadSessionEstimates([sessionId])) {
     if (estimate.modelId === undefined) updateEstimate(estimate.id, { modelId });

@@ -12,7 +12,7 @@ function hasUntouchedCarry(session: PlaySession): boolean {
   return session.status === 'active' && getPayoutAfterRefill(session) !== session.payout;
 }
 
-/** An untouched carry leaves payout blank, so that any digits in that field were typed by the player. */
+/** `payout` starts blank while it is only the prefilled carry, so that readAmountValues can detect a typed value. */
 export function createAmountValues(session: PlaySession): AmountValues {
   return {
     ...Object.fromEntries(FIELD_NAMES.map((name) => [name, String(session[name] || '')])),

@@ -5,7 +5,7 @@ import { formatSignedNumber } from '@/utils/format-number';
 const MIN_ABBREVIATED_YEN = 10_000;
 const MIN_ROUNDED_YEN = 100_000;
 
-/** Hermes has no compact notation in Intl.NumberFormat on iOS. */
+/** The abbreviation per language. Hermes on iOS does not support compact notation in Intl.NumberFormat. */
 const UNITS: Record<Language, [unitYen: number, suffix: string]> = {
   ja: [10_000, '万'],
   en: [1000, 'k'],

@@ -11,7 +11,7 @@ export type Grouping = (typeof GROUPINGS)[number];
 /** `sessions` is not empty, and is sorted newest first. */
 export type BalanceGroup = { key: string; sessions: PlaySession[]; totals: BalanceTotals };
 
-/** The key of the sessions without a tag. parseTags never returns a tag that contains it. */
+/** The key of the sessions without a tag. It cannot collide with a tag, because parseTags splits at '#'. */
 export const UNTAGGED_KEY = '#';
 
 const KEY_SELECTORS: Record<Grouping | 'day' | 'import', (session: PlaySession) => string[]> = {

@@ -25,7 +25,7 @@ export function shiftPeriod(period: Period, offset: number): Period {
   };
 }
 
-/** Every total selects its sessions through filterByDate or filterByPeriod, and so omits unresolved copies. */
+/** A conflict copy duplicates its origin's amounts, so it enters no total until the player keeps it. */
 function omitConflictCopies(sessions: PlaySession[]): PlaySession[] {
   return sessions.filter((session) => !isConflictCopy(session));
 }

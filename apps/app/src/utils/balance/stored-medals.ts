@@ -20,7 +20,7 @@ export function getStoredMedalChange({ settlement, payout, replayedMedals = 0 }:
   return (settlement === 'store' ? payout : 0) - replayedMedals;
 }
 
-/** Returns the largest balance first. One is negative when more was replayed than the records account for. */
+/** Returns the non-zero balances, largest first. `medalCount` is negative when replays exceed the recorded deposits. */
 export function listStoredMedals(
   sessions: PlaySession[],
   adjustments: StoredMedalAdjustment[],

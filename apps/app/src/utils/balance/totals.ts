@@ -3,7 +3,7 @@ import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { getPlayedMinutes, getSessionDate, sortOldestFirst } from '@/utils/play-sessions/session-times';
 import { filterByDate } from './period';
 
-/** An hourly result from less playing time would mostly be extrapolation. */
+/** Below this total playing time, `hourlyYen` is null, because it would mostly be extrapolation. */
 const MIN_HOURLY_RESULT_MINUTES = 15;
 
 export type BalanceTotals = {
@@ -12,7 +12,7 @@ export type BalanceTotals = {
   payoutYen: number;
   /** payoutYen ÷ investmentYen; null without an investment. */
   returnRate: number | null;
-  /** Over the sessions that have a playing time. */
+  /** The balance per hour of the sessions that have a playing time. */
   hourlyYen: number | null;
   /** The sum over winning sessions. */
   winYen: number;
@@ -24,7 +24,10 @@ export type BalanceTotals = {
   hours: number;
 };
 
-/** The value of the medals that one of `sessions` paid out and a later one of the same day and rate took in. */
+/**
+ * Returns the yen value of the medals that one session paid out and a later one used as `investmentMedals`, on the
+ * same day and at the same exchange rate.
+ */
 function calculateCarriedYen(sessions: PlaySession[]): number {
   if (!sessions.some(({ investmentMedals }) => investmentMedals > 0)) return 0;
 
@@ -41,12 +44,15 @@ function calculateCarriedYen(sessions: PlaySession[]): number {
   return carriedYen;
 }
 
-/** Each session is converted to yen at its own rates. A carry between two of `sessions` is neither in nor out. */
+/**
+ * Converts each session to yen at its own rates. Medals carried between two of `sessions` are subtracted from both
+ * `investmentYen` and `payoutYen`.
+ */
 export function calculateTotals(sessions: PlaySession[]): BalanceTotals {
   const balances = sessions.map(calculateBalance);
-  const results = balances.map(({ balanceYen }) => balanceYen);
-  const wins = results.filter((yen) => yen > 0);
-  const losses = results.filter((yen) => yen < 0).map(Math.abs);
+  const balancesYen = balances.map(({ balanceYen }) => balanceYen);
+  const wins = balancesYen.filter((yen) => yen > 0);
+  const losses = balancesYen.filter((yen) => yen < 0).map(Math.abs);
 
   const carriedYen = calculateCarriedYen(sessions);
   const investmentYen = sumValues(balances.map((balance) => balance.investmentYen)) - carriedYen;
@@ -54,7 +60,7 @@ export function calculateTotals(sessions: PlaySession[]): BalanceTotals {
 
   const durations = sessions.map(getPlayedMinutes);
   const minutes = sumValues(durations);
-  const timedYen = sumValues(results.filter((_, index) => durations[index] > 0));
+  const timedYen = sumValues(balancesYen.filter((_, index) => durations[index] > 0));
 
   return {
     balanceYen: payoutYen - investmentYen,

@@ -15,7 +15,7 @@ export function formatHintName({ group, option }: Hint, language: Language): str
   return joinDetails(getHintGroupName(group, language), getHintOptionName(option, language));
 }
 
-/** Words `allowedSettings` like a confirming hint of the catalogue, such as 設定4以上濃厚. */
+/** Formats `allowedSettings` like a confirming hint of the catalogue, such as 設定4以上濃厚. */
 export function formatAllowedSettings(
   model: SlotModel,
   allowedSettings: number[],

@@ -25,7 +25,7 @@ export function hasSameSettings(left: number[], right: number[]): boolean {
   return left.join() === right.join();
 }
 
-/** Removes a count of 0 and an empty group, so that a corrected tally equals one that was never made. */
+/** Removes a count of 0 and an empty group, so that adding and then subtracting a hint gives an equal snapshot. */
 export function addHintCount(
   hintCounts: HintCounts,
   { groupId, optionId }: HintReference,

@@ -4,7 +4,7 @@ export type ReelSymbolName = AimSymbol | 'watermelon';
 
 export type ReelInstruction = {
   reel: Reel;
-  /** Undefined when the reel's turn is free or unknown. */
+  /** The reel's 1-based position in the stop order; undefined when that is free or unknown. */
   stopNumber: number | undefined;
   /** Undefined when unknown; `none` when the reel needs no aiming. */
   symbol: ReelSymbolName | undefined;

@@ -13,7 +13,7 @@ export class PhotoJudgementsService {
     private readonly modelsService: ModelsService,
   ) {}
 
-  /** The photo stays in memory, and reaches the LLM without its metadata. */
+  /** `photo` is never stored. It is re-encoded, which removes its metadata, before it is sent to the LLM. */
   async judgePhoto({ modelId, photo, lang }: PhotoJudgementRequest, caller: Caller): Promise<PhotoJudgement> {
     const model = await this.modelsService.getSlotModel(modelId);
     const { areReelsLegible, judgement, reason } = await this.aiService.runTask(async () => {

@@ -15,7 +15,7 @@ function hashPrompt({ instructions, input }: LlmRequest<Explanation>, llmModelNa
 
 @Injectable()
 export class ExplanationsService {
-  /** By prompt hash. Simultaneous requests share one entry, and therefore one LLM call. */
+  /** Keyed by prompt hash, so that simultaneous requests for one prompt share one LLM call. */
   private readonly pendingExplanations = new Map<string, Promise<Explanation>>();
 
   constructor(
@@ -33,7 +33,7 @@ export class ExplanationsService {
     const sharedExplanation = this.pendingExplanations.get(pendingKey);
     if (sharedExplanation) {
       return sharedExplanation.catch((error: unknown) => {
-        // A limit that the first caller has reached may not apply to this one.
+        // A 429 concerns the caller that started the shared request, so retry under this `caller`'s limits.
         if (error instanceof ApiError && error.status === 429)
           return this.explainModel({ modelId, lang }, caller);
         throw error;

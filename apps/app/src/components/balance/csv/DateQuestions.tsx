@@ -14,7 +14,10 @@ type DateQuestionsProps = {
   onAnswer: (answer: DateOptions) => void;
 };
 
-/** Asks for what the table's dates leave open. An answered question stays, so that it can be changed. */
+/**
+ * Asks for the year or the date order when a row was skipped for lack of it. An answered question stays visible, so
+ * that the answer can be changed.
+ */
 export function DateQuestions({ skippedRows, today, answers, onAnswer }: DateQuestionsProps): ReactElement {
   const { t } = useTranslation();
   const hasReason = (reason: SkipReason): boolean => skippedRows.some((row) => row.reason === reason);

@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { getHintMeaning, getHintOptionName } from '@/i18n/catalog-labels';
 import { joinDetails } from '@/utils/join-details';
 
-/** By the first word of an option's id. */
+/** Keyed by the part of an option's id before the first hyphen. */
 const COLOR_TONES = new Map<string, Tone>([
   ['white', 'neutral'],
   ['blue', 'info'],

@@ -7,7 +7,7 @@ import { ReelPhotoSources, type ReelPhotoSourcesProps } from './ReelPhotoSources
 
 type ReelPhotoCardProps = ReelPhotoSourcesProps & { model: SlotModel };
 
-/** A reach pattern announces the bonus of an A-type, so the offer starts collapsed on any other machine. */
+/** Starts collapsed unless `model` is an A-type, because reach patterns mainly apply to A-types. */
 export function ReelPhotoCard({ model, ...props }: ReelPhotoCardProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);

@@ -25,7 +25,10 @@ export type BalanceField = (typeof BALANCE_FIELDS)[number];
 /** The field of each column; null for a column that is ignored. */
 export type BalanceColumns = (BalanceField | null)[];
 
-/** The first two labels of a field are the Japanese and English headers of an export. 回収率 is not 回収. */
+/**
+ * The header labels that are recognised for each field, by exact match. An export uses the first (Japanese) or the
+ * second (English).
+ */
 export const HEADER_LABELS: Record<BalanceField, string[]> = {
   date: ['日付', 'Date', '日', '年月日', '日時', '日にち', '稼働日', '遊技日', '実戦日'],
   investment: ['投資', 'In', '投資額', '投資金額', '総投資', 'investment', 'invest', 'spent'],
@@ -59,7 +62,7 @@ const FIELDS_BY_LABEL = new Map(
   ),
 );
 
-/** Returns undefined unless `cells` name at least two fields. A field that is named twice is left to the player. */
+/** Returns undefined unless `cells` name at least two fields. Columns that name the same field are set to null. */
 export function readHeader(cells: string[]): BalanceColumns | undefined {
   const fields = cells.map((cell) => FIELDS_BY_LABEL.get(normalizeLabel(cell)) ?? null);
   if (new Set(fields.filter((field) => field !== null)).size < 2) return undefined;

@@ -24,7 +24,7 @@ function getAmountsKey({ date, investmentYen, payoutYen }: RowAmounts): string {
   return `${date}/${investmentYen}/${payoutYen}`;
 }
 
-/** Returns the rows whose date and amounts are not in `sessions`. Each session accounts for one row. */
+/** Removes the rows whose date and amounts equal those of one of `sessions`. Each session removes at most one row. */
 export function omitRecordedRows(rows: BalanceRow[], sessions: PlaySession[]): BalanceRow[] {
   const countsByKey = new Map<string, number>();
   for (const session of sessions) {

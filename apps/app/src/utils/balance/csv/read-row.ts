@@ -16,7 +16,7 @@ import { parseDate, type DateError, type DateOptions } from './parse-date';
 
 const MAX_MINUTES = 48 * 60;
 
-/** In UTF-16 code units, of which one character of a memo can take several. */
+/** In UTF-16 code units. MAX_MEMO_LENGTH counts characters, and one character can take several units. */
 const MAX_ROW_LENGTH = 4 * MAX_MEMO_LENGTH;
 
 const SCALED_YEN_PATTERN = /^(.*\d) ?(万|千|k)円?$/i;
@@ -62,7 +62,7 @@ export type RowFormat = DateOptions & {
   columnCount: number;
   /** The minutes in one unit of a plain number in the duration column. */
   durationUnitMinutes: number;
-  /** Later rows are skipped. */
+  /** YYYY-MM-DD. A row with a later date is skipped. */
   today?: string;
 };
 
@@ -106,7 +106,10 @@ function readTimes(
   return { startMinutes, playedMinutes: minutes > 0 && minutes <= MAX_MINUTES ? minutes : undefined };
 }
 
-/** The yen amounts decide: a medal count that no longer agrees with them, after an edit in a spreadsheet, is dropped. */
+/**
+ * Returns undefined without valid rates. Drops a medal count that disagrees with `investmentYen` or `payoutYen`, as
+ * after an edit in a spreadsheet.
+ */
 function readMedals(getCell: CellReader, investmentYen: number, payoutYen: number): BalanceRow['medals'] {
   const [lendingRate, exchangeRate] = [getCell('lendingRate'), getCell('exchangeRate')].map(Number);
   if (![lendingRate, exchangeRate].every((rate) => Number.isFinite(rate) && rate > 0)) return undefined;

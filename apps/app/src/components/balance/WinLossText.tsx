@@ -4,10 +4,10 @@ import { Text } from '@/components/ui';
 import type { BalanceTotals } from '@/utils/balance/totals';
 import { joinDetails } from '@/utils/join-details';
 
-type RecordTextProps = { totals: BalanceTotals };
+type WinLossTextProps = { totals: BalanceTotals };
 
 /** The number of sessions, wins and losses, and the hours played. */
-export function RecordText({ totals }: RecordTextProps): ReactElement {
+export function WinLossText({ totals }: WinLossTextProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Text variant="caption" color="textSecondary">
