@@ -17,7 +17,7 @@ ALTER TABLE hall_suggestions
   ADD CONSTRAINT hall_suggestions_expiry_check CHECK ((status = 'pending') = (expires_at IS NULL));
 
 CREATE UNIQUE INDEX hall_suggestions_pending_kind_index ON hall_suggestions (user_id, hall_id, kind)
-  WHERE status = 'pending' AND kind <> 'installedModels';
+  WHERE status = 'pending' AND kind NOT IN ('installedModels', 'machineCounts');
 CREATE INDEX hall_suggestions_queue_index ON hall_suggestions (id) WHERE status = 'pending';
 CREATE INDEX hall_suggestions_user_index ON hall_suggestions (user_id, id);
 CREATE INDEX hall_suggestions_expires_at_index ON hall_suggestions (expires_at);

@@ -16,9 +16,9 @@ export class HallSuggestionsRepository {
   constructor(private readonly database: Database) {}
 
   /**
-   * Merges `change` into the member's pending suggestion of the same hall and kind, if there is one. The merged row
-   * gets a new id, so that a moderator cannot approve values that they have not seen. Changes of the kinds
-   * installedModels and newHall always insert a row.
+   * Replaces the member's pending suggestion of the same hall and kind, if there is one. The row gets a new id, so
+   * that a moderator cannot approve values that they have not seen. The kinds installedModels and machineCounts can
+   * hold only some values, so they always insert a row, as does newHall.
    */
   async upsertSuggestion(
     transaction: Queryable,
@@ -27,8 +27,9 @@ export class HallSuggestionsRepository {
     await transaction.query(
       `INSERT INTO hall_suggestions (user_id, hall_id, change, observed_on)
        VALUES ($1, $2::jsonb ->> 'hallId', $2, $3)
-           ON CONFLICT (user_id, hall_id, kind) WHERE status = 'pending' AND kind <> 'installedModels' DO UPDATE
-          SET id = DEFAULT, change = hall_suggestions.change || excluded.change, observed_on = excluded.observed_on`,
+           ON CONFLICT (user_id, hall_id, kind)
+              WHERE status = 'pending' AND kind NOT IN ('installedModels', 'machineCounts')
+           DO UPDATE SET id = DEFAULT, change = excluded.change, observed_on = excluded.observed_on`,
       [userId, JSON.stringify(change), observedOn],
     );
   }

@@ -42,6 +42,14 @@ describe("one member's suggestions", () => {
     await approveInOrder(...(await getQueue()).items);
     expect(await getHall()).toMatchObject({ slotCount: 300, pachinkoCount: 200 });
   });
+
+  it("do not make a slot count newer than another member's when a pachinko count follows", async () => {
+    await queueChange({ kind: 'machineCounts', slotCount: 300 });
+    await queueAsNewMember({ kind: 'machineCounts', slotCount: 320 });
+    await queueChange({ kind: 'machineCounts', pachinkoCount: 200 });
+    await approveInOrder(...(await getQueue()).items);
+    expect((await getHall()).slotCount).toBe(320);
+  });
 });
 
 describe("two members' edits of one list", () => {
