@@ -2,8 +2,9 @@ import models from '@rokuscope/shared/data/models.json';
 import { rankSeats } from './rank-seats';
 
 const CATALOG_MODEL = models.find(({ id }) => id === 'monkey-turn-v');
-const AT_CEILING = { id: 'at', countUnit: 'games', limit: 1000, isRewardDeferred: false };
-const CZ_CEILING = { id: 'cz', countUnit: 'games', limit: 300, isRewardDeferred: false };
+const AT_CEILING = { id: 'at', event: 'at', countUnit: 'games', limit: 1000, isRewardDeferred: false };
+const BONUS_CEILING = { ...AT_CEILING, id: 'bonus', event: 'bonus', limit: 300 };
+const CZ_CEILING = { id: 'cz', event: 'cz', countUnit: 'games', limit: 300, isRewardDeferred: false };
 const MISSES_CEILING = { id: 'misses', countUnit: 'misses', limit: 6, isRewardDeferred: true };
 
 function rankCounts(ceilings, ...counts) {
@@ -12,9 +13,16 @@ function rankCounts(ceilings, ...counts) {
 }
 
 it('ignores a shorter ceiling that the count has long passed', () => {
-  expect(rankCounts([AT_CEILING, CZ_CEILING], { ceilingCount: 500 })).toMatchObject([
+  expect(rankCounts([AT_CEILING, BONUS_CEILING], { ceilingCount: 500 })).toMatchObject([
     { distance: { ceiling: AT_CEILING, remaining: 500 } },
   ]);
+});
+
+it.each([
+  ['ignores a CZ ceiling beside an AT ceiling', [AT_CEILING, CZ_CEILING], 750],
+  ['uses a CZ ceiling that is the only one', [CZ_CEILING], 50],
+])('%s', (_, ceilings, remaining) => {
+  expect(rankCounts(ceilings, { ceilingCount: 250 })).toMatchObject([{ distance: { remaining } }]);
 });
 
 it('keeps a passed ceiling whose reward is deferred', () => {

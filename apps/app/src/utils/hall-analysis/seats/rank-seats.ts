@@ -9,7 +9,7 @@ import {
   type PlaySessionSnapshot,
   type SlotModel,
 } from '@rokuscope/shared';
-import { findMissesCeiling, isCeilingOverrun, listCountedCeilings, type Seat } from './seats';
+import { findMissesCeiling, listCountedCeilings, listKnownCeilings, type Seat } from './seats';
 
 /** `score` is P(setting ≥ 4) for an estimate, and the completed share of the nearest ceiling for a distance. */
 export type RankedSeat = { seat: Seat; score: number } & (
@@ -36,14 +36,13 @@ function scoreSeatBySetting(model: SlotModel, seat: Seat, distribution: Distribu
 }
 
 function scoreSeatByCeiling(model: SlotModel, seat: Seat): RankedSeat {
-  const countedCeilings = listCountedCeilings(model);
-  const knownCeilings = countedCeilings.filter((ceiling) => !isCeilingOverrun(ceiling, seat.ceilingCount));
+  const knownCeilings = listKnownCeilings(model, seat.ceilingCount);
   const missesCeiling = findMissesCeiling(model);
   const distance = findNearestCeiling([
     ...knownCeilings.map((ceiling) => getCeilingDistance(ceiling, seat.ceilingCount)),
     ...(missesCeiling ? [getCeilingDistance(missesCeiling, seat.misses)] : []),
   ]);
-  const isCountTooHigh = countedCeilings.length > 0 && knownCeilings.length === 0;
+  const isCountTooHigh = listCountedCeilings(model).length > 0 && knownCeilings.length === 0;
   const hasTooManyMisses = missesCeiling !== undefined && seat.misses > missesCeiling.limit;
   if (!distance || isCountTooHigh || hasTooManyMisses) return { seat, kind: 'implausible', score: 0 };
   return { seat, kind: 'distance', distance, score: 1 - distance.remaining / distance.limit };

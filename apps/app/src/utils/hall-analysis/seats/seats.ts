@@ -45,12 +45,19 @@ export function getMaxCeilingCount(model: SlotModel): number {
 }
 
 /**
- * True when the machine would have reached `ceiling` well before `ceilingCount`. The ceiling's own count must then
- * have restarted at an event that did not restart `ceilingCount`, such as a CZ, and is unknown. A deferred reward
- * does not restart the count, so its ceiling can be exceeded by any amount.
+ * Returns the counted ceilings whose own count can be taken to equal `ceilingCount`. It omits:
+ * - a CZ ceiling beside another ceiling, because a hall's data counter may not restart at a CZ;
+ * - a ceiling that `ceilingCount` has long passed, whose count must have restarted since. A deferred reward does not
+ *   restart the count, so its ceiling can be exceeded by any amount.
  */
-export function isCeilingOverrun(ceiling: Ceiling, ceilingCount: number): boolean {
-  return !ceiling.isRewardDeferred && ceilingCount > CEILING_OVERRUN_FACTOR * ceiling.limit;
+export function listKnownCeilings(model: SlotModel, ceilingCount: number): Ceiling[] {
+  const ceilings = listCountedCeilings(model);
+  const hasOnlyCzCeilings = ceilings.every(({ event }) => event === 'cz');
+  return ceilings
+    .filter(({ event }) => hasOnlyCzCeilings || event !== 'cz')
+    .filter(
+      ({ isRewardDeferred, limit }) => isRewardDeferred || ceilingCount <= CEILING_OVERRUN_FACTOR * limit,
+    );
 }
 
 export function findMissesCeiling({ ceilings }: SlotModel): Ceiling | undefined {
@@ -72,11 +79,12 @@ export function createSeatEntry(
   { ceilingCount, misses }: Seat,
 ): { type: 'seat'; games: number; progress: Record<string, number> } {
   const ceilings = listCountedCeilings(model);
+  const knownCeilings = listKnownCeilings(model, ceilingCount);
   const countsGames = ceilings.at(0)?.countUnit === 'games';
   const progress: Record<string, number> = {};
   for (const ceiling of ceilings) {
     // An unknown count is recorded as 0, so that the session never shows the ceiling as nearer than it is.
-    if (isCeilingOverrun(ceiling, ceilingCount)) progress[ceiling.id] = 0;
+    if (!knownCeilings.includes(ceiling)) progress[ceiling.id] = 0;
     else if (!countsGames) progress[ceiling.id] = ceilingCount;
   }
   const missesCeiling = findMissesCeiling(model);
