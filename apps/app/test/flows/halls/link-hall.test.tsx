@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { listHallDays } from '@/stores/hall-analysis/hall-analyses';
+import { seatListsValue } from '@/stores/hall-analysis/seat-lists';
 import { playSessionCollection } from '@/stores/play-sessions/play-sessions';
 import { createPrivateHall } from '@/utils/halls/hall-reference';
-import { buildHallAnalysis } from '../../hall-analyses';
+import { buildHallAnalysis, buildSeatList } from '../../hall-analyses';
 import { buildHall, buildNote, mockDirectory } from '../../hall-directory';
 import { advanceTime, pressButton } from '../../interactions';
 import { buildPlaySession } from '../../play-sessions';
@@ -39,6 +40,11 @@ it('moves the sessions', async () => {
   const session = buildPlaySession(PRIVATE_FIELDS);
   await linkHall({ 'guest/play-sessions': [session] });
   expect(playSessionCollection.get(session.id)).toMatchObject({ hallId: 'a', hallName: 'Ekimae Hall' });
+});
+
+it('moves the seat lists', async () => {
+  await linkHall({ 'guest/seat-lists': { lists: [{ ...buildSeatList('2027-01-22'), hall: PRIVATE_HALL }] } });
+  expect(seatListsValue.get().lists).toMatchObject([{ hall: { id: 'a', name: 'Ekimae Hall' } }]);
 });
 
 it('moves the saved days', async () => {
