@@ -43,6 +43,6 @@ export function getErrorMessageKey(error: unknown): MessageKey {
  * Returns true for a 4xx response, which means that nothing was written. After a 5xx response or a network failure,
  * the write may have taken effect.
  */
-export function isRequestRefused(error: unknown): boolean {
+export function isClientError(error: unknown): boolean {
   return isAxiosError(error) && error.response !== undefined && error.response.status < 500;
 }

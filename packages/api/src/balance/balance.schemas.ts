@@ -1,6 +1,6 @@
 import { SETTLEMENTS } from '@rokuscope/shared';
 import { z } from 'zod';
-import { documentSync } from '../sync/document-sync.ts';
+import { createSyncOpenApiSchemas } from '../sync/sync-openapi.schemas.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 
 const amountSchema = z.int().min(0);
@@ -51,7 +51,7 @@ const storedMedalAdjustmentSchema = z
   })
   .meta({ id: 'StoredMedalAdjustment' });
 
-export const STORED_MEDAL_ADJUSTMENT_SYNC = documentSync(storedMedalAdjustmentSchema);
+export const STORED_MEDAL_ADJUSTMENT_SYNC = createSyncOpenApiSchemas(storedMedalAdjustmentSchema);
 
 export const STORED_MEDAL_ADJUSTMENT_KIND: RecordKind = {
   name: 'stored_medal_adjustment',

@@ -5,7 +5,7 @@ import type { AuthUser } from '../access/auth-user.ts';
 import { CurrentUser } from '../access/current-user.decorator.ts';
 import { DocumentedBody } from '../http/documented-body.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { SYNC_TAG } from '../sync/document-sync.ts';
+import { SYNC_TAG } from '../sync/sync-openapi.schemas.ts';
 import {
   syncRequestSchema,
   syncResponseSchema,

@@ -1,6 +1,6 @@
 import { HALL_TENDENCIES, REACH_JUDGEMENTS } from '@rokuscope/shared';
 import { z } from 'zod';
-import { documentSync } from '../sync/document-sync.ts';
+import { createSyncOpenApiSchemas } from '../sync/sync-openapi.schemas.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { probsSchema, settingsSchema, verdictSchema } from './estimates.schemas.ts';
 
@@ -45,7 +45,7 @@ const estimateSchema = z
   })
   .meta({ id: 'Estimate' });
 
-export const ESTIMATE_SYNC = documentSync(estimateSchema);
+export const ESTIMATE_SYNC = createSyncOpenApiSchemas(estimateSchema);
 
 export const ESTIMATE_KIND: RecordKind = {
   name: 'estimate',

@@ -1,6 +1,6 @@
 import { MAX_HALL_MODELS, MAX_HALL_ROWS } from '@rokuscope/shared';
 import { z } from 'zod';
-import { documentSync } from '../sync/document-sync.ts';
+import { createSyncOpenApiSchemas } from '../sync/sync-openapi.schemas.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { bonusCountSchema, diffSchema, gamesSchema, unitSchema } from './hall-ranking.schemas.ts';
 
@@ -50,7 +50,7 @@ const hallAnalysisSchema = z
   })
   .meta({ id: 'HallAnalysis' });
 
-export const HALL_ANALYSIS_SYNC = documentSync(hallAnalysisSchema);
+export const HALL_ANALYSIS_SYNC = createSyncOpenApiSchemas(hallAnalysisSchema);
 
 export const HALL_ANALYSIS_KIND: RecordKind = {
   name: 'hall_analysis',

@@ -6,7 +6,7 @@ import { CurrentUser } from '../access/current-user.decorator.ts';
 import { ESTIMATE_KIND, ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
 import { DocumentedBody } from '../http/documented-body.decorator.ts';
 import { ResponseSchema } from '../http/response-schema.decorator.ts';
-import { SYNC_TAG } from '../sync/document-sync.ts';
+import { SYNC_TAG } from '../sync/sync-openapi.schemas.ts';
 import {
   syncRequestSchema,
   syncResponseSchema,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MONEY_FIELDS } from '../balance/balance.schemas.ts';
 import { settingsSchema } from '../estimates/estimates.schemas.ts';
 import { ESTIMATE_SYNC } from '../estimates/saved-estimates.schemas.ts';
-import { documentSync } from '../sync/document-sync.ts';
+import { createSyncOpenApiSchemas } from '../sync/sync-openapi.schemas.ts';
 import type { RecordKind } from '../sync/plan-upload.ts';
 import { syncChangesSchema, uploadResultSchema } from '../sync/sync.schemas.ts';
 import { sessionEntrySchema } from './session-entries.schemas.ts';
@@ -59,7 +59,7 @@ const playSessionSchema = z
   })
   .meta({ id: 'PlaySession' });
 
-export const PLAY_SESSION_SYNC = documentSync(playSessionSchema);
+export const PLAY_SESSION_SYNC = createSyncOpenApiSchemas(playSessionSchema);
 
 export const PLAY_SESSION_KIND: RecordKind = {
   name: 'play_session',

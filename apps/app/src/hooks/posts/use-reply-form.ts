@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorResponse, isRequestRefused } from '@/api/api-error';
+import { getErrorResponse, isClientError } from '@/api/api-error';
 import { createReply } from '@/api/generated/client';
 import { invalidatePostThread } from '@/api/post-cache';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -48,7 +48,7 @@ export function useReplyForm(postId: string, onSent: (replyId: string) => void):
 
   function describeError(cause: Error): string {
     if (getErrorResponse(cause)?.code === 'already_published') return t('feed.replyAlreadySent');
-    return isRequestRefused(cause) ? getErrorMessage(cause) : t('feed.replyUnconfirmed');
+    return isClientError(cause) ? getErrorMessage(cause) : t('feed.replyUnconfirmed');
   }
 
   return {

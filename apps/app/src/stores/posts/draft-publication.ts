@@ -1,6 +1,6 @@
 import { hashKey, noop } from '@tanstack/react-query';
 import { createStore } from 'zustand';
-import { getErrorResponse, isRequestRefused } from '@/api/api-error';
+import { getErrorResponse, isClientError } from '@/api/api-error';
 import { createPost, getPost, type Post, type PostRequest } from '@/api/generated/client';
 import { POST_LISTS_KEY } from '@/api/post-cache';
 import { queryClient } from '@/api/query-client';
@@ -88,7 +88,7 @@ export async function sendDraft(draft: Draft): Promise<void> {
     await createPost(createPostRequest(draft));
     await completePublication(id);
   } catch (error) {
-    if (isRequestRefused(error)) await updateStoredDraft(id, { isUnconfirmed: wasUnconfirmed });
+    if (isClientError(error)) await updateStoredDraft(id, { isUnconfirmed: wasUnconfirmed });
     else await reconcileDraft(id).catch(noop);
     if (getPublicationState(id) === 'published') return;
     publicationStore.setState({ [id]: undefined });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { documentSync } from '../../sync/document-sync.ts';
+import { createSyncOpenApiSchemas } from '../../sync/sync-openapi.schemas.ts';
 import type { RecordKind } from '../../sync/plan-upload.ts';
 
 const savedHallShape = { id: z.string(), hallId: z.string(), hallName: z.string() };
@@ -20,8 +20,8 @@ const hallNoteSchema = z
   })
   .meta({ id: 'HallNote' });
 
-export const HALL_FAVORITE_SYNC = documentSync(hallFavoriteSchema);
-export const HALL_NOTE_SYNC = documentSync(hallNoteSchema);
+export const HALL_FAVORITE_SYNC = createSyncOpenApiSchemas(hallFavoriteSchema);
+export const HALL_NOTE_SYNC = createSyncOpenApiSchemas(hallNoteSchema);
 
 export const HALL_FAVORITE_KIND: RecordKind = {
   name: 'hall_favorite',

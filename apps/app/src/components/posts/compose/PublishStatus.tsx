@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isRequestRefused } from '@/api/api-error';
+import { isClientError } from '@/api/api-error';
 import { Notice, ProgressBar, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -29,7 +29,7 @@ export function PublishStatus({
       </View>
     );
   }
-  if (isUnconfirmed && !isRequestRefused(error)) {
+  if (isUnconfirmed && !isClientError(error)) {
     return (
       <Notice
         tone="warning"

@@ -11,13 +11,13 @@ import {
 /** The app generates validators for the records of the routes with this OpenAPI tag. */
 export const SYNC_TAG = 'Sync';
 
-type SyncDocumentation = Record<'changes' | 'upload' | 'request' | 'response', z.ZodType>;
+type SyncOpenApiSchemas = Record<'changes' | 'upload' | 'request' | 'response', z.ZodType>;
 
 /**
  * Returns the OpenAPI schemas of a sync route whose records have `recordSchema` in the current format version.
  * Requests and responses are parsed with the generic schemas, because they can hold other format versions too.
  */
-export function documentSync(recordSchema: z.ZodType): SyncDocumentation {
+export function createSyncOpenApiSchemas(recordSchema: z.ZodType): SyncOpenApiSchemas {
   const name = recordSchema.meta()?.id;
   const data = recordSchema.nullable();
   const changes = z
