@@ -77,6 +77,17 @@ test('check 12: Share opens the share sheet with an image of the model name and 
   expect(pixelCounts[2]).toBeGreaterThan(1000);
 });
 
+test('the first tap of a session does not move the counter tiles', async ({ page, t, openApp }) => {
+  await openSession(openApp, { games: 0, big: 0, reg: 0 });
+  const tile = page.getByRole('button', { name: /^BIG/ });
+  const { y } = await tile.boundingBox();
+
+  await tile.click();
+  await page.getByText(t('estimate.gamesNeededTitle')).waitFor();
+
+  expect((await tile.boundingBox()).y).toBe(y);
+});
+
 test('taps survive a restart', async ({ page, openApp }) => {
   await openSession(openApp);
   await page.getByRole('button', { name: /^Grape/ }).click({ clickCount: 3 });

@@ -30,9 +30,13 @@ export function formatSignedYen(yen: number): string {
 }
 
 /** A `ratio` below 1 is never rounded up to 100%, which would claim certainty or a break-even payout. */
-export function formatPercent(ratio: number, fractionDigits = 0): string {
+export function formatPercentDigits(ratio: number, fractionDigits = 0): string {
   const maxPercent = ratio < 1 - FLOAT_TOLERANCE ? 100 - 10 ** -fractionDigits : Infinity;
-  return `${Math.min(ratio * 100, maxPercent).toFixed(fractionDigits)}%`;
+  return Math.min(ratio * 100, maxPercent).toFixed(fractionDigits);
+}
+
+export function formatPercent(ratio: number, fractionDigits = 0): string {
+  return `${formatPercentDigits(ratio, fractionDigits)}%`;
 }
 
 /** Formats games ÷ count as 1/x.x. */

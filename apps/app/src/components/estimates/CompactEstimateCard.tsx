@@ -6,8 +6,8 @@ import { Card, Text } from '@/components/ui';
 import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
 import { useLanguage } from '@/hooks/use-language';
 import { describeModelLimit, describeUndecidedCause } from '@/utils/estimates/describe-estimate';
-import { formatProbability } from '@/utils/estimates/format-probability';
 import { findContradiction } from '@/utils/estimates/session-hints';
+import { formatPercent } from '@/utils/format-number';
 import { ConfirmationBanner } from './ConfirmationBanner';
 import { EstimateDetails } from './EstimateDetails';
 import type { EstimateCardProps } from './LiveEstimateCard';
@@ -45,7 +45,7 @@ export function CompactEstimateCard({
         <Text variant="caption" color="textTertiary">
           {t('estimate.highProbability')}
         </Text>
-        <Text variant="numberMedium">{formatProbability(getHighProbability(estimate.probs))}</Text>
+        <Text variant="numberMedium">{formatPercent(getHighProbability(estimate.probs))}</Text>
         <View className="min-w-12 flex-1 px-1">
           <SettingStrip probs={estimate.probs} />
         </View>

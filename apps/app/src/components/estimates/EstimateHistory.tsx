@@ -9,9 +9,8 @@ import { useLanguage } from '@/hooks/use-language';
 import { getModelName } from '@/i18n/catalog-labels';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { describeBasis } from '@/utils/estimates/describe-estimate';
-import { formatProbability } from '@/utils/estimates/format-probability';
 import { formatDateTime } from '@/utils/format-date';
-import { formatGames } from '@/utils/format-number';
+import { formatGames, formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import { VerdictTag } from './VerdictTag';
 
@@ -27,7 +26,7 @@ function EstimateRow({ estimate, sessionModelId, onPress }: EstimateRowProps): R
     <ListRow
       title={joinDetails(
         formatGames(snapshot.games),
-        `${t('estimate.highProbability')} ${formatProbability(getHighProbability(probs))}`,
+        `${t('estimate.highProbability')} ${formatPercent(getHighProbability(probs))}`,
       )}
       description={joinDetails(
         modelId !== sessionModelId && getModelName(model, language),

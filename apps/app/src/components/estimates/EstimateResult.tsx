@@ -15,8 +15,8 @@ import { getModelName, getShortModelName } from '@/i18n/catalog-labels';
 import { aiConsentValue } from '@/stores/ai/ai-consent';
 import type { Estimate } from '@/stores/estimates/estimates';
 import { applyStoredResult } from '@/utils/estimates/displayed-estimate';
-import { formatProbability } from '@/utils/estimates/format-probability';
 import { formatDateTime } from '@/utils/format-date';
+import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { createSessionSnapshot, isSameSnapshot } from '@/utils/play-sessions/session-snapshot';
@@ -59,8 +59,8 @@ export function EstimateResult({
   const isSessionModel = model.id === session.modelId;
   const isCurrent = isSessionModel && isSameSnapshot(snapshot, createSessionSnapshot(session));
   const adjustmentText = t('estimate.adjustment', {
-    before: formatProbability(getHighProbability(deviceEstimate.probs)),
-    after: formatProbability(getHighProbability(probs)),
+    before: formatPercent(getHighProbability(deviceEstimate.probs)),
+    after: formatPercent(getHighProbability(probs)),
   });
   const isAiDeclined = useStoredValue(aiConsentValue)?.providerName === null;
   const isAiCardFirst = error !== null && !isAiDeclined;

@@ -10,7 +10,7 @@ import {
   summarizeVerdict,
 } from '@/utils/estimates/describe-estimate';
 import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
-import { formatProbabilityDigits } from '@/utils/estimates/format-probability';
+import { formatPercentDigits } from '@/utils/format-number';
 import { ConfirmationBanner } from './ConfirmationBanner';
 import { EstimateDetails } from './EstimateDetails';
 import { SettingColumns } from './SettingColumns';
@@ -38,7 +38,7 @@ export function EstimateSummary({ model, estimate, warning, children }: Estimate
             {t('estimate.highProbability')}
           </Text>
           <Text variant="numberExtraLarge">
-            {formatProbabilityDigits(getHighProbability(estimate.probs))}
+            {formatPercentDigits(getHighProbability(estimate.probs))}
             <Text variant="numberExtraLarge" style={{ fontSize: 17 }}>
               %
             </Text>
@@ -58,9 +58,6 @@ export function EstimateSummary({ model, estimate, warning, children }: Estimate
             {modelLimit}
           </Text>
         )}
-        <Text variant="caption" color="textTertiary">
-          {t('estimate.disclaimer')}
-        </Text>
       </View>
     </>
   );

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, SelectRow } from '@/components/ui';
 import { describeBasis } from '@/utils/estimates/describe-estimate';
-import { formatProbability } from '@/utils/estimates/format-probability';
+import { formatPercent } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 
@@ -49,7 +49,7 @@ export function HallTendencyField({
   function describeShares(shares: number[]): string {
     const modelShares = shares.map((share, index) => (model.settings.includes(index + 1) ? share : 0));
     return t('estimate.tendencyShare', {
-      percent: formatProbability(getHighProbability(normalizeWeights(modelShares))),
+      percent: formatPercent(getHighProbability(normalizeWeights(modelShares))),
     });
   }
 

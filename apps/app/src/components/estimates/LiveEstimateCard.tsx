@@ -1,12 +1,11 @@
 import type { SlotModel } from '@rokuscope/shared';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Button, Card } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { findContradiction } from '@/utils/estimates/session-hints';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
+import { EstimateFooter } from './EstimateFooter';
 import { EstimateSummary } from './EstimateSummary';
 import { MissingEstimate } from './MissingEstimate';
 
@@ -36,8 +35,6 @@ export function LiveEstimateCard({
   onAskAi,
   children,
 }: LiveEstimateCardProps): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const estimate = useSessionEstimate(session, model);
   const contradiction = estimate ? [] : findContradiction(model, session);
   const isContradictory = contradiction.length > 0;
@@ -49,7 +46,7 @@ export function LiveEstimateCard({
     <MissingEstimate model={model} contradiction={contradiction} />
   );
   return (
-    <Card testID="estimate-card" className="gap-2 px-4 py-3">
+    <Card testID="estimate-card" className="gap-1 px-4 py-2">
       {onPress && !isContradictory ? (
         <Pressable role="button" onPress={() => onPress()} className={`${BODY_CLASS_NAME} active:opacity-70`}>
           {body}
@@ -57,16 +54,7 @@ export function LiveEstimateCard({
       ) : (
         <View className={BODY_CLASS_NAME}>{body}</View>
       )}
-      {onAskAi && (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="sparkles"
-          label={t('estimate.askAi')}
-          isDisabled={!isOnline || isContradictory}
-          onPress={onAskAi}
-        />
-      )}
+      <EstimateFooter isContradictory={isContradictory} onAskAi={onAskAi} />
     </Card>
   );
 }

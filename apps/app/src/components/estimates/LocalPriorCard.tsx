@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Stat, Text } from '@/components/ui';
-import { formatProbability } from '@/utils/estimates/format-probability';
-import { NO_VALUE } from '@/utils/format-number';
+import { formatPercent, NO_VALUE } from '@/utils/format-number';
 
 type LocalPriorCardProps = { model: SlotModel; localPrior: number[] };
 
@@ -28,7 +27,7 @@ export function LocalPriorCard({ model, localPrior }: LocalPriorCardProps): Reac
             variant="numberSmall"
             color="textSecondary"
             label={t('estimate.setting', { setting: getSettingLabel(model, setting) })}
-            value={model.settings.includes(setting) ? formatProbability(localPrior[index], 1) : NO_VALUE}
+            value={model.settings.includes(setting) ? formatPercent(localPrior[index], 1) : NO_VALUE}
             className="w-[33%]"
           />
         ))}

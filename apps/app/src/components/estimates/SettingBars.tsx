@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
 import { SETTING_COLORS } from '@/constants/theme';
-import { formatProbability } from '@/utils/estimates/format-probability';
-import { NO_VALUE } from '@/utils/format-number';
+import { formatPercent, NO_VALUE } from '@/utils/format-number';
 
 /** The minimum probability of a full bar, so that six similar probabilities do not all fill their bars. */
 const MIN_FULL_SCALE = 0.4;
@@ -30,7 +29,7 @@ export function SettingBars({ model, probs }: SettingBarsProps): ReactElement {
             <ProgressBar progress={probs[index] / fullScale} color={SETTING_COLORS[index]} />
           </View>
           <Text variant="numberSmall" className="min-w-14 text-right">
-            {model.settings.includes(setting) ? formatProbability(probs[index], 1) : NO_VALUE}
+            {model.settings.includes(setting) ? formatPercent(probs[index], 1) : NO_VALUE}
           </Text>
         </View>
       ))}

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { COLORS, SETTING_COLORS } from '@/constants/theme';
-import { formatProbability, formatProbabilityDigits } from '@/utils/estimates/format-probability';
-import { NO_VALUE } from '@/utils/format-number';
+import { formatPercent, formatPercentDigits, NO_VALUE } from '@/utils/format-number';
 
 const MIN_COLUMN_HEIGHT = 3;
 const MAX_COLUMN_HEIGHT = 48;
@@ -25,11 +24,11 @@ export function SettingColumns({ model, probs }: SettingColumnsProps): ReactElem
           <View
             key={setting}
             accessible
-            aria-label={`${t('estimate.setting', { setting: label })} ${isPresent ? formatProbability(probs[index]) : NO_VALUE}`}
+            aria-label={`${t('estimate.setting', { setting: label })} ${isPresent ? formatPercent(probs[index]) : NO_VALUE}`}
             className="flex-1 items-center"
           >
             <Text variant="numberTiny" color="textSecondary" allowFontScaling={false}>
-              {isPresent ? formatProbabilityDigits(probs[index]) : NO_VALUE}
+              {isPresent ? formatPercentDigits(probs[index]) : NO_VALUE}
             </Text>
             <View
               className="w-full rounded-md"

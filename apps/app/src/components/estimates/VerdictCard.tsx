@@ -12,8 +12,7 @@ import {
   summarizeVerdict,
 } from '@/utils/estimates/describe-estimate';
 import type { DisplayedEstimate } from '@/utils/estimates/displayed-estimate';
-import { formatProbability } from '@/utils/estimates/format-probability';
-import { formatPayoutRate } from '@/utils/format-number';
+import { formatPayoutRate, formatPercent } from '@/utils/format-number';
 import { ConfirmationBanner } from './ConfirmationBanner';
 import { VERDICT_STYLES } from './VerdictTag';
 
@@ -47,7 +46,7 @@ export function VerdictCard({ model, estimate, children }: VerdictCardProps): Re
         <Stat
           variant="numberMedium"
           label={t('estimate.highProbability')}
-          value={formatProbability(getHighProbability(probs))}
+          value={formatPercent(getHighProbability(probs))}
         />
         <Stat
           variant="numberMedium"

@@ -9,12 +9,11 @@ import {
 } from '@rokuscope/shared';
 import type { TFunction } from 'i18next';
 import { getCatalogLabel, getHintMeaning } from '@/i18n/catalog-labels';
-import { formatNumber, formatPreciseRate } from '@/utils/format-number';
+import { formatNumber, formatPercent, formatPreciseRate } from '@/utils/format-number';
 import { joinDetails } from '@/utils/join-details';
 import type { DescriptionContext } from './describe-estimate';
 import { formatSettings } from './describe-evidence';
 import { formatAllowedSettings, formatHintName } from './describe-hints';
-import { formatProbability } from './format-probability';
 
 export type Reason = {
   kind: Evidence['direction'] | 'excluded' | 'reference' | 'confirmation' | 'hint' | 'shift';
@@ -61,7 +60,7 @@ function describeShift(
   { startingHighProbability, probs, evidenceStrength }: SettingEstimate,
 ): Reason {
   const [start, end] = [startingHighProbability, getHighProbability(probs)].map((value) =>
-    formatProbability(value),
+    formatPercent(value),
   );
   return {
     kind: 'shift',

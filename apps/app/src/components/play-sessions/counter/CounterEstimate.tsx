@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NearestCeiling } from '@/components/ceilings/NearestCeiling';
 import { CompactEstimateCard } from '@/components/estimates/CompactEstimateCard';
+import { EstimateFooter } from '@/components/estimates/EstimateFooter';
 import { LiveEstimateCard } from '@/components/estimates/LiveEstimateCard';
-import { VerdictNote } from '@/components/estimates/VerdictNote';
-import { Button } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { useSessionEstimate } from '@/hooks/estimates/use-estimates';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { getOrCreateEstimate } from '@/stores/estimates/estimates';
+import { summarizeVerdict } from '@/utils/estimates/describe-estimate';
 import { findContradiction } from '@/utils/estimates/session-hints';
 import { isEstimateInflated, isGameCountOutdated } from '@/utils/play-sessions/entries/replay-entries';
 import type { PlayCounts } from '@/utils/play-sessions/entries/session-entry';
@@ -20,10 +20,10 @@ import type { CounterTabProps } from './counter-tab';
 type CounterEstimateProps = CounterTabProps & {
   model: SlotModel;
   /**
-   * 'full' is shown directly above CeilingCard, so it omits NearestCeiling. 'button' renders the verdict's note and
-   * Ask AI, which 'compact' omits.
+   * 'full' is shown directly above CeilingCard, so it omits NearestCeiling. 'footer' renders the verdict's sentence
+   * and EstimateFooter, which 'compact' omits.
    */
-  variant: 'full' | 'compact' | 'button';
+  variant: 'full' | 'compact' | 'footer';
 };
 
 export function CounterEstimate({
@@ -36,7 +36,6 @@ export function CounterEstimate({
 }: CounterEstimateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const estimate = useSessionEstimate(session, model);
   const [isConfirmingGames, setIsConfirmingGames] = useState(false);
 
@@ -70,16 +69,13 @@ export function CounterEstimate({
           {estimate?.verdict === 'quit' && <NearestCeiling session={session} model={model} />}
         </CompactEstimateCard>
       )}
-      {variant === 'button' && estimate && <VerdictNote model={model} estimate={estimate} />}
-      {variant === 'button' && (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="sparkles"
-          label={t('estimate.askAi')}
-          isDisabled={!isOnline || findContradiction(model, session).length > 0}
-          onPress={askAi}
-        />
+      {variant === 'footer' && estimate && (
+        <Text variant="caption" color="textSecondary">
+          {summarizeVerdict(t, model, estimate)}
+        </Text>
+      )}
+      {variant === 'footer' && (
+        <EstimateFooter isContradictory={findContradiction(model, session).length > 0} onAskAi={askAi} />
       )}
       {isConfirmingGames && (
         <ConfirmGamesSheet

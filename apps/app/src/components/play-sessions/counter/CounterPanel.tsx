@@ -59,7 +59,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
   const tab = tabs.find((candidate) => candidate === selectedTab) ?? tabs[0];
   const isFirstTab = tab === tabs[0];
   // The compact card is pinned instead of the full card wherever the content needs the height.
-  const isEstimatePinned = isShortScreen || tab !== 'hits';
+  const isEstimatePinned = isShortScreen || !isFirstTab;
 
   function tapCounter(counter: Counter, step: 1 | -1): void {
     void impactAsync(counter.role === 'koyaku' ? ImpactFeedbackStyle.Light : ImpactFeedbackStyle.Heavy);
@@ -119,7 +119,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         {isFirstTab && (
           <View className="gap-2 px-4">
             {model ? (
-              <CounterEstimate {...tabProps} model={model} variant={isEstimatePinned ? 'button' : 'full'} />
+              <CounterEstimate {...tabProps} model={model} variant={isEstimatePinned ? 'footer' : 'full'} />
             ) : (
               <Notice message={t('playSessions.noEstimate')} />
             )}
