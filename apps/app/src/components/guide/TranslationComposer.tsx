@@ -2,7 +2,7 @@ import { countCharacters, MAX_TRANSLATION_LENGTH } from '@rokuscope/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
-import { IconButton, MessageInput, Text } from '@/components/ui';
+import { FieldError, IconButton, MessageInput } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { useGuideLanguage, useGuideTranslation } from '@/hooks/guide/use-guide';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -60,11 +60,7 @@ export function TranslationComposer(): ReactElement {
           />
         )}
       </View>
-      {errorMessage !== null && (
-        <Text role="alert" variant="caption" color="error">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage ?? undefined} />
     </View>
   );
 }

@@ -23,6 +23,7 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   const [step, setStep] = useState<'menu' | 'end' | 'details' | 'delete'>('menu');
   const hasCounter = !session.isResultOnly;
   const models = useModels();
+  const model = models.find(({ id }) => id === session.modelId);
   const openCompose = useOpenCompose({ sessionId: session.id });
 
   function postReport(): void {
@@ -33,6 +34,11 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
   function editSession(): void {
     onClose();
     navigation.navigate('PlaySessionEdit', { sessionId: session.id });
+  }
+
+  function openModel(modelId: string): void {
+    onClose();
+    navigation.navigate('Model', { modelId });
   }
 
   function resumeSession(): void {
@@ -81,6 +87,14 @@ export function PlaySessionMenu({ session, onClose, onDeleted }: PlaySessionMenu
         )}
         {hasCounter && <ListRow icon="create" title={t('playSessions.edit')} onPress={editSession} />}
         <ListRow icon="pricetag" title={t('playSessions.details')} onPress={() => setStep('details')} />
+        {model && (
+          <ListRow
+            icon="book"
+            tone="secondary"
+            title={t('models.detailTitle')}
+            onPress={() => openModel(model.id)}
+          />
+        )}
         {createSessionReport(session, models) && (
           <ListRow icon="chatbubbles" tone="info" title={t('compose.postReport')} onPress={postReport} />
         )}

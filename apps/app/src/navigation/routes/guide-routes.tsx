@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { GuideLanguageProvider } from '@/components/guide/GuideLanguageProvider';
+import { GlossaryScreen } from '@/screens/glossary/GlossaryScreen';
+import { GuideScreen } from '@/screens/guide/GuideScreen';
 import { GuideTopicScreen } from '@/screens/guide/GuideTopicScreen';
 import { HallButtonsScreen } from '@/screens/guide/HallButtonsScreen';
 import { LargePhraseScreen } from '@/screens/guide/LargePhraseScreen';
@@ -11,7 +13,10 @@ export function renderGuideLayout({ children }: { children: ReactElement }): Rea
 }
 
 export const guideRoutes = {
+  // Opens above the tabs, so that Back returns to the caller. MoreStack has the same screen as Guide.
+  BeginnerGuide: { screen: GuideScreen, layout: renderGuideLayout, linking: 'guide/beginner' },
   GuideTopic: { screen: GuideTopicScreen, layout: renderGuideLayout, linking: 'guide/topics/:topicId' },
+  GuideGlossary: { screen: GlossaryScreen, layout: renderGuideLayout, linking: 'guide/glossary' },
   HallButtons: { screen: HallButtonsScreen, layout: renderGuideLayout, linking: 'guide/buttons' },
   StaffPhrases: { screen: StaffPhrasesScreen, layout: renderGuideLayout, linking: 'guide/phrases' },
   Translation: { screen: TranslationScreen, layout: renderGuideLayout, linking: 'guide/translate' },

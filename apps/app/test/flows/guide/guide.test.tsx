@@ -39,6 +39,13 @@ it('reads every step of a topic in the picked language', async () => {
   );
 });
 
+it('opens the glossary in the picked language', async () => {
+  await renderApp({ path: 'guide' });
+  await pressButton('日本語', 'tab');
+  await pressButton(/用語集/);
+  expect(screen.getByText('機械割')).toBeOnTheScreen();
+});
+
 it("leaves the app's language unchanged", async () => {
   await renderApp({ path: 'guide' });
   await pressButton('한국어', 'tab');

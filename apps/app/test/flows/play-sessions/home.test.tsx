@@ -16,6 +16,13 @@ it('offers a beginner the guide', async () => {
   expect(screen.getByRole('button', { name: /Lottery/ })).toBeOnTheScreen();
 });
 
+it("returns from the beginner's guide to the home screen", async () => {
+  await renderHome();
+  await pressButton(/New to pachislot/);
+  await pressButton('Back');
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
+
 it("leads with the active session and today's balance", async () => {
   await renderHome(
     { startedAt: '2027-01-22T03:46:00.000Z', investment: 3000 },

@@ -14,6 +14,13 @@ it('ends a session from its menu', async () => {
   expect(screen.getByText('+¥14,800')).toBeOnTheScreen();
 });
 
+it("opens the model's page from a session's menu", async () => {
+  await renderSession();
+  await pressButton('Menu');
+  await pressButton('Machine details');
+  expect(screen.getByRole('button', { name: /^Explain/ })).toBeOnTheScreen();
+});
+
 it('asks for an outdated game count when a session is ended from its menu', async () => {
   await renderSession({ games: 1000, big: 4, reg: 3 });
   for (const name of [/^BIG/, 'Menu', 'End session']) await pressButton(name);

@@ -16,9 +16,7 @@ export function EmptyHistory(): ReactElement {
           tone="warning"
           title={t('playSessions.beginnerTitle')}
           description={t('playSessions.beginnerBody')}
-          onPress={() =>
-            navigation.navigate('Home', { screen: 'More', params: { screen: 'Guide', initial: false } })
-          }
+          onPress={() => navigation.navigate('BeginnerGuide')}
         />
       </ListSection>
       <EmptyState

@@ -9,6 +9,14 @@ export const glossary = {
     ko: '용어집',
     es: 'Glosario',
   },
+  subtitle: {
+    ja: '設定・機械割・天井などの意味',
+    en: 'What settings, payout and ceilings mean',
+    'zh-Hans': '设定、出币率、天井等的含义',
+    'zh-Hant': '設定、出幣率、天井等的意思',
+    ko: '설정, 기계율, 천장 등의 뜻',
+    es: 'Qué son los ajustes, el retorno y el tope',
+  },
   showAll: {
     ja: '用語集を見る',
     en: 'See all terms',
