@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SelectRow, Text } from '@/components/ui';
+import { FieldError, SelectRow } from '@/components/ui';
 import { useModels } from '@/hooks/models/use-models';
 import { useLanguage } from '@/hooks/use-language';
 import { getShortModelName } from '@/i18n/catalog-labels';
@@ -36,11 +36,7 @@ export function ModelField({
         value={name || t('models.noSelection')}
         onPress={() => setIsOpen(true)}
       />
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {isOpen && (
         <ModelPickerSheet {...props} onClear={name ? onClear : undefined} onClose={() => setIsOpen(false)} />
       )}

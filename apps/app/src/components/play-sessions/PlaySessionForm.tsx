@@ -4,6 +4,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { HallTendencyField } from '@/components/estimates/HallTendencyField';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { HallField } from '@/components/halls/HallField';
 import {
   Button,
@@ -156,12 +157,18 @@ export function PlaySessionForm({
                 name="unit"
                 label={t('playSessions.unit')}
                 max={MAX_UNIT_NUMBER}
+                isIdentifier
                 isOptional
               />
             </KeypadFieldGroup>
           </Card>
-          <Card className="gap-2 p-4">
-            <Text variant="label">{t('playSessions.startCounts')}</Text>
+          <Card className="gap-2 px-4 pb-4 pt-1">
+            <GlossaryTerm
+              term="dataCounter"
+              label={t('playSessions.startCounts')}
+              variant="label"
+              color="textPrimary"
+            />
             <KeypadFieldGroup form={form} title={t('playSessions.startCounts')}>
               <View className="flex-row gap-2">
                 {startCountFields.map((field) => (

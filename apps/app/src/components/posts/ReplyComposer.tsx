@@ -2,7 +2,7 @@ import { MAX_REPLY_LENGTH } from '@rokuscope/shared';
 import { type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Button, MessageInput, Text } from '@/components/ui';
+import { Button, FieldError, MessageInput } from '@/components/ui';
 import type { ReplyForm } from '@/hooks/posts/use-reply-form';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { LengthCounter } from './LengthCounter';
@@ -16,11 +16,7 @@ export function ReplyComposer({ form, onSend, inputRef }: ReplyComposerProps): R
 
   return (
     <View className="gap-1 border-t border-border px-4 py-2">
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="error">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} />
       <View className="flex-row items-end gap-2">
         <MessageInput
           ref={inputRef}

@@ -11,7 +11,7 @@ export const KeypadContext = createContext<{
 } | null>(null);
 
 type KeypadFieldProps = NumberRules &
-  Pick<NumberTileProps, 'label' | 'accessory' | 'className' | 'placeholder'> & {
+  Pick<NumberTileProps, 'label' | 'accessory' | 'className' | 'placeholder' | 'isIdentifier'> & {
     control: Control<NumberFormValues>;
     name: string;
   };
@@ -24,6 +24,7 @@ export function KeypadField({
   accessory,
   className,
   placeholder,
+  isIdentifier,
   ...numberRules
 }: KeypadFieldProps): ReactElement {
   const keypad = use(KeypadContext);
@@ -40,6 +41,7 @@ export function KeypadField({
       label={label}
       text={text}
       placeholder={placeholder}
+      isIdentifier={isIdentifier}
       error={errors[name]?.message}
       isSelected={keypad.selectedName === name}
       onPress={() => keypad.selectField({ name, isDecimal: numberRules.isDecimal })}

@@ -12,6 +12,8 @@ export type NumberTileProps = {
   isSelected: boolean;
   onPress: () => void;
   placeholder?: string;
+  /** True for an identifier, such as a unit number, which has no thousands separator. */
+  isIdentifier?: boolean;
   error?: string;
   /** Controls shown beside the tile. */
   accessory?: ReactNode;
@@ -25,14 +27,16 @@ export function NumberTile({
   isSelected,
   onPress,
   placeholder = NO_VALUE,
+  isIdentifier = false,
   error,
   accessory,
   className,
 }: NumberTileProps): ReactElement {
   const selectionClassName = isSelected ? 'border-primary' : 'border-border';
+  const displayedText = isIdentifier ? text : text.replace(/^\d+/, (digits) => formatNumber(Number(digits)));
   return (
     <View className={clsx('gap-1', className)}>
-      <View className="grow flex-row flex-wrap items-center gap-x-2">
+      <View className="grow flex-row flex-wrap content-stretch items-center gap-x-2">
         <Pressable
           role="button"
           aria-label={label}
@@ -54,7 +58,7 @@ export function NumberTile({
             numberOfLines={1}
             adjustsFontSizeToFit
           >
-            {text.replace(/^\d+/, (digits) => formatNumber(Number(digits))) || placeholder}
+            {displayedText || placeholder}
           </Text>
         </Pressable>
         {accessory}

@@ -16,6 +16,12 @@ it('reaches the counter of a recent model in three taps', async () => {
   expect(screen.getByLabelText(/^Common bell/)).toBeOnTheScreen();
 });
 
+it('shows a unit number without a thousands separator', async () => {
+  await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
+  await typeNumber(/^Machine n/, 1001);
+  expect(screen.getByText('1001')).toBeOnTheScreen();
+});
+
 it('starts the totals at the readings on sitting down', async () => {
   await renderApp({ path: 'sessions/new?modelId=my-juggler-v' });
   await typeNumber('Total games', '1200');

@@ -71,6 +71,7 @@ export function RowFormSheet({ previousRow, existingRows, onAdd, onClose }: RowF
         name={name}
         label={t(`hallAnalysis.${name}`)}
         max={max}
+        isIdentifier={name === 'unit'}
         isOptional={name === 'big' || name === 'reg'}
         className="flex-1"
       />

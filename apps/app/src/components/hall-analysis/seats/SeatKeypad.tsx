@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, NumberKeypad, NumberTile, Text } from '@/components/ui';
+import { Button, FieldError, NumberKeypad, NumberTile } from '@/components/ui';
 import { useSeatFieldLabel } from '@/hooks/hall-analysis/use-seat-list';
 import {
   applySeatKey,
@@ -60,17 +60,14 @@ export function SeatKeypad({
             key={field}
             label={getFieldLabel(field)}
             text={draft.texts[field] ?? ''}
+            isIdentifier={field === 'unit'}
             isSelected={field === draft.field}
             onPress={() => onChange(selectSeatField(draft, field))}
             className={TILE_CLASSES[field]}
           />
         ))}
       </View>
-      {draft.isInvalid && (
-        <Text role="alert" variant="caption" color="error">
-          {t('hallInput.bonusesExceedGames')}
-        </Text>
-      )}
+      {draft.isInvalid && <FieldError message={t('hallInput.bonusesExceedGames')} />}
       <NumberKeypad
         onPressKey={pressKey}
         action={

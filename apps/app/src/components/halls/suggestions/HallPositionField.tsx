@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Position } from '@/adapters/location';
 import type { Station } from '@/api/generated/client';
-import { Card, OptionRow, Text } from '@/components/ui';
+import { Card, FieldError, OptionRow, Text } from '@/components/ui';
 import { useAccuratePosition } from '@/hooks/halls/use-accurate-position';
 import { useLanguage } from '@/hooks/use-language';
 import { getStationName } from '@/utils/halls/place-names';
@@ -39,11 +39,7 @@ export function HallPositionField({ value, error, onChange }: HallPositionFieldP
       <Text variant="bodySmall" color="textSecondary">
         {t('hallSuggestions.position')}
       </Text>
-      {error !== undefined && (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      <FieldError message={error} />
       {failure && !value && <PositionFailureNotice failure={failure} />}
       <Card className="px-4 py-1">
         <OptionRow
