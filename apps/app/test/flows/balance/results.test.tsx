@@ -20,7 +20,7 @@ it('accepts a payout in medals', async () => {
   await startResult();
   await typeNumber('Out', '1000');
   await pressButton('medals', 'tab');
-  await pressButton('5.6 exchange');
+  await pressButton('5.6 per ¥100');
   await pressButton('Save');
   expect(screen.getByLabelText(`${DAY} · +¥7,857`)).toBeOnTheScreen();
 });

@@ -31,14 +31,14 @@ it('counts held balls in the spin rate', async () => {
 it("labels the catalogue's border as the equal-exchange one", async () => {
   await renderPachinko();
   expect(
-    screen.getByText(`Equal-exchange border ${MODEL.pachinko.borderSpinsPer1000Yen.toFixed(1)}`),
+    screen.getByText(`Break-even ${MODEL.pachinko.borderSpinsPer1000Yen.toFixed(1)} at equal value`),
   ).toBeOnTheScreen();
 });
 
 it.each([
-  ['17', 'Above the border'],
+  ['17', 'Above break-even'],
   ['19', 'Too close to tell'],
-  ['24', 'Below the border'],
+  ['24', 'Below break-even'],
 ])('compares 20 spins per ¥1,000 with a typed border of %s', async (border, expected) => {
   await renderPachinko();
   await enterReading('Enter spins', '200');
@@ -49,7 +49,7 @@ it.each([
 });
 
 it.each([
-  [25, 'Above the border'],
+  [25, 'Above break-even'],
   [28, 'Too close to tell'],
 ])(
   'compares a rate 10%% over the equal-exchange border at an exchangeRate of %i',

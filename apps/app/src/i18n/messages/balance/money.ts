@@ -283,19 +283,19 @@ export const money = {
   },
   slotGapRate: {
     ja: '5.6枚交換',
-    en: '5.6 exchange',
+    en: '5.6 per ¥100',
     'zh-Hans': '5.6枚兑换',
     'zh-Hant': '5.6枚兌換',
     ko: '5.6매 교환',
-    es: 'Canje a 5.6',
+    es: '5.6 por ¥100',
   },
   pachinkoGapRate: {
     ja: '28玉交換',
-    en: '28 exchange',
+    en: '28 per ¥100',
     'zh-Hans': '28颗兑换',
     'zh-Hant': '28顆兌換',
     ko: '28개 교환',
-    es: 'Canje a 28',
+    es: '28 por ¥100',
   },
   slotLowRate: {
     ja: '5スロ',

@@ -177,12 +177,12 @@ export const counter = {
     es: 'Comportamiento de la máquina',
   },
   machineNotesPlaceholder: {
-    ja: '例: REG先行。終了画面がいつもと違った',
-    en: 'For example: REG is ahead; an unusual end screen',
-    'zh-Hans': '例：REG领先，结束画面与平时不同',
-    'zh-Hant': '例：REG領先，結束畫面與平時不同',
-    ko: '예: REG 선행, 종료 화면이 평소와 달랐다',
-    es: 'Por ejemplo: más REG que BIG; pantalla final distinta',
+    ja: '例: 見慣れない演出。終了画面がいつもと違った',
+    en: 'For example: a rare animation; an unusual end screen',
+    'zh-Hans': '例：少见的演出，结束画面与平时不同',
+    'zh-Hant': '例：少見的演出，結束畫面與平時不同',
+    ko: '예: 낯선 연출, 종료 화면이 평소와 달랐다',
+    es: 'Por ejemplo: una animación rara; pantalla final distinta',
   },
   hallNotes: {
     ja: 'ホールの様子',

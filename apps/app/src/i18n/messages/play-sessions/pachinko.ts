@@ -35,7 +35,7 @@ export const pachinko = {
   },
   above: {
     ja: 'ボーダー以上',
-    en: 'Above the border',
+    en: 'Above break-even',
     'zh-Hans': '高于保本线',
     'zh-Hant': '高於保本線',
     ko: '보더 이상',
@@ -43,7 +43,7 @@ export const pachinko = {
   },
   below: {
     ja: 'ボーダー以下',
-    en: 'Below the border',
+    en: 'Below break-even',
     'zh-Hans': '低于保本线',
     'zh-Hant': '低於保本線',
     ko: '보더 이하',
@@ -59,7 +59,7 @@ export const pachinko = {
   },
   border: {
     ja: 'ボーダー',
-    en: 'Break-even border',
+    en: 'Break-even spin rate',
     'zh-Hans': '保本线',
     'zh-Hant': '保本線',
     ko: '보더',
@@ -67,7 +67,7 @@ export const pachinko = {
   },
   catalogBorder: {
     ja: '等価ボーダー {{border}}',
-    en: 'Equal-exchange border {{border}}',
+    en: 'Break-even {{border}} at equal value',
     'zh-Hans': '等价保本线 {{border}}',
     'zh-Hant': '等價保本線 {{border}}',
     ko: '등가 보더 {{border}}',
@@ -75,7 +75,7 @@ export const pachinko = {
   },
   typedBorder: {
     ja: 'ボーダー {{border}}',
-    en: 'Your border {{border}}',
+    en: 'Your break-even {{border}}',
     'zh-Hans': '保本线 {{border}}',
     'zh-Hant': '保本線 {{border}}',
     ko: '보더 {{border}}',
@@ -83,7 +83,7 @@ export const pachinko = {
   },
   noBorder: {
     ja: 'ボーダー未設定',
-    en: 'No border set',
+    en: 'No break-even set',
     'zh-Hans': '未设置保本线',
     'zh-Hant': '未設定保本線',
     ko: '보더 미설정',
@@ -91,7 +91,7 @@ export const pachinko = {
   },
   borderField: {
     ja: 'ボーダー（回/千円）',
-    en: 'Border (spins per ¥1,000)',
+    en: 'Break-even spins per ¥1,000',
     'zh-Hans': '保本线（转/千日元）',
     'zh-Hant': '保本線（轉/千日圓）',
     ko: '보더(회/천 엔)',
@@ -99,7 +99,7 @@ export const pachinko = {
   },
   borderBody: {
     ja: '長い目で見て収支がゼロになる回転率です。等価でないホールでは等価ボーダーより高くなります。',
-    en: 'The spin rate at which you break even in the long run. Where a hall pays less for a ball than it charges, it is higher than the equal-exchange border.',
+    en: 'The spin rate at which you break even in the long run. Where a hall pays less for a ball than it charges, it is higher than at equal value.',
     'zh-Hans': '长期来看收支为零的转率。非等价店铺的保本线高于等价保本线。',
     'zh-Hant': '長期來看收支為零的轉率。非等價店家的保本線高於等價保本線。',
     ko: '길게 보아 수지가 0이 되는 회전율입니다. 등가가 아닌 매장에서는 등가 보더보다 높습니다.',
