@@ -19,7 +19,7 @@ type VersionCardProps = {
   children?: ReactNode;
 };
 
-/** One version of a sync conflict. Its hall, unit and notes appear only where `otherVersion` differs. */
+/** One version of a sync conflict. Its hall, unit, notes and tags appear only where `otherVersion` differs. */
 export function VersionCard({ title, session, otherVersion, children }: VersionCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -30,9 +30,10 @@ export function VersionCard({ title, session, otherVersion, children }: VersionC
       .filter(({ key }) => key in koyaku)
       .map((counter) => `${getCatalogLabel(counter, language)} ${formatNumber(koyaku[counter.key])}`),
     unit !== null && unit !== otherVersion?.unit && t('playSessions.unitLabel', { unit }),
-    ...(['hallName', 'machineNotes', 'hallNotes'] as const).map(
+    ...(['hallName', 'machineNotes', 'hallNotes', 'memo'] as const).map(
       (field) => session[field] !== otherVersion?.[field] && session[field],
     ),
+    ...(session.tags ?? []).filter((tag) => !otherVersion?.tags?.includes(tag)),
   );
 
   return (

@@ -81,6 +81,14 @@ describe('a synced session with an estimate', () => {
     await syncTwice();
   });
 
+  it("shows the other version's memo and tags", async () => {
+    await createConflict(() =>
+      server.sessions.writeRecord(session.id, buildVersion({ memo: 'Corner', tags: ['Event'] })),
+    );
+    await resolveConflict();
+    expect(screen.getByText('Corner · Event')).toBeOnTheScreen();
+  });
+
   it.each([
     ['This session has two versions', editRemotely],
     ['Deleted on another phone', deleteRemotely],
