@@ -5,7 +5,6 @@ import { useModels } from '@/hooks/models/use-models';
 import { importResults, loadAllSessions, undoImport } from '@/stores/balance/balance-imports';
 import { convertRowsToResults } from '@/utils/balance/csv/import-rows';
 import type { BalanceRow } from '@/utils/balance/csv/read-row';
-import { removeDuplicateHalls } from '@/utils/halls/hall-reference';
 import { getHallReference } from '@/utils/play-sessions/get-hall-reference';
 import type { PlaySession } from '@/utils/play-sessions/play-session';
 import { showToast } from '@/utils/toast';
@@ -34,9 +33,7 @@ export function useBalanceImport(): BalanceImport {
   if (loadError) throw loadError;
 
   function importRows(rows: BalanceRow[], onImported: () => void): void {
-    const knownHalls = removeDuplicateHalls(
-      (sessions ?? []).flatMap((session) => getHallReference(session) ?? []),
-    );
+    const knownHalls = (sessions ?? []).flatMap((session) => getHallReference(session) ?? []);
     mutate(async () => {
       await importResults(convertRowsToResults(rows, models, knownHalls));
       onImported();

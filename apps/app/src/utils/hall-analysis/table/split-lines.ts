@@ -112,7 +112,7 @@ function findChunkEnd(text: string, start: number): number {
   return end;
 }
 
-/** Like splitLines, but splits only as much of `text` as the caller reads. */
+/** Yields the non-empty lines of `text` as normalised cells. It splits only as much as the caller reads. */
 export function* iterateLines(text: string, isRow: RowTest = hasNumbers): Generator<TableLine> {
   let delimiter: string | undefined;
   let lineNumber = 1;
@@ -130,9 +130,4 @@ export function* iterateLines(text: string, isRow: RowTest = hasNumbers): Genera
       lineNumber += content.split('\n').length;
     }
   }
-}
-
-/** Splits `text` into lines of normalised cells, without the empty lines. */
-export function splitLines(text: string, isRow?: RowTest): TableLine[] {
-  return [...iterateLines(text, isRow)];
 }
