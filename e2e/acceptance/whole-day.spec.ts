@@ -26,7 +26,7 @@ test('a guest plays a whole day on storage from commit 8c8f33d', async ({ page, 
   await page.goto('/metadata.json');
   await page.evaluate((storage) => Object.assign(localStorage, storage), releasedDevice.storage);
   await openApp(`/sessions/${releasedDevice.sessionIds.active}`);
-  for (const key of ['common.menu', 'playSessions.end', 'money.exchange', 'common.back'])
+  for (const key of ['common.menu', 'playSessions.end', 'counter.next', 'money.exchange', 'common.back'])
     await tapButton(key);
 
   // The device remembers an exchange rate of 5.6, which values the 600 stored medals at ¥10,714.
