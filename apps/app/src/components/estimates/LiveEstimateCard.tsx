@@ -46,7 +46,7 @@ export function LiveEstimateCard({
     <MissingEstimate model={model} contradiction={contradiction} />
   );
   return (
-    <Card testID="estimate-card" className="gap-1 px-4 py-2">
+    <Card testID="estimate-card" className="px-4 py-2">
       {onPress && !isContradictory ? (
         <Pressable role="button" onPress={() => onPress()} className={`${BODY_CLASS_NAME} active:opacity-70`}>
           {body}

@@ -117,7 +117,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
         contentContainerClassName="grow gap-1 pt-1"
       >
         {isFirstTab && (
-          <View className="gap-2 px-4">
+          <View className="gap-1.5 px-4">
             {model ? (
               <CounterEstimate {...tabProps} model={model} variant={isEstimatePinned ? 'footer' : 'full'} />
             ) : (
@@ -139,7 +139,7 @@ export function CounterPanel({ session }: CounterPanelProps): ReactElement {
           value={tab}
           onChange={selectTab}
         />
-        <View className="grow gap-2 px-4">
+        <View className="grow gap-1.5 px-4">
           {tab === 'hits' && model && <HitsTab {...tabProps} model={model} />}
           {(tab === 'counters' || tab === 'koyaku') && <CountersTab {...tabProps} />}
           {tab === 'hints' && model && (
