@@ -144,9 +144,9 @@ export const forecast = {
   specificationReason: {
     ja: '機械割が高めの機種',
     en: 'Higher published payout',
-    'zh-Hans': '公布出率较高的机种',
-    'zh-Hant': '公布出率較高的機種',
-    ko: '공표 기계할이 높은 기종',
+    'zh-Hans': '公布出币率较高的机种',
+    'zh-Hant': '公布出幣率較高的機種',
+    ko: '공표 기계율이 높은 기종',
     es: 'Mayor retorno publicado',
   },
   noReason: {
@@ -201,9 +201,9 @@ export const forecast = {
   limitsSummary: {
     ja: '店平均との機械割の差。上位の台でも勝つのは約4割です。',
     en: 'Payout against the hall’s average. Even top picks win on only about 4 days in 10.',
-    'zh-Hans': '与本店平均出率之差。即使排名靠前，获胜的日子也只有约四成。',
-    'zh-Hant': '與本店平均出率之差。即使排名靠前，獲勝的日子也只有約四成。',
-    ko: '매장 평균과의 기계할 차이. 상위 기기도 이기는 날은 약 40%입니다.',
+    'zh-Hans': '与本店平均出币率之差。即使排名靠前，获胜的日子也只有约四成。',
+    'zh-Hant': '與本店平均出幣率之差。即使排名靠前，獲勝的日子也只有約四成。',
+    ko: '매장 평균과의 기계율 차이. 상위 기기도 이기는 날은 약 40%입니다.',
     es: 'Retorno frente a la media de la sala. Incluso las mejores ganan solo unos 4 días de cada 10.',
   },
   limitsTitle: {

@@ -415,7 +415,7 @@ export const hallAnalysis = {
     'zh-Hans': '按各台每1,000局差枚的平均值排序。台数或局数少的机种以浅色显示。',
     'zh-Hant': '按各台每1,000局差枚的平均值排序。台數或局數少的機種以淺色顯示。',
     ko: '기기별 1,000G당 차매의 평균순입니다. 대수나 게임 수가 적은 기종은 흐리게 표시합니다.',
-    es: 'Según la media de medallas por 1.000 juegos de cada máquina. Los modelos con pocas máquinas o juegos salen atenuados.',
+    es: 'Según la media de fichas por 1.000 juegos de cada máquina. Los modelos con pocas máquinas o juegos salen atenuados.',
   },
   date: { ja: '日付', en: 'Date', 'zh-Hans': '日期', 'zh-Hant': '日期', ko: '날짜', es: 'Fecha' },
   hallName: { ja: 'ホール', en: 'Hall', 'zh-Hans': '店铺', 'zh-Hant': '店家', ko: '매장', es: 'Sala' },

@@ -31,7 +31,7 @@ export const seats = {
     'zh-Hans': '输入空台的台号和上次中奖后的计数，即按距天井的远近排序。列表保留到今天结束。',
     'zh-Hant': '輸入空台的台號和上次中獎後的計數，即依距天井的遠近排序。列表保留到今天結束。',
     ko: '빈 기기의 번호와 마지막 당첨 이후의 카운트를 입력하면 천장에 가까운 순으로 정렬합니다. 목록은 오늘 하루 남습니다.',
-    es: 'Escribe el número de cada máquina libre y sus cuentas desde el último premio para ordenarlas por cercanía al techo. La lista dura todo el día.',
+    es: 'Escribe el número de cada máquina libre y sus cuentas desde el último premio para ordenarlas por cercanía al tope. La lista dura todo el día.',
   },
   notComparable: {
     ja: 'この機種は、データカウンターから設定を推測できず、天井の情報もないため比べられません。ほかの機種を選んでください。',
@@ -39,7 +39,7 @@ export const seats = {
     'zh-Hans': '该机种无法从数据显示器推测设定，也没有天井资料，因此无法比较。请选择其他机种。',
     'zh-Hant': '該機種無法從數據顯示器推測設定，也沒有天井資料，因此無法比較。請選擇其他機種。',
     ko: '이 기종은 데이터 카운터로 설정을 추측할 수 없고 천장 정보도 없어 비교할 수 없습니다. 다른 기종을 고르세요.',
-    es: 'El contador de este modelo no indica su ajuste y no consta ningún techo. Elige otro modelo.',
+    es: 'El contador de este modelo no indica su ajuste y no consta ningún tope. Elige otro modelo.',
   },
   unit: { ja: '台番', en: 'No.', 'zh-Hans': '台号', 'zh-Hant': '台號', ko: '번호', es: 'N.º' },
   gamesCount: {
@@ -83,14 +83,14 @@ export const seats = {
     'zh-Hans': '距天井',
     'zh-Hant': '距天井',
     ko: '천장까지',
-    es: 'Hasta el techo',
+    es: 'Hasta el tope',
   },
   expectedPayout: {
     ja: '期待機械割 {{payoutRate}}',
     en: 'Exp. payout {{payoutRate}}',
-    'zh-Hans': '期望出率 {{payoutRate}}',
-    'zh-Hant': '期望出率 {{payoutRate}}',
-    ko: '기대 기계할 {{payoutRate}}',
+    'zh-Hans': '期望出币率 {{payoutRate}}',
+    'zh-Hant': '期望出幣率 {{payoutRate}}',
+    ko: '기대 기계율 {{payoutRate}}',
     es: 'Retorno esperado {{payoutRate}}',
   },
   sitHere: {
@@ -120,10 +120,10 @@ export const seats = {
   combinedRate: {
     ja: '合算 {{rate}}',
     en: 'Combined {{rate}}',
-    'zh-Hans': '合算 {{rate}}',
-    'zh-Hant': '合算 {{rate}}',
+    'zh-Hans': '合计 {{rate}}',
+    'zh-Hant': '合計 {{rate}}',
     ko: '합산 {{rate}}',
-    es: 'Combinada {{rate}}',
+    es: 'Conjunto {{rate}}',
   },
   ceilingBasis: {
     ja: '通常時の天井で計算しています。リセットなどによる短縮は含みません。',
@@ -131,7 +131,7 @@ export const seats = {
     'zh-Hans': '按通常天井计算，不含重置等造成的缩短。',
     'zh-Hant': '依通常天井計算，不含重置等造成的縮短。',
     ko: '일반 천장 기준입니다. 리셋 등에 의한 단축은 포함하지 않습니다.',
-    es: 'Calculado con el techo completo. Un reinicio puede acortarlo.',
+    es: 'Calculado con el tope completo. Un reinicio puede acortarlo.',
   },
   showKeypad: {
     ja: 'キーパッドを表示',
