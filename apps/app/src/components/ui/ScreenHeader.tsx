@@ -20,7 +20,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
         onPress={navigation.goBack}
       />
       <View className="flex-1 p-1">
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </Text>
         {Boolean(subtitle) && (
