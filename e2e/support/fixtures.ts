@@ -8,6 +8,7 @@ import { findLayoutFaults } from './layout-faults.ts';
 import { createMember } from './members.ts';
 
 const TRANSITION_DURATION_MS = 400;
+const LAYOUT_TIMEOUT_MS = 3000;
 const DEVICE_ID = '00000000-0000-4000-8000-000000000001';
 
 export { expect };
@@ -105,8 +106,12 @@ export const test = base.extend({
     );
     await use(async (name) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
+      // Polls, because a sheet can still be animating on a slow machine.
+      await expect
+        .configure({ soft: true, timeout: LAYOUT_TIMEOUT_MS })
+        .poll(() => page.evaluate(findLayoutFaults, messages), `layout of ${name}`)
+        .toEqual([]);
       await page.screenshot({ path: `${outputDirectory}/${name}.png` });
-      expect.soft(await page.evaluate(findLayoutFaults, messages), `layout of ${name}`).toEqual([]);
     });
   },
 });
