@@ -5,5 +5,5 @@ export async function sendCalmMessage({ page, t, tapButton }, text) {
 
 /** Locates the text of each reply of the fake LLM client. */
 export function getCalmReplies(page) {
-  return page.getByText(/Sample output|サンプル出力|Texto de ejemplo/);
+  return page.getByText(/Sample output|サンプル出力|示例输出|Texto de ejemplo/);
 }
