@@ -63,6 +63,19 @@ test.describe('with location granted', () => {
     await expect(page.getByTestId('hall-row').first()).toBeVisible();
   });
 
+  test('the handle of the list does not cover the Favourites button', async ({ page, openApp, t }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openApp('/halls');
+    await page.getByTestId('hall-row').first().waitFor();
+    const button = page.getByRole('button', { name: t('halls.favorites') });
+    await expect(button).toBeInViewport({ ratio: 1 });
+    const { x, y } = await button.boundingBox();
+
+    await page.mouse.click(x + 10, y + 10);
+
+    await expect(page.getByRole('heading', { name: t('halls.favorites'), exact: true })).toBeVisible();
+  });
+
   for (const [distance, releaseY] of [
     ['part of the way', 200],
     ['past the top', 30],

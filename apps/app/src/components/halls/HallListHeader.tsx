@@ -56,9 +56,10 @@ export function HallListHeader({
   const order = station ? t('halls.fromStation', { name: getStationName(station, language) }) : scopeOrder;
   // The caption names the filtered model, because the expanded list hides ModelFilterChip.
   const caption = model ? t('halls.withModel', { name: getShortModelName(model, language) }) : order;
+  // Only the two buttons receive touches, because the header overlaps the handle of MapListLayout.
   return (
-    <View className="min-h-12 flex-row items-center gap-1 px-4 pb-2">
-      <View className="flex-1">
+    <View pointerEvents="box-none" className="min-h-12 flex-row items-center gap-1 px-4 pb-2">
+      <View pointerEvents="none" className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={2}>
           {hasQuery && !isFavorites ? t('halls.results') : title}
         </Text>

@@ -57,7 +57,7 @@ export function MapListLayout({ map, header, children }: MapListLayoutProps): Re
             role="button"
             aria-label={t(isExpanded ? 'halls.collapseList' : 'halls.expandList')}
             onPress={() => panelRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-            className="z-10 -mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
+            className="-mb-6 h-11 w-14 items-center self-center pt-2 active:opacity-60"
           >
             <View className="h-1 w-9 rounded-full bg-textTertiary/50" />
           </Pressable>
