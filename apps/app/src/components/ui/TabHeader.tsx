@@ -8,7 +8,7 @@ type TabHeaderProps = { title: string; actions?: ReactNode };
 export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
   return (
     <View className="min-h-14 flex-row items-center pl-4 pr-2">
-      <Text role="heading" variant="title" className="flex-1">
+      <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit className="flex-1">
         {title}
       </Text>
       {actions}

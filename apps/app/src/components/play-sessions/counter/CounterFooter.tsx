@@ -66,7 +66,12 @@ export function CounterFooter({ session, history, action, onEnd }: CounterFooter
           isRepeatable
           onPress={addCashStep}
         />
-        <Button {...action} size={size} icon={size === 'small' ? undefined : action.icon} className="grow" />
+        <Button
+          {...action}
+          size={size}
+          icon={size === 'small' ? undefined : action.icon}
+          className="min-w-16 flex-1"
+        />
         <Button variant="secondary" size={size} label={t('counter.end')} onPress={onEnd} />
       </View>
     </ScreenFooter>

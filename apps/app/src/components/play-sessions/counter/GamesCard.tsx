@@ -46,7 +46,9 @@ export function GamesCard({
           {gamesLabel}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <Text variant="numberMedium">{formatNumber(session.games)}</Text>
+          <Text variant="numberMedium" numberOfLines={1} adjustsFontSizeToFit className="max-w-full">
+            {formatNumber(session.games)}
+          </Text>
           {counters.some(({ role }) => role === 'reg') && (
             <Text variant="caption" color="textTertiary">
               {t('counter.combinedRate')}{' '}

@@ -115,7 +115,7 @@ export const halls = {
     es: 'Prueba con una cadena, estación o ciudad. Aún faltan algunas salas.',
   },
   searchPlaceholder: {
-    ja: 'ホール名・駅名で検索',
+    ja: 'ホール名・駅名',
     en: 'Hall or station',
     'zh-Hans': '店名或车站名',
     'zh-Hant': '店名或車站名',
