@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { models, slotModels } from '../../test/catalog.ts';
-import { createModelMatcher } from './match-model-name.ts';
+import { getModelMatcher } from './match-model-name.ts';
 
-const matchModel = createModelMatcher(models);
+const matchModel = getModelMatcher(models);
 
 it.each([
   ['ﾏｲｼﾞｬｸﾞﾗｰV', 'my-juggler-v'],

@@ -42,7 +42,7 @@ function indexModel(index: ModelIndex, model: SlotModel, keys: string[]): void {
  * Returns a function that finds the slot with a given name or alias, ignoring width, case, cabinet prefixes and
  * suffixes. It never matches a substring, or an alias that several models share.
  */
-export function createModelMatcher(models: MachineModel[]): ModelMatcher {
+function createModelMatcher(models: MachineModel[]): ModelMatcher {
   const byFullName: ModelIndex = new Map();
   const byBaseName: ModelIndex = new Map();
   for (const model of models) {
@@ -60,7 +60,7 @@ export function createModelMatcher(models: MachineModel[]): ModelMatcher {
   return (name) => findModel(name) ?? findModel(name.normalize('NFKC').replace(NICKNAME_PATTERN, ''));
 }
 
-/** Like createModelMatcher, but indexes each catalogue only once. */
+/** Caches createModelMatcher, so that each `models` array is indexed once. */
 export function getModelMatcher(models: MachineModel[]): ModelMatcher {
   const matchModel = matchersByCatalog.get(models) ?? createModelMatcher(models);
   matchersByCatalog.set(models, matchModel);

@@ -1,7 +1,20 @@
-import { createModelMatcher, normalizeModelName } from '../hall-analysis/match-model-name.ts';
+import { getModelMatcher, normalizeModelName } from '../hall-analysis/match-model-name.ts';
 import type { MachineModel } from '../models/machine-model.ts';
 
 export type ModelUnits = { modelId: string | null; modelName: string; units: number | null };
+
+const nameIndexesByCatalog = new WeakMap<MachineModel[], Map<string, MachineModel>>();
+
+/** Returns the slot and pachinko models by normalised name. Each `models` array is indexed once. */
+function getNameIndex(models: MachineModel[]): Map<string, MachineModel> {
+  const nameIndex =
+    nameIndexesByCatalog.get(models) ??
+    new Map(
+      models.flatMap((model) => [model.name, model.nameEn].map((name) => [normalizeModelName(name), model])),
+    );
+  nameIndexesByCatalog.set(models, nameIndex);
+  return nameIndex;
+}
 
 /**
  * Links each entry to the catalogue by id or name, and merges the spellings of one model, adding their units.
@@ -9,10 +22,8 @@ export type ModelUnits = { modelId: string | null; modelName: string; units: num
  */
 export function resolveInstalledModels(entries: ModelUnits[], models: MachineModel[]): ModelUnits[] {
   const modelsById = new Map<string | null, MachineModel>(models.map((model) => [model.id, model]));
-  const modelsByName = new Map(
-    models.flatMap((model) => [model.name, model.nameEn].map((name) => [normalizeModelName(name), model])),
-  );
-  const matchSlotModel = createModelMatcher(models);
+  const modelsByName = getNameIndex(models);
+  const matchSlotModel = getModelMatcher(models);
   const entriesByName = new Map<string, ModelUnits>();
 
   for (const { modelId, modelName, units } of entries) {

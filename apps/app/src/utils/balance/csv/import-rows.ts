@@ -1,7 +1,7 @@
 import {
   calculateBalance,
   convertMedalsToYen,
-  createModelMatcher,
+  getModelMatcher,
   normalizeSearchText,
   type MachineModel,
 } from '@rokuscope/shared';
@@ -66,7 +66,7 @@ export function convertRowsToResults(
   models: MachineModel[],
   knownHalls: HallReference[],
 ): Omit<ResultFields, 'id'>[] {
-  const findSlotModel = createModelMatcher(models);
+  const findSlotModel = getModelMatcher(models);
   const pachinkoModelsByName = new Map(
     models
       .filter(({ kind }) => kind === 'pachinko')
