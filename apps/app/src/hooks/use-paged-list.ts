@@ -7,6 +7,7 @@ import {
   useIsRestoring,
   useQueryClient,
   type QueryKey,
+  type QueryMeta,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useErrorToast } from './use-error-message';
@@ -17,6 +18,7 @@ type PagedListOptions<Item> = {
   /** A cached list older than this is refreshed when it is shown. */
   maxAgeMs?: number;
   gcTime?: number;
+  meta?: QueryMeta;
   isEnabled?: boolean;
 };
 
@@ -41,6 +43,7 @@ export function usePagedList<Item>({
   fetchPage,
   maxAgeMs = 0,
   gcTime = Infinity,
+  meta,
   isEnabled = true,
 }: PagedListOptions<Item>): PagedListState<Item> {
   const queryClient = useQueryClient();
@@ -55,6 +58,7 @@ export function usePagedList<Item>({
     getNextPageParam: ({ nextCursor }) => nextCursor,
     staleTime: Infinity,
     gcTime,
+    meta,
   });
   const query = useInfiniteQuery({ ...options, enabled: isEnabled });
 

@@ -9,18 +9,16 @@ import { queryClient } from '@/api/query-client';
 import { useErrorToast } from '@/hooks/use-error-message';
 import { usePagedList, type PagedListState } from '@/hooks/use-paged-list';
 
-const QUERY_KEY = ['halls', 'suggestions'];
 const DECISION_REQUESTS = { approve: approveHallSuggestion, reject: rejectHallSuggestion };
 
 type SuggestionDecision = keyof typeof DECISION_REQUESTS;
 
-// The queue has members' unapproved positions, which must not be stored on the moderator's device.
-queryClient.setQueryDefaults(QUERY_KEY, { meta: { isMemoryOnly: true } });
-
 export function useSuggestionQueue(): PagedListState<HallSuggestion> {
   return usePagedList({
-    queryKey: QUERY_KEY,
+    queryKey: ['halls', 'suggestions'],
     fetchPage: (cursor) => listHallSuggestions({ cursor }),
+    // The queue has members' unapproved positions, which must not be stored on the moderator's device.
+    meta: { isMemoryOnly: true },
     gcTime: 0,
   });
 }
