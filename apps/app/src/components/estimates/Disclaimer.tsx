@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
 
-export function Disclaimer(): ReactElement {
+type DisclaimerProps = { className?: string };
+
+export function Disclaimer({ className = 'text-center' }: DisclaimerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Text variant="caption" color="textTertiary" className="text-center">
+    <Text variant="caption" color="textTertiary" className={className}>
       {t('estimate.disclaimer')}
     </Text>
   );

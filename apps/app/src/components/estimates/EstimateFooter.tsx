@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { Disclaimer } from './Disclaimer';
 
 type EstimateFooterProps = { isContradictory: boolean; onAskAi?: () => void };
 
@@ -12,9 +13,7 @@ export function EstimateFooter({ isContradictory, onAskAi }: EstimateFooterProps
   const isOnline = useIsOnline();
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="caption" color="textTertiary" className="flex-1">
-        {t('estimate.disclaimer')}
-      </Text>
+      <Disclaimer className="flex-1" />
       {onAskAi && (
         <Button
           variant="tonal"

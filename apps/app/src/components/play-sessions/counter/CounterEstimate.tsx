@@ -20,8 +20,8 @@ import type { CounterTabProps } from './counter-tab';
 type CounterEstimateProps = CounterTabProps & {
   model: SlotModel;
   /**
-   * 'full' is shown directly above CeilingCard, so it omits NearestCeiling. 'footer' renders the verdict's sentence
-   * and EstimateFooter, which 'compact' omits.
+   * 'full' omits NearestCeiling, because CeilingCard follows it on every model that has a ceiling. 'footer' renders
+   * the verdict's sentence and EstimateFooter, which 'compact' omits.
    */
   variant: 'full' | 'compact' | 'footer';
 };
